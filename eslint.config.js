@@ -1,0 +1,115 @@
+const expoConfig = require("eslint-config-expo/flat");
+const prettierRecommended = require("eslint-plugin-prettier/recommended");
+const { defineConfig } = require("eslint/config");
+const globals = require("globals");
+
+const TEST_FILES = ["**/__tests__/**/*.js", "test/**/*.js"];
+
+const DATA_LAYERS = ["stores", "sync", "database", "domain", "utils"];
+const VIEW_LAYERS = ["components", "hooks", "theme"];
+
+// For each directory of src/, the other directories of src/ it may import.
+const ALLOWED_IMPORTS = {
+  navigation: ["screens", ...VIEW_LAYERS, ...DATA_LAYERS],
+  screens: [...VIEW_LAYERS, ...DATA_LAYERS],
+  components: [...VIEW_LAYERS, ...DATA_LAYERS],
+  hooks: [...VIEW_LAYERS, ...DATA_LAYERS],
+  theme: ["stores", "domain", "utils"],
+  stores: DATA_LAYERS,
+  sync: DATA_LAYERS,
+  database: ["domain", "utils"],
+  services: ["domain", "utils"],
+  domain: ["utils"],
+  utils: ["domain"],
+};
+
+const importZones = [
+  ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
+    target: `./src/${layer}`,
+    from: "./src",
+    except: [layer, ...allowedLayers].map((name) => `./${name}`),
+    message: `src/${layer} may import only: ${allowedLayers.join(", ")}.`,
+  })),
+  {
+    target: "./App.js",
+    from: "./src/services",
+    message: "App receives its services through the services prop.",
+  },
+  {
+    target: ["./src", "./App.js", "./index.js"],
+    from: ["./dev", "./test"],
+    message: "Production code must not import dev/ or test/.",
+  },
+];
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      "**/dist/",
+      "**/.expo/",
+      "android/",
+      "ios/",
+      "coverage/",
+      "playwright-report/",
+      "dev/public/sqlite/",
+    ],
+  },
+  expoConfig,
+  prettierRecommended,
+  {
+    linterOptions: { reportUnusedDisableDirectives: "error" },
+    // Parsing every dependency for its exports takes most of the lint time.
+    settings: { "import/ignore": ["node_modules"] },
+    rules: {
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      // The app is not built with React Compiler. These rules report only
+      // what the compiler would skip; its correctness rules stay enabled.
+      "react-hooks/incompatible-library": "off",
+      "react-hooks/preserve-manual-memoization": "off",
+      "react-hooks/unsupported-syntax": "off",
+      // Apostrophes and quotes need no escaping in a native <Text>.
+      "react/no-unescaped-entities": ["error", { forbid: [">", "}"] }],
+    },
+  },
+  {
+    files: ["src/**/*.js", "App.js", "index.js"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-console": "error",
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: __dirname, zones: importZones },
+      ],
+    },
+  },
+  {
+    files: ["src/domain/**/*.js"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "^(@?react|@?expo|zustand)",
+              message: "src/domain is pure: no React, React Native or Expo.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: [
+      "**/*.config.js",
+      "benchmarks/**/*.js",
+      "e2e/**/*.js",
+      "scripts/**/*.js",
+    ],
+    languageOptions: { globals: globals.node },
+  },
+]);

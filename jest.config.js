@@ -1,0 +1,40 @@
+// Tests in these directories need no React Native, so they run once, in Node.
+const NODE_DIRECTORIES = [
+  "src/database",
+  "src/domain",
+  "src/sync",
+  "src/utils",
+  "dev/sampleData",
+  "dev/sqlite",
+  "benchmarks",
+].map((directory) => `<rootDir>/${directory}/`);
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "<rootDir>/test/resolver.js",
+    testMatch: ["<rootDir>/**/*.test.js"],
+    testPathIgnorePatterns: ["/node_modules/", ...NODE_DIRECTORIES],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/setup.js",
+      "<rootDir>/test/setupReactNative.js",
+    ],
+  };
+}
+
+module.exports = {
+  // The first render in a file includes transforming React Native's modules.
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: NODE_DIRECTORIES.map(
+        (directory) => `${directory}**/*.test.js`,
+      ),
+      setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};

@@ -1,0 +1,16 @@
+export function createInputStyle({ isDark, accentColor }) {
+  return {
+    boxSizing: "border-box",
+    width: "100%",
+    minHeight: 52,
+    padding: "0 16px",
+    border: `1.5px solid ${accentColor}`,
+    borderRadius: 14,
+    background: "transparent",
+    color: isDark ? "#EDE8E0" : "#2E2B27",
+    colorScheme: isDark ? "dark" : "light",
+    accentColor,
+    fontFamily: "DMSans_500Medium, DMSans_400Regular, system-ui, sans-serif",
+    fontSize: 17,
+  };
+}

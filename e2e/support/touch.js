@@ -1,0 +1,55 @@
+const MOVE_STEP_COUNT = 12;
+const FRAME_DURATION_MS = 16;
+
+function interpolatePoint({ from, to }, progress) {
+  return {
+    x: from.x + (to.x - from.x) * progress,
+    y: from.y + (to.y - from.y) * progress,
+  };
+}
+
+// Playwright's touchscreen only taps, so movement uses the DevTools protocol.
+async function dispatchTouchPaths(page, paths, holdMs = 0) {
+  const session = await page.context().newCDPSession(page);
+
+  function dispatchTouch(type, progress) {
+    return session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: paths.map((path, id) => ({
+        id,
+        ...interpolatePoint(path, progress),
+      })),
+    });
+  }
+
+  await dispatchTouch("touchStart", 0);
+  await page.waitForTimeout(holdMs);
+  for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+    await dispatchTouch("touchMove", step / MOVE_STEP_COUNT);
+    await page.waitForTimeout(FRAME_DURATION_MS);
+  }
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+  });
+  await session.detach();
+}
+
+/** Drags one finger between two `{ x, y }` points, after holding `holdMs`. */
+export function dragTouch(page, from, to, { holdMs } = {}) {
+  return dispatchTouchPaths(page, [{ from, to }], holdMs);
+}
+
+/** Changes the distance between two fingers on either side of `center`. */
+export function pinchTouch(page, center, { fromDistance, toDistance }) {
+  const paths = [-0.5, 0.5].map((offset) => ({
+    from: { x: center.x + offset * fromDistance, y: center.y },
+    to: { x: center.x + offset * toDistance, y: center.y },
+  }));
+  return dispatchTouchPaths(page, paths);
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}

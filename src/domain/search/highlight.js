@@ -1,0 +1,79 @@
+import { countCharacters, truncateText } from "../text";
+import { findFirstMatchRanges } from "./firstMatches";
+import { findMatchRanges } from "./match";
+import { parseQuery } from "./parseQuery";
+
+const SNIPPET_LENGTH = 160;
+// About two lines of a card, in Latin characters.
+const VISIBLE_WIDTH = 60;
+const CONTEXT_LENGTH = 20;
+const MAX_WORD_LENGTH = 15;
+const ELLIPSIS = "…";
+
+const COLLAPSIBLE_WHITESPACE = /\s{2,}|[^\S ]/g;
+const WIDE_CHARACTER = /[\u2E80-\uD7FF]/g;
+
+/** Splits the whole of `text` into `{ text, isMatch }` segments. */
+export function highlightText(text, query) {
+  return createSegments(text, findMatchRanges(text, parseQuery(query)));
+}
+
+/**
+ * Returns segments for about `SNIPPET_LENGTH` characters of `body` that show
+ * its first match, or its start when there is none. "…" marks omitted text.
+ */
+export function createSnippet(body, query) {
+  const text = body.replace(COLLAPSIBLE_WHITESPACE, " ").trim();
+  const ranges = findFirstMatchRanges(text, parseQuery(query));
+  const start = ranges.length > 0 ? findSnippetStart(text, ranges[0]) : 0;
+  const end =
+    text.length - start > SNIPPET_LENGTH
+      ? findBoundary(text, start + SNIPPET_LENGTH)
+      : text.length;
+
+  const prefix = start > 0 ? ELLIPSIS : "";
+  const excerpt = text.slice(start, end).trimEnd();
+  const suffix = end < text.length ? ELLIPSIS : "";
+  const excerptRanges = ranges
+    .filter((range) => range.start - start < excerpt.length)
+    .map((range) => ({
+      start: prefix.length + range.start - start,
+      end: prefix.length + Math.min(range.end - start, excerpt.length),
+    }));
+  return createSegments(prefix + excerpt + suffix, excerptRanges);
+}
+
+function findSnippetStart(text, range) {
+  const isVisible =
+    range.end <= VISIBLE_WIDTH &&
+    getDisplayWidth(text.slice(0, range.end)) <= VISIBLE_WIDTH;
+  if (isVisible || range.start <= CONTEXT_LENGTH) return 0;
+  return findBoundary(text, range.start - CONTEXT_LENGTH);
+}
+
+function getDisplayWidth(text) {
+  return text.length + (text.match(WIDE_CHARACTER)?.length ?? 0);
+}
+
+/** Returns the start of the word at `index`, or of its grapheme if it is long. */
+function findBoundary(text, index) {
+  const wordStart = text.lastIndexOf(" ", index) + 1;
+  if (index - wordStart <= MAX_WORD_LENGTH) return wordStart;
+  const scanStart = Math.max(wordStart, text.lastIndexOf("。", index));
+  const maxLength = countCharacters(text.slice(scanStart, index));
+  return scanStart + truncateText(text.slice(scanStart), maxLength).length;
+}
+
+function createSegments(text, ranges) {
+  const segments = [];
+  let offset = 0;
+  for (const { start, end } of ranges) {
+    segments.push(
+      { text: text.slice(offset, start), isMatch: false },
+      { text: text.slice(start, end), isMatch: true },
+    );
+    offset = end;
+  }
+  segments.push({ text: text.slice(offset), isMatch: false });
+  return segments.filter((segment) => segment.text !== "");
+}

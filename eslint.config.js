@@ -27,7 +27,7 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
     from: "./src",
-    except: [layer, ...allowedLayers].map((name) => `./${name}`),
+    except: [...new Set([layer, ...allowedLayers])].map((name) => `./${name}`),
     message: `src/${layer} may import only: ${allowedLayers.join(", ")}.`,
   })),
   {

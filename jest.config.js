@@ -9,6 +9,17 @@ const NODE_DIRECTORIES = [
   "benchmarks",
 ].map((directory) => `<rootDir>/${directory}/`);
 
+// Prefixes of the packages that ship untranspiled code or worklets.
+const TRANSFORMED_PACKAGES = [
+  "@expo",
+  "@gorhom",
+  "@react-native",
+  "@react-navigation",
+  "expo",
+  "react-native",
+  "standard-navigation",
+];
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -16,6 +27,11 @@ function createPlatformProject(platform) {
     resolver: "<rootDir>/test/resolver.js",
     testMatch: ["<rootDir>/**/*.test.js"],
     testPathIgnorePatterns: ["/node_modules/", ...NODE_DIRECTORIES],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
     setupFilesAfterEnv: [
       "<rootDir>/test/setup.js",
       "<rootDir>/test/setupReactNative.js",

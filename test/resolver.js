@@ -1,9 +1,15 @@
 const resolveReactNative = require("@react-native/jest-preset/jest/resolver");
 const resolveWorklets = require("react-native-worklets/jest/resolver");
 
-// Gesture handler's jestSetup mocks its source files, not its compiled ones.
-function selectGestureHandlerSource(manifest) {
-  return manifest.name === "react-native-gesture-handler"
+// These resolve to their source, as in Metro. Gesture handler's jestSetup mocks
+// source files, and the bottom sheet's compiled worklets capture whole modules.
+const SOURCE_PACKAGES = [
+  "@gorhom/bottom-sheet",
+  "react-native-gesture-handler",
+];
+
+function selectSourceEntry(manifest) {
+  return SOURCE_PACKAGES.includes(manifest.name)
     ? { ...manifest, main: manifest["react-native"] }
     : manifest;
 }
@@ -15,7 +21,7 @@ module.exports = function resolveModule(request, options) {
       resolveReactNative(workletsRequest, {
         ...workletsOptions,
         defaultResolver: options.defaultResolver,
-        packageFilter: selectGestureHandlerSource,
+        packageFilter: selectSourceEntry,
       }),
   });
 };

@@ -1,7 +1,11 @@
+import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+
+// A sheet's closing animation takes most of the default timeout of 1 second.
+configure({ asyncUtilTimeout: 5000 });
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
@@ -25,6 +29,34 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+// A bottom sheet opens and closes only after it is measured, and Jest emits no
+// layout events. This supplies the measurements; the sheet itself is real.
+jest.mock("@gorhom/bottom-sheet/src/hooks/useAnimatedLayout", () => {
+  const { useLayoutEffect } = require("react");
+  const { useAnimatedLayout } = jest.requireActual(
+    "@gorhom/bottom-sheet/src/hooks/useAnimatedLayout",
+  );
+  return {
+    useAnimatedLayout(...parameters) {
+      const layout = useAnimatedLayout(...parameters);
+      useLayoutEffect(() => {
+        layout.set({
+          ...layout.get(),
+          containerHeight: 844,
+          handleHeight: 24,
+          contentHeight: 400,
+        });
+      }, [layout]);
+      return layout;
+    },
+  };
+});
+
+// The test renderer has no native view tags, which a sheet's scroll view needs.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
+  findNodeHandle: () => 1,
+}));
 
 jest.mock("expo-crypto", () => ({
   randomUUID: () => require("node:crypto").randomUUID(),

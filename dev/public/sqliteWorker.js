@@ -1,5 +1,5 @@
 // Runs SQLite over the origin private file system for openWasmDatabase.js.
-// eslint-disable-next-line import/no-unresolved -- scripts/copySqliteWasm.js creates this file.
+
 import initializeSqlite from "./sqlite/sqlite3.mjs";
 
 const RETRY_INTERVAL_MS = 100;

@@ -6,7 +6,9 @@ export const test = baseTest.extend({
   browserErrors: [
     async ({ page }, runTest) => {
       const errors = [];
-      page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+      page.on("pageerror", (error) =>
+        errors.push(error.stack ?? error.message),
+      );
       page.on("console", (message) => {
         if (message.type() === "error") {
           errors.push(message.text());

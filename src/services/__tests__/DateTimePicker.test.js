@@ -49,7 +49,12 @@ describe("on iOS", () => {
   test("reports a change and stays open", () => {
     const { onChange, onClose } = renderPicker();
 
-    fireEvent(screen.getByLabelText("Due date"), "valueChange", {}, PICKED_DATE);
+    fireEvent(
+      screen.getByLabelText("Due date"),
+      "valueChange",
+      {},
+      PICKED_DATE,
+    );
 
     expect(onChange).toHaveBeenCalledWith(PICKED_DATE);
     expect(onClose).not.toHaveBeenCalled();

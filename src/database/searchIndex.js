@@ -42,7 +42,9 @@ export async function updateItemIndex(transaction, previous, next) {
 /** Merges each index into one segment, which erases the deleted entries' terms. */
 export async function optimizeSearchIndex(transaction) {
   for (const table of SEARCH_TABLES) {
-    await transaction.run(`INSERT INTO ${table} (${table}) VALUES ('optimize')`);
+    await transaction.run(
+      `INSERT INTO ${table} (${table}) VALUES ('optimize')`,
+    );
   }
 }
 

@@ -35,7 +35,7 @@ const SHORT_NUMBER = /^\d{1,4}$/;
 export function tokenize(text) {
   const pattern = isAscii(text) ? ASCII_TOKEN : TOKEN;
   const tokens = [];
-  for (let match; (match = pattern.exec(text)); ) {
+  for (let match; (match = pattern.exec(text));) {
     const term = normalizeTerm(match[0]);
     if (term === "") continue;
     const type = getTokenType(match);
@@ -52,7 +52,7 @@ function getTokenType(match) {
 /** Returns a token for each punctuation mark, which `tokenize` skips. */
 export function tokenizePunctuation(text) {
   const tokens = [];
-  for (let match; (match = PUNCTUATION.exec(text)); ) {
+  for (let match; (match = PUNCTUATION.exec(text));) {
     const start = match.index;
     const end = PUNCTUATION.lastIndex;
     // An ellipsis folds to three full stops.

@@ -33,21 +33,22 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // A bottom sheet opens and closes only after it is measured, and Jest emits no
 // layout events. This supplies the measurements; the sheet itself is real.
 jest.mock("@gorhom/bottom-sheet/src/hooks/useAnimatedLayout", () => {
-  const { useLayoutEffect } = require("react");
+  const { useState } = require("react");
   const { useAnimatedLayout } = jest.requireActual(
     "@gorhom/bottom-sheet/src/hooks/useAnimatedLayout",
   );
   return {
     useAnimatedLayout(...parameters) {
       const layout = useAnimatedLayout(...parameters);
-      useLayoutEffect(() => {
+      // Set during the first render, so that an immediate dismissal works.
+      useState(() => {
         layout.set({
           ...layout.get(),
           containerHeight: 844,
           handleHeight: 24,
           contentHeight: 400,
         });
-      }, [layout]);
+      });
       return layout;
     },
   };

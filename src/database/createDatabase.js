@@ -1,0 +1,78 @@
+/**
+ * Wraps one SQLite connection. Reads and writes share a FIFO queue, so a read
+ * never observes an uncommitted write.
+ *
+ * `read` and `write` pass their callback a transaction, which is the first
+ * parameter of every repository function.
+ */
+export function createDatabase(connection, { createId, getNow = Date.now }) {
+  const subscriptions = new Set();
+  let queueTail = Promise.resolve();
+
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    // The caller receives the rejection through `result`; the queue continues.
+    queueTail = result.catch(() => {});
+    return result;
+  }
+
+  function createReadTransaction() {
+    return {
+      now: getNow(),
+      getAll: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
+      getFirst: (sql, parameters = []) =>
+        connection.getFirstAsync(sql, parameters),
+    };
+  }
+
+  function notifySubscribers(changedTables) {
+    for (const { tables, listener } of [...subscriptions]) {
+      if (tables.some((table) => changedTables.has(table))) listener();
+    }
+  }
+
+  async function runWriteTransaction(callback) {
+    const changedTables = new Set();
+    const result = await runInTransaction(connection, () =>
+      callback({
+        ...createReadTransaction(),
+        createId,
+        run: (sql, parameters = []) => connection.runAsync(sql, parameters),
+        markChanged: (table) => changedTables.add(table),
+      }),
+    );
+    notifySubscribers(changedTables);
+    return result;
+  }
+
+  return {
+    read: (callback) => enqueueTask(() => callback(createReadTransaction())),
+    write: (callback) => enqueueTask(() => runWriteTransaction(callback)),
+
+    /** Calls `listener` after each commit that changes one of `tables`. */
+    subscribe(tables, listener) {
+      const subscription = { tables, listener };
+      subscriptions.add(subscription);
+      return () => subscriptions.delete(subscription);
+    },
+
+    /** Moves the write-ahead log into the database file and empties the log. */
+    truncateLog: () =>
+      enqueueTask(() =>
+        connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"),
+      ),
+  };
+}
+
+export async function runInTransaction(connection, callback) {
+  await connection.execAsync("BEGIN IMMEDIATE");
+  try {
+    const result = await callback();
+    await connection.execAsync("COMMIT");
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself on SQLITE_FULL, and ROLLBACK then rejects.
+    await connection.execAsync("ROLLBACK").catch(() => {});
+    throw error;
+  }
+}

@@ -1,0 +1,30 @@
+import { createNote } from "./noteRepository";
+
+/** Returns `{ noteId, body, source }`, or null when the field is empty. */
+export function getDraft(transaction) {
+  return transaction.getFirst("SELECT noteId, body, source FROM draft");
+}
+
+/** Stores the Capture field at any length. The first call allocates `noteId`. */
+export async function saveDraft(transaction, { body, source }) {
+  if (body === "") {
+    await transaction.run("DELETE FROM draft");
+    return;
+  }
+  await transaction.run(
+    `INSERT INTO draft (id, noteId, body, source) VALUES (1, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET body = excluded.body, source = excluded.source`,
+    [transaction.createId(), body, source],
+  );
+}
+
+/** Creates the note and clears the draft in one transaction. */
+export async function saveDraftAsNote(transaction, { body, source }) {
+  const draft = await getDraft(transaction);
+  await transaction.run("DELETE FROM draft");
+  return createNote(transaction, {
+    id: draft?.noteId,
+    body: body.trim(),
+    source,
+  });
+}

@@ -1,0 +1,114 @@
+import { SEARCH_SCHEMA } from "./searchSchema";
+
+// Instants are UTC milliseconds and dates are YYYY-MM-DD strings. `sortKey` is
+// `createdAt`, incremented on collision, and is the row's id in the search index.
+// Synced tables have no foreign keys, because records arrive in any order.
+const SYNCED_COLUMNS = `
+  sortKey INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced'))`;
+
+const NOTES = `
+  CREATE TABLE notes (
+    ${SYNCED_COLUMNS},
+    source TEXT NOT NULL CHECK (source IN ('typed', 'dictated')),
+    tags TEXT NOT NULL,
+    deletedAt INTEGER,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX deletedNotes ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
+
+  CREATE TABLE draft (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    noteId TEXT NOT NULL,
+    source TEXT NOT NULL,
+    body TEXT NOT NULL
+  );`;
+
+const ITEMS = `
+  CREATE TABLE items (
+    ${SYNCED_COLUMNS},
+    noteId TEXT,
+    deletedNoteId TEXT,
+    kind TEXT NOT NULL CHECK (kind IN ('task', 'event')),
+    title TEXT NOT NULL,
+    dueDate TEXT,
+    "start" INTEGER,
+    "end" INTEGER,
+    energyCost TEXT NOT NULL CHECK (energyCost IN ('low', 'medium', 'high')),
+    status TEXT NOT NULL CHECK (status IN ('open', 'done', 'snoozed')),
+    snoozedUntil TEXT,
+    completedAt INTEGER,
+    manualOrder INTEGER NOT NULL
+  );
+  CREATE INDEX itemsByNote ON items (noteId) WHERE noteId IS NOT NULL;
+  CREATE INDEX itemsByDeletedNote ON items (deletedNoteId)
+    WHERE deletedNoteId IS NOT NULL;
+  CREATE INDEX unfinishedTasks ON items (manualOrder)
+    WHERE kind = 'task' AND status != 'done';`;
+
+const CANVASES = `
+  CREATE TABLE canvases (
+    ${SYNCED_COLUMNS},
+    title TEXT NOT NULL,
+    template TEXT NOT NULL
+      CHECK (template IN ('blank', 'explore', 'compare', 'plan'))
+  );
+
+  CREATE TABLE canvasNodes (
+    ${SYNCED_COLUMNS},
+    canvasId TEXT NOT NULL,
+    noteId TEXT,
+    label TEXT,
+    x REAL NOT NULL,
+    y REAL NOT NULL,
+    width REAL NOT NULL,
+    text TEXT
+  );
+  CREATE INDEX nodesByCanvas ON canvasNodes (canvasId);
+
+  CREATE TABLE canvasLinks (
+    ${SYNCED_COLUMNS},
+    canvasId TEXT NOT NULL,
+    fromNodeId TEXT NOT NULL,
+    toNodeId TEXT NOT NULL,
+    relation TEXT NOT NULL
+      CHECK (relation IN ('supports', 'leadsTo', 'questions', 'pushesAgainst'))
+  );
+  CREATE INDEX linksByCanvas ON canvasLinks (canvasId);`;
+
+const TOMBSTONES = `
+  CREATE TABLE tombstones (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncState TEXT NOT NULL,
+    PRIMARY KEY (type, id)
+  ) WITHOUT ROWID;`;
+
+const SETTINGS = `
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    textSize TEXT NOT NULL DEFAULT 'standard',
+    theme TEXT NOT NULL DEFAULT 'system',
+    highContrast INTEGER NOT NULL DEFAULT 0,
+    reduceMotion INTEGER NOT NULL DEFAULT 0,
+    lowStimulation INTEGER NOT NULL DEFAULT 0,
+    energyLevel INTEGER NOT NULL DEFAULT 3 CHECK (energyLevel BETWEEN 1 AND 5),
+    syncEnabled INTEGER NOT NULL DEFAULT 0,
+    calendarId TEXT,
+    addItemsToCalendar INTEGER NOT NULL DEFAULT 0,
+    aiEnabled INTEGER NOT NULL DEFAULT 1
+  );
+  INSERT INTO settings (id) VALUES (1);`;
+
+export const INITIAL_SCHEMA = [
+  NOTES,
+  ITEMS,
+  CANVASES,
+  TOMBSTONES,
+  SETTINGS,
+  SEARCH_SCHEMA,
+].join("\n");

@@ -1,0 +1,44 @@
+import { getBodyError } from "../domain/note";
+import { getTagCountError, getTagError, normalizeTag } from "../domain/tags";
+import { assertValid } from "../domain/ValidationError";
+import { NOTE } from "./entities";
+import {
+  getRecord,
+  insertRecord,
+  requireRecord,
+  updateRecord,
+} from "./records";
+
+export function getNote(transaction, noteId) {
+  return getRecord(transaction, NOTE, noteId);
+}
+
+export function createNote(transaction, fields) {
+  assertValid(getBodyError(fields.body));
+  return insertRecord(transaction, NOTE, {
+    source: "typed",
+    tags: [],
+    deletedAt: null,
+    ...fields,
+  });
+}
+
+export function updateNoteBody(transaction, noteId, body) {
+  assertValid(getBodyError(body));
+  return updateRecord(transaction, NOTE, noteId, { body });
+}
+
+export async function addNoteTag(transaction, noteId, input) {
+  const tag = normalizeTag(input);
+  assertValid(getTagError(tag));
+  const note = await requireRecord(transaction, NOTE, noteId);
+  const tags = [...new Set([...note.tags, tag])];
+  assertValid(getTagCountError(tags));
+  return updateRecord(transaction, NOTE, noteId, { tags });
+}
+
+export async function removeNoteTag(transaction, noteId, tag) {
+  const note = await requireRecord(transaction, NOTE, noteId);
+  const tags = note.tags.filter((noteTag) => noteTag !== tag);
+  return updateRecord(transaction, NOTE, noteId, { tags });
+}

@@ -1,0 +1,131 @@
+// The write path of every synced entity: the row, its search index entry, its
+// `updatedAt`, its sync state and its tombstone change together.
+
+export class RecordNotFoundError extends Error {
+  constructor(entity, id) {
+    super(`No ${entity.type} has id ${id}`);
+    this.name = "RecordNotFoundError";
+  }
+}
+
+export function parseRow(entity, row) {
+  for (const field of entity.jsonFields) row[field] = JSON.parse(row[field]);
+  return row;
+}
+
+/** `clauses` is the SQL that follows `FROM table`. */
+export async function listRecords(transaction, entity, clauses, parameters) {
+  const rows = await transaction.getAll(
+    `SELECT * FROM ${entity.table} ${clauses}`,
+    parameters,
+  );
+  return rows.map((row) => parseRow(entity, row));
+}
+
+export async function getRecord(transaction, entity, id) {
+  const [record] = await listRecords(transaction, entity, "WHERE id = ?", [id]);
+  return record ?? null;
+}
+
+export async function requireRecord(transaction, entity, id) {
+  const record = await getRecord(transaction, entity, id);
+  if (!record) throw new RecordNotFoundError(entity, id);
+  return record;
+}
+
+/** Creates a record. Passing a deleted record as `fields` restores it. */
+export async function insertRecord(transaction, entity, fields) {
+  const id = fields.id ?? transaction.createId();
+  const tombstone = await transaction.getFirst(
+    "DELETE FROM tombstones WHERE type = ? AND id = ? RETURNING updatedAt",
+    [entity.type, id],
+  );
+  const version = await createVersion(transaction, tombstone);
+  const record = { createdAt: transaction.now, ...fields, id, ...version };
+  return storeRecord(transaction, entity, null, record);
+}
+
+/** Applies `changes`. Writes nothing when they equal the stored values. */
+export async function updateRecord(transaction, entity, id, changes) {
+  const previous = await requireRecord(transaction, entity, id);
+  const hasChanges = Object.entries(changes).some(
+    ([field, value]) =>
+      JSON.stringify(value) !== JSON.stringify(previous[field]),
+  );
+  if (!hasChanges) return previous;
+  const version = await createVersion(transaction, previous);
+  const record = { ...previous, ...changes, ...version };
+  return storeRecord(transaction, entity, previous, record);
+}
+
+/**
+ * Replaces a record with a tombstone and returns the record. An automatic
+ * deletion advances `updatedAt` by 1 ms only, so that any later change by the
+ * user on another device wins over it.
+ */
+export async function deleteRecord(
+  transaction,
+  entity,
+  id,
+  { isAutomatic = false } = {},
+) {
+  const previous = await requireRecord(transaction, entity, id);
+  const version = await createVersion(transaction, previous);
+  const updatedAt = isAutomatic ? previous.updatedAt + 1 : version.updatedAt;
+  await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
+  await entity.updateIndex?.(transaction, previous, null);
+  await transaction.run(
+    "INSERT INTO tombstones (type, id, updatedAt, syncState) VALUES (?, ?, ?, ?)",
+    [entity.type, id, updatedAt, version.syncState],
+  );
+  transaction.markChanged(entity.table);
+  return previous;
+}
+
+async function createVersion(transaction, previous) {
+  const { syncEnabled } = await transaction.getFirst(
+    "SELECT syncEnabled FROM settings",
+  );
+  return {
+    updatedAt: Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0),
+    syncState: syncEnabled ? "pending" : "local",
+  };
+}
+
+/** Writes `record` as given, over `previous` (null for a new record). */
+export async function storeRecord(transaction, entity, previous, record) {
+  const sortKey =
+    previous?.sortKey ??
+    (await allocateSortKey(transaction, entity, record.createdAt));
+  const storedRecord = { ...record, sortKey };
+  const columns = [
+    ...["sortKey", "id", "createdAt", "updatedAt", "syncState"],
+    ...entity.fields,
+  ];
+  await transaction.run(
+    `${previous ? "REPLACE" : "INSERT"} INTO ${entity.table}
+     ("${columns.join('", "')}") VALUES (${columns.map(() => "?").join(", ")})`,
+    columns.map((column) =>
+      entity.jsonFields.includes(column)
+        ? JSON.stringify(storedRecord[column])
+        : storedRecord[column],
+    ),
+  );
+  await entity.updateIndex?.(transaction, previous, storedRecord);
+  transaction.markChanged(entity.table);
+  return storedRecord;
+}
+
+/** Returns the lowest unused `sortKey` that is at least `createdAt`. */
+async function allocateSortKey(transaction, { table }, createdAt) {
+  const { sortKey } = await transaction.getFirst(
+    `WITH RECURSIVE candidates (sortKey) AS (
+       SELECT CAST(? AS INTEGER)
+       UNION ALL
+       SELECT candidates.sortKey + 1 FROM candidates JOIN ${table} USING (sortKey)
+     )
+     SELECT max(sortKey) AS sortKey FROM candidates`,
+    [createdAt],
+  );
+  return sortKey;
+}

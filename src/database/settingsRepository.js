@@ -1,0 +1,24 @@
+const BOOLEAN_FIELDS = [
+  "highContrast",
+  "reduceMotion",
+  "lowStimulation",
+  "syncEnabled",
+  "addItemsToCalendar",
+  "aiEnabled",
+];
+
+export async function getSettings(transaction) {
+  const settings = await transaction.getFirst("SELECT * FROM settings");
+  for (const field of BOOLEAN_FIELDS) settings[field] = settings[field] === 1;
+  return settings;
+}
+
+/** The keys of `changes` are column names from code, never user input. */
+export async function updateSettings(transaction, changes) {
+  for (const [field, value] of Object.entries(changes)) {
+    await transaction.run(`UPDATE settings SET ${field} = ?`, [
+      BOOLEAN_FIELDS.includes(field) ? Number(value) : value,
+    ]);
+  }
+  transaction.markChanged("settings");
+}

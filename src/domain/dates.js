@@ -1,0 +1,20 @@
+import { addDays } from "date-fns/addDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+
+// A date key is a YYYY-MM-DD string: a calendar day with no time or zone.
+// Date keys compare correctly with < and >.
+
+/** Returns the local calendar day of `instant` (a Date or milliseconds). */
+export function toDateKey(instant) {
+  return formatISO(instant, { representation: "date" });
+}
+
+/** Returns the local start of the day `dateKey`. */
+export function parseDateKey(dateKey) {
+  return parseISO(dateKey);
+}
+
+export function addDaysToKey(dateKey, dayCount) {
+  return toDateKey(addDays(parseDateKey(dateKey), dayCount));
+}

@@ -1,0 +1,48 @@
+export const MIN_ENERGY_LEVEL = 1;
+export const MAX_ENERGY_LEVEL = 5;
+
+const RULE_BY_LEVEL = {
+  1: { maxTaskCount: 1, allowedCosts: ["low"] },
+  2: { maxTaskCount: 2, allowedCosts: ["low"] },
+  3: { maxTaskCount: 4, allowedCosts: ["low", "medium"] },
+  4: { maxTaskCount: 7, allowedCosts: ["low", "medium", "high"] },
+  5: { maxTaskCount: Infinity, allowedCosts: ["low", "medium", "high"] },
+};
+
+/** A snooze ends at the start of `snoozedUntil`; nothing is written then. */
+export function isSnoozed(task, today) {
+  return task.status === "snoozed" && task.snoozedUntil > today;
+}
+
+export function isTodayCandidate(task, today) {
+  if (task.status === "done" || isSnoozed(task, today)) return false;
+  const hasEndedSnooze = task.status === "snoozed";
+  return hasEndedSnooze || task.dueDate === null || task.dueDate <= today;
+}
+
+/** Orders by due date, which puts overdue tasks first and undated ones last. */
+export function compareTasks(left, right) {
+  if (left.dueDate === right.dueDate) {
+    return left.manualOrder - right.manualOrder;
+  }
+  if (left.dueDate === null) return 1;
+  if (right.dueDate === null) return -1;
+  return left.dueDate < right.dueDate ? -1 : 1;
+}
+
+/** Splits today's candidates among `tasks` into the visible and the hidden. */
+export function applyEnergyRule(tasks, energyLevel, today) {
+  const { maxTaskCount, allowedCosts } = RULE_BY_LEVEL[energyLevel];
+  const candidates = tasks
+    .filter((task) => isTodayCandidate(task, today))
+    .sort(compareTasks);
+  const visibleTasks = [];
+  const hiddenTasks = [];
+  for (const task of candidates) {
+    const isVisible =
+      visibleTasks.length < maxTaskCount &&
+      allowedCosts.includes(task.energyCost);
+    (isVisible ? visibleTasks : hiddenTasks).push(task);
+  }
+  return { visibleTasks, hiddenTasks };
+}

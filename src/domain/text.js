@@ -1,0 +1,41 @@
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
+// A flag, or a code point with its marks, skin tone, tags and joined emoji.
+// Hermes has no Intl.Segmenter.
+const GRAPHEME =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
+
+/** Counts Unicode code points, the unit of every length limit. */
+export function countCharacters(text) {
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+}
+
+export function isBlank(text) {
+  return !/\S/.test(text);
+}
+
+/** Cuts `text` to at most `maxLength` characters, between graphemes. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  let result = "";
+  let characterCount = 0;
+  for (const [grapheme] of text.matchAll(GRAPHEME)) {
+    characterCount += countCharacters(grapheme);
+    if (characterCount > maxLength) break;
+    result += grapheme;
+  }
+  return result;
+}
+
+/** Returns the first line that is not blank, trimmed. */
+export function getFirstLine(text) {
+  return text.match(/\S.*/)?.[0].trimEnd() ?? "";
+}
+
+/** Returns a message when `text` exceeds `maxLength`, otherwise null. */
+export function getLengthError(text, maxLength) {
+  if (text.length <= maxLength) return null;
+  const characterCount = countCharacters(text);
+  if (characterCount <= maxLength) return null;
+  return `That is ${characterCount.toLocaleString("en")} characters, and the limit is ${maxLength.toLocaleString("en")}.`;
+}

@@ -1,0 +1,11 @@
+import { randomUUID } from "node:crypto";
+import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
+import { initializeDatabase } from "../src/database/initializeDatabase";
+
+/** Opens a migrated in-memory database. `getNow` replaces its clock. */
+export async function createTestDatabase({ getNow, connection } = {}) {
+  return initializeDatabase(connection ?? (await openNodeDatabase()), {
+    createId: randomUUID,
+    getNow,
+  });
+}

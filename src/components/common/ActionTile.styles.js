@@ -1,0 +1,15 @@
+export function createStyles({ space, surface, shouldStack }) {
+  return {
+    tile: {
+      ...surface,
+      flexGrow: 1,
+      flexDirection: shouldStack ? "row" : "column",
+      alignItems: "center",
+      justifyContent: shouldStack ? "center" : "flex-start",
+      gap: shouldStack ? space.md : space.xs,
+      paddingHorizontal: space.xs,
+      paddingVertical: space.md,
+    },
+    label: { flexShrink: 1, textAlign: "center" },
+  };
+}

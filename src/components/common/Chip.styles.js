@@ -1,0 +1,31 @@
+export function createStyles({
+  colors,
+  space,
+  radius,
+  targetSize,
+  controlOutline,
+}) {
+  return {
+    target: {
+      minWidth: targetSize,
+      maxWidth: "100%",
+      paddingVertical: space.xs,
+    },
+    pill: {
+      ...controlOutline,
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: 6,
+      minHeight: 36,
+      paddingHorizontal: 14,
+      paddingVertical: space.xs,
+      borderRadius: radius.composer,
+    },
+    neutral: { backgroundColor: colors.surfaceMuted },
+    accent: { backgroundColor: colors.accentContainer },
+    danger: { backgroundColor: colors.dangerContainer },
+    selected: { backgroundColor: colors.primary },
+    label: { flexShrink: 1 },
+  };
+}

@@ -1,0 +1,28 @@
+import { Component } from "react";
+import { removeSheet } from "../../stores/sheetStore";
+import FailureView from "./FailureView";
+
+/** Replaces a subtree that threw while rendering. The error is not logged, as it may quote a note. */
+export default class ErrorBoundary extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  retryRender = () => {
+    removeSheet();
+    this.setState({ hasFailed: false });
+  };
+
+  render() {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <FailureView
+        title="Something went wrong"
+        message="Your saved notes are safe on this phone. Try again to pick up where you were."
+        onRetry={this.retryRender}
+      />
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "./AppText";
+import SectionLabel from "./SectionLabel";
+import { createStyles } from "./SegmentedControl.styles";
+import Touchable from "./Touchable";
+
+/** `options` maps each value to its label. */
+export default function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View>
+      <SectionLabel title={label} isCompact />
+      <View role="radiogroup" aria-label={label} style={styles.track}>
+        {Object.entries(options).map(([option, optionLabel]) => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, option === value && styles.selected]}
+          >
+            <AppText
+              variant="captionStrong"
+              color={option === value ? "onPrimary" : "text"}
+            >
+              {optionLabel}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}

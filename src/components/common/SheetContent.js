@@ -1,0 +1,45 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { View } from "react-native";
+import { useContentPadding } from "../../hooks/useContentPadding";
+import { closeSheet } from "../../stores/sheetStore";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+import { createStyles } from "./SheetContent.styles";
+
+/** The root of every component that is passed to `openSheet`. */
+export default function SheetContent({ title, subtitle, children }) {
+  const styles = useStyles(createStyles);
+  const padding = useContentPadding();
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={closeSheet}
+        style={[styles.content, padding]}
+      >
+        <View>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              label="Close"
+              icon="x"
+              variant="plain"
+              onPress={closeSheet}
+            />
+          </View>
+          {subtitle ? (
+            <AppText variant="caption" color="textSubtle">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}

@@ -1,0 +1,78 @@
+import BottomSheet, { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
+import { useEffect, useMemo, useRef } from "react";
+import { View } from "react-native";
+import { Easing, ReduceMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { closeSheet } from "../../stores/sheetStore";
+import { useStyles } from "../../theme/useStyles";
+import { useTheme } from "../../theme/useTheme";
+import { createStyles } from "./SheetFrame.styles";
+
+function SheetBackdrop(props) {
+  // `SheetContent` has the Close button that screen readers use.
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      onPress={closeSheet}
+    />
+  );
+}
+
+function SheetBackground({ style }) {
+  const styles = useStyles(createStyles);
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+/** The sliding surface, as tall as its content. It closes when `isOpen` ends. */
+export default function SheetFrame({ isOpen, children }) {
+  const { isMotionReduced, motionDurationMs, space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const sheetRef = useRef(null);
+  const animationConfigs = useMemo(
+    () => ({ duration: motionDurationMs, easing: Easing.out(Easing.cubic) }),
+    [motionDurationMs],
+  );
+
+  useHardwareBack(isOpen, closeSheet);
+  useEffect(() => {
+    if (!isOpen) sheetRef.current.forceClose();
+  }, [isOpen]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={animationConfigs}
+      overrideReduceMotion={
+        isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never
+      }
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      enableOverDrag={false}
+      enablePanDownToClose
+      topInset={top + space.md}
+      onClose={isOpen ? closeSheet : undefined}
+    >
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,20 @@
+export function createStyles({ colors, space, radius, controlOutline }) {
+  return {
+    background: {
+      ...controlOutline,
+      borderBottomWidth: 0,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.background,
+      pointerEvents: "none",
+    },
+    handle: { alignItems: "center", paddingTop: 10, paddingBottom: space.xs },
+    handleBar: {
+      width: 40,
+      height: 5,
+      borderRadius: radius.full,
+      backgroundColor: colors.borderStrong,
+      opacity: 0.5,
+    },
+  };
+}

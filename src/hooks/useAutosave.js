@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { useAppStateChange } from "./useAppStateChange";
+import { useServices } from "./useServices";
+
+/**
+ * Runs `saveValue(transaction, value)` with the latest scheduled value: at most
+ * `delayMs` after it was scheduled, and at once when the app state changes or
+ * the component unmounts. A value that failed is retried by the next `flush`;
+ * if that was the last flush, it goes to `onUnmountError(error, value)`.
+ * `saveValue` and `onUnmountError` need a stable identity.
+ */
+export function useAutosave(saveValue, { delayMs, onUnmountError }) {
+  const { database } = useServices();
+  const [error, setError] = useState(null);
+  const unsaved = useRef(null);
+  const timer = useRef(null);
+
+  const flush = useCallback(
+    async (onError) => {
+      clearTimeout(timer.current);
+      timer.current = null;
+      const entry = unsaved.current;
+      if (!entry) return;
+      try {
+        await database.write((transaction) =>
+          saveValue(transaction, entry.value),
+        );
+        if (unsaved.current === entry) unsaved.current = null;
+        setError(null);
+      } catch (saveError) {
+        setError(saveError);
+        onError?.(saveError, entry.value);
+      }
+    },
+    [database, saveValue],
+  );
+
+  const scheduleSave = useCallback(
+    (value) => {
+      unsaved.current = { value };
+      timer.current ??= setTimeout(() => flush(), delayMs);
+    },
+    [flush, delayMs],
+  );
+
+  const discard = useCallback(() => {
+    unsaved.current = null;
+    setError(null);
+  }, []);
+
+  useAppStateChange(() => flush());
+  useEffect(() => () => void flush(onUnmountError), [flush, onUnmountError]);
+
+  return { scheduleSave, flush: () => flush(), discard, error };
+}

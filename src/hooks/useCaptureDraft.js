@@ -1,0 +1,71 @@
+import { useEffect, useState } from "react";
+import { saveDraft, saveDraftAsNote } from "../database/draftRepository";
+import { MAX_BODY_LENGTH } from "../domain/note";
+import { getLengthError, isBlank } from "../domain/text";
+import { EMPTY_DRAFT, useDraftStore } from "../stores/draftStore";
+import { describeWriteError } from "../utils/describeWriteError";
+import { useAutosave } from "./useAutosave";
+import { useServices } from "./useServices";
+import { useSingleFlight } from "./useSingleFlight";
+
+function setDraftBody(body) {
+  useDraftStore.setState(body === "" ? EMPTY_DRAFT : { body });
+}
+
+/** Clears `savedBody` from the field, keeping what was typed during the write. */
+function removeSavedText(savedBody) {
+  const { body } = useDraftStore.getState();
+  if (body.startsWith(savedBody)) setDraftBody(body.slice(savedBody.length));
+}
+
+function describeDraftError(lengthError, writeError) {
+  if (lengthError)
+    return `${lengthError} Your words are still here. Shorten it to save.`;
+  if (writeError)
+    return `${describeWriteError(writeError)} Your words are still here.`;
+  return null;
+}
+
+/** The Capture field: persists each change, and saves the draft as a note. */
+export function useCaptureDraft({ onSaved }) {
+  const { database } = useServices();
+  const body = useDraftStore((draft) => draft.body);
+  const [saveError, setSaveError] = useState(null);
+  const {
+    scheduleSave,
+    flush,
+    error: draftError,
+  } = useAutosave(saveDraft, { delayMs: 0 });
+  useEffect(() => useDraftStore.subscribe(scheduleSave), [scheduleSave]);
+
+  const saveNote = useSingleFlight(async () => {
+    const draft = useDraftStore.getState();
+    if (isBlank(draft.body)) return;
+    // Queued first, so that no earlier draft is written after the note.
+    flush();
+    try {
+      const note = await database.write((transaction) =>
+        saveDraftAsNote(transaction, draft),
+      );
+      removeSavedText(draft.body);
+      setSaveError(null);
+      onSaved(note);
+    } catch (error) {
+      setSaveError(error);
+    }
+  });
+
+  function changeBody(nextBody) {
+    setSaveError(null);
+    setDraftBody(nextBody);
+  }
+
+  const lengthError = getLengthError(body, MAX_BODY_LENGTH);
+  return {
+    body,
+    changeBody,
+    saveNote,
+    canSave: !isBlank(body) && !lengthError,
+    errorMessage: describeDraftError(lengthError, saveError ?? draftError),
+  };
+}

@@ -1,0 +1,26 @@
+import { Keyboard } from "react-native";
+import { create } from "zustand";
+
+/** The one bottom sheet. `sheet` outlives `isOpen` by the closing animation. */
+export const useSheetStore = create(() => ({ sheet: null, isOpen: false }));
+
+let lastSheetId = 0;
+
+/** Shows `<Component {...props} />` in the sheet, replacing any open one. */
+export function openSheet(Component, props = {}) {
+  Keyboard.dismiss();
+  lastSheetId += 1;
+  useSheetStore.setState({
+    sheet: { id: lastSheetId, Component, props },
+    isOpen: true,
+  });
+}
+
+export function closeSheet() {
+  Keyboard.dismiss();
+  useSheetStore.setState({ isOpen: false });
+}
+
+export function removeSheet() {
+  useSheetStore.setState({ sheet: null, isOpen: false });
+}

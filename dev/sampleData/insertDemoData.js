@@ -1,0 +1,67 @@
+import { addDays } from "date-fns/addDays";
+import { setHours } from "date-fns/setHours";
+import { startOfDay } from "date-fns/startOfDay";
+import { softDeleteNote } from "../../src/database/deletedNoteRepository";
+import { completeTask, createItem } from "../../src/database/itemRepository";
+import { createNote } from "../../src/database/noteRepository";
+import { toDateKey } from "../../src/domain/dates";
+import { DEMO_NOTES } from "./demoNotes";
+
+const HOUR_MS = 3600000;
+
+/** Returns `transaction` with its clock set back by `hourCount`. */
+function backdateTransaction(transaction, hourCount) {
+  return {
+    ...transaction,
+    now: Math.round(transaction.now - hourCount * HOUR_MS),
+  };
+}
+
+async function insertTask(
+  transaction,
+  note,
+  now,
+  { dayOffset, isDone, ...fields },
+) {
+  const task = await createItem(transaction, {
+    kind: "task",
+    noteId: note.id,
+    title: note.body,
+    dueDate:
+      dayOffset === undefined ? null : toDateKey(addDays(now, dayOffset)),
+    ...fields,
+  });
+  if (isDone) await completeTask(transaction, task.id);
+}
+
+function insertEvent(transaction, note, now, { title, dayOffset, hour }) {
+  const start = setHours(startOfDay(addDays(now, dayOffset)), hour).getTime();
+  return createItem(transaction, {
+    kind: "event",
+    noteId: note.id,
+    title,
+    start,
+    end: start + HOUR_MS,
+  });
+}
+
+export async function insertDemoData(transaction) {
+  for (const {
+    hoursAgo,
+    body,
+    tags = [],
+    task,
+    event,
+    deletedHoursAgo,
+  } of DEMO_NOTES) {
+    const pastTransaction = backdateTransaction(transaction, hoursAgo);
+    const note = await createNote(pastTransaction, { body, tags });
+    if (task) await insertTask(pastTransaction, note, transaction.now, task);
+    if (event) await insertEvent(pastTransaction, note, transaction.now, event);
+    if (deletedHoursAgo)
+      await softDeleteNote(
+        backdateTransaction(transaction, deletedHoursAgo),
+        note.id,
+      );
+  }
+}

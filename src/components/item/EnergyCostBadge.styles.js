@@ -1,0 +1,16 @@
+export function createStyles({ colors, typography, iconScale }) {
+  return {
+    container: {
+      height: typography.caption.lineHeight,
+      justifyContent: "center",
+    },
+    bars: { flexDirection: "row", alignItems: "flex-end", gap: 2 },
+    bar: {
+      width: 3 * iconScale,
+      borderRadius: 1,
+      backgroundColor: colors.borderStrong,
+      opacity: 0.3,
+    },
+    filledBar: { backgroundColor: colors.accent, opacity: 1 },
+  };
+}

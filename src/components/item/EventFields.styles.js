@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { container: { gap: space.md } };
+}

@@ -1,0 +1,20 @@
+import { ENERGY_COST_LABELS } from "../../utils/itemText";
+import SegmentedControl from "../common/SegmentedControl";
+import DueDateField from "./DueDateField";
+
+export default function TaskFields({ task, onChange }) {
+  return (
+    <>
+      <DueDateField
+        dueDate={task.dueDate}
+        onChange={(dueDate) => onChange({ dueDate })}
+      />
+      <SegmentedControl
+        label="Energy it takes"
+        options={ENERGY_COST_LABELS}
+        value={task.energyCost}
+        onChange={(energyCost) => onChange({ energyCost })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { getTitleError } from "../../domain/item";
+import TextField from "../common/TextField";
+
+/** An item's title: one paragraph that wraps. */
+export default function TitleField({ title, onChange, ...props }) {
+  return (
+    <TextField
+      label="Title"
+      placeholder="Title"
+      multiline
+      scrollEnabled={false}
+      value={title}
+      error={getTitleError(title)}
+      onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, " "))}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { isBlank } from "../../domain/text";
+import Button from "../common/Button";
+import EmptyState from "../common/EmptyState";
+
+export default function LibraryEmptyState({ filter, onClearTag }) {
+  const navigation = useNavigation();
+  if (filter.tag !== null) {
+    return (
+      <EmptyState
+        title="Nothing found."
+        message={`Only #${filter.tag} was searched.`}
+      >
+        <Button
+          label="Search all tags"
+          variant="secondary"
+          onPress={onClearTag}
+        />
+      </EmptyState>
+    );
+  }
+  if (!isBlank(filter.query)) {
+    return (
+      <EmptyState
+        title="Nothing found."
+        message="Try fewer words, or just the start of one."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      title="No notes yet."
+      message="Everything you capture will be here, ready to search."
+    >
+      <Button
+        label="Capture a thought"
+        icon="edit-3"
+        onPress={() => navigation.navigate("Capture")}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import AppTextInput from "../common/AppTextInput";
+import Icon from "../common/Icon";
+import IconButton from "../common/IconButton";
+import { createStyles } from "./SearchField.styles";
+
+export default function SearchField({
+  value,
+  onChange,
+  placeholder,
+  hasScreenMargin = false,
+}) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.field, hasScreenMargin && styles.screenMargin]}>
+      <Icon name="search" />
+      <AppTextInput
+        role="searchbox"
+        label={placeholder}
+        placeholder={placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={value}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      {value !== "" && (
+        <IconButton
+          label="Clear search"
+          icon="x"
+          variant="plain"
+          onPress={() => onChange("")}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+export function createStyles({ colors, space, radius, surface }) {
+  return {
+    field: {
+      ...surface,
+      flexDirection: "row",
+      alignItems: "center",
+      paddingLeft: space.lg,
+      paddingRight: space.xs,
+      borderColor: colors.borderStrong,
+      borderRadius: radius.full,
+    },
+    screenMargin: { marginHorizontal: space.screen },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 50,
+      paddingLeft: 10,
+      paddingVertical: space.sm,
+    },
+  };
+}

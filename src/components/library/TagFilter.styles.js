@@ -1,0 +1,6 @@
+export function createStyles({ space }) {
+  return {
+    list: { flexGrow: 0, flexShrink: 0, marginTop: space.sm },
+    content: { gap: space.sm, paddingHorizontal: space.screen },
+  };
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { getRemainingDays } from "../../domain/note";
+import { createSnippet } from "../../domain/search/highlight";
+import { useNow } from "../../stores/clockStore";
+import { useStyles } from "../../theme/useStyles";
+import { formatCount } from "../../utils/formatCount";
+import AppText from "../common/AppText";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
+import HighlightedText from "../common/HighlightedText";
+import Touchable from "../common/Touchable";
+import { createStyles } from "./DeletedNoteCard.styles";
+
+export default function DeletedNoteCard({ note, onRestore, onPurge }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const remainingDays = getRemainingDays(note.deletedAt, useNow());
+  return (
+    <View style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate("Note", { noteId: note.id })}
+        style={styles.text}
+      >
+        <HighlightedText
+          segments={createSnippet(note.body, "")}
+          numberOfLines={3}
+        />
+        <AppText variant="caption" color="textSubtle">
+          {remainingDays === 0
+            ? "Last day"
+            : `${formatCount(remainingDays, "day")} left`}
+        </AppText>
+      </Touchable>
+      <ChipRow>
+        <Chip label="Restore" icon="rotate-ccw" onPress={onRestore} />
+        <Chip label="Delete now" tone="danger" onPress={onPurge} />
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import {
+  restoreNote,
+  softDeleteNote,
+} from "../../database/deletedNoteRepository";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+import { openSheet } from "../../stores/sheetStore";
+import { useStyles } from "../../theme/useStyles";
+import ActionTile from "../common/ActionTile";
+import Button from "../common/Button";
+import ButtonRow from "../common/ButtonRow";
+import MakeEventSheet from "../item/MakeEventSheet";
+import MakeTaskSheet from "../item/MakeTaskSheet";
+import { createStyles } from "./NoteActions.styles";
+
+export default function NoteActions({ note }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const runUndoableWrite = useUndoableWrite();
+
+  const deleteNote = useSingleFlight(async () => {
+    const isSaved = await runUndoableWrite({
+      message: "Moved to Recently deleted",
+      write: (transaction) => softDeleteNote(transaction, note.id),
+      undo: (transaction) => restoreNote(transaction, note.id),
+    });
+    if (isSaved) navigation.goBack();
+  });
+
+  return (
+    <View style={styles.container}>
+      <ButtonRow>
+        <ActionTile
+          label="Make task"
+          icon="check-circle"
+          onPress={() => openSheet(MakeTaskSheet, { note })}
+        />
+        <ActionTile
+          label="Make event"
+          icon="calendar"
+          onPress={() => openSheet(MakeEventSheet, { note })}
+        />
+      </ButtonRow>
+      <Button
+        label="Delete"
+        icon="trash-2"
+        variant="dangerLink"
+        onPress={deleteNote}
+        style={styles.deleteButton}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+export function createStyles({ space, surface }) {
+  return {
+    card: {
+      ...surface,
+      gap: 6,
+      marginBottom: space.md,
+      paddingHorizontal: space.lg,
+      paddingVertical: 14,
+    },
+    details: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      columnGap: space.sm,
+    },
+    badgeIcon: { marginRight: -space.xs },
+    tag: { flexShrink: 1 },
+  };
+}

@@ -1,0 +1,88 @@
+import { View } from "react-native";
+import { restoreNote } from "../../database/deletedNoteRepository";
+import { useNoteEditor } from "../../hooks/useNoteEditor";
+import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
+import { useWrite } from "../../hooks/useWrite";
+import { useStyles } from "../../theme/useStyles";
+import { shareText } from "../../utils/shareText";
+import AppTextInput from "../common/AppTextInput";
+import Banner from "../common/Banner";
+import FieldMessage from "../common/FieldMessage";
+import Group from "../common/Group";
+import IconButton from "../common/IconButton";
+import Screen from "../common/Screen";
+import ScreenScrollView from "../common/ScreenScrollView";
+import SectionLabel from "../common/SectionLabel";
+import ItemRow from "../item/ItemRow";
+import NoteActions from "./NoteActions";
+import { createStyles } from "./NoteDetail.styles";
+import NoteTags from "./NoteTags";
+import NoteTimes from "./NoteTimes";
+
+const EMPTIED_MESSAGE =
+  "A note can’t be empty, so its last text is kept. To remove the note, use Delete.";
+
+export default function NoteDetail({ note, items }) {
+  const styles = useStyles(createStyles);
+  const runWrite = useWrite();
+  const editor = useNoteEditor(note);
+  useUnsavedTextGuard(Boolean(editor.errorMessage), editor.discard);
+  const currentNote = editor.isEmptied ? note : { ...note, body: editor.body };
+  const isDeleted = note.deletedAt !== null;
+
+  return (
+    <Screen
+      title="Note"
+      headerActions={
+        <IconButton
+          label="Share"
+          icon="share"
+          onPress={() => shareText(currentNote.body)}
+        />
+      }
+    >
+      <View style={styles.notices}>
+        {isDeleted && (
+          <Banner
+            icon="trash-2"
+            message="This note is in Recently deleted."
+            action={{
+              label: "Restore",
+              onPress: () =>
+                runWrite((transaction) => restoreNote(transaction, note.id)),
+            }}
+          />
+        )}
+        <FieldMessage message={editor.errorMessage} />
+      </View>
+      <ScreenScrollView>
+        <AppTextInput
+          label="Note text"
+          variant="editor"
+          multiline
+          scrollEnabled={false}
+          value={editor.body}
+          onChangeText={editor.changeBody}
+          onBlur={editor.flush}
+          style={styles.input}
+        />
+        {editor.isEmptied && (
+          <FieldMessage message={EMPTIED_MESSAGE} isError={false} />
+        )}
+        <NoteTags note={note} />
+        <NoteTimes note={note} />
+        {items.length > 0 && (
+          <View>
+            <SectionLabel title="In your planner" />
+            <Group>
+              {items.map((item) => (
+                <ItemRow key={item.id} item={item} />
+              ))}
+            </Group>
+          </View>
+        )}
+        {!isDeleted && <NoteActions note={currentNote} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { toDateKey } from "../../domain/dates";
+import { useDateFormat, useToday } from "../../stores/clockStore";
+import { useStyles } from "../../theme/useStyles";
+import { toMidSentence } from "../../utils/dateFormat";
+import AppText from "../common/AppText";
+import { createStyles } from "./NoteTimes.styles";
+
+export default function NoteTimes({ note: { createdAt, updatedAt } }) {
+  const styles = useStyles(createStyles);
+  const today = useToday();
+  const { formatDayAndTime, formatTime } = useDateFormat();
+  const formatInstant = (instant) =>
+    toMidSentence(formatDayAndTime(instant, today));
+  const isSameDay = toDateKey(createdAt) === toDateKey(updatedAt);
+  const updatedText = isSameDay
+    ? formatTime(updatedAt)
+    : formatInstant(updatedAt);
+  return (
+    <AppText variant="caption" color="textSubtle" style={styles.text}>
+      {`Created ${formatInstant(createdAt)} · Updated ${updatedText}`}
+    </AppText>
+  );
+}

@@ -1,0 +1,62 @@
+import { useUpdateSettings } from "../../hooks/useUpdateSettings";
+import { useSettingsStore } from "../../stores/settingsStore";
+import Group from "../common/Group";
+import SegmentedControl from "../common/SegmentedControl";
+import SheetContent from "../common/SheetContent";
+import ToggleRow from "../common/ToggleRow";
+
+const TEXT_SIZES = {
+  standard: "Standard",
+  large: "Large",
+  xlarge: "Extra Large",
+};
+const THEMES = { system: "System", light: "Light", dark: "Dark" };
+const TOGGLES = [
+  {
+    field: "highContrast",
+    title: "High Contrast",
+    subtitle: "Stronger text and outlines",
+  },
+  {
+    field: "reduceMotion",
+    title: "Reduce Motion",
+    subtitle: "No sliding or fading",
+  },
+  {
+    field: "lowStimulation",
+    title: "Low-stimulation",
+    subtitle: "Muted colours, no badges",
+  },
+];
+
+export default function DisplaySheet() {
+  const settings = useSettingsStore();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SheetContent title="Display">
+      <SegmentedControl
+        label="Text size"
+        options={TEXT_SIZES}
+        value={settings.textSize}
+        onChange={(textSize) => updateSettings({ textSize })}
+      />
+      <SegmentedControl
+        label="Theme"
+        options={THEMES}
+        value={settings.theme}
+        onChange={(theme) => updateSettings({ theme })}
+      />
+      <Group>
+        {TOGGLES.map(({ field, title, subtitle }) => (
+          <ToggleRow
+            key={field}
+            title={title}
+            subtitle={subtitle}
+            isOn={settings[field]}
+            onChange={(isOn) => updateSettings({ [field]: isOn })}
+          />
+        ))}
+      </Group>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import SheetHost from "../components/common/SheetHost";
+import ToastHost from "../components/common/ToastHost";
+import AboutScreen from "../screens/AboutScreen";
+import DeletedNotesScreen from "../screens/DeletedNotesScreen";
+import NoteScreen from "../screens/NoteScreen";
+import SettingsScreen from "../screens/SettingsScreen";
+import { useTheme } from "../theme/useTheme";
+import TabNavigator from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+export default function RootNavigator() {
+  const { colors, isDark, isMotionReduced } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <SheetHost>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? "none" : "default",
+          }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="Note"
+            component={NoteScreen}
+            getId={({ params }) => params.noteId}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </Stack.Navigator>
+      </SheetHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import CaptureScreen from "../screens/CaptureScreen";
+import LibraryScreen from "../screens/LibraryScreen";
+import PlannerScreen from "../screens/PlannerScreen";
+import TabBar from "./TabBar";
+
+const Tab = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen
+        name="Capture"
+        component={CaptureScreen}
+        options={{ iconName: "edit-3" }}
+      />
+      <Tab.Screen
+        name="Planner"
+        component={PlannerScreen}
+        options={{ iconName: "sun" }}
+      />
+      <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={{ iconName: "book-open" }}
+      />
+    </Tab.Navigator>
+  );
+}

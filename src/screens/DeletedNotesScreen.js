@@ -1,0 +1,62 @@
+import AppText from "../components/common/AppText";
+import Button from "../components/common/Button";
+import EmptyState from "../components/common/EmptyState";
+import QueryErrorBanner from "../components/common/QueryErrorBanner";
+import Screen from "../components/common/Screen";
+import ScreenList from "../components/common/ScreenList";
+import DeletedNoteCard from "../components/note/DeletedNoteCard";
+import { RETENTION_DAYS } from "../domain/note";
+import { useDeletedNotes } from "../hooks/useDeletedNotes";
+import { useStyles } from "../theme/useStyles";
+import { createStyles } from "./DeletedNotesScreen.styles";
+
+const RETENTION_MESSAGE = `Deleted notes wait here for ${RETENTION_DAYS} days, in case you want them back.`;
+
+export default function DeletedNotesScreen() {
+  const styles = useStyles(createStyles);
+  const { query, restoreDeletedNote, confirmPurge } = useDeletedNotes();
+  const notes = query.data ?? [];
+
+  return (
+    <Screen title="Recently deleted">
+      <ScreenList
+        rows={notes.map((note) => ({ type: "note", key: note.id, note }))}
+        renderRow={({ note }) => (
+          <DeletedNoteCard
+            note={note}
+            onRestore={() => restoreDeletedNote(note)}
+            onPurge={() => confirmPurge([note])}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <QueryErrorBanner queries={[query]} />
+            {notes.length > 0 && (
+              <AppText
+                variant="caption"
+                color="textSubtle"
+                style={styles.introduction}
+              >
+                {RETENTION_MESSAGE}
+              </AppText>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          query.data && (
+            <EmptyState title="Nothing here." message={RETENTION_MESSAGE} />
+          )
+        }
+        ListFooterComponent={
+          notes.length > 1 ? (
+            <Button
+              label="Delete all for good"
+              variant="dangerLink"
+              onPress={() => confirmPurge(notes)}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import QueryErrorBanner from "../components/common/QueryErrorBanner";
+import Screen from "../components/common/Screen";
+import ScreenList from "../components/common/ScreenList";
+import LibraryEmptyState from "../components/library/LibraryEmptyState";
+import LibraryRow from "../components/library/LibraryRow";
+import LibraryToolbar from "../components/library/LibraryToolbar";
+import SearchField from "../components/library/SearchField";
+import TagFilter from "../components/library/TagFilter";
+import { useLibraryResults } from "../hooks/useLibraryResults";
+import { useScrollReset } from "../hooks/useScrollReset";
+import { useTags } from "../hooks/useTags";
+
+export default function LibraryScreen() {
+  const [query, setQuery] = useState("");
+  const [selectedTag, setSelectedTag] = useState(null);
+  const [sortOrder, setSortOrder] = useState("newest");
+  const tags = useTags();
+  // A tag that its last note has lost no longer filters.
+  const tag = tags.includes(selectedTag) ? selectedTag : null;
+  const library = useLibraryResults({ query, tag, sortOrder });
+  const listRef = useScrollReset(library.shownFilter);
+
+  return (
+    <Screen title="Library" isTab>
+      <SearchField
+        value={query}
+        onChange={setQuery}
+        placeholder="Search everything"
+        hasScreenMargin
+      />
+      <TagFilter tags={tags} selectedTag={tag} onSelect={setSelectedTag} />
+      <ScreenList
+        ref={listRef}
+        rows={library.rows}
+        renderRow={(row) => <LibraryRow row={row} />}
+        onEndReached={library.loadMore}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <>
+            <LibraryToolbar
+              sortOrder={sortOrder}
+              onChangeSortOrder={setSortOrder}
+            />
+            <QueryErrorBanner queries={library.queries} />
+          </>
+        }
+        ListEmptyComponent={
+          library.shownFilter && (
+            <LibraryEmptyState
+              filter={library.shownFilter}
+              onClearTag={() => setSelectedTag(null)}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

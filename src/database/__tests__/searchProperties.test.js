@@ -17,7 +17,22 @@ const WORDS = ["tea", "Team", "steam", "thé", "the", "plan", "planet", "7"];
 const TAGS = ["tea", "home", "homework"];
 const FRAGMENTS = [
   ...["a", "B", "é", "ß", "1", "茶", "绿", "ข้", "한", "👋🏾", "🇳🇴", "½", "…"],
-  ...[" ", "\n", "-", "’", ".", "++", "#", "$", '"', "*", "(", ":", " OR "],
+  ...[
+    " ",
+    "\n",
+    "-",
+    "’",
+    ".",
+    "++",
+    "#",
+    "$",
+    '"',
+    "*",
+    "(",
+    ":",
+    " OR ",
+    "_",
+  ],
   ...["\u0301", "\u200D", "\uE000"],
 ];
 
@@ -123,7 +138,10 @@ test("finds any note by its own text", async () => {
 });
 
 test("highlights every note that a query finds", async () => {
-  const bodies = fc.sample(fc.array(body, { minLength: 1 }), 60);
+  const bodies = fc.sample(
+    fc.array(body, { minLength: 1, size: "medium" }),
+    30,
+  );
   const database = await createDatabaseWithNotes(
     bodies.map((parts) => ({ body: parts.join(" ") })),
   );

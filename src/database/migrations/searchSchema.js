@@ -1,5 +1,6 @@
 // `rowid` is the record's `sortKey`. Both columns hold terms that
 // src/domain/search has normalized, so the tokenizer only splits at spaces.
+// A query seeks in every segment, and the lowest `automerge` keeps them few.
 function defineSearchTable(name) {
   return `
   CREATE VIRTUAL TABLE ${name} USING fts5(
@@ -8,8 +9,9 @@ function defineSearchTable(name) {
     content = '',
     contentless_delete = 1,
     tokenize = 'ascii',
-    prefix = '1 2 3 4'
-  );`;
+    prefix = '1 2 3 4 5 6'
+  );
+  INSERT INTO ${name} (${name}, rank) VALUES ('automerge', 2);`;
 }
 
 // `noteCount` excludes soft-deleted notes. A tag without notes has no row.

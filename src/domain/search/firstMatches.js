@@ -1,39 +1,50 @@
+import { findCandidateStart } from "./candidates";
 import { findMatchRanges } from "./match";
 import { foldText } from "./normalize";
 import { JOINERS } from "./tokenize";
 
-const CHUNK_LENGTH = 200;
+const CHUNK_LENGTH = 160;
 const CHUNK_DELIMITER = /[ 。]/g;
 const JOINER = new RegExp(`[${JOINERS}]`, "g");
 const LEADING_LETTERS = /^[\p{L}\p{N}]*/u;
 
 /**
  * Returns the first match range of `text` and those in at least the next
- * `CHUNK_LENGTH` characters. Tokenizing is slow under an interpreter, so chunks
- * that fail a substring test are skipped.
+ * `CHUNK_LENGTH` characters, without tokenizing the rest.
  */
 export function findFirstMatchRanges(text, parsedQuery) {
-  if (parsedQuery.clauses.length === 0) return [];
-  if (text.length <= CHUNK_LENGTH) return findMatchRanges(text, parsedQuery);
-  const prefixes = parsedQuery.clauses
-    .flat()
-    .map(({ terms }) => terms[0].match(LEADING_LETTERS)[0]);
+  const { phrases, candidatePattern } = parsedQuery;
+  if (phrases.length === 0) return [];
+  if (text.length <= 2 * CHUNK_LENGTH)
+    return findMatchRanges(text, parsedQuery);
 
-  for (let start = 0, end; start < text.length; start = end) {
-    end = findChunkEnd(text, start);
-    const chunk = foldText(text.slice(start, end).replace(JOINER, ""));
-    if (!prefixes.some((prefix) => chunk.includes(prefix))) continue;
-    // A phrase or a snippet that starts in this chunk can end in the next.
-    const chunkPair = text.slice(start, findChunkEnd(text, end));
-    const ranges = findMatchRanges(chunkPair, parsedQuery);
-    if (ranges.length > 0 && start + ranges[0].start < end) {
-      return ranges.map((range) => ({
-        start: start + range.start,
-        end: start + range.end,
-      }));
-    }
+  let start = findCandidateStart(text, candidatePattern, 0);
+  while (start !== -1) {
+    const end = findChunkEnd(text, start);
+    const ranges = canContainMatch(text.slice(start, end), phrases)
+      ? matchChunkPair(text, start, end, parsedQuery)
+      : [];
+    if (ranges.length > 0 && ranges[0].start < end) return ranges;
+    start = findCandidateStart(text, candidatePattern, end);
   }
   return [];
+}
+
+// Every non-ASCII word is a candidate, so such text needs this second filter.
+function canContainMatch(chunk, phrases) {
+  const foldedChunk = foldText(chunk.replace(JOINER, ""));
+  return phrases.some(({ terms }) =>
+    foldedChunk.includes(terms[0].match(LEADING_LETTERS)[0]),
+  );
+}
+
+// A phrase or a snippet that starts in one chunk can end in the next.
+function matchChunkPair(text, start, end, parsedQuery) {
+  const chunkPair = text.slice(start, findChunkEnd(text, end));
+  return findMatchRanges(chunkPair, parsedQuery).map((range) => ({
+    start: start + range.start,
+    end: start + range.end,
+  }));
 }
 
 function findChunkEnd(text, start) {

@@ -1,4 +1,4 @@
-import { countCharacters, truncateText } from "../text";
+import { countCharacters, isBlank, truncateText } from "../text";
 import { findFirstMatchRanges } from "./firstMatches";
 import { findMatchRanges } from "./match";
 import { parseQuery } from "./parseQuery";
@@ -8,6 +8,7 @@ const SNIPPET_LENGTH = 160;
 const VISIBLE_WIDTH = 60;
 const CONTEXT_LENGTH = 20;
 const MAX_WORD_LENGTH = 15;
+const MAX_UNCUT_LENGTH = 1500;
 const ELLIPSIS = "…";
 
 const COLLAPSIBLE_WHITESPACE = /\s{2,}|[^\S ]/g;
@@ -23,17 +24,22 @@ export function highlightText(text, query) {
  * its first match, or its start when there is none. "…" marks omitted text.
  */
 export function createSnippet(body, query) {
-  const text = body.replace(COLLAPSIBLE_WHITESPACE, " ").trim();
-  const ranges = findFirstMatchRanges(text, parseQuery(query));
+  const parsedQuery = parseQuery(query);
+  const { passage, hasTextBefore, hasTextAfter } = findPassage(
+    body,
+    parsedQuery,
+  );
+  const text = passage.replace(COLLAPSIBLE_WHITESPACE, " ").trim();
+  const ranges = findFirstMatchRanges(text, parsedQuery);
   const start = ranges.length > 0 ? findSnippetStart(text, ranges[0]) : 0;
   const end =
     text.length - start > SNIPPET_LENGTH
       ? findBoundary(text, start + SNIPPET_LENGTH)
       : text.length;
 
-  const prefix = start > 0 ? ELLIPSIS : "";
+  const prefix = hasTextBefore || start > 0 ? ELLIPSIS : "";
   const excerpt = text.slice(start, end).trimEnd();
-  const suffix = end < text.length ? ELLIPSIS : "";
+  const suffix = hasTextAfter || end < text.length ? ELLIPSIS : "";
   const excerptRanges = ranges
     .filter((range) => range.start - start < excerpt.length)
     .map((range) => ({
@@ -41,6 +47,26 @@ export function createSnippet(body, query) {
       end: prefix.length + Math.min(range.end - start, excerpt.length),
     }));
   return createSegments(prefix + excerpt + suffix, excerptRanges);
+}
+
+// Collapsing the whitespace of a long body would cost more than the search.
+function findPassage(body, parsedQuery) {
+  if (body.length <= MAX_UNCUT_LENGTH) {
+    return { passage: body, hasTextBefore: false, hasTextAfter: false };
+  }
+  const textStart = body.search(/\S|$/);
+  const [range = { start: textStart, end: textStart }] = findFirstMatchRanges(
+    body,
+    parsedQuery,
+  );
+  const start = body.lastIndexOf(" ", range.start - SNIPPET_LENGTH) + 1;
+  const spaceIndex = body.indexOf(" ", range.end + 2 * SNIPPET_LENGTH);
+  const end = spaceIndex === -1 ? body.length : spaceIndex;
+  return {
+    passage: body.slice(start, end),
+    hasTextBefore: !isBlank(body.slice(0, start)),
+    hasTextAfter: !isBlank(body.slice(end)),
+  };
 }
 
 function findSnippetStart(text, range) {

@@ -1,3 +1,4 @@
+import { findCandidateStart } from "./candidates";
 import { createIndexText, createTokenSequence, joinTerms } from "./document";
 
 // With a space around every term, a phrase match is a substring match.
@@ -13,15 +14,32 @@ export function matchesClauses(texts, clauses) {
   );
 }
 
-/** Returns the sorted, disjoint `{ start, end }` that match any one clause. */
-export function findMatchRanges(text, { clauses, isPunctuation }) {
-  if (clauses.length === 0) return [];
+/** Returns the sorted, disjoint `{ start, end }` that match any one phrase. */
+export function findMatchRanges(text, parsedQuery) {
+  const { phrases, candidatePattern } = parsedQuery;
+  if (phrases.length === 0) return [];
+  // A phrase of several terms can continue beyond its first word.
+  const isWordwise = phrases.every(({ terms }) => terms.length === 1);
+  const ranges = [];
+  let start = findCandidateStart(text, candidatePattern, 0);
+  while (start !== -1) {
+    const spaceIndex = isWordwise ? text.indexOf(" ", start) : -1;
+    const end = spaceIndex === -1 ? text.length : spaceIndex + 1;
+    for (const range of matchTokens(text.slice(start, end), parsedQuery)) {
+      ranges.push({ start: start + range.start, end: start + range.end });
+    }
+    start = findCandidateStart(text, candidatePattern, end);
+  }
+  return mergeRanges(ranges);
+}
+
+function matchTokens(text, { phrases, isPunctuation }) {
   const tokens = createTokenSequence(text, {
     includePunctuation: isPunctuation,
   });
   const termText = ` ${joinTerms(tokens)} `;
   const ranges = [];
-  for (const phrase of clauses.flat()) {
+  for (const phrase of phrases) {
     const substring = toSubstring(phrase);
     let tokenIndex = 0;
     let tokenOffset = 0;
@@ -38,7 +56,7 @@ export function findMatchRanges(text, { clauses, isPunctuation }) {
       offset = termText.indexOf(substring, offset + 1);
     }
   }
-  return mergeRanges(ranges);
+  return ranges;
 }
 
 function mergeRanges(ranges) {

@@ -1,3 +1,4 @@
+import { createCandidatePattern } from "./candidates";
 import {
   APOSTROPHES,
   areAdjacent,
@@ -14,7 +15,7 @@ const NUMBER_SEPARATOR = /^\d[.,:/]\d$/;
 let lastParse = { query: null };
 
 /**
- * Parses typed text, which has no operators, into `{ clauses, isPunctuation }`.
+ * Parses typed text, which has no operators, into `clauses` and derived values.
  * A record matches when every clause does. A clause is an array of alternative
  * phrases `{ terms, isPrefix }`, where `isPrefix` applies to the last term.
  * Punctuation is searched for only when `query` contains nothing else.
@@ -39,7 +40,10 @@ function parseUncached(query) {
     const clause = createClause(query, group);
     clausesByKey.set(JSON.stringify(clause), clause);
   }
-  return { clauses: [...clausesByKey.values()], isPunctuation };
+  const clauses = [...clausesByKey.values()];
+  const phrases = clauses.flat();
+  const candidatePattern = createCandidatePattern(phrases);
+  return { clauses, phrases, candidatePattern, isPunctuation };
 }
 
 function continuesPhrase(query, previous, next) {

@@ -68,6 +68,16 @@ describe("createSnippet", () => {
     );
   });
 
+  test("skips the leading whitespace of a long body", () => {
+    expect(formatSnippet(`${" ".repeat(3000)}kettle`, "")).toBe("kettle");
+  });
+
+  test("finds a late match in a long body without ASCII letters", () => {
+    const snippet = formatSnippet(`${"слово ".repeat(900)}Чайник`, "чай");
+
+    expect(snippet).toBe("…слово слово слово слово [Чайник]");
+  });
+
   test("counts Han characters as double width", () => {
     expect(formatSnippet(`${"天".repeat(40)}绿茶`, "绿茶")).toBe(
       `…${"天".repeat(20)}[绿茶]`,

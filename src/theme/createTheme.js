@@ -35,6 +35,7 @@ export function createTheme(settings, system) {
   return {
     colors,
     isDark,
+    isHighContrast: settings.highContrast,
     isLowStimulation: settings.lowStimulation,
     isMotionReduced,
     motionDurationMs: isMotionReduced ? 0 : MOTION_DURATION_MS,

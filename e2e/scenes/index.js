@@ -1,0 +1,15 @@
+import { CAPTURE_SCENES } from "./captureScenes";
+import { LIBRARY_SCENES } from "./libraryScenes";
+import { PLANNER_SCENES } from "./plannerScenes";
+import { SETTINGS_SCENES } from "./settingsScenes";
+
+/**
+ * Every screen and state, as `{ name, fakeStates, prepare(page) }`. The seed is
+ * "demo" unless `fakeStates` sets another.
+ */
+export const SCENES = [
+  ...CAPTURE_SCENES,
+  ...LIBRARY_SCENES,
+  ...PLANNER_SCENES,
+  ...SETTINGS_SCENES,
+];

@@ -1,0 +1,87 @@
+import { createTestDatabase } from "../../../test/createTestDatabase";
+import { listRows } from "../../../test/fixtures";
+import { NOTE } from "../entities";
+import { createNote, updateNoteBody } from "../noteRepository";
+import { deleteRecord, insertRecord } from "../records";
+import { updateSettings } from "../settingsRepository";
+
+let now;
+let database;
+let note;
+
+const editNote = (body) =>
+  database.write((transaction) => updateNoteBody(transaction, note.id, body));
+const deleteNote = (options) =>
+  database.write((transaction) =>
+    deleteRecord(transaction, NOTE, note.id, options),
+  );
+
+beforeEach(async () => {
+  now = 5000;
+  database = await createTestDatabase({ getNow: () => now });
+  note = await database.write((transaction) =>
+    createNote(transaction, { body: "eggs" }),
+  );
+});
+
+test("updatedAt advances when the clock has moved backwards", async () => {
+  now = 1000;
+
+  expect((await editNote("rice")).updatedAt).toBe(5001);
+});
+
+test("an update without changes keeps updatedAt", async () => {
+  now = 9000;
+
+  expect((await editNote("eggs")).updatedAt).toBe(5000);
+});
+
+test("a change is pending upload once sync is enabled", async () => {
+  await database.write((transaction) =>
+    updateSettings(transaction, { syncEnabled: true }),
+  );
+
+  expect([note.syncState, (await editNote("rice")).syncState]).toEqual([
+    "local",
+    "pending",
+  ]);
+});
+
+test("records created in the same millisecond get successive sort keys", async () => {
+  const secondNote = await database.write((transaction) =>
+    createNote(transaction, { body: "rice" }),
+  );
+
+  expect(secondNote.sortKey).toBe(note.sortKey + 1);
+});
+
+test("deletion leaves a tombstone without content", async () => {
+  now = 9000;
+
+  await deleteNote();
+
+  expect(await listRows(database, "tombstones")).toEqual([
+    { type: "note", id: note.id, updatedAt: 9000, syncState: "local" },
+  ]);
+});
+
+test("an automatic deletion advances updatedAt by one millisecond", async () => {
+  now = 9000;
+
+  await deleteNote({ isAutomatic: true });
+
+  expect(await listRows(database, "tombstones")).toMatchObject([
+    { updatedAt: 5001 },
+  ]);
+});
+
+test("a restored record supersedes its tombstone", async () => {
+  await deleteNote();
+
+  const restoredNote = await database.write((transaction) =>
+    insertRecord(transaction, NOTE, note),
+  );
+
+  expect(restoredNote.updatedAt).toBe(5002);
+  expect(await listRows(database, "tombstones")).toEqual([]);
+});

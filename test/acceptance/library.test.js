@@ -1,0 +1,91 @@
+import { screen } from "@testing-library/react-native";
+import { softDeleteNote } from "../../src/database/deletedNoteRepository";
+import { createNote } from "../../src/database/noteRepository";
+import { createTask, DAY_MS, shiftClock } from "../fixtures";
+import { renderApp } from "../renderApp";
+import {
+  getCheckboxLabels,
+  openTab,
+  pressButton,
+  pressOption,
+  searchLibrary,
+  sortByPosition,
+} from "../userActions";
+
+async function seedNotes(transaction) {
+  await createNote(shiftClock(transaction, -DAY_MS), {
+    body: "water the beans",
+    tags: ["garden"],
+  });
+  await createNote(transaction, {
+    body: "water bill",
+    tags: ["gardening-club"],
+  });
+}
+
+const getNoteTexts = () =>
+  sortByPosition(screen.getAllByText(/^water/)).map((text) =>
+    text.children.join(""),
+  );
+
+test("acceptance 8: a prefix finds a tag and highlights it", async () => {
+  await renderApp({
+    seed: (transaction) =>
+      createNote(transaction, { body: "more sun", tags: ["garden"] }),
+  });
+
+  await searchLibrary("gard");
+
+  expect(screen.getByText("more sun")).toBeOnTheScreen();
+  expect(screen.getByTestId("search-match")).toHaveTextContent("garden");
+});
+
+test("a tag chip narrows the query to that exact tag", async () => {
+  await renderApp({ seed: seedNotes });
+  await searchLibrary("water");
+
+  await pressOption("#garden");
+
+  expect(screen.getByText("water the beans")).toBeOnTheScreen();
+  expect(screen.queryByText("water bill")).toBeNull();
+});
+
+test("notes are grouped by day", async () => {
+  await renderApp({ seed: seedNotes });
+
+  await openTab("Library");
+
+  expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+});
+
+test("the sort button lists the oldest note first", async () => {
+  await renderApp({ seed: seedNotes });
+  await openTab("Library");
+
+  await pressButton("Newest first");
+
+  expect(getNoteTexts()).toEqual(["water the beans", "water bill"]);
+});
+
+test("search finds an item whose note was deleted", async () => {
+  await renderApp({
+    async seed(transaction) {
+      const note = await createNote(transaction, { body: "errands" });
+      await createTask(transaction, "Café booking", { noteId: note.id });
+      await softDeleteNote(transaction, note.id);
+    },
+  });
+
+  await searchLibrary("cafe");
+
+  expect(getCheckboxLabels()).toEqual(["Café booking"]);
+});
+
+test("a query without matches says so", async () => {
+  await renderApp({ seed: seedNotes });
+
+  await searchLibrary('"xylophone OR');
+
+  expect(screen.getByText("Nothing found.")).toBeOnTheScreen();
+});

@@ -1,0 +1,132 @@
+import { screen } from "@testing-library/react-native";
+import { setFakeState } from "../../dev/fakeStates";
+import { createNote } from "../../src/database/noteRepository";
+import { listRows } from "../fixtures";
+import { advanceTime, renderApp, setAppState } from "../renderApp";
+import {
+  openNote,
+  openTab,
+  pickDateTime,
+  pressButton,
+  pressOption,
+  submitSheet,
+  typeText,
+} from "../userActions";
+
+async function renderNote() {
+  const app = await renderApp({
+    async seed(transaction) {
+      await createNote(transaction, { body: "beans", tags: ["garden"] });
+      await createNote(transaction, { body: "buy stamps\nsecond class" });
+    },
+  });
+  await openNote("buy stamps");
+  const getStoredNote = async () => (await listRows(app.database, "notes"))[1];
+  return { ...app, getStoredNote };
+}
+
+test("acceptance 4: a task made from a note appears in Today, linked to it", async () => {
+  const { database, getStoredNote } = await renderNote();
+
+  await pressButton("Make task");
+  await pressOption("Today");
+  await pressOption("Low");
+  await submitSheet("Save");
+  await pressButton("Back");
+  await openTab("Planner");
+
+  expect(screen.getByLabelText("buy stamps, Low · Today")).toBeOnTheScreen();
+  const [task] = await listRows(database, "items");
+  expect(task.noteId).toBe((await getStoredNote()).id);
+});
+
+test("acceptance 6: an end before the start disables Save and shows an error", async () => {
+  await renderNote();
+  await pressButton("Make event");
+
+  await pickDateTime("Ends time", new Date(2027, 0, 11, 8, 0));
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  expect(
+    screen.getByText("The end needs to be after the start."),
+  ).toBeOnTheScreen();
+});
+
+test("an event's end moves with its start", async () => {
+  await renderNote();
+  await pressButton("Make event");
+
+  await pickDateTime("Starts time", new Date(2027, 0, 11, 15, 30));
+
+  expect(screen.getByLabelText("Ends time, 16:30")).toBeOnTheScreen();
+});
+
+test("a title typed in a dismissed sheet is there when it reopens", async () => {
+  await renderNote();
+  await pressButton("Make task");
+  await typeText("Title", "post office run");
+
+  await submitSheet("Close");
+  await pressButton("Make task");
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("post office run");
+});
+
+test.each([
+  ["while typing", () => advanceTime(500)],
+  ["on leaving", () => pressButton("Back")],
+  ["on backgrounding", () => setAppState("background")],
+])("an edit is saved %s", async (_trigger, runTrigger) => {
+  const { getStoredNote } = await renderNote();
+  await typeText("Note text", "buy stamps by 6pm");
+
+  await runTrigger();
+
+  expect((await getStoredNote()).body).toBe("buy stamps by 6pm");
+});
+
+test("a note emptied by backspacing keeps its whole text and says so", async () => {
+  const { getStoredNote } = await renderNote();
+
+  for (const text of ["buy stamps", "buy", "b", ""]) {
+    await typeText("Note text", text);
+    await advanceTime(500);
+  }
+
+  expect((await getStoredNote()).body).toBe("buy stamps\nsecond class");
+  expect(screen.getByText(/its last text is kept/)).toBeOnTheScreen();
+});
+
+test("leaving after a failed save asks first", async () => {
+  await renderNote();
+  setFakeState("database", "full");
+  await typeText("Note text", "buy stamps by 6pm");
+  await advanceTime(500);
+
+  await pressButton("Back");
+  await submitSheet("Keep editing");
+
+  expect(screen.getByLabelText("Note text")).toHaveDisplayValue(
+    "buy stamps by 6pm",
+  );
+});
+
+test("typing a tag suggests an existing one in any case", async () => {
+  const { getStoredNote } = await renderNote();
+  await pressButton("Add a tag");
+
+  await typeText("Tag name", "GAR");
+  await submitSheet("#garden");
+
+  expect((await getStoredNote()).tags).toBe('["garden"]');
+});
+
+test("Undo brings a deleted note back", async () => {
+  await renderNote();
+  await pressButton("Delete");
+  expect(screen.queryByText(/buy stamps/)).toBeNull();
+
+  await pressButton("Undo");
+
+  expect(screen.getByText(/buy stamps/)).toBeOnTheScreen();
+});

@@ -1,0 +1,89 @@
+import { screen } from "@testing-library/react-native";
+import { softDeleteNote } from "../../src/database/deletedNoteRepository";
+import { createNote } from "../../src/database/noteRepository";
+import { PALETTES } from "../../src/theme/palettes";
+import { DAY_MS, listRows, shiftClock } from "../fixtures";
+import { renderApp } from "../renderApp";
+import {
+  openTab,
+  pressButton,
+  pressByRole,
+  pressOption,
+  submitSheet,
+  typeText,
+} from "../userActions";
+
+const LARGE_CONTRAST_STYLE = {
+  fontSize: 28,
+  color: PALETTES.lightHighContrast.text,
+};
+
+async function renderDeletedNote(dayCount) {
+  const app = await renderApp({
+    async seed(transaction) {
+      const past = shiftClock(transaction, -dayCount * DAY_MS);
+      const note = await createNote(past, { body: "spare key" });
+      await softDeleteNote(past, note.id);
+    },
+  });
+  await openTab("Library");
+  await pressButton("Recently deleted");
+  return app;
+}
+
+test("acceptance 11: display settings apply at once and persist", async () => {
+  const { restartApp } = await renderApp();
+
+  await pressButton("Display settings");
+  await pressOption("Extra Large");
+  await pressByRole("switch", /High Contrast/);
+  await submitSheet("Close");
+
+  expect(screen.getByLabelText("New note")).toHaveStyle(LARGE_CONTRAST_STYLE);
+  await restartApp();
+  expect(screen.getByLabelText("New note")).toHaveStyle(LARGE_CONTRAST_STYLE);
+});
+
+test("acceptance 12: a restored note is back in Library and in search", async () => {
+  await renderDeletedNote(2);
+
+  await pressButton("Restore");
+  await pressButton("Back");
+
+  expect(screen.getByText("spare key")).toBeOnTheScreen();
+  await typeText("Search everything", "spa");
+  expect(screen.getByTestId("search-match")).toHaveTextContent("spare");
+});
+
+test("a deleted note shows its remaining days", async () => {
+  await renderDeletedNote(2);
+
+  expect(screen.getByText("28 days left")).toBeOnTheScreen();
+});
+
+test("permanent deletion happens only after confirmation", async () => {
+  const { database } = await renderDeletedNote(2);
+  await pressButton("Delete now");
+  expect(await listRows(database, "notes")).toHaveLength(1);
+
+  await submitSheet("Delete for good");
+
+  expect(await listRows(database, "notes")).toEqual([]);
+});
+
+test("a note deleted 31 days ago is purged at launch", async () => {
+  const { database } = await renderDeletedNote(31);
+
+  expect(await listRows(database, "notes")).toEqual([]);
+});
+
+test("About states that the app is not a medical tool", async () => {
+  await renderApp();
+
+  await pressButton("Settings");
+  await pressButton("About Lowtide");
+
+  expect(
+    screen.getByText(/does not diagnose, treat or manage/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,88 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { AppState, Dimensions, View } from "react-native";
+import App from "../App";
+import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
+import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
+import { getFakeState, useFakeStates } from "../dev/fakeStates";
+import { useFormStore } from "../src/stores/formStore";
+import { removeSheet } from "../src/stores/sheetStore";
+import { createTestDatabase } from "./createTestDatabase";
+
+/** Monday 11 January 2027, 09:41 local time. */
+export const START_TIME = new Date(2027, 0, 11, 9, 41);
+export const TODAY = "2027-01-11";
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME });
+  useFakeStates.setState(useFakeStates.getInitialState());
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+  });
+  AppState.addEventListener.mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+/** Exposes the picker's props, so that a test can fire `change` on it. */
+function TestDateTimePicker({ label, onChange }) {
+  return <View accessible aria-label={label} onChange={onChange} />;
+}
+
+/** Advances the fake clock, and lets pending writes and renders finish. */
+export function advanceTime(durationMs = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function setAppState(appState) {
+  await act(async () => {
+    for (const listener of [...appStateListeners]) listener(appState);
+  });
+  await advanceTime();
+}
+
+/** Renders `App` with `services`, from the in-memory state of a new process. */
+export async function launchApp(services) {
+  removeSheet();
+  useFormStore.setState({}, true);
+  render(<App services={services} />);
+  await screen.findAllByRole("heading");
+  await advanceTime();
+}
+
+/**
+ * Renders the whole app over real SQLite. `seed(transaction)` writes the
+ * starting data, and `services` replaces stand-ins.
+ */
+export async function renderApp({ seed, services: serviceOverrides } = {}) {
+  const connection = await openNodeDatabase();
+  const database = await createTestDatabase({ connection });
+  const seeded = seed && (await database.write(seed));
+  let process = { isAlive: true };
+
+  const services = {
+    DateTimePicker: TestDateTimePicker,
+    async openDatabase() {
+      const owner = process;
+      return simulateFullDisk(
+        connection,
+        () => !owner.isAlive || getFakeState("database") === "full",
+      );
+    },
+    ...serviceOverrides,
+  };
+
+  /** Ends the app as a kill would, with no final write, and starts it again. */
+  async function restartApp() {
+    process.isAlive = false;
+    screen.unmount();
+    await advanceTime();
+    process = { isAlive: true };
+    await launchApp(services);
+  }
+
+  await launchApp(services);
+  return { database, seeded, services, restartApp };
+}

@@ -35,9 +35,26 @@
       textarea:focus {
         outline: none;
       }
+
+      /* A multiline field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // A browser scrolls a clipping view to reveal a focused field; a phone does not.
+      addEventListener(
+        "scroll",
+        ({ target }) => {
+          if (!(target instanceof Element)) return;
+          if (getComputedStyle(target).overflow === "hidden")
+            target.scroll(0, 0);
+        },
+        { capture: true },
+      );
+    </script>
   </body>
 </html>

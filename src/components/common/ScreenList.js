@@ -12,6 +12,7 @@ export default function ScreenList({ rows, renderRow, ...props }) {
   const padding = useContentPadding();
   return (
     <FlashList
+      testID="screen-list"
       data={rows}
       renderItem={({ item: row }) => renderRow(row)}
       keyExtractor={getRowKey}

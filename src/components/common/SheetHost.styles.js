@@ -1,3 +1,5 @@
 import { StyleSheet } from "react-native";
 
-export const styles = StyleSheet.create({ fill: { flex: 1 } });
+export const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: "hidden" },
+});

@@ -13,7 +13,7 @@ export default function ToggleRow({ isOn, onChange, ...props }) {
       onPress={() => onChange(!isOn)}
       accessory={
         <View style={[styles.track, isOn && styles.trackOn]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, isOn && styles.thumbOn]} />
         </View>
       }
       {...props}

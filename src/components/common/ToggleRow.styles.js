@@ -1,17 +1,29 @@
-export function createStyles({ colors, radius }) {
+export function createStyles({
+  colors,
+  radius,
+  controlOutline,
+  isHighContrast,
+}) {
+  // In High Contrast a filled track would look the same on and off.
+  const [trackColor, thumbColor] = isHighContrast
+    ? [colors.surface, colors.text]
+    : [colors.borderStrong, colors.surface];
+  const thumbSize = 27 - 2 * controlOutline.borderWidth;
   return {
     track: {
+      ...controlOutline,
       width: 51,
       padding: 2,
       borderRadius: radius.full,
-      backgroundColor: colors.borderStrong,
+      backgroundColor: trackColor,
     },
     trackOn: { alignItems: "flex-end", backgroundColor: colors.primary },
     thumb: {
-      width: 27,
-      height: 27,
+      width: thumbSize,
+      height: thumbSize,
       borderRadius: radius.full,
-      backgroundColor: colors.surface,
+      backgroundColor: thumbColor,
     },
+    thumbOn: { backgroundColor: colors.surface },
   };
 }

@@ -54,10 +54,14 @@ export default function NoteDetail({ note, items }) {
           />
         )}
         <FieldMessage message={editor.errorMessage} />
+        {editor.isEmptied && (
+          <FieldMessage message={EMPTIED_MESSAGE} isError={false} />
+        )}
       </View>
       <ScreenScrollView>
         <AppTextInput
           label="Note text"
+          placeholder="Write something new"
           variant="editor"
           multiline
           scrollEnabled={false}
@@ -66,9 +70,6 @@ export default function NoteDetail({ note, items }) {
           onBlur={editor.flush}
           style={styles.input}
         />
-        {editor.isEmptied && (
-          <FieldMessage message={EMPTIED_MESSAGE} isError={false} />
-        )}
         <NoteTags note={note} />
         <NoteTimes note={note} />
         {items.length > 0 && (

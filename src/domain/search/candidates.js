@@ -2,9 +2,9 @@
 // highlighting tokenizes only the words that a regular expression selects.
 
 const MAX_PHRASE_COUNT = 24;
-const LEADING_ASCII = /^[a-z0-9]{0,12}/;
-// \b alone would treat an underscore as a letter.
-const WORD_START = "(?:\\b|_)";
+const LEADING_ASCII = /^[a-z0-9]{0,6}/;
+// Follows the first letter, so that the engine can scan for that letter.
+const IS_WORD_INITIAL = "(?<![A-Za-z0-9].)";
 const ANY_CHARACTER = /\S/g;
 // Any non-ASCII character except ’ can fold to the start of a term.
 const NON_ASCII = "[\\u0080-\\u2018\\u201A-\\uFFFF]";
@@ -16,10 +16,10 @@ export function createCandidatePattern(phrases) {
     const [prefix] = terms[0].match(LEADING_ASCII);
     if (prefix === "") return "[^A-Za-z0-9\\s]";
     // The "i" flag would make the non-ASCII class slow to compile.
-    const letters = [...prefix].map(
+    const [initial, ...letters] = [...prefix].map(
       (letter) => `[${letter}${letter.toUpperCase()}]`,
     );
-    return `${WORD_START}${letters.join("['’-]?")}`;
+    return [initial + IS_WORD_INITIAL, ...letters].join("['’-]?");
   });
   return new RegExp([NON_ASCII, ...alternatives].join("|"), "g");
 }

@@ -1,7 +1,7 @@
 import {
   areAdjacent,
   findCompounds,
-  tokenize,
+  tokenizeText,
   tokenizePunctuation,
 } from "./tokenize";
 
@@ -16,7 +16,7 @@ const TAG_KEY_PREFIX = "\uE001";
  * Highlighting matches against the same sequence as the index.
  */
 export function createTokenSequence(text, { includePunctuation = true } = {}) {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const sequence = [];
   let previous = null;
   for (const token of tokens) {

@@ -5,7 +5,7 @@ import {
   areJoined,
   findCompounds,
   groupTokens,
-  tokenize,
+  tokenizeText,
   tokenizePunctuation,
 } from "./tokenize";
 
@@ -28,7 +28,7 @@ export function parseQuery(query) {
 }
 
 function parseUncached(query) {
-  const tokens = tokenize(query);
+  const tokens = tokenizeText(query);
   const isPunctuation = tokens.length === 0;
   const groups = isPunctuation
     ? groupTokens(tokenizePunctuation(query), areAdjacent)

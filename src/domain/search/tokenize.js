@@ -32,7 +32,7 @@ const SHORT_NUMBER = /^\d{1,4}$/;
  * `start` and `end` are offsets in `text`, and `type` is "word", "character"
  * (of a script such as Chinese) or "symbol" (an emoji or a currency sign).
  */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const pattern = isAscii(text) ? ASCII_TOKEN : TOKEN;
   const tokens = [];
   for (let match; (match = pattern.exec(text));) {
@@ -49,7 +49,7 @@ function getTokenType(match) {
   return match[2] ? "character" : "symbol";
 }
 
-/** Returns a token for each punctuation mark, which `tokenize` skips. */
+/** Returns a token for each punctuation mark, which `tokenizeText` skips. */
 export function tokenizePunctuation(text) {
   const tokens = [];
   for (let match; (match = PUNCTUATION.exec(text));) {

@@ -1,12 +1,12 @@
 import fc from "fast-check";
-import { tokenize } from "../tokenize";
+import { tokenizeText } from "../tokenize";
 
 function getTerms(text) {
-  return tokenize(text).map((token) => token.term);
+  return tokenizeText(text).map((token) => token.term);
 }
 
 test("reports each token's type and offsets in the original text", () => {
-  expect(tokenize("Thé, 茶🍵")).toEqual([
+  expect(tokenizeText("Thé, 茶🍵")).toEqual([
     { term: "the", type: "word", start: 0, end: 3 },
     { term: "茶", type: "character", start: 5, end: 6 },
     { term: "🍵", type: "symbol", start: 6, end: 8 },
@@ -24,7 +24,7 @@ test("gives composed and decomposed Hangul the same terms", () => {
 test("gives ASCII text the same tokens on the ASCII and Unicode paths", () => {
   fc.assert(
     fc.property(fc.string({ unit: "binary-ascii" }), (text) => {
-      expect(tokenize(`${text}\u00A0`)).toEqual(tokenize(text));
+      expect(tokenizeText(`${text}\u00A0`)).toEqual(tokenizeText(text));
     }),
     { numRuns: 500 },
   );

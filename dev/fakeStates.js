@@ -5,6 +5,7 @@ import { create } from "zustand";
 export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
   database: ["ok", "unopenable", "full"],
+  calendar: ["available", "denied", "revoked", "failing"],
 };
 
 function isValidValue(name, value) {

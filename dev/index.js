@@ -8,6 +8,7 @@ import { createDatabaseOpener } from "../src/services/openDatabase";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { createDevDatabaseOpener } from "./createDevDatabaseOpener";
 import DevMenu from "./DevMenu";
+import { createFakeCalendar, createSampleCalendarEvents } from "./fakeCalendar";
 import { openWasmDatabase } from "./sqlite/openWasmDatabase";
 
 const isBrowser = Platform.OS === "web";
@@ -17,6 +18,7 @@ const services = {
   openDatabase: createDevDatabaseOpener(
     isBrowser ? openWasmDatabase : createDatabaseOpener(SQLite),
   ),
+  calendar: createFakeCalendar(createSampleCalendarEvents(Date.now())),
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
 };
 

@@ -1,6 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, Dimensions, View } from "react-native";
 import App from "../App";
+import { createFakeCalendar } from "../dev/fakeCalendar";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
 import { getFakeState, useFakeStates } from "../dev/fakeStates";
@@ -63,6 +64,7 @@ export async function renderApp({ seed, services: serviceOverrides } = {}) {
   let process = { isAlive: true };
 
   const services = {
+    calendar: createFakeCalendar(),
     DateTimePicker: TestDateTimePicker,
     async openDatabase() {
       const owner = process;

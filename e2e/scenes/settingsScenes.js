@@ -5,6 +5,15 @@ const openDeletedNotes = (page) => openSettingsRow(page, "Recently deleted");
 export const SETTINGS_SCENES = [
   { name: "display", prepare: (page) => tapButton(page, "Display settings") },
   { name: "settings", prepare: (page) => tapButton(page, "Settings") },
+  {
+    name: "calendar-picker",
+    prepare: (page) => openSettingsRow(page, /^Personal/),
+  },
+  {
+    name: "calendar-denied",
+    fakeStates: { calendar: "denied" },
+    prepare: (page) => openSettingsRow(page, /^Connect a calendar/),
+  },
   { name: "about", prepare: (page) => openSettingsRow(page, "About Lowtide") },
   { name: "recently-deleted", prepare: openDeletedNotes },
   {

@@ -51,6 +51,16 @@ export async function openSettingsRow(page, name) {
   await tapButton(page, name);
 }
 
+/** Scrolls the current virtualized list until it has rendered `locator`. */
+export async function scrollUntilVisible(page, locator) {
+  const list = page.getByTestId("screen-list").last();
+  while ((await locator.count()) === 0) {
+    await list.evaluate((node) => (node.scrollTop += 200));
+    await page.waitForTimeout(50);
+  }
+  await locator.last().scrollIntoViewIfNeeded();
+}
+
 export async function setEnergyLevel(page, level) {
   const slider = page.getByRole("slider");
   const { width, height } = await slider.boundingBox();

@@ -1,3 +1,4 @@
+import { useCalendarReconciliation } from "../hooks/useCalendarReconciliation";
 import { useClockUpdates } from "../hooks/useClockUpdates";
 import { useExpiredNotePurge } from "../hooks/useExpiredNotePurge";
 
@@ -5,5 +6,6 @@ import { useExpiredNotePurge } from "../hooks/useExpiredNotePurge";
 export default function BackgroundTasks() {
   useClockUpdates();
   useExpiredNotePurge();
+  useCalendarReconciliation();
   return null;
 }

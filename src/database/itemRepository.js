@@ -1,32 +1,26 @@
+import { addDaysToKey, toDateKey } from "../domain/dates";
 import { getItemError } from "../domain/item";
 import { assertValid } from "../domain/ValidationError";
+import {
+  requestCalendarRemoval,
+  requestCalendarWrite,
+  requestDefaultCalendarWrite,
+} from "./calendarWriteRepository";
 import { ITEM } from "./entities";
-import { insertRecord, listRecords, updateRecord } from "./records";
+import { IS_UNFINISHED_TASK } from "./plannerRepository";
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  listRecords,
+  requireRecord,
+  updateRecord,
+} from "./records";
 
-// Matches the partial index `unfinishedTasks`.
-const IS_UNFINISHED_TASK = "kind = 'task' AND status != 'done'";
+const NO_SNOOZE = { status: "open", snoozedUntil: null };
 
-/** Creates a task or an event, ordered after the existing tasks. */
-export async function createItem(transaction, fields) {
-  assertValid(getItemError(fields));
-  const { lastOrder } = await transaction.getFirst(
-    `SELECT coalesce(max(manualOrder), 0) AS lastOrder FROM items
-     WHERE ${IS_UNFINISHED_TASK}`,
-  );
-  return insertRecord(transaction, ITEM, {
-    noteId: null,
-    deletedNoteId: null,
-    dueDate: null,
-    start: null,
-    end: null,
-    energyCost: "low",
-    status: "open",
-    snoozedUntil: null,
-    completedAt: null,
-    manualOrder: lastOrder + 1,
-    ...fields,
-    title: fields.title.trim(),
-  });
+export function getItem(transaction, itemId) {
+  return getRecord(transaction, ITEM, itemId);
 }
 
 export function listNoteItems(transaction, noteId) {
@@ -35,12 +29,44 @@ export function listNoteItems(transaction, noteId) {
   ]);
 }
 
-export function listUnfinishedTasks(transaction) {
-  return listRecords(
-    transaction,
-    ITEM,
-    `WHERE ${IS_UNFINISHED_TASK} ORDER BY manualOrder`,
+/** `aggregate` is "min" or "max". */
+async function getManualOrderBound(transaction, aggregate) {
+  const { bound } = await transaction.getFirst(
+    `SELECT ${aggregate}(manualOrder) AS bound FROM items WHERE ${IS_UNFINISHED_TASK}`,
   );
+  return bound ?? 0;
+}
+
+/** Creates a task or an event, ordered after the existing tasks. */
+export async function createItem(transaction, fields) {
+  assertValid(getItemError(fields));
+  const item = await insertRecord(transaction, ITEM, {
+    noteId: null,
+    deletedNoteId: null,
+    dueDate: null,
+    start: null,
+    end: null,
+    energyCost: "low",
+    ...NO_SNOOZE,
+    completedAt: null,
+    manualOrder: (await getManualOrderBound(transaction, "max")) + 1,
+    ...fields,
+    title: fields.title.trim(),
+  });
+  if (item.kind === "event")
+    await requestDefaultCalendarWrite(transaction, item.id);
+  return item;
+}
+
+/** Applies the user's edits. Choosing a date ends a snooze. */
+export async function updateItem(transaction, itemId, changes) {
+  const item = await requireRecord(transaction, ITEM, itemId);
+  assertValid(getItemError({ ...item, ...changes }));
+  const shouldEndSnooze = item.status === "snoozed" && "dueDate" in changes;
+  return updateRecord(transaction, ITEM, itemId, {
+    ...(shouldEndSnooze && NO_SNOOZE),
+    ...changes,
+  });
 }
 
 export function completeTask(transaction, taskId) {
@@ -50,9 +76,61 @@ export function completeTask(transaction, taskId) {
   });
 }
 
+/** Reopens a done task, or ends a snooze early. */
 export function reopenTask(transaction, taskId) {
   return updateRecord(transaction, ITEM, taskId, {
-    status: "open",
+    ...NO_SNOOZE,
     completedAt: null,
   });
+}
+
+export function snoozeTask(transaction, taskId) {
+  const snoozedUntil = addDaysToKey(toDateKey(transaction.now), 1);
+  return updateRecord(transaction, ITEM, taskId, {
+    status: "snoozed",
+    snoozedUntil,
+  });
+}
+
+/** Undoes a change of status or date, by restoring those fields of `task`. */
+export function restoreTaskSchedule(transaction, task) {
+  const { status, snoozedUntil, completedAt, dueDate } = task;
+  return updateRecord(transaction, ITEM, task.id, {
+    status,
+    snoozedUntil,
+    completedAt,
+    dueDate,
+  });
+}
+
+/** Orders a task first among those with the same due date. */
+export async function moveTaskToTop(transaction, taskId) {
+  const manualOrder = (await getManualOrderBound(transaction, "min")) - 1;
+  return updateRecord(transaction, ITEM, taskId, { manualOrder });
+}
+
+/** Sets the due date of `tasks` to `dueDate`, which may be null. */
+export async function rescheduleOverdueTasks(transaction, tasks, dueDate) {
+  for (const task of tasks) await updateItem(transaction, task.id, { dueDate });
+}
+
+export async function deleteItem(
+  transaction,
+  itemId,
+  { shouldRemoveFromCalendar = false } = {},
+) {
+  if (shouldRemoveFromCalendar)
+    await requestCalendarRemoval(transaction, itemId);
+  return deleteRecord(transaction, ITEM, itemId);
+}
+
+/** Reverses `deleteItem`, given its result and the same options. */
+export async function restoreItem(
+  transaction,
+  item,
+  { shouldRemoveFromCalendar = false } = {},
+) {
+  if (shouldRemoveFromCalendar)
+    await requestCalendarWrite(transaction, item.id);
+  return insertRecord(transaction, ITEM, item);
 }

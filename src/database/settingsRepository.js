@@ -1,3 +1,5 @@
+import { cancelUnwrittenEvents } from "./calendarWriteRepository";
+
 const BOOLEAN_FIELDS = [
   "highContrast",
   "reduceMotion",
@@ -20,5 +22,7 @@ export async function updateSettings(transaction, changes) {
       BOOLEAN_FIELDS.includes(field) ? Number(value) : value,
     ]);
   }
+  if (changes.addItemsToCalendar === false)
+    await cancelUnwrittenEvents(transaction);
   transaction.markChanged("settings");
 }

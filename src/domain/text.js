@@ -27,6 +27,12 @@ export function truncateText(text, maxLength) {
   return result;
 }
 
+/** `truncateText`, with an ellipsis where it cut. */
+export function abbreviateText(text, maxLength) {
+  const start = truncateText(text, maxLength);
+  return start === text ? text : `${start.trimEnd()}…`;
+}
+
 /** Returns the first line that is not blank, trimmed. */
 export function getFirstLine(text) {
   return text.match(/\S.*/)?.[0].trimEnd() ?? "";

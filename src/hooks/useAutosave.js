@@ -48,8 +48,16 @@ export function useAutosave(saveValue, { delayMs, onUnmountError }) {
     setError(null);
   }, []);
 
+  const hasUnsavedValue = useCallback(() => unsaved.current !== null, []);
+
   useAppStateChange(() => flush());
   useEffect(() => () => void flush(onUnmountError), [flush, onUnmountError]);
 
-  return { scheduleSave, flush: () => flush(), discard, error };
+  return {
+    scheduleSave,
+    hasUnsavedValue,
+    flush: () => flush(),
+    discard,
+    error,
+  };
 }

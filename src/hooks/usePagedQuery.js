@@ -9,7 +9,7 @@ export const PAGE_SIZE = 20;
  * `{ results, nextCursor }`. After a commit it reloads every loaded row, so the
  * scroll position holds. A new `queryPage` starts from the first page.
  */
-export function usePagedQuery(queryPage, tables) {
+export function usePagedQuery(queryPage, tables, refreshKey) {
   const { database } = useServices();
   const loadedRange = useRef({ queryPage, limit: PAGE_SIZE });
   const [extension, setExtension] = useState(null);
@@ -26,7 +26,11 @@ export function usePagedQuery(queryPage, tables) {
     },
     [queryPage],
   );
-  const { data: base, error, retry } = useQuery(queryLoadedRange, tables);
+  const {
+    data: base,
+    error,
+    retry,
+  } = useQuery(queryLoadedRange, tables, refreshKey);
   const page = extension && extension.base === base ? extension : base;
   const hasMore = Boolean(page) && page.nextCursor !== null;
 

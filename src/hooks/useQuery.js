@@ -2,11 +2,12 @@ import { useCallback, useEffect, useState } from "react";
 import { useServices } from "./useServices";
 
 /**
- * Runs `query(transaction)`, and runs it again after each commit to `tables`.
- * Both arguments need a stable identity. `data` is undefined until the first
- * result, and keeps the previous result while a new query runs.
+ * Runs `query(transaction)`, and runs it again after each commit to `tables`
+ * and when the optional `refreshKey` changes. `query` and `tables` need a stable
+ * identity. `data` is undefined until the first result, and keeps the previous
+ * result while a new query runs.
  */
-export function useQuery(query, tables) {
+export function useQuery(query, tables, refreshKey) {
   const { database } = useServices();
   const [result, setResult] = useState({ data: undefined, error: null });
   const [attemptCount, setAttemptCount] = useState(1);
@@ -35,7 +36,7 @@ export function useQuery(query, tables) {
       isMounted = false;
       unsubscribe();
     };
-  }, [database, query, tables, attemptCount]);
+  }, [database, query, tables, refreshKey, attemptCount]);
 
   const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
   return { ...result, retry };

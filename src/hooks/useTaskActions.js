@@ -1,26 +1,35 @@
-import { completeTask, reopenTask } from "../database/itemRepository";
-import { truncateText } from "../domain/text";
+import {
+  completeTask,
+  reopenTask,
+  restoreTaskSchedule,
+  snoozeTask,
+} from "../database/itemRepository";
+import { abbreviateText } from "../domain/text";
 import { useHaptics } from "./useHaptics";
 import { useUndoableWrite } from "./useUndoableWrite";
-import { useWrite } from "./useWrite";
 
-const TOAST_TITLE_LENGTH = 80;
+const TOAST_TITLE_LENGTH = 60;
 
+/** Undoable changes of a task's status. Each resolves to `isSaved`. */
 export function useTaskActions() {
-  const runWrite = useWrite();
   const runUndoableWrite = useUndoableWrite();
   const playHaptic = useHaptics();
 
-  function setTaskDone(task, isDone) {
-    const reopen = (transaction) => reopenTask(transaction, task.id);
-    if (!isDone) return runWrite(reopen);
+  function changeStatus(task, applyChange, messagePrefix) {
     playHaptic();
     return runUndoableWrite({
-      message: `Done: ${truncateText(task.title, TOAST_TITLE_LENGTH)}`,
-      write: (transaction) => completeTask(transaction, task.id),
-      undo: reopen,
+      message: `${messagePrefix}: ${abbreviateText(task.title, TOAST_TITLE_LENGTH)}`,
+      write: (transaction) => applyChange(transaction, task.id),
+      undo: (transaction) => restoreTaskSchedule(transaction, task),
     });
   }
 
-  return { setTaskDone };
+  return {
+    setTaskDone: (task, isDone) =>
+      isDone
+        ? changeStatus(task, completeTask, "Done")
+        : changeStatus(task, reopenTask, "Reopened"),
+    snoozeUntilTomorrow: (task) => changeStatus(task, snoozeTask, "Tomorrow"),
+    endSnooze: (task) => changeStatus(task, reopenTask, "Back in Today"),
+  };
 }

@@ -5,6 +5,7 @@ import SheetHost from "../components/common/SheetHost";
 import ToastHost from "../components/common/ToastHost";
 import AboutScreen from "../screens/AboutScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
+import ItemScreen from "../screens/ItemScreen";
 import NoteScreen from "../screens/NoteScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import { useTheme } from "../theme/useTheme";
@@ -37,6 +38,11 @@ export default function RootNavigator() {
             name="Note"
             component={NoteScreen}
             getId={({ params }) => params.noteId}
+          />
+          <Stack.Screen
+            name="Item"
+            component={ItemScreen}
+            getId={({ params }) => params.itemId}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />

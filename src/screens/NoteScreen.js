@@ -1,8 +1,5 @@
 import { useCallback } from "react";
-import EmptyState from "../components/common/EmptyState";
-import QueryErrorBanner from "../components/common/QueryErrorBanner";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
+import MissingRecordScreen from "../components/common/MissingRecordScreen";
 import NoteDetail from "../components/note/NoteDetail";
 import { listNoteItems } from "../database/itemRepository";
 import { getNote } from "../database/noteRepository";
@@ -10,31 +7,25 @@ import { useQuery } from "../hooks/useQuery";
 
 const TABLES = ["notes", "items"];
 
+async function getNoteDetail(transaction, noteId) {
+  return {
+    note: await getNote(transaction, noteId),
+    items: await listNoteItems(transaction, noteId),
+  };
+}
+
 export default function NoteScreen({ route }) {
   const { noteId } = route.params;
   const query = useQuery(
-    useCallback(
-      async (transaction) => ({
-        note: await getNote(transaction, noteId),
-        items: await listNoteItems(transaction, noteId),
-      }),
-      [noteId],
-    ),
+    useCallback((transaction) => getNoteDetail(transaction, noteId), [noteId]),
     TABLES,
   );
-
   if (query.data?.note) return <NoteDetail {...query.data} />;
   return (
-    <Screen title="Note">
-      <ScreenScrollView>
-        <QueryErrorBanner queries={[query]} />
-        {query.data && (
-          <EmptyState
-            title="This note is gone."
-            message="It was permanently deleted. Your other notes are in Library."
-          />
-        )}
-      </ScreenScrollView>
-    </Screen>
+    <MissingRecordScreen
+      title="Note"
+      query={query}
+      message="Your other notes are in Library."
+    />
   );
 }

@@ -1,48 +1,35 @@
-import { useMemo, useState } from "react";
 import QueryErrorBanner from "../components/common/QueryErrorBanner";
 import Screen from "../components/common/Screen";
 import ScreenList from "../components/common/ScreenList";
+import CalendarBanner from "../components/planner/CalendarBanner";
 import EnergySlider from "../components/planner/EnergySlider";
 import PlannerRow from "../components/planner/PlannerRow";
-import { listUnfinishedTasks } from "../database/itemRepository";
-import { applyEnergyRule } from "../domain/energyRule";
-import { useQuery } from "../hooks/useQuery";
-import { useToday } from "../stores/clockStore";
-import { useSettingsStore } from "../stores/settingsStore";
-import { buildPlannerRows } from "../utils/plannerRows";
-
-const TABLES = ["items"];
+import { useAgenda } from "../hooks/useAgenda";
+import { useCalendarEvents } from "../hooks/useCalendarEvents";
+import { usePlannerRows } from "../hooks/usePlannerRows";
 
 export default function PlannerScreen() {
-  const query = useQuery(listUnfinishedTasks, TABLES);
-  const today = useToday();
-  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
-  const [isHiddenExpanded, setIsHiddenExpanded] = useState(false);
-  const rows = useMemo(
-    () =>
-      query.data
-        ? buildPlannerRows(
-            applyEnergyRule(query.data, energyLevel, today),
-            isHiddenExpanded,
-          )
-        : [],
-    [query.data, energyLevel, today, isHiddenExpanded],
-  );
+  const calendar = useCalendarEvents();
+  const { agenda, query } = useAgenda(calendar.events);
+  const list = usePlannerRows(agenda);
 
   return (
     <Screen title="Planner" isTab>
       <ScreenList
-        rows={rows}
+        rows={list.rows}
         renderRow={(row) => (
-          <PlannerRow
-            row={row}
-            onToggleHidden={() => setIsHiddenExpanded(!isHiddenExpanded)}
-          />
+          <PlannerRow row={row} onToggleSection={list.toggleSection} />
         )}
+        onEndReached={list.loadMore}
         ListHeaderComponent={
           <>
             <EnergySlider />
-            <QueryErrorBanner queries={[query]} />
+            <CalendarBanner
+              status={calendar.status}
+              failedWriteCount={agenda?.failedItemIds.length}
+              onReload={calendar.retry}
+            />
+            <QueryErrorBanner queries={[query, list.query]} />
           </>
         }
       />

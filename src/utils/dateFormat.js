@@ -72,6 +72,7 @@ export function createDateFormat({ locale, is24Hour }) {
 
   return {
     formatTime,
+    formatWeekday,
     formatShortDate,
     formatDate,
     formatDay,

@@ -1,4 +1,5 @@
 import { toDateKey } from "../domain/dates";
+import { isSnoozed } from "../domain/energyRule";
 import { toMidSentence } from "./dateFormat";
 
 export const ENERGY_COST_LABELS = {
@@ -9,6 +10,7 @@ export const ENERGY_COST_LABELS = {
 
 function describeDueDate(task, today, dateFormat) {
   if (task.status === "done") return "Done";
+  if (isSnoozed(task, today)) return "Snoozed";
   if (task.dueDate === null) return null;
   const dayText = dateFormat.formatDay(task.dueDate, today);
   return task.dueDate < today ? `From ${toMidSentence(dayText)}` : dayText;

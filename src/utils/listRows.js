@@ -5,7 +5,7 @@ export function createLabelRow(key, title) {
 }
 
 /** Maps `entries` to rows that know their position within one `GroupRow` card. */
-export function createGroupRows(entries, createRow) {
+export function createGroupRows(entries, createRow = (row) => row) {
   return entries.map((entry, index) => ({
     ...createRow(entry),
     isFirst: index === 0,

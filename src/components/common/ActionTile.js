@@ -5,10 +5,20 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** A card-shaped button for a `ButtonRow`. */
-export default function ActionTile({ label, icon, onPress }) {
+export default function ActionTile({
+  label,
+  icon,
+  isDisabled = false,
+  onPress,
+}) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.tile, isDisabled && styles.disabled]}
+    >
       <Icon name={icon} size={22} />
       <AppText variant="captionStrong" style={styles.label}>
         {label}

@@ -10,6 +10,7 @@ export function createStyles({ space, surface, shouldStack }) {
       paddingHorizontal: space.xs,
       paddingVertical: space.md,
     },
+    disabled: { opacity: 0.4 },
     label: { flexShrink: 1, textAlign: "center" },
   };
 }

@@ -14,13 +14,22 @@ import Touchable from "../common/Touchable";
 import EnergyCostBadge from "./EnergyCostBadge";
 import { createStyles } from "./ItemRow.styles";
 
-/** A task with its checkbox, or an event. `query` highlights the title. */
-function ItemRow({ item, query = "" }) {
+const SNOOZE_ACTIONS = [{ name: "snooze", label: "Snooze until tomorrow" }];
+
+/**
+ * A task with its checkbox, or an event. `query` highlights the title, and
+ * `onSnooze` adds a screen-reader action.
+ */
+function ItemRow({ item, query = "", onSnooze }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const today = useToday();
   const dateFormat = useDateFormat();
   const { setTaskDone } = useTaskActions();
+  const actionProps = onSnooze && {
+    accessibilityActions: SNOOZE_ACTIONS,
+    onAccessibilityAction: onSnooze,
+  };
   const isTask = item.kind === "task";
   const isDone = item.status === "done";
   const description = (isTask ? describeTask : describeEvent)(
@@ -36,6 +45,7 @@ function ItemRow({ item, query = "" }) {
           label={item.title}
           isChecked={isDone}
           onChange={(isChecked) => setTaskDone(item, isChecked)}
+          {...actionProps}
         />
       ) : (
         <Icon
@@ -47,8 +57,10 @@ function ItemRow({ item, query = "" }) {
       )}
       <Touchable
         aria-label={`${item.title}, ${description}`}
-        disabled={item.noteId === null}
-        onPress={() => navigation.navigate("Note", { noteId: item.noteId })}
+        onPress={() =>
+          navigation.navigate("Item", { itemId: item.id }, { pop: true })
+        }
+        {...actionProps}
         style={styles.content}
       >
         <HighlightedText

@@ -1,6 +1,8 @@
+import { useCallback } from "react";
 import { View } from "react-native";
 import { restoreNote } from "../../database/deletedNoteRepository";
-import { useNoteEditor } from "../../hooks/useNoteEditor";
+import { updateNoteBody } from "../../database/noteRepository";
+import { useTextEditor } from "../../hooks/useTextEditor";
 import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
 import { useWrite } from "../../hooks/useWrite";
 import { useStyles } from "../../theme/useStyles";
@@ -25,9 +27,15 @@ const EMPTIED_MESSAGE =
 export default function NoteDetail({ note, items }) {
   const styles = useStyles(createStyles);
   const runWrite = useWrite();
-  const editor = useNoteEditor(note);
+  const editor = useTextEditor(
+    note.body,
+    useCallback(
+      (transaction, body) => updateNoteBody(transaction, note.id, body),
+      [note.id],
+    ),
+  );
   useUnsavedTextGuard(Boolean(editor.errorMessage), editor.discard);
-  const currentNote = editor.isEmptied ? note : { ...note, body: editor.body };
+  const currentNote = editor.isEmptied ? note : { ...note, body: editor.text };
   const isDeleted = note.deletedAt !== null;
 
   return (
@@ -65,8 +73,8 @@ export default function NoteDetail({ note, items }) {
           variant="editor"
           multiline
           scrollEnabled={false}
-          value={editor.body}
-          onChangeText={editor.changeBody}
+          value={editor.text}
+          onChangeText={editor.changeText}
           onBlur={editor.flush}
           style={styles.input}
         />

@@ -1,26 +1,110 @@
+import { View } from "react-native";
+import { openSheet } from "../../stores/sheetStore";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "../common/AppText";
+import Banner from "../common/Banner";
 import Button from "../common/Button";
 import EmptyState from "../common/EmptyState";
 import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
 import ItemRow from "../item/ItemRow";
+import OccurrenceRow from "./OccurrenceRow";
+import { createStyles } from "./PlannerRow.styles";
+import RescheduleSheet from "./RescheduleSheet";
+import SectionToggle from "./SectionToggle";
+import SnoozeSwipeRow from "./SnoozeSwipeRow";
 
 /** Renders one row of `buildPlannerRows`. */
-export default function PlannerRow({ row, onToggleHidden }) {
+export default function PlannerRow({ row, onToggleSection }) {
+  const styles = useStyles(createStyles);
+  const wrapInGroup = (content) => (
+    <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
+      {content}
+    </GroupRow>
+  );
+
   switch (row.type) {
     case "label":
       return <SectionLabel title={row.title} />;
-    case "task":
+    case "day":
       return (
-        <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
-          <ItemRow item={row.item} />
-        </GroupRow>
+        <AppText
+          role="heading"
+          variant="captionStrong"
+          style={[styles.day, row.isFirst && styles.firstDay]}
+        >
+          {row.title}
+        </AppText>
+      );
+    case "todayTask":
+      return wrapInGroup(<SnoozeSwipeRow task={row.item} />);
+    case "item":
+      return wrapInGroup(<ItemRow item={row.item} />);
+    case "occurrence":
+      return wrapInGroup(
+        <OccurrenceRow
+          occurrence={row.occurrence}
+          countdown={row.countdown}
+          hasFailedWrite={row.hasFailedWrite}
+        />,
       );
     case "hiddenToggle":
       return (
-        <Button
-          label={row.isExpanded ? "Hide again" : `Show hidden (${row.count})`}
-          variant="link"
-          onPress={onToggleHidden}
+        <View style={styles.hiddenToggle}>
+          <Button
+            label={row.isExpanded ? "Hide again" : `Show hidden (${row.count})`}
+            variant="link"
+            onPress={() => onToggleSection("hidden")}
+          />
+          {row.dueNotice && (
+            <AppText
+              variant="caption"
+              color="textSubtle"
+              style={styles.dueNotice}
+            >
+              {row.dueNotice}
+            </AppText>
+          )}
+        </View>
+      );
+    case "sectionToggle":
+      return (
+        <SectionToggle
+          title={row.title}
+          isExpanded={row.isExpanded}
+          onPress={() => onToggleSection(row.section)}
+        />
+      );
+    case "overdueOffer":
+      return (
+        <Banner
+          tone="neutral"
+          icon="sunrise"
+          message={`${row.tasks.length} tasks are from earlier days.`}
+          action={{
+            label: "Start fresh",
+            onPress: () => openSheet(RescheduleSheet, { tasks: row.tasks }),
+          }}
+          style={styles.banner}
+        />
+      );
+    case "allHidden":
+      return (
+        <Banner
+          tone="neutral"
+          icon="moon"
+          message="Every task takes more energy than you have right now. It’s fine to rest."
+        />
+      );
+    case "noTasks":
+      return (
+        <Banner tone="neutral" icon="coffee" message="No tasks for today." />
+      );
+    case "allDone":
+      return (
+        <EmptyState
+          title="That’s all for today."
+          message="Nothing else is waiting for you."
         />
       );
     case "empty":

@@ -47,7 +47,21 @@ const ITEMS = `
   CREATE INDEX itemsByDeletedNote ON items (deletedNoteId)
     WHERE deletedNoteId IS NOT NULL;
   CREATE INDEX unfinishedTasks ON items (manualOrder)
-    WHERE kind = 'task' AND status != 'done';`;
+    WHERE kind = 'task' AND status != 'done';
+  CREATE INDEX doneTasks ON items (completedAt)
+    WHERE kind = 'task' AND status = 'done';
+  CREATE INDEX eventsByEnd ON items ("end") WHERE kind = 'event';
+
+  CREATE TABLE calendarWrites (
+    itemId TEXT PRIMARY KEY,
+    intent TEXT NOT NULL CHECK (intent IN ('write', 'remove', 'none')),
+    hasFailed INTEGER NOT NULL DEFAULT 0,
+    calendarId TEXT,
+    calendarEventId TEXT,
+    writtenTitle TEXT,
+    writtenStart INTEGER,
+    writtenEnd INTEGER
+  );`;
 
 const CANVASES = `
   CREATE TABLE canvases (
@@ -99,6 +113,7 @@ const SETTINGS = `
     energyLevel INTEGER NOT NULL DEFAULT 3 CHECK (energyLevel BETWEEN 1 AND 5),
     syncEnabled INTEGER NOT NULL DEFAULT 0,
     calendarId TEXT,
+    calendarFingerprint TEXT,
     addItemsToCalendar INTEGER NOT NULL DEFAULT 0,
     aiEnabled INTEGER NOT NULL DEFAULT 1
   );

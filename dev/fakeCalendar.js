@@ -1,0 +1,121 @@
+import { addDays } from "date-fns/addDays";
+import { addMinutes } from "date-fns/addMinutes";
+import { startOfDay } from "date-fns/startOfDay";
+import { updateSettings } from "../src/database/settingsRepository";
+import { getCalendarFingerprint } from "../src/sync/calendarAccess";
+import { getFakeState } from "./fakeStates";
+
+export const FAKE_CALENDARS = [
+  {
+    id: "personal",
+    title: "Personal",
+    accountName: "On this phone",
+    isWritable: true,
+  },
+  {
+    id: "holidays",
+    title: "Public holidays",
+    accountName: "Subscribed",
+    isWritable: false,
+  },
+];
+
+export function connectFakeCalendar(transaction) {
+  const [calendar] = FAKE_CALENDARS;
+  return updateSettings(transaction, {
+    calendarId: calendar.id,
+    calendarFingerprint: getCalendarFingerprint(calendar),
+    addItemsToCalendar: true,
+  });
+}
+
+/** A weekly meeting, an appointment later today and a two-day all-day event. */
+export function createSampleCalendarEvents(now) {
+  const getInstant = (dayOffset, minutes = 0) =>
+    addMinutes(addDays(startOfDay(now), dayOffset), minutes).getTime();
+  const createMeeting = (dayOffset) => ({
+    id: "meeting",
+    title: "Team check-in",
+    start: getInstant(dayOffset, 570),
+    end: getInstant(dayOffset, 600),
+  });
+  return [
+    {
+      id: "visit",
+      title: "Boiler inspection",
+      start: getInstant(0, 620),
+      end: getInstant(0, 680),
+    },
+    createMeeting(1),
+    createMeeting(8),
+    {
+      id: "trip",
+      title: "Weekend away",
+      isAllDay: true,
+      start: getInstant(12),
+      end: getInstant(14),
+    },
+  ].map((event) => ({
+    calendarId: "personal",
+    isAllDay: false,
+    itemId: null,
+    ...event,
+  }));
+}
+
+/** An in-memory calendar that follows the `calendar` fake state. Tests read `events`. */
+export function createFakeCalendar(initialEvents = []) {
+  const events = [...initialEvents];
+  let lastEventNumber = 0;
+  const hasPermission = () =>
+    !["denied", "revoked"].includes(getFakeState("calendar"));
+  const findEvent = (eventId) => events.find((event) => event.id === eventId);
+
+  function assertReadable() {
+    if (!hasPermission()) throw new Error("Calendar permission is missing");
+  }
+
+  function assertWritable() {
+    assertReadable();
+    if (getFakeState("calendar") === "failing")
+      throw new Error("Calendar write failed");
+  }
+
+  return {
+    events,
+    hasPermission: async () => hasPermission(),
+    requestPermission: async () => hasPermission(),
+    async listCalendars() {
+      assertReadable();
+      return FAKE_CALENDARS;
+    },
+    async listEvents(calendarId, { start, end }) {
+      assertReadable();
+      return events.filter(
+        (event) =>
+          event.calendarId === calendarId &&
+          event.start < end &&
+          event.end >= start,
+      );
+    },
+    async getEvent(eventId) {
+      assertReadable();
+      return findEvent(eventId) ?? null;
+    },
+    async createEvent(calendarId, fields) {
+      assertWritable();
+      lastEventNumber += 1;
+      const id = `event-${lastEventNumber}`;
+      events.push({ id, calendarId, isAllDay: false, ...fields });
+      return id;
+    },
+    async updateEvent(eventId, fields) {
+      assertWritable();
+      Object.assign(findEvent(eventId), fields);
+    },
+    async deleteEvent(eventId) {
+      assertWritable();
+      events.splice(events.indexOf(findEvent(eventId)), 1);
+    },
+  };
+}

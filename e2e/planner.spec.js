@@ -1,0 +1,25 @@
+import { openTab } from "./scenes/steps";
+import { dragTouch, expect, getCenter, openApp, test } from "./support";
+
+async function swipeTask(page, distance) {
+  await openApp(page, { seed: "demo" });
+  await openTab(page, "Planner");
+  const center = await getCenter(page.getByLabel("Buy stamps, Low · Today"));
+  await dragTouch(page, center, { ...center, x: center.x + distance });
+}
+
+test("swiping a task snoozes it", async ({ page }) => {
+  await swipeTask(page, -160);
+
+  await expect(page.getByLabel("Buy stamps, Low · Snoozed")).toBeAttached();
+});
+
+test("a short swipe changes nothing", async ({ page }) => {
+  await swipeTask(page, -40);
+
+  await page.getByLabel("Buy stamps, Low · Today").tap();
+
+  await expect(
+    page.getByRole("button", { name: "Snooze", exact: true }),
+  ).toBeEnabled();
+});

@@ -1,0 +1,28 @@
+import { closeSheet } from "../../stores/sheetStore";
+import Button from "../common/Button";
+import SheetContent from "../common/SheetContent";
+
+export default function CalendarRemovalSheet({ onChoose }) {
+  function chooseRemoval(shouldRemoveFromCalendar) {
+    closeSheet();
+    onChoose({ shouldRemoveFromCalendar });
+  }
+
+  return (
+    <SheetContent
+      title="Remove it from your calendar too?"
+      subtitle="Either way, it is deleted from Lowtide."
+    >
+      <Button
+        label="Remove from both"
+        variant="danger"
+        onPress={() => chooseRemoval(true)}
+      />
+      <Button
+        label="Keep it in my calendar"
+        variant="secondary"
+        onPress={() => chooseRemoval(false)}
+      />
+    </SheetContent>
+  );
+}

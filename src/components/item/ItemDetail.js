@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { abbreviateText, getFirstLine } from "../../domain/text";
+import { useItemDeletion } from "../../hooks/useItemDeletion";
+import { useItemEditor } from "../../hooks/useItemEditor";
+import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
+import { useStyles } from "../../theme/useStyles";
+import Button from "../common/Button";
+import Group from "../common/Group";
+import ListRow from "../common/ListRow";
+import Screen from "../common/Screen";
+import ScreenScrollView from "../common/ScreenScrollView";
+import CalendarWriteBanner from "./CalendarWriteBanner";
+import EventFields from "./EventFields";
+import { createStyles } from "./ItemDetail.styles";
+import TaskFields from "./TaskFields";
+import TaskStatusActions from "./TaskStatusActions";
+import TitleField from "./TitleField";
+
+const NOTE_PREVIEW_LENGTH = 70;
+const EMPTIED_MESSAGE = "It needs a title, so its last one is kept.";
+
+export default function ItemDetail({ item, note, calendarWrite }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { values, updateFields, titleEditor } = useItemEditor(item);
+  const requestDeletion = useItemDeletion(item, calendarWrite, titleEditor);
+  useUnsavedTextGuard(Boolean(titleEditor.errorMessage), titleEditor.discard);
+  const isTask = item.kind === "task";
+
+  return (
+    <Screen title={isTask ? "Task" : "Event"}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <TitleField
+          title={titleEditor.text}
+          error={
+            titleEditor.isEmptied ? EMPTIED_MESSAGE : titleEditor.errorMessage
+          }
+          onChange={titleEditor.changeText}
+          onBlur={titleEditor.flush}
+        />
+        {isTask && <TaskStatusActions task={item} />}
+        {isTask ? (
+          <TaskFields task={values} onChange={updateFields} />
+        ) : (
+          <EventFields event={values} onChange={updateFields} />
+        )}
+        {calendarWrite && <CalendarWriteBanner calendarWrite={calendarWrite} />}
+        {note && (
+          <Group>
+            <ListRow
+              icon="file-text"
+              title="Open its note"
+              subtitle={abbreviateText(
+                getFirstLine(note.body),
+                NOTE_PREVIEW_LENGTH,
+              )}
+              onPress={() =>
+                navigation.navigate("Note", { noteId: note.id }, { pop: true })
+              }
+            />
+          </Group>
+        )}
+        <Button
+          label="Delete"
+          icon="trash-2"
+          variant="dangerLink"
+          onPress={requestDeletion}
+          style={styles.deleteButton}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { retryCalendarWrites } from "../../database/calendarWriteRepository";
+import { useWrite } from "../../hooks/useWrite";
+import { useStyles } from "../../theme/useStyles";
+import { formatCount } from "../../utils/formatCount";
+import Banner from "../common/Banner";
+import { createStyles } from "./PlannerRow.styles";
+
+/** Explains missing calendar events, or events that could not be written. */
+export default function CalendarBanner({
+  status,
+  failedWriteCount = 0,
+  onReload,
+}) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const runWrite = useWrite();
+  const fixAction = {
+    label: "Fix",
+    onPress: () => navigation.navigate("Settings"),
+  };
+
+  const noticeByStatus = {
+    revoked: {
+      message: "Calendar access is off, so only your own items are shown.",
+      action: fixAction,
+    },
+    missing: {
+      message: "Your calendar wasn’t found, so only your own items are shown.",
+      action: fixAction,
+    },
+    failed: {
+      message: "Couldn’t read your calendar, so only your own items are shown.",
+      action: { label: "Retry", onPress: onReload },
+    },
+    ready: failedWriteCount > 0 && {
+      message: `${formatCount(failedWriteCount, "event is", "events are")} safe here, but couldn’t be written to your calendar.`,
+      action: { label: "Retry", onPress: () => runWrite(retryCalendarWrites) },
+    },
+  };
+  const notice = noticeByStatus[status];
+  return notice ? (
+    <Banner icon="calendar" style={styles.banner} {...notice} />
+  ) : null;
+}

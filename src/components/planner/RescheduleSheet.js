@@ -1,0 +1,50 @@
+import {
+  rescheduleOverdueTasks,
+  restoreTaskSchedule,
+} from "../../database/itemRepository";
+import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+import { useToday } from "../../stores/clockStore";
+import { closeSheet } from "../../stores/sheetStore";
+import Group from "../common/Group";
+import ListRow from "../common/ListRow";
+import SheetContent from "../common/SheetContent";
+
+/** Moves every overdue task in one undoable step. */
+export default function RescheduleSheet({ tasks }) {
+  const today = useToday();
+  const runUndoableWrite = useUndoableWrite();
+
+  function rescheduleTasks(dueDate, message) {
+    closeSheet();
+    runUndoableWrite({
+      message,
+      write: (transaction) =>
+        rescheduleOverdueTasks(transaction, tasks, dueDate),
+      async undo(transaction) {
+        for (const task of tasks) await restoreTaskSchedule(transaction, task);
+      },
+    });
+  }
+
+  return (
+    <SheetContent
+      title="Start fresh"
+      subtitle={`Days get away from everyone. All ${tasks.length} tasks are kept, whichever you choose.`}
+    >
+      <Group>
+        <ListRow
+          icon="sun"
+          title="Move them to today"
+          subtitle="Your energy still decides how many show"
+          onPress={() => rescheduleTasks(today, "Moved to today")}
+        />
+        <ListRow
+          icon="wind"
+          title="Clear their dates"
+          subtitle="They wait until there is room"
+          onPress={() => rescheduleTasks(null, "Dates cleared")}
+        />
+      </Group>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,25 @@
+import { useStyles } from "../../theme/useStyles";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+import Touchable from "../common/Touchable";
+import { createStyles } from "./SectionToggle.styles";
+
+export default function SectionToggle({ title, isExpanded, onPress }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      aria-label={title}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <AppText variant="button" color="textSubtle">
+        {title}
+      </AppText>
+      <Icon
+        name={isExpanded ? "chevron-up" : "chevron-down"}
+        color="textSubtle"
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,68 @@
+import { memo, useEffect } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { useStyles } from "../../theme/useStyles";
+import { useTheme } from "../../theme/useTheme";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+import ItemRow from "../item/ItemRow";
+import { createStyles } from "./SnoozeSwipeRow.styles";
+
+const ACTIVATION_DISTANCE = 12;
+const SNOOZE_DISTANCE = 88;
+
+/** A task in Today. Swiping it to either side snoozes it until tomorrow. */
+function SnoozeSwipeRow({ task }) {
+  const styles = useStyles(createStyles);
+  const { motionDurationMs } = useTheme();
+  const { snoozeUntilTomorrow } = useTaskActions();
+  const offset = useSharedValue(0);
+  const snooze = () => snoozeUntilTomorrow(task);
+
+  // The list reuses this component for another task.
+  useEffect(() => offset.set(0), [offset, task.id]);
+
+  const swipe = Gesture.Pan()
+
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => offset.set(translationX))
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SNOOZE_DISTANCE)
+        scheduleOnRN(snooze);
+      offset.set(withTiming(0, { duration: motionDurationMs }));
+    });
+
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
+  const hintStyle = useAnimatedStyle(() => ({
+    opacity: offset.get() === 0 ? 0 : 1,
+    justifyContent: offset.get() > 0 ? "flex-start" : "flex-end",
+  }));
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false}>
+        <Animated.View aria-hidden style={[styles.hint, hintStyle]}>
+          <Icon name="moon" size={17} color="accent" />
+          <AppText variant="captionStrong" color="accent">
+            Tomorrow
+          </AppText>
+        </Animated.View>
+        <Animated.View style={rowStyle}>
+          <ItemRow item={task} onSnooze={snooze} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+export default memo(SnoozeSwipeRow);

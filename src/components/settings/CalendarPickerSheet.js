@@ -1,0 +1,44 @@
+import { useSettingsStore } from "../../stores/settingsStore";
+import { closeSheet } from "../../stores/sheetStore";
+import AppText from "../common/AppText";
+import Group from "../common/Group";
+import Icon from "../common/Icon";
+import ListRow from "../common/ListRow";
+import SheetContent from "../common/SheetContent";
+
+export default function CalendarPickerSheet({ calendars, onSelect }) {
+  const calendarId = useSettingsStore((settings) => settings.calendarId);
+
+  function selectCalendar(calendar) {
+    closeSheet();
+    onSelect(calendar);
+  }
+
+  return (
+    <SheetContent title="Choose a calendar">
+      {calendars.length === 0 && (
+        <AppText color="textSubtle">
+          This phone has no calendars yet. Add one in your calendar app, then
+          come back.
+        </AppText>
+      )}
+      <Group role="radiogroup" aria-label="Calendars">
+        {calendars.map((calendar) => (
+          <ListRow
+            key={calendar.id}
+            role="radio"
+            aria-checked={calendar.id === calendarId}
+            title={calendar.title}
+            subtitle={
+              calendar.isWritable
+                ? calendar.accountName
+                : `${calendar.accountName} · Read-only`
+            }
+            accessory={calendar.id === calendarId && <Icon name="check" />}
+            onPress={() => selectCalendar(calendar)}
+          />
+        ))}
+      </Group>
+    </SheetContent>
+  );
+}

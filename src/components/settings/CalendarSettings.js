@@ -1,0 +1,82 @@
+import { openSettings } from "expo-linking";
+import { View } from "react-native";
+import { UPCOMING_DAY_COUNT } from "../../domain/agenda";
+import { useCalendarSettings } from "../../hooks/useCalendarSettings";
+import { useUpdateSettings } from "../../hooks/useUpdateSettings";
+import { useSettingsStore } from "../../stores/settingsStore";
+import { useStyles } from "../../theme/useStyles";
+import Banner from "../common/Banner";
+import Group from "../common/Group";
+import ListRow from "../common/ListRow";
+import SectionLabel from "../common/SectionLabel";
+import ToggleRow from "../common/ToggleRow";
+import { createStyles } from "./SettingsSection.styles";
+
+function describeConnection(status, calendar) {
+  switch (status) {
+    case "ready":
+      return {
+        title: calendar.title,
+        subtitle: `Showing the next ${UPCOMING_DAY_COUNT} days`,
+      };
+    case "revoked":
+      return {
+        title: "Allow calendar access",
+        subtitle: "Your calendar isn’t being shown",
+      };
+    case "missing":
+      return {
+        title: "Choose a calendar",
+        subtitle: "The one you chose wasn’t found",
+      };
+    default:
+      return {
+        title: "Connect a calendar",
+        subtitle: "See its events in Planner",
+      };
+  }
+}
+
+export default function CalendarSettings() {
+  const styles = useStyles(createStyles);
+  const { status, calendar, isDenied, chooseCalendar, disconnectCalendar } =
+    useCalendarSettings();
+  const { calendarId, addItemsToCalendar } = useSettingsStore();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <View>
+      <SectionLabel title="Calendar" />
+      <Group>
+        <ListRow
+          icon="calendar"
+          {...describeConnection(status, calendar)}
+          onPress={chooseCalendar}
+        />
+        {calendar?.isWritable && (
+          <ToggleRow
+            title="Add my items"
+            subtitle="New events go into this calendar"
+            isOn={addItemsToCalendar}
+            onChange={(isOn) => updateSettings({ addItemsToCalendar: isOn })}
+          />
+        )}
+        {calendarId !== null && (
+          <ListRow
+            title="Disconnect"
+            subtitle="Events already added stay there"
+            accessory={null}
+            onPress={disconnectCalendar}
+          />
+        )}
+      </Group>
+      {isDenied && (
+        <Banner
+          message="Calendar access is off for Lowtide. You can allow it in your phone’s settings."
+          action={{ label: "Open settings", onPress: openSettings }}
+          style={styles.banner}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { buildAgenda } from "../agenda";
+
+const getInstant = (day, hour = 0) => new Date(2027, 0, day, hour).getTime();
+
+function createAgenda(fields) {
+  return buildAgenda({
+    tasks: [],
+    events: [],
+    calendarEvents: [],
+    energyLevel: 3,
+    now: getInstant(11, 10),
+    ...fields,
+  });
+}
+
+function createEvent(start, end, fields) {
+  return { id: "event", kind: "event", start, end, ...fields };
+}
+
+const listDateKeys = (agenda) => agenda.upcomingDays.map((day) => day.dateKey);
+const listOccurrences = (agenda) =>
+  agenda.upcomingDays.flatMap((day) => day.occurrences);
+
+test("an event stays until it ends", () => {
+  const events = [createEvent(getInstant(11, 9), getInstant(11, 11))];
+
+  expect(listDateKeys(createAgenda({ events }))).toEqual(["2027-01-11"]);
+  expect(
+    listDateKeys(createAgenda({ events, now: getInstant(11, 11) })),
+  ).toEqual([]);
+});
+
+test("an all-day event appears on its own day only", () => {
+  const calendarEvents = [
+    createEvent(getInstant(12), getInstant(13), { isAllDay: true }),
+  ];
+
+  expect(listDateKeys(createAgenda({ calendarEvents }))).toEqual([
+    "2027-01-12",
+  ]);
+});
+
+test("a multi-day event starts, fills the days between, and ends", () => {
+  const events = [createEvent(getInstant(12, 18), getInstant(14, 9))];
+
+  expect(listOccurrences(createAgenda({ events }))).toMatchObject([
+    { isAllDay: false, isContinuation: false },
+    { isAllDay: true },
+    { isAllDay: false, isContinuation: true },
+  ]);
+});
+
+test("instances of a recurring event have distinct keys", () => {
+  const calendarEvents = [9, 15].map((hour) =>
+    createEvent(getInstant(12, hour), getInstant(12, hour + 1)),
+  );
+
+  const [first, second] = listOccurrences(createAgenda({ calendarEvents }));
+
+  expect(first.key).not.toBe(second.key);
+});
+
+test("an event that is also in the calendar appears once", () => {
+  const event = createEvent(getInstant(12, 9), getInstant(12, 10));
+  const calendarEvents = [{ ...event, id: "42", itemId: event.id }];
+
+  const occurrences = listOccurrences(
+    createAgenda({ events: [event], calendarEvents }),
+  );
+
+  expect(occurrences.map((occurrence) => occurrence.event)).toEqual([event]);
+});
+
+test("day 14 is upcoming and day 15 is later", () => {
+  const tasks = ["2027-01-25", "2027-01-26"].map((dueDate) => ({
+    id: dueDate,
+    status: "open",
+    dueDate,
+  }));
+
+  const agenda = createAgenda({ tasks });
+
+  expect(listDateKeys(agenda)).toEqual(["2027-01-25"]);
+  expect(agenda.laterItems).toEqual([tasks[1]]);
+});

@@ -1,0 +1,35 @@
+import { useMemo } from "react";
+import { listFailedCalendarItemIds } from "../database/calendarWriteRepository";
+import { getPlannerItems } from "../database/plannerRepository";
+import { buildAgenda } from "../domain/agenda";
+import { useNow } from "../stores/clockStore";
+import { useSettingsStore } from "../stores/settingsStore";
+import { useQuery } from "./useQuery";
+
+const TABLES = ["items", "calendarWrites"];
+
+async function readAgendaData(transaction) {
+  return {
+    ...(await getPlannerItems(transaction)),
+    failedItemIds: await listFailedCalendarItemIds(transaction),
+  };
+}
+
+/** `agenda` is the result of `buildAgenda`, or undefined while loading. */
+export function useAgenda(calendarEvents) {
+  const now = useNow();
+  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
+  const query = useQuery(readAgendaData, TABLES, now);
+
+  const agenda = useMemo(() => {
+    if (!query.data) return undefined;
+    const { tasks, events, hasCompletedToday, failedItemIds } = query.data;
+    return {
+      ...buildAgenda({ tasks, events, calendarEvents, energyLevel, now }),
+      hasCompletedToday,
+      failedItemIds,
+    };
+  }, [query.data, calendarEvents, energyLevel, now]);
+
+  return { agenda, query };
+}

@@ -4,16 +4,22 @@ import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";
 import { insertDemoData } from "./insertDemoData";
 import { insertGeneratedNotes } from "./insertGeneratedNotes";
+import { insertUndatedTasks } from "./insertPlannerLoad";
+
+// Large inputs for the screen benchmarks, by the `load` fake state.
+const LOADS = { tasks: (transaction) => insertUndatedTasks(transaction, 2004) };
 
 /** Fills an empty database. `seed` is "none", "demo" or a note count. */
 export async function seedDatabase(connection, seed) {
   const database = await initializeDatabase(connection, {
     createId: randomUUID,
   });
-  const existingNote = await database.read((transaction) =>
-    transaction.getFirst("SELECT id FROM notes LIMIT 1"),
+  const existingRecord = await database.read((transaction) =>
+    transaction.getFirst(
+      "SELECT id FROM notes UNION ALL SELECT id FROM items UNION ALL SELECT id FROM canvases LIMIT 1",
+    ),
   );
-  if (existingNote) return;
+  if (existingRecord) return;
   // Access can only be revoked from a calendar that was connected.
   const calendarState = getFakeState("calendar");
   if (
@@ -23,4 +29,6 @@ export async function seedDatabase(connection, seed) {
     await database.write(connectFakeCalendar);
   if (seed === "demo") await database.write(insertDemoData);
   else if (seed !== "none") await insertGeneratedNotes(database, Number(seed));
+  const insertLoad = LOADS[getFakeState("load")];
+  if (insertLoad) await database.write(insertLoad);
 }

@@ -94,7 +94,7 @@ export function snoozeTask(transaction, taskId) {
 
 /** Undoes a change of status or date, by restoring those fields of `task`. */
 export function restoreTaskSchedule(transaction, task) {
-  const { status, snoozedUntil, completedAt, dueDate } = task;
+  const { status, snoozedUntil, completedAt = null, dueDate } = task;
   return updateRecord(transaction, ITEM, task.id, {
     status,
     snoozedUntil,

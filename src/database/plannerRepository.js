@@ -1,16 +1,34 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { ITEM } from "./entities";
-import { listRecords } from "./records";
+import { listRecords, selectColumns } from "./records";
 
 // Each condition matches a partial index, so done items cost the Planner nothing.
 export const IS_UNFINISHED_TASK = "kind = 'task' AND status != 'done'";
 const IS_DONE_TASK = "kind = 'task' AND status = 'done'";
 const IS_EVENT = "kind = 'event'";
 
+const TASK_SUMMARY = selectColumns(ITEM, [
+  "id",
+  "kind",
+  "title",
+  "dueDate",
+  "energyCost",
+  "status",
+  "snoozedUntil",
+  "manualOrder",
+]);
+const EVENT_SUMMARY = selectColumns(ITEM, [
+  "id",
+  "kind",
+  "title",
+  "start",
+  "end",
+]);
+
 export function listUnfinishedTasks(transaction) {
   return listRecords(
     transaction,
-    ITEM,
+    TASK_SUMMARY,
     `WHERE ${IS_UNFINISHED_TASK} ORDER BY manualOrder`,
   );
 }
@@ -25,7 +43,7 @@ export async function getPlannerItems(transaction) {
     tasks: await listUnfinishedTasks(transaction),
     events: await listRecords(
       transaction,
-      ITEM,
+      EVENT_SUMMARY,
       `WHERE ${IS_EVENT} AND "end" > ?`,
       [transaction.now],
     ),
@@ -53,10 +71,7 @@ export async function listFinishedItems(transaction, { cursor, limit }) {
     [...position, transaction.now, ...position, limit + 1],
   );
   const results = items.slice(0, limit);
-  const lastItem = results.at(-1);
-  return {
-    results,
-    nextCursor:
-      items.length > limit ? [lastItem.finishedAt, lastItem.sortKey] : null,
-  };
+  if (items.length <= limit) return { results, nextCursor: null };
+  const { completedAt, end, sortKey } = results.at(-1);
+  return { results, nextCursor: [completedAt ?? end, sortKey] };
 }

@@ -8,18 +8,37 @@ export class RecordNotFoundError extends Error {
   }
 }
 
+const SHARED_COLUMNS = ["sortKey", "id", "createdAt", "updatedAt", "syncState"];
+
+const listColumns = (entity) => [...SHARED_COLUMNS, ...entity.fields];
+
+/** A descriptor with which `listRecords` reads only `selectedColumns` of `entity`. */
+export function selectColumns(entity, selectedColumns) {
+  const jsonFields = entity.jsonFields.filter((field) =>
+    selectedColumns.includes(field),
+  );
+  return { ...entity, selectedColumns, jsonFields };
+}
+
 export function parseRow(entity, row) {
   for (const field of entity.jsonFields) row[field] = JSON.parse(row[field]);
   return row;
 }
 
-/** `clauses` is the SQL that follows `FROM table`. */
+/**
+ * `clauses` is the SQL that follows `FROM table`. The rows leave SQLite as one
+ * JSON string, which is several times faster than one native object for each.
+ */
 export async function listRecords(transaction, entity, clauses, parameters) {
-  const rows = await transaction.getAll(
-    `SELECT * FROM ${entity.table} ${clauses}`,
+  const properties = (entity.selectedColumns ?? listColumns(entity)).map(
+    (column) => `'${column}', "${column}"`,
+  );
+  const { rows } = await transaction.getFirst(
+    `SELECT json_group_array(json_object(${properties.join(", ")})) AS rows
+     FROM (SELECT * FROM ${entity.table} ${clauses})`,
     parameters,
   );
-  return rows.map((row) => parseRow(entity, row));
+  return JSON.parse(rows).map((row) => parseRow(entity, row));
 }
 
 export async function getRecord(transaction, entity, id) {
@@ -98,10 +117,7 @@ export async function storeRecord(transaction, entity, previous, record) {
     previous?.sortKey ??
     (await allocateSortKey(transaction, entity, record.createdAt));
   const storedRecord = { ...record, sortKey };
-  const columns = [
-    ...["sortKey", "id", "createdAt", "updatedAt", "syncState"],
-    ...entity.fields,
-  ];
+  const columns = listColumns(entity);
   await transaction.run(
     `${previous ? "REPLACE" : "INSERT"} INTO ${entity.table}
      ("${columns.join('", "')}") VALUES (${columns.map(() => "?").join(", ")})`,

@@ -110,6 +110,6 @@ module.exports = defineConfig([
       "e2e/**/*.js",
       "scripts/**/*.js",
     ],
-    languageOptions: { globals: globals.node },
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
   },
 ]);

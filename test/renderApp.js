@@ -86,5 +86,5 @@ export async function renderApp({ seed, services: serviceOverrides } = {}) {
   }
 
   await launchApp(services);
-  return { database, seeded, services, restartApp };
+  return { connection, database, seeded, services, restartApp };
 }

@@ -8,8 +8,11 @@ const SOURCE_PACKAGES = [
   "react-native-gesture-handler",
 ];
 
-function selectSourceEntry(manifest) {
-  return SOURCE_PACKAGES.includes(manifest.name)
+function selectSourceEntry(request, manifest) {
+  const isSourcePackage = SOURCE_PACKAGES.some((name) =>
+    request.startsWith(name),
+  );
+  return isSourcePackage && manifest["react-native"]
     ? { ...manifest, main: manifest["react-native"] }
     : manifest;
 }
@@ -21,7 +24,7 @@ module.exports = function resolveModule(request, options) {
       resolveReactNative(workletsRequest, {
         ...workletsOptions,
         defaultResolver: options.defaultResolver,
-        packageFilter: selectSourceEntry,
+        packageFilter: (manifest) => selectSourceEntry(request, manifest),
       }),
   });
 };

@@ -59,6 +59,10 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
   findNodeHandle: () => 1,
 }));
 
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
 jest.mock("expo-crypto", () => ({
   randomUUID: () => require("node:crypto").randomUUID(),
 }));

@@ -27,7 +27,9 @@
       }
 
       #root {
+        position: relative;
         display: flex;
+        overflow: clip;
       }
 
       /* A phone draws no focus outline around a text field. */

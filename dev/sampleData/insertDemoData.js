@@ -6,6 +6,7 @@ import { completeTask, createItem } from "../../src/database/itemRepository";
 import { createNote } from "../../src/database/noteRepository";
 import { toDateKey } from "../../src/domain/dates";
 import { DEMO_NOTES } from "./demoNotes";
+import { insertDemoCanvases } from "./insertCanvases";
 
 const HOUR_MS = 3600000;
 
@@ -46,6 +47,7 @@ function insertEvent(transaction, note, now, { title, dayOffset, hour }) {
 }
 
 export async function insertDemoData(transaction) {
+  const noteIds = [];
   for (const {
     hoursAgo,
     body,
@@ -56,6 +58,7 @@ export async function insertDemoData(transaction) {
   } of DEMO_NOTES) {
     const pastTransaction = backdateTransaction(transaction, hoursAgo);
     const note = await createNote(pastTransaction, { body, tags });
+    noteIds.push(note.id);
     if (task) await insertTask(pastTransaction, note, transaction.now, task);
     if (event) await insertEvent(pastTransaction, note, transaction.now, event);
     if (deletedHoursAgo)
@@ -64,4 +67,5 @@ export async function insertDemoData(transaction) {
         note.id,
       );
   }
+  await insertDemoCanvases(transaction, noteIds[1]);
 }

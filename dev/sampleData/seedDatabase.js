@@ -2,12 +2,17 @@ import { randomUUID } from "expo-crypto";
 import { initializeDatabase } from "../../src/database/initializeDatabase";
 import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";
+import { insertGridCanvas } from "./insertCanvases";
 import { insertDemoData } from "./insertDemoData";
 import { insertGeneratedNotes } from "./insertGeneratedNotes";
 import { insertUndatedTasks } from "./insertPlannerLoad";
 
 // Large inputs for the screen benchmarks, by the `load` fake state.
-const LOADS = { tasks: (transaction) => insertUndatedTasks(transaction, 2004) };
+const LOADS = {
+  tasks: (transaction) => insertUndatedTasks(transaction, 2004),
+  smallCanvas: (transaction) => insertGridCanvas(transaction, 20),
+  largeCanvas: (transaction) => insertGridCanvas(transaction, 500),
+};
 
 /** Fills an empty database. `seed` is "none", "demo" or a note count. */
 export async function seedDatabase(connection, seed) {

@@ -1,3 +1,4 @@
+import { CANVAS_SCENES } from "./canvasScenes";
 import { CAPTURE_SCENES } from "./captureScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
@@ -11,5 +12,6 @@ export const SCENES = [
   ...CAPTURE_SCENES,
   ...LIBRARY_SCENES,
   ...PLANNER_SCENES,
+  ...CANVAS_SCENES,
   ...SETTINGS_SCENES,
 ];

@@ -1,15 +1,36 @@
 // Steps that the scenes and the specs share.
 
-export function tapButton(page, name) {
-  return page
-    .getByRole("button", { name, exact: typeof name === "string" })
-    .last()
-    .tap();
+const SHEET_POLL_INTERVAL_MS = 40;
+
+/** Waits until an opening sheet has stopped sliding, so that a tap cannot miss. */
+async function waitForSheetPosition(page) {
+  const getSheetTop = () =>
+    page.evaluate(
+      () =>
+        document.querySelector("[role=dialog]")?.getBoundingClientRect().top,
+    );
+  let previousTop;
+  let top = await getSheetTop();
+  while (
+    top !== undefined &&
+    (top !== previousTop || top >= page.viewportSize().height)
+  ) {
+    await page.waitForTimeout(SHEET_POLL_INTERVAL_MS);
+    [previousTop, top] = [top, await getSheetTop()];
+  }
 }
 
-export function tapOption(page, name) {
-  return page.getByRole("radio", { name, exact: true }).tap();
+export async function tapControl(page, role, name) {
+  const control = page
+    .getByRole(role, { name, exact: typeof name === "string" })
+    .last();
+  await control.waitFor();
+  await waitForSheetPosition(page);
+  await control.tap();
 }
+
+export const tapButton = (page, name) => tapControl(page, "button", name);
+export const tapOption = (page, name) => tapControl(page, "radio", name);
 
 export function openTab(page, name) {
   return page.getByRole("tab", { name }).tap();
@@ -67,4 +88,11 @@ export async function setEnergyLevel(page, level) {
   await slider.tap({
     position: { x: 20 + ((width - 40) * (level - 1)) / 4, y: height / 2 },
   });
+}
+
+export async function startCanvas(page, templateName) {
+  await openTab(page, "Canvas");
+  await tapButton(page, "New");
+  await tapButton(page, templateName);
+  await waitForSheetRemoval(page);
 }

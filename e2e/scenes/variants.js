@@ -1,5 +1,5 @@
 import { openApp } from "../support";
-import { closeSheet, tapButton, tapOption } from "./steps";
+import { closeSheet, tapButton, tapControl, tapOption } from "./steps";
 
 const PHONE = { width: 390, height: 844 };
 
@@ -16,7 +16,7 @@ export const VARIANTS = {
 
 async function applyDisplaySettings(page, { textSize, toggle }) {
   await tapButton(page, "Display settings");
-  await page.getByRole("switch", { name: toggle }).tap();
+  await tapControl(page, "switch", new RegExp(toggle));
   if (textSize) await tapOption(page, textSize);
   await closeSheet(page);
 }

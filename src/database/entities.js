@@ -1,4 +1,8 @@
-import { updateItemIndex, updateNoteIndex } from "./searchIndex";
+import {
+  createFieldIndexer,
+  updateItemIndex,
+  updateNoteIndex,
+} from "./searchIndex";
 
 // A descriptor for each synced entity, as `records.js` consumes it. `fields`
 // omits the columns that all of them share; `jsonFields` are stored as JSON text.
@@ -30,4 +34,27 @@ export const ITEM = {
   ],
   jsonFields: [],
   updateIndex: updateItemIndex,
+};
+
+export const CANVAS = {
+  type: "canvas",
+  table: "canvases",
+  fields: ["title", "template"],
+  jsonFields: [],
+  updateIndex: createFieldIndexer("canvasSearch", "title"),
+};
+
+export const CANVAS_NODE = {
+  type: "canvasNode",
+  table: "canvasNodes",
+  fields: ["canvasId", "noteId", "label", "text", "x", "y", "width"],
+  jsonFields: [],
+  updateIndex: createFieldIndexer("nodeSearch", "text"),
+};
+
+export const CANVAS_LINK = {
+  type: "canvasLink",
+  table: "canvasLinks",
+  fields: ["canvasId", "fromNodeId", "toNodeId", "relation"],
+  jsonFields: [],
 };

@@ -39,9 +39,20 @@ export async function updateItemIndex(transaction, previous, next) {
   await writeItemEntry(transaction, next, tags);
 }
 
+/** Returns the `updateIndex` of an entity whose one searchable `field` may be null. */
+export function createFieldIndexer(table, field) {
+  return async (transaction, previous, next) => {
+    const text = next?.[field] ?? null;
+    if ((previous?.[field] ?? null) === text) return;
+    if (text === null) await deleteEntry(transaction, table, previous);
+    else
+      await writeEntry(transaction, table, next, { texts: [text], tags: [] });
+  };
+}
+
 /** Merges each index into one segment, which erases the deleted entries' terms. */
-export async function optimizeSearchIndex(transaction) {
-  for (const table of SEARCH_TABLES) {
+export async function optimizeSearchIndex(transaction, tables = SEARCH_TABLES) {
+  for (const table of tables) {
     await transaction.run(
       `INSERT INTO ${table} (${table}) VALUES ('optimize')`,
     );

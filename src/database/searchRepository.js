@@ -76,7 +76,7 @@ export async function searchItems(transaction, options) {
   return { results: rows.map((row) => parseRow(ITEM, row)), nextCursor };
 }
 
-function createRequest({
+export function createRequest({
   query = "",
   tag = null,
   sortOrder = "newest",

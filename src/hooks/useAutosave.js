@@ -7,7 +7,8 @@ import { useServices } from "./useServices";
  * `delayMs` after it was scheduled, and at once when the app state changes or
  * the component unmounts. A value that failed is retried by the next `flush`;
  * if that was the last flush, it goes to `onUnmountError(error, value)`.
- * `saveValue` and `onUnmountError` need a stable identity.
+ * `flush` resolves to whether everything is saved. `saveValue` and
+ * `onUnmountError` need a stable identity.
  */
 export function useAutosave(saveValue, { delayMs, onUnmountError }) {
   const { database } = useServices();
@@ -20,16 +21,18 @@ export function useAutosave(saveValue, { delayMs, onUnmountError }) {
       clearTimeout(timer.current);
       timer.current = null;
       const entry = unsaved.current;
-      if (!entry) return;
+      if (!entry) return true;
       try {
         await database.write((transaction) =>
           saveValue(transaction, entry.value),
         );
         if (unsaved.current === entry) unsaved.current = null;
         setError(null);
+        return true;
       } catch (saveError) {
         setError(saveError);
         onError?.(saveError, entry.value);
+        return false;
       }
     },
     [database, saveValue],

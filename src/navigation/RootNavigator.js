@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import SheetHost from "../components/common/SheetHost";
 import ToastHost from "../components/common/ToastHost";
 import AboutScreen from "../screens/AboutScreen";
+import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
 import ItemScreen from "../screens/ItemScreen";
 import NoteScreen from "../screens/NoteScreen";
@@ -12,6 +13,9 @@ import { useTheme } from "../theme/useTheme";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
+
+// iOS's swipe back from anywhere on the screen would compete with panning.
+const BOARD_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function RootNavigator() {
   const { colors, isDark, isMotionReduced } = useTheme();
@@ -43,6 +47,12 @@ export default function RootNavigator() {
             name="Item"
             component={ItemScreen}
             getId={({ params }) => params.itemId}
+          />
+          <Stack.Screen
+            name="CanvasEditor"
+            component={CanvasEditorScreen}
+            getId={({ params }) => params.canvasId}
+            options={BOARD_SCREEN_OPTIONS}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import CanvasListScreen from "../screens/CanvasListScreen";
 import CaptureScreen from "../screens/CaptureScreen";
 import LibraryScreen from "../screens/LibraryScreen";
 import PlannerScreen from "../screens/PlannerScreen";
@@ -26,6 +27,11 @@ export default function TabNavigator() {
         name="Library"
         component={LibraryScreen}
         options={{ iconName: "book-open" }}
+      />
+      <Tab.Screen
+        name="Canvas"
+        component={CanvasListScreen}
+        options={{ iconName: "map" }}
       />
     </Tab.Navigator>
   );

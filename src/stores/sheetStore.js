@@ -21,6 +21,15 @@ export function closeSheet() {
   useSheetStore.setState({ isOpen: false });
 }
 
+/** Returns a press handler that closes the sheet and runs `action`, at most once. */
+export function withSheetClosed(action) {
+  return () => {
+    if (!useSheetStore.getState().isOpen) return;
+    closeSheet();
+    action();
+  };
+}
+
 export function removeSheet() {
   useSheetStore.setState({ sheet: null, isOpen: false });
 }

@@ -48,6 +48,17 @@ function buildItemRows({ page }) {
   ];
 }
 
+function buildCanvasRows(title, { page }) {
+  return [
+    createLabelRow(title, title),
+    ...page.results.map((match) => ({
+      type: "canvasMatch",
+      key: match.id,
+      match,
+    })),
+  ];
+}
+
 function buildNoteRows(notes, context) {
   const isSearch = !isBlank(notes.page.filter.query);
   return (isSearch ? buildNoteMatchRows : buildDateGroupRows)(notes, context);
@@ -59,6 +70,16 @@ const SECTIONS = [
     name: "items",
     buildRows: buildItemRows,
     moreLabel: "Show more from your planner",
+  },
+  {
+    name: "canvases",
+    buildRows: (query) => buildCanvasRows("Canvases", query),
+    moreLabel: "Show more canvases",
+  },
+  {
+    name: "nodes",
+    buildRows: (query) => buildCanvasRows("On your canvases", query),
+    moreLabel: "Show more ideas",
   },
 ];
 

@@ -1,5 +1,4 @@
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { closeSheet } from "../../stores/sheetStore";
+import { closeSheet, withSheetClosed } from "../../stores/sheetStore";
 import AppText from "./AppText";
 import Button from "./Button";
 import ButtonRow from "./ButtonRow";
@@ -13,16 +12,16 @@ export default function ConfirmSheet({
   cancelLabel,
   onConfirm,
 }) {
-  const confirmAction = useSingleFlight(async () => {
-    closeSheet();
-    await onConfirm();
-  });
   return (
     <SheetContent title={title}>
       <AppText color="textSubtle">{message}</AppText>
       <ButtonRow>
         <Button label={cancelLabel} variant="secondary" onPress={closeSheet} />
-        <Button label={confirmLabel} variant="danger" onPress={confirmAction} />
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          onPress={withSheetClosed(onConfirm)}
+        />
       </ButtonRow>
     </SheetContent>
   );

@@ -3,7 +3,7 @@ import Icon from "./Icon";
 import { createStyles } from "./IconButton.styles";
 import Touchable from "./Touchable";
 
-/** A round button showing `icon`, or `children`. `variant`: outlined, muted or plain. */
+/** A round button showing `icon`, or `children`. `variant`: outlined, primary, muted or plain. */
 export default function IconButton({
   label,
   icon,
@@ -20,7 +20,12 @@ export default function IconButton({
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
       {...props}
     >
-      {children ?? <Icon name={icon} />}
+      {children ?? (
+        <Icon
+          name={icon}
+          color={variant === "primary" ? "onPrimary" : "text"}
+        />
+      )}
     </Touchable>
   );
 }

@@ -15,6 +15,7 @@ export function createStyles({
     },
     outlined: { ...surface, borderRadius: radius.full },
     muted: { ...controlOutline, backgroundColor: colors.surfaceMuted },
+    primary: { backgroundColor: colors.primary },
     disabled: { opacity: 0.4 },
   };
 }

@@ -4,13 +4,30 @@ import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import DisplaySheet from "../settings/DisplaySheet";
 import AppText from "./AppText";
+import Icon from "./Icon";
 import IconButton from "./IconButton";
+import Touchable from "./Touchable";
 import { createStyles } from "./ScreenHeader.styles";
 
 /** A tab has a large title and the gear; any other screen has Back. */
-export default function ScreenHeader({ title, isTab = false, headerActions }) {
+export default function ScreenHeader({
+  title,
+  isTab = false,
+  headerActions,
+  onTitlePress,
+}) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const heading = (
+    <AppText
+      role="heading"
+      variant={isTab ? "title" : "headerTitle"}
+      numberOfLines={2}
+      style={[styles.title, !isTab && styles.titleAfterBack]}
+    >
+      {title}
+    </AppText>
+  );
   return (
     <View style={styles.header}>
       {!isTab && (
@@ -20,14 +37,18 @@ export default function ScreenHeader({ title, isTab = false, headerActions }) {
           onPress={() => navigation.goBack()}
         />
       )}
-      <AppText
-        role="heading"
-        variant={isTab ? "title" : "headerTitle"}
-        numberOfLines={2}
-        style={[styles.title, !isTab && styles.titleAfterBack]}
-      >
-        {title}
-      </AppText>
+      {onTitlePress ? (
+        <Touchable
+          aria-label={`${title}, options`}
+          onPress={onTitlePress}
+          style={styles.titleArea}
+        >
+          {heading}
+          <Icon name="chevron-down" size={16} color="textSubtle" />
+        </Touchable>
+      ) : (
+        <View style={styles.titleArea}>{heading}</View>
+      )}
       {headerActions}
       <IconButton
         label="Display settings"

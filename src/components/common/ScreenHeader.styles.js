@@ -1,4 +1,4 @@
-export function createStyles({ space, contentColumn }) {
+export function createStyles({ space, contentColumn, targetSize }) {
   return {
     header: {
       ...contentColumn,
@@ -8,7 +8,14 @@ export function createStyles({ space, contentColumn }) {
       paddingHorizontal: space.screen,
       paddingVertical: space.md,
     },
-    title: { flex: 1 },
+    titleArea: {
+      flex: 1,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: space.xs,
+      minHeight: targetSize,
+    },
+    title: { flexShrink: 1 },
     titleAfterBack: { marginLeft: space.xs },
   };
 }

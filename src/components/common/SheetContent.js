@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useContentPadding } from "../../hooks/useContentPadding";
 import { closeSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
@@ -7,8 +7,17 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import { createStyles } from "./SheetContent.styles";
 
-/** The root of every component that is passed to `openSheet`. */
-export default function SheetContent({ title, subtitle, children }) {
+/**
+ * The root of every component that is passed to `openSheet`. `isFullHeight`
+ * keeps the sheet still while the length of its content changes.
+ */
+export default function SheetContent({
+  title,
+  subtitle,
+  isFullHeight = false,
+  children,
+}) {
+  const minHeight = useWindowDimensions().height;
   const styles = useStyles(createStyles);
   const padding = useContentPadding();
   return (
@@ -18,7 +27,7 @@ export default function SheetContent({ title, subtitle, children }) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={closeSheet}
-        style={[styles.content, padding]}
+        style={[styles.content, padding, isFullHeight && { minHeight }]}
       >
         <View>
           <View style={styles.titleRow}>

@@ -1,13 +1,8 @@
-import { closeSheet } from "../../stores/sheetStore";
+import { withSheetClosed } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import SheetContent from "../common/SheetContent";
 
 export default function CalendarRemovalSheet({ onChoose }) {
-  function chooseRemoval(shouldRemoveFromCalendar) {
-    closeSheet();
-    onChoose({ shouldRemoveFromCalendar });
-  }
-
   return (
     <SheetContent
       title="Remove it from your calendar too?"
@@ -16,12 +11,16 @@ export default function CalendarRemovalSheet({ onChoose }) {
       <Button
         label="Remove from both"
         variant="danger"
-        onPress={() => chooseRemoval(true)}
+        onPress={withSheetClosed(() =>
+          onChoose({ shouldRemoveFromCalendar: true }),
+        )}
       />
       <Button
         label="Keep it in my calendar"
         variant="secondary"
-        onPress={() => chooseRemoval(false)}
+        onPress={withSheetClosed(() =>
+          onChoose({ shouldRemoveFromCalendar: false }),
+        )}
       />
     </SheetContent>
   );

@@ -14,10 +14,9 @@ import EventFields from "./EventFields";
 import { createStyles } from "./ItemDetail.styles";
 import TaskFields from "./TaskFields";
 import TaskStatusActions from "./TaskStatusActions";
-import TitleField from "./TitleField";
+import TitleEditorField from "./TitleEditorField";
 
 const NOTE_PREVIEW_LENGTH = 70;
-const EMPTIED_MESSAGE = "It needs a title, so its last one is kept.";
 
 export default function ItemDetail({ item, note, calendarWrite }) {
   const styles = useStyles(createStyles);
@@ -30,14 +29,7 @@ export default function ItemDetail({ item, note, calendarWrite }) {
   return (
     <Screen title={isTask ? "Task" : "Event"}>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <TitleField
-          title={titleEditor.text}
-          error={
-            titleEditor.isEmptied ? EMPTIED_MESSAGE : titleEditor.errorMessage
-          }
-          onChange={titleEditor.changeText}
-          onBlur={titleEditor.flush}
-        />
+        <TitleEditorField editor={titleEditor} />
         {isTask && <TaskStatusActions task={item} />}
         {isTask ? (
           <TaskFields task={values} onChange={updateFields} />

@@ -3,6 +3,7 @@ import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
 import ItemRow from "../item/ItemRow";
 import NoteCard from "../note/NoteCard";
+import CanvasMatchCard from "./CanvasMatchCard";
 
 /** Renders one row of `buildLibraryRows`. */
 export default function LibraryRow({ row }) {
@@ -19,6 +20,8 @@ export default function LibraryRow({ row }) {
           <ItemRow item={row.item} query={row.query} />
         </GroupRow>
       );
+    case "canvasMatch":
+      return <CanvasMatchCard match={row.match} />;
     case "more":
       return <Button label={row.label} variant="link" onPress={row.onPress} />;
   }

@@ -8,6 +8,7 @@ import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useUndoableWrite } from "../../hooks/useUndoableWrite";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
+import AddToCanvasSheet from "../canvas/AddToCanvasSheet";
 import ActionTile from "../common/ActionTile";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
@@ -41,6 +42,11 @@ export default function NoteActions({ note }) {
           label="Make event"
           icon="calendar"
           onPress={() => openSheet(MakeEventSheet, { note })}
+        />
+        <ActionTile
+          label="Add to canvas"
+          icon="map"
+          onPress={() => openSheet(AddToCanvasSheet, { note })}
         />
       </ButtonRow>
       <Button

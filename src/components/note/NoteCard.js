@@ -25,8 +25,8 @@ function getTagSegments(tags, query) {
     .slice(0, MAX_VISIBLE_TAGS);
 }
 
-/** `note` is a card of `searchRepository`. Pressing it opens the note. */
-function NoteCard({ note, timeText, query = "" }) {
+/** `note` is a card of `searchRepository`. By default, pressing it opens the note. */
+function NoteCard({ note, timeText, query = "", onPress }) {
   const styles = useStyles(createStyles);
   const { isLowStimulation, shouldStack } = useTheme();
   const navigation = useNavigation();
@@ -35,7 +35,10 @@ function NoteCard({ note, timeText, query = "" }) {
 
   return (
     <Touchable
-      onPress={() => navigation.navigate("Note", { noteId: note.id })}
+      onPress={
+        onPress ??
+        (() => navigation.navigate("Note", { noteId: note.id }, { pop: true }))
+      }
       style={styles.card}
     >
       <HighlightedText

@@ -4,7 +4,7 @@ import {
 } from "../../database/itemRepository";
 import { useUndoableWrite } from "../../hooks/useUndoableWrite";
 import { useToday } from "../../stores/clockStore";
-import { closeSheet } from "../../stores/sheetStore";
+import { withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import SheetContent from "../common/SheetContent";
@@ -15,7 +15,6 @@ export default function RescheduleSheet({ tasks }) {
   const runUndoableWrite = useUndoableWrite();
 
   function rescheduleTasks(dueDate, message) {
-    closeSheet();
     runUndoableWrite({
       message,
       write: (transaction) =>
@@ -36,13 +35,17 @@ export default function RescheduleSheet({ tasks }) {
           icon="sun"
           title="Move them to today"
           subtitle="Your energy still decides how many show"
-          onPress={() => rescheduleTasks(today, "Moved to today")}
+          onPress={withSheetClosed(() =>
+            rescheduleTasks(today, "Moved to today"),
+          )}
         />
         <ListRow
           icon="wind"
           title="Clear their dates"
           subtitle="They wait until there is room"
-          onPress={() => rescheduleTasks(null, "Dates cleared")}
+          onPress={withSheetClosed(() =>
+            rescheduleTasks(null, "Dates cleared"),
+          )}
         />
       </Group>
     </SheetContent>

@@ -1,5 +1,5 @@
 import { useSettingsStore } from "../../stores/settingsStore";
-import { closeSheet } from "../../stores/sheetStore";
+import { withSheetClosed } from "../../stores/sheetStore";
 import AppText from "../common/AppText";
 import Group from "../common/Group";
 import Icon from "../common/Icon";
@@ -8,11 +8,6 @@ import SheetContent from "../common/SheetContent";
 
 export default function CalendarPickerSheet({ calendars, onSelect }) {
   const calendarId = useSettingsStore((settings) => settings.calendarId);
-
-  function selectCalendar(calendar) {
-    closeSheet();
-    onSelect(calendar);
-  }
 
   return (
     <SheetContent title="Choose a calendar">
@@ -35,7 +30,7 @@ export default function CalendarPickerSheet({ calendars, onSelect }) {
                 : `${calendar.accountName} · Read-only`
             }
             accessory={calendar.id === calendarId && <Icon name="check" />}
-            onPress={() => selectCalendar(calendar)}
+            onPress={withSheetClosed(() => onSelect(calendar))}
           />
         ))}
       </Group>

@@ -81,7 +81,7 @@ const CANVASES = `
     width REAL NOT NULL,
     text TEXT
   );
-  CREATE INDEX nodesByCanvas ON canvasNodes (canvasId);
+  CREATE INDEX nodesByCanvas ON canvasNodes (canvasId, sortKey, updatedAt);
 
   CREATE TABLE canvasLinks (
     ${SYNCED_COLUMNS},
@@ -91,7 +91,7 @@ const CANVASES = `
     relation TEXT NOT NULL
       CHECK (relation IN ('supports', 'leadsTo', 'questions', 'pushesAgainst'))
   );
-  CREATE INDEX linksByCanvas ON canvasLinks (canvasId);`;
+  CREATE INDEX linksByCanvas ON canvasLinks (canvasId, sortKey, updatedAt);`;
 
 const TOMBSTONES = `
   CREATE TABLE tombstones (

@@ -21,7 +21,12 @@ const TAGS = `
     noteCount INTEGER NOT NULL
   ) WITHOUT ROWID;`;
 
-export const SEARCH_TABLES = ["noteSearch", "itemSearch"];
+export const SEARCH_TABLES = [
+  "noteSearch",
+  "itemSearch",
+  "canvasSearch",
+  "nodeSearch",
+];
 
 export const SEARCH_SCHEMA = [
   ...SEARCH_TABLES.map(defineSearchTable),

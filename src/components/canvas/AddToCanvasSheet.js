@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { ensureNoteNode } from "../../database/canvasEdits";
+import {
+  createCanvas,
+  listCanvasSummaries,
+} from "../../database/canvasRepository";
+import { usePagedQuery } from "../../hooks/usePagedQuery";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useWrite } from "../../hooks/useWrite";
+import { closeSheet } from "../../stores/sheetStore";
+import { formatCount } from "../../utils/formatCount";
+import Button from "../common/Button";
+import Group from "../common/Group";
+import ListRow from "../common/ListRow";
+import QueryErrorBanner from "../common/QueryErrorBanner";
+import SheetContent from "../common/SheetContent";
+
+const TABLES = ["canvases"];
+
+export default function AddToCanvasSheet({ note }) {
+  const navigation = useNavigation();
+  const runWrite = useWrite();
+  const query = usePagedQuery(listCanvasSummaries, TABLES);
+
+  /** A null `canvasId` creates a blank canvas. */
+  const addToCanvas = useSingleFlight(async (canvasId) => {
+    const { isSaved, result: node } = await runWrite(async (transaction) =>
+      ensureNoteNode(
+        transaction,
+        canvasId ?? (await createCanvas(transaction, "blank")).id,
+        note.id,
+      ),
+    );
+    if (!isSaved) return;
+    closeSheet();
+    navigation.navigate(
+      "CanvasEditor",
+      { canvasId: node.canvasId, nodeId: node.id },
+      { pop: true },
+    );
+  });
+
+  return (
+    <SheetContent title="Add to a canvas">
+      <QueryErrorBanner queries={[query]} />
+      <Group>
+        <ListRow
+          icon="plus"
+          title="New canvas"
+          onPress={() => addToCanvas(null)}
+        />
+        {query.page?.results.map(({ id, title, nodeCount }) => (
+          <ListRow
+            key={id}
+            icon="map"
+            title={title}
+            subtitle={formatCount(nodeCount, "idea")}
+            onPress={() => addToCanvas(id)}
+          />
+        ))}
+      </Group>
+      {query.hasMore && (
+        <Button label="Show more" variant="link" onPress={query.loadMore} />
+      )}
+    </SheetContent>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { toDateKey } from "../../domain/dates";
+import { useDateFormat, useToday } from "../../stores/clockStore";
+import { openSheet } from "../../stores/sheetStore";
+import { useStyles } from "../../theme/useStyles";
+import { formatCount } from "../../utils/formatCount";
+import AppText from "../common/AppText";
+import IconButton from "../common/IconButton";
+import Touchable from "../common/Touchable";
+import { createStyles } from "./CanvasCard.styles";
+import CanvasOptionsSheet from "./CanvasOptionsSheet";
+import CanvasThumbnail from "./CanvasThumbnail";
+
+export default function CanvasCard({ summary }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const dayText = useDateFormat().formatDay(
+    toDateKey(summary.editedAt),
+    useToday(),
+  );
+  const details = `${formatCount(summary.nodeCount, "idea")} · ${dayText}`;
+  const openOptions = () => openSheet(CanvasOptionsSheet, { canvas: summary });
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={`${summary.title}, ${details}`}
+        onPress={() =>
+          navigation.navigate("CanvasEditor", { canvasId: summary.id })
+        }
+        onLongPress={openOptions}
+        style={styles.content}
+      >
+        <View style={styles.thumbnail}>
+          <CanvasThumbnail content={summary.content} />
+        </View>
+        <View style={styles.text}>
+          <AppText variant="button" numberOfLines={2}>
+            {summary.title}
+          </AppText>
+          <AppText variant="caption" color="textSubtle">
+            {details}
+          </AppText>
+        </View>
+      </Touchable>
+      <View style={styles.optionsButton}>
+        <IconButton
+          label={`Options for ${summary.title}`}
+          icon="more-horizontal"
+          variant="plain"
+          onPress={openOptions}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function createStyles() {
+  return { fill: { flex: 1 } };
+}

@@ -1,0 +1,86 @@
+import { useCallback } from "react";
+import {
+  deleteCanvas,
+  getCanvasContent,
+  renameCanvas,
+} from "../../database/canvasRepository";
+import { layOutBoard } from "../../domain/canvas/boardLayout";
+import { formatCanvasAsText } from "../../domain/canvas/canvasText";
+import { useQuery } from "../../hooks/useQuery";
+import { useTextEditor } from "../../hooks/useTextEditor";
+import { useWrite } from "../../hooks/useWrite";
+import { openSheet } from "../../stores/sheetStore";
+import { shareText } from "../../utils/shareText";
+import { showToast } from "../../utils/toast";
+import ConfirmSheet from "../common/ConfirmSheet";
+import Group from "../common/Group";
+import ListRow from "../common/ListRow";
+import SheetContent from "../common/SheetContent";
+import TitleEditorField from "../item/TitleEditorField";
+
+const TABLES = ["canvases"];
+
+/** Renames, shares or deletes `canvas`. */
+export default function CanvasOptionsSheet({ canvas, onDeleted }) {
+  const runWrite = useWrite();
+  const { data: content } = useQuery(
+    useCallback(
+      (transaction) => getCanvasContent(transaction, canvas.id),
+      [canvas.id],
+    ),
+    TABLES,
+  );
+  const titleEditor = useTextEditor(
+    canvas.title,
+    useCallback(
+      (transaction, title) => renameCanvas(transaction, canvas.id, title),
+      [canvas.id],
+    ),
+  );
+
+  async function runDeletion() {
+    const { isSaved } = await runWrite((transaction) =>
+      deleteCanvas(transaction, canvas.id),
+    );
+    if (!isSaved) return;
+    showToast("Canvas deleted");
+    onDeleted?.();
+  }
+
+  function confirmDeletion() {
+    openSheet(ConfirmSheet, {
+      title: "Delete this canvas?",
+      message:
+        "Its ideas and links are deleted for good. Notes on it stay in your Library.",
+      cancelLabel: "Keep",
+      confirmLabel: "Delete for good",
+      onConfirm: runDeletion,
+    });
+  }
+
+  return (
+    <SheetContent title="This canvas">
+      <TitleEditorField label="Canvas name" editor={titleEditor} />
+      <Group>
+        <ListRow
+          icon="share"
+          title="Share as text"
+          accessory={null}
+          disabled={!content}
+          onPress={() =>
+            shareText(
+              formatCanvasAsText(titleEditor.text, layOutBoard(content, 1)),
+            )
+          }
+        />
+        <ListRow
+          icon="trash-2"
+          title="Delete canvas"
+          color="danger"
+          accessory={null}
+          onPress={confirmDeletion}
+        />
+      </Group>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { banner: { marginHorizontal: space.screen, marginBottom: space.xs } };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { createCanvas } from "../../database/canvasRepository";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useWrite } from "../../hooks/useWrite";
+import { closeSheet } from "../../stores/sheetStore";
+import Group from "../common/Group";
+import ListRow from "../common/ListRow";
+import SheetContent from "../common/SheetContent";
+
+const TEMPLATE_ROWS = {
+  blank: { icon: "square", title: "Blank", subtitle: "An open space" },
+  explore: {
+    icon: "compass",
+    title: "Explore an idea",
+    subtitle: "Look at it from every side",
+  },
+  compare: {
+    icon: "columns",
+    title: "Compare two ideas",
+    subtitle: "What is alike, what is different",
+  },
+  plan: {
+    icon: "flag",
+    title: "Plan a project",
+    subtitle: "From the goal to the first step",
+  },
+};
+
+export default function NewCanvasSheet() {
+  const navigation = useNavigation();
+  const runWrite = useWrite();
+  const startCanvas = useSingleFlight(async (template) => {
+    const { isSaved, result: canvas } = await runWrite((transaction) =>
+      createCanvas(transaction, template),
+    );
+    if (!isSaved) return;
+    closeSheet();
+    navigation.navigate("CanvasEditor", { canvasId: canvas.id });
+  });
+
+  return (
+    <SheetContent title="Start a canvas">
+      <Group>
+        {Object.entries(TEMPLATE_ROWS).map(([template, row]) => (
+          <ListRow
+            key={template}
+            {...row}
+            onPress={() => startCanvas(template)}
+          />
+        ))}
+      </Group>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,83 @@
+import { useCallback, useRef } from "react";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { setNodeText } from "../../database/canvasEdits";
+import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useTextEditor } from "../../hooks/useTextEditor";
+import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
+import { useStyles } from "../../theme/useStyles";
+import AppTextInput from "../common/AppTextInput";
+import FieldMessage from "../common/FieldMessage";
+
+import IconButton from "../common/IconButton";
+import { createStyles } from "./NodeTextPanel.styles";
+
+/** Edits a text node above the keyboard. The whole edit is one step of Undo. */
+export default function NodeTextPanel({
+  node,
+  onFirstEdit,
+  onOpenMenu,
+  onClose,
+}) {
+  const styles = useStyles(createStyles);
+  const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasEdited = useRef(false);
+
+  const saveText = useCallback(
+    async (transaction, text) => {
+      const { undo } = await setNodeText(transaction, node.id, text);
+      if (!hasEdited.current) onFirstEdit(undo);
+      hasEdited.current = true;
+    },
+    [node.id, onFirstEdit],
+  );
+  const editor = useTextEditor(node.text ?? "", saveText, { canBeEmpty: true });
+  useUnsavedTextGuard(Boolean(editor.errorMessage), editor.discard);
+
+  async function finishEditing() {
+    const isSaved = await editor.flush();
+    if (isSaved) onClose();
+    return isSaved;
+  }
+
+  async function openMenu() {
+    if (await finishEditing()) onOpenMenu({ ...node, text: editor.text });
+  }
+
+  useHardwareBack(!editor.errorMessage, finishEditing);
+
+  return (
+    <View
+      style={[styles.panel, { paddingBottom: isKeyboardVisible ? 0 : bottom }]}
+    >
+      <View style={styles.content}>
+        <FieldMessage message={editor.errorMessage} />
+        <View style={styles.row}>
+          <AppTextInput
+            label="Idea text"
+            placeholder={node.label ?? "Write an idea"}
+            autoFocus
+            multiline
+            value={editor.text}
+            onChangeText={editor.changeText}
+            style={styles.input}
+          />
+          <IconButton
+            label="More for this idea"
+            icon="more-horizontal"
+            variant="muted"
+            onPress={openMenu}
+          />
+          <IconButton
+            label="Done"
+            icon="check"
+            variant="primary"
+            onPress={finishEditing}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import TitleField from "./TitleField";
+
+const EMPTIED_MESSAGE = "It needs a title, so its last one is kept.";
+
+/** A title that saves itself through `editor`, a `useTextEditor` result. */
+export default function TitleEditorField({ editor, label = "Title" }) {
+  return (
+    <TitleField
+      label={label}
+      title={editor.text}
+      error={editor.isEmptied ? EMPTIED_MESSAGE : editor.errorMessage}
+      onChange={editor.changeText}
+      onBlur={editor.flush}
+    />
+  );
+}

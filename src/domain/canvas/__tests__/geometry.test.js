@@ -1,0 +1,185 @@
+import fc from "fast-check";
+import { layOutBoard } from "../boardLayout";
+import {
+  assignLanes,
+  CENTER_LANE,
+  computeLinkLine,
+  getDistanceToLine,
+} from "../linkGeometry";
+import { MAX_NODE_SIZE } from "../nodeLayout";
+import { findFreePosition } from "../placement";
+import {
+  containsPoint,
+  containsRect,
+  doRectsOverlap,
+  expandRect,
+  getBounds,
+} from "../rects";
+import { CANVAS_TEMPLATES } from "../templates";
+import {
+  fitViewport,
+  revealRect,
+  toBoardPoint,
+  toBoardRect,
+  toScreenPoint,
+  zoomViewport,
+} from "../viewport";
+
+const TOLERANCE = 1e-6;
+const FRAME = { x: 16, y: 16, width: 358, height: 560 };
+
+const coordinate = fc.integer({ min: -2000, max: 2000 });
+const point = fc.record({ x: coordinate, y: coordinate });
+const rect = fc.record({
+  x: coordinate,
+  y: coordinate,
+  width: fc.integer({ min: 100, max: 148 }),
+  height: fc.integer({ min: 44, max: 144 }),
+});
+const viewport = fc.record({
+  x: coordinate,
+  y: coordinate,
+  scale: fc.double({ min: 0.05, max: 2.5, noNaN: true }),
+});
+const separateRects = fc
+  .tuple(rect, rect)
+  .filter(
+    ([first, second]) => !doRectsOverlap(expandRect(first, 40, 40), second),
+  );
+
+const getDistance = (first, second) =>
+  Math.hypot(first.x - second.x, first.y - second.y);
+const growRect = (target, margin) => expandRect(target, margin, margin);
+const isOnEdge = (target, edgePoint) =>
+  containsPoint(growRect(target, TOLERANCE), edgePoint) &&
+  !containsPoint(growRect(target, -TOLERANCE), edgePoint);
+const isShownInFrame = (target, view) =>
+  containsRect(growRect(toBoardRect(FRAME, view), TOLERANCE), target);
+
+test("screen and board coordinates round-trip", () => {
+  fc.assert(
+    fc.property(
+      point,
+      viewport,
+      (original, view) =>
+        getDistance(
+          toScreenPoint(toBoardPoint(original, view), view),
+          original,
+        ) < TOLERANCE,
+    ),
+  );
+});
+
+test("zooming keeps the focal point still", () => {
+  fc.assert(
+    fc.property(
+      point,
+      viewport,
+      fc.double({ min: 0.1, max: 10, noNaN: true }),
+      (focalPoint, view, factor) => {
+        const zoomedView = zoomViewport(view, focalPoint, factor);
+        return (
+          getDistance(
+            toBoardPoint(focalPoint, zoomedView),
+            toBoardPoint(focalPoint, view),
+          ) < TOLERANCE
+        );
+      },
+    ),
+  );
+});
+
+test("fitting shows every rectangle", () => {
+  fc.assert(
+    fc.property(fc.array(rect, { minLength: 1 }), (rects) =>
+      isShownInFrame(getBounds(rects), fitViewport(getBounds(rects), FRAME)),
+    ),
+  );
+});
+
+test("revealing shows the whole rectangle", () => {
+  fc.assert(
+    fc.property(
+      rect,
+      viewport.filter(({ scale }) => scale <= 2),
+      (target, view) => isShownInFrame(target, revealRect(view, target, FRAME)),
+    ),
+  );
+});
+
+test("a line's ends lie on the edges of its nodes, in any lane", () => {
+  fc.assert(
+    fc.property(
+      separateRects,
+      fc.constantFrom(-18, 0, 18),
+      ([fromRect, toRect], offset) => {
+        const { start, end } = computeLinkLine(fromRect, toRect, {
+          ...CENTER_LANE,
+          offset,
+        });
+        return isOnEdge(fromRect, start) && isOnEdge(toRect, end);
+      },
+    ),
+  );
+});
+
+test("links in opposite directions stay apart", () => {
+  const [forward, backward] = assignLanes([
+    { fromNodeId: "a", toNodeId: "b" },
+    { fromNodeId: "b", toNodeId: "a" },
+  ]);
+  fc.assert(
+    fc.property(separateRects, ([first, second]) => {
+      const backwardLine = computeLinkLine(second, first, backward.lane);
+      return (
+        getDistanceToLine(
+          computeLinkLine(first, second, forward.lane),
+          backwardLine.labelCenter,
+        ) > 30
+      );
+    }),
+  );
+});
+
+test("a placed node never overlaps another", () => {
+  fc.assert(
+    fc.property(fc.array(point, { maxLength: 40, size: "max" }), (targets) => {
+      const rects = [];
+      for (const target of targets) {
+        const nearTarget = { x: target.x / 10, y: target.y / 10 };
+        const placed = {
+          ...findFreePosition(rects, MAX_NODE_SIZE, FRAME, nearTarget),
+          ...MAX_NODE_SIZE,
+        };
+        if (rects.some((other) => doRectsOverlap(placed, other))) return false;
+        rects.push(placed);
+      }
+      return true;
+    }),
+  );
+});
+
+test.each(["explore", "compare", "plan"])(
+  "the %s template fits a phone, and stays apart when filled",
+  (template) => {
+    const nodes = CANVAS_TEMPLATES[template].nodes.map((node) => ({
+      ...node,
+      id: node.label,
+      noteId: null,
+      width: MAX_NODE_SIZE.width,
+      text: "word ".repeat(99),
+    }));
+    const rects = layOutBoard({ nodes, links: [] }, 1).nodes.map(
+      (node) => node.rect,
+    );
+
+    expect(fitViewport(getBounds(rects), FRAME).scale).toBe(1);
+    expect(
+      rects.filter((first) =>
+        rects.some(
+          (second) => first !== second && doRectsOverlap(first, second),
+        ),
+      ),
+    ).toEqual([]);
+  },
+);

@@ -1,0 +1,66 @@
+import { View } from "react-native";
+import CanvasCard from "../components/canvas/CanvasCard";
+import NewCanvasSheet from "../components/canvas/NewCanvasSheet";
+import Button from "../components/common/Button";
+import EmptyState from "../components/common/EmptyState";
+import QueryErrorBanner from "../components/common/QueryErrorBanner";
+import Screen from "../components/common/Screen";
+import ScreenList from "../components/common/ScreenList";
+import { useCanvasSummaries } from "../hooks/useCanvasSummaries";
+import { openSheet } from "../stores/sheetStore";
+import { useStyles } from "../theme/useStyles";
+import { useTheme } from "../theme/useTheme";
+import { createStyles } from "./CanvasListScreen.styles";
+
+function buildGridRows(summaries, columnCount) {
+  return Array.from(
+    { length: Math.ceil(summaries.length / columnCount) },
+    (_, rowIndex) => {
+      const cells = Array.from(
+        { length: columnCount },
+        (_cell, column) => summaries[rowIndex * columnCount + column],
+      );
+      return { type: "cards", key: cells[0].id, cells };
+    },
+  );
+}
+
+export default function CanvasListScreen() {
+  const styles = useStyles(createStyles);
+  const { shouldStack } = useTheme();
+  const query = useCanvasSummaries();
+
+  return (
+    <Screen title="Canvas" isTab>
+      <ScreenList
+        rows={buildGridRows(query.page?.results ?? [], shouldStack ? 1 : 2)}
+        renderRow={({ cells }) => (
+          <View style={styles.row}>
+            {cells.map((summary, column) => (
+              <View key={column} style={styles.cell}>
+                {summary && <CanvasCard summary={summary} />}
+              </View>
+            ))}
+          </View>
+        )}
+        onEndReached={query.loadMore}
+        ListHeaderComponent={<QueryErrorBanner queries={[query]} />}
+        ListEmptyComponent={
+          query.page && (
+            <EmptyState
+              title="Room to think."
+              message="Lay out ideas and notes, and draw how they connect."
+            />
+          )
+        }
+        ListFooterComponent={<View style={styles.buttonClearance} />}
+      />
+      <Button
+        label="New"
+        icon="plus"
+        onPress={() => openSheet(NewCanvasSheet)}
+        style={styles.newButton}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import { screen } from "@testing-library/react-native";
+import { insertGridCanvas } from "../../dev/sampleData/insertCanvases";
+import { addNode } from "../../src/database/canvasEdits";
+import { createCanvas } from "../../src/database/canvasRepository";
+import { createNote } from "../../src/database/noteRepository";
+import { getNodePoint, measureBoard, performGesture } from "../boardActions";
+import { listRows } from "../fixtures";
+import { renderApp } from "../renderApp";
+import {
+  openTab,
+  pressButton,
+  pressOption,
+  submitSheet,
+  typeText,
+} from "../userActions";
+
+const FIRST_GRID_NODE = /^Idea 0,/;
+
+async function renderBoard(seed) {
+  const app = await renderApp({ seed });
+  await openTab("Canvas");
+  await pressButton(/ideas? · Today/);
+  await measureBoard();
+  return app;
+}
+
+const renderGrid = () =>
+  renderBoard((transaction) => insertGridCanvas(transaction, 500));
+
+function renderNoteNode() {
+  return renderBoard(async (transaction) => {
+    const canvas = await createCanvas(transaction, "blank");
+    const note = await createNote(transaction, { body: "spare key" });
+    await addNode(transaction, canvas.id, { noteId: note.id });
+  });
+}
+
+function createPath(from, stepCount) {
+  return Array.from({ length: stepCount }, (_, step) => ({
+    x: from.x + step * 3,
+    y: from.y + step * 3,
+  }));
+}
+
+test("acceptance 9: a Compare canvas has four nodes and takes a questions link", async () => {
+  await renderApp();
+  await openTab("Canvas");
+  await pressButton("New");
+  await submitSheet(/Compare two ideas/);
+  await measureBoard();
+
+  await performGesture("link", [
+    getNodePoint("Idea A"),
+    getNodePoint("Idea B"),
+  ]);
+  await pressOption("questions");
+
+  expect(screen.getAllByTestId("board-node")).toHaveLength(4);
+  for (const text of ["Idea A", "Idea B", "Alike", "Different", "questions"]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test("dropping a link on its own node changes nothing", async () => {
+  await renderBoard((transaction) => createCanvas(transaction, "compare"));
+
+  await performGesture("link", createPath(getNodePoint("Idea A"), 6));
+
+  expect(screen.queryByRole("button", { name: "Close" })).not.toBeOnTheScreen();
+});
+
+test("a drag writes once, on release", async () => {
+  const { connection } = await renderGrid();
+  const executeScript = jest.spyOn(connection, "execAsync");
+
+  await performGesture("drag", createPath(getNodePoint(FIRST_GRID_NODE), 20));
+
+  expect(
+    executeScript.mock.calls.filter(([sql]) => sql === "COMMIT"),
+  ).toHaveLength(1);
+});
+
+test("Undo returns a dragged node to its position", async () => {
+  const { database } = await renderBoard((transaction) =>
+    createCanvas(transaction, "compare"),
+  );
+  const getPosition = async () => (await listRows(database, "canvasNodes"))[0];
+  await performGesture("drag", createPath(getNodePoint("Idea A"), 11));
+  expect(await getPosition()).toMatchObject({ x: 30, y: 30 });
+
+  await pressButton("Undo last change");
+
+  expect(await getPosition()).toMatchObject({ x: 0, y: 0 });
+});
+
+test("panning a large board renders nothing", async () => {
+  await renderGrid();
+  const getRenderedChildren = () =>
+    screen.getByTestId("board-world").props.children;
+  const childrenBefore = getRenderedChildren();
+  const pointBefore = getNodePoint(FIRST_GRID_NODE);
+
+  await performGesture("drag", createPath({ x: 2, y: 2 }, 20));
+
+  expect(getNodePoint(FIRST_GRID_NODE).x).toBeGreaterThan(pointBefore.x);
+  expect(getRenderedChildren()).toBe(childrenBefore);
+});
+
+test("a note node opens its note and follows edits", async () => {
+  await renderNoteNode();
+
+  await performGesture("tap", [getNodePoint("spare key")]);
+  await typeText("Note text", "spare key, blue tin");
+  await pressButton("Back");
+
+  expect(screen.getByText("spare key, blue tin")).toBeOnTheScreen();
+});
+
+test("a deleted note shows as deleted until it is restored", async () => {
+  await renderNoteNode();
+  await performGesture("tap", [getNodePoint("spare key")]);
+  await pressButton("Delete");
+  expect(screen.getByText("Note deleted")).toBeOnTheScreen();
+
+  await pressButton("Undo");
+
+  expect(screen.getByText("spare key")).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ const NODE_DIRECTORIES = [
   "dev/sampleData",
   "dev/sqlite",
   "benchmarks",
+  "scripts",
 ].map((directory) => `<rootDir>/${directory}/`);
 
 // Prefixes of the packages that ship untranspiled code or worklets.

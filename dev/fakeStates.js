@@ -6,6 +6,8 @@ export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
   load: ["none", "tasks", "smallCanvas", "largeCanvas"],
   database: ["ok", "unopenable", "full"],
+  speech: ["available", "denied", "unsupported", "interrupted"],
+  ai: ["available", "unavailable", "slow", "failing"],
   calendar: ["available", "denied", "revoked", "failing"],
 };
 

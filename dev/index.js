@@ -9,6 +9,8 @@ import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { createDevDatabaseOpener } from "./createDevDatabaseOpener";
 import DevMenu from "./DevMenu";
 import { createFakeCalendar, createSampleCalendarEvents } from "./fakeCalendar";
+import { createFakeAiEngine } from "./fakeAiEngine";
+import { createFakeSpeechRecognizer } from "./fakeSpeechRecognizer";
 import { openWasmDatabase } from "./sqlite/openWasmDatabase";
 
 const isBrowser = Platform.OS === "web";
@@ -19,6 +21,8 @@ const services = {
     isBrowser ? openWasmDatabase : createDatabaseOpener(SQLite),
   ),
   calendar: createFakeCalendar(createSampleCalendarEvents(Date.now())),
+  speechRecognizer: createFakeSpeechRecognizer(),
+  aiEngine: createFakeAiEngine(),
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
 };
 

@@ -2,6 +2,8 @@ import { act, render, screen } from "@testing-library/react-native";
 import { AppState, Dimensions, View } from "react-native";
 import App from "../App";
 import { createFakeCalendar } from "../dev/fakeCalendar";
+import { createFakeAiEngine } from "../dev/fakeAiEngine";
+import { createFakeSpeechRecognizer } from "../dev/fakeSpeechRecognizer";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
 import { getFakeState, useFakeStates } from "../dev/fakeStates";
@@ -65,6 +67,8 @@ export async function renderApp({ seed, services: serviceOverrides } = {}) {
 
   const services = {
     calendar: createFakeCalendar(),
+    speechRecognizer: createFakeSpeechRecognizer(),
+    aiEngine: createFakeAiEngine(),
     DateTimePicker: TestDateTimePicker,
     async openDatabase() {
       const owner = process;

@@ -1,15 +1,17 @@
 import { CANVAS_SCENES } from "./canvasScenes";
 import { CAPTURE_SCENES } from "./captureScenes";
+import { DICTATION_SCENES } from "./dictationScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
 import { SETTINGS_SCENES } from "./settingsScenes";
 
 /**
  * Every screen and state, as `{ name, fakeStates, prepare(page) }`. The seed is
- * "demo" unless `fakeStates` sets another.
+ * "demo" unless `fakeStates` sets another. An `isAnimated` scene never holds still.
  */
 export const SCENES = [
   ...CAPTURE_SCENES,
+  ...DICTATION_SCENES,
   ...LIBRARY_SCENES,
   ...PLANNER_SCENES,
   ...CANVAS_SCENES,

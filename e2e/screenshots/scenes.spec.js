@@ -7,7 +7,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
     const name = `${variantName}/${scene.name}`;
     test(name, async ({ page }) => {
       await showScene(page, scene, variant);
-      await saveScreenshot(page, name);
+      await saveScreenshot(page, name, scene);
     });
   }
 }

@@ -21,10 +21,11 @@ export async function saveDraft(transaction, { body, source }) {
 /** Creates the note and clears the draft in one transaction. */
 export async function saveDraftAsNote(transaction, { body, source }) {
   const draft = await getDraft(transaction);
-  await transaction.run("DELETE FROM draft");
-  return createNote(transaction, {
+  const note = await createNote(transaction, {
     id: draft?.noteId,
     body: body.trim(),
     source,
   });
+  await transaction.run("DELETE FROM draft");
+  return note;
 }

@@ -29,7 +29,7 @@ function describeDraftError(lengthError, writeError) {
 /** The Capture field: persists each change, and saves the draft as a note. */
 export function useCaptureDraft({ onSaved }) {
   const { database } = useServices();
-  const body = useDraftStore((draft) => draft.body);
+  const { body, source } = useDraftStore();
   const [saveError, setSaveError] = useState(null);
   const {
     scheduleSave,
@@ -65,6 +65,7 @@ export function useCaptureDraft({ onSaved }) {
     body,
     changeBody,
     saveNote,
+    isDictated: source === "dictated",
     canSave: !isBlank(body) && !lengthError,
     errorMessage: describeDraftError(lengthError, saveError ?? draftError),
   };

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import SheetHost from "../components/common/SheetHost";
 import ToastHost from "../components/common/ToastHost";
 import AboutScreen from "../screens/AboutScreen";
+import AskScreen from "../screens/AskScreen";
 import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
 import ItemScreen from "../screens/ItemScreen";
@@ -54,6 +55,7 @@ export default function RootNavigator() {
             getId={({ params }) => params.canvasId}
             options={BOARD_SCREEN_OPTIONS}
           />
+          <Stack.Screen name="Ask" component={AskScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
           <Stack.Screen name="About" component={AboutScreen} />

@@ -39,6 +39,7 @@ export default function LibraryScreen() {
         ListHeaderComponent={
           <>
             <LibraryToolbar
+              isSearching={query !== ""}
               sortOrder={sortOrder}
               onChangeSortOrder={setSortOrder}
             />

@@ -3,15 +3,28 @@ import ListRow from "../components/common/ListRow";
 import Screen from "../components/common/Screen";
 import ScreenScrollView from "../components/common/ScreenScrollView";
 import SectionLabel from "../components/common/SectionLabel";
+import ToggleRow from "../components/common/ToggleRow";
 import CalendarSettings from "../components/settings/CalendarSettings";
+import { useAi } from "../hooks/useAi";
+import { useUpdateSettings } from "../hooks/useUpdateSettings";
 
 export default function SettingsScreen({ navigation }) {
+  const ai = useAi();
+  const updateSettings = useUpdateSettings();
   return (
     <Screen title="Settings">
       <ScreenScrollView>
         <CalendarSettings />
         <SectionLabel title="On this phone" />
         <Group>
+          {ai.isSupported && (
+            <ToggleRow
+              title="AI suggestions"
+              subtitle="You review everything first"
+              isOn={ai.isEnabled}
+              onChange={(aiEnabled) => updateSettings({ aiEnabled })}
+            />
+          )}
           <ListRow
             title="Recently deleted"
             icon="trash-2"

@@ -15,6 +15,9 @@ export function createStyles({ space, radius, surface }) {
       padding: space.lg,
       paddingTop: space.xs,
     },
+    hidden: { display: "none" },
+    offers: { flexWrap: "nowrap", paddingHorizontal: space.lg },
+    listeningStatus: { flex: 1, marginLeft: space.sm },
     saveButton: { marginLeft: "auto" },
   };
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { useAi } from "../../hooks/useAi";
 import { useStyles } from "../../theme/useStyles";
+import AskField from "../ai/AskField";
 import Button from "../common/Button";
 import { createStyles } from "./LibraryToolbar.styles";
 
@@ -9,25 +11,49 @@ const SORT_OPTIONS = {
   oldest: { label: "Oldest first", icon: "arrow-up", opposite: "newest" },
 };
 
-export default function LibraryToolbar({ sortOrder, onChangeSortOrder }) {
+/** During a search only the sort order stays, to leave room for the results. */
+export default function LibraryToolbar({
+  isSearching,
+  sortOrder,
+  onChangeSortOrder,
+}) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const { isEnabled: isAiEnabled } = useAi();
   const { label, icon, opposite } = SORT_OPTIONS[sortOrder];
+
   return (
-    <View style={styles.row}>
-      <Button
-        label="Recently deleted"
-        icon="trash-2"
-        variant="subtleLink"
-        onPress={() => navigation.navigate("DeletedNotes")}
-      />
-      <Button
-        label={label}
-        icon={icon}
-        variant="subtleLink"
-        accessibilityHint="Reverses the order"
-        onPress={() => onChangeSortOrder(opposite)}
-      />
+    <View style={styles.container}>
+      {!isSearching && (
+        <View style={styles.tools}>
+          {isAiEnabled && (
+            <View style={styles.askField}>
+              <AskField
+                placeholder="Ask your notes"
+                onAsk={(question) => navigation.navigate("Ask", { question })}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      <View style={styles.links}>
+        {!isSearching && (
+          <Button
+            label="Recently deleted"
+            icon="trash-2"
+            variant="subtleLink"
+            onPress={() => navigation.navigate("DeletedNotes")}
+          />
+        )}
+        <Button
+          label={label}
+          icon={icon}
+          variant="subtleLink"
+          accessibilityHint="Reverses the order"
+          onPress={() => onChangeSortOrder(opposite)}
+          style={styles.sortButton}
+        />
+      </View>
     </View>
   );
 }

@@ -1,11 +1,15 @@
-export function createStyles({ space }) {
+export function createStyles({ space, textScale, shouldStack }) {
+  const wrappingRow = {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+  };
   return {
-    row: {
-      flexDirection: "row",
-      flexWrap: "wrap",
-      justifyContent: "space-between",
-      columnGap: space.md,
-      marginBottom: -space.md,
-    },
+    container: { marginBottom: -space.md },
+    tools: { ...wrappingRow, marginTop: space.xs },
+    askField: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * textScale },
+    links: wrappingRow,
+    sortButton: shouldStack ? {} : { marginLeft: "auto" },
   };
 }

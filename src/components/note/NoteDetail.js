@@ -7,6 +7,8 @@ import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
 import { useWrite } from "../../hooks/useWrite";
 import { useStyles } from "../../theme/useStyles";
 import { shareText } from "../../utils/shareText";
+import CleanupChip from "../ai/CleanupChip";
+import { createNoteTarget } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
 import Banner from "../common/Banner";
 import FieldMessage from "../common/FieldMessage";
@@ -78,7 +80,14 @@ export default function NoteDetail({ note, items }) {
           onBlur={editor.flush}
           style={styles.input}
         />
-        <NoteTags note={note} />
+        <NoteTags note={note}>
+          {note.source === "dictated" && (
+            <CleanupChip
+              text={currentNote.body}
+              target={createNoteTarget(note.id)}
+            />
+          )}
+        </NoteTags>
         <NoteTimes note={note} />
         {items.length > 0 && (
           <View>

@@ -5,7 +5,8 @@ import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import AddTagSheet from "./AddTagSheet";
 
-export default function NoteTags({ note }) {
+/** The note's tags. `children` are further chips in the same row. */
+export default function NoteTags({ note, children }) {
   const runWrite = useWrite();
   return (
     <ChipRow>
@@ -27,6 +28,7 @@ export default function NoteTags({ note }) {
         icon="plus"
         onPress={() => openSheet(AddTagSheet, { note })}
       />
+      {children}
     </ChipRow>
   );
 }

@@ -93,6 +93,28 @@ const CANVASES = `
   );
   CREATE INDEX linksByCanvas ON canvasLinks (canvasId, sortKey, updatedAt);`;
 
+// A suggestion can quote its note, so it is deleted with the note or its draft.
+const SUGGESTIONS = `
+  CREATE TABLE suggestions (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL CHECK (kind IN ('cleanup', 'tag', 'group')),
+    targetNoteId TEXT NOT NULL,
+    status TEXT NOT NULL CHECK (status IN ('pending', 'accepted', 'rejected')),
+    score REAL NOT NULL,
+    createdAt INTEGER NOT NULL,
+    reason TEXT,
+    proposed TEXT NOT NULL
+  );
+  CREATE INDEX suggestionsByNote ON suggestions (targetNoteId);
+
+  CREATE TRIGGER deleteNoteSuggestions AFTER DELETE ON notes BEGIN
+    DELETE FROM suggestions WHERE targetNoteId = old.id;
+  END;
+  CREATE TRIGGER deleteDraftSuggestions AFTER DELETE ON draft
+  WHEN NOT EXISTS (SELECT 1 FROM notes WHERE id = old.noteId) BEGIN
+    DELETE FROM suggestions WHERE targetNoteId = old.noteId;
+  END;`;
+
 const TOMBSTONES = `
   CREATE TABLE tombstones (
     type TEXT NOT NULL,
@@ -123,6 +145,7 @@ export const INITIAL_SCHEMA = [
   NOTES,
   ITEMS,
   CANVASES,
+  SUGGESTIONS,
   TOMBSTONES,
   SETTINGS,
   SEARCH_SCHEMA,

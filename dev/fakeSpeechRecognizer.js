@@ -1,0 +1,50 @@
+import { getFakeState } from "./fakeStates";
+
+const SPOKEN_WORDS =
+  "um so I keep meaning to ask the landlord about the uh boiler before it gets cold".split(
+    " ",
+  );
+const WORD_INTERVAL_MS = 250;
+const WORDS_PER_SEGMENT = 7;
+const INTERRUPTED_WORD_COUNT = 10;
+
+/** Speaks one sentence word by word, following the `speech` fake state. */
+export function createFakeSpeechRecognizer() {
+  const hasPermission = async () => getFakeState("speech") !== "denied";
+
+  return {
+    getAvailability: async () =>
+      getFakeState("speech") === "unsupported"
+        ? "unsupportedDevice"
+        : "available",
+    hasPermission,
+    requestPermission: hasPermission,
+
+    async startSession({ onTranscript, onEnd }) {
+      let wordCount = 0;
+      let timer = setInterval(() => {
+        if (wordCount === SPOKEN_WORDS.length) return;
+        wordCount += 1;
+        const finalCount = wordCount - (wordCount % WORDS_PER_SEGMENT);
+        onTranscript({
+          finalText: SPOKEN_WORDS.slice(0, finalCount).join(" "),
+          interimText: SPOKEN_WORDS.slice(finalCount, wordCount).join(" "),
+        });
+        if (
+          getFakeState("speech") === "interrupted" &&
+          wordCount === INTERRUPTED_WORD_COUNT
+        )
+          endSession("interrupted");
+      }, WORD_INTERVAL_MS);
+
+      function endSession(reason) {
+        if (timer === null) return;
+        clearInterval(timer);
+        timer = null;
+        onEnd(reason);
+      }
+
+      return { stop: () => endSession("stopped") };
+    },
+  };
+}

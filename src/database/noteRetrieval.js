@@ -1,0 +1,111 @@
+import { createExcerpt } from "../domain/aiText";
+import { toDateKey } from "../domain/dates";
+import { extractKeywords, stemWord } from "../domain/keywords";
+import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "./searchRepository";
+
+// Every lookup has a row limit, so the cost does not grow with the library.
+const MATCH_LIMIT = 100;
+const PAIR_MATCH_LIMIT = 20;
+const MAX_TERM_COUNT = 16;
+const PAIRED_TERM_COUNT = 5;
+const MIN_PREFIX_LENGTH = 3;
+
+const SOURCE_COUNT = 5;
+const SOURCE_TOKEN_COUNT = 520;
+const MIN_RELATIVE_SCORE = 0.5;
+
+// The tokenizer leaves no quote in a term.
+const formatTerm = (term) =>
+  `"${term}"${term.length >= MIN_PREFIX_LENGTH ? "*" : ""}`;
+
+async function listNewestMatches(transaction, terms, limit) {
+  const { sortKeys } = await transaction.getFirst(
+    `SELECT json_group_array(rowid) AS sortKeys FROM (
+       SELECT rowid FROM noteSearch WHERE noteSearch MATCH ? ORDER BY rowid DESC LIMIT ?
+     )`,
+    [terms.map(formatTerm).join(" AND "), limit],
+  );
+  return JSON.parse(sortKeys);
+}
+
+function listPairs(values) {
+  return values.flatMap((first, index) =>
+    values.slice(index + 1).map((second) => [first, second]),
+  );
+}
+
+/**
+ * Ranks the notes that contain any of `terms`, as `{ sortKey, terms, score }`,
+ * best first. A rarer term weighs more. Pairs of terms are looked up as well,
+ * which finds an old note whose words are each too common to reach it.
+ */
+export async function rankNotesByTerms(transaction, terms) {
+  const termsBySortKey = new Map();
+  const weights = new Map();
+  const addMatches = (sortKeys, matchedTerms) => {
+    for (const sortKey of sortKeys)
+      termsBySortKey.set(
+        sortKey,
+        new Set([...(termsBySortKey.get(sortKey) ?? []), ...matchedTerms]),
+      );
+  };
+
+  for (const term of [...new Set(terms)].slice(0, MAX_TERM_COUNT)) {
+    const sortKeys = await listNewestMatches(transaction, [term], MATCH_LIMIT);
+    if (sortKeys.length === 0) continue;
+    weights.set(term, 1 + Math.log(MATCH_LIMIT / sortKeys.length));
+    addMatches(sortKeys, [term]);
+  }
+  const rarestTerms = [...weights.keys()]
+    .sort((left, right) => weights.get(right) - weights.get(left))
+    .slice(0, PAIRED_TERM_COUNT);
+  // A weight of 1 means that the term reached the limit, so its matches are incomplete.
+  for (const pair of listPairs(rarestTerms).filter(
+    ([, commonerTerm]) => weights.get(commonerTerm) === 1,
+  )) {
+    addMatches(
+      await listNewestMatches(transaction, pair, PAIR_MATCH_LIMIT),
+      pair,
+    );
+  }
+
+  return [...termsBySortKey]
+    .map(([sortKey, matchedTerms]) => ({
+      sortKey,
+      terms: [...matchedTerms],
+      score: [...matchedTerms].reduce(
+        (sum, term) => sum + weights.get(term),
+        0,
+      ),
+    }))
+    .sort(
+      (left, right) => right.score - left.score || right.sortKey - left.sortKey,
+    );
+}
+
+async function readSource(transaction, { sortKey, terms }) {
+  const row = await transaction.getFirst(
+    `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
+    [sortKey],
+  );
+  const firstMatch = extractKeywords(row.fullBody).find((token) =>
+    terms.some((term) => token.term.startsWith(term)),
+  );
+  return {
+    card: toNoteCard(row),
+    date: toDateKey(row.createdAt),
+    body: createExcerpt(row.fullBody, SOURCE_TOKEN_COUNT, firstMatch?.start),
+  };
+}
+
+/** The notes most relevant to `question`, as `{ card, date, body }`, cut to fit the model's context. */
+export async function findAnswerSources(transaction, question) {
+  const terms = extractKeywords(question).map(({ term }) => stemWord(term));
+  const matches = await rankNotesByTerms(transaction, terms);
+  const sources = [];
+  for (const match of matches.slice(0, SOURCE_COUNT)) {
+    if (match.score >= matches[0].score * MIN_RELATIVE_SCORE)
+      sources.push(await readSource(transaction, match));
+  }
+  return sources;
+}

@@ -1,0 +1,28 @@
+/** Stores a pending suggestion and returns it. It changes nothing else. */
+export async function createSuggestion(
+  transaction,
+  { kind, targetNoteId, proposed, reason = null, score = 0 },
+) {
+  transaction.markChanged("suggestions");
+  return transaction.getFirst(
+    `INSERT INTO suggestions (id, kind, targetNoteId, proposed, reason, score, status, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, 'pending', ?) RETURNING *`,
+    [
+      transaction.createId(),
+      kind,
+      targetNoteId,
+      proposed,
+      reason,
+      score,
+      transaction.now,
+    ],
+  );
+}
+
+export async function setSuggestionStatus(transaction, suggestionId, status) {
+  await transaction.run("UPDATE suggestions SET status = ? WHERE id = ?", [
+    status,
+    suggestionId,
+  ]);
+  transaction.markChanged("suggestions");
+}

@@ -1,0 +1,23 @@
+import { areAdjacent, tokenizeText } from "./search/tokenize";
+import { STOP_WORDS } from "./stopWords";
+
+const INFLECTION = /(?<=[a-z]{3})(ies|ing|ed|es|(?<!s)s)$/;
+
+/** Removes an English inflection, so that the stem is a prefix of its other forms. */
+export function stemWord(term) {
+  return term.replace(INFLECTION, "");
+}
+
+/**
+ * The tokens of `text` that can carry its topic, as `{ term, start }`. A script
+ * without spaces yields each pair of adjacent characters, as a two-term phrase.
+ */
+export function extractKeywords(text) {
+  return tokenizeText(text).flatMap((token, index, tokens) => {
+    if (token.type !== "character")
+      return STOP_WORDS.has(token.term) ? [] : [token];
+    const next = tokens[index + 1];
+    const isPair = next?.type === "character" && areAdjacent(token, next);
+    return isPair ? [{ ...token, term: `${token.term} ${next.term}` }] : [];
+  });
+}

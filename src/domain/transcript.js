@@ -1,0 +1,23 @@
+/** `text` with the separator that it needs to follow `precedingText`. */
+export function addLeadingSeparator(precedingText, text, separator) {
+  return precedingText === "" || /\s$/.test(precedingText)
+    ? text
+    : separator + text;
+}
+
+/**
+ * Replaces `previousInsertion` in `body` with `transcript`, or appends it on the
+ * first call. Returns the new `body`, and the `insertion` for the next call.
+ */
+export function insertTranscript(body, previousInsertion, transcript) {
+  const foundIndex = body.lastIndexOf(previousInsertion);
+  const [start, end] =
+    foundIndex === -1
+      ? [body.length, body.length]
+      : [foundIndex, foundIndex + previousInsertion.length];
+  const insertion = addLeadingSeparator(body.slice(0, start), transcript, " ");
+  return {
+    body: body.slice(0, start) + insertion + body.slice(end),
+    insertion,
+  };
+}

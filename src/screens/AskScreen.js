@@ -1,0 +1,32 @@
+import Answer from "../components/ai/Answer";
+import AskField from "../components/ai/AskField";
+import AppText from "../components/common/AppText";
+import Screen from "../components/common/Screen";
+import ScreenScrollView from "../components/common/ScreenScrollView";
+import { useStyles } from "../theme/useStyles";
+import { createStyles } from "./AskScreen.styles";
+
+export default function AskScreen({ navigation, route }) {
+  const styles = useStyles(createStyles);
+  const { question } = route.params;
+  return (
+    <Screen title="Ask">
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="heading">
+          {question}
+        </AppText>
+        <Answer
+          key={question}
+          question={question}
+          onCancel={() => navigation.goBack()}
+        />
+        <AskField
+          placeholder="Ask something else"
+          onAsk={(nextQuestion) =>
+            navigation.setParams({ question: nextQuestion })
+          }
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { getTagError, normalizeTag } from "../tags";
+import { SCORES } from "./scores";
+
+// Requiring a delimiter before "#" excludes URL fragments, "C#" and "&#39;".
+const HASHTAG =
+  /(?:^|[\s([{"“,;、。])#([\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:[_-][\p{L}\p{N}\p{M}]+)*)/gu;
+const NUMBER = /^\d[\d_-]*(?:[a-z]|st|nd|rd|th)?$/;
+const HEXADECIMAL_COLOR = /^(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/;
+const HEXADECIMAL_WORDS = new Set(
+  "ace add bad bed bee cab dad dec fab feb fee babe beef cafe dead deaf face feed decade decaf facade".split(
+    " ",
+  ),
+);
+
+function isColorCode(tag) {
+  return HEXADECIMAL_COLOR.test(tag) && !HEXADECIMAL_WORDS.has(tag);
+}
+
+/** Returns a candidate for each distinct hashtag in `text`. */
+export function findHashtagCandidates(text) {
+  const tags = [...text.matchAll(HASHTAG)].map(([, name]) =>
+    normalizeTag(name),
+  );
+  return [...new Set(tags)]
+    .filter((tag) => !NUMBER.test(tag) && !isColorCode(tag))
+    .filter((tag) => !getTagError(tag))
+    .map((tag) => ({
+      tag,
+      reason: `You wrote #${tag}`,
+      score: SCORES.hashtag,
+    }));
+}

@@ -1,0 +1,65 @@
+import { getWordKey } from "./analyzeText";
+import { SCORES } from "./scores";
+import { TOPICS } from "./topicVocabulary";
+
+const STRONG_WEIGHT = 2;
+const WEAK_WEIGHT = 1;
+// A long note mentions topics in passing, so it needs more evidence.
+const WORDS_PER_EXTRA_WEIGHT = 25;
+
+const ENTRIES_BY_TERM = indexVocabulary();
+
+function indexVocabulary() {
+  const entriesByTerm = new Map();
+  for (const topic of TOPICS) {
+    for (const [terms, weight] of [
+      [topic.strong, STRONG_WEIGHT],
+      [topic.weak, WEAK_WEIGHT],
+    ]) {
+      for (const term of new Set(terms.split(/\s+/).map(getTermKey))) {
+        const entries = entriesByTerm.get(term) ?? [];
+        entriesByTerm.set(term, [...entries, { topic, weight }]);
+      }
+    }
+  }
+  return entriesByTerm;
+}
+
+function getTermKey(term) {
+  return term.replace(/[a-z\d]+/g, getWordKey);
+}
+
+/** Returns the topic that the word `keys` of a note clearly indicate, or null. */
+export function detectTopic(keys) {
+  const phrases = keys.slice(1).map((key, index) => `${keys[index]}_${key}`);
+  const weights = new Map();
+  for (const term of new Set([`^${keys[0]}`, ...keys, ...phrases])) {
+    for (const { topic, weight } of ENTRIES_BY_TERM.get(term) ?? []) {
+      weights.set(topic, (weights.get(topic) ?? 0) + weight);
+    }
+  }
+  const [best, second] = [...weights].sort((left, right) => right[1] - left[1]);
+  const minWeight =
+    STRONG_WEIGHT + Math.floor(keys.length / WORDS_PER_EXTRA_WEIGHT);
+  return best && best[1] >= minWeight && best[1] !== second?.[1]
+    ? best[0]
+    : null;
+}
+
+/** Returns the topics whose vocabulary contains the word `key`. */
+export function listWordTopics(key) {
+  return (ENTRIES_BY_TERM.get(key) ?? []).map((entry) => entry.topic);
+}
+
+/** Prefers a synonym that the user already has to the topic's default tag. */
+export function getTopicTag(topic, userTags) {
+  const userTag = userTags.find(({ name }) => topic.tags.includes(name));
+  return userTag?.name ?? topic.tags[0];
+}
+
+export function findTopicCandidates(topic, userTags) {
+  if (!topic) return [];
+  const tag = getTopicTag(topic, userTags);
+  const reason = `Looks like ${topic.description ?? topic.tags[0]}`;
+  return [{ tag, reason, score: SCORES.topic }];
+}

@@ -9,6 +9,12 @@ import {
 
 const openTomatoNote = (page) => openNote(page, "Tomatoes need more sun");
 
+async function openOrganize(page, expectedText) {
+  await openTab(page, "Library");
+  await tapButton(page, "Organize");
+  await page.getByText(expectedText).first().waitFor();
+}
+
 function createNoteScene(name, prepare) {
   return {
     name,
@@ -37,6 +43,32 @@ export const LIBRARY_SCENES = [
       await openTab(page, "Library");
       await tapOption(page, "#home");
     },
+  },
+  {
+    name: "library-spelling",
+    prepare: (page) => searchLibrary(page, "dentsit"),
+  },
+  {
+    name: "edit-tag",
+    async prepare(page) {
+      await openTab(page, "Library");
+      await tapOption(page, "#home");
+      await tapButton(page, "Edit tag");
+    },
+  },
+  {
+    name: "organize",
+    fakeStates: { ai: "unavailable" },
+    prepare: (page) => openOrganize(page, "No thanks"),
+  },
+  {
+    name: "organize-empty",
+    fakeStates: { seed: "none" },
+    prepare: (page) => openOrganize(page, "Nothing to suggest."),
+  },
+  {
+    name: "note-suggestion",
+    prepare: (page) => openNote(page, "Repot the basil"),
   },
   { name: "note", prepare: openTomatoNote },
   createNoteScene("note-emptied", (page) => fillField(page, "Note text", "")),

@@ -10,6 +10,9 @@ const MAX_TERM_COUNT = 16;
 const PAIRED_TERM_COUNT = 5;
 const MIN_PREFIX_LENGTH = 3;
 
+// The weight of a term that 30 notes contain.
+const RARE_TERM_WEIGHT = 1 + Math.log(MATCH_LIMIT / 30);
+
 const SOURCE_COUNT = 5;
 const SOURCE_TOKEN_COUNT = 520;
 const MIN_RELATIVE_SCORE = 0.5;
@@ -35,9 +38,9 @@ function listPairs(values) {
 }
 
 /**
- * Ranks the notes that contain any of `terms`, as `{ sortKey, terms, score }`,
- * best first. A rarer term weighs more. Pairs of terms are looked up as well,
- * which finds an old note whose words are each too common to reach it.
+ * Ranks the notes that contain any of `terms`, best first, as
+ * `{ sortKey, terms, rareTermCount, score }`. A rarer term weighs more. Pairs of
+ * terms are looked up too, which finds an old note whose words are all common.
  */
 export async function rankNotesByTerms(transaction, terms) {
   const termsBySortKey = new Map();
@@ -73,6 +76,9 @@ export async function rankNotesByTerms(transaction, terms) {
     .map(([sortKey, matchedTerms]) => ({
       sortKey,
       terms: [...matchedTerms],
+      rareTermCount: [...matchedTerms].filter(
+        (term) => weights.get(term) >= RARE_TERM_WEIGHT,
+      ).length,
       score: [...matchedTerms].reduce(
         (sum, term) => sum + weights.get(term),
         0,

@@ -1,29 +1,13 @@
-import { useCallback, useMemo } from "react";
-import {
-  searchCanvasNodes,
-  searchCanvasTitles,
-} from "../database/canvasSearchRepository";
-import { searchItems, searchNotes } from "../database/searchRepository";
+import { useCallback, useMemo, useState } from "react";
+import { PREVIEW_LIMIT, searchLibrary } from "../database/librarySearch";
 import { useDateFormat, useToday } from "../stores/clockStore";
 import { buildLibraryRows } from "../utils/libraryRows";
-import { usePagedQuery } from "./usePagedQuery";
+import { PAGE_SIZE, usePagedQuery } from "./usePagedQuery";
 
-const NOTE_TABLES = ["notes", "items"];
-const CANVAS_TABLES = ["canvases", "canvasNodes"];
+const TABLES = ["notes", "items", "canvases", "canvasNodes"];
+const NO_LIMITS = {};
 
-/** Pages `search` for `filter`. Each page carries the filter that produced it. */
-function useSearchSection(search, filter, tables) {
-  const queryPage = useCallback(
-    async (transaction, range) => ({
-      ...(await search(transaction, { ...filter, ...range })),
-      filter,
-    }),
-    [search, filter],
-  );
-  return usePagedQuery(queryPage, tables);
-}
-
-/** The rows of the Library list. `shownFilter` is the filter that they reflect. */
+/** The rows of the Library list, and the `usePagedQuery` result behind them. */
 export function useLibraryResults({ query, tag, sortOrder }) {
   const today = useToday();
   const dateFormat = useDateFormat();
@@ -31,18 +15,28 @@ export function useLibraryResults({ query, tag, sortOrder }) {
     () => ({ query, tag, sortOrder }),
     [query, tag, sortOrder],
   );
-  const sections = {
-    notes: useSearchSection(searchNotes, filter, NOTE_TABLES),
-    items: useSearchSection(searchItems, filter, NOTE_TABLES),
-    canvases: useSearchSection(searchCanvasTitles, filter, CANVAS_TABLES),
-    nodes: useSearchSection(searchCanvasNodes, filter, CANVAS_TABLES),
-  };
-  const queries = Object.values(sections);
-  // Reads finish in order, so the last section's filter applies to all of them.
-  const shownFilter = queries.at(-1).page?.filter;
-  return {
-    ...buildLibraryRows(sections, { today, dateFormat }),
-    shownFilter,
-    queries,
-  };
+  const [expansion, setExpansion] = useState(null);
+  const previewLimits =
+    expansion?.filter === filter ? expansion.limits : NO_LIMITS;
+
+  const search = usePagedQuery(
+    useCallback(
+      (transaction, range) =>
+        searchLibrary(transaction, filter, { previewLimits, ...range }),
+      [filter, previewLimits],
+    ),
+    TABLES,
+  );
+  const { page } = search;
+  const rows = useMemo(
+    () => (page ? buildLibraryRows(page, { today, dateFormat }) : []),
+    [page, today, dateFormat],
+  );
+
+  function expandSection(section) {
+    const limit = (previewLimits[section] ?? PREVIEW_LIMIT) + PAGE_SIZE;
+    setExpansion({ filter, limits: { ...previewLimits, [section]: limit } });
+  }
+
+  return { rows, search, expandSection };
 }

@@ -42,6 +42,7 @@ export function usePagedQuery(queryPage, tables, refreshKey) {
         queryPage(transaction, { cursor: page.nextCursor, limit: PAGE_SIZE }),
       );
       setExtension({
+        ...page,
         ...nextPage,
         base,
         results: [...page.results, ...nextPage.results],

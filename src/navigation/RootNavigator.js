@@ -9,6 +9,7 @@ import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
 import ItemScreen from "../screens/ItemScreen";
 import NoteScreen from "../screens/NoteScreen";
+import OrganizeScreen from "../screens/OrganizeScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import { useTheme } from "../theme/useTheme";
 import TabNavigator from "./TabNavigator";
@@ -56,6 +57,7 @@ export default function RootNavigator() {
             options={BOARD_SCREEN_OPTIONS}
           />
           <Stack.Screen name="Ask" component={AskScreen} />
+          <Stack.Screen name="Organize" component={OrganizeScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
           <Stack.Screen name="About" component={AboutScreen} />

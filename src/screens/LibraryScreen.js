@@ -2,6 +2,7 @@ import { useState } from "react";
 import QueryErrorBanner from "../components/common/QueryErrorBanner";
 import Screen from "../components/common/Screen";
 import ScreenList from "../components/common/ScreenList";
+import EditTagSheet from "../components/library/EditTagSheet";
 import LibraryEmptyState from "../components/library/LibraryEmptyState";
 import LibraryRow from "../components/library/LibraryRow";
 import LibraryToolbar from "../components/library/LibraryToolbar";
@@ -10,6 +11,7 @@ import TagFilter from "../components/library/TagFilter";
 import { useLibraryResults } from "../hooks/useLibraryResults";
 import { useScrollReset } from "../hooks/useScrollReset";
 import { useTags } from "../hooks/useTags";
+import { openSheet } from "../stores/sheetStore";
 
 export default function LibraryScreen() {
   const [query, setQuery] = useState("");
@@ -18,8 +20,15 @@ export default function LibraryScreen() {
   const tags = useTags();
   // A tag that its last note has lost no longer filters.
   const tag = tags.includes(selectedTag) ? selectedTag : null;
-  const library = useLibraryResults({ query, tag, sortOrder });
-  const listRef = useScrollReset(library.shownFilter);
+  const { rows, search, expandSection } = useLibraryResults({
+    query,
+    tag,
+    sortOrder,
+  });
+  const shownFilter = search.page?.filter;
+  const listRef = useScrollReset(shownFilter);
+  const editTag = () =>
+    openSheet(EditTagSheet, { tag, onReplaced: setSelectedTag });
 
   return (
     <Screen title="Library" isTab>
@@ -32,24 +41,27 @@ export default function LibraryScreen() {
       <TagFilter tags={tags} selectedTag={tag} onSelect={setSelectedTag} />
       <ScreenList
         ref={listRef}
-        rows={library.rows}
-        renderRow={(row) => <LibraryRow row={row} />}
-        onEndReached={library.loadMore}
+        rows={rows}
+        renderRow={(row) => (
+          <LibraryRow row={row} onExpandSection={expandSection} />
+        )}
+        onEndReached={search.loadMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={
           <>
             <LibraryToolbar
               isSearching={query !== ""}
+              onEditTag={tag === null ? null : editTag}
               sortOrder={sortOrder}
               onChangeSortOrder={setSortOrder}
             />
-            <QueryErrorBanner queries={library.queries} />
+            <QueryErrorBanner queries={[search]} />
           </>
         }
         ListEmptyComponent={
-          library.shownFilter && (
+          shownFilter && (
             <LibraryEmptyState
-              filter={library.shownFilter}
+              filter={shownFilter}
               onClearTag={() => setSelectedTag(null)}
             />
           )

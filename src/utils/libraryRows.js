@@ -7,9 +7,9 @@ function createNoteRow(note, fields) {
   return { type: "note", key: note.id, note, ...fields };
 }
 
-function buildDateGroupRows({ page }, { today, dateFormat }) {
+function buildDateGroupRows(notes, { today, dateFormat }) {
   let previousDateKey = null;
-  return page.results.flatMap((note) => {
+  return notes.flatMap((note) => {
     const dateKey = toDateKey(note.createdAt);
     const row = createNoteRow(note, {
       timeText: dateFormat.formatTime(note.createdAt),
@@ -20,90 +20,87 @@ function buildDateGroupRows({ page }, { today, dateFormat }) {
   });
 }
 
-function buildNoteMatchRows({ page, hasMore }, { today, dateFormat }) {
-  const noteCount = page.results.length;
-  const title = hasMore
-    ? `${noteCount}+ notes`
-    : formatCount(noteCount, "note");
+function buildNoteRows(notes, context) {
+  const { query, hasMore, today, dateFormat } = context;
+  if (isBlank(query)) return buildDateGroupRows(notes, context);
   return [
-    createLabelRow("notes", title),
-    ...page.results.map((note) =>
+    createLabelRow(
+      "notes",
+      hasMore ? `${notes.length}+ notes` : formatCount(notes.length, "note"),
+    ),
+    ...notes.map((note) =>
       createNoteRow(note, {
-        query: page.filter.query,
+        query,
         timeText: dateFormat.formatDay(toDateKey(note.createdAt), today),
       }),
     ),
   ];
 }
 
-function buildItemRows({ page }) {
+function buildItemRows(items, { query }) {
   return [
     createLabelRow("items", "In your planner"),
-    ...createGroupRows(page.results, (item) => ({
+    ...createGroupRows(items, (item) => ({
       type: "item",
       key: item.id,
       item,
-      query: page.filter.query,
+      query,
     })),
   ];
 }
 
-function buildCanvasRows(title, { page }) {
+function buildCanvasRows(title, matches) {
   return [
     createLabelRow(title, title),
-    ...page.results.map((match) => ({
-      type: "canvasMatch",
-      key: match.id,
-      match,
-    })),
+    ...matches.map((match) => ({ type: "canvasMatch", key: match.id, match })),
   ];
 }
 
-function buildNoteRows(notes, context) {
-  const isSearch = !isBlank(notes.page.filter.query);
-  return (isSearch ? buildNoteMatchRows : buildDateGroupRows)(notes, context);
-}
-
-const SECTIONS = [
-  { name: "notes", buildRows: buildNoteRows, moreLabel: "Show more notes" },
-  {
-    name: "items",
-    buildRows: buildItemRows,
-    moreLabel: "Show more from your planner",
-  },
-  {
-    name: "canvases",
-    buildRows: (query) => buildCanvasRows("Canvases", query),
+const SECTIONS = {
+  notes: { buildRows: buildNoteRows, moreLabel: "Show more notes" },
+  items: { buildRows: buildItemRows, moreLabel: "Show more from your planner" },
+  canvases: {
+    buildRows: (matches) => buildCanvasRows("Canvases", matches),
     moreLabel: "Show more canvases",
   },
-  {
-    name: "nodes",
-    buildRows: (query) => buildCanvasRows("On your canvases", query),
-    moreLabel: "Show more ideas",
+  nodes: {
+    buildRows: (matches) => buildCanvasRows("On your canvases", matches),
   },
-];
+};
 
-/**
- * Flattens `queries`, the `usePagedQuery` result of each section, into rows.
- * The last section pages on scroll through `loadMore`. Earlier sections page
- * through a button, so that what follows them stays reachable.
- */
-export function buildLibraryRows(queries, context) {
-  const sections = SECTIONS.filter(
-    ({ name }) => queries[name].page?.results.length > 0,
+/** Flattens a `searchLibrary` page into rows. `context` is `{ today, dateFormat }`. */
+export function buildLibraryRows(
+  { results, nextCursor, truncatedSections, filter, spellingCorrection },
+  context,
+) {
+  const query = spellingCorrection ?? filter.query;
+  const rows = Object.entries(SECTIONS).flatMap(
+    ([section, { buildRows, moreLabel }]) => {
+      const matches = results
+        .filter((result) => result.section === section)
+        .map((result) => result.match);
+      if (matches.length === 0) return [];
+      const isTruncated = truncatedSections.includes(section);
+      const sectionRows = buildRows(matches, {
+        ...context,
+        query,
+        hasMore: isTruncated || nextCursor?.section === section,
+      });
+      return isTruncated
+        ? [
+            ...sectionRows,
+            { type: "more", key: `more-${section}`, section, label: moreLabel },
+          ]
+        : sectionRows;
+    },
   );
-  const lastSection = sections.at(-1);
-  const rows = sections.flatMap((section) => {
-    const query = queries[section.name];
-    const sectionRows = section.buildRows(query, context);
-    if (!query.hasMore || section === lastSection) return sectionRows;
-    const moreRow = {
-      type: "more",
-      key: `more-${section.name}`,
-      label: section.moreLabel,
-      onPress: query.loadMore,
-    };
-    return [...sectionRows, moreRow];
-  });
-  return { rows, loadMore: queries[lastSection?.name]?.loadMore };
+  if (spellingCorrection === null || rows.length === 0) return rows;
+  return [
+    {
+      type: "spellingCorrection",
+      key: "spellingCorrection",
+      spellingCorrection,
+    },
+    ...rows,
+  ];
 }

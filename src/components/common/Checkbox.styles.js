@@ -17,6 +17,14 @@ export function createStyles({ colors, space, radius, targetSize, iconScale }) {
       borderColor: colors.borderStrong,
       borderRadius: radius.full,
     },
+    square: { borderRadius: space.sm },
+    row: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: space.md,
+      paddingVertical: space.xs,
+    },
+    label: { flex: 1 },
     checked: { borderColor: colors.primary, backgroundColor: colors.primary },
   };
 }

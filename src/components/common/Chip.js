@@ -9,6 +9,7 @@ const LABEL_COLORS = {
   neutral: "text",
   accent: "accent",
   danger: "danger",
+  tentative: "accent",
   selected: "onPrimary",
 };
 

@@ -4,6 +4,7 @@ export function createStyles({
   radius,
   targetSize,
   controlOutline,
+  borderWidth,
 }) {
   return {
     target: {
@@ -25,6 +26,11 @@ export function createStyles({
     neutral: { backgroundColor: colors.surfaceMuted },
     accent: { backgroundColor: colors.accentContainer },
     danger: { backgroundColor: colors.dangerContainer },
+    tentative: {
+      borderWidth,
+      borderStyle: "dashed",
+      borderColor: colors.accent,
+    },
     selected: { backgroundColor: colors.primary },
     label: { flexShrink: 1 },
   };

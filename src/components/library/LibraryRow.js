@@ -1,12 +1,16 @@
+import { useStyles } from "../../theme/useStyles";
+import Banner from "../common/Banner";
 import Button from "../common/Button";
 import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
 import ItemRow from "../item/ItemRow";
 import NoteCard from "../note/NoteCard";
 import CanvasMatchCard from "./CanvasMatchCard";
+import { createStyles } from "./LibraryRow.styles";
 
 /** Renders one row of `buildLibraryRows`. */
-export default function LibraryRow({ row }) {
+export default function LibraryRow({ row, onExpandSection }) {
+  const styles = useStyles(createStyles);
   switch (row.type) {
     case "label":
       return <SectionLabel title={row.title} />;
@@ -22,7 +26,22 @@ export default function LibraryRow({ row }) {
       );
     case "canvasMatch":
       return <CanvasMatchCard match={row.match} />;
+    case "spellingCorrection":
+      return (
+        <Banner
+          tone="neutral"
+          icon="search"
+          message={`No exact match. Showing “${row.spellingCorrection}”.`}
+          style={styles.notice}
+        />
+      );
     case "more":
-      return <Button label={row.label} variant="link" onPress={row.onPress} />;
+      return (
+        <Button
+          label={row.label}
+          variant="link"
+          onPress={() => onExpandSection(row.section)}
+        />
+      );
   }
 }

@@ -4,6 +4,7 @@ import { useAi } from "../../hooks/useAi";
 import { useStyles } from "../../theme/useStyles";
 import AskField from "../ai/AskField";
 import Button from "../common/Button";
+import Chip from "../common/Chip";
 import { createStyles } from "./LibraryToolbar.styles";
 
 const SORT_OPTIONS = {
@@ -14,6 +15,7 @@ const SORT_OPTIONS = {
 /** During a search only the sort order stays, to leave room for the results. */
 export default function LibraryToolbar({
   isSearching,
+  onEditTag,
   sortOrder,
   onChangeSortOrder,
 }) {
@@ -34,10 +36,24 @@ export default function LibraryToolbar({
               />
             </View>
           )}
+          <Chip
+            label="Organize"
+            icon="layers"
+            tone="accent"
+            onPress={() => navigation.navigate("Organize")}
+          />
         </View>
       )}
       <View style={styles.links}>
-        {!isSearching && (
+        {onEditTag && (
+          <Button
+            label="Edit tag"
+            icon="edit-2"
+            variant="subtleLink"
+            onPress={onEditTag}
+          />
+        )}
+        {!isSearching && !onEditTag && (
           <Button
             label="Recently deleted"
             icon="trash-2"

@@ -22,6 +22,7 @@ import NoteActions from "./NoteActions";
 import { createStyles } from "./NoteDetail.styles";
 import NoteTags from "./NoteTags";
 import NoteTimes from "./NoteTimes";
+import RelatedNotes from "./RelatedNotes";
 
 const EMPTIED_MESSAGE =
   "A note can’t be empty, so its last text is kept. To remove the note, use Delete.";
@@ -99,6 +100,7 @@ export default function NoteDetail({ note, items }) {
             </Group>
           </View>
         )}
+        <RelatedNotes noteId={note.id} />
         {!isDeleted && <NoteActions note={currentNote} />}
       </ScreenScrollView>
     </Screen>

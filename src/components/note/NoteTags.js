@@ -1,13 +1,28 @@
-import { removeNoteTag } from "../../database/noteRepository";
+import { addNoteTag, removeNoteTag } from "../../database/noteRepository";
+import { useNoteSuggestion } from "../../hooks/useNoteSuggestion";
+import { useSuggestionReview } from "../../hooks/useSuggestionReview";
 import { useWrite } from "../../hooks/useWrite";
 import { openSheet } from "../../stores/sheetStore";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import AddTagSheet from "./AddTagSheet";
+import TagNameSheet from "./TagNameSheet";
 
-/** The note's tags. `children` are further chips in the same row. */
+/** The note's tags, and its best suggestion. `children` are further chips. */
 export default function NoteTags({ note, children }) {
   const runWrite = useWrite();
+  const reviewSuggestions = useSuggestionReview();
+  const suggestion = useNoteSuggestion(note.id);
+
+  function askForTag() {
+    openSheet(TagNameSheet, {
+      title: "Add a tag",
+      excludedTags: note.tags,
+      getSubmitLabel: () => "Add tag",
+      onSubmit: (tag) =>
+        runWrite((transaction) => addNoteTag(transaction, note.id, tag)),
+    });
+  }
+
   return (
     <ChipRow>
       {note.tags.map((tag) => (
@@ -26,9 +41,20 @@ export default function NoteTags({ note, children }) {
         label="Tag"
         aria-label="Add a tag"
         icon="plus"
-        onPress={() => openSheet(AddTagSheet, { note })}
+        onPress={askForTag}
       />
       {children}
+      {suggestion && (
+        <Chip
+          label={`#${suggestion.proposed}?`}
+          aria-label={`Add suggested tag ${suggestion.proposed}`}
+          icon="plus"
+          tone="tentative"
+          onPress={() =>
+            reviewSuggestions([{ suggestion, tag: suggestion.proposed }])
+          }
+        />
+      )}
     </ChipRow>
   );
 }

@@ -106,6 +106,7 @@ const SUGGESTIONS = `
     proposed TEXT NOT NULL
   );
   CREATE INDEX suggestionsByNote ON suggestions (targetNoteId);
+  CREATE INDEX suggestionsByScore ON suggestions (status, score);
 
   CREATE TRIGGER deleteNoteSuggestions AFTER DELETE ON notes BEGIN
     DELETE FROM suggestions WHERE targetNoteId = old.id;

@@ -11,7 +11,8 @@ function defineSearchTable(name) {
     tokenize = 'ascii',
     prefix = '1 2 3 4 5 6'
   );
-  INSERT INTO ${name} (${name}, rank) VALUES ('automerge', 2);`;
+  INSERT INTO ${name} (${name}, rank) VALUES ('automerge', 2);
+  CREATE VIRTUAL TABLE ${name}Vocabulary USING fts5vocab(${name}, row);`;
 }
 
 // `noteCount` excludes soft-deleted notes. A tag without notes has no row.

@@ -1,0 +1,42 @@
+import { replaceTag, restoreNoteTags } from "../../database/tagEdits";
+import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+import { withSheetClosed } from "../../stores/sheetStore";
+import Button from "../common/Button";
+import TagNameSheet from "../note/TagNameSheet";
+
+/** Renames `tag`, merges it into another, or deletes it. Its notes are kept. */
+export default function EditTagSheet({ tag, onReplaced }) {
+  const runUndoableWrite = useUndoableWrite();
+
+  async function applyReplacement(replacement) {
+    if (replacement === tag) return;
+    const isSaved = await runUndoableWrite({
+      message:
+        replacement === null
+          ? `Deleted #${tag}. Its notes are kept.`
+          : `#${tag} is now #${replacement}`,
+      write: (transaction) => replaceTag(transaction, tag, replacement),
+      undo: restoreNoteTags,
+    });
+    if (isSaved) onReplaced(replacement);
+  }
+
+  return (
+    <TagNameSheet
+      title="Rename or merge"
+      initialName={tag}
+      excludedTags={[tag]}
+      getSubmitLabel={(name, isExisting) =>
+        isExisting ? `Merge into #${name}` : "Rename"
+      }
+      onSubmit={applyReplacement}
+    >
+      <Button
+        label="Delete tag"
+        icon="trash-2"
+        variant="dangerLink"
+        onPress={withSheetClosed(() => applyReplacement(null))}
+      />
+    </TagNameSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback } from "react";
+import { listRelatedNotes } from "../../database/relatedNotes";
+import { useQuery } from "../../hooks/useQuery";
+import NoteSection from "./NoteSection";
+
+// Not "notes": the list would change under the user while they type.
+const TABLES = ["tags"];
+
+export default function RelatedNotes({ noteId }) {
+  const { data: notes } = useQuery(
+    useCallback(
+      (transaction) => listRelatedNotes(transaction, noteId),
+      [noteId],
+    ),
+    TABLES,
+    useIsFocused(),
+  );
+  return <NoteSection title="Related" notes={notes} />;
+}

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { getTagError, normalizeTag } from "../../domain/tags";
+import { useTags } from "../../hooks/useTags";
+import { withSheetClosed } from "../../stores/sheetStore";
+import Button from "../common/Button";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
+import SheetContent from "../common/SheetContent";
+import TextField from "../common/TextField";
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/**
+ * Asks for a tag's name, and suggests the existing tags other than
+ * `excludedTags`. `getSubmitLabel(name, isExisting)` labels the button.
+ */
+export default function TagNameSheet({
+  title,
+  initialName = "",
+  excludedTags = [],
+  getSubmitLabel,
+  onSubmit,
+  children,
+}) {
+  const [input, setInput] = useState(initialName);
+  const tags = useTags().filter((tag) => !excludedTags.includes(tag));
+  const name = normalizeTag(input);
+  const error = getTagError(name);
+  const filterText = name === initialName ? "" : name;
+  const suggestedTags = tags
+    .filter((tag) => tag !== initialName && tag.includes(filterText))
+    .slice(0, MAX_SUGGESTION_COUNT);
+  const submitName = withSheetClosed(() => onSubmit(name));
+  // Replacing a name can merge two tags, so that needs a second, labelled tap.
+  const selectTag = (tag) =>
+    initialName === ""
+      ? withSheetClosed(() => onSubmit(tag))
+      : () => setInput(tag);
+
+  return (
+    <SheetContent title={title}>
+      {suggestedTags.length > 0 && (
+        <ChipRow>
+          {suggestedTags.map((tag) => (
+            <Chip
+              key={tag}
+              label={`#${tag}`}
+              tone="accent"
+              onPress={selectTag(tag)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <TextField
+        label="Tag name"
+        placeholder="Tag name"
+        autoCapitalize="none"
+        autoFocus={initialName === ""}
+        value={input}
+        error={name === "" ? null : error}
+        onChangeText={setInput}
+        onSubmitEditing={error ? undefined : submitName}
+      />
+      <Button
+        label={getSubmitLabel(name, tags.includes(name))}
+        isDisabled={Boolean(error)}
+        onPress={submitName}
+      />
+      {children}
+    </SheetContent>
+  );
+}

@@ -1,0 +1,56 @@
+import { useCallback } from "react";
+import { listUnsuggestedNotes } from "../../database/tagReviewRepository";
+import { createExcerpt } from "../../domain/aiText";
+import { normalizeTag } from "../../domain/tags";
+import { useAiRequest } from "../../hooks/useAiRequest";
+import { useServices } from "../../hooks/useServices";
+import { storeProposals } from "../../sync/proposeTags";
+import AiRequestStatus from "../ai/AiRequestStatus";
+
+const NOTE_COUNT = 15;
+const NOTE_TOKEN_COUNT = 150;
+const AI_PROPOSAL = {
+  kind: "tag",
+  reason: "Suggested by on-device AI",
+  score: 0,
+};
+
+/** Asks the model to tag the notes for which the other sources had nothing. */
+export default function AiTagRequest({ onCancel }) {
+  const { aiEngine, database } = useServices();
+  const request = useAiRequest(
+    useCallback(async () => {
+      const notes = await database.read((transaction) =>
+        listUnsuggestedNotes(transaction, NOTE_COUNT),
+      );
+      if (notes.length === 0) return [];
+      return aiEngine.suggestTags(
+        notes.map(({ id, body }) => ({
+          id,
+          body: createExcerpt(body, NOTE_TOKEN_COUNT),
+        })),
+      );
+    }, [aiEngine, database]),
+    useCallback(
+      (labels) => {
+        const proposals = labels.map(({ noteId, tag }) => ({
+          ...AI_PROPOSAL,
+          targetNoteId: noteId,
+          proposed: normalizeTag(tag),
+        }));
+        return database.write((transaction) =>
+          storeProposals(transaction, proposals),
+        );
+      },
+      [database],
+    ),
+  );
+  if (request.status === "done") return null;
+  return (
+    <AiRequestStatus
+      request={request}
+      waitingMessage="Asking AI for more…"
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { addNoteTag, getNote } from "./noteRepository";
+import { setSuggestionStatus } from "./suggestionRepository";
+import { restoreNoteTags } from "./tagEdits";
+
+const MIN_GROUP_SIZE = 3;
+const MAX_ROW_COUNT = 300;
+const PREVIEW_LENGTH = 300;
+
+/** Pending tag suggestions whose note is live and still lacks the tag, best first. */
+function listOpenSuggestions(transaction, condition, parameters) {
+  return transaction.getAll(
+    `SELECT suggestions.id, kind, targetNoteId, proposed, reason, substr(body, 1, ${PREVIEW_LENGTH}) AS noteText
+     FROM suggestions CROSS JOIN notes ON notes.id = targetNoteId
+     WHERE status = 'pending' AND kind != 'cleanup' AND deletedAt IS NULL
+       AND proposed NOT IN (SELECT value FROM json_each(tags)) AND ${condition}
+     ORDER BY score DESC, suggestions.rowid DESC LIMIT ${MAX_ROW_COUNT}`,
+    parameters,
+  );
+}
+
+export async function getBestNoteSuggestion(transaction, noteId) {
+  const [suggestion] = await listOpenSuggestions(
+    transaction,
+    "targetNoteId = ?",
+    [noteId],
+  );
+  return suggestion ?? null;
+}
+
+function createProposal(key, suggestions) {
+  const [{ proposed: tag, reason }] = suggestions;
+  return { key, tag, reason, suggestions, isGroup: suggestions.length > 1 };
+}
+
+/**
+ * The best `limit` proposals, as `{ key, tag, reason, suggestions, isGroup }`.
+ * A group that has shrunk below three notes is offered note by note.
+ */
+export async function listProposals(transaction, limit) {
+  const suggestionsByKey = new Map();
+  for (const suggestion of await listOpenSuggestions(transaction, "TRUE", [])) {
+    const key =
+      suggestion.kind === "group"
+        ? `${suggestion.proposed} ${suggestion.reason}`
+        : suggestion.id;
+    suggestionsByKey.set(key, [
+      ...(suggestionsByKey.get(key) ?? []),
+      suggestion,
+    ]);
+  }
+  return [...suggestionsByKey]
+    .flatMap(([key, suggestions]) =>
+      suggestions.length >= MIN_GROUP_SIZE
+        ? [createProposal(key, suggestions)]
+        : suggestions.map((suggestion) =>
+            createProposal(suggestion.id, [suggestion]),
+          ),
+    )
+    .slice(0, limit);
+}
+
+/**
+ * Applies `decisions`, each `{ suggestion, tag }`, where a null `tag` rejects the
+ * suggestion. Returns `undo(transaction)`.
+ */
+export async function reviewSuggestions(transaction, decisions) {
+  const previousNotes = [];
+  for (const { suggestion, tag } of decisions) {
+    await setSuggestionStatus(
+      transaction,
+      suggestion.id,
+      tag === null ? "rejected" : "accepted",
+    );
+    if (tag === null) continue;
+    previousNotes.unshift(await getNote(transaction, suggestion.targetNoteId));
+    await addNoteTag(transaction, suggestion.targetNoteId, tag);
+  }
+  return async function undoReview(undoTransaction) {
+    await restoreNoteTags(undoTransaction, previousNotes);
+    for (const { suggestion } of decisions)
+      await setSuggestionStatus(undoTransaction, suggestion.id, "pending");
+  };
+}
+
+/** The newest untagged notes that have never had a tag suggestion, within a bounded scan. */
+export function listUnsuggestedNotes(transaction, limit) {
+  return transaction.getAll(
+    `SELECT id, substr(body, 1, ${PREVIEW_LENGTH}) AS body
+     FROM (SELECT * FROM notes ORDER BY sortKey DESC LIMIT ${MAX_ROW_COUNT}) AS notes
+     WHERE tags = '[]' AND deletedAt IS NULL
+       AND NOT EXISTS (SELECT 1 FROM suggestions WHERE targetNoteId = notes.id AND kind != 'cleanup')
+     LIMIT ?`,
+    [limit],
+  );
+}

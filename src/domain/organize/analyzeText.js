@@ -10,7 +10,6 @@ const NOUN_MARKERS = new Set(
 );
 const CAPITALIZED_WORD = /^\p{Lu}/u;
 const NON_NOUN = /\d|[a-z]{4}ly$|[a-z]{2}[a-df-z]ed$/;
-const NUMBER_SUFFIX = /ies?$|(?:ch|sh|x|ss|o)es?$|[^s]s$/;
 const MIN_WORD_LENGTH = 3;
 // A word that first occurs later in a long note is rarely its subject.
 const MAX_SUBJECT_INDEX = 25;
@@ -21,9 +20,10 @@ const MAX_SUBJECT_INDEX = 25;
  */
 export function getWordKey(term) {
   if (term.length <= MIN_WORD_LENGTH) return term;
-  return term.replace(NUMBER_SUFFIX, (suffix) =>
-    suffix.startsWith("ie") ? "y" : suffix.replace(/es?$|s$/, "") || suffix,
-  );
+  return term
+    .replace(/([^s])s$/, "$1")
+    .replace(/ie$/, "y")
+    .replace(/(ch|sh|x|ss|o)e$/, "$1");
 }
 
 /** Returns the word keys of `text`, separated by spaces. */

@@ -31,18 +31,20 @@ export function reviewNote(note, model) {
   const hasPending = retained.some(({ status }) => status === "pending");
   if (candidates.length === 0 && !hasPending) {
     const hasFewTags = model.userTags.length <= MAX_TAG_COUNT_FOR_TOPICS;
+    // The sources that form groups get no second attempt at a grouped note.
+    const wasGrouped = retained.some(({ kind }) => kind === "group");
     const best = inferred
       .filter(({ score }) => hasFewTags || score !== SCORES.topic)
+      .filter(({ score }) => !wasGrouped || score > SCORES.repeatedWord)
       .find(isNew);
     if (best) candidates.push(best);
   }
 
-  const wasGrouped = retained.some(({ kind }) => kind === "group");
   return {
     selections: candidates.map((candidate) => ({
       note,
       candidate,
-      isGroupable: !wasGrouped && candidate.score <= SCORES.repeatedWord,
+      isGroupable: candidate.score <= SCORES.repeatedWord,
     })),
     staleIds: stale.map(({ id }) => id),
   };

@@ -9,68 +9,70 @@ export const TOPICS = [
   {
     tags: ["shopping", "groceries", "grocery", "errands"],
     strong: `groceries supermarket shopping milk toothpaste shampoo deodorant detergent toilet_paper toilet_roll loo_roll
-      kitchen_roll paper_towel bin_bag trash_bag dish_soap tea_bag coffee_bean washing_up aldi lidl tesco costco`,
+      kitchen_roll paper_towel bin_bag trash_bag dish_soap tea_bag coffee_bean washing_up dishwasher_tablet cling_film printer_ink
+      olive_oil aldi lidl tesco costco`,
     weak: `buy ^buy ^order ^get ^need out_of low_on need_more get_more pick_up grab shop store egg bread butter cheese yogurt
       yoghurt banana apple coffee tea rice pasta cereal flour sugar juice onion potato tomato spinach carrot lemon oil oat
-      soap battery bulb foil sponge sock liquid tablet`,
+      soap battery bulb foil sponge sock liquid ink tablet`,
   },
   {
     tags: ["health", "medical", "doctor"],
-    description: "a health note",
     strong: `doctor dr gp dentist dental hygienist optician optometrist physio physiotherapy therapist therapy psychiatrist
       dermatologist prescription pharmacy medication meds medicine antibiotic inhaler vitamin ibuprofen paracetamol migraine
-      headache symptom vaccine jab flu hospital clinic blood_test blood_pressure eye_test smear allergy rash`,
+      headache symptom vaccine jab flu hospital clinic blood_test blood_pressure eye_test smear allergy rash
+      the_dose my_dose side_effect adhd counsellor counselor`,
     weak: `appointment refill pain ache hurt sore dose pill tablet nurse knee tooth teeth throat cough fever sleep slept dizzy
       checkup referral scan surgery`,
   },
   {
     tags: ["money", "finance", "finances", "bills"],
-    description: "a money matter",
-    strong: `bill rent mortgage tax taxes budget savings_account overdraft pension loan debt payslip paycheck credit_card direct_debit
+    description: "money matters",
+    strong: `the_bill phone_bill water_bill rent mortgage tax taxes budget savings_account overdraft pension loan debt payslip paycheck credit_card direct_debit
       standing_order bank_account owe subscription`,
-    weak: `pay ^pay paid payment bank transfer refund invoice insurance cancel fee fine statement balance electricity council
+    weak: `pay ^pay paid payment bill bank the_bank transfer refund invoice insurance cancel fee fine statement balance electricity gas council
       money savings £ $ €`,
   },
   {
     tags: ["work", "job", "office"],
     strong: `boss manager colleague coworker client standup timesheet stakeholder payroll hr quarterly onboarding at_work
-      for_work ^work team_meeting annual_leave performance_review slide_deck q1 q2 q3 q4 roadmap`,
+      for_work team_meeting annual_leave performance_review slide_deck q1 q2 q3 q4 roadmap
+      workload`,
     weak: `meeting slide presentation deadline report team project agenda office review expense sprint draft shift slack deck
-      proposal spreadsheet retro`,
+      proposal spreadsheet retro invoice`,
   },
   {
     tags: ["home", "house", "chores", "household"],
-    description: "a job around the home",
+    description: "housework",
     strong: `laundry hoover vacuum dishwasher boiler plumber electrician landlord radiator gutter faucet declutter mop recycling
-      washing_machine smoke_alarm smoke_detector bin_out bin_day trash_out descale defrost bedsheet`,
+      washing_machine smoke_alarm smoke_detector bin_out bin_day trash_out descale defrost bedsheet
+      the_meter the_bin handyman ironing`,
     weak: `clean fix tidy wash leak leaking dripping tap sink shower bathroom kitchen bedroom hallway fridge freezer oven
-      bin trash shelf shelves curtain sheet towel bed paint door hinge drain garage kettle cupboard dishes`,
+      bin trash shelf shelves curtain sheet towel bed paint door hinge drain garage kettle cupboard dishes
+      light flickering mould mold window heating`,
   },
   {
     tags: ["family"],
-    description: "a family note",
-    strong: `mum mom dad grandma grandpa grandad granny nan sister brother aunt auntie uncle cousin niece nephew family`,
+    strong: `mum mom dad grandma grandpa grandad granny gran nan nana sister brother aunt auntie uncle cousin niece nephew family`,
     weak: `son daughter kid parent`,
   },
   {
     tags: ["gifts", "presents", "birthdays"],
-    description: "a gift to sort out",
     strong: `gift birthday_present christmas_present present_for present_idea gift_idea birthday_card wrapping_paper`,
     weak: `birthday present christmas anniversary wrap would_love`,
   },
   {
     tags: ["travel", "trips", "holiday", "vacation"],
     description: "travel plans",
-    strong: `flight passport hotel airbnb hostel airport itinerary suitcase luggage vacation trip boarding_pass train_ticket
-      travel campsite`,
-    weak: `holiday visa pack packing train ferry abroad beach adapter sunscreen booking`,
+    strong: `flight passport hotel airbnb hostel airport itinerary suitcase luggage vacation trip_to boarding_pass train_ticket
+      travel campsite train_to`,
+    weak: `trip holiday visa pack packing train ferry abroad beach adapter sunscreen booking`,
   },
   {
     tags: ["cooking", "recipes", "food", "meals"],
-    strong: `recipe bake baking marinate simmer tbsp tsp preheat sourdough meal_prep meal_plan batch_cook slow_cooker
+    strong: `recipe bake baking marinate simmer tbsp tsp half_cup preheat sourdough meal_prep meal_plan batch_cook slow_cooker
       dinner_idea air_fryer`,
-    weak: `cook ^make dinner roast soup curry stew sauce salad garlic chilli chicken lentil chickpea tofu noodle risotto
-      ginger cumin dough leftover fry`,
+    weak: `cook dinner roast soup curry stew sauce salad garlic chilli chicken lentil chickpea tofu noodle risotto
+      ginger cumin dough leftover fry cup pinch minced chopped`,
   },
   {
     tags: ["fitness", "exercise", "workout", "gym"],
@@ -93,8 +95,8 @@ export const TOPICS = [
   {
     tags: ["car"],
     description: "car care",
-    strong: `car mot tyre mechanic windscreen windshield wiper oil_change car_insurance petrol`,
-    weak: `tire brake engine garage parking fuel pressure`,
+    strong: `the_car my_car mot tyre mechanic windscreen windshield wiper oil_change car_insurance car_tax petrol`,
+    weak: `car tire brake engine garage parking fuel pressure`,
   },
   {
     tags: ["reading", "books", "to-read"],
@@ -118,8 +120,9 @@ export const TOPICS = [
   {
     tags: ["moving", "move"],
     description: "moving home",
-    strong: `movers removals moving_day moving_house moving_box new_flat new_apartment`,
-    weak: `moving move box van packing pack tape lease redirect`,
+    strong: `movers removals moving_day moving_house moving_box new_flat new_apartment
+      the_move new_address`,
+    weak: `moving move box van the_van packing pack tape lease redirect`,
   },
   {
     tags: ["ideas"],

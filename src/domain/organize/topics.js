@@ -7,6 +7,9 @@ const WEAK_WEIGHT = 1;
 // A long note mentions topics in passing, so it needs more evidence.
 const WORDS_PER_EXTRA_WEIGHT = 25;
 
+// The first word of these phrases does not have its vocabulary meaning.
+const IDIOMS = new Set(["watch_out", "watch_for", "pay_attention", "buy_time"]);
+
 const ENTRIES_BY_TERM = indexVocabulary();
 
 function indexVocabulary() {
@@ -32,8 +35,9 @@ function getTermKey(term) {
 /** Returns the topic that the word `keys` of a note clearly indicate, or null. */
 export function detectTopic(keys) {
   const phrases = keys.slice(1).map((key, index) => `${keys[index]}_${key}`);
+  const words = keys.filter((_, index) => !IDIOMS.has(phrases[index]));
   const weights = new Map();
-  for (const term of new Set([`^${keys[0]}`, ...keys, ...phrases])) {
+  for (const term of new Set([`^${keys[0]}`, ...words, ...phrases])) {
     for (const { topic, weight } of ENTRIES_BY_TERM.get(term) ?? []) {
       weights.set(topic, (weights.get(topic) ?? 0) + weight);
     }

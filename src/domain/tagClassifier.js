@@ -1,42 +1,76 @@
 import { createYielder } from "../utils/createYielder";
-import { extractKeywords, stemWord } from "./keywords";
+import { findBestTag } from "./classifier/scoring";
+import {
+  countExample,
+  createExample,
+  createTermModel,
+  extractTerms,
+} from "./classifier/termModel";
 
-const MAX_TEXT_LENGTH = 300;
-const MIN_MARGIN = 0.1;
+/** The bounds of the calibrated threshold on a prediction's margin. */
+const MIN_MARGIN = 0.08;
+const MAX_MARGIN = 0.15;
+const TARGET_PRECISION = 0.82;
+/** Added in calibration, so that a few correct predictions do not suffice. */
+const ASSUMED_ERROR_COUNT = 4;
+const MAX_CALIBRATION_EXAMPLES = 200;
 
-function extractTerms(text) {
-  const keywords = extractKeywords(text.slice(0, MAX_TEXT_LENGTH));
-  return [...new Set(keywords.map(({ term }) => stemWord(term)))];
-}
-
-/** Learns the tags of `notes`, given as `{ body, tags }`. */
-export async function createTagClassifier(notes) {
-  const yieldIfDue = createYielder();
-  const tagCountsByTerm = new Map();
-  for (const { body, tags } of notes) {
-    for (const tag of tags) {
-      for (const term of extractTerms(`${tag} ${body}`)) {
-        const counts = tagCountsByTerm.get(term) ?? new Map();
-        tagCountsByTerm.set(term, counts.set(tag, (counts.get(tag) ?? 0) + 1));
-      }
+/** Predicts each of `examples` with that example removed from `model`. */
+async function predictLeaveOneOut(model, examples, yieldIfDue) {
+  const predictions = [];
+  for (const example of examples) {
+    countExample(model, example, -1);
+    const best = findBestTag(model, example.terms);
+    countExample(model, example, 1);
+    if (best && best.margin >= MIN_MARGIN) {
+      predictions.push({
+        margin: best.margin,
+        isCorrect: example.tags.includes(best.tag),
+      });
     }
     await yieldIfDue();
   }
+  return predictions;
+}
+
+/**
+ * The lowest margin at which `predictions` reach TARGET_PRECISION, at most
+ * MAX_MARGIN.
+ */
+function selectThreshold(predictions) {
+  let threshold = MAX_MARGIN;
+  let correctCount = 0;
+  predictions.sort((left, right) => right.margin - left.margin);
+  predictions.forEach(({ margin, isCorrect }, index) => {
+    if (isCorrect) correctCount += 1;
+    const precision = correctCount / (index + 1 + ASSUMED_ERROR_COUNT);
+    if (precision >= TARGET_PRECISION) threshold = Math.min(threshold, margin);
+  });
+  return threshold;
+}
+
+/**
+ * Learns from `notes`, given as `{ body, tags }` with the untagged ones
+ * included. `predictTag(body)` returns one of their tags, or null.
+ */
+export async function createTagClassifier(notes) {
+  const yieldIfDue = createYielder();
+  const model = createTermModel();
+  const taggedExamples = [];
+  for (const note of notes) {
+    const example = createExample(note);
+    countExample(model, example, 1);
+    if (example.tags.length > 0) taggedExamples.push(example);
+    await yieldIfDue();
+  }
+  const calibrationExamples = taggedExamples.slice(0, MAX_CALIBRATION_EXAMPLES);
+  const threshold = selectThreshold(
+    await predictLeaveOneOut(model, calibrationExamples, yieldIfDue),
+  );
 
   function predictTag(body) {
-    const terms = extractTerms(body);
-    const scores = new Map();
-    for (const term of terms) {
-      const counts = tagCountsByTerm.get(term) ?? new Map();
-      for (const [tag, count] of counts) {
-        const weight = count / (count + 2) / counts.size / terms.length;
-        scores.set(tag, (scores.get(tag) ?? 0) + weight);
-      }
-    }
-    const [best, runnerUp] = [...scores].sort((a, b) => b[1] - a[1]);
-    return best && best[1] - (runnerUp?.[1] ?? 0) >= MIN_MARGIN
-      ? best[0]
-      : null;
+    const best = findBestTag(model, extractTerms(body));
+    return best && best.margin >= threshold ? best.tag : null;
   }
 
   return { predictTag };

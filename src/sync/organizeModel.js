@@ -6,7 +6,6 @@ import { analyzeText } from "../domain/organize/analyzeText";
 import { countSubjects } from "../domain/organize/repeatedWords";
 import { indexUserTags } from "../domain/organize/userTags";
 import { createTagClassifier } from "../domain/tagClassifier";
-import { createYielder } from "../utils/createYielder";
 
 const cachesByDatabase = new WeakMap();
 
@@ -22,11 +21,12 @@ function getCache(database) {
   return cachesByDatabase.get(database);
 }
 
-async function loadTagModel(database, untaggedNotes) {
+async function loadTagModel(database, untaggedNotes, yieldIfDue) {
   const cache = getCache(database);
   if (cache.tagModel) return cache.tagModel;
   const { tagVersion } = cache;
   const { tags, notes } = await database.read(readTaggedSample);
+  await yieldIfDue();
   const tagModel = {
     userTags: indexUserTags(tags),
     classifier: await createTagClassifier([...notes, ...untaggedNotes]),
@@ -40,12 +40,11 @@ async function loadTagModel(database, untaggedNotes) {
  * a map from body to its analysis. The classifier is reused until the tags
  * change, and an analysis for as long as its body stays in the sample.
  */
-export async function loadOrganizeModel(database, targetNotes) {
-  const yieldIfDue = createYielder();
+export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
   const cache = getCache(database);
   const untaggedNotes = await database.read(readUntaggedSample);
   await yieldIfDue();
-  const tagModel = await loadTagModel(database, untaggedNotes);
+  const tagModel = await loadTagModel(database, untaggedNotes, yieldIfDue);
 
   const notesById = new Map(
     [...untaggedNotes, ...targetNotes].map((note) => [note.id, note]),

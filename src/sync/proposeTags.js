@@ -67,8 +67,8 @@ function canProposeTag({ tags, suggestions }, tag) {
 
 async function reviewNotes(database, notes) {
   if (notes.length === 0) return { proposals: [], staleIds: [] };
-  const model = await loadOrganizeModel(database, notes);
   const yieldIfDue = createYielder();
+  const model = await loadOrganizeModel(database, notes, yieldIfDue);
   const reviews = [];
   for (const note of notes) {
     const analysis = model.analyses.get(note.body);

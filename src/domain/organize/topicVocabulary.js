@@ -42,11 +42,11 @@ export const TOPICS = [
   },
   {
     tags: ["home", "house", "chores", "household"],
-    description: "housework",
+    description: "home upkeep",
     strong: `laundry hoover vacuum dishwasher boiler plumber electrician landlord radiator gutter faucet declutter mop recycling
-      washing_machine smoke_alarm smoke_detector bin_out bin_day trash_out descale defrost bedsheet
+      washing_machine smoke_alarm smoke_detector bin_out bin_day trash_out descale bedsheet
       the_meter the_bin handyman ironing`,
-    weak: `clean fix tidy wash leak leaking dripping tap sink shower bathroom kitchen bedroom hallway fridge freezer oven
+    weak: `clean fix tidy wash leak leaking dripping tap sink shower bathroom kitchen bedroom hallway fridge freezer defrost oven
       bin trash shelf shelves curtain sheet towel bed paint door hinge drain garage kettle cupboard dishes
       light flickering mould mold window heating`,
   },

@@ -5,6 +5,7 @@ import {
   createExample,
   createTermModel,
   extractTerms,
+  MAX_TEXT_LENGTH,
 } from "./classifier/termModel";
 
 /** The bounds of the calibrated threshold on a prediction's margin. */
@@ -14,6 +15,27 @@ const TARGET_PRECISION = 0.82;
 /** Added in calibration, so that a few correct predictions do not suffice. */
 const ASSUMED_ERROR_COUNT = 4;
 const MAX_CALIBRATION_EXAMPLES = 200;
+/** Tokenizing dominates the training time, so the total text is bounded. */
+const MAX_TAGGED_CHARACTERS = 80_000;
+const MAX_UNTAGGED_CHARACTERS = 40_000;
+
+/** The leading `notes` whose analysed text fits in `maxCharacters`. */
+function limitNotes(notes, maxCharacters) {
+  let characterCount = 0;
+  return notes.filter(({ body }) => {
+    characterCount += Math.min(body.length, MAX_TEXT_LENGTH);
+    return characterCount <= maxCharacters;
+  });
+}
+
+function selectTrainingNotes(notes) {
+  const taggedNotes = notes.filter(({ tags }) => tags.length > 0);
+  const untaggedNotes = notes.filter(({ tags }) => tags.length === 0);
+  return [
+    ...limitNotes(taggedNotes, MAX_TAGGED_CHARACTERS),
+    ...limitNotes(untaggedNotes, MAX_UNTAGGED_CHARACTERS),
+  ];
+}
 
 /** Predicts each of `examples` with that example removed from `model`. */
 async function predictLeaveOneOut(model, examples, yieldIfDue) {
@@ -50,14 +72,14 @@ function selectThreshold(predictions) {
 }
 
 /**
- * Learns from `notes`, given as `{ body, tags }` with the untagged ones
- * included. `predictTag(body)` returns one of their tags, or null.
+ * Learns from `notes`, given as `{ body, tags }` newest first and with the
+ * untagged ones included. `predictTag(body)` returns one of their tags, or null.
  */
 export async function createTagClassifier(notes) {
   const yieldIfDue = createYielder();
   const model = createTermModel();
   const taggedExamples = [];
-  for (const note of notes) {
+  for (const note of selectTrainingNotes(notes)) {
     const example = createExample(note);
     countExample(model, example, 1);
     if (example.tags.length > 0) taggedExamples.push(example);

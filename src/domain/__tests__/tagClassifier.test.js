@@ -134,6 +134,16 @@ describe("returns null", () => {
     expect(await predictTag(notes, "Today: haircut")).toBeNull();
   });
 
+  test("for a tag whose notes are beyond the training text limit", async () => {
+    const longNotes = createNotes(
+      ["journal"],
+      Array(400).fill("and ".repeat(60)),
+    );
+    expect(
+      await predictTag([...longNotes, ...NOTES], "Phone the dentist"),
+    ).toBeNull();
+  });
+
   test("when the only evidence is beyond the text length limit", async () => {
     expect(await predictTag(NOTES, `${"and ".repeat(5000)}dentist`)).toBeNull();
   });

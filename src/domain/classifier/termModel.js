@@ -1,6 +1,6 @@
 import { extractKeywords, stemWord } from "../keywords";
 
-const MAX_TEXT_LENGTH = 240;
+export const MAX_TEXT_LENGTH = 240;
 /** Truncation matches "postgres" with "postgresql". */
 const MAX_STEM_LENGTH = 6;
 const MAX_TAGS_PER_NOTE = 5;

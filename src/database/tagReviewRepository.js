@@ -3,13 +3,14 @@ import { setSuggestionStatus } from "./suggestionRepository";
 import { restoreNoteTags } from "./tagEdits";
 
 const MIN_GROUP_SIZE = 3;
+const MAX_GROUP_SIZE = 8;
 const MAX_ROW_COUNT = 300;
 const PREVIEW_LENGTH = 300;
 
 /** Pending tag suggestions whose note is live and still lacks the tag, best first. */
 function listOpenSuggestions(transaction, condition, parameters) {
   return transaction.getAll(
-    `SELECT suggestions.id, kind, targetNoteId, proposed, reason, substr(body, 1, ${PREVIEW_LENGTH}) AS noteText
+    `SELECT suggestions.id, targetNoteId, proposed, reason, substr(body, 1, ${PREVIEW_LENGTH}) AS noteText
      FROM suggestions CROSS JOIN notes ON notes.id = targetNoteId
      WHERE status = 'pending' AND kind != 'cleanup' AND deletedAt IS NULL
        AND proposed NOT IN (SELECT value FROM json_each(tags)) AND ${condition}
@@ -34,15 +35,12 @@ function createProposal(key, suggestions) {
 
 /**
  * The best `limit` proposals, as `{ key, tag, reason, suggestions, isGroup }`.
- * A group that has shrunk below three notes is offered note by note.
+ * Three or more notes with the same tag and reason are offered as one group.
  */
 export async function listProposals(transaction, limit) {
   const suggestionsByKey = new Map();
   for (const suggestion of await listOpenSuggestions(transaction, "TRUE", [])) {
-    const key =
-      suggestion.kind === "group"
-        ? `${suggestion.proposed} ${suggestion.reason}`
-        : suggestion.id;
+    const key = `${suggestion.proposed} ${suggestion.reason}`;
     suggestionsByKey.set(key, [
       ...(suggestionsByKey.get(key) ?? []),
       suggestion,
@@ -51,7 +49,7 @@ export async function listProposals(transaction, limit) {
   return [...suggestionsByKey]
     .flatMap(([key, suggestions]) =>
       suggestions.length >= MIN_GROUP_SIZE
-        ? [createProposal(key, suggestions)]
+        ? [createProposal(key, suggestions.slice(0, MAX_GROUP_SIZE))]
         : suggestions.map((suggestion) =>
             createProposal(suggestion.id, [suggestion]),
           ),

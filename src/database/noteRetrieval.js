@@ -75,7 +75,9 @@ export async function rankNotesByTerms(transaction, terms) {
   return [...termsBySortKey]
     .map(([sortKey, matchedTerms]) => ({
       sortKey,
-      terms: [...matchedTerms],
+      terms: [...matchedTerms].sort(
+        (left, right) => weights.get(right) - weights.get(left),
+      ),
       rareTermCount: [...matchedTerms].filter(
         (term) => weights.get(term) >= RARE_TERM_WEIGHT,
       ).length,
@@ -94,13 +96,15 @@ async function readSource(transaction, { sortKey, terms }) {
     `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
     [sortKey],
   );
-  const firstMatch = extractKeywords(row.fullBody).find((token) =>
-    terms.some((term) => token.term.startsWith(term)),
-  );
+  // A match that differs in its accents is missed, and the excerpt then starts at 0.
+  const lowerCaseBody = row.fullBody.toLowerCase();
+  const matchOffset = terms
+    .map((term) => lowerCaseBody.indexOf(term.replace(" ", "")))
+    .find((offset) => offset >= 0);
   return {
     card: toNoteCard(row),
     date: toDateKey(row.createdAt),
-    body: createExcerpt(row.fullBody, SOURCE_TOKEN_COUNT, firstMatch?.start),
+    body: createExcerpt(row.fullBody, SOURCE_TOKEN_COUNT, matchOffset),
   };
 }
 

@@ -35,10 +35,10 @@ export function useAiRequest(request, storeResult) {
     };
   }, [request, storeResult, attemptCount]);
 
-  function retry() {
+  function retryRequest() {
     setState({ status: "waiting" });
     setAttemptCount(attemptCount + 1);
   }
 
-  return { ...state, retry };
+  return { ...state, retry: retryRequest };
 }

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { listUnsuggestedNotes } from "../../database/tagReviewRepository";
 import { createExcerpt } from "../../domain/aiText";
-import { normalizeTag } from "../../domain/tags";
+import { AI_REASON } from "../../domain/organize/reviewNote";
 import { useAiRequest } from "../../hooks/useAiRequest";
 import { useServices } from "../../hooks/useServices";
 import { storeProposals } from "../../sync/proposeTags";
@@ -11,7 +11,7 @@ const NOTE_COUNT = 15;
 const NOTE_TOKEN_COUNT = 150;
 const AI_PROPOSAL = {
   kind: "tag",
-  reason: "Suggested by on-device AI",
+  reason: AI_REASON,
   score: 0,
 };
 
@@ -36,7 +36,7 @@ export default function AiTagRequest({ onCancel }) {
         const proposals = labels.map(({ noteId, tag }) => ({
           ...AI_PROPOSAL,
           targetNoteId: noteId,
-          proposed: normalizeTag(tag),
+          proposed: tag,
         }));
         return database.write((transaction) =>
           storeProposals(transaction, proposals),

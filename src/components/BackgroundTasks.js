@@ -1,5 +1,6 @@
 import { useCalendarReconciliation } from "../hooks/useCalendarReconciliation";
 import { useClockUpdates } from "../hooks/useClockUpdates";
+import { useCloudSync } from "../hooks/useCloudSync";
 import { useExpiredNotePurge } from "../hooks/useExpiredNotePurge";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
@@ -7,5 +8,6 @@ export default function BackgroundTasks() {
   useClockUpdates();
   useExpiredNotePurge();
   useCalendarReconciliation();
+  useCloudSync();
   return null;
 }

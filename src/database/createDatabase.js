@@ -7,6 +7,8 @@
  */
 export function createDatabase(connection, { createId, getNow = Date.now }) {
   const subscriptions = new Set();
+  // Identifies this launch in the ancestry of the note bodies that it writes.
+  const writerId = createId().slice(-12);
   let queueTail = Promise.resolve();
 
   function enqueueTask(task) {
@@ -37,6 +39,7 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
       callback({
         ...createReadTransaction(),
         createId,
+        writerId,
         run: (sql, parameters = []) => connection.runAsync(sql, parameters),
         markChanged: (table) => changedTables.add(table),
       }),

@@ -1,4 +1,5 @@
 import { createNote } from "./noteRepository";
+import { getSyncRecord } from "./syncRecords";
 
 /** Returns `{ noteId, body, source }`, or null when the field is empty. */
 export function getDraft(transaction) {
@@ -21,8 +22,11 @@ export async function saveDraft(transaction, { body, source }) {
 /** Creates the note and clears the draft in one transaction. */
 export async function saveDraftAsNote(transaction, { body, source }) {
   const draft = await getDraft(transaction);
+  // A system backup copies the draft, so another phone may have used its id.
+  const isIdFree =
+    draft && !(await getSyncRecord(transaction, "note", draft.noteId));
   const note = await createNote(transaction, {
-    id: draft?.noteId,
+    id: isIdFree ? draft.noteId : undefined,
     body: body.trim(),
     source,
   });

@@ -1,3 +1,4 @@
+import { appendBodyVersion } from "../domain/sync/bodyVersions";
 import {
   createFieldIndexer,
   updateItemIndex,
@@ -7,11 +8,32 @@ import {
 // A descriptor for each synced entity, as `records.js` consumes it. `fields`
 // omits the columns that all of them share; `jsonFields` are stored as JSON text.
 
+/** A change of the body is a new version, and so are a deletion and a restore. */
+function getNoteAncestry({ writerId }, previous, { body, updatedAt }) {
+  if (previous && previous.body === body)
+    return { bodyVersions: previous.bodyVersions };
+  return {
+    bodyVersions: appendBodyVersion(
+      previous?.bodyVersions ?? [],
+      writerId,
+      updatedAt,
+    ),
+  };
+}
+
 export const NOTE = {
   type: "note",
   table: "notes",
-  fields: ["body", "source", "tags", "deletedAt"],
-  jsonFields: ["tags"],
+  fields: [
+    "body",
+    "source",
+    "tags",
+    "deletedAt",
+    "conflictOfId",
+    "bodyVersions",
+  ],
+  jsonFields: ["tags", "bodyVersions"],
+  getAncestry: getNoteAncestry,
   updateIndex: updateNoteIndex,
 };
 
@@ -58,3 +80,9 @@ export const CANVAS_LINK = {
   fields: ["canvasId", "fromNodeId", "toNodeId", "relation"],
   jsonFields: [],
 };
+
+export const ENTITIES = [NOTE, ITEM, CANVAS, CANVAS_NODE, CANVAS_LINK];
+
+export function getEntity(type) {
+  return ENTITIES.find((entity) => entity.type === type);
+}

@@ -1,13 +1,16 @@
 import { getBodyError } from "../domain/note";
+import { createConflictCopy } from "../domain/sync/mergeRecords";
 import { getTagCountError, getTagError, normalizeTag } from "../domain/tags";
 import { assertValid } from "../domain/ValidationError";
 import { NOTE } from "./entities";
+import { mergeIncomingRecord } from "./mergeIncomingRecord";
 import {
   getRecord,
   insertRecord,
   requireRecord,
   updateRecord,
 } from "./records";
+import { toSyncRecord } from "./syncRecords";
 
 export function getNote(transaction, noteId) {
   return getRecord(transaction, NOTE, noteId);
@@ -19,6 +22,7 @@ export function createNote(transaction, fields) {
     source: "typed",
     tags: [],
     deletedAt: null,
+    conflictOfId: null,
     ...fields,
   });
 }
@@ -26,6 +30,30 @@ export function createNote(transaction, fields) {
 export function updateNoteBody(transaction, noteId, body) {
   assertValid(getBodyError(body));
   return updateRecord(transaction, NOTE, noteId, { body });
+}
+
+/**
+ * Saves `body` from an editor that last saw `baseBody`. Text that arrived through
+ * sync since then becomes a conflict copy, and if the note was permanently
+ * deleted, `body` becomes a new note.
+ */
+export async function saveEditedBody(transaction, noteId, body, baseBody) {
+  const note = await getNote(transaction, noteId);
+  if (!note) {
+    await createNote(transaction, { body, conflictOfId: noteId });
+    return;
+  }
+  if (note.body !== baseBody && note.body !== body) {
+    await mergeIncomingRecord(
+      transaction,
+      createConflictCopy(toSyncRecord(NOTE, note)),
+    );
+  }
+  await updateNoteBody(transaction, noteId, body);
+}
+
+export function clearConflictMark(transaction, noteId) {
+  return updateRecord(transaction, NOTE, noteId, { conflictOfId: null });
 }
 
 export async function addNoteTag(transaction, noteId, input) {

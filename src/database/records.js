@@ -55,13 +55,11 @@ export async function requireRecord(transaction, entity, id) {
 /** Creates a record. Passing a deleted record as `fields` restores it. */
 export async function insertRecord(transaction, entity, fields) {
   const id = fields.id ?? transaction.createId();
-  const tombstone = await transaction.getFirst(
-    "DELETE FROM tombstones WHERE type = ? AND id = ? RETURNING updatedAt",
-    [entity.type, id],
-  );
+  const tombstone = await removeTombstone(transaction, entity, id);
   const version = await createVersion(transaction, tombstone);
   const record = { createdAt: transaction.now, ...fields, id, ...version };
-  return storeRecord(transaction, entity, null, record);
+  const ancestry = entity.getAncestry?.(transaction, tombstone?.data, record);
+  return storeRecord(transaction, entity, null, { ...record, ...ancestry });
 }
 
 /** Applies `changes`. Writes nothing when they equal the stored values. */
@@ -74,7 +72,8 @@ export async function updateRecord(transaction, entity, id, changes) {
   if (!hasChanges) return previous;
   const version = await createVersion(transaction, previous);
   const record = { ...previous, ...changes, ...version };
-  return storeRecord(transaction, entity, previous, record);
+  const ancestry = entity.getAncestry?.(transaction, previous, record);
+  return storeRecord(transaction, entity, previous, { ...record, ...ancestry });
 }
 
 /**
@@ -91,23 +90,34 @@ export async function deleteRecord(
   const previous = await requireRecord(transaction, entity, id);
   const version = await createVersion(transaction, previous);
   const updatedAt = isAutomatic ? previous.updatedAt + 1 : version.updatedAt;
-  await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
-  await entity.updateIndex?.(transaction, previous, null);
-  await transaction.run(
-    "INSERT INTO tombstones (type, id, updatedAt, syncState) VALUES (?, ?, ?, ?)",
-    [entity.type, id, updatedAt, version.syncState],
-  );
-  transaction.markChanged(entity.table);
+  const data = entity.getAncestry
+    ? {
+        ...entity.getAncestry(transaction, previous, { updatedAt }),
+        isAutomatic,
+      }
+    : null;
+  await storeTombstone(transaction, entity, previous, {
+    ...version,
+    id,
+    updatedAt,
+    data,
+  });
   return previous;
 }
 
-async function createVersion(transaction, previous) {
+/** The sync state of a change that has yet to be uploaded. Emits the event "uploads". */
+export async function requestUpload(transaction) {
   const { syncEnabled } = await transaction.getFirst(
     "SELECT syncEnabled FROM settings",
   );
+  transaction.markChanged("uploads");
+  return syncEnabled ? "pending" : "local";
+}
+
+async function createVersion(transaction, previous) {
   return {
     updatedAt: Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0),
-    syncState: syncEnabled ? "pending" : "local",
+    syncState: await requestUpload(transaction),
   };
 }
 
@@ -130,6 +140,33 @@ export async function storeRecord(transaction, entity, previous, record) {
   await entity.updateIndex?.(transaction, previous, storedRecord);
   transaction.markChanged(entity.table);
   return storedRecord;
+}
+
+/** Writes `tombstone` as given, and deletes the row `previous` unless that is null. */
+export async function storeTombstone(
+  transaction,
+  entity,
+  previous,
+  { id, updatedAt, syncState, data },
+) {
+  if (previous) {
+    await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
+    await entity.updateIndex?.(transaction, previous, null);
+    transaction.markChanged(entity.table);
+  }
+  await transaction.run(
+    "REPLACE INTO tombstones (type, id, updatedAt, syncState, data) VALUES (?, ?, ?, ?, ?)",
+    [entity.type, id, updatedAt, syncState, JSON.stringify(data)],
+  );
+}
+
+/** Deletes a record's tombstone and returns it, or null if there is none. */
+export async function removeTombstone(transaction, entity, id) {
+  const row = await transaction.getFirst(
+    "DELETE FROM tombstones WHERE type = ? AND id = ? RETURNING updatedAt, data",
+    [entity.type, id],
+  );
+  return row && { updatedAt: row.updatedAt, data: JSON.parse(row.data) };
 }
 
 /** Returns the lowest unused `sortKey` that is at least `createdAt`. */

@@ -4,7 +4,7 @@ import { ITEM } from "./entities";
 import { parseRow } from "./records";
 import { readMatchPage, readTablePage } from "./searchPage";
 
-const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags,
+const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags, notes.conflictOfId,
   (SELECT kind FROM items WHERE items.noteId = notes.id
    ORDER BY items.sortKey DESC LIMIT 1) AS itemKind`;
 
@@ -43,6 +43,7 @@ export function toNoteCard(row, query = "") {
     tags: JSON.parse(row.tags),
     snippet: createSnippet(row.body, query),
     itemKind: row.itemKind,
+    isConflictCopy: row.conflictOfId !== null,
   };
 }
 

@@ -7,10 +7,10 @@ import { useServices } from "./useServices";
  * `delayMs` after it was scheduled, and at once when the app state changes or
  * the component unmounts. A value that failed is retried by the next `flush`;
  * if that was the last flush, it goes to `onUnmountError(error, value)`.
- * `flush` resolves to whether everything is saved. `saveValue` and
- * `onUnmountError` need a stable identity.
+ * `flush` resolves to whether everything is saved. All the
+ * callbacks need a stable identity.
  */
-export function useAutosave(saveValue, { delayMs, onUnmountError }) {
+export function useAutosave(saveValue, { delayMs, onSaved, onUnmountError }) {
   const { database } = useServices();
   const [error, setError] = useState(null);
   const unsaved = useRef(null);
@@ -26,6 +26,7 @@ export function useAutosave(saveValue, { delayMs, onUnmountError }) {
         await database.write((transaction) =>
           saveValue(transaction, entry.value),
         );
+        onSaved?.(entry.value);
         if (unsaved.current === entry) unsaved.current = null;
         setError(null);
         return true;
@@ -35,7 +36,7 @@ export function useAutosave(saveValue, { delayMs, onUnmountError }) {
         return false;
       }
     },
-    [database, saveValue],
+    [database, saveValue, onSaved],
   );
 
   const scheduleSave = useCallback(

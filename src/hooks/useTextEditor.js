@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { isBlank } from "../domain/text";
 import { describeWriteError } from "../utils/describeWriteError";
 import { shareText } from "../utils/shareText";
@@ -16,8 +16,8 @@ function offerUnsavedText(error, text) {
 
 /**
  * A field over `storedText` that saves while typing and on leaving, through
- * `saveText(transaction, text)`, which needs a stable identity. Unless
- * `canBeEmpty`, emptying the field keeps the last text in the database.
+ * `saveText(transaction, text, baseText)`, which needs a stable identity.
+ * Unless `canBeEmpty`, emptying the field keeps the last text in the database.
  */
 export function useTextEditor(
   storedText,
@@ -25,13 +25,21 @@ export function useTextEditor(
   { canBeEmpty = false } = {},
 ) {
   const [text, setText] = useState(storedText);
-  const lastScheduledText = useRef(storedText);
+  // The stored text as this field last knew it.
+  const baseText = useRef(storedText);
   // The text before the current run of backspaces. An emptied field reverts to
   // it, and not to the fragment that was autosaved on the way.
   const textBeforeDeletion = useRef(storedText);
   const { scheduleSave, hasUnsavedValue, flush, discard, error } = useAutosave(
-    saveText,
+    useCallback(
+      (transaction, nextText) =>
+        saveText(transaction, nextText, baseText.current),
+      [saveText],
+    ),
     {
+      onSaved: useCallback((savedText) => {
+        baseText.current = savedText;
+      }, []),
       delayMs: AUTOSAVE_DELAY_MS,
       onUnmountError: offerUnsavedText,
     },
@@ -39,8 +47,8 @@ export function useTextEditor(
 
   // Shows a change that was made elsewhere, unless it would discard typing.
   useEffect(() => {
-    if (hasUnsavedValue() || storedText === lastScheduledText.current) return;
-    lastScheduledText.current = storedText;
+    if (hasUnsavedValue() || storedText === baseText.current) return;
+    baseText.current = storedText;
     textBeforeDeletion.current = storedText;
     setText(storedText);
   }, [storedText, hasUnsavedValue]);
@@ -51,11 +59,9 @@ export function useTextEditor(
     const isRefused = isRefusedAsEmpty(nextText);
     if (!isRefused && !text.startsWith(nextText))
       textBeforeDeletion.current = nextText;
-    lastScheduledText.current = isRefused
-      ? textBeforeDeletion.current
-      : nextText;
+
     setText(nextText);
-    scheduleSave(lastScheduledText.current);
+    scheduleSave(isRefused ? textBeforeDeletion.current : nextText);
   }
 
   return {

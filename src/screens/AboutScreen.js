@@ -20,6 +20,7 @@ const SECTIONS = [
     paragraphs: [
       "Everything you write is stored on this phone. There is no account, no advertising and no tracking, and we collect nothing.",
       "Your notes are included in this phone’s own backup, if you have that turned on, so they come with you to a new phone. Android backs up to 25 MB for each app.",
+      "If you turn on sync, your notes, planner and canvases are also stored in a private folder of your own iCloud or Google Drive, which we never see.",
       "Dictation and AI run on this phone. Audio is never stored or sent anywhere.",
       "Deleted notes wait in Recently deleted for 30 days, and are then removed for good.",
     ],

@@ -7,6 +7,7 @@ import LibraryEmptyState from "../components/library/LibraryEmptyState";
 import LibraryRow from "../components/library/LibraryRow";
 import LibraryToolbar from "../components/library/LibraryToolbar";
 import SearchField from "../components/library/SearchField";
+import SyncPausedLine from "../components/library/SyncPausedLine";
 import TagFilter from "../components/library/TagFilter";
 import { useLibraryResults } from "../hooks/useLibraryResults";
 import { useScrollReset } from "../hooks/useScrollReset";
@@ -49,6 +50,7 @@ export default function LibraryScreen() {
         onEndReachedThreshold={1}
         ListHeaderComponent={
           <>
+            <SyncPausedLine />
             <LibraryToolbar
               isSearching={query !== ""}
               onEditTag={tag === null ? null : editTag}

@@ -5,6 +5,7 @@ import ScreenScrollView from "../components/common/ScreenScrollView";
 import SectionLabel from "../components/common/SectionLabel";
 import ToggleRow from "../components/common/ToggleRow";
 import CalendarSettings from "../components/settings/CalendarSettings";
+import SyncSettings from "../components/settings/SyncSettings";
 import { useAi } from "../hooks/useAi";
 import { useUpdateSettings } from "../hooks/useUpdateSettings";
 
@@ -14,6 +15,7 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen title="Settings">
       <ScreenScrollView>
+        <SyncSettings />
         <CalendarSettings />
         <SectionLabel title="On this phone" />
         <Group>
@@ -25,6 +27,11 @@ export default function SettingsScreen({ navigation }) {
               onChange={(aiEnabled) => updateSettings({ aiEnabled })}
             />
           )}
+          <ListRow
+            title="Export and import"
+            icon="download"
+            onPress={() => navigation.navigate("Backup")}
+          />
           <ListRow
             title="Recently deleted"
             icon="trash-2"

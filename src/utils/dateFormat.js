@@ -81,9 +81,9 @@ export function createDateFormat({ locale, is24Hour }) {
   };
 }
 
-/** Lower-cases "Today", "Tomorrow" and "Yesterday" for use inside a sentence. */
+/** Lower-cases "Today", "Just now" and the like for use inside a sentence. */
 export function toMidSentence(dayText) {
-  return dayText.replace(/^(Today|Tomorrow|Yesterday)/, (name) =>
+  return dayText.replace(/^(Today|Tomorrow|Yesterday|Just)/, (name) =>
     name.toLowerCase(),
   );
 }

@@ -1,3 +1,6 @@
 export function createStyles({ space }) {
-  return { notice: { marginTop: space.md } };
+  return {
+    notice: { marginTop: space.md },
+    pausedLine: { alignSelf: "flex-start" },
+  };
 }

@@ -54,6 +54,11 @@ function NoteCard({ note, timeText, query = "", onPress }) {
         <AppText variant="caption" color="textSubtle">
           {badge ? `${badge.label} · ${timeText}` : timeText}
         </AppText>
+        {note.isConflictCopy && (
+          <AppText variant="captionStrong" color="warning">
+            Second version
+          </AppText>
+        )}
         {getTagSegments(note.tags, query).map((segments, index) => (
           <HighlightedText
             key={index}

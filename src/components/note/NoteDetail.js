@@ -1,16 +1,16 @@
 import { useCallback } from "react";
 import { View } from "react-native";
-import { restoreNote } from "../../database/deletedNoteRepository";
-import { updateNoteBody } from "../../database/noteRepository";
+
+import { saveEditedBody } from "../../database/noteRepository";
 import { useTextEditor } from "../../hooks/useTextEditor";
 import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
-import { useWrite } from "../../hooks/useWrite";
+
 import { useStyles } from "../../theme/useStyles";
 import { shareText } from "../../utils/shareText";
 import CleanupChip from "../ai/CleanupChip";
 import { createNoteTarget } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
-import Banner from "../common/Banner";
+
 import FieldMessage from "../common/FieldMessage";
 import Group from "../common/Group";
 import IconButton from "../common/IconButton";
@@ -20,6 +20,7 @@ import SectionLabel from "../common/SectionLabel";
 import ItemRow from "../item/ItemRow";
 import NoteActions from "./NoteActions";
 import { createStyles } from "./NoteDetail.styles";
+import NoteNotices from "./NoteNotices";
 import NoteTags from "./NoteTags";
 import NoteTimes from "./NoteTimes";
 import RelatedNotes from "./RelatedNotes";
@@ -29,11 +30,12 @@ const EMPTIED_MESSAGE =
 
 export default function NoteDetail({ note, items }) {
   const styles = useStyles(createStyles);
-  const runWrite = useWrite();
+
   const editor = useTextEditor(
     note.body,
     useCallback(
-      (transaction, body) => updateNoteBody(transaction, note.id, body),
+      (transaction, body, baseBody) =>
+        saveEditedBody(transaction, note.id, body, baseBody),
       [note.id],
     ),
   );
@@ -53,23 +55,13 @@ export default function NoteDetail({ note, items }) {
       }
     >
       <View style={styles.notices}>
-        {isDeleted && (
-          <Banner
-            icon="trash-2"
-            message="This note is in Recently deleted."
-            action={{
-              label: "Restore",
-              onPress: () =>
-                runWrite((transaction) => restoreNote(transaction, note.id)),
-            }}
-          />
-        )}
         <FieldMessage message={editor.errorMessage} />
         {editor.isEmptied && (
           <FieldMessage message={EMPTIED_MESSAGE} isError={false} />
         )}
       </View>
       <ScreenScrollView>
+        <NoteNotices note={note} />
         <AppTextInput
           label="Note text"
           placeholder="Write something new"

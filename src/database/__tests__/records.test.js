@@ -60,9 +60,11 @@ test("deletion leaves a tombstone without content", async () => {
 
   await deleteNote();
 
-  expect(await listRows(database, "tombstones")).toEqual([
+  const tombstones = await listRows(database, "tombstones");
+  expect(tombstones).toMatchObject([
     { type: "note", id: note.id, updatedAt: 9000, syncState: "local" },
   ]);
+  expect(JSON.stringify(tombstones)).not.toContain("eggs");
 });
 
 test("an automatic deletion advances updatedAt by one millisecond", async () => {

@@ -16,6 +16,8 @@ const NOTES = `
     source TEXT NOT NULL CHECK (source IN ('typed', 'dictated')),
     tags TEXT NOT NULL,
     deletedAt INTEGER,
+    conflictOfId TEXT,
+    bodyVersions TEXT NOT NULL,
     body TEXT NOT NULL
   );
   CREATE INDEX deletedNotes ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
@@ -116,12 +118,50 @@ const SUGGESTIONS = `
     DELETE FROM suggestions WHERE targetNoteId = old.noteId;
   END;`;
 
+const SYNCED_TABLES = [
+  "notes",
+  "items",
+  "canvases",
+  "canvasNodes",
+  "canvasLinks",
+  "tombstones",
+];
+const UNSYNCED_INDEXES = SYNCED_TABLES.map(
+  (table) =>
+    `CREATE INDEX ${table}Unsynced ON ${table} (syncState) WHERE syncState != 'synced';`,
+);
+
+const CLOUD_FILES = `
+  CREATE TABLE cloudFiles (
+    fileId TEXT PRIMARY KEY,
+    state TEXT NOT NULL
+      CHECK (state IN ('listed', 'current', 'superseded', 'skipped')),
+    isUploaded INTEGER NOT NULL DEFAULT 1,
+    size INTEGER,
+    type TEXT,
+    id TEXT,
+    readerFormat INTEGER
+  ) WITHOUT ROWID;
+  CREATE INDEX cloudFilesByRecord ON cloudFiles (type, id);
+  CREATE INDEX cloudFilesByState ON cloudFiles (state);
+  CREATE INDEX unreadCloudFiles ON cloudFiles (fileId)
+    WHERE state IN ('listed', 'skipped');
+  CREATE INDEX unconfirmedCloudFiles ON cloudFiles (fileId) WHERE NOT isUploaded;
+
+  CREATE TABLE syncProgress (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    cursor TEXT,
+    lastSyncedAt INTEGER
+  );
+  INSERT INTO syncProgress (id) VALUES (1);`;
+
 const TOMBSTONES = `
   CREATE TABLE tombstones (
     type TEXT NOT NULL,
     id TEXT NOT NULL,
     updatedAt INTEGER NOT NULL,
     syncState TEXT NOT NULL,
+    data TEXT NOT NULL,
     PRIMARY KEY (type, id)
   ) WITHOUT ROWID;`;
 
@@ -148,6 +188,8 @@ export const INITIAL_SCHEMA = [
   CANVASES,
   SUGGESTIONS,
   TOMBSTONES,
+  ...UNSYNCED_INDEXES,
+  CLOUD_FILES,
   SETTINGS,
   SEARCH_SCHEMA,
 ].join("\n");

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { restoreNote } from "../../database/deletedNoteRepository";
+import { clearConflictMark } from "../../database/noteRepository";
+import { useWrite } from "../../hooks/useWrite";
+import Banner from "../common/Banner";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
+
+/** Says that a note is deleted, or that it is a conflict copy. */
+export default function NoteNotices({ note }) {
+  const navigation = useNavigation();
+  const runWrite = useWrite();
+
+  if (note.deletedAt !== null) {
+    const onPress = () =>
+      runWrite((transaction) => restoreNote(transaction, note.id));
+    return (
+      <Banner
+        icon="trash-2"
+        message="This note is in Recently deleted."
+        action={{ label: "Restore", onPress }}
+      />
+    );
+  }
+  if (note.conflictOfId === null) return null;
+  return (
+    <>
+      <Banner
+        icon="copy"
+        message="This note was changed on two devices at once, so both versions were kept."
+      />
+      <ChipRow>
+        <Chip
+          label="See the other"
+          onPress={() =>
+            navigation.navigate(
+              "Note",
+              { noteId: note.conflictOfId },
+              { pop: true },
+            )
+          }
+        />
+        <Chip
+          label="Keep both"
+          onPress={() =>
+            runWrite((transaction) => clearConflictMark(transaction, note.id))
+          }
+        />
+      </ChipRow>
+    </>
+  );
+}

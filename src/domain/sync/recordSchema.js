@@ -1,0 +1,131 @@
+import { z } from "zod/v3";
+import { RELATION_LABELS } from "../canvas/canvasText";
+import { CANVAS_TEMPLATES } from "../canvas/templates";
+import { getItemError, getTitleError } from "../item";
+import { getBodyError, MAX_BODY_LENGTH } from "../note";
+import { getTagCountError, getTagError } from "../tags";
+import { getLengthError } from "../text";
+import { MAX_BODY_VERSION_COUNT } from "./bodyVersions";
+
+export const RECORD_FORMAT = 1;
+export const MAX_RECORD_SIZE = 256 * 1024;
+
+const MAX_INSTANT = Date.UTC(10000, 0, 1);
+
+const id = z.string().regex(/^[\w-]{1,64}$/);
+const instant = z.number().int().min(-MAX_INSTANT).max(MAX_INSTANT);
+const dateKey = z.string().date();
+const coordinate = z.number().int().safe();
+const bodyVersions = z
+  .array(z.tuple([id, instant]))
+  .min(1)
+  .max(MAX_BODY_VERSION_COUNT);
+const accepting = (schema, getError) =>
+  schema.refine((value) => !getError(value));
+
+// Parsing also puts the keys in this order, which is that of `entity.fields`.
+// An unknown key is refused, because storing the record would drop it.
+const defineData = (shape) =>
+  z.object({ createdAt: instant, ...shape }).strict();
+
+function hasConsistentSchedule({
+  kind,
+  start,
+  end,
+  status,
+  snoozedUntil,
+  completedAt,
+}) {
+  if (kind === "event") return start !== null && end !== null;
+  return (
+    start === null &&
+    end === null &&
+    (status !== "snoozed" || snoozedUntil !== null) &&
+    (status !== "done" || completedAt !== null)
+  );
+}
+
+const DATA_SCHEMAS = {
+  note: defineData({
+    body: accepting(z.string(), getBodyError),
+    source: z.enum(["typed", "dictated"]),
+    tags: accepting(
+      z.array(accepting(z.string(), getTagError)),
+      getTagCountError,
+    ),
+    deletedAt: instant.nullable(),
+    conflictOfId: id.nullable(),
+    bodyVersions,
+  }),
+  item: defineData({
+    noteId: id.nullable(),
+    deletedNoteId: id.nullable(),
+    kind: z.enum(["task", "event"]),
+    title: z.string(),
+    dueDate: dateKey.nullable(),
+    start: instant.nullable(),
+    end: instant.nullable(),
+    energyCost: z.enum(["low", "medium", "high"]),
+    status: z.enum(["open", "done", "snoozed"]),
+    snoozedUntil: dateKey.nullable(),
+    completedAt: instant.nullable(),
+    manualOrder: z.number().int().safe(),
+  }).refine((item) => hasConsistentSchedule(item) && !getItemError(item)),
+  canvas: defineData({
+    title: accepting(z.string(), getTitleError),
+    template: z.enum(Object.keys(CANVAS_TEMPLATES)),
+  }),
+  canvasNode: defineData({
+    canvasId: id,
+    noteId: id.nullable(),
+    label: accepting(z.string(), getTitleError).nullable(),
+    text: accepting(z.string(), (text) =>
+      getLengthError(text, MAX_BODY_LENGTH),
+    ).nullable(),
+    x: coordinate,
+    y: coordinate,
+    width: z.number().int().min(60).max(1000),
+  }),
+  canvasLink: defineData({
+    canvasId: id,
+    fromNodeId: id,
+    toNodeId: id,
+    relation: z.enum(Object.keys(RELATION_LABELS)),
+  }),
+};
+
+const NOTE_TOMBSTONE_SCHEMA = z
+  .object({ bodyVersions, isAutomatic: z.boolean() })
+  .strict();
+const ENVELOPE_SCHEMA = z.object({
+  type: z.enum(Object.keys(DATA_SCHEMAS)),
+  id,
+  updatedAt: instant,
+  deleted: z.boolean(),
+});
+
+function getDataSchema({ type, deleted }) {
+  if (!deleted) return DATA_SCHEMAS[type];
+  return type === "note" ? NOTE_TOMBSTONE_SCHEMA : z.null();
+}
+
+/** Returns `{ record }` with its keys in order, or `{ problem }`: "corrupt" or "newerFormat". */
+export function validateRecord(value) {
+  if (value?.format > RECORD_FORMAT) return { problem: "newerFormat" };
+  const envelope = ENVELOPE_SCHEMA.safeParse(value);
+  const data =
+    envelope.success && getDataSchema(envelope.data).safeParse(value.data);
+  return data?.success
+    ? { record: { ...envelope.data, data: data.data } }
+    : { problem: "corrupt" };
+}
+
+/** `validateRecord` for the text of a file. */
+export function parseRecord(text) {
+  if (text.length > MAX_RECORD_SIZE) return { problem: "corrupt" };
+  try {
+    return validateRecord(JSON.parse(text));
+  } catch {
+    return { problem: "corrupt" };
+  }
+}

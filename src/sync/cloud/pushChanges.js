@@ -1,0 +1,66 @@
+import {
+  applyUpload,
+  confirmFiles,
+  forgetFiles,
+  listRemovableFiles,
+  listUnconfirmedFiles,
+} from "../../database/cloudFileRepository";
+import { listUnsyncedRecords } from "../../database/syncRecords";
+import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
+
+const getFileId = ({ input }) => input.fileId;
+
+export function uploadRecords(context) {
+  async function applyUploads(transaction, results) {
+    for (const { input: record, output: file } of results)
+      await applyUpload(transaction, file, record);
+  }
+  return forEachBatch(
+    context,
+    (transaction) => listUnsyncedRecords(transaction, BATCH_SIZE),
+    (records) =>
+      runBatch(
+        context,
+        records,
+        (record) => context.store.putRecord(record),
+        applyUploads,
+      ),
+  );
+}
+
+/** iCloud accepts a file at once and uploads it later. */
+export function confirmUploads(context) {
+  const applyConfirmations = (transaction, results) =>
+    confirmFiles(
+      transaction,
+      results.filter(({ output }) => output).map(getFileId),
+    );
+  return forEachBatch(
+    context,
+    (transaction, lastFile) =>
+      listUnconfirmedFiles(transaction, lastFile?.fileId ?? "", BATCH_SIZE),
+    (files) =>
+      runBatch(
+        context,
+        files,
+        ({ fileId }) => context.store.isUploaded(fileId),
+        applyConfirmations,
+      ),
+  );
+}
+
+export function removeSupersededFiles(context) {
+  const applyRemovals = (transaction, results) =>
+    forgetFiles(transaction, results.map(getFileId));
+  return forEachBatch(
+    context,
+    (transaction) => listRemovableFiles(transaction, BATCH_SIZE),
+    (files) =>
+      runBatch(
+        context,
+        files,
+        ({ fileId }) => context.store.deleteRecord(fileId),
+        applyRemovals,
+      ),
+  );
+}

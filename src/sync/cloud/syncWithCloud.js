@@ -1,0 +1,43 @@
+import {
+  getSyncSummary,
+  recordCompletedSync,
+} from "../../database/cloudFileRepository";
+import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+import { downloadRecords, updateListing } from "./pullChanges";
+import {
+  confirmUploads,
+  removeSupersededFiles,
+  uploadRecords,
+} from "./pushChanges";
+
+// Downloads come first, so that a conflict is resolved before anything is uploaded.
+const STEPS = [
+  updateListing,
+  downloadRecords,
+  uploadRecords,
+  confirmUploads,
+  removeSupersededFiles,
+];
+
+/**
+ * Runs one sync. All progress is in the database, so a run can end at any point
+ * and the next one continues. Resolves to whether nothing is left to do, and
+ * rejects with the store's `SyncStoreError`.
+ */
+export async function syncWithCloud(
+  database,
+  store,
+  { isCancelled = () => false } = {},
+) {
+  if ((await store.getStatus()) === "signedOut")
+    throw new SyncStoreError("signedOut");
+  for (const runStep of STEPS) {
+    if (isCancelled()) return false;
+    await runStep({ database, store, isCancelled });
+  }
+  const { unreadCount, unsyncedCount, unconfirmedCount } =
+    await database.read(getSyncSummary);
+  const isComplete = unreadCount + unsyncedCount + unconfirmedCount === 0;
+  if (isComplete) await database.write(recordCompletedSync);
+  return isComplete;
+}

@@ -1,0 +1,66 @@
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "../common/AppText";
+import Banner from "../common/Banner";
+import Group from "../common/Group";
+import Icon from "../common/Icon";
+import ListRow from "../common/ListRow";
+import SectionLabel from "../common/SectionLabel";
+import { createStyles } from "./backupStyles";
+
+/** `notice` is null, or the props of a `Banner` about the last attempt. */
+export default function BackupMenu({
+  notice,
+  onExportBackup,
+  onExportMarkdown,
+  onImport,
+}) {
+  const styles = useStyles(createStyles);
+  const hintProps = {
+    variant: "caption",
+    color: "textSubtle",
+    style: styles.hint,
+  };
+  return (
+    <>
+      {notice && <Banner {...notice} style={styles.notice} />}
+      <SectionLabel title="Export" />
+      <Group>
+        <ListRow
+          title="Export a backup"
+          subtitle="Notes, tasks, events and canvases"
+          icon="archive"
+          onPress={onExportBackup}
+        />
+        <ListRow
+          title="Export notes as text"
+          subtitle="Markdown, to read in other apps"
+          icon="file-text"
+          onPress={onExportMarkdown}
+        />
+      </Group>
+      <AppText {...hintProps}>
+        Anyone who has the file can read it, so keep it somewhere private.
+      </AppText>
+      <SectionLabel title="Import" />
+      <Group>
+        <ListRow
+          title="Import a backup"
+          subtitle="See what will change first"
+          icon="download"
+          onPress={onImport}
+        />
+      </Group>
+      <SectionLabel title="Changing phones" />
+      <Group>
+        <View style={styles.row}>
+          <Icon name="smartphone" color="accent" />
+          <AppText variant="caption" style={styles.rowText}>
+            This is how to move between iPhone and Android. Export a backup on
+            the old phone, send the file to the new one, and import it there.
+          </AppText>
+        </View>
+      </Group>
+    </>
+  );
+}

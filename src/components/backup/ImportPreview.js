@@ -1,0 +1,40 @@
+import { format } from "date-fns/format";
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "../common/AppText";
+import Banner from "../common/Banner";
+import Button from "../common/Button";
+import { createStyles } from "./backupStyles";
+import ImportSummary from "./ImportSummary";
+
+/** `errorMessage` is set after an import that stopped partway. */
+export default function ImportPreview({
+  exportedAt,
+  summary,
+  errorMessage,
+  onConfirm,
+  onCancel,
+}) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.stack}>
+      {errorMessage && <Banner message={errorMessage} />}
+      <View style={styles.textBlock}>
+        <AppText role="heading" variant="heading">
+          Backup from {format(exportedAt, "d MMMM yyyy")}
+        </AppText>
+        <AppText color="textSubtle">
+          Importing combines it with what is on this phone.
+        </AppText>
+      </View>
+      <ImportSummary summary={summary} />
+      <View style={styles.actions}>
+        <Button
+          label={errorMessage ? "Try again" : "Import"}
+          onPress={onConfirm}
+        />
+        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      </View>
+    </View>
+  );
+}

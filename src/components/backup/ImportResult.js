@@ -1,0 +1,19 @@
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import { describeImportResult } from "../../utils/backupText";
+import Button from "../common/Button";
+import EmptyState from "../common/EmptyState";
+import { createStyles } from "./backupStyles";
+import ImportSummary from "./ImportSummary";
+
+/** A finished import, or a backup that would change nothing. */
+export default function ImportResult({ summary, onDone }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.stack}>
+      <EmptyState {...describeImportResult(summary)} />
+      <ImportSummary summary={summary} isFinished />
+      <Button label="Done" onPress={onDone} />
+    </View>
+  );
+}

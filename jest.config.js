@@ -2,6 +2,7 @@
 const NODE_DIRECTORIES = [
   "src/database",
   "src/domain",
+  "src/services/sync",
   "src/sync",
   "src/utils",
   "dev/sampleData",

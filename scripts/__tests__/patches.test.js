@@ -37,3 +37,15 @@ test("Android logs no transcript", () => {
     readInstalledSource(`${SPEECH_ANDROID_DIRECTORY}/ExpoSpeechService.kt`),
   ).not.toContain('Log.d("ExpoSpeechService", message)');
 });
+
+test.each([
+  'stat["isDownloaded"] = values.ubiquitousItemDownloadingStatus',
+  'stat["isUploaded"] = values.ubiquitousItemIsUploaded',
+  'stat["isOverQuota"] = values.ubiquitousItemUploadingError',
+])("iCloud's statFile sets %s", (statement) => {
+  expect(
+    readInstalledSource(
+      "react-native-cloud-storage/ios/CloudStorageCloudKit.swift",
+    ),
+  ).toContain(statement);
+});

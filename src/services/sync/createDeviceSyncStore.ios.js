@@ -1,0 +1,6 @@
+import { CloudStorage } from "react-native-cloud-storage";
+import { createICloudStore } from "./createICloudStore";
+
+export function createDeviceSyncStore() {
+  return createICloudStore({ cloudStorage: CloudStorage });
+}

@@ -1,0 +1,91 @@
+import {
+  getRecordFileName,
+  serializeRecord,
+} from "../../domain/sync/recordFile";
+import { createDriveClient } from "./createDriveClient";
+import { listAllFiles, listChangedFiles } from "./listDriveFiles";
+
+// A delimiter starts with a line break, which serialized JSON never contains.
+const BOUNDARY = "lowtide-record-boundary";
+
+const getFilePath = (fileId) => `/drive/v3/files/${encodeURIComponent(fileId)}`;
+
+function createUploadRequest(record) {
+  const metadata = {
+    name: getRecordFileName(record),
+    parents: ["appDataFolder"],
+  };
+  const parts = [JSON.stringify(metadata), serializeRecord(record)].map(
+    (json) =>
+      `--${BOUNDARY}\r\nContent-Type: application/json; charset=UTF-8\r\n\r\n${json}\r\n`,
+  );
+  return {
+    method: "POST",
+    path: "/upload/drive/v3/files",
+    query: { uploadType: "multipart", fields: "id" },
+    headers: { "Content-Type": `multipart/related; boundary=${BOUNDARY}` },
+    body: `${parts.join("")}--${BOUNDARY}--`,
+  };
+}
+
+/** Returns null unless `cursor`, "ACCOUNT_ID:PAGE_TOKEN", belongs to `accountId`. */
+function parsePageToken(cursor, accountId) {
+  const prefix = `${accountId}:`;
+  return cursor?.startsWith(prefix) ? cursor.slice(prefix.length) : null;
+}
+
+/** The `SyncStore` for Google Drive. `clientOptions` go to `createDriveClient`. */
+export function createDriveStore({ tokenProvider, ...clientOptions }) {
+  const client = createDriveClient({ tokenProvider, ...clientOptions });
+  let wasUploadRefused = false;
+
+  return {
+    serviceName: "Google Drive",
+    connect: tokenProvider.signIn,
+
+    async getStatus() {
+      if (!tokenProvider.isSignedIn()) return "signedOut";
+      return wasUploadRefused ? "full" : "ok";
+    },
+
+    async listRecords(cursor) {
+      const { accountId } = await tokenProvider.getCredentials();
+      const startPageToken = parsePageToken(cursor, accountId);
+      const changes = startPageToken
+        ? await listChangedFiles(client, startPageToken)
+        : null;
+      const { pageToken, ...listing } = changes ?? (await listAllFiles(client));
+      return { ...listing, cursor: `${accountId}:${pageToken}` };
+    },
+
+    async readRecord(fileId) {
+      const text = await client.requestText({
+        path: getFilePath(fileId),
+        query: { alt: "media" },
+        ignoredStatuses: [404],
+      });
+      return text === null ? null : { text, isUploaded: true };
+    },
+
+    async putRecord(record) {
+      try {
+        const { id } = await client.requestJson(createUploadRequest(record));
+        wasUploadRefused = false;
+        return { fileId: id, isUploaded: true };
+      } catch (error) {
+        if (error.reason === "full") wasUploadRefused = true;
+        throw error;
+      }
+    },
+
+    isUploaded: async () => true,
+
+    async deleteRecord(fileId) {
+      await client.requestText({
+        method: "DELETE",
+        path: getFilePath(fileId),
+        ignoredStatuses: [404],
+      });
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+import { withTimeout } from "../../utils/withTimeout";
+
+const DIRECTORY_PATH = "/records";
+const SCOPE = "app_data";
+// iCloud can list an undownloaded file NAME as ".NAME.icloud".
+const PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/;
+const PLACEHOLDER_STATE = {
+  isDownloaded: false,
+  isUploaded: true,
+  isOverQuota: false,
+};
+
+const getPath = (name) => `${DIRECTORY_PATH}/${name}`;
+const getPlaceholderPath = (name) => getPath(`.${name}.icloud`);
+const normalizeName = (name) => name.replace(PLACEHOLDER_PATTERN, "$1");
+
+/** The directory of record files in the app's private iCloud container. */
+export function createICloudDirectory({ cloudStorage, timeoutMs }) {
+  /** Resolves with null when the native call rejects with one of `ignoredCodes`. */
+  async function awaitNativeCall(promise, ignoredCodes = []) {
+    try {
+      return await withTimeout(promise, timeoutMs);
+    } catch (error) {
+      if (ignoredCodes.includes(error.code)) return null;
+      // The library reports a missing container with this code.
+      const isSignedOut = error.code === "ERR_DIRECTORY_NOT_FOUND";
+      throw new SyncStoreError(
+        isSignedOut ? "signedOut" : "unreachable",
+        `iCloud call failed: ${error.code ?? error.name}`,
+      );
+    }
+  }
+
+  const hasPath = (path) => awaitNativeCall(cloudStorage.exists(path, SCOPE));
+
+  async function deletePath(path) {
+    // ERR_DELETE_ERROR does not distinguish a missing file from a failure.
+    await awaitNativeCall(cloudStorage.unlink(path, SCOPE), [
+      "ERR_DELETE_ERROR",
+    ]);
+    if (await hasPath(path))
+      throw new SyncStoreError("unreachable", `iCloud did not delete ${path}`);
+  }
+
+  return {
+    isAvailable: () => awaitNativeCall(cloudStorage.isCloudAvailable()),
+
+    async listNames() {
+      if (!(await hasPath(DIRECTORY_PATH))) return [];
+      const entries = await awaitNativeCall(
+        cloudStorage.readdir(DIRECTORY_PATH, SCOPE),
+      );
+      return [...new Set(entries.map(normalizeName))].filter(
+        (name) => name.endsWith(".json") && !name.startsWith("."),
+      );
+    },
+
+    /**
+     * Returns `{ isDownloaded, isUploaded, isOverQuota }`, or null for a missing
+     * file. The library's patch in patches/ adds these fields to `stat`.
+     */
+    async getFileState(name) {
+      const state = await awaitNativeCall(
+        cloudStorage.stat(getPath(name), SCOPE),
+        ["ERR_FILE_NOT_FOUND"],
+      );
+      if (state) return state;
+      const hasPlaceholder = await hasPath(getPlaceholderPath(name));
+      return hasPlaceholder ? PLACEHOLDER_STATE : null;
+    },
+
+    /** Returns null for a file that is missing or cannot be read now. */
+    readFile: (name) =>
+      awaitNativeCall(cloudStorage.readFile(getPath(name), SCOPE), [
+        "ERR_FILE_NOT_FOUND",
+        "ERR_READ_ERROR",
+      ]),
+
+    // The call fails for a missing file, and for a while after installation.
+    startDownload: (name) =>
+      awaitNativeCall(cloudStorage.triggerSync(getPath(name), SCOPE), [
+        "ERR_FILE_NOT_DOWNLOADABLE",
+      ]),
+
+    async writeFile(name, text) {
+      await awaitNativeCall(cloudStorage.mkdir(DIRECTORY_PATH, SCOPE));
+      await awaitNativeCall(cloudStorage.writeFile(getPath(name), text, SCOPE));
+    },
+
+    async deleteFile(name) {
+      await deletePath(getPath(name));
+      await deletePath(getPlaceholderPath(name));
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  getRecordFileName,
+  serializeRecord,
+} from "../../domain/sync/recordFile";
+import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+import { createICloudDirectory } from "./createICloudDirectory";
+
+// A record's file name ends with its content hash, so the suffix identifies it.
+const DIGEST_SUFFIX_LENGTH = 20;
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+function hashFileName(name) {
+  const suffix = name.slice(-DIGEST_SUFFIX_LENGTH);
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < suffix.length; index += 1) {
+    hash = Math.imul(hash ^ suffix.charCodeAt(index), FNV_PRIME);
+  }
+  return hash >>> 0;
+}
+
+/** The digest is a sum, so it does not depend on the order of `names`. */
+function getListingDigest(names) {
+  const hashSum = names.reduce((sum, name) => sum + hashFileName(name), 0);
+  return `${names.length}:${hashSum}`;
+}
+
+/** The `SyncStore` for iCloud. `cloudStorage` is react-native-cloud-storage's `CloudStorage`. */
+export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
+  const directory = createICloudDirectory({ cloudStorage, timeoutMs });
+  let wasUploadRefused = false;
+  // A file that is written and then removed between two listings leaves the
+  // digest unchanged, and so does a download that finishes.
+  let needsSnapshot = false;
+
+  return {
+    serviceName: "iCloud",
+
+    // Only the system's Settings app can sign in to iCloud.
+    connect: directory.isAvailable,
+
+    async getStatus() {
+      if (!(await directory.isAvailable())) return "signedOut";
+      return wasUploadRefused ? "full" : "ok";
+    },
+
+    async listRecords(cursor) {
+      const names = await directory.listNames();
+      const digest = getListingDigest(names);
+      const isSnapshot =
+        needsSnapshot || names.length === 0 || digest !== cursor;
+      needsSnapshot = false;
+      return {
+        files: isSnapshot
+          ? names.map((fileId) => ({ fileId, size: null }))
+          : [],
+        removedFileIds: [],
+        isSnapshot,
+        cursor: digest,
+      };
+    },
+
+    async readRecord(fileId) {
+      const state = await directory.getFileState(fileId);
+      const text = state?.isDownloaded
+        ? await directory.readFile(fileId)
+        : null;
+      if (text !== null) return { text, isUploaded: state.isUploaded };
+      needsSnapshot = true;
+      await directory.startDownload(fileId);
+      return null;
+    },
+
+    async putRecord(record) {
+      const fileId = getRecordFileName(record);
+      // An existing file has the same content; rewriting it restarts its upload.
+      const state = await directory.getFileState(fileId);
+      if (!state) await directory.writeFile(fileId, serializeRecord(record));
+      needsSnapshot = true;
+      return { fileId, isUploaded: state?.isUploaded ?? false };
+    },
+
+    async isUploaded(fileId) {
+      const state = await directory.getFileState(fileId);
+      if (!state) {
+        needsSnapshot = true;
+        return false;
+      }
+      if (state.isOverQuota) {
+        wasUploadRefused = true;
+        throw new SyncStoreError("full", "iCloud refused an upload: no quota");
+      }
+      if (state.isUploaded) wasUploadRefused = false;
+      return state.isUploaded;
+    },
+
+    deleteRecord: directory.deleteFile,
+  };
+}

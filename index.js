@@ -1,16 +1,22 @@
 import { registerRootComponent } from "expo";
 import * as Calendar from "expo-calendar";
 import * as LegacyCalendar from "expo-calendar/legacy";
+import * as DocumentPicker from "expo-document-picker";
 import { getLocales } from "expo-localization";
+import * as Network from "expo-network";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import * as SQLite from "expo-sqlite";
 import { Platform, TurboModuleRegistry } from "react-native";
+import Share from "react-native-share";
 import App from "./App";
 import { createAiEngine } from "./src/services/createAiEngine";
 import { createCalendar } from "./src/services/createCalendar";
+import { createFileTransfer } from "./src/services/createFileTransfer";
+import { createNetworkMonitor } from "./src/services/createNetworkMonitor";
 import { createSpeechRecognizer } from "./src/services/createSpeechRecognizer";
 import DateTimePicker from "./src/services/DateTimePicker";
 import { createDatabaseOpener } from "./src/services/openDatabase";
+import { createDeviceSyncStore } from "./src/services/sync/createDeviceSyncStore";
 
 const services = {
   openDatabase: createDatabaseOpener(SQLite),
@@ -26,6 +32,12 @@ const services = {
   }),
   // The package's own entry point throws on Android and bundles an unused SDK.
   aiEngine: createAiEngine(TurboModuleRegistry.get("NativeAppleLLM")),
+  syncStore: createDeviceSyncStore(),
+  networkMonitor: createNetworkMonitor(Network),
+  fileTransfer: createFileTransfer({
+    share: Share,
+    documentPicker: DocumentPicker,
+  }),
   DateTimePicker,
 };
 

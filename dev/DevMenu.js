@@ -26,16 +26,17 @@ function FakeStateRow({ name, values }) {
   );
 }
 
-export default function DevMenu({ onRestart }) {
+/** `actions` maps a button's label to its function. */
+export default function DevMenu({ actions }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function closeMenu() {
     setIsOpen(false);
   }
 
-  function restartApp() {
+  function runAction(action) {
     closeMenu();
-    onRestart();
+    action();
   }
 
   return (
@@ -65,13 +66,16 @@ export default function DevMenu({ onRestart }) {
               only to an empty database.
             </Text>
             <View style={styles.options}>
-              <Pressable
-                role="button"
-                onPress={restartApp}
-                style={styles.button}
-              >
-                <Text style={styles.label}>Restart app</Text>
-              </Pressable>
+              {Object.entries(actions).map(([label, action]) => (
+                <Pressable
+                  key={label}
+                  role="button"
+                  onPress={() => runAction(action)}
+                  style={styles.button}
+                >
+                  <Text style={styles.label}>{label}</Text>
+                </Pressable>
+              ))}
               <Pressable
                 role="button"
                 onPress={closeMenu}

@@ -4,10 +4,11 @@ import { create } from "zustand";
 // Each parameter's values, default first. The dev menu lists every row.
 export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
-  load: ["none", "tasks", "smallCanvas", "largeCanvas"],
+  load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict"],
   database: ["ok", "unopenable", "full"],
   speech: ["available", "denied", "unsupported", "interrupted"],
   ai: ["available", "unavailable", "slow", "failing"],
+  sync: ["ok", "slow", "unreachable", "signedOut", "full"],
   calendar: ["available", "denied", "revoked", "failing"],
 };
 

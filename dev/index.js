@@ -5,36 +5,54 @@ import { Platform } from "react-native";
 import App from "../App";
 import DateTimePicker from "../src/services/DateTimePicker";
 import { createDatabaseOpener } from "../src/services/openDatabase";
+import { useSyncStatusStore } from "../src/stores/syncStatusStore";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
+import { createBrowserFileTransfer } from "./browserFileTransfer";
 import { createDevDatabaseOpener } from "./createDevDatabaseOpener";
+import { createFakeServices } from "./createFakeServices";
 import DevMenu from "./DevMenu";
-import { createFakeCalendar, createSampleCalendarEvents } from "./fakeCalendar";
-import { createFakeAiEngine } from "./fakeAiEngine";
-import { createFakeSpeechRecognizer } from "./fakeSpeechRecognizer";
+import { editAsSecondDevice } from "./editAsSecondDevice";
+import { createSampleCalendarEvents } from "./fakeCalendar";
+import { createFakeCloud } from "./fakeSyncStore";
 import { openWasmDatabase } from "./sqlite/openWasmDatabase";
 
 const isBrowser = Platform.OS === "web";
 const isAutomated = isBrowser && navigator.webdriver;
+const cloud = createFakeCloud();
+
+const platformServices = isBrowser
+  ? {
+      openDatabase: createDevDatabaseOpener(openWasmDatabase),
+      DateTimePicker: BrowserDateTimePicker,
+      fileTransfer: createBrowserFileTransfer(),
+    }
+  : {
+      openDatabase: createDevDatabaseOpener(createDatabaseOpener(SQLite)),
+      DateTimePicker,
+    };
 
 const services = {
-  openDatabase: createDevDatabaseOpener(
-    isBrowser ? openWasmDatabase : createDatabaseOpener(SQLite),
-  ),
-  calendar: createFakeCalendar(createSampleCalendarEvents(Date.now())),
-  speechRecognizer: createFakeSpeechRecognizer(),
-  aiEngine: createFakeAiEngine(),
-  DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  ...createFakeServices({
+    cloud,
+    calendarEvents: createSampleCalendarEvents(Date.now()),
+  }),
+  ...platformServices,
 };
 
 function DevRoot() {
   const [restartCount, setRestartCount] = useState(0);
+  const actions = {
+    "Restart app": () => setRestartCount(restartCount + 1),
+    "Edit on a second device"() {
+      editAsSecondDevice(cloud);
+      useSyncStatusStore.getState().requestSync();
+    },
+  };
 
   return (
     <>
       <App key={restartCount} services={services} />
-      {!isAutomated && (
-        <DevMenu onRestart={() => setRestartCount(restartCount + 1)} />
-      )}
+      {!isAutomated && <DevMenu actions={actions} />}
     </>
   );
 }

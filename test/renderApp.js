@@ -1,9 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, Dimensions, View } from "react-native";
 import App from "../App";
-import { createFakeCalendar } from "../dev/fakeCalendar";
-import { createFakeAiEngine } from "../dev/fakeAiEngine";
-import { createFakeSpeechRecognizer } from "../dev/fakeSpeechRecognizer";
+import { createFakeServices } from "../dev/createFakeServices";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
 import { getFakeState, useFakeStates } from "../dev/fakeStates";
@@ -66,9 +64,7 @@ export async function renderApp({ seed, services: serviceOverrides } = {}) {
   let process = { isAlive: true };
 
   const services = {
-    calendar: createFakeCalendar(),
-    speechRecognizer: createFakeSpeechRecognizer(),
-    aiEngine: createFakeAiEngine(),
+    ...createFakeServices(),
     DateTimePicker: TestDateTimePicker,
     async openDatabase() {
       const owner = process;

@@ -17,7 +17,12 @@ function selectSourceEntry(request, manifest) {
     : manifest;
 }
 
+// Under React Native's export conditions these resolve to untransformed ES modules.
+const COMMONJS_MODULES = ["uuid"];
+
 module.exports = function resolveModule(request, options) {
+  if (COMMONJS_MODULES.includes(request))
+    return require.resolve(request, { paths: [options.basedir] });
   return resolveWorklets(request, {
     ...options,
     defaultResolver: (workletsRequest, workletsOptions) =>

@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { initializeDatabase } from "../../src/database/initializeDatabase";
+import { createNote } from "../../src/database/noteRepository";
 import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";
 import { insertGridCanvas } from "./insertCanvases";
@@ -7,11 +8,18 @@ import { insertDemoData } from "./insertDemoData";
 import { insertGeneratedNotes } from "./insertGeneratedNotes";
 import { insertUndatedTasks } from "./insertPlannerLoad";
 
-// Large inputs for the screen benchmarks, by the `load` fake state.
+// Extra data for benchmarks and screenshots, by the `load` fake state.
 const LOADS = {
   tasks: (transaction) => insertUndatedTasks(transaction, 2004),
   smallCanvas: (transaction) => insertGridCanvas(transaction, 20),
   largeCanvas: (transaction) => insertGridCanvas(transaction, 500),
+  async conflict(transaction) {
+    const note = await createNote(transaction, { body: "Pack socks" });
+    await createNote(transaction, {
+      body: "Pack passport",
+      conflictOfId: note.id,
+    });
+  },
 };
 
 /** Fills an empty database. `seed` is "none", "demo" or a note count. */

@@ -1,9 +1,11 @@
+import { BACKUP_SCENES } from "./backupScenes";
 import { CANVAS_SCENES } from "./canvasScenes";
 import { CAPTURE_SCENES } from "./captureScenes";
 import { DICTATION_SCENES } from "./dictationScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
 import { SETTINGS_SCENES } from "./settingsScenes";
+import { SYNC_SCENES } from "./syncScenes";
 
 /**
  * Every screen and state, as `{ name, fakeStates, prepare(page) }`. The seed is
@@ -16,4 +18,6 @@ export const SCENES = [
   ...PLANNER_SCENES,
   ...CANVAS_SCENES,
   ...SETTINGS_SCENES,
+  ...SYNC_SCENES,
+  ...BACKUP_SCENES,
 ];

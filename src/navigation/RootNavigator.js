@@ -5,6 +5,7 @@ import SheetHost from "../components/common/SheetHost";
 import ToastHost from "../components/common/ToastHost";
 import AboutScreen from "../screens/AboutScreen";
 import AskScreen from "../screens/AskScreen";
+import BackupScreen from "../screens/BackupScreen";
 import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
 import ItemScreen from "../screens/ItemScreen";
@@ -60,6 +61,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Organize" component={OrganizeScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </SheetHost>

@@ -1,15 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 import { restoreNote } from "../../database/deletedNoteRepository";
 import { clearConflictMark } from "../../database/noteRepository";
 import { useWrite } from "../../hooks/useWrite";
+import { useStyles } from "../../theme/useStyles";
 import Banner from "../common/Banner";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
+import { createStyles } from "./NoteDetail.styles";
 
 /** Says that a note is deleted, or that it is a conflict copy. */
 export default function NoteNotices({ note }) {
   const navigation = useNavigation();
   const runWrite = useWrite();
+  const styles = useStyles(createStyles);
 
   if (note.deletedAt !== null) {
     const onPress = () =>
@@ -19,12 +23,13 @@ export default function NoteNotices({ note }) {
         icon="trash-2"
         message="This note is in Recently deleted."
         action={{ label: "Restore", onPress }}
+        style={styles.statusNotice}
       />
     );
   }
   if (note.conflictOfId === null) return null;
   return (
-    <>
+    <View style={styles.statusNotice}>
       <Banner
         icon="copy"
         message="This note was changed on two devices at once, so both versions were kept."
@@ -47,6 +52,6 @@ export default function NoteNotices({ note }) {
           }
         />
       </ChipRow>
-    </>
+    </View>
   );
 }

@@ -1,0 +1,306 @@
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import {
+  createFakeCloud,
+  createFakeSyncStore,
+} from "../../../../dev/fakeSyncStore";
+import { insertGridCanvas } from "../../../../dev/sampleData/insertCanvases";
+import { createTestDevice } from "../../../../test/createTestDevice";
+import { DAY_MS, listRows } from "../../../../test/fixtures";
+import { getSyncSummary } from "../../../database/cloudFileRepository";
+import {
+  purgeExpiredNotes,
+  purgeNotes,
+  restoreNote,
+  softDeleteNote,
+} from "../../../database/deletedNoteRepository";
+import {
+  addNoteTag,
+  createNote,
+  updateNoteBody,
+} from "../../../database/noteRepository";
+import { searchNotes } from "../../../database/searchRepository";
+
+let cloud;
+let clock;
+let first;
+let second;
+let noteId;
+
+async function syncInOrder(...devices) {
+  for (const device of devices) await device.sync();
+}
+
+const syncBoth = () => syncInOrder(first, second, first, second);
+
+async function purgeNote(device) {
+  await device.write(softDeleteNote, noteId);
+  await device.write(purgeNotes, [noteId]);
+}
+
+async function expectBodies(expected) {
+  expect([await first.listBodies(), await second.listBodies()]).toEqual([
+    expected,
+    expected,
+  ]);
+}
+
+beforeEach(async () => {
+  cloud = createFakeCloud();
+  clock = { now: Date.UTC(2027, 0, 11) };
+  first = await createTestDevice(cloud, clock);
+  second = await createTestDevice(cloud, clock);
+  ({ id: noteId } = await first.write(createNote, { body: "pack" }));
+  await syncBoth();
+});
+
+describe("editing", () => {
+  test("concurrent edits keep the losing text as one marked note", async () => {
+    await first.write(updateNoteBody, noteId, "pack passport");
+    await second.write(updateNoteBody, noteId, "pack socks");
+
+    await syncBoth();
+
+    await expectBodies(["pack passport", "pack socks"]);
+    const copy = (await first.listNotes()).find((note) => note.id !== noteId);
+    expect(copy.data).toMatchObject({
+      body: "pack passport",
+      conflictOfId: noteId,
+    });
+  });
+
+  test("hundreds of successive edits make no copy", async () => {
+    for (let count = 1; count <= 300; count += 1)
+      await first.write(updateNoteBody, noteId, `pack ${count}`);
+
+    await syncBoth();
+
+    await expectBodies(["pack 300"]);
+  });
+
+  test("a later tag on another device does not revert an edit", async () => {
+    await first.write(updateNoteBody, noteId, "pack passport");
+    await second.write(addNoteTag, noteId, "trip");
+
+    await syncBoth();
+
+    expect(await first.listNotes()).toMatchObject([
+      { data: { body: "pack passport", tags: ["trip"] } },
+    ]);
+  });
+
+  test("an edit made while its upload is in flight is uploaded next", async () => {
+    const { putRecord } = first.store;
+    first.store.putRecord = jest
+      .fn(putRecord)
+      .mockImplementationOnce(async (record) => {
+        await first.write(updateNoteBody, noteId, "eggs, rice");
+        return putRecord(record);
+      });
+    await first.write(updateNoteBody, noteId, "eggs");
+
+    await syncInOrder(first, second);
+
+    await expectBodies(["eggs, rice"]);
+  });
+});
+
+describe("clocks", () => {
+  test("a clock that was a year fast blocks neither later edits nor later notes", async () => {
+    first.clockOffsetMs = 365 * DAY_MS;
+    await first.write(updateNoteBody, noteId, "from the future");
+    await syncBoth();
+    await second.write(updateNoteBody, noteId, "edited afterwards");
+    first.clockOffsetMs = 0;
+    await first.write(createNote, { body: "second note" });
+
+    await syncBoth();
+
+    await expectBodies(["edited afterwards", "second note"]);
+  });
+
+  test("a late upload with an old timestamp is received", async () => {
+    await first.write(createNote, { body: "written offline" });
+    await second.write(createNote, { body: "written later" });
+    await second.sync();
+
+    await syncInOrder(first, second);
+
+    expect(await second.listBodies()).toContain("written offline");
+  });
+});
+
+describe("deleting", () => {
+  test("a purged note does not return from a device that was offline", async () => {
+    await first.write(softDeleteNote, noteId);
+    clock.now += 31 * DAY_MS;
+    await first.write(purgeExpiredNotes);
+
+    await syncBoth();
+
+    await expectBodies([]);
+    expect(
+      (await second.write(searchNotes, { query: "pack" })).results,
+    ).toEqual([]);
+  });
+
+  test("permanent deletion removes the text from the cloud", async () => {
+    await purgeNote(first);
+
+    await first.sync();
+
+    expect(cloud.listTexts().join()).not.toContain("pack");
+  });
+
+  test("a later tag does not bring a permanently deleted note back", async () => {
+    await purgeNote(first);
+    await second.write(addNoteTag, noteId, "trip");
+
+    await syncBoth();
+
+    await expectBodies([]);
+  });
+
+  test("text that the deleting user never saw is kept", async () => {
+    await second.write(updateNoteBody, noteId, "pack socks");
+    await purgeNote(first);
+
+    await syncBoth();
+
+    await expectBodies(["pack socks"]);
+  });
+
+  test("an automatic purge does not beat a restore, even with a slow clock", async () => {
+    await first.write(softDeleteNote, noteId);
+    await syncBoth();
+    second.clockOffsetMs = -DAY_MS;
+    await second.write(restoreNote, noteId);
+    clock.now += 31 * DAY_MS;
+    await first.write(purgeExpiredNotes);
+
+    await syncBoth();
+
+    await expectBodies(["pack"]);
+  });
+});
+
+describe("the store", () => {
+  test("an emptied store is filled again", async () => {
+    cloud.empty();
+
+    await first.sync();
+
+    expect(cloud.listTexts()).toEqual([expect.stringContaining("pack")]);
+  });
+
+  test("a different account deletes nothing and receives everything", async () => {
+    const otherCloud = createFakeCloud();
+    first.store = createFakeSyncStore({ cloud: otherCloud });
+
+    await first.sync();
+
+    expect(await first.listBodies()).toEqual(["pack"]);
+    expect(otherCloud.listTexts()).toHaveLength(1);
+  });
+
+  test.each(["unreachable", "signedOut", "full"])(
+    "a change stays pending while the store is %s",
+    async (state) => {
+      first.storeState = state;
+      await first.write(updateNoteBody, noteId, "pack socks");
+
+      await expect(first.sync()).rejects.toMatchObject({ reason: state });
+
+      expect(await listRows(first.database, "notes")).toMatchObject([
+        { syncState: "pending" },
+      ]);
+    },
+  );
+
+  test("until an upload is confirmed, sync is incomplete and the older file stays", async () => {
+    const { putRecord } = first.store;
+    first.store.putRecord = async (record) => ({
+      ...(await putRecord(record)),
+      isUploaded: false,
+    });
+    first.store.isUploaded = async () => false;
+    await first.write(updateNoteBody, noteId, "pack socks");
+
+    expect(await first.sync()).toBe(false);
+
+    expect(cloud.listTexts()).toHaveLength(2);
+  });
+
+  test("a file that is not downloaded yet is read by a later sync", async () => {
+    await first.write(updateNoteBody, noteId, "pack socks");
+    await first.sync();
+    second.store.readRecord = jest
+      .fn(second.store.readRecord)
+      .mockResolvedValueOnce(null);
+
+    expect([await second.sync(), await second.sync()]).toEqual([false, true]);
+
+    await expectBodies(["pack socks"]);
+  });
+
+  test.each([
+    ["corrupt", () => '{"type":"note"'],
+    [
+      "invalid",
+      (record) =>
+        JSON.stringify({ ...record, data: { ...record.data, body: 7 } }),
+    ],
+    ["oversized", () => " ".repeat(300000)],
+    [
+      "newer",
+      (record) =>
+        JSON.stringify({
+          ...record,
+          updatedAt: record.updatedAt + 1,
+          format: 2,
+        }),
+    ],
+  ])(
+    "a file that is %s is skipped, counted and left intact",
+    async (_kind, createText) => {
+      const text = createText(JSON.parse(cloud.listTexts()[0]));
+      cloud.addFile(text);
+      await first.write(updateNoteBody, noteId, "pack socks");
+
+      await syncBoth();
+
+      await expectBodies(["pack socks"]);
+      expect(await second.database.read(getSyncSummary)).toMatchObject({
+        skippedCount: 1,
+      });
+      expect(cloud.listTexts()).toContain(text);
+    },
+  );
+
+  test("a canvas arrives whole when its links come before its nodes", async () => {
+    await first.write(insertGridCanvas, 4);
+    const records = await first.listRecords();
+    for (const record of [...records].reverse())
+      cloud.addFile(JSON.stringify(record));
+
+    await second.sync();
+
+    expect(await second.listRecords()).toEqual(records);
+  });
+});
+
+test("a database restored onto a second phone syncs with the original", async () => {
+  const directory = fs.mkdtempSync(path.join(os.tmpdir(), "lowtide-"));
+  const filePath = path.join(directory, "restored.db");
+  await first.connection.runAsync("VACUUM INTO ?", [filePath]);
+  second = await createTestDevice(cloud, clock, { filePath });
+  await first.write(updateNoteBody, noteId, "pack passport");
+  await second.write(updateNoteBody, noteId, "pack socks");
+
+  await syncBoth();
+
+  await expectBodies(["pack passport", "pack socks"]);
+  await second.connection.closeAsync();
+  fs.rmSync(directory, { recursive: true });
+});

@@ -1,0 +1,83 @@
+import path from "node:path";
+
+function throwNativeError(code) {
+  throw Object.assign(new Error(code), { code });
+}
+
+/** The patched `CloudStorage` on iOS, with the error codes of its Swift source. */
+export function createCloudStorageStub() {
+  const fileByPath = new Map();
+  const directoryPaths = new Set();
+
+  const createMethod = (implementation) =>
+    async function callMethod(...parameters) {
+      if (parameters.at(-1) !== "app_data")
+        throwNativeError("ERR_INVALID_SCOPE");
+      if (!stub.isSignedIn) throwNativeError("ERR_DIRECTORY_NOT_FOUND");
+      if (stub.failureCode) throwNativeError(stub.failureCode);
+      return implementation(...parameters);
+    };
+  const getFile = (filePath) =>
+    fileByPath.get(filePath) ?? throwNativeError("ERR_FILE_NOT_FOUND");
+
+  const stub = {
+    fileByPath,
+    isSignedIn: true,
+    isFull: false,
+    failureCode: null,
+    requestedDownloadPaths: [],
+
+    /** Adds a file as iCloud delivers it from another device. */
+    addFile(filePath, fields) {
+      directoryPaths.add(path.posix.dirname(filePath));
+      fileByPath.set(filePath, {
+        text: "",
+        isDownloaded: true,
+        isUploaded: true,
+        isOverQuota: false,
+        ...fields,
+      });
+    },
+    /** Runs the system's background uploads. */
+    runUploads() {
+      for (const file of fileByPath.values()) {
+        file.isUploaded ||= !stub.isFull;
+        file.isOverQuota = !file.isUploaded;
+      }
+    },
+
+    isCloudAvailable: async () => stub.isSignedIn,
+    exists: createMethod(
+      (filePath) => fileByPath.has(filePath) || directoryPaths.has(filePath),
+    ),
+    mkdir: createMethod((directoryPath) => {
+      directoryPaths.add(directoryPath);
+    }),
+    readdir: createMethod((directoryPath) => {
+      if (!directoryPaths.has(directoryPath))
+        throwNativeError("ERR_READ_ERROR");
+      return [...fileByPath.keys()].map((key) => path.posix.basename(key));
+    }),
+    stat: createMethod((filePath) => {
+      const { text, ...state } = getFile(filePath);
+      return { size: text.length, ...state };
+    }),
+    readFile: createMethod((filePath) => getFile(filePath).text),
+    writeFile: createMethod((filePath, text) => {
+      if (!directoryPaths.has(path.posix.dirname(filePath)))
+        throwNativeError("ERR_WRITE_ERROR");
+      stub.addFile(filePath, { text, isUploaded: false });
+    }),
+    unlink: createMethod((filePath) => {
+      if (!fileByPath.delete(filePath)) throwNativeError("ERR_DELETE_ERROR");
+    }),
+    triggerSync: createMethod((filePath) => {
+      const { dir, base } = path.posix.parse(filePath);
+      const hasPlaceholder = fileByPath.has(`${dir}/.${base}.icloud`);
+      if (!hasPlaceholder && !fileByPath.has(filePath))
+        throwNativeError("ERR_FILE_NOT_DOWNLOADABLE");
+      stub.requestedDownloadPaths.push(filePath);
+    }),
+  };
+  return stub;
+}

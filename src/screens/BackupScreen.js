@@ -10,8 +10,8 @@ export default function BackupScreen() {
   const { state, percent, ...actions } = useBackup();
   return (
     <Screen title="Export and import">
-      {/* The key resets the scroll position for each step. */}
-      <ScreenScrollView key={state.step}>
+      {/* The key scrolls to the top for each step and each notice. */}
+      <ScreenScrollView key={state.notice?.message ?? state.step}>
         {state.step === "menu" && (
           <BackupMenu
             notice={state.notice}

@@ -2,14 +2,16 @@ import { hasChanges, hasSkippedRecords } from "../domain/backup/importSummary";
 import { ValidationError } from "../domain/ValidationError";
 import { formatCount } from "./formatCount";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 // Each category's singular and plural, in the order shown.
 const NOUNS = {
   note: ["note", "notes"],
   task: ["task", "tasks"],
   event: ["event", "events"],
   canvas: ["canvas", "canvases"],
-  canvasNode: ["canvas card", "canvas cards"],
-  canvasLink: ["canvas link", "canvas links"],
+  canvasNode: ["idea", "ideas"],
+  canvasLink: ["link", "links"],
   deletedNote: ["recently deleted note", "recently deleted notes"],
   record: ["entry", "entries"],
 };
@@ -74,6 +76,7 @@ function describeCounts(counts) {
   return Object.entries(NOUNS)
     .filter(([category]) => category in counts)
     .map(([category, nouns]) => formatCount(counts[category], ...nouns))
+    .map((phrase) => phrase.replace(" ", NO_BREAK_SPACE))
     .join(", ");
 }
 
@@ -95,14 +98,18 @@ export function describeImportResult(summary) {
   if (hasChanges(summary)) {
     return {
       title: "Backup imported.",
-      message: "It’s now combined with what was on this phone.",
+      message: "Here is what changed.",
+    };
+  }
+  if (hasSkippedRecords(summary)) {
+    return {
+      title: "Nothing imported.",
+      message: "Lowtide found nothing new that it can read.",
     };
   }
   return {
     title: "Nothing new.",
-    message: hasSkippedRecords(summary)
-      ? "Part of this backup couldn’t be read, and the rest changes nothing."
-      : "This phone already has everything in that backup.",
+    message: "This phone already has all of it.",
   };
 }
 

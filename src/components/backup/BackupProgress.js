@@ -18,7 +18,7 @@ const OPERATIONS = {
   },
   import: {
     title: "Importing",
-    message: "You can keep using Lowtide while this finishes.",
+    message: "You can keep using Lowtide.",
     isCancellable: false,
   },
 };

@@ -23,9 +23,7 @@ export default function ImportPreview({
         <AppText role="heading" variant="heading">
           Backup from {format(exportedAt, "d MMMM yyyy")}
         </AppText>
-        <AppText color="textSubtle">
-          Importing combines it with what is on this phone.
-        </AppText>
+        <AppText color="textSubtle">It will join what is already here.</AppText>
       </View>
       <ImportSummary summary={summary} />
       <View style={styles.actions}>

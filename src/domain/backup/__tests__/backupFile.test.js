@@ -1,0 +1,78 @@
+import { Buffer } from "node:buffer";
+import {
+  createBackupWriter,
+  MAX_BACKUP_BYTE_COUNT,
+  parseBackup,
+  readBackup,
+} from "../backupFile";
+
+const EXPORTED_AT = new Date(2027, 0, 11, 9, 41).getTime();
+const RECORDS = [{ body: "café\r\n👩‍👧" }, { body: '"]}' }, { body: "日本語" }];
+
+function writeBackup(maxByteCount) {
+  const writer = createBackupWriter(EXPORTED_AT, maxByteCount);
+  writer.addRecords(RECORDS.slice(0, 2));
+  writer.addRecords(RECORDS.slice(2));
+  return writer.createFile();
+}
+
+const { name, text } = writeBackup();
+const replaceFields = (fields) =>
+  JSON.stringify({ ...JSON.parse(text), ...fields });
+
+test("the file name has the local date", () => {
+  expect(name).toBe("lowtide-backup-2027-01-11.json");
+});
+
+test.each([
+  ["as written", text],
+  ["with a byte-order mark", `\uFEFF${text}`],
+  ["with CRLF", text.replaceAll("\n", "\r\n")],
+  ["indented with tabs", JSON.stringify(JSON.parse(text), null, "\t")],
+])("parses a backup %s", (_description, variant) => {
+  expect(parseBackup(variant)).toEqual({
+    exportedAt: EXPORTED_AT,
+    records: RECORDS,
+  });
+});
+
+test.each([
+  ["an empty file", "", "is empty"],
+  ["only a byte-order mark", "\uFEFF\r\n", "is empty"],
+  ["plain text", "milk, eggs", "isn’t a Lowtide backup"],
+  ["JSON null", "null", "isn’t a Lowtide backup"],
+  ["another format", replaceFields({ format: "x" }), "isn’t a Lowtide backup"],
+  ["a later version", replaceFields({ version: 2 }), "newer version"],
+  ["no version", replaceFields({ version: undefined }), "damaged"],
+  ["no records", replaceFields({ records: {} }), "damaged"],
+  ["an invalid exportedAt", replaceFields({ exportedAt: 9e15 }), "damaged"],
+])("refuses %s", (_description, variant, expectedMessage) => {
+  expect(() => parseBackup(variant)).toThrow(expectedMessage);
+});
+
+test("every truncation after the format name is reported as cut short", () => {
+  const minLength = text.indexOf(",");
+  for (let length = minLength; length < text.trimEnd().length; length += 1) {
+    expect(() => parseBackup(text.slice(0, length))).toThrow("cut short");
+  }
+});
+
+test("an oversized file is refused without being read", async () => {
+  const file = { byteCount: MAX_BACKUP_BYTE_COUNT + 1, readText: jest.fn() };
+
+  await expect(readBackup(file)).rejects.toThrow("larger than 100 MB");
+  expect(file.readText).not.toHaveBeenCalled();
+});
+
+test("a file of unknown size is read", async () => {
+  const file = { byteCount: null, readText: async () => text };
+
+  expect((await readBackup(file)).records).toEqual(RECORDS);
+});
+
+test("the writer's limit counts the UTF-8 bytes of the whole file", () => {
+  const byteCount = Buffer.byteLength(text);
+
+  expect(writeBackup(byteCount).text).toBe(text);
+  expect(() => writeBackup(byteCount - 1)).toThrow("would be larger");
+});

@@ -1,0 +1,40 @@
+import { createMarkdownWriter, escapeMarkdown } from "../markdownFile";
+
+test.each([
+  "Call Sam (before 5.30), it's £4 & a half!",
+  "#garden and snake_case at https://example.com/a_b?c=1&d=2",
+  "- milk",
+  "3.5 hours",
+])("leaves %j unchanged", (text) => {
+  expect(escapeMarkdown(text)).toBe(text);
+});
+
+test.each([
+  ["## title", "\\## title"],
+  ["> quote", "\\> quote"],
+  ["---", "\\---"],
+  ["===", "\\==="],
+  ["```", "\\`\\`\\`"],
+  ["1987. A good year", "1987\\. A good year"],
+  ["2*3*4 and _this_", "2\\*3\\*4 and \\_this\\_"],
+  ["<!-- hidden", "\\<!-- hidden"],
+  ["![image](a.png)", "!\\[image](a.png)"],
+  ["&amp; C:\\", "\\&amp; C:\\\\"],
+  ["  # indented", "\u00A0\u00A0# indented"],
+  ["one\r\ntwo\nthree", "one  \ntwo  \nthree"],
+])("escapes %j", (text, expectedMarkdown) => {
+  expect(escapeMarkdown(text)).toBe(expectedMarkdown);
+});
+
+test("each note has its date, body and tags", () => {
+  const createdAt = new Date(2027, 0, 9, 14, 5).getTime();
+  const writer = createMarkdownWriter(new Date(2027, 0, 11).getTime());
+
+  writer.addNotes([{ createdAt, body: "Plant beans", tags: ["garden", "x"] }]);
+
+  expect(writer.createFile()).toEqual({
+    name: "lowtide-notes-2027-01-11.md",
+    mimeType: "text/markdown",
+    text: "# Lowtide notes\n\nExported on 11 January 2027.\n\n## Saturday 9 January 2027, 14:05\n\nPlant beans\n\nTags: garden, x\n",
+  });
+});

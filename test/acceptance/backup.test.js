@@ -1,0 +1,170 @@
+import { act, screen } from "@testing-library/react-native";
+import { createFakeFileTransfer } from "../../dev/fakeFileTransfer";
+import { setFakeState } from "../../dev/fakeStates";
+import { softDeleteNote } from "../../src/database/deletedNoteRepository";
+import { createNote } from "../../src/database/noteRepository";
+import { exportBackup } from "../../src/sync/exportBackup";
+import { createTestDatabase } from "../createTestDatabase";
+import { createTask, listRows } from "../fixtures";
+import { advanceTime, renderApp } from "../renderApp";
+import { pressButton, searchLibrary } from "../userActions";
+
+async function seedRecords(transaction) {
+  await createTask(transaction, "Call the vet");
+  return createNote(transaction, { body: "spare key" });
+}
+
+async function exportFromOtherPhone() {
+  const database = await createTestDatabase();
+  await database.write(seedRecords);
+  return exportBackup(database);
+}
+
+async function renderBackupScreen({ seed, files, overrides } = {}) {
+  const fileTransfer = { ...createFakeFileTransfer(files), ...overrides };
+  const app = await renderApp({ seed, services: { fileTransfer } });
+  await pressButton("Settings");
+  await pressButton(/^Export and import/);
+  return { ...app, files: fileTransfer.files };
+}
+
+const pressExport = () => pressButton(/^Export a backup/);
+const pressImport = () => pressButton(/^Import a backup/);
+const getMenuHint = () => screen.getByText(/between iPhone and Android/);
+
+test("a note imported from another phone is found by search", async () => {
+  await renderBackupScreen({ files: [await exportFromOtherPhone()] });
+
+  await pressImport();
+  await pressButton("Import");
+  expect(await screen.findByLabelText("Added: 1 note, 1 task")).toBeVisible();
+  await pressButton("Back");
+  await pressButton("Back");
+  await searchLibrary("spare");
+
+  expect(await screen.findByRole("button", { name: /spare key/ })).toBeTruthy();
+});
+
+test("cancelling the preview imports nothing", async () => {
+  const files = [await exportFromOtherPhone()];
+  const { database } = await renderBackupScreen({ files });
+
+  await pressImport();
+  expect(screen.getByLabelText("Will add: 1 note, 1 task")).toBeVisible();
+  await pressButton("Cancel");
+
+  expect(await listRows(database, "notes")).toEqual([]);
+});
+
+test("importing twice finds nothing new", async () => {
+  await renderBackupScreen({ files: [await exportFromOtherPhone()] });
+  await pressImport();
+  await pressButton("Import");
+  await pressButton("Done");
+
+  await pressImport();
+
+  expect(await screen.findByText("Nothing new.")).toBeVisible();
+});
+
+test("a note deleted since the backup is restored", async () => {
+  const { database, seeded } = await renderBackupScreen({ seed: seedRecords });
+  await pressExport();
+  await act(() =>
+    database.write((transaction) => softDeleteNote(transaction, seeded.id)),
+  );
+
+  await pressImport();
+  expect(screen.getByLabelText(/^Will bring back: 1 note/)).toBeVisible();
+  await pressButton("Import");
+
+  expect(await listRows(database, "notes")).toMatchObject([
+    { deletedAt: null },
+  ]);
+});
+
+test("a truncated backup is refused and changes nothing", async () => {
+  const { text } = await exportFromOtherPhone();
+  const files = [{ text: text.slice(0, -30) }];
+  const { database } = await renderBackupScreen({ files });
+
+  await pressImport();
+
+  expect(screen.getByText(/cut short or damaged/)).toBeVisible();
+  expect(await listRows(database, "notes")).toEqual([]);
+});
+
+test("an import stopped by a full disk can be retried", async () => {
+  await renderBackupScreen({ files: [await exportFromOtherPhone()] });
+  await pressImport();
+  setFakeState("database", "full");
+  await pressButton("Import");
+  expect(screen.getByText(/out of storage/)).toBeVisible();
+
+  setFakeState("database", "ok");
+  await pressButton("Try again");
+
+  expect(await screen.findByText("Backup imported.")).toBeVisible();
+});
+
+test("export works on a full disk", async () => {
+  const { files } = await renderBackupScreen({ seed: seedRecords });
+  setFakeState("database", "full");
+
+  await pressExport();
+
+  expect(screen.getByText("Backup exported")).toBeTruthy();
+  expect(JSON.parse(files[0].text).records).toHaveLength(2);
+});
+
+test("notes export as Markdown", async () => {
+  const { files } = await renderBackupScreen({ seed: seedRecords });
+
+  await pressButton(/^Export notes as text/);
+
+  expect(files[0].name).toBe("lowtide-notes-2027-01-11.md");
+  expect(files[0].text).toContain("\nspare key\n");
+});
+
+test("an empty library shares no file", async () => {
+  const { files } = await renderBackupScreen();
+
+  await pressExport();
+
+  expect(screen.getByText(/nothing to back up/)).toBeVisible();
+  expect(files).toEqual([]);
+});
+
+test("a cancelled share shows neither success nor an error", async () => {
+  const overrides = { shareFile: async () => false };
+  await renderBackupScreen({ seed: seedRecords, overrides });
+
+  await pressExport();
+
+  expect(getMenuHint()).toBeVisible();
+  expect(screen.queryByText(/Backup exported|Couldn’t/)).toBeNull();
+});
+
+test("a failed share says that the notes are safe", async () => {
+  const overrides = { shareFile: () => Promise.reject(new Error("ENOSPC")) };
+  await renderBackupScreen({ seed: seedRecords, overrides });
+
+  await pressExport();
+
+  expect(screen.getByText(/Your notes are safe/)).toBeVisible();
+});
+
+test("a file that finishes loading after Cancel shows no preview", async () => {
+  const { text } = await exportFromOtherPhone();
+  const readText = () =>
+    new Promise((resolve) => setTimeout(resolve, 5000, text));
+  const overrides = { pickFile: async () => ({ byteCount: null, readText }) };
+  await renderBackupScreen({ overrides });
+  await pressImport();
+
+  await pressButton("Cancel");
+  await advanceTime(5000);
+
+  expect(getMenuHint()).toBeVisible();
+  expect(screen.queryByText(/Couldn’t/)).toBeNull();
+});

@@ -15,18 +15,25 @@ import { createYielder } from "../utils/createYielder";
 // Each batch is one transaction, and a Save waits for at most one of them.
 const BATCH_SIZE = 50;
 
-/** Returns `{ action, record, local }` for one entry of a backup, without writing. */
-async function planImport(transaction, value) {
+/**
+ * Returns `{ action, record, local }` for one entry of a backup, without writing.
+ * `plannedCopies` collects by id the conflict copies that a preview would have
+ * stored, because the backup can contain the same copies.
+ */
+async function planImport(transaction, value, plannedCopies = new Map()) {
   const { record, problem } = validateRecord(value);
   if (problem) return { action: problem };
   // The format has no tombstones, so no file can delete a record for good.
   if (record.deleted) return { action: "corrupt" };
 
-  const local = await getSyncRecord(transaction, record.type, record.id);
+  const local =
+    plannedCopies.get(record.id) ??
+    (await getSyncRecord(transaction, record.type, record.id));
   const { record: merged, conflictCopy } = mergeRecords(local, record);
   const hasNewCopy =
     conflictCopy !== null &&
     (await getSyncRecord(transaction, "note", conflictCopy.id)) === null;
+  if (hasNewCopy) plannedCopies.set(conflictCopy.id, conflictCopy);
   const action = getImportAction({
     local,
     incoming: record,
@@ -88,7 +95,10 @@ async function summarizeInBatches(
  * `options` is `{ onProgress(fraction), signal }`.
  */
 export function previewImport(database, { records }, options = {}) {
-  return summarizeInBatches(records, database.read, planImport, options);
+  const plannedCopies = new Map();
+  const planRecord = (transaction, value) =>
+    planImport(transaction, value, plannedCopies);
+  return summarizeInBatches(records, database.read, planRecord, options);
 }
 
 /**

@@ -32,7 +32,7 @@ const softDelete = (transaction) => softDeleteNote(transaction, NOTE_ID);
 const getNoteRecord = (transaction) =>
   getSyncRecord(transaction, "note", NOTE_ID);
 
-async function purge(transaction) {
+async function purgeNote(transaction) {
   await softDelete(transaction);
   await purgeNotes(transaction, [NOTE_ID]);
 }
@@ -81,7 +81,7 @@ describe("export", () => {
 
   test("omits tombstones", async () => {
     const database = await createDevice(seedNote);
-    await database.write(purge);
+    await database.write(purgeNote);
 
     expect(await exportBackup(database)).toBeNull();
   });
@@ -144,9 +144,21 @@ describe("import", () => {
     ]);
   });
 
+  test("a preview counts a conflict copy that is in the backup once", async () => {
+    const { source, target } = await createDevicePair();
+    await source.write(editNote("from source"));
+    await target.write(editNote("from target"));
+    await importBackup(target, await createBackup(source));
+
+    expect(await previewImport(source, await createBackup(target))).toEqual({
+      keepBoth: { note: 1 },
+      unchanged: { note: 1 },
+    });
+  });
+
   test.each([
     ["soft deletion", softDelete],
-    ["purge", purge],
+    ["purge", purgeNote],
   ])("a restore wins over the %s in sync", async (_name, deleteNote) => {
     const database = await createDevice(seedNote);
     const backup = await createBackup(database);
@@ -166,7 +178,7 @@ describe("import", () => {
       await createTask(transaction, "Call", { noteId: NOTE_ID });
     });
     const backup = await createBackup(database);
-    await database.write(purge);
+    await database.write(purgeNote);
 
     await importBackup(database, backup);
 
@@ -203,7 +215,7 @@ describe("import", () => {
 
   test("a tombstone in the file deletes nothing", async () => {
     const { source, target } = await createDevicePair();
-    await source.write(purge);
+    await source.write(purgeNote);
 
     await importBackup(target, { records: [await source.read(getNoteRecord)] });
 
@@ -224,7 +236,12 @@ describe("import", () => {
   test("after any edits, the preview is exact and a second import changes nothing", async () => {
     const step = fc.record({
       deviceName: fc.constantFrom("source", "target"),
-      change: fc.constantFrom(editNote("a"), editNote("b"), softDelete, purge),
+      change: fc.constantFrom(
+        editNote("a"),
+        editNote("b"),
+        softDelete,
+        purgeNote,
+      ),
       clockOffsetMs: fc.constantFrom(0, 1e7, -1e7),
     });
     const property = fc.asyncProperty(fc.array(step), async (steps) => {

@@ -18,7 +18,7 @@ function selectSourceEntry(request, manifest) {
 }
 
 // Under React Native's export conditions these resolve to untransformed ES modules.
-const COMMONJS_MODULES = ["uuid"];
+const COMMONJS_MODULES = ["chrono-node/en", "uuid"];
 
 module.exports = function resolveModule(request, options) {
   if (COMMONJS_MODULES.includes(request))

@@ -53,8 +53,12 @@ export const ITEM = {
     "snoozedUntil",
     "completedAt",
     "manualOrder",
+    "reminderTime",
+    "reminderLeadMinutes",
+    "recurrence",
+    "subtasks",
   ],
-  jsonFields: [],
+  jsonFields: ["recurrence", "subtasks"],
   updateIndex: updateItemIndex,
 };
 

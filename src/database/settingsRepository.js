@@ -24,5 +24,8 @@ export async function updateSettings(transaction, changes) {
   }
   if (changes.addItemsToCalendar === false)
     await cancelUnwrittenEvents(transaction);
+  // A full listing finds out what happened to the store while sync was off.
+  if (changes.syncEnabled)
+    await transaction.run("UPDATE syncProgress SET cursor = NULL");
   transaction.markChanged("settings");
 }

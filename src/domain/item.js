@@ -1,8 +1,29 @@
 import { addHours } from "date-fns/addHours";
+import { parseISO } from "date-fns/parseISO";
 import { startOfHour } from "date-fns/startOfHour";
+import { toDateKey } from "./dates";
 import { getFirstLine, getLengthError, isBlank, truncateText } from "./text";
 
+const DEFAULT_EVENT_TIME = "09:00";
+
 export const MAX_TITLE_LENGTH = 200;
+
+export const MAX_SUBTASK_COUNT = 30;
+
+const LIST_MARKER = /^\s*(?:[-*•–]\s+|\d{1,2}[.)]\s+)?(?:\[[ xX]?\]\s*)?/;
+
+/** A title for each line of a note that has text, without its list marker. */
+export function listLineTitles(noteBody) {
+  return noteBody
+    .split(/[\r\n]+/)
+    .map((line) => deriveTitle(line.replace(LIST_MARKER, "")))
+    .filter(Boolean);
+}
+
+/** The texts of an item that search covers. */
+export function listItemTexts({ title, subtasks }) {
+  return [title, ...subtasks.map((subtask) => subtask.title)];
+}
 
 export function deriveTitle(noteBody) {
   return truncateText(getFirstLine(noteBody), MAX_TITLE_LENGTH);
@@ -17,14 +38,28 @@ export function getTimeRangeError({ start, end }) {
   return end > start ? null : "The end needs to be after the start.";
 }
 
-export function getItemError(item) {
-  const rangeError = item.kind === "event" ? getTimeRangeError(item) : null;
-  return getTitleError(item.title) ?? rangeError;
+function getSubtasksError(subtasks = []) {
+  if (subtasks.length > MAX_SUBTASK_COUNT)
+    return `A task can have up to ${MAX_SUBTASK_COUNT} steps.`;
+  return (
+    subtasks.map(({ title }) => getTitleError(title)).find(Boolean) ?? null
+  );
 }
 
-/** One hour, starting at the next full hour. */
-export function getDefaultTimeRange(now) {
-  const start = addHours(startOfHour(now), 1);
+export function getItemError(item) {
+  const rangeError = item.kind === "event" ? getTimeRangeError(item) : null;
+  return (
+    getTitleError(item.title) ?? rangeError ?? getSubtasksError(item.subtasks)
+  );
+}
+
+/** One hour from a `detectDate` result. Without a time: 9:00, or today's next full hour. */
+export function getDefaultTimeRange(now, detection = null) {
+  const nextHour = addHours(startOfHour(now), 1);
+  const isLaterDay = detection !== null && detection.date > toDateKey(now);
+  const time = detection?.time ?? (isLaterDay ? DEFAULT_EVENT_TIME : null);
+  const start =
+    time === null ? nextHour : parseISO(`${detection.date}T${time}`);
   return { start: start.getTime(), end: addHours(start, 1).getTime() };
 }
 

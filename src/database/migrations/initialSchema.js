@@ -43,7 +43,11 @@ const ITEMS = `
     status TEXT NOT NULL CHECK (status IN ('open', 'done', 'snoozed')),
     snoozedUntil TEXT,
     completedAt INTEGER,
-    manualOrder INTEGER NOT NULL
+    manualOrder INTEGER NOT NULL,
+    reminderTime TEXT,
+    reminderLeadMinutes INTEGER,
+    recurrence TEXT NOT NULL,
+    subtasks TEXT NOT NULL
   );
   CREATE INDEX itemsByNote ON items (noteId) WHERE noteId IS NOT NULL;
   CREATE INDEX itemsByDeletedNote ON items (deletedNoteId)
@@ -52,6 +56,9 @@ const ITEMS = `
     WHERE kind = 'task' AND status != 'done';
   CREATE INDEX doneTasks ON items (completedAt)
     WHERE kind = 'task' AND status = 'done';
+  CREATE INDEX itemsWithReminders ON items (kind, "start")
+    WHERE status != 'done'
+      AND (reminderTime IS NOT NULL OR reminderLeadMinutes IS NOT NULL);
   CREATE INDEX eventsByEnd ON items ("end") WHERE kind = 'event';
 
   CREATE TABLE calendarWrites (

@@ -3,6 +3,7 @@ import { RELATION_LABELS } from "../canvas/canvasText";
 import { CANVAS_TEMPLATES } from "../canvas/templates";
 import { getItemError, getTitleError } from "../item";
 import { getBodyError, MAX_BODY_LENGTH } from "../note";
+import { FREQUENCIES } from "../recurrence";
 import { getTagCountError, getTagError } from "../tags";
 import { getLengthError } from "../text";
 import { MAX_BODY_VERSION_COUNT } from "./bodyVersions";
@@ -70,6 +71,18 @@ const DATA_SCHEMAS = {
     snoozedUntil: dateKey.nullable(),
     completedAt: instant.nullable(),
     manualOrder: z.number().int().safe(),
+    reminderTime: z
+      .string()
+      .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+      .nullable(),
+    reminderLeadMinutes: z.number().int().min(0).safe().nullable(),
+    recurrence: z
+      .object({ frequency: z.enum(FREQUENCIES), anchorDate: dateKey })
+      .strict()
+      .nullable(),
+    subtasks: z.array(
+      z.object({ id, title: z.string(), isDone: z.boolean() }).strict(),
+    ),
   }).refine((item) => hasConsistentSchedule(item) && !getItemError(item)),
   canvas: defineData({
     title: accepting(z.string(), getTitleError),

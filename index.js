@@ -2,17 +2,23 @@ import { registerRootComponent } from "expo";
 import * as Calendar from "expo-calendar";
 import * as LegacyCalendar from "expo-calendar/legacy";
 import * as DocumentPicker from "expo-document-picker";
+import * as Linking from "expo-linking";
 import { getLocales } from "expo-localization";
 import * as Network from "expo-network";
+import * as Notifications from "expo-notifications";
+import * as QuickActions from "expo-quick-actions";
+import * as Sharing from "expo-sharing";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import * as SQLite from "expo-sqlite";
-import { Platform, TurboModuleRegistry } from "react-native";
+import { AppState, Platform, TurboModuleRegistry } from "react-native";
 import Share from "react-native-share";
 import App from "./App";
 import { createAiEngine } from "./src/services/createAiEngine";
 import { createCalendar } from "./src/services/createCalendar";
 import { createFileTransfer } from "./src/services/createFileTransfer";
+import { createIncomingShares } from "./src/services/createIncomingShares";
 import { createNetworkMonitor } from "./src/services/createNetworkMonitor";
+import { createNotificationScheduler } from "./src/services/createNotificationScheduler";
 import { createSpeechRecognizer } from "./src/services/createSpeechRecognizer";
 import DateTimePicker from "./src/services/DateTimePicker";
 import { createDatabaseOpener } from "./src/services/openDatabase";
@@ -37,6 +43,16 @@ const services = {
   fileTransfer: createFileTransfer({
     share: Share,
     documentPicker: DocumentPicker,
+  }),
+  notificationScheduler: createNotificationScheduler({
+    api: Notifications,
+    platform: Platform.OS,
+  }),
+  incomingShares: createIncomingShares({
+    sharing: Sharing,
+    quickActions: QuickActions,
+    linking: Linking,
+    appState: AppState,
   }),
   DateTimePicker,
 };

@@ -1,7 +1,9 @@
 import { createFakeAiEngine } from "./fakeAiEngine";
 import { createFakeCalendar } from "./fakeCalendar";
 import { createFakeFileTransfer } from "./fakeFileTransfer";
+import { createFakeIncomingShares } from "./fakeIncomingShares";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
+import { createFakeNotificationScheduler } from "./fakeNotificationScheduler";
 import { createFakeSpeechRecognizer } from "./fakeSpeechRecognizer";
 import { getFakeState } from "./fakeStates";
 import { createFakeSyncStore } from "./fakeSyncStore";
@@ -18,5 +20,7 @@ export function createFakeServices({ cloud, calendarEvents } = {}) {
     }),
     networkMonitor: createFakeNetworkMonitor(),
     fileTransfer: createFakeFileTransfer(),
+    notificationScheduler: createFakeNotificationScheduler(),
+    incomingShares: createFakeIncomingShares(),
   };
 }

@@ -10,6 +10,7 @@ export const FAKE_STATE_VALUES = {
   ai: ["available", "unavailable", "slow", "failing"],
   sync: ["ok", "slow", "unreachable", "signedOut", "full"],
   calendar: ["available", "denied", "revoked", "failing"],
+  notifications: ["available", "denied"],
 };
 
 function isValidValue(name, value) {

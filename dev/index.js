@@ -39,6 +39,10 @@ const services = {
   ...platformServices,
 };
 
+const launchLink =
+  isBrowser && new URLSearchParams(window.location.search).get("link");
+if (launchLink) services.incomingShares.emitLink(launchLink);
+
 function DevRoot() {
   const [restartCount, setRestartCount] = useState(0);
   const actions = {
@@ -47,6 +51,10 @@ function DevRoot() {
       editAsSecondDevice(cloud);
       useSyncStatusStore.getState().requestSync();
     },
+    "Share a link": () =>
+      services.incomingShares.emitShare("https://example.com/tide-tables"),
+    "Quick action: Dictate": () =>
+      services.incomingShares.emitQuickAction("dictate"),
   };
 
   return (

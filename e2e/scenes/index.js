@@ -4,8 +4,10 @@ import { CAPTURE_SCENES } from "./captureScenes";
 import { DICTATION_SCENES } from "./dictationScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
+import { REMINDER_SCENES } from "./reminderScenes";
 import { SETTINGS_SCENES } from "./settingsScenes";
 import { SYNC_SCENES } from "./syncScenes";
+import { TASK_SCENES } from "./taskScenes";
 
 /**
  * Every screen and state, as `{ name, fakeStates, prepare(page) }`. The seed is
@@ -16,6 +18,8 @@ export const SCENES = [
   ...DICTATION_SCENES,
   ...LIBRARY_SCENES,
   ...PLANNER_SCENES,
+  ...TASK_SCENES,
+  ...REMINDER_SCENES,
   ...CANVAS_SCENES,
   ...SETTINGS_SCENES,
   ...SYNC_SCENES,

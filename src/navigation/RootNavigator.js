@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import SheetHost from "../components/common/SheetHost";
 import ToastHost from "../components/common/ToastHost";
 import AboutScreen from "../screens/AboutScreen";
@@ -8,11 +8,13 @@ import AskScreen from "../screens/AskScreen";
 import BackupScreen from "../screens/BackupScreen";
 import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
+import FocusScreen from "../screens/FocusScreen";
 import ItemScreen from "../screens/ItemScreen";
 import NoteScreen from "../screens/NoteScreen";
 import OrganizeScreen from "../screens/OrganizeScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import { useTheme } from "../theme/useTheme";
+import ExternalRequestRouter from "./ExternalRequestRouter";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -22,6 +24,7 @@ const BOARD_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function RootNavigator() {
   const { colors, isDark, isMotionReduced } = useTheme();
+  const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -32,7 +35,10 @@ export default function RootNavigator() {
   );
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <SheetHost>
         <Stack.Navigator
           screenOptions={{
@@ -57,6 +63,7 @@ export default function RootNavigator() {
             getId={({ params }) => params.canvasId}
             options={BOARD_SCREEN_OPTIONS}
           />
+          <Stack.Screen name="Focus" component={FocusScreen} />
           <Stack.Screen name="Ask" component={AskScreen} />
           <Stack.Screen name="Organize" component={OrganizeScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -66,6 +73,7 @@ export default function RootNavigator() {
         </Stack.Navigator>
       </SheetHost>
       <ToastHost />
+      {isReady && <ExternalRequestRouter />}
     </NavigationContainer>
   );
 }

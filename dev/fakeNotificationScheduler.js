@@ -1,0 +1,41 @@
+import { getFakeState } from "./fakeStates";
+
+/** In-memory notifications that follow the `notifications` fake state. None is displayed. */
+export function createFakeNotificationScheduler() {
+  const notificationsByItemId = new Map();
+  const queuedTaps = [];
+  let tapListener = null;
+  let hasAnsweredPrompt = false;
+
+  return {
+    async getPermission() {
+      if (getFakeState("notifications") === "denied") {
+        hasAnsweredPrompt = true;
+        return "denied";
+      }
+      return hasAnsweredPrompt ? "granted" : "requestable";
+    },
+    async requestPermission() {
+      hasAnsweredPrompt = true;
+    },
+    listNotifications: async () => [...notificationsByItemId.values()],
+    async scheduleNotification(notification) {
+      notificationsByItemId.set(notification.itemId, notification);
+    },
+    async cancelNotification(itemId) {
+      notificationsByItemId.delete(itemId);
+    },
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      for (const itemId of queuedTaps.splice(0)) listener(itemId);
+      return () => {
+        tapListener = null;
+      };
+    },
+    /** Without a subscriber, this is the tap that launches the app. */
+    emitTap(itemId) {
+      if (tapListener) tapListener(itemId);
+      else queuedTaps.push(itemId);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { Linking } from "react-native";
+import Banner from "../common/Banner";
+
+/** Says why a reminder cannot be shown. Renders nothing while it can. */
+export default function NotificationPermissionBanner({
+  permission,
+  onRequest,
+}) {
+  if (permission === "requestable") {
+    return (
+      <Banner
+        icon="bell-off"
+        message="Allow notifications to get this reminder on this phone."
+        action={{ label: "Allow", onPress: onRequest }}
+      />
+    );
+  }
+  if (permission === "denied") {
+    return (
+      <Banner
+        icon="bell-off"
+        message="Notifications are off for Lowtide. This reminder is saved, and will show once they’re on."
+        action={{
+          label: "Open settings",
+          onPress: () => Linking.openSettings(),
+        }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,135 @@
+import { useState } from "react";
+import { View } from "react-native";
+import {
+  getDefaultReminder,
+  getReminderChanges,
+  getReminderInstant,
+  hasReminder,
+  NO_REMINDER,
+  toLocalInstant,
+} from "../../domain/reminders";
+import { useNotificationPermission } from "../../hooks/useNotificationPermission";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
+import { useStyles } from "../../theme/useStyles";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
+import FieldMessage from "../common/FieldMessage";
+import Group from "../common/Group";
+import Icon from "../common/Icon";
+import ListRow from "../common/ListRow";
+import ThemedDateTimePicker from "../common/ThemedDateTimePicker";
+import NotificationPermissionBanner from "./NotificationPermissionBanner";
+import { createStyles } from "./ReminderField.styles";
+import ReminderLeadOptions from "./ReminderLeadOptions";
+
+function describeInactiveReminder(fireAt, now) {
+  if (fireAt === null) return "This reminder needs a day. Choose one above.";
+  if (fireAt <= now)
+    return "That time has already passed. Pick a later time or day to be reminded.";
+  return null;
+}
+
+export default function ReminderField({ item, onChange }) {
+  const styles = useStyles(createStyles);
+  const now = useNow();
+  const today = useToday();
+  const { formatDayAndTime, formatTime } = useDateFormat();
+  const { permission, requestPermission } = useNotificationPermission();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+
+  const addReminder = useSingleFlight(async () => {
+    await requestPermission();
+    onChange(getDefaultReminder(item, today));
+    setIsExpanded(true);
+  });
+
+  function changeAndClosePicker(changes) {
+    setIsPicking(false);
+    onChange(changes);
+  }
+
+  function toggleOptions() {
+    setIsPicking(false);
+    setIsExpanded(!isExpanded);
+  }
+
+  if (item.status === "done") return null;
+  if (!hasReminder(item)) {
+    return (
+      <Group>
+        <ListRow icon="bell" title="Remind me" onPress={addReminder} />
+      </Group>
+    );
+  }
+
+  const fireAt = getReminderInstant(item, today);
+  const pickerInstant = fireAt ?? toLocalInstant(today, item.reminderTime);
+  const timeText = formatTime(pickerInstant);
+  return (
+    <View style={styles.container}>
+      <Group>
+        <ListRow
+          icon={permission === "denied" ? "bell-off" : "bell"}
+          title="Reminder"
+          subtitle={
+            fireAt === null ? timeText : formatDayAndTime(fireAt, today)
+          }
+          accessory={
+            <Icon
+              name={isExpanded ? "chevron-up" : "chevron-down"}
+              color="textSubtle"
+            />
+          }
+          aria-expanded={isExpanded}
+          onPress={toggleOptions}
+        />
+        {isExpanded && (
+          <View style={styles.options}>
+            {item.kind === "event" && (
+              <ReminderLeadOptions
+                leadMinutes={item.reminderLeadMinutes}
+                onChange={(reminderLeadMinutes) =>
+                  changeAndClosePicker({ reminderLeadMinutes })
+                }
+              />
+            )}
+            <ChipRow>
+              <Chip
+                label="Change time"
+                icon="clock"
+                aria-expanded={isPicking}
+                tone={isPicking ? "accent" : "neutral"}
+                onPress={() => setIsPicking(!isPicking)}
+              />
+              <Chip
+                label="Remove"
+                aria-label="Remove reminder"
+                icon="x"
+                onPress={() => changeAndClosePicker(NO_REMINDER)}
+              />
+            </ChipRow>
+            {isPicking && (
+              <ThemedDateTimePicker
+                mode="time"
+                label="Reminder time"
+                value={new Date(pickerInstant)}
+                onChange={(date) => onChange(getReminderChanges(item, date))}
+                onClose={() => setIsPicking(false)}
+              />
+            )}
+          </View>
+        )}
+      </Group>
+      <FieldMessage
+        message={describeInactiveReminder(fireAt, now)}
+        isError={false}
+      />
+      <NotificationPermissionBanner
+        permission={permission}
+        onRequest={requestPermission}
+      />
+    </View>
+  );
+}

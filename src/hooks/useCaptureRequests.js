@@ -1,0 +1,29 @@
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+// A field cannot take focus until its screen is attached to the window again.
+const TRANSITION_DELAY_MS = 300;
+
+/** Consumes the Capture route's `inputMode` parameter: "keyboard" or "dictation". */
+export function useCaptureRequests({ inputRef, startRecording }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const inputMode = useRoute().params?.inputMode;
+
+  const consumeRequest = useEffectEvent(() => {
+    navigation.setParams({ inputMode: undefined });
+    if (!isFocused) return;
+    if (inputMode === "dictation") startRecording();
+    else inputRef.current.focus();
+  });
+
+  useEffect(() => {
+    if (!inputMode) return undefined;
+    const timer = setTimeout(() => consumeRequest(), TRANSITION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [inputMode]);
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { parseAppLink } from "../domain/appLinks";
+import { useDraftAppender } from "../hooks/useDraftAppender";
+import { useServices } from "../hooks/useServices";
+import { closeSheet, useSheetStore } from "../stores/sheetStore";
+
+const RECORD_ROUTES = {
+  item: { name: "Item", idParameter: "itemId" },
+  note: { name: "Note", idParameter: "noteId" },
+  canvas: { name: "CanvasEditor", idParameter: "canvasId" },
+};
+
+/** Routes shares, quick actions, links and reminder taps. It renders nothing. */
+export default function ExternalRequestRouter() {
+  const { incomingShares, notificationScheduler } = useServices();
+  const navigation = useNavigation();
+  const appendText = useDraftAppender();
+
+  function openRoute(name, params) {
+    if (useSheetStore.getState().isOpen) closeSheet();
+    navigation.navigate(name, params, { pop: true });
+  }
+
+  function openCapture(inputMode) {
+    openRoute("Tabs", { screen: "Capture", params: { inputMode } });
+  }
+
+  function openRecord(target, recordId) {
+    const { name, idParameter } = RECORD_ROUTES[target];
+    openRoute(name, { [idParameter]: recordId });
+  }
+
+  function openLink(url) {
+    const link = parseAppLink(url);
+    if (link?.target === "capture") {
+      appendText(link.text);
+      openCapture("keyboard");
+    } else if (link) {
+      openRecord(link.target, link.recordId);
+    }
+  }
+
+  const handleRequest = useEffectEvent((request) => {
+    switch (request.type) {
+      case "share":
+        appendText(request.text, request.acknowledge);
+        return openCapture("keyboard");
+      case "quickAction":
+        return openCapture(
+          request.actionId === "dictate" ? "dictation" : "keyboard",
+        );
+      case "link":
+        return openLink(request.url);
+    }
+  });
+  const handleTap = useEffectEvent((itemId) => openRecord("item", itemId));
+
+  useEffect(
+    () => incomingShares.subscribe((request) => handleRequest(request)),
+    [incomingShares],
+  );
+  useEffect(
+    () => notificationScheduler.subscribeToTaps((itemId) => handleTap(itemId)),
+    [notificationScheduler],
+  );
+  return null;
+}

@@ -1,0 +1,83 @@
+// The icons are iOS system icons. Android's launcher shows its default.
+const QUICK_ACTIONS = [
+  { id: "newNote", title: "New note", icon: "compose" },
+  { id: "dictate", title: "Dictate", icon: "symbol:mic" },
+];
+const TEXT_SHARE_TYPES = ["text", "url"];
+
+/**
+ * Unifies expo-sharing, expo-quick-actions and expo-linking. `subscribe` passes
+ * each request to its listener once, including the one that launched the app:
+ * `{ type: "share", text, acknowledge }`, `{ type: "quickAction", actionId }` or
+ * `{ type: "link", url }`. The system keeps a share until `acknowledge` is called.
+ */
+export function createIncomingShares({
+  sharing,
+  quickActions,
+  linking,
+  appState,
+}) {
+  let launchAction = quickActions.initial;
+  let unacknowledgedText = null;
+
+  // The library's "resolved" payloads are not used, because it fetches their URLs.
+  function readSharedText() {
+    const values = sharing
+      .getSharedPayloads()
+      .filter(({ shareType }) => TEXT_SHARE_TYPES.includes(shareType))
+      .map(({ value }) => value);
+    return [...new Set(values)].join("\n");
+  }
+
+  function acknowledgeShare(text) {
+    // A later share replaces the payloads, and has its own acknowledgement.
+    if (readSharedText() === text) sharing.clearSharedPayloads();
+    if (unacknowledgedText === text) unacknowledgedText = null;
+  }
+
+  function subscribe(listener) {
+    function deliverShare() {
+      const text = readSharedText();
+      if (text === "" || text === unacknowledgedText) return;
+      unacknowledgedText = text;
+      listener({
+        type: "share",
+        text,
+        acknowledge: () => acknowledgeShare(text),
+      });
+    }
+
+    function deliverLink(url) {
+      // `getLinkingURL` returns the latest link until it is cleared.
+      linking.clearInitialURL();
+      listener({ type: "link", url });
+    }
+
+    function deliverQuickAction({ id }) {
+      listener({ type: "quickAction", actionId: id });
+    }
+
+    const subscriptions = [
+      quickActions.addListener(deliverQuickAction),
+      linking.addEventListener("url", ({ url }) => {
+        deliverShare();
+        deliverLink(url);
+      }),
+      appState.addEventListener("change", (state) => {
+        if (state === "active") deliverShare();
+      }),
+    ];
+
+    deliverShare();
+    const launchUrl = linking.getLinkingURL();
+    if (launchUrl) deliverLink(launchUrl);
+    if (launchAction) deliverQuickAction(launchAction);
+    launchAction = null;
+    // Android needs a current activity for this call, so it follows the first render.
+    quickActions.setItems(QUICK_ACTIONS);
+
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }
+
+  return { subscribe };
+}

@@ -47,6 +47,10 @@ module.exports = {
   projects: [
     {
       displayName: "node",
+      // Jest does not resolve this subpath from the package's export patterns.
+      moduleNameMapper: {
+        "^chrono-node/en$": require.resolve("chrono-node/en"),
+      },
       testMatch: NODE_DIRECTORIES.map(
         (directory) => `${directory}**/*.test.js`,
       ),

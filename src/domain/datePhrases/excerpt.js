@@ -1,0 +1,13 @@
+const SECTION_LENGTH = 180;
+
+/**
+ * Returns `text`, or only its first and last SECTION_LENGTH characters without
+ * partial words, so that the cost of detection is independent of its length.
+ */
+export function extractExcerpt(text) {
+  if (text.length <= 2 * SECTION_LENGTH) return text;
+  // Each slice has one extra character, which shows whether it splits a word.
+  const headWords = text.slice(0, SECTION_LENGTH + 1).split(/(\s)/);
+  const tailWords = text.slice(-SECTION_LENGTH - 1).split(/(\s)/);
+  return `${headWords.slice(0, -1).join("")}\n${tailWords.slice(1).join("")}`;
+}

@@ -1,0 +1,63 @@
+import { addDaysToKey, toDateKey } from "../dates";
+
+const LAST_AFTERNOON_HOUR = 7;
+const MAX_YEAR = 9999;
+const MORNING_WORD = /\b(?:morning|breakfast|wake|alarm)\b/i;
+const EVENING_WORD =
+  /\b(?:tonight|night|evening|afternoon|dinner|supper|drinks|party|bed)\b/i;
+
+const formatTime = (hour, minute) =>
+  [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
+
+/** Returns the hours that `phrase` can mean, the most likely first. */
+function listHours({ text, before, after, components }) {
+  const hour = components.get("hour");
+  const isUnambiguous =
+    hour === 0 ||
+    hour >= 12 ||
+    components.isCertain("meridiem") ||
+    components.tags().has("result/relativeDateAndTime") ||
+    /\b0\d:/.test(text);
+  if (isUnambiguous) return [hour];
+  const sentence = `${before} ${text} ${after}`;
+  if (MORNING_WORD.test(sentence)) return [hour];
+  if (hour <= LAST_AFTERNOON_HOUR || EVENING_WORD.test(sentence))
+    return [hour + 12];
+  return [hour, hour + 12];
+}
+
+/** Returns the date keys that `phrase` can mean, the earliest first. */
+function listDates({ components, hasDay, text }, today) {
+  if (!hasDay) return [today, addDaysToKey(today, 1)];
+  if (/^this (?:morning|afternoon|evening)/i.test(text)) return [today];
+  const [year, month, day] = ["year", "month", "day"].map((unit) =>
+    components.get(unit),
+  );
+  const instant = new Date(year, month - 1, day);
+  if (instant.getFullYear() !== year || year > MAX_YEAR) return [];
+  const date = toDateKey(instant);
+  return components.isOnlyWeekdayComponent()
+    ? [date, addDaysToKey(date, 7)]
+    : [date];
+}
+
+/**
+ * Returns the first { date, time } that is not before `now`, taking the day
+ * from `dayPhrase` and the time from the optional `timePhrase`, or null.
+ */
+export function resolvePhrase(dayPhrase, timePhrase, now) {
+  const today = toDateKey(now);
+  const currentTime = formatTime(now.getHours(), now.getMinutes());
+  const times = timePhrase?.hasTime
+    ? listHours(timePhrase).map((hour) =>
+        formatTime(hour, timePhrase.components.get("minute")),
+      )
+    : [null];
+  const isUpcoming = ({ date, time }) =>
+    date > today || (date === today && (time === null || time >= currentTime));
+  return (
+    listDates(dayPhrase, today)
+      .flatMap((date) => times.map((time) => ({ date, time })))
+      .find(isUpcoming) ?? null
+  );
+}

@@ -31,6 +31,10 @@ describe("detectDate", () => {
     ["dinner Friday at 8", "2027-01-15", "20:00"],
     ["alarm tomorrow at 6", "2027-01-12", "06:00"],
     ["Thursday see the optician at 2", "2027-01-14", "14:00"],
+    ["essay due Friday at midnight", "2027-01-15", "23:59"],
+    ["meteor shower tonight at 1", "2027-01-12", "01:00"],
+    ["pub Friday 7ish", "2027-01-15", "19:00"],
+    ["open evening on the 20th at 6", "2027-01-20", "18:00"],
     ["swim Monday 7am", "2027-01-18", "07:00"],
     ["check the oven in 45 minutes", "2027-01-11", "09:45"],
   ])("reads the day and time in %j", (text, date, time) => {

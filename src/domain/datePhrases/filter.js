@@ -1,5 +1,4 @@
-const DATE_PREPOSITION =
-  /\b(?:on|by|due|until|till|before|for|from|this|next|every)$/i;
+const DATE_PREPOSITION = /\b(?:on|by|due|until|till|before|for|from|every)$/i;
 const LEADING_PREPOSITION = /^(?:on|at|this|next)\b/i;
 const DETERMINER_OR_SUBJECT =
   /(?:\b(?:the|an?|my|our|your|his|their|some|no|of|in|i|we|you|he|she|they|it|just|and|got)|')$/i;
@@ -9,7 +8,7 @@ const PHRASE_BOUNDARY =
 const OFFSET_MARKER =
   /\b(?:in|within|next|later|from|end|(?:after|before) \w+)\b/i;
 const PAST_VERB =
-  /\b(?:was|were|had|did|went|saw|met|got|ran|came|took|felt|woke|slept|ate|bought|spent|won|lost|made|since|happened|finished|started|arrived|walked|visited|scored)\b/i;
+  /\b(?:was|were|had|did|went|saw|met|ran|came|took|felt|woke|slept|ate|spent|won|lost|since|happened|finished|started|arrived|walked|visited|scored)\b/i;
 const FUTURE_MARKER =
   /\b(?:tomorrow|next|will|due|until|till|by|need|must|remind|remember|appointment|get)\b|'ll\b|\b(?:for|to)$/i;
 

@@ -25,12 +25,15 @@ const REPLACEMENTS = [
   [/[^\S\n]+/g, " "],
   [/\b(?:tommorr?ow|tomorow|tomoz|tmw|2moro)\b/gi, "tomorrow"],
   [/\btonite\b/gi, "tonight"],
+  [/\b(at|by|before|until|day) midnight\b/gi, "$1 11:59pm"],
+  // chrono-node loses the day when it merges "evening on the 18th at 6".
+  [/\b(morning|afternoon|evening|night) on\b/gi, "$1, on"],
   [/\bweds\b/gi, "wed"],
   [/\ba fortnight\b/gi, "2 weeks"],
   [/\b(?:(?:the )?end of (?:the )?day|eod)\b/gi, "today"],
   [/\bthis (?:up)?coming\b/gi, "on"],
   [/(\d) ?([ap])\.? ?m\b\.?/gi, "$1$2m"],
-  [/(\d)-?ish\b/gi, "$1"],
+  [/\b(?:at |around )?(\d\d?(?::\d\d)?)-?ish\b/gi, "at $1"],
   [/\b(?:at )?(\d\d?) o'? ?clock\b/gi, "at $1:00"],
   [
     /\b(?:at )?(?:a )?(half|quarter|[12]?[05]) (?:minutes )?(past) (\d\d?)\b/gi,

@@ -9,6 +9,11 @@ const EVENING_WORD =
 const formatTime = (hour, minute) =>
   [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
 
+/** "tonight at 1" is on the next calendar day. */
+function isAfterMidnight({ text }) {
+  return /^tonight at (?:12|[1-4])(?::\d\d)?(?:am)?$/i.test(text);
+}
+
 /** Returns the hours that `phrase` can mean, the most likely first. */
 function listHours({ text, before, after, components }) {
   const hour = components.get("hour");
@@ -47,6 +52,13 @@ function listDates({ components, hasDay, text }, today) {
  */
 export function resolvePhrase(dayPhrase, timePhrase, now) {
   const today = toDateKey(now);
+  if (isAfterMidnight(dayPhrase)) {
+    const time = formatTime(
+      dayPhrase.components.get("hour") % 12,
+      dayPhrase.components.get("minute"),
+    );
+    return { date: addDaysToKey(today, 1), time };
+  }
   const currentTime = formatTime(now.getHours(), now.getMinutes());
   const times = timePhrase?.hasTime
     ? listHours(timePhrase).map((hour) =>

@@ -1,4 +1,4 @@
-import { Linking } from "react-native";
+import { openSettings } from "expo-linking";
 import Banner from "../common/Banner";
 
 /** Says why a reminder cannot be shown. Renders nothing while it can. */
@@ -22,7 +22,7 @@ export default function NotificationPermissionBanner({
         message="Notifications are off for Lowtide. This reminder is saved, and will show once they’re on."
         action={{
           label: "Open settings",
-          onPress: () => Linking.openSettings(),
+          onPress: openSettings,
         }}
       />
     );

@@ -1,0 +1,84 @@
+import fc from "fast-check";
+import {
+  getReminderChanges,
+  getReminderInstant,
+  listUpcomingReminders,
+  MAX_REMINDER_COUNT,
+} from "../reminders";
+
+const TODAY = "2027-01-11";
+const getInstant = (day, hour) => new Date(2027, 0, day, hour).getTime();
+const TASK = {
+  kind: "task",
+  status: "open",
+  dueDate: "2027-01-20",
+  snoozedUntil: null,
+  reminderTime: "09:00",
+};
+const EVENT = {
+  kind: "event",
+  status: "open",
+  start: getInstant(12, 15),
+  reminderLeadMinutes: 60,
+};
+
+test.each([
+  ["a task", TASK, getInstant(20, 9)],
+  [
+    "a snoozed task",
+    { ...TASK, status: "snoozed", snoozedUntil: TODAY },
+    getInstant(11, 9),
+  ],
+  [
+    "a task whose snooze is over",
+    { ...TASK, status: "snoozed", snoozedUntil: "2027-01-10" },
+    getInstant(20, 9),
+  ],
+  [
+    "a task on a daylight-saving day",
+    { ...TASK, dueDate: "2027-03-14" },
+    new Date(2027, 2, 14, 9).getTime(),
+  ],
+  ["an undated task", { ...TASK, dueDate: null }, null],
+  ["a done task", { ...TASK, status: "done" }, null],
+  ["an event", EVENT, getInstant(12, 14)],
+  [
+    "an event with a lead of 0",
+    { ...EVENT, reminderLeadMinutes: 0 },
+    EVENT.start,
+  ],
+])("the reminder instant of %s", (_description, item, expectedInstant) => {
+  expect(getReminderInstant(item, TODAY)).toBe(expectedInstant);
+});
+
+test("a time after an event's start means the previous day", () => {
+  expect(getReminderChanges(EVENT, new Date(getInstant(12, 20)))).toEqual({
+    reminderLeadMinutes: 19 * 60,
+  });
+});
+
+test("the upcoming reminders are the nearest future ones, up to the limit", () => {
+  const now = getInstant(11, 9);
+  const offsetsArbitrary = fc.array(fc.integer({ min: -100, max: 500 }), {
+    maxLength: 150,
+    size: "max",
+  });
+  fc.assert(
+    fc.property(offsetsArbitrary, (offsets) => {
+      const events = offsets.map((offset) => ({
+        ...EVENT,
+        start: now + offset,
+        reminderLeadMinutes: 0,
+      }));
+      const expectedOffsets = offsets
+        .filter((offset) => offset > 0)
+        .sort((left, right) => left - right)
+        .slice(0, MAX_REMINDER_COUNT);
+
+      expect(
+        listUpcomingReminders(events, now).map(({ fireAt }) => fireAt - now),
+      ).toEqual(expectedOffsets);
+    }),
+    { seed: 1 },
+  );
+});

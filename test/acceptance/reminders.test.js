@@ -1,0 +1,225 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { getCalendars } from "expo-localization";
+import { createFakeNotificationScheduler } from "../../dev/fakeNotificationScheduler";
+import { setFakeState } from "../../dev/fakeStates";
+import {
+  completeTask,
+  createItem,
+  deleteItem,
+  snoozeTask,
+  updateItem,
+} from "../../src/database/itemRepository";
+import { addDaysToKey } from "../../src/domain/dates";
+import { createTask, listRows } from "../fixtures";
+import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";
+import { pressButton, pressOption } from "../userActions";
+
+const TOMORROW = addDaysToKey(TODAY, 1);
+const getInstant = (day, hour, minute = 0) =>
+  new Date(2027, 0, day, hour, minute).getTime();
+const seedTask = (fields) => (transaction) =>
+  createTask(transaction, "Call the dentist", fields);
+const seedRemindedTask = seedTask({ dueDate: TODAY, reminderTime: "15:00" });
+const seedEvent = (transaction) =>
+  createItem(transaction, {
+    kind: "event",
+    title: "Dentist",
+    start: getInstant(12, 15),
+    end: getInstant(12, 16),
+  });
+
+async function renderReminders(seed, { isPermitted = false } = {}) {
+  const scheduler = createFakeNotificationScheduler();
+  if (isPermitted) await scheduler.requestPermission();
+  const app = await renderApp({
+    seed,
+    services: { notificationScheduler: scheduler },
+  });
+
+  async function listFireTimes() {
+    return (await scheduler.listNotifications()).map(({ fireAt }) => fireAt);
+  }
+  async function writeItem(callback) {
+    await act(() =>
+      app.database.write((transaction) => callback(transaction, app.seeded.id)),
+    );
+    // `app.database` is a second instance, whose commits the app sees on foreground.
+    await setAppState("active");
+  }
+  return { ...app, scheduler, listFireTimes, writeItem };
+}
+
+async function renderItem(seed) {
+  const app = await renderReminders(seed);
+  act(() => app.scheduler.emitTap(app.seeded.id));
+  await advanceTime();
+  return app;
+}
+
+test("permission is requested at first use, not before", async () => {
+  const { scheduler } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  expect(await scheduler.getPermission()).toBe("requestable");
+  await pressButton("Remind me");
+  expect(await scheduler.getPermission()).toBe("granted");
+});
+
+test("a task's reminder starts from 9:00 on its day", async () => {
+  const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  await pressButton("Remind me");
+  expect(await listFireTimes()).toEqual([getInstant(12, 9)]);
+});
+
+test("an event's reminder starts from 30 minutes before it", async () => {
+  const { scheduler } = await renderItem(seedEvent);
+  await pressButton("Remind me");
+  expect(await scheduler.listNotifications()).toMatchObject([
+    { fireAt: getInstant(12, 14, 30), title: "Dentist", body: "Today, 15:00" },
+  ]);
+});
+
+test("the user picks an event's lead time", async () => {
+  const { listFireTimes } = await renderItem(seedEvent);
+  await pressButton("Remind me");
+  await pressOption("1 day before");
+  expect(await listFireTimes()).toEqual([getInstant(11, 15)]);
+});
+
+test("the user picks a task's time", async () => {
+  const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  await pressButton("Remind me");
+  await pressButton("Change time");
+
+  fireEvent(
+    screen.getByLabelText("Reminder time"),
+    "change",
+    new Date(getInstant(12, 18, 5)),
+  );
+  await advanceTime();
+
+  expect(await listFireTimes()).toEqual([getInstant(12, 18, 5)]);
+});
+
+test("an undated task gets a date with its reminder", async () => {
+  const { database } = await renderItem(seedTask());
+  await pressButton("Remind me");
+  expect(await listRows(database, "items")).toMatchObject([
+    { dueDate: TODAY, reminderTime: "09:00" },
+  ]);
+});
+
+test("a time that has passed is explained and not scheduled", async () => {
+  const { listFireTimes } = await renderItem(seedTask({ dueDate: TODAY }));
+  await pressButton("Remind me");
+  expect(screen.getByText(/already passed/)).toBeOnTheScreen();
+  expect(await listFireTimes()).toEqual([]);
+});
+
+test("removing a reminder cancels it", async () => {
+  const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  await pressButton("Remind me");
+  await pressButton("Remove reminder");
+  expect(await listFireTimes()).toEqual([]);
+});
+
+test("a denied permission is explained, and recovers on return from settings", async () => {
+  setFakeState("notifications", "denied");
+  const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  await pressButton("Remind me");
+  expect(
+    screen.getByRole("button", { name: "Open settings" }),
+  ).toBeOnTheScreen();
+
+  setFakeState("notifications", "available");
+  await setAppState("active");
+
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  expect(await listFireTimes()).toEqual([getInstant(12, 9)]);
+});
+
+test("a synced reminder is scheduled once the user allows notifications", async () => {
+  const { listFireTimes } = await renderItem(seedRemindedTask);
+  await pressButton("Allow");
+  expect(await listFireTimes()).toEqual([getInstant(11, 15)]);
+});
+
+test.each([
+  ["done", completeTask, []],
+  ["delete", deleteItem, []],
+  ["snooze", snoozeTask, [getInstant(12, 15)]],
+  [
+    "a new date",
+    (transaction, itemId) =>
+      updateItem(transaction, itemId, { dueDate: "2027-01-20" }),
+    [getInstant(20, 15)],
+  ],
+])(
+  "%s leaves the expected reminders scheduled",
+  async (_description, change, expectedTimes) => {
+    const { listFireTimes, writeItem } = await renderReminders(
+      seedRemindedTask,
+      { isPermitted: true },
+    );
+    await writeItem(change);
+    expect(await listFireTimes()).toEqual(expectedTimes);
+  },
+);
+
+test("an unchanged reminder is not scheduled again", async () => {
+  const { scheduler } = await renderReminders(seedRemindedTask, {
+    isPermitted: true,
+  });
+  jest.spyOn(scheduler, "scheduleNotification");
+  await setAppState("active");
+  expect(scheduler.scheduleNotification).not.toHaveBeenCalled();
+});
+
+test("a reminder that the system delivers late is not cancelled", async () => {
+  const { listFireTimes } = await renderReminders(seedRemindedTask, {
+    isPermitted: true,
+  });
+  jest.setSystemTime(getInstant(11, 15, 5));
+  await setAppState("active");
+  expect(await listFireTimes()).toEqual([getInstant(11, 15)]);
+});
+
+test("a time-zone change corrects a reminder scheduled in the previous zone", async () => {
+  const { scheduler, listFireTimes } = await renderReminders(seedRemindedTask, {
+    isPermitted: true,
+  });
+  const [notification] = await scheduler.listNotifications();
+  await scheduler.scheduleNotification({
+    ...notification,
+    fireAt: getInstant(11, 20),
+  });
+
+  getCalendars.mockReturnValueOnce([
+    { ...getCalendars()[0], timeZone: "Asia/Tokyo" },
+  ]);
+  await advanceTime(60000);
+
+  expect(await listFireTimes()).toEqual([getInstant(11, 15)]);
+});
+
+test("only the nearest 64 of 70 reminders are scheduled", async () => {
+  async function seed(transaction) {
+    for (let dayOffset = 69; dayOffset >= 0; dayOffset -= 1)
+      await seedTask({
+        dueDate: addDaysToKey(TODAY, dayOffset),
+        reminderTime: "15:00",
+      })(transaction);
+  }
+  const { listFireTimes } = await renderReminders(seed, { isPermitted: true });
+  expect(await listFireTimes()).toEqual(
+    Array.from({ length: 64 }, (_, index) => getInstant(11 + index, 15)),
+  );
+});
+
+test("the tap that launches the app opens the item", async () => {
+  const notificationScheduler = createFakeNotificationScheduler();
+  notificationScheduler.emitTap("task-1");
+  await renderApp({
+    seed: seedTask({ id: "task-1" }),
+    services: { notificationScheduler },
+  });
+  expect(await screen.findByDisplayValue("Call the dentist")).toBeOnTheScreen();
+});

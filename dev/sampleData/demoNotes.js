@@ -45,8 +45,23 @@ export const DEMO_NOTES = [
     task: { dayOffset: -2, energyCost: "low" },
   },
   { hoursAgo: 66, body: "Label boxes by room before the van comes" },
-  { hoursAgo: 70, body: "Sort the recycling", task: { energyCost: "medium" } },
-  { hoursAgo: 72, body: "Book a haircut", task: { energyCost: "low" } },
+  {
+    hoursAgo: 70,
+    body: "Sort the recycling",
+    task: { dayOffset: 0, energyCost: "medium", frequency: "weekly" },
+  },
+  {
+    hoursAgo: 72,
+    body: "Book a haircut",
+    task: {
+      energyCost: "low",
+      subtasks: [
+        { id: "number", title: "Find the number", isDone: true },
+        { id: "days", title: "Pick two days that work", isDone: false },
+        { id: "call", title: "Call them", isDone: false },
+      ],
+    },
+  },
   {
     hoursAgo: 90,
     body: "Fill in the tax return",

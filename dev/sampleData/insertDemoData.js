@@ -22,7 +22,7 @@ async function insertTask(
   transaction,
   note,
   now,
-  { dayOffset, isDone, ...fields },
+  { dayOffset, isDone, frequency, ...fields },
 ) {
   const task = await createItem(transaction, {
     kind: "task",
@@ -30,6 +30,7 @@ async function insertTask(
     title: note.body,
     dueDate:
       dayOffset === undefined ? null : toDateKey(addDays(now, dayOffset)),
+    recurrence: frequency ? { frequency, anchorDate: toDateKey(now) } : null,
     ...fields,
   });
   if (isDone) await completeTask(transaction, task.id);

@@ -19,7 +19,7 @@ export async function saveDraft(transaction, { body, source }) {
   );
 }
 
-/** Creates the note and clears the draft in one transaction. */
+/** Creates the note and clears the draft. */
 export async function saveDraftAsNote(transaction, { body, source }) {
   const draft = await getDraft(transaction);
   // A system backup copies the draft, so another phone may have used its id.

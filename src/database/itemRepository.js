@@ -7,6 +7,7 @@ import {
   requestDefaultCalendarWrite,
 } from "./calendarWriteRepository";
 import { ITEM } from "./entities";
+import { addNextOccurrence, removeNextOccurrence } from "./nextOccurrence";
 import { IS_UNFINISHED_TASK } from "./plannerRepository";
 import {
   deleteRecord,
@@ -24,9 +25,13 @@ export function getItem(transaction, itemId) {
 }
 
 export function listNoteItems(transaction, noteId) {
-  return listRecords(transaction, ITEM, "WHERE noteId = ? ORDER BY sortKey", [
-    noteId,
-  ]);
+  // Finished occurrences of a recurring task would grow without bound.
+  return listRecords(
+    transaction,
+    ITEM,
+    "WHERE noteId = ? AND (status != 'done' OR recurrence = 'null') ORDER BY sortKey",
+    [noteId],
+  );
 }
 
 /** `aggregate` is "min" or "max". */
@@ -73,8 +78,18 @@ export async function updateItem(transaction, itemId, changes) {
   });
 }
 
+/** Changes a task's status, and keeps a recurring task's next occurrence in step. */
+async function updateStatus(transaction, taskId, changes) {
+  const previous = await requireRecord(transaction, ITEM, taskId);
+  const task = await updateRecord(transaction, ITEM, taskId, changes);
+  if (task.status === "done") await addNextOccurrence(transaction, task);
+  else if (previous.status === "done")
+    await removeNextOccurrence(transaction, task);
+  return task;
+}
+
 export function completeTask(transaction, taskId) {
-  return updateRecord(transaction, ITEM, taskId, {
+  return updateStatus(transaction, taskId, {
     status: "done",
     completedAt: transaction.now,
   });
@@ -82,10 +97,7 @@ export function completeTask(transaction, taskId) {
 
 /** Reopens a done task, or ends a snooze early. */
 export function reopenTask(transaction, taskId) {
-  return updateRecord(transaction, ITEM, taskId, {
-    ...NO_SNOOZE,
-    completedAt: null,
-  });
+  return updateStatus(transaction, taskId, { ...NO_SNOOZE, completedAt: null });
 }
 
 export function snoozeTask(transaction, taskId) {
@@ -99,7 +111,7 @@ export function snoozeTask(transaction, taskId) {
 /** Undoes a change of status or date, by restoring those fields of `task`. */
 export function restoreTaskSchedule(transaction, task) {
   const { status, snoozedUntil, completedAt = null, dueDate } = task;
-  return updateRecord(transaction, ITEM, task.id, {
+  return updateStatus(transaction, task.id, {
     status,
     snoozedUntil,
     completedAt,

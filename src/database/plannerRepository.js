@@ -16,6 +16,8 @@ const TASK_SUMMARY = selectColumns(ITEM, [
   "status",
   "snoozedUntil",
   "manualOrder",
+  "recurrence",
+  "subtasks",
 ]);
 const EVENT_SUMMARY = selectColumns(ITEM, [
   "id",

@@ -1,3 +1,4 @@
+import { listItemTexts } from "../domain/item";
 import { createIndexText, createTagKey } from "../domain/search/document";
 import { SEARCH_TABLES } from "./migrations/searchSchema";
 import { adjustTagCounts } from "./tagRepository";
@@ -28,9 +29,9 @@ export async function updateNoteIndex(transaction, previous, next) {
 
 /** `previous` is null for a new item, and `next` is null for a deleted one. */
 export async function updateItemIndex(transaction, previous, next) {
-  if (previous?.title === next?.title && previous?.noteId === next?.noteId) {
-    return;
-  }
+  const getIndexedState = (item) =>
+    item && JSON.stringify([item.noteId, listItemTexts(item)]);
+  if (getIndexedState(previous) === getIndexedState(next)) return;
   if (!next) {
     await deleteEntry(transaction, "itemSearch", previous);
     return;
@@ -74,15 +75,21 @@ async function getNoteTags(transaction, noteId) {
 
 async function reindexNoteItems(transaction, noteId, tags) {
   const items = await transaction.getAll(
-    "SELECT sortKey, title FROM items WHERE noteId = ?",
+    "SELECT sortKey, title, subtasks FROM items WHERE noteId = ?",
     [noteId],
   );
-  for (const item of items) await writeItemEntry(transaction, item, tags);
+  for (const item of items) {
+    await writeItemEntry(
+      transaction,
+      { ...item, subtasks: JSON.parse(item.subtasks) },
+      tags,
+    );
+  }
 }
 
 // An item's entry carries its note's tag keys, so the tag filter needs no join.
 function writeItemEntry(transaction, item, tags) {
-  const texts = [item.title];
+  const texts = listItemTexts(item);
   return writeEntry(transaction, "itemSearch", item, { texts, tags });
 }
 

@@ -1,3 +1,4 @@
+import { listItemTexts } from "../domain/item";
 import { createSnippet } from "../domain/search/highlight";
 import { parseQuery } from "../domain/search/parseQuery";
 import { ITEM } from "./entities";
@@ -32,7 +33,8 @@ const ITEM_SOURCE = {
   table: "items",
   searchTable: "itemSearch",
   columns: "items.*",
-  getTexts: (row) => [row.title],
+  getTexts: (row) =>
+    listItemTexts({ ...row, subtasks: JSON.parse(row.subtasks) }),
 };
 
 /** `itemKind` is the kind of the note's newest linked item, or null. */
@@ -63,7 +65,7 @@ export async function searchNotes(transaction, options) {
 }
 
 /**
- * Returns `{ results, nextCursor }`: a page of the items whose title matches,
+ * Returns `{ results, nextCursor }`: a page of the items whose text matches,
  * and whose note has `tag` if one is given. A blank `query` matches none.
  */
 export async function searchItems(transaction, options) {

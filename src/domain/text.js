@@ -33,6 +33,10 @@ export function abbreviateText(text, maxLength) {
   return start === text ? text : `${start.trimEnd()}…`;
 }
 
+export function toSingleLine(text) {
+  return text.replace(/[\r\n]+/g, " ");
+}
+
 /** Returns the first line that is not blank, trimmed. */
 export function getFirstLine(text) {
   return text.match(/\S.*/)?.[0].trimEnd() ?? "";

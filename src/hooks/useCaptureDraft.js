@@ -1,10 +1,13 @@
 import { useEffect, useState } from "react";
 import { saveDraft, saveDraftAsNote } from "../database/draftRepository";
+import { createItem } from "../database/itemRepository";
+import { deriveTitle } from "../domain/item";
 import { MAX_BODY_LENGTH } from "../domain/note";
 import { getLengthError, isBlank } from "../domain/text";
 import { EMPTY_DRAFT, useDraftStore } from "../stores/draftStore";
 import { describeWriteError } from "../utils/describeWriteError";
 import { useAutosave } from "./useAutosave";
+import { useDateOffer } from "./useDateOffer";
 import { useServices } from "./useServices";
 import { useSingleFlight } from "./useSingleFlight";
 
@@ -16,6 +19,19 @@ function setDraftBody(body) {
 function removeSavedText(savedBody) {
   const { body } = useDraftStore.getState();
   if (body.startsWith(savedBody)) setDraftBody(body.slice(savedBody.length));
+}
+
+/** Resolves to `{ note, item }`. `item` is null unless `itemFields` is given. */
+async function saveCapture(transaction, draft, itemFields) {
+  const note = await saveDraftAsNote(transaction, draft);
+  const item =
+    itemFields &&
+    (await createItem(transaction, {
+      ...itemFields,
+      noteId: note.id,
+      title: deriveTitle(note.body),
+    }));
+  return { note, item };
 }
 
 function describeDraftError(lengthError, writeError) {
@@ -30,6 +46,7 @@ function describeDraftError(lengthError, writeError) {
 export function useCaptureDraft({ onSaved }) {
   const { database } = useServices();
   const { body, source } = useDraftStore();
+  const dateOffer = useDateOffer(body);
   const [saveError, setSaveError] = useState(null);
   const {
     scheduleSave,
@@ -44,12 +61,13 @@ export function useCaptureDraft({ onSaved }) {
     // Queued first, so that no earlier draft is written after the note.
     flush();
     try {
-      const note = await database.write((transaction) =>
-        saveDraftAsNote(transaction, draft),
+      const itemFields = dateOffer.isAccepted ? dateOffer.itemFields : null;
+      const saved = await database.write((transaction) =>
+        saveCapture(transaction, draft, itemFields),
       );
       removeSavedText(draft.body);
       setSaveError(null);
-      onSaved(note);
+      onSaved(saved);
     } catch (error) {
       setSaveError(error);
     }
@@ -65,6 +83,7 @@ export function useCaptureDraft({ onSaved }) {
     body,
     changeBody,
     saveNote,
+    dateOffer,
     isDictated: source === "dictated",
     canSave: !isBlank(body) && !lengthError,
     errorMessage: describeDraftError(lengthError, saveError ?? draftError),

@@ -1,5 +1,6 @@
-import { createItem } from "../database/itemRepository";
-import { deriveTitle, getItemError } from "../domain/item";
+import { detectDate } from "../domain/dateDetection";
+import { deriveTitle } from "../domain/item";
+import { useClockStore } from "../stores/clockStore";
 import { closeSheet } from "../stores/sheetStore";
 import { showToast } from "../utils/toast";
 import { useHaptics } from "./useHaptics";
@@ -7,23 +8,28 @@ import { useRetainedForm } from "./useRetainedForm";
 import { useSingleFlight } from "./useSingleFlight";
 import { useWrite } from "./useWrite";
 
-/** The form that makes an item of `kind` from `note`. */
-export function useNewItemForm(note, kind, getDefaultValues) {
+/**
+ * The form that makes an item of `kind` from `note`. Its first values come from
+ * `getDefaultValues(detection, now)`, given the date in the note, and `saveForm`
+ * stores them through `createItems(transaction, values)`.
+ */
+export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
   const runWrite = useWrite();
   const playHaptic = useHaptics();
+  const { now, locale } = useClockStore();
   const { values, updateValues, clearEdits } = useRetainedForm(
     `${kind}-${note.id}`,
     () => ({
       kind,
       noteId: note.id,
       title: deriveTitle(note.body),
-      ...getDefaultValues(),
+      ...getDefaultValues(detectDate(note.body, now, locale), now),
     }),
   );
 
-  const saveItem = useSingleFlight(async () => {
+  const saveForm = useSingleFlight(async () => {
     const { isSaved } = await runWrite((transaction) =>
-      createItem(transaction, values),
+      createItems(transaction, values),
     );
     if (!isSaved) return;
     clearEdits();
@@ -32,5 +38,5 @@ export function useNewItemForm(note, kind, getDefaultValues) {
     showToast("Added to your planner");
   });
 
-  return { values, updateValues, saveItem, isValid: !getItemError(values) };
+  return { values, updateValues, saveForm };
 }

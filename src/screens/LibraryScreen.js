@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import QueryErrorBanner from "../components/common/QueryErrorBanner";
 import Screen from "../components/common/Screen";
 import ScreenList from "../components/common/ScreenList";
@@ -49,7 +50,7 @@ export default function LibraryScreen() {
         onEndReached={search.loadMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={
-          <>
+          <View testID={`results-for-${shownFilter?.query}`}>
             <SyncPausedLine />
             <LibraryToolbar
               isSearching={query !== ""}
@@ -58,7 +59,7 @@ export default function LibraryScreen() {
               onChangeSortOrder={setSortOrder}
             />
             <QueryErrorBanner queries={[search]} />
-          </>
+          </View>
         }
         ListEmptyComponent={
           shownFilter && (

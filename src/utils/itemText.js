@@ -1,6 +1,7 @@
-import { toDateKey } from "../domain/dates";
+import { parseDateKey, toDateKey } from "../domain/dates";
 import { isSnoozed } from "../domain/energyRule";
 import { toMidSentence } from "./dateFormat";
+import { formatCount } from "./formatCount";
 
 export const ENERGY_COST_LABELS = {
   low: "Low",
@@ -8,19 +9,50 @@ export const ENERGY_COST_LABELS = {
   high: "High",
 };
 
+const ORDINAL_SUFFIXES = {
+  1: "st",
+  2: "nd",
+  3: "rd",
+  21: "st",
+  22: "nd",
+  23: "rd",
+  31: "st",
+};
+
+/** "Every Monday", "Monthly on the 31st". */
+export function describeRecurrence({ frequency, anchorDate }, dateFormat) {
+  const anchor = parseDateKey(anchorDate);
+  if (frequency === "weekly")
+    return `Every ${dateFormat.formatWeekday(anchor)}`;
+  if (frequency === "monthly")
+    return `Monthly on the ${anchor.getDate()}${ORDINAL_SUFFIXES[anchor.getDate()] ?? "th"}`;
+  return frequency === "daily" ? "Every day" : "Every weekday";
+}
+
 function describeDueDate(task, today, dateFormat) {
   if (task.status === "done") return "Done";
   if (isSnoozed(task, today)) return "Snoozed";
+  // A missed occurrence is simply the current one, and is not shown as late.
+  const isCurrent = task.dueDate === null || task.dueDate <= today;
+  if (task.recurrence && isCurrent)
+    return describeRecurrence(task.recurrence, dateFormat);
   if (task.dueDate === null) return null;
   const dayText = dateFormat.formatDay(task.dueDate, today);
+  if (task.recurrence) return `${dayText}, repeats`;
   return task.dueDate < today ? `From ${toMidSentence(dayText)}` : dayText;
 }
 
-/** "Low · From Saturday". */
+function describeProgress(subtasks) {
+  if (subtasks.length === 0) return null;
+  return `${subtasks.filter((subtask) => subtask.isDone).length} of ${formatCount(subtasks.length, "step")}`;
+}
+
+/** "Low · From Saturday · 1 of 3 steps". */
 export function describeTask(task, today, dateFormat) {
   return [
     ENERGY_COST_LABELS[task.energyCost],
     describeDueDate(task, today, dateFormat),
+    describeProgress(task.subtasks),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -33,4 +65,11 @@ export function describeEvent({ start, end }, today, dateFormat) {
     ? dateFormat.formatTime(end)
     : dateFormat.formatDayAndTime(end, today);
   return `${dateFormat.formatDayAndTime(start, today)} – ${endText}`;
+}
+
+/** "a task for tomorrow", "an event Friday, 15:00". */
+export function describeNewItem(item, today, dateFormat) {
+  return item.kind === "task"
+    ? `a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
+    : `an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;
 }

@@ -48,7 +48,9 @@ function buildTodayRows(agenda, { expanded }) {
     ...(canReschedule
       ? [createRow("overdueOffer", { tasks: overdueTasks })]
       : []),
-    createLabelRow("today", "Today"),
+    visibleTasks.length > 0
+      ? createRow("todayLabel")
+      : createLabelRow("today", "Today"),
     ...createGroupRows(visibleTasks, createTodayTaskRow),
     ...buildHiddenRows(agenda, expanded.hidden),
   ];

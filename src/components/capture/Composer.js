@@ -1,19 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useCaptureDraft } from "../../hooks/useCaptureDraft";
+import { useCaptureRequests } from "../../hooks/useCaptureRequests";
 import { useDictation } from "../../hooks/useDictation";
 import { useHaptics } from "../../hooks/useHaptics";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
+import { useTheme } from "../../theme/useTheme";
 import { showToast } from "../../utils/toast";
-import CleanupChip from "../ai/CleanupChip";
-import { DRAFT_TARGET } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
 import Button from "../common/Button";
-import ChipRow from "../common/ChipRow";
 import FieldMessage from "../common/FieldMessage";
 import MakeTaskSheet from "../item/MakeTaskSheet";
 import { createStyles } from "./Composer.styles";
 import DictationNotice from "./DictationNotice";
+import DraftOffers from "./DraftOffers";
 import ListeningStatus from "./ListeningStatus";
 import LiveTranscript from "./LiveTranscript";
 import MicrophoneButton from "./MicrophoneButton";
@@ -25,19 +27,32 @@ export default function Composer() {
   const styles = useStyles(createStyles);
   const fieldHeight = useWindowDimensions().height * FIELD_HEIGHT_RATIO;
   const playHaptic = useHaptics();
+  const navigation = useNavigation();
+  const { shouldStack } = useTheme();
+  const inputRef = useRef(null);
   const dictation = useDictation();
   const { isListening } = dictation;
 
-  function confirmSave(note) {
+  useCaptureRequests({ inputRef, startRecording: dictation.startRecording });
+
+  function confirmSave({ note, item }) {
     playHaptic();
     dictation.clearOutcome();
-    showToast("Saved", {
-      label: "Make task",
-      onPress: () => openSheet(MakeTaskSheet, { note }),
-    });
+    if (item)
+      showToast("Saved, and added to your planner", {
+        label: "Edit",
+        onPress: () => navigation.navigate("Item", { itemId: item.id }),
+      });
+    else
+      showToast("Saved", {
+        label: "Make task",
+        onPress: () => openSheet(MakeTaskSheet, { note }),
+      });
   }
 
   const draft = useCaptureDraft({ onSaved: confirmSave });
+  // With large text the field has no room to spare, so the offers go below it.
+  const offers = !isListening && <DraftOffers draft={draft} />;
   return (
     <View style={styles.container}>
       <View style={styles.composer}>
@@ -49,6 +64,7 @@ export default function Composer() {
             />
           )}
           <AppTextInput
+            ref={inputRef}
             label="New note"
             placeholder="What’s on your mind?"
             variant="editor"
@@ -58,11 +74,7 @@ export default function Composer() {
             onChangeText={draft.changeBody}
             style={[styles.input, isListening && styles.hidden]}
           />
-          {!isListening && draft.isDictated && (
-            <ChipRow style={styles.offers}>
-              <CleanupChip text={draft.body} target={DRAFT_TARGET} />
-            </ChipRow>
-          )}
+          {!shouldStack && offers}
         </View>
         <View style={styles.controls}>
           {dictation.availability === "available" && (
@@ -85,6 +97,7 @@ export default function Composer() {
           )}
         </View>
       </View>
+      {shouldStack && offers}
       <FieldMessage message={draft.errorMessage} />
       <DictationNotice dictation={dictation} />
     </View>

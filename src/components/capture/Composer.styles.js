@@ -1,4 +1,4 @@
-export function createStyles({ space, radius, surface }) {
+export function createStyles({ space, radius, surface, shouldStack }) {
   return {
     container: { gap: space.md },
     composer: { ...surface, borderRadius: radius.composer },
@@ -16,7 +16,7 @@ export function createStyles({ space, radius, surface }) {
       paddingTop: space.xs,
     },
     hidden: { display: "none" },
-    offers: { flexWrap: "nowrap", paddingHorizontal: space.lg },
+    offers: { paddingHorizontal: shouldStack ? 0 : space.lg },
     listeningStatus: { flex: 1, marginLeft: space.sm },
     saveButton: { marginLeft: "auto" },
   };

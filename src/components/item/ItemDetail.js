@@ -12,6 +12,9 @@ import ScreenScrollView from "../common/ScreenScrollView";
 import CalendarWriteBanner from "./CalendarWriteBanner";
 import EventFields from "./EventFields";
 import { createStyles } from "./ItemDetail.styles";
+import RecurrenceField from "./RecurrenceField";
+import ReminderField from "./ReminderField";
+import SubtaskList from "./SubtaskList";
 import TaskFields from "./TaskFields";
 import TaskStatusActions from "./TaskStatusActions";
 import TitleEditorField from "./TitleEditorField";
@@ -31,11 +34,14 @@ export default function ItemDetail({ item, note, calendarWrite }) {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <TitleEditorField editor={titleEditor} />
         {isTask && <TaskStatusActions task={item} />}
+        {isTask && <SubtaskList task={item} />}
         {isTask ? (
           <TaskFields task={values} onChange={updateFields} />
         ) : (
           <EventFields event={values} onChange={updateFields} />
         )}
+        {isTask && <RecurrenceField task={item} onChange={updateFields} />}
+        <ReminderField item={item} onChange={updateFields} />
         {calendarWrite && <CalendarWriteBanner calendarWrite={calendarWrite} />}
         {note && (
           <Group>

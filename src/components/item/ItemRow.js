@@ -6,15 +6,21 @@ import { useTaskActions } from "../../hooks/useTaskActions";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { describeEvent, describeTask } from "../../utils/itemText";
-import AppText from "../common/AppText";
 import Checkbox from "../common/Checkbox";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
-import EnergyCostBadge from "./EnergyCostBadge";
+import ItemDescription from "./ItemDescription";
 import { createStyles } from "./ItemRow.styles";
 
 const SNOOZE_ACTIONS = [{ name: "snooze", label: "Snooze until tomorrow" }];
+
+/** The segments of the first subtask that `query` matches. */
+function findMatchingSubtask({ subtasks }, query) {
+  return subtasks
+    .map(({ title }) => highlightText(title, query))
+    .find((segments) => segments.some((segment) => segment.isMatch));
+}
 
 /**
  * A task with its checkbox, or an event. `query` highlights the title, and
@@ -31,6 +37,8 @@ function ItemRow({ item, query = "", onSnooze }) {
     onAccessibilityAction: onSnooze,
   };
   const isTask = item.kind === "task";
+  const matchingSubtask =
+    query === "" ? null : findMatchingSubtask(item, query);
   const isDone = item.status === "done";
   const description = (isTask ? describeTask : describeEvent)(
     item,
@@ -68,16 +76,10 @@ function ItemRow({ item, query = "", onSnooze }) {
           color={isDone ? "textSubtle" : "text"}
           style={isDone && styles.doneTitle}
         />
-        <View style={styles.details}>
-          {isTask && <EnergyCostBadge energyCost={item.energyCost} />}
-          <AppText
-            variant="caption"
-            color="textSubtle"
-            style={styles.description}
-          >
-            {description}
-          </AppText>
-        </View>
+        {matchingSubtask && (
+          <HighlightedText segments={matchingSubtask} variant="caption" />
+        )}
+        <ItemDescription item={item} description={description} />
       </Touchable>
     </View>
   );

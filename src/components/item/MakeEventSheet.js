@@ -1,22 +1,28 @@
-import { getDefaultTimeRange } from "../../domain/item";
+import { createItem } from "../../database/itemRepository";
+import { getDefaultTimeRange, getItemError } from "../../domain/item";
 import { useNewItemForm } from "../../hooks/useNewItemForm";
-import { useNow } from "../../stores/clockStore";
 import Button from "../common/Button";
 import SheetContent from "../common/SheetContent";
 import EventFields from "./EventFields";
 import TitleField from "./TitleField";
 
 export default function MakeEventSheet({ note }) {
-  const now = useNow();
-  const form = useNewItemForm(note, "event", () => getDefaultTimeRange(now));
+  const { values, updateValues, saveForm } = useNewItemForm(note, "event", {
+    getDefaultValues: (detection, now) => getDefaultTimeRange(now, detection),
+    createItems: createItem,
+  });
   return (
     <SheetContent title="Make an event">
       <TitleField
-        title={form.values.title}
-        onChange={(title) => form.updateValues({ title })}
+        title={values.title}
+        onChange={(title) => updateValues({ title })}
       />
-      <EventFields event={form.values} onChange={form.updateValues} />
-      <Button label="Save" isDisabled={!form.isValid} onPress={form.saveItem} />
+      <EventFields event={values} onChange={updateValues} />
+      <Button
+        label="Save"
+        isDisabled={Boolean(getItemError(values))}
+        onPress={saveForm}
+      />
     </SheetContent>
   );
 }

@@ -1,3 +1,4 @@
+import { applyDueDate } from "../../domain/recurrence";
 import { ENERGY_COST_LABELS } from "../../utils/itemText";
 import SegmentedControl from "../common/SegmentedControl";
 import DueDateField from "./DueDateField";
@@ -7,7 +8,7 @@ export default function TaskFields({ task, onChange }) {
     <>
       <DueDateField
         dueDate={task.dueDate}
-        onChange={(dueDate) => onChange({ dueDate })}
+        onChange={(dueDate) => onChange(applyDueDate(task, dueDate))}
       />
       <SegmentedControl
         label="Energy it takes"

@@ -1,4 +1,5 @@
 import { getTitleError } from "../../domain/item";
+import { toSingleLine } from "../../domain/text";
 import TextField from "../common/TextField";
 
 /** An item's title: one paragraph that wraps. */
@@ -11,7 +12,7 @@ export default function TitleField({ title, onChange, ...props }) {
       scrollEnabled={false}
       value={title}
       error={getTitleError(title)}
-      onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, " "))}
+      onChangeText={(text) => onChange(toSingleLine(text))}
       {...props}
     />
   );

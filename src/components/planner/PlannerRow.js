@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
+import Chip from "../common/Chip";
 import EmptyState from "../common/EmptyState";
 import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
@@ -17,6 +19,7 @@ import SnoozeSwipeRow from "./SnoozeSwipeRow";
 /** Renders one row of `buildPlannerRows`. */
 export default function PlannerRow({ row, onToggleSection }) {
   const styles = useStyles(createStyles);
+  const navigation = useNavigation();
   const wrapInGroup = (content) => (
     <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
       {content}
@@ -26,6 +29,16 @@ export default function PlannerRow({ row, onToggleSection }) {
   switch (row.type) {
     case "label":
       return <SectionLabel title={row.title} />;
+    case "todayLabel":
+      return (
+        <SectionLabel title="Today">
+          <Chip
+            label="Just one thing"
+            icon="target"
+            onPress={() => navigation.navigate("Focus")}
+          />
+        </SectionLabel>
+      );
     case "day":
       return (
         <AppText

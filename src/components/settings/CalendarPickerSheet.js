@@ -2,8 +2,7 @@ import { useSettingsStore } from "../../stores/settingsStore";
 import { withSheetClosed } from "../../stores/sheetStore";
 import AppText from "../common/AppText";
 import Group from "../common/Group";
-import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
+import RadioRow from "../common/RadioRow";
 import SheetContent from "../common/SheetContent";
 
 export default function CalendarPickerSheet({ calendars, onSelect }) {
@@ -19,17 +18,16 @@ export default function CalendarPickerSheet({ calendars, onSelect }) {
       )}
       <Group role="radiogroup" aria-label="Calendars">
         {calendars.map((calendar) => (
-          <ListRow
+          <RadioRow
             key={calendar.id}
-            role="radio"
-            aria-checked={calendar.id === calendarId}
+            isSelected={calendar.id === calendarId}
             title={calendar.title}
             subtitle={
               calendar.isWritable
                 ? calendar.accountName
                 : `${calendar.accountName} · Read-only`
             }
-            accessory={calendar.id === calendarId && <Icon name="check" />}
+
             onPress={withSheetClosed(() => onSelect(calendar))}
           />
         ))}

@@ -51,6 +51,7 @@ describe("searchNotes", () => {
         tags: ["home"],
         snippet: [{ text: "Water ferns", isMatch: false }],
         itemKind: "task",
+        isConflictCopy: false,
       },
     ]);
   });

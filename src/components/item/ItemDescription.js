@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "../common/AppText";
+import EnergyCostBadge from "./EnergyCostBadge";
+import { createStyles } from "./ItemRow.styles";
+
+/** An item's line of details, after a task's cost bars. */
+export default function ItemDescription({ item, description }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.details}>
+      {item.kind === "task" && <EnergyCostBadge energyCost={item.energyCost} />}
+      <AppText variant="caption" color="textSubtle" style={styles.description}>
+        {description}
+      </AppText>
+    </View>
+  );
+}

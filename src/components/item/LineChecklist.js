@@ -1,0 +1,34 @@
+import { MAX_SUBTASK_COUNT } from "../../domain/item";
+import CheckboxRow from "../common/CheckboxRow";
+import FieldMessage from "../common/FieldMessage";
+import Group from "../common/Group";
+
+/** Reviews which of a note's `lines` become subtasks or tasks. */
+export default function LineChecklist({ lines, selectedIndexes, onChange }) {
+  return (
+    <>
+      <Group>
+        {lines.slice(0, MAX_SUBTASK_COUNT).map((line, index) => (
+          <CheckboxRow
+            key={index}
+            label={line}
+            isChecked={selectedIndexes.includes(index)}
+            onChange={(isChecked) =>
+              onChange(
+                isChecked
+                  ? [...selectedIndexes, index]
+                  : selectedIndexes.filter((other) => other !== index),
+              )
+            }
+          />
+        ))}
+      </Group>
+      {lines.length > MAX_SUBTASK_COUNT && (
+        <FieldMessage
+          isError={false}
+          message={`These are the first ${MAX_SUBTASK_COUNT} of ${lines.length} lines. The rest stay in the note.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+import { addSubtask } from "../../database/subtaskRepository";
+import { isBlank } from "../../domain/text";
+import { useRetainedForm } from "../../hooks/useRetainedForm";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useWrite } from "../../hooks/useWrite";
+import { useStyles } from "../../theme/useStyles";
+import { useTheme } from "../../theme/useTheme";
+import AppTextInput from "../common/AppTextInput";
+import Icon from "../common/Icon";
+import { createStyles } from "./SubtaskRow.styles";
+
+/** Adds a subtask on Return, or when the field loses focus. */
+export default function NewSubtaskRow({ taskId }) {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const runWrite = useWrite();
+  const { values, updateValues } = useRetainedForm(`subtask-${taskId}`, () => ({
+    title: "",
+  }));
+
+  const submitSubtask = useSingleFlight(async () => {
+    const { title } = values;
+    if (isBlank(title)) return;
+    // Cleared first, so that the next step can be typed during the write.
+    updateValues({ title: "" });
+    const { isSaved } = await runWrite((transaction) =>
+      addSubtask(transaction, taskId, title),
+    );
+    if (!isSaved) updateValues({ title });
+  });
+
+  return (
+    <View style={styles.row}>
+      <Icon name="plus" size={22} color="accent" style={styles.addIcon} />
+      <View style={styles.field}>
+        <AppTextInput
+          label="Add a small step"
+          placeholder="Add a small step"
+          placeholderTextColor={colors.accent}
+          returnKeyType="next"
+          submitBehavior="submit"
+          value={values.title}
+          onChangeText={(title) => updateValues({ title })}
+          onSubmitEditing={submitSubtask}
+          onBlur={submitSubtask}
+          style={styles.input}
+        />
+      </View>
+    </View>
+  );
+}

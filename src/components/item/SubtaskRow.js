@@ -1,0 +1,76 @@
+import { useCallback } from "react";
+import { View } from "react-native";
+import { removeSubtask, updateSubtask } from "../../database/subtaskRepository";
+import { toSingleLine } from "../../domain/text";
+import { useHaptics } from "../../hooks/useHaptics";
+import { useTextEditor } from "../../hooks/useTextEditor";
+import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+import { useWrite } from "../../hooks/useWrite";
+import { useStyles } from "../../theme/useStyles";
+import AppTextInput from "../common/AppTextInput";
+import Checkbox from "../common/Checkbox";
+import FieldMessage from "../common/FieldMessage";
+import IconButton from "../common/IconButton";
+import { createStyles } from "./SubtaskRow.styles";
+
+export default function SubtaskRow({ taskId, subtask, isNext }) {
+  const styles = useStyles(createStyles);
+  const runWrite = useWrite();
+  const runUndoableWrite = useUndoableWrite();
+  const playHaptic = useHaptics();
+  const editor = useTextEditor(
+    subtask.title,
+    useCallback(
+      (transaction, title) =>
+        updateSubtask(transaction, taskId, subtask.id, { title }),
+      [taskId, subtask.id],
+    ),
+  );
+
+  function setDone(isDone) {
+    playHaptic();
+    runWrite((transaction) =>
+      updateSubtask(transaction, taskId, subtask.id, { isDone }),
+    );
+  }
+
+  function deleteSubtask() {
+    editor.flush();
+    runUndoableWrite({
+      message: "Step removed",
+      write: (transaction) => removeSubtask(transaction, taskId, subtask.id),
+      undo: (transaction, undoRemoval) => undoRemoval(transaction),
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        label={subtask.title}
+        isChecked={subtask.isDone}
+        onChange={setDone}
+      />
+      <View style={styles.field}>
+        <AppTextInput
+          label={`Step: ${subtask.title}`}
+          placeholder={subtask.title}
+          variant={isNext ? "bodyStrong" : "body"}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
+          value={editor.text}
+          onChangeText={(text) => editor.changeText(toSingleLine(text))}
+          onBlur={editor.flush}
+          style={[styles.input, subtask.isDone && styles.done]}
+        />
+        <FieldMessage message={editor.errorMessage} />
+      </View>
+      <IconButton
+        label={`Remove step ${subtask.title}`}
+        icon="x"
+        variant="plain"
+        onPress={deleteSubtask}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+export function createStyles({ colors, space }) {
+  return {
+    row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+    field: { flex: 1 },
+    input: { minHeight: 52, paddingHorizontal: 0, paddingVertical: 14 },
+    done: { color: colors.textSubtle, textDecorationLine: "line-through" },
+    addIcon: { marginLeft: 18, marginRight: 14 },
+  };
+}

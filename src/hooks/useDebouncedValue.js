@@ -1,0 +1,11 @@
+import { useEffect, useState } from "react";
+
+/** `value`, once it has stayed the same for `delayMs`. It is undefined before that. */
+export function useDebouncedValue(value, delayMs) {
+  const [settledValue, setSettledValue] = useState(undefined);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return settledValue;
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import Button from "../components/common/Button";
+import EmptyState from "../components/common/EmptyState";
+import QueryErrorBanner from "../components/common/QueryErrorBanner";
+import Screen from "../components/common/Screen";
+import ScreenScrollView from "../components/common/ScreenScrollView";
+import FocusedTask from "../components/planner/FocusedTask";
+import { listUnfinishedTasks } from "../database/plannerRepository";
+import { applyEnergyRule } from "../domain/energyRule";
+import { useQuery } from "../hooks/useQuery";
+import { useToday } from "../stores/clockStore";
+import { useSettingsStore } from "../stores/settingsStore";
+
+const TABLES = ["items"];
+
+export default function FocusScreen({ navigation }) {
+  const query = useQuery(listUnfinishedTasks, TABLES);
+  const today = useToday();
+  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
+  const [skippedIds, setSkippedIds] = useState([]);
+  const tasks = query.data ?? [];
+  const remainingTasks = tasks.filter((task) => !skippedIds.includes(task.id));
+  const [focusedTask] = applyEnergyRule(
+    remainingTasks,
+    energyLevel,
+    today,
+  ).visibleTasks;
+  const hasSkippedTasks = remainingTasks.length < tasks.length;
+
+  return (
+    <Screen title="Just one thing">
+      <ScreenScrollView>
+        <QueryErrorBanner queries={[query]} />
+        {focusedTask && (
+          <FocusedTask
+            task={focusedTask}
+            onSkip={() => setSkippedIds([...skippedIds, focusedTask.id])}
+          />
+        )}
+        {query.data && !focusedTask && (
+          <EmptyState
+            title={
+              hasSkippedTasks
+                ? "None of those, then."
+                : "That’s enough for now."
+            }
+            message={
+              hasSkippedTasks
+                ? "That’s fine. They will keep."
+                : "Nothing else fits your energy right now."
+            }
+          >
+            <Button
+              label="Back to Planner"
+              onPress={() => navigation.goBack()}
+            />
+            {hasSkippedTasks && (
+              <Button
+                label="Look again"
+                variant="secondary"
+                onPress={() => setSkippedIds([])}
+              />
+            )}
+          </EmptyState>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

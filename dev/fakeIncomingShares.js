@@ -14,7 +14,7 @@ export function createFakeIncomingShares() {
 
   return {
     unacknowledgedShares,
-    subscribe(listener) {
+    subscribeToRequests(listener) {
       requestListener = listener;
       for (const request of queuedRequests.splice(0)) listener(request);
       return () => {

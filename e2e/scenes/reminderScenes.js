@@ -19,8 +19,8 @@ function createReminderScene(name, itemName, { prepare, fakeStates } = {}) {
       await addReminder(page, itemName);
       await prepare?.(page);
       await page
-        .getByRole("button", { name: "Delete", exact: true })
-        .scrollIntoViewIfNeeded();
+        .getByRole("button", { name: /^Reminder,/ })
+        .evaluate((row) => row.scrollIntoView());
     },
   };
 }
@@ -34,4 +34,12 @@ export const REMINDER_SCENES = [
     fakeStates: { notifications: "denied" },
     prepare: (page) => tapButton(page, /^Reminder,/),
   }),
+  {
+    name: "capture-from-link",
+    fakeStates: {
+      link: "lowtide://capture?text=Tide%20tables%0Ahttps://example.com",
+    },
+    prepare: (page) =>
+      page.getByLabel("New note").filter({ hasText: "Tide tables" }).waitFor(),
+  },
 ];

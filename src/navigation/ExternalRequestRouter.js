@@ -57,7 +57,8 @@ export default function ExternalRequestRouter() {
   const handleTap = useEffectEvent((itemId) => openRecord("item", itemId));
 
   useEffect(
-    () => incomingShares.subscribe((request) => handleRequest(request)),
+    () =>
+      incomingShares.subscribeToRequests((request) => handleRequest(request)),
     [incomingShares],
   );
   useEffect(

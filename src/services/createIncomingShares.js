@@ -6,8 +6,8 @@ const QUICK_ACTIONS = [
 const TEXT_SHARE_TYPES = ["text", "url"];
 
 /**
- * Unifies expo-sharing, expo-quick-actions and expo-linking. `subscribe` passes
- * each request to its listener once, including the one that launched the app:
+ * Unifies expo-sharing, expo-quick-actions and expo-linking. The subscriber
+ * receives each request once, including the one that launched the app:
  * `{ type: "share", text, acknowledge }`, `{ type: "quickAction", actionId }` or
  * `{ type: "link", url }`. The system keeps a share until `acknowledge` is called.
  */
@@ -35,7 +35,7 @@ export function createIncomingShares({
     if (unacknowledgedText === text) unacknowledgedText = null;
   }
 
-  function subscribe(listener) {
+  function subscribeToRequests(listener) {
     function deliverShare() {
       const text = readSharedText();
       if (text === "" || text === unacknowledgedText) return;
@@ -79,5 +79,5 @@ export function createIncomingShares({
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }
 
-  return { subscribe };
+  return { subscribeToRequests };
 }

@@ -201,14 +201,16 @@ test("a time-zone change corrects a reminder scheduled in the previous zone", as
 });
 
 test("only the nearest 64 of 70 reminders are scheduled", async () => {
-  async function seed(transaction) {
+  async function seedTasks(transaction) {
     for (let dayOffset = 69; dayOffset >= 0; dayOffset -= 1)
       await seedTask({
         dueDate: addDaysToKey(TODAY, dayOffset),
         reminderTime: "15:00",
       })(transaction);
   }
-  const { listFireTimes } = await renderReminders(seed, { isPermitted: true });
+  const { listFireTimes } = await renderReminders(seedTasks, {
+    isPermitted: true,
+  });
   expect(await listFireTimes()).toEqual(
     Array.from({ length: 64 }, (_, index) => getInstant(11 + index, 15)),
   );

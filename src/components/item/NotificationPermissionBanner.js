@@ -19,7 +19,7 @@ export default function NotificationPermissionBanner({
     return (
       <Banner
         icon="bell-off"
-        message="Notifications are off for Lowtide. This reminder is saved, and will show once they’re on."
+        message="Notifications are off. Turn them on to get this reminder."
         action={{
           label: "Open settings",
           onPress: openSettings,

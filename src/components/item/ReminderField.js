@@ -85,16 +85,18 @@ export default function ReminderField({ item, onChange }) {
           aria-expanded={isExpanded}
           onPress={toggleOptions}
         />
+        {isExpanded && item.kind === "event" && (
+          <View style={styles.options}>
+            <ReminderLeadOptions
+              leadMinutes={item.reminderLeadMinutes}
+              onChange={(reminderLeadMinutes) =>
+                changeAndClosePicker({ reminderLeadMinutes })
+              }
+            />
+          </View>
+        )}
         {isExpanded && (
           <View style={styles.options}>
-            {item.kind === "event" && (
-              <ReminderLeadOptions
-                leadMinutes={item.reminderLeadMinutes}
-                onChange={(reminderLeadMinutes) =>
-                  changeAndClosePicker({ reminderLeadMinutes })
-                }
-              />
-            )}
             <ChipRow>
               <Chip
                 label="Change time"

@@ -1,6 +1,10 @@
 export function createStyles({ space }) {
   return {
     container: { gap: space.sm },
-    options: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+    options: {
+      gap: space.sm,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.md,
+    },
   };
 }

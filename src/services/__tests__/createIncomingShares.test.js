@@ -28,15 +28,15 @@ function subscribeWithStubs({ payloads = [], url = null, initial } = {}) {
     },
     appState: { addEventListener },
   });
-  const subscribe = () =>
-    incomingShares.subscribe((request) => requests.push(request));
-  const unsubscribe = subscribe();
+  const startSubscription = () =>
+    incomingShares.subscribeToRequests((request) => requests.push(request));
+  const unsubscribe = startSubscription();
 
-  function resubscribe() {
+  function renewSubscription() {
     unsubscribe();
-    subscribe();
+    startSubscription();
   }
-  return { system, listeners, requests, resubscribe };
+  return { system, listeners, requests, renewSubscription };
 }
 
 test.each([
@@ -44,8 +44,8 @@ test.each([
   ["quickAction", { initial: { id: "dictate" } }],
   ["share", { payloads: [createPayload("a")] }],
 ])("a launch %s is delivered once", (type, launchState) => {
-  const { requests, resubscribe } = subscribeWithStubs(launchState);
-  resubscribe();
+  const { requests, renewSubscription } = subscribeWithStubs(launchState);
+  renewSubscription();
   expect(requests).toMatchObject([{ type }]);
 });
 

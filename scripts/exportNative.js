@@ -1,4 +1,5 @@
 // Exports the iOS and Android bundles, and fails if either includes dev/.
+// Arguments are passed on to `expo export`.
 const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 const path = require("node:path");
@@ -17,6 +18,7 @@ function exportBundles() {
       "--source-maps",
       "--output-dir",
       outputDirectory,
+      ...process.argv.slice(2),
     ],
     { cwd: rootDirectory, stdio: "inherit" },
   );

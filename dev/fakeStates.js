@@ -4,7 +4,7 @@ import { create } from "zustand";
 // Each parameter's values, default first. The dev menu lists every row.
 export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
-  load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict"],
+  load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict", "extremes"],
   database: ["ok", "unopenable", "full"],
   speech: ["available", "denied", "unsupported", "interrupted"],
   ai: ["available", "unavailable", "slow", "failing"],

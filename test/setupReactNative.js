@@ -7,6 +7,17 @@ setUpTests();
 // A sheet's closing animation takes most of the default timeout of 1 second.
 configure({ asyncUtilTimeout: 5000 });
 
+// Only the sync stores may use the network, and their tests run in Node.
+// test/setup.js fails a test that logs an error, even if the exception is caught.
+beforeEach(() => {
+  for (const name of ["fetch", "XMLHttpRequest", "WebSocket"]) {
+    global[name] = function refuseNetworkCall() {
+      console.error(`Unexpected network call through ${name}`);
+      throw new Error(`${name} is not available in tests`);
+    };
+  }
+});
+
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { advanceTime } from "./renderApp";
 
 const SHEET_TRANSITION_MS = 300;
@@ -12,7 +12,8 @@ export async function pressByRole(role, name) {
 
 export const pressButton = (name) => pressByRole("button", name);
 export const pressOption = (name) => pressByRole("radio", name);
-export const openTab = (name) => pressByRole("tab", name);
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+export const openTab = (name) => pressByRole(TAB_ROLE, name);
 
 /** Presses a button that closes the sheet, and waits until it has closed. */
 export async function submitSheet(name) {
@@ -37,7 +38,7 @@ export async function runAccessibilityAction(element, actionName) {
 }
 
 export async function setEnergyLevel(level) {
-  const getSlider = () => screen.getByRole("slider");
+  const getSlider = () => screen.getByRole("adjustable");
   while (getSlider().props["aria-valuenow"] !== level) {
     const isBelow = getSlider().props["aria-valuenow"] < level;
     await runAccessibilityAction(

@@ -5,6 +5,7 @@ import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";
 import { insertGridCanvas } from "./insertCanvases";
 import { insertDemoData } from "./insertDemoData";
+import { insertExtremeData } from "./insertExtremeData";
 import { insertGeneratedNotes } from "./insertGeneratedNotes";
 import { insertUndatedTasks } from "./insertPlannerLoad";
 
@@ -13,6 +14,7 @@ const LOADS = {
   tasks: (transaction) => insertUndatedTasks(transaction, 2004),
   smallCanvas: (transaction) => insertGridCanvas(transaction, 20),
   largeCanvas: (transaction) => insertGridCanvas(transaction, 500),
+  extremes: insertExtremeData,
   async conflict(transaction) {
     const note = await createNote(transaction, { body: "Pack socks" });
     await createNote(transaction, {

@@ -2,6 +2,7 @@ import { BACKUP_SCENES } from "./backupScenes";
 import { CANVAS_SCENES } from "./canvasScenes";
 import { CAPTURE_SCENES } from "./captureScenes";
 import { DICTATION_SCENES } from "./dictationScenes";
+import { EXTREME_SCENES } from "./extremeScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
 import { REMINDER_SCENES } from "./reminderScenes";
@@ -24,4 +25,5 @@ export const SCENES = [
   ...SETTINGS_SCENES,
   ...SYNC_SCENES,
   ...BACKUP_SCENES,
+  ...EXTREME_SCENES,
 ];

@@ -3,6 +3,7 @@ import {
   scrollUntilVisible,
   setEnergyLevel,
   tapButton,
+  tapControl,
 } from "./steps";
 
 function createPlannerScene(name, prepare, fakeStates) {
@@ -43,7 +44,7 @@ export const PLANNER_SCENES = [
   createPlannerScene("planner-all-hidden", async (page) => {
     await setEnergyLevel(page, 1);
     for (const name of ["Water the tomatoes", "Buy stamps", "Book a haircut"]) {
-      await page.getByRole("checkbox", { name }).tap();
+      await tapControl(page, "checkbox", name);
     }
   }),
   createPlannerScene("planner-later-and-done", async (page) => {

@@ -1,6 +1,10 @@
 // Steps that the scenes and the specs share.
 
 const SHEET_POLL_INTERVAL_MS = 40;
+// The app ignores a second tap at the same position within this time.
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+let lastTapTime = 0;
 
 /** Waits until an opening sheet has stopped sliding, so that a tap cannot miss. */
 async function waitForSheetPosition(page) {
@@ -26,14 +30,18 @@ export async function tapControl(page, role, name) {
     .last();
   await control.waitFor();
   await waitForSheetPosition(page);
+  await page.waitForTimeout(
+    Math.max(0, lastTapTime + DOUBLE_TAP_INTERVAL_MS - Date.now()),
+  );
   await control.tap();
+  lastTapTime = Date.now();
 }
 
 export const tapButton = (page, name) => tapControl(page, "button", name);
 export const tapOption = (page, name) => tapControl(page, "radio", name);
 
 export function openTab(page, name) {
-  return page.getByRole("tab", { name }).tap();
+  return tapControl(page, "tab", name);
 }
 
 export function fillField(page, name, text) {
@@ -64,6 +72,7 @@ export async function openNote(page, text) {
   await searchLibrary(page, text);
   await page.getByText(/^\d+ notes?$/).waitFor();
   await page.getByRole("button", { name: text }).first().tap();
+  lastTapTime = Date.now();
   await page.getByLabel("Note text").waitFor();
 }
 

@@ -1,4 +1,4 @@
-import { areRecordsEqual } from "../domain/sync/mergeRecords";
+import { isEqualData } from "../utils/isEqualData";
 import { RECORD_FORMAT } from "../domain/sync/recordSchema";
 import { mergeIncomingRecord } from "./mergeIncomingRecord";
 import {
@@ -133,7 +133,7 @@ export async function applyDownload(transaction, file, record) {
 
 /** Records that `file` holds `record`, which stays pending if it was edited meanwhile. */
 export async function applyUpload(transaction, file, record) {
-  const isCurrent = areRecordsEqual(
+  const isCurrent = isEqualData(
     record,
     await getSyncRecord(transaction, record.type, record.id),
   );

@@ -1,4 +1,5 @@
-import { areRecordsEqual, mergeRecords } from "../domain/sync/mergeRecords";
+import { mergeRecords } from "../domain/sync/mergeRecords";
+import { isEqualData } from "../utils/isEqualData";
 import { getEntity } from "./entities";
 import {
   removeTombstone,
@@ -44,7 +45,7 @@ export async function mergeIncomingRecord(
 ) {
   const local = await getLocalVersion(transaction, incoming.type, incoming.id);
   const { record, conflictCopy } = mergeRecords(local.record, incoming);
-  const isCurrent = record === incoming || areRecordsEqual(record, incoming);
+  const isCurrent = record === incoming || isEqualData(record, incoming);
   const isInCloud = isFromCloud && isCurrent;
 
   if (record !== local.record) {

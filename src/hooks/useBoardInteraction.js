@@ -3,10 +3,10 @@ import { findLinkAt } from "../domain/canvas/boardLayout";
 import { findRectAt } from "../domain/canvas/rects";
 import { toBoardPoint } from "../domain/canvas/viewport";
 import { useTheme } from "../theme/useTheme";
+import { isDoubleTap } from "../utils/isDoubleTap";
 import { useHaptics } from "./useHaptics";
 
 const LINK_TAP_TOLERANCE = 22;
-const DOUBLE_TAP = { maxIntervalMs: 400, maxDistance: 40 };
 
 /** Turns the outcomes of the board's gestures into `actions`, on the JavaScript thread. */
 export function useBoardInteraction({
@@ -26,16 +26,10 @@ export function useBoardInteraction({
   const toBoardUnits = ({ x, y }) => ({ x: x / textScale, y: y / textScale });
 
   function tapEmptySpace(screenPoint, boardPoint) {
-    const previous = lastEmptyTap.current;
-    const isDoubleTap =
-      previous !== null &&
-      Date.now() - previous.time <= DOUBLE_TAP.maxIntervalMs &&
-      Math.hypot(screenPoint.x - previous.x, screenPoint.y - previous.y) <=
-        DOUBLE_TAP.maxDistance;
-    lastEmptyTap.current = isDoubleTap
-      ? null
-      : { ...screenPoint, time: Date.now() };
-    if (isDoubleTap) actions.addTextNode(toBoardUnits(boardPoint));
+    const tap = { ...screenPoint, time: Date.now() };
+    const isSecondTap = isDoubleTap(lastEmptyTap.current, tap);
+    lastEmptyTap.current = isSecondTap ? null : tap;
+    if (isSecondTap) actions.addTextNode(toBoardUnits(boardPoint));
     else onClearSelection();
   }
 

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../theme/useTheme";
 
@@ -5,8 +6,11 @@ import { useTheme } from "../theme/useTheme";
 export function useContentPadding() {
   const { space } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  return {
-    paddingHorizontal: space.screen,
-    paddingBottom: bottom + space.screen,
-  };
+  return useMemo(
+    () => ({
+      paddingHorizontal: space.screen,
+      paddingBottom: bottom + space.screen,
+    }),
+    [space, bottom],
+  );
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
+import { isEqualData } from "../utils/isEqualData";
 import { useAppStateChange } from "./useAppStateChange";
 
 /**
@@ -17,7 +18,10 @@ export function useDeviceQuery(query) {
       (data) => ({ data, error: null }),
       (error) => ({ data: undefined, error }),
     );
-    if (runId === latestRunId.current) setResult(nextResult);
+    if (runId !== latestRunId.current) return;
+    setResult((previous) =>
+      isEqualData(previous, nextResult) ? previous : nextResult,
+    );
   }, [query]);
 
   useFocusEffect(useCallback(() => void retry(), [retry]));

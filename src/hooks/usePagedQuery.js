@@ -15,14 +15,17 @@ export function usePagedQuery(queryPage, tables, refreshKey) {
   const [extension, setExtension] = useState(null);
 
   const queryLoadedRange = useCallback(
-    (transaction) => {
-      if (loadedRange.current.queryPage !== queryPage) {
+    async (transaction) => {
+      if (loadedRange.current.queryPage !== queryPage)
         loadedRange.current = { queryPage, limit: PAGE_SIZE };
-      }
-      return queryPage(transaction, {
-        cursor: null,
-        limit: loadedRange.current.limit,
-      });
+      const range = loadedRange.current;
+      return {
+        range,
+        page: await queryPage(transaction, {
+          cursor: null,
+          limit: range.limit,
+        }),
+      };
     },
     [queryPage],
   );
@@ -31,27 +34,31 @@ export function usePagedQuery(queryPage, tables, refreshKey) {
     error,
     retry,
   } = useQuery(queryLoadedRange, tables, refreshKey);
-  const page = extension && extension.base === base ? extension : base;
+  const page =
+    extension && extension.base === base ? extension.page : base?.page;
   const hasMore = Boolean(page) && page.nextCursor !== null;
 
-  async function loadMore() {
-    if (!hasMore) return;
-    loadedRange.current.limit = page.results.length + PAGE_SIZE;
+  // It continues the page on screen, which a newer `queryPage` may not have replaced yet.
+  const loadMore = useCallback(async () => {
+    if (!hasMore || base.range !== loadedRange.current) return;
+    const range = loadedRange.current;
+    range.limit = page.results.length + PAGE_SIZE;
     try {
-      const nextPage = await database.read((transaction) =>
-        queryPage(transaction, { cursor: page.nextCursor, limit: PAGE_SIZE }),
+      const { results, nextCursor } = await database.read((transaction) =>
+        range.queryPage(transaction, {
+          cursor: page.nextCursor,
+          limit: PAGE_SIZE,
+        }),
       );
       setExtension({
-        ...page,
-        ...nextPage,
         base,
-        results: [...page.results, ...nextPage.results],
+        page: { ...page, results: [...page.results, ...results], nextCursor },
       });
     } catch {
       // The reload covers the failed page, and reports the error if it recurs.
       retry();
     }
-  }
+  }, [database, base, page, hasMore, retry]);
 
   return { page, hasMore, loadMore, error, retry };
 }

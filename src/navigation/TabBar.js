@@ -1,43 +1,61 @@
-import { View } from "react-native";
+import { memo } from "react";
+import { Platform, View } from "react-native";
 import AppText from "../components/common/AppText";
 import Icon from "../components/common/Icon";
 import Touchable from "../components/common/Touchable";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./TabBar.styles";
 
+// VoiceOver has no trait for "tab", and would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
+const TabButton = memo(function TabButton({
+  name,
+  iconName,
+  isSelected,
+  navigate,
+}) {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={() => navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon
+          name={iconName}
+          size={19}
+          color={isSelected ? "onPrimary" : "textSubtle"}
+        />
+      </View>
+      <AppText
+        variant="tab"
+        color={isSelected ? "text" : "textSubtle"}
+        style={isSelected && styles.selectedLabel}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const isSelected = index === state.index;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-label={route.name}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
-                <Icon
-                  name={descriptors[route.key].options.iconName}
-                  size={19}
-                  color={isSelected ? "onPrimary" : "textSubtle"}
-                />
-              </View>
-              <AppText
-                variant="tab"
-                color={isSelected ? "text" : "textSubtle"}
-                style={isSelected && styles.selectedLabel}
-              >
-                {route.name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name}
+            iconName={descriptors[route.key].options.iconName}
+            isSelected={index === state.index}
+            navigate={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

@@ -4,6 +4,9 @@ import NativeDateTimePicker, {
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
+// The library otherwise gives the picker its natural width, which a narrow screen clips.
+const INLINE_STYLE = { alignSelf: "center", maxWidth: "100%" };
+
 function InlinePicker({ mode, value, label, isDark, accentColor, onChange }) {
   return (
     <NativeDateTimePicker
@@ -13,6 +16,7 @@ function InlinePicker({ mode, value, label, isDark, accentColor, onChange }) {
       accessibilityLabel={label}
       themeVariant={isDark ? "dark" : "light"}
       accentColor={accentColor}
+      style={INLINE_STYLE}
       onValueChange={(_event, date) => onChange(date)}
     />
   );

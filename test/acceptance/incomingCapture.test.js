@@ -7,7 +7,7 @@ import { createNote } from "../../src/database/noteRepository";
 import { MAX_BODY_LENGTH } from "../../src/domain/note";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
-import { openTab, pressButton, typeText } from "../userActions";
+import { openTab, pressButton, typeText, TAB_ROLE } from "../userActions";
 
 const TRANSITION_MS = 300;
 const RETRY_DELAY_MS = 5000;
@@ -155,5 +155,5 @@ test("an unknown link does nothing", async () => {
   const { emitRequest } = await renderCapture();
   await openTab("Library");
   await emitRequest("emitLink", "lowtide://settings");
-  expect(screen.getByRole("tab", { name: "Library" })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: "Library" })).toBeSelected();
 });

@@ -47,7 +47,7 @@ test("the energy level persists across a restart", async () => {
   await restartApp();
   await openTab("Planner");
 
-  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 1 });
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 1 });
 });
 
 test("Undo reopens a task that was marked done", async () => {

@@ -25,12 +25,14 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
           <IconButton
             label="Zoom out"
             icon="zoom-out"
+            isRepeatable
             variant="plain"
             onPress={() => boardRef.current.zoomBy(1 / ZOOM_STEP)}
           />
           <IconButton
             label="Zoom in"
             icon="zoom-in"
+            isRepeatable
             variant="plain"
             onPress={() => boardRef.current.zoomBy(ZOOM_STEP)}
           />
@@ -79,6 +81,7 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
         <IconButton
           label="Undo last change"
           icon="rotate-ccw"
+          isRepeatable
           variant="muted"
           isDisabled={!history.canUndo}
           onPress={history.undoLastEdit}

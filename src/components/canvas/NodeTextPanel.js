@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -46,7 +47,7 @@ export default function NodeTextPanel({
     if (await finishEditing()) onOpenMenu({ ...node, text: editor.text });
   }
 
-  useHardwareBack(!editor.errorMessage, finishEditing);
+  useHardwareBack(useIsFocused() && !editor.errorMessage, finishEditing);
 
   return (
     <View

@@ -32,6 +32,8 @@ export default function Composer() {
   const inputRef = useRef(null);
   const dictation = useDictation();
   const { isListening } = dictation;
+  // iOS recreates a hidden input, which would raise the keyboard after each dictation.
+  const hasListened = dictation.outcome !== null;
 
   useCaptureRequests({ inputRef, startRecording: dictation.startRecording });
 
@@ -68,7 +70,7 @@ export default function Composer() {
             label="New note"
             placeholder="What’s on your mind?"
             variant="editor"
-            autoFocus
+            autoFocus={!hasListened}
             multiline
             value={draft.body}
             onChangeText={draft.changeBody}

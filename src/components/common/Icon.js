@@ -1,8 +1,9 @@
 import Feather from "@expo/vector-icons/Feather";
+import { memo } from "react";
 import { useTheme } from "../../theme/useTheme";
 
 /** A decorative Feather icon. The enclosing control carries the label. */
-export default function Icon({ name, size = 20, color = "text", style }) {
+function Icon({ name, size = 20, color = "text", style }) {
   const { colors, iconScale } = useTheme();
   return (
     <Feather
@@ -14,3 +15,5 @@ export default function Icon({ name, size = 20, color = "text", style }) {
     />
   );
 }
+
+export default memo(Icon);

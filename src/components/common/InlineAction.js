@@ -7,7 +7,7 @@ import Touchable from "./Touchable";
 export default function InlineAction({ label, color, onPress }) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable onPress={() => onPress()} style={styles.target}>
+    <Touchable onPress={onPress} style={styles.target}>
       <AppText variant="button" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,22 +1,43 @@
 import { FlashList } from "@shopify/flash-list";
+import { memo, useCallback } from "react";
 import { useContentPadding } from "../../hooks/useContentPadding";
+import { isEqualData } from "../../utils/isEqualData";
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
 
 // Anchoring would leave a row that is inserted at the top above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
+// About one row beyond each edge. Every further row delays a change of content.
+const DRAW_DISTANCE = 100;
 
-/** A virtualized list of `rows`, each with a unique `key` and a `type`. */
+const ListRowContent = memo(
+  function ListRowContent({ row, renderRow }) {
+    return renderRow(row);
+  },
+  (previous, next) =>
+    previous.renderRow === next.renderRow &&
+    isEqualData(previous.row, next.row),
+);
+
+/**
+ * A virtualized list of `rows`: plain data, each with a unique `key` and a `type`.
+ * While `renderRow` keeps its identity, a row renders only when its data changes.
+ */
 export default function ScreenList({ rows, renderRow, ...props }) {
   const padding = useContentPadding();
+  const renderItem = useCallback(
+    ({ item }) => <ListRowContent row={item} renderRow={renderRow} />,
+    [renderRow],
+  );
   return (
     <FlashList
       testID="screen-list"
       data={rows}
-      renderItem={({ item: row }) => renderRow(row)}
+      renderItem={renderItem}
       keyExtractor={getRowKey}
       getItemType={getRowType}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={padding}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -24,7 +24,7 @@ export default function ToastMessage({ message, action, isError, onHide }) {
 
   return (
     <View style={[styles.container, { marginBottom }]}>
-      <View style={styles.toast}>
+      <View testID="toast" style={styles.toast}>
         <Icon
           name={isError ? "alert-circle" : "check"}
           color="onPrimary"

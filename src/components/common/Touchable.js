@@ -1,12 +1,37 @@
 import { Pressable } from "react-native";
+import { isDoubleTap } from "../../utils/isDoubleTap";
 
 const PRESSED_STYLE = { opacity: 0.6 };
 
-/** The base of every control: a button role and a pressed state. */
-export default function Touchable({ style, ...props }) {
+// Shared by all controls: a tap often moves another control under the finger,
+// such as the next task's circle, and a double tap must not act on that one too.
+let lastTap = null;
+
+/**
+ * The base of every control: a button role and a pressed state. The second tap
+ * of a double tap is ignored, unless the control `isRepeatable`.
+ */
+export default function Touchable({
+  style,
+  onPress,
+  isRepeatable = false,
+  ...props
+}) {
+  function handlePress(event) {
+    const tap = {
+      x: event?.nativeEvent.pageX,
+      y: event?.nativeEvent.pageY,
+      time: Date.now(),
+    };
+    if (!isRepeatable && isDoubleTap(lastTap, tap)) return;
+    lastTap = tap;
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
       {...props}
     />

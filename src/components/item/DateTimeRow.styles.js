@@ -1,7 +1,8 @@
 export function createStyles({ space }) {
   return {
-    container: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+    container: { paddingVertical: space.sm },
     row: {
+      paddingHorizontal: space.lg,
       flexDirection: "row",
       flexWrap: "wrap",
       alignItems: "center",

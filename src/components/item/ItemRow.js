@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
 import { useTaskActions } from "../../hooks/useTaskActions";
@@ -26,7 +25,7 @@ function findMatchingSubtask({ subtasks }, query) {
  * A task with its checkbox, or an event. `query` highlights the title, and
  * `onSnooze` adds a screen-reader action.
  */
-function ItemRow({ item, query = "", onSnooze }) {
+export default function ItemRow({ item, query = "", onSnooze }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const today = useToday();
@@ -84,5 +83,3 @@ function ItemRow({ item, query = "", onSnooze }) {
     </View>
   );
 }
-
-export default memo(ItemRow);

@@ -96,8 +96,8 @@ export default function ReminderField({ item, onChange }) {
           </View>
         )}
         {isExpanded && (
-          <View style={styles.options}>
-            <ChipRow>
+          <View style={styles.expansion}>
+            <ChipRow style={styles.expansionChips}>
               <Chip
                 label="Change time"
                 icon="clock"

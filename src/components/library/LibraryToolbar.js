@@ -1,31 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import { useAi } from "../../hooks/useAi";
+import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AskField from "../ai/AskField";
 import Button from "../common/Button";
 import Chip from "../common/Chip";
+import EditTagSheet from "./EditTagSheet";
 import { createStyles } from "./LibraryToolbar.styles";
+import SyncPausedLine from "./SyncPausedLine";
 
 const SORT_OPTIONS = {
   newest: { label: "Newest first", icon: "arrow-down", opposite: "oldest" },
   oldest: { label: "Oldest first", icon: "arrow-up", opposite: "newest" },
 };
 
-/** During a search only the sort order stays, to leave room for the results. */
-export default function LibraryToolbar({
-  isSearching,
-  onEditTag,
-  sortOrder,
-  onChangeSortOrder,
-}) {
+/** During a search most tools are hidden, to leave room for the results. */
+function LibraryToolbar({ isSearching, tag, sortOrder, onChangeFilter }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { isEnabled: isAiEnabled } = useAi();
   const { label, icon, opposite } = SORT_OPTIONS[sortOrder];
+  const editTag = () =>
+    openSheet(EditTagSheet, {
+      tag,
+      onReplaced: (replacement) => onChangeFilter({ tag: replacement }),
+    });
 
   return (
     <View style={styles.container}>
+      <SyncPausedLine />
       {!isSearching && (
         <View style={styles.tools}>
           {isAiEnabled && (
@@ -45,15 +50,15 @@ export default function LibraryToolbar({
         </View>
       )}
       <View style={styles.links}>
-        {onEditTag && (
+        {tag !== null && (
           <Button
             label="Edit tag"
             icon="edit-2"
             variant="subtleLink"
-            onPress={onEditTag}
+            onPress={editTag}
           />
         )}
-        {!isSearching && !onEditTag && (
+        {tag === null && !isSearching && (
           <Button
             label="Recently deleted"
             icon="trash-2"
@@ -66,10 +71,12 @@ export default function LibraryToolbar({
           icon={icon}
           variant="subtleLink"
           accessibilityHint="Reverses the order"
-          onPress={() => onChangeSortOrder(opposite)}
+          onPress={() => onChangeFilter({ sortOrder: opposite })}
           style={styles.sortButton}
         />
       </View>
     </View>
   );
 }
+
+export default memo(LibraryToolbar);

@@ -5,7 +5,7 @@ import Chip from "../common/Chip";
 import { createStyles } from "./TagFilter.styles";
 
 /** `selectedTag` is null for "All". Pressing the selected tag clears it. */
-function TagFilter({ tags, selectedTag, onSelect }) {
+function TagFilter({ tags, selectedTag, onChangeFilter }) {
   const styles = useStyles(createStyles);
   if (tags.length === 0) return null;
   return (
@@ -19,7 +19,9 @@ function TagFilter({ tags, selectedTag, onSelect }) {
         <Chip
           label={tag === null ? "All" : `#${tag}`}
           isSelected={tag === selectedTag}
-          onPress={() => onSelect(tag === selectedTag ? null : tag)}
+          onPress={() =>
+            onChangeFilter({ tag: tag === selectedTag ? null : tag })
+          }
         />
       )}
       keyboardShouldPersistTaps="handled"

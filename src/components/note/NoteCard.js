@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
+import { isEqualData } from "../../utils/isEqualData";
 import AppText from "../common/AppText";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
@@ -79,4 +80,8 @@ function NoteCard({ note, timeText, query = "", onPress }) {
   );
 }
 
-export default memo(NoteCard);
+export default memo(
+  NoteCard,
+  (previous, next) =>
+    previous.onPress === next.onPress && isEqualData(previous, next),
+);

@@ -67,7 +67,7 @@ export default function EnergySlider() {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={LABEL}
           aria-valuemin={MIN_ENERGY_LEVEL}
           aria-valuemax={MAX_ENERGY_LEVEL}

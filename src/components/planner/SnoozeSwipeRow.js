@@ -1,4 +1,4 @@
-import { memo, useEffect } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -18,9 +18,25 @@ import { createStyles } from "./SnoozeSwipeRow.styles";
 const ACTIVATION_DISTANCE = 12;
 const SNOOZE_DISTANCE = 88;
 
-/** A task in Today. Swiping it to either side snoozes it until tomorrow. */
-function SnoozeSwipeRow({ task }) {
+function SnoozeHint({ offset }) {
   const styles = useStyles(createStyles);
+  const hintStyle = useAnimatedStyle(() => ({
+    opacity: offset.get() === 0 ? 0 : 1,
+    justifyContent: offset.get() > 0 ? "flex-start" : "flex-end",
+  }));
+  return (
+    <Animated.View aria-hidden style={[styles.hint, hintStyle]}>
+      <Icon name="moon" size={17} color="accent" />
+      <AppText variant="captionStrong" color="accent">
+        Tomorrow
+      </AppText>
+    </Animated.View>
+  );
+}
+
+/** A task in Today. Swiping it to either side snoozes it until tomorrow. */
+export default function SnoozeSwipeRow({ task }) {
+  const [hasSwiped, setHasSwiped] = useState(false);
   const { motionDurationMs } = useTheme();
   const { snoozeUntilTomorrow } = useTaskActions();
   const offset = useSharedValue(0);
@@ -33,6 +49,7 @@ function SnoozeSwipeRow({ task }) {
 
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setHasSwiped, true))
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && Math.abs(translationX) >= SNOOZE_DISTANCE)
@@ -43,20 +60,11 @@ function SnoozeSwipeRow({ task }) {
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
-  const hintStyle = useAnimatedStyle(() => ({
-    opacity: offset.get() === 0 ? 0 : 1,
-    justifyContent: offset.get() > 0 ? "flex-start" : "flex-end",
-  }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View aria-hidden style={[styles.hint, hintStyle]}>
-          <Icon name="moon" size={17} color="accent" />
-          <AppText variant="captionStrong" color="accent">
-            Tomorrow
-          </AppText>
-        </Animated.View>
+        {hasSwiped && <SnoozeHint offset={offset} />}
         <Animated.View style={rowStyle}>
           <ItemRow item={task} onSnooze={snooze} />
         </Animated.View>
@@ -64,5 +72,3 @@ function SnoozeSwipeRow({ task }) {
     </GestureDetector>
   );
 }
-
-export default memo(SnoozeSwipeRow);

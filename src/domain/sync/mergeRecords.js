@@ -1,10 +1,6 @@
 import { deriveId } from "../deriveId";
 import { hasSeenBody } from "./bodyVersions";
 
-export function areRecordsEqual(first, second) {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
-
 /** A total order: `updatedAt`, then live over deleted, then the serialized text. */
 function isNewer(record, other) {
   if (record.updatedAt !== other.updatedAt)

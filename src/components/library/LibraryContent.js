@@ -1,0 +1,34 @@
+import { useLibrarySearch } from "../../hooks/useLibrarySearch";
+import QueryErrorBanner from "../common/QueryErrorBanner";
+import LibraryList from "./LibraryList";
+import SearchField from "./SearchField";
+import TagFilter from "./TagFilter";
+
+export default function LibraryContent() {
+  const { filter, tags, search, changeFilter, expandSection } =
+    useLibrarySearch();
+  return (
+    <>
+      <SearchField
+        value={filter.query}
+        onChange={(query) => changeFilter({ query })}
+        placeholder="Search everything"
+        hasScreenMargin
+      />
+      <TagFilter
+        tags={tags}
+        selectedTag={filter.tag}
+        onChangeFilter={changeFilter}
+      />
+      <QueryErrorBanner queries={[search]} />
+      {search.page && (
+        <LibraryList
+          page={search.page}
+          onLoadMore={search.loadMore}
+          onExpandSection={expandSection}
+          onChangeFilter={changeFilter}
+        />
+      )}
+    </>
+  );
+}

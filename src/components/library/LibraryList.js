@@ -1,0 +1,50 @@
+import { memo, useCallback } from "react";
+import { View } from "react-native";
+import { useScrollReset } from "../../hooks/useScrollReset";
+import { useDateFormat, useToday } from "../../stores/clockStore";
+import { buildLibraryRows } from "../../utils/libraryRows";
+import ScreenList from "../common/ScreenList";
+import LibraryEmptyState from "./LibraryEmptyState";
+import LibraryRow from "./LibraryRow";
+import LibraryToolbar from "./LibraryToolbar";
+
+/** Shows a `searchLibrary` page. A keystroke renders it only once its results have arrived. */
+function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
+  const { filter } = page;
+  const today = useToday();
+  const dateFormat = useDateFormat();
+  const rows = buildLibraryRows(page, { today, dateFormat });
+  const listRef = useScrollReset(filter);
+  const renderRow = useCallback(
+    (row) => <LibraryRow row={row} onExpandSection={onExpandSection} />,
+    [onExpandSection],
+  );
+
+  return (
+    <ScreenList
+      ref={listRef}
+      rows={rows}
+      renderRow={renderRow}
+      onEndReached={onLoadMore}
+      onEndReachedThreshold={0.5}
+      ListHeaderComponent={
+        <View testID={`results-for-${filter.query}`}>
+          <LibraryToolbar
+            isSearching={filter.query !== ""}
+            tag={filter.tag}
+            sortOrder={filter.sortOrder}
+            onChangeFilter={onChangeFilter}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <LibraryEmptyState
+          filter={filter}
+          onClearTag={() => onChangeFilter({ tag: null })}
+        />
+      }
+    />
+  );
+}
+
+export default memo(LibraryList);

@@ -2,7 +2,7 @@ import { getFakeState } from "./fakeStates";
 
 /** In-memory notifications that follow the `notifications` fake state. None is displayed. */
 export function createFakeNotificationScheduler() {
-  const notificationsByItemId = new Map();
+  const notificationsById = new Map();
   const queuedTaps = [];
   let tapListener = null;
   let hasAnsweredPrompt = false;
@@ -18,12 +18,12 @@ export function createFakeNotificationScheduler() {
     async requestPermission() {
       hasAnsweredPrompt = true;
     },
-    listNotifications: async () => [...notificationsByItemId.values()],
+    listNotifications: async () => [...notificationsById.values()],
     async scheduleNotification(notification) {
-      notificationsByItemId.set(notification.itemId, notification);
+      notificationsById.set(notification.id, notification);
     },
-    async cancelNotification(itemId) {
-      notificationsByItemId.delete(itemId);
+    async cancelNotification(id) {
+      notificationsById.delete(id);
     },
     subscribeToTaps(listener) {
       tapListener = listener;

@@ -1,17 +1,17 @@
-import { extractExcerpt } from "./datePhrases/excerpt";
+import { extractExcerpt, getSourceLine } from "./datePhrases/excerpt";
 import { isScheduledPhrase } from "./datePhrases/filter";
 import { normalizeText } from "./datePhrases/normalize";
 import { parsePhrases } from "./datePhrases/parse";
-import { resolvePhrase } from "./datePhrases/resolve";
+import {
+  findFirstRepeat,
+  findPhraseRepeat,
+  resolveRepeat,
+} from "./datePhrases/repeat";
+import { resolveEnd, resolvePhrase } from "./datePhrases/resolve";
+import { toDateKey } from "./dates";
 
-/**
- * Returns the first date in `text` that is not before `now` (a Date or
- * milliseconds) as { date: "YYYY-MM-DD", time: "HH:mm" | null }, or null.
- * `locale` selects the day-month order. See docs/date-detection.md.
- */
-export function detectDate(text, now, locale = "en-US") {
-  const reference = new Date(now);
-  const normalizedText = normalizeText(extractExcerpt(text), locale);
+/** Returns the first upcoming `{ date, time, end, phrase }` in `normalizedText`, or null. */
+function findFirstDate(normalizedText, reference) {
   const phrases = parsePhrases(normalizedText, reference).filter(
     isScheduledPhrase,
   );
@@ -27,8 +27,52 @@ export function detectDate(text, now, locale = "en-US") {
       phrase.hasTime || dayPhrases.length > 1
         ? phrase
         : sentencePhrases.find(({ hasTime }) => hasTime);
-    const detection = resolvePhrase(phrase, timePhrase, reference);
-    if (detection) return detection;
+    const start = resolvePhrase(phrase, timePhrase, reference);
+    if (start) return { ...start, end: resolveEnd(timePhrase, start), phrase };
   }
   return null;
+}
+
+/**
+ * Returns the first date in `text` that is not before `now` (a Date or
+ * milliseconds) as { date: "YYYY-MM-DD", time: "HH:mm" | null }, or null.
+ * `locale` selects the day-month order. See docs/date-detection.md.
+ */
+export function detectDate(text, now, locale = "en-US") {
+  const detection = detectDateRange(text, now, locale);
+  return detection && { date: detection.date, time: detection.time };
+}
+
+/** `detectDate`, with the stated `end` as { date, time }, or a null `end`. */
+export function detectDateRange(text, now, locale = "en-US") {
+  const normalizedText = normalizeText(extractExcerpt(text), locale);
+  const match = findFirstDate(normalizedText, new Date(now));
+  return match && { date: match.date, time: match.time, end: match.end };
+}
+
+/**
+ * `detectDateRange`, with the `line` of `text` that holds the date and a
+ * `recurrence` or null. For a repeat, `date` is the first occurrence and `time`
+ * is null. Returns null for a repeat that no recurrence can represent.
+ */
+export function detectSchedule(text, now, locale = "en-US") {
+  const normalizedText = normalizeText(extractExcerpt(text), locale);
+  const match = findFirstDate(normalizedText, new Date(now));
+  const repeat = match
+    ? findPhraseRepeat(match.phrase)
+    : findFirstRepeat(normalizedText);
+  if (!match && !repeat) return null;
+
+  const line = getSourceLine(text, (match?.phrase ?? repeat).lineIndex);
+  if (!repeat) {
+    const { date, time, end } = match;
+    return { date, time, end, recurrence: null, line };
+  }
+  // chrono-node reads "weekday" as the next one after today.
+  const hasStartDate = match !== null && !/weekday/i.test(match.phrase.text);
+  const series = resolveRepeat(
+    repeat,
+    hasStartDate ? match.date : toDateKey(now),
+  );
+  return series && { ...series, time: null, end: null, line };
 }

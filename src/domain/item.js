@@ -53,14 +53,20 @@ export function getItemError(item) {
   );
 }
 
-/** One hour from a `detectDate` result. Without a time: 9:00, or today's next full hour. */
+/**
+ * The range of a `detectDateRange` result, one hour long unless it has an `end`.
+ * Without a time it starts at 9:00, or at today's next full hour.
+ */
 export function getDefaultTimeRange(now, detection = null) {
   const nextHour = addHours(startOfHour(now), 1);
   const isLaterDay = detection !== null && detection.date > toDateKey(now);
   const time = detection?.time ?? (isLaterDay ? DEFAULT_EVENT_TIME : null);
   const start =
     time === null ? nextHour : parseISO(`${detection.date}T${time}`);
-  return { start: start.getTime(), end: addHours(start, 1).getTime() };
+  const end = detection?.end
+    ? parseISO(`${detection.end.date}T${detection.end.time}`)
+    : addHours(start, 1);
+  return { start: start.getTime(), end: end.getTime() };
 }
 
 /**

@@ -1,10 +1,14 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { parseISO } from "date-fns/parseISO";
 import { subDays } from "date-fns/subDays";
-import { toDateKey } from "./dates";
+import { addDaysToKey, toDateKey } from "./dates";
+import { findOccurrenceFrom } from "./recurrence";
 
 /** iOS keeps at most this many pending notifications. */
 export const MAX_REMINDER_COUNT = 64;
+
+/** Occurrences scheduled ahead for a recurring task, so that it reminds while the app is closed. */
+const SCHEDULED_OCCURRENCE_COUNT = 7;
 
 const DEFAULT_REMINDER_TIME = "09:00";
 const DEFAULT_LEAD_MINUTES = 30;
@@ -29,21 +33,46 @@ export function toLocalInstant(dateKey, time) {
   return parseISO(`${dateKey}T${time}`).getTime();
 }
 
-/** Returns when the reminder of `item` fires, or null without a reminder or a day. */
-export function getReminderInstant(item, today) {
-  if (!hasReminder(item)) return null;
+/** Returns the task's day. For a recurring task, returns its next days from `today`. */
+function listTaskDays(task, today) {
+  const { recurrence } = task;
+  const taskDay = getTaskDay(task, today);
+  if (taskDay === null) return [];
+  if (!recurrence) return [taskDay];
+  const days = [
+    taskDay >= today ? taskDay : findOccurrenceFrom(recurrence, today),
+  ];
+  while (days.length < SCHEDULED_OCCURRENCE_COUNT)
+    days.push(
+      findOccurrenceFrom(recurrence, addDaysToKey(days[days.length - 1], 1)),
+    );
+  return days;
+}
+
+/** Returns when the reminder of `item` fires, in ascending order. Instants can be in the past. */
+export function listReminderInstants(item, today) {
+  if (!hasReminder(item)) return [];
   if (item.kind === "event")
-    return item.start - item.reminderLeadMinutes * MINUTE_MS;
-  const day = getTaskDay(item, today);
-  return day === null ? null : toLocalInstant(day, item.reminderTime);
+    return [item.start - item.reminderLeadMinutes * MINUTE_MS];
+  return listTaskDays(item, today).map((day) =>
+    toLocalInstant(day, item.reminderTime),
+  );
+}
+
+/** Returns the next instant after `now`, else the elapsed one, or null without a reminder or a day. */
+export function getReminderInstant(item, now) {
+  const instants = listReminderInstants(item, toDateKey(now));
+  return instants.find((instant) => instant > now) ?? instants[0] ?? null;
 }
 
 /** Returns the nearest reminders after `now`, as `{ item, fireAt }`. */
 export function listUpcomingReminders(items, now) {
   const today = toDateKey(now);
   return items
-    .map((item) => ({ item, fireAt: getReminderInstant(item, today) }))
-    .filter(({ fireAt }) => fireAt !== null && fireAt > now)
+    .flatMap((item) =>
+      listReminderInstants(item, today).map((fireAt) => ({ item, fireAt })),
+    )
+    .filter(({ fireAt }) => fireAt > now)
     .sort((left, right) => left.fireAt - right.fireAt)
     .slice(0, MAX_REMINDER_COUNT);
 }

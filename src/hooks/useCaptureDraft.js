@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import { saveDraft, saveDraftAsNote } from "../database/draftRepository";
 import { createItem } from "../database/itemRepository";
-import { deriveTitle } from "../domain/item";
 import { MAX_BODY_LENGTH } from "../domain/note";
 import { getLengthError, isBlank } from "../domain/text";
 import { EMPTY_DRAFT, useDraftStore } from "../stores/draftStore";
@@ -26,11 +25,7 @@ async function saveCapture(transaction, draft, itemFields) {
   const note = await saveDraftAsNote(transaction, draft);
   const item =
     itemFields &&
-    (await createItem(transaction, {
-      ...itemFields,
-      noteId: note.id,
-      title: deriveTitle(note.body),
-    }));
+    (await createItem(transaction, { ...itemFields, noteId: note.id }));
   return { note, item };
 }
 
@@ -61,7 +56,7 @@ export function useCaptureDraft({ onSaved }) {
     // Queued first, so that no earlier draft is written after the note.
     flush();
     try {
-      const itemFields = dateOffer.isAccepted ? dateOffer.itemFields : null;
+      const itemFields = dateOffer.getAcceptedFields(draft.body);
       const saved = await database.write((transaction) =>
         saveCapture(transaction, draft, itemFields),
       );

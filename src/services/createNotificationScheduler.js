@@ -2,7 +2,7 @@ const CHANNEL_ID = "reminders";
 
 /**
  * Local notifications through `api` (expo-notifications). A notification is
- * `{ itemId, fireAt, title, body }`, and an item has at most one.
+ * `{ id, itemId, fireAt, title, body }`. A recurring task has several.
  */
 export function createNotificationScheduler({ api, platform }) {
   let lastTapKey = null;
@@ -52,23 +52,24 @@ export function createNotificationScheduler({ api, platform }) {
       const requests = await api.getAllScheduledNotificationsAsync();
       // A returned trigger's shape differs by platform, so `data` carries `fireAt`.
       return requests.map(({ identifier, content }) => ({
-        itemId: identifier,
+        id: identifier,
+        itemId: content.data?.itemId,
         fireAt: content.data?.fireAt,
         title: content.title,
         body: content.body ?? "",
       }));
     },
 
-    /** Replaces any pending notification with the same `itemId`. */
-    async scheduleNotification({ itemId, fireAt, title, body }) {
+    /** Replaces any pending notification with the same `id`. */
+    async scheduleNotification({ id, itemId, fireAt, title, body }) {
       await ensureChannel();
       await api.scheduleNotificationAsync({
-        identifier: itemId,
+        identifier: id,
         content: {
           title,
           ...(body && { body }),
           sound: true,
-          data: { fireAt },
+          data: { itemId, fireAt },
         },
         trigger: {
           type: api.SchedulableTriggerInputTypes.DATE,
@@ -78,8 +79,7 @@ export function createNotificationScheduler({ api, platform }) {
       });
     },
 
-    cancelNotification: (itemId) =>
-      api.cancelScheduledNotificationAsync(itemId),
+    cancelNotification: (id) => api.cancelScheduledNotificationAsync(id),
 
     /** Calls `listener(itemId)` once per tap, including the one that launched the app. */
     subscribeToTaps(listener) {
@@ -88,7 +88,7 @@ export function createNotificationScheduler({ api, platform }) {
         const tapKey = `${request.identifier} ${date}`;
         if (tapKey === lastTapKey) return;
         lastTapKey = tapKey;
-        listener(request.identifier);
+        listener(request.content.data.itemId);
       }
 
       const subscription =

@@ -1,18 +1,27 @@
 import { getItem } from "../database/itemRepository";
 import { listReminderItems } from "../database/reminderRepository";
 import { toDateKey } from "../domain/dates";
-import { getReminderInstant, listUpcomingReminders } from "../domain/reminders";
+import {
+  listReminderInstants,
+  listUpcomingReminders,
+} from "../domain/reminders";
 
 function createNotification({ item, fireAt }, dateFormat) {
   const body =
     item.kind === "event"
       ? dateFormat.formatDayAndTime(item.start, toDateKey(fireAt))
       : "";
-  return { itemId: item.id, fireAt, title: item.title, body };
+  return {
+    id: `${item.id}:${fireAt}`,
+    itemId: item.id,
+    fireAt,
+    title: item.title,
+    body,
+  };
 }
 
 function isSameNotification(left, right) {
-  return ["itemId", "fireAt", "title", "body"].every(
+  return ["id", "fireAt", "title", "body"].every(
     (field) => left[field] === right[field],
   );
 }
@@ -24,7 +33,8 @@ async function isAwaitingDelivery(database, { itemId, fireAt }, now) {
     getItem(transaction, itemId),
   );
   return (
-    Boolean(item) && getReminderInstant(item, toDateKey(fireAt)) === fireAt
+    Boolean(item) &&
+    listReminderInstants(item, toDateKey(fireAt)).includes(fireAt)
   );
 }
 
@@ -50,7 +60,7 @@ export async function reconcileReminders(
       isSameNotification(expected, pending),
     );
     if (!isExpected && !(await isAwaitingDelivery(database, pending, now)))
-      await scheduler.cancelNotification(pending.itemId);
+      await scheduler.cancelNotification(pending.id);
   }
 
   const missingNotifications = expectedNotifications.filter(

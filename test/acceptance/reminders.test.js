@@ -164,6 +164,40 @@ test.each([
   },
 );
 
+describe("a daily task that was not completed yesterday", () => {
+  const seedMissedTask = (reminderTime) =>
+    seedTask({
+      dueDate: "2027-01-10",
+      recurrence: { frequency: "daily", anchorDate: "2027-01-10" },
+      reminderTime,
+    });
+
+  test("has a reminder scheduled on each of the next seven days", async () => {
+    const { listFireTimes } = await renderReminders(seedMissedTask("15:00"), {
+      isPermitted: true,
+    });
+    expect(await listFireTimes()).toEqual(
+      [11, 12, 13, 14, 15, 16, 17].map((day) => getInstant(day, 15)),
+    );
+  });
+
+  test("shows its next reminder", async () => {
+    await renderItem(seedMissedTask("08:00"));
+    expect(screen.getByText(/^Tomorrow, 0?8:00/)).toBeOnTheScreen();
+  });
+
+  test("has only the next occurrence's reminders once it is done", async () => {
+    const { listFireTimes, writeItem } = await renderReminders(
+      seedMissedTask("15:00"),
+      { isPermitted: true },
+    );
+    await writeItem(completeTask);
+    expect(await listFireTimes()).toEqual(
+      [12, 13, 14, 15, 16, 17, 18].map((day) => getInstant(day, 15)),
+    );
+  });
+});
+
 test("an unchanged reminder is not scheduled again", async () => {
   const { scheduler } = await renderReminders(seedRemindedTask, {
     isPermitted: true,

@@ -64,7 +64,7 @@ export default function ReminderField({ item, onChange }) {
     );
   }
 
-  const fireAt = getReminderInstant(item, today);
+  const fireAt = getReminderInstant(item, now);
   const pickerInstant = fireAt ?? toLocalInstant(today, item.reminderTime);
   const timeText = formatTime(pickerInstant);
   return (

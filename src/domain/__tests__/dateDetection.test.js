@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { detectDate } from "../dateDetection";
+import { detectDate, detectDateRange, detectSchedule } from "../dateDetection";
 import { parseDateKey, toDateKey } from "../dates";
 
 // Monday 11 January 2027, 09:00 local time.
@@ -131,5 +131,73 @@ describe("detectDate", () => {
       }),
       { numRuns: 2000 },
     );
+  });
+});
+
+describe("detectDateRange", () => {
+  test.each([
+    ["meeting Thursday 10:00 to 12:30", "10:00", "2027-01-14", "12:30"],
+    ["meeting Thursday 10:00 to 1:30", "10:00", "2027-01-14", "13:30"],
+    ["meeting Thursday 2:00 to 4:30", "14:00", "2027-01-14", "16:30"],
+    ["class Thursday 2-4pm", "14:00", "2027-01-14", "16:00"],
+    ["class Thursday 10-2pm", "10:00", "2027-01-14", "14:00"],
+    ["Thursday workshop from 9am until 5", "09:00", "2027-01-14", "17:00"],
+    ["shift Thursday 10pm to 6am", "22:00", "2027-01-15", "06:00"],
+    ["trip Friday 6pm to Sunday 2pm", "18:00", "2027-01-17", "14:00"],
+  ])("reads the end of %j", (text, startTime, date, time) => {
+    expect(detectDateRange(text, NOW)).toMatchObject({
+      time: startTime,
+      end: { date, time },
+    });
+  });
+
+  test("has no end unless the text states one", () => {
+    expect(detectDateRange("dentist Friday at 3", NOW).end).toBeNull();
+  });
+});
+
+describe("detectSchedule", () => {
+  test.each([
+    ["take pills every day at 9", "daily", "2027-01-11"],
+    ["water the plants every day", "daily", "2027-01-11"],
+    ["stretch every day starting tomorrow", "daily", "2027-01-12"],
+    ["pack lunch every weekday", "weekdays", "2027-01-11"],
+    ["bins every Tuesday", "weekly", "2027-01-12"],
+    ["choir on Thursdays at 7", "weekly", "2027-01-14"],
+    ["check the meter every month", "monthly", "2027-01-11"],
+    ["rent on the 1st of every month", "monthly", "2027-02-01"],
+  ])("reads the repeat in %j", (text, frequency, date) => {
+    expect(detectSchedule(text, NOW)).toMatchObject({
+      date,
+      time: null,
+      recurrence: { frequency },
+    });
+  });
+
+  test.each([
+    "bins every other Tuesday",
+    "gym every Tuesday and Thursday",
+    "filter every 2 weeks from Friday",
+    "drops twice a day at 9",
+    "renew every year on 4 March",
+    "pills every day until Friday",
+    "club first Monday of every month",
+    "we walked every day",
+    "buy the daily paper",
+  ])("returns null for %j", (text) => {
+    expect(detectSchedule(text, NOW)).toBeNull();
+  });
+
+  test("ignores a repeat that is not part of the date phrase", () => {
+    expect(
+      detectSchedule("ask tomorrow about the pills I take every day", NOW),
+    ).toMatchObject({ date: "2027-01-12", recurrence: null });
+  });
+
+  test.each([
+    ["a short text", "walk\n\nvet at three pm\nheron"],
+    ["a long text", `walk\n${FILLER}\n${FILLER}\nvet at three pm\nheron`],
+  ])("returns the original line of the date in %s", (_description, text) => {
+    expect(detectSchedule(text, NOW).line).toBe("vet at three pm");
   });
 });

@@ -30,7 +30,7 @@ function isDurationOrPresent({ text, components }) {
 }
 
 /** "last Friday", "we met on Monday", "today was hard" */
-function isPast({ text, before, after }) {
+export function isPast({ text, before, after }) {
   if (/\b(?:last|past|ago|yesterday|earlier)\b/i.test(text)) return true;
   const clause = before.split(/,|\b(?:but|so|and)\b/i).pop();
   return (

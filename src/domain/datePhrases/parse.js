@@ -1,10 +1,12 @@
 import { casual } from "chrono-node/en";
 
-const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
+export const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 const DAY_OF_MONTH =
   /\b(?:(sun|mon|tue|wed|thu|fri|sat)(?:s|rs?|(?:s|nes|rs|ur)?day)?,? (?:the )?|the )(\d\d?)(?:st|nd|rd|th)\b(?! (?:of )?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:\b|uary|ruary|ch|il|e\b|y\b|ust|t\b|tember|ober|ember))/i;
 const SEARCH_MONTH_COUNT = 12;
-const SENTENCE_SEPARATOR = /[.!?;] |\n/;
+export const SENTENCE_SEPARATOR = /[.!?;] |\n/;
+// chrono-node merges phrases across a line break, but not across "|".
+const LINE_SEPARATOR = "\n|\n";
 
 /** A chrono-node parser for "the 21st" and "Friday 21st": the next such day. */
 const dayOfMonthParser = {
@@ -30,7 +32,7 @@ const dayOfMonthParser = {
 const parser = casual.clone();
 parser.parsers.push(dayOfMonthParser);
 
-function createPhrase({ text, index, start }, source) {
+function createPhrase({ text, index, start, end }, source) {
   const precedingSentences = source.slice(0, index).split(SENTENCE_SEPARATOR);
   return {
     text: text.trim(),
@@ -40,7 +42,9 @@ function createPhrase({ text, index, start }, source) {
       .split(SENTENCE_SEPARATOR)[0]
       .trim(),
     sentenceIndex: precedingSentences.length - 1,
+    lineIndex: source.slice(0, index + 1).split(LINE_SEPARATOR).length - 1,
     components: start,
+    endComponents: end,
     hasDay:
       start.isCertain("day") ||
       start.isCertain("weekday") ||
@@ -56,8 +60,7 @@ function createPhrase({ text, index, start }, source) {
  * phrase are the rest of its sentence.
  */
 export function parsePhrases(text, now) {
-  // chrono-node merges phrases across a line break, but not across "|".
-  const source = text.replace(/\n/g, "\n|\n");
+  const source = text.replace(/\n/g, LINE_SEPARATOR);
   return parser
     .parse(source, now, { forwardDate: true })
     .map((result) => createPhrase(result, source));

@@ -1,3 +1,5 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInDays } from "date-fns/differenceInDays";
 import { addDaysToKey, toDateKey } from "../dates";
 
 const LAST_AFTERNOON_HOUR = 7;
@@ -72,4 +74,30 @@ export function resolvePhrase(dayPhrase, timePhrase, now) {
       .flatMap((date) => times.map((time) => ({ date, time })))
       .find(isUpcoming) ?? null
   );
+}
+
+/**
+ * Returns the end that `timePhrase` states as the first matching { date, time }
+ * after the resolved `start`, or null if it states no end time.
+ */
+export function resolveEnd(timePhrase, start) {
+  if (start.time === null || !timePhrase.endComponents?.isCertain("hour"))
+    return null;
+  const { components, endComponents } = timePhrase;
+  const hour = endComponents.get("hour");
+  const isAmbiguous =
+    hour >= 1 && hour <= 12 && !endComponents.isCertain("meridiem");
+  const hours = isAmbiguous ? [hour % 12, (hour % 12) + 12] : [hour];
+  const times = hours.map((endHour) =>
+    formatTime(endHour, endComponents.get("minute")),
+  );
+  // chrono-node moves the end of "10:00 to 1:30" to the next day, so its day
+  // counts only for a range of 24 hours or more.
+  const range = [endComponents.date(), components.date()];
+  const dayOffset =
+    differenceInDays(...range) > 0 ? differenceInCalendarDays(...range) : 0;
+  return [dayOffset, dayOffset + 1]
+    .map((offset) => addDaysToKey(start.date, offset))
+    .flatMap((date) => times.map((time) => ({ date, time })))
+    .find(({ date, time }) => date > start.date || time > start.time);
 }

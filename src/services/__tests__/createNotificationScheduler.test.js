@@ -1,7 +1,18 @@
 import { createNotificationScheduler } from "../createNotificationScheduler";
 
-const NOTIFICATION = { itemId: "a", fireAt: 5000, title: "Call", body: "" };
-const RESPONSE = { notification: { date: 5000, request: { identifier: "a" } } };
+const NOTIFICATION = {
+  id: "a:5000",
+  itemId: "a",
+  fireAt: 5000,
+  title: "Call",
+  body: "",
+};
+const RESPONSE = {
+  notification: {
+    date: 5000,
+    request: { identifier: "a:5000", content: { data: { itemId: "a" } } },
+  },
+};
 
 // The stub has no push or badge function, so a call to one would throw.
 function createScheduler(overrides) {

@@ -1,0 +1,145 @@
+import { screen } from "@testing-library/react-native";
+import { createNote } from "../../src/database/noteRepository";
+import { listRows } from "../fixtures";
+import { advanceTime, renderApp } from "../renderApp";
+import {
+  openNote,
+  pressButton,
+  pressByRole,
+  submitSheet,
+  typeText,
+} from "../userActions";
+
+const MEETING_TEXT = "meeting Thursday 10:00 to 12:30";
+const MEETING_RANGE = {
+  start: new Date(2027, 0, 14, 10).getTime(),
+  end: new Date(2027, 0, 14, 12, 30).getTime(),
+};
+const WALK_TEXT = "Thoughts from the walk\nnice heron\ncall vet tomorrow";
+
+async function renderItems(seed) {
+  const { database } = await renderApp({ seed });
+  return {
+    listItems: () => listRows(database, "items"),
+    listNotes: () => listRows(database, "notes"),
+  };
+}
+
+async function renderNote(body) {
+  const app = await renderItems((transaction) =>
+    createNote(transaction, { body }),
+  );
+  await openNote(body.split(" ")[0]);
+  return app;
+}
+
+async function typeDraft(text) {
+  const app = await renderItems();
+  await typeText("New note", text);
+  await advanceTime(200);
+  return app;
+}
+
+test("two taps save the unchanged note with a low-cost dated task", async () => {
+  const { listItems, listNotes } = await typeDraft("call the dentist tomorrow");
+
+  await pressByRole("checkbox", "Also a task for tomorrow");
+  await pressButton("Save");
+
+  expect(await listNotes()).toMatchObject([
+    { body: "call the dentist tomorrow" },
+  ]);
+  expect(await listItems()).toMatchObject([
+    { dueDate: "2027-01-12", energyCost: "low" },
+  ]);
+});
+
+test("the offer is off until it is tapped", async () => {
+  const { listItems } = await typeDraft("call the dentist tomorrow");
+
+  await pressButton("Save");
+
+  expect(await listItems()).toEqual([]);
+});
+
+test("a time offers an event", async () => {
+  const { listItems } = await typeDraft("dentist tomorrow at 3");
+
+  await pressByRole("checkbox", "Also an event tomorrow, 15:00");
+  await pressButton("Save");
+
+  expect(await listItems()).toMatchObject([
+    { kind: "event", start: new Date(2027, 0, 12, 15).getTime() },
+  ]);
+});
+
+test("the next draft's offer starts off again", async () => {
+  await typeDraft("bins tomorrow");
+  await pressByRole("checkbox", /^Also/);
+  await pressButton("Save");
+
+  await typeText("New note", "post tomorrow");
+  await advanceTime(200);
+
+  expect(screen.getByRole("checkbox")).not.toBeChecked();
+});
+
+test("Make task starts from the note's date", async () => {
+  await renderNote("bins tomorrow");
+
+  await pressButton("Make task");
+
+  expect(screen.getByRole("radio", { name: "Tomorrow" })).toBeChecked();
+});
+
+test("the offered event has the stated end time", async () => {
+  const { listItems } = await typeDraft(MEETING_TEXT);
+
+  await pressByRole("checkbox", /^Also an event/);
+  await pressButton("Save");
+
+  expect(await listItems()).toMatchObject([MEETING_RANGE]);
+});
+
+test("Make event starts from the stated end time", async () => {
+  const { listItems } = await renderNote(MEETING_TEXT);
+
+  await pressButton("Make event");
+  await submitSheet("Save");
+
+  expect(await listItems()).toMatchObject([MEETING_RANGE]);
+});
+
+test("the offered item's title is the line that holds the date", async () => {
+  const { listItems } = await typeDraft(WALK_TEXT);
+
+  await pressByRole("checkbox", /^Also a task/);
+  await pressButton("Save");
+
+  expect(await listItems()).toMatchObject([{ title: "call vet tomorrow" }]);
+});
+
+test("Make task keeps the note's first line as the title", async () => {
+  await renderNote(WALK_TEXT);
+
+  await pressButton("Make task");
+
+  expect(screen.getByDisplayValue("Thoughts from the walk")).toBeOnTheScreen();
+});
+
+test("a repeat offers a recurring task, due on its first occurrence", async () => {
+  const { listItems } = await typeDraft("bins every Tuesday");
+
+  await pressByRole("checkbox", "Also a task, every Tuesday");
+  await pressButton("Save");
+
+  const [task] = await listItems();
+  expect(task).toMatchObject({ kind: "task", dueDate: "2027-01-12" });
+  expect(JSON.parse(task.recurrence).frequency).toBe("weekly");
+});
+
+test("an unsupported repeat makes no offer", async () => {
+  await typeDraft("bins every other Tuesday");
+
+  expect(screen.queryByRole("checkbox")).toBeNull();
+});

@@ -5,7 +5,7 @@ import { updateSettings } from "../src/database/settingsRepository";
 import { getCalendarFingerprint } from "../src/sync/calendarAccess";
 import { getFakeState } from "./fakeStates";
 
-export const FAKE_CALENDARS = [
+const FAKE_CALENDARS = [
   {
     id: "personal",
     title: "Personal",

@@ -5,6 +5,7 @@ import { create } from "zustand";
 export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
   load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict", "extremes"],
+  display: ["standard", "largeContrast", "lowStimulation"],
   database: ["ok", "unopenable", "full"],
   speech: ["available", "denied", "unsupported", "interrupted"],
   ai: ["available", "unavailable", "slow", "failing"],

@@ -1,7 +1,7 @@
 import { closeSheet, openTab, tapButton, tapControl } from "./scenes/steps";
 import { expect, openApp, test } from "./support";
 
-const SETTLE_MS = 600;
+const ANIMATION_WAIT_MS = 600;
 // An element that does not animate is seen at most before and after its change.
 const MAX_STILL_POSITION_COUNT = 2;
 
@@ -18,7 +18,7 @@ async function countPositions(page, selector, action) {
     return seenPositions;
   }, selector);
   await action();
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
   return positions.evaluate((seenPositions) => seenPositions.size);
 }
 

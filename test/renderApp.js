@@ -45,7 +45,7 @@ export async function setAppState(appState) {
 }
 
 /** Renders `App` with `services`, from the in-memory state of a new process. */
-export async function launchApp(services) {
+async function launchApp(services) {
   removeSheet();
   useFormStore.setState({}, true);
   render(<App services={services} />);

@@ -39,6 +39,8 @@ const methods = {
     await waitForFileHandles();
     const pool = await sqlite.installOpfsSAHPoolVfs();
     database = new pool.OpfsSAHPoolDb("/lowtide.db");
+    // Without shared memory, this is what lets the app use WAL as on a phone.
+    database.exec("PRAGMA locking_mode = EXCLUSIVE");
   },
   executeScript(sql) {
     database.exec(sql);

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { initializeDatabase } from "../../src/database/initializeDatabase";
 import { createNote } from "../../src/database/noteRepository";
+import { updateSettings } from "../../src/database/settingsRepository";
 import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";
 import { insertGridCanvas } from "./insertCanvases";
@@ -24,6 +25,12 @@ const LOADS = {
   },
 };
 
+const DISPLAY_SETTINGS = {
+  standard: {},
+  largeContrast: { textSize: "xlarge", highContrast: true },
+  lowStimulation: { lowStimulation: true },
+};
+
 /** Fills an empty database. `seed` is "none", "demo" or a note count. */
 export async function seedDatabase(connection, seed) {
   const database = await initializeDatabase(connection, {
@@ -35,6 +42,9 @@ export async function seedDatabase(connection, seed) {
     ),
   );
   if (existingRecord) return;
+  await database.write((transaction) =>
+    updateSettings(transaction, DISPLAY_SETTINGS[getFakeState("display")]),
+  );
   // Access can only be revoked from a calendar that was connected.
   const calendarState = getFakeState("calendar");
   if (

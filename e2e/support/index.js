@@ -1,4 +1,4 @@
-export { openApp, START_TIME } from "./openApp";
+export { openApp } from "./openApp";
 export { saveScreenshot } from "./saveScreenshot";
 export { expect, test } from "./test";
 export { dragTouch, getCenter, pinchTouch } from "./touch";

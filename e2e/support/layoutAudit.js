@@ -60,7 +60,8 @@ export function findClippedText() {
       return "cut off";
     if (!isSideScrolled && (box.left < -1 || box.right > innerWidth + 1))
       return "off screen";
-    return hasBrokenWord(textNode) ? "broken word" : null;
+    // An ellipsis splits the last word that it shortens.
+    return !isCut && hasBrokenWord(textNode) ? "broken word" : null;
   }
 
   const faults = [];

@@ -1,5 +1,5 @@
 // A Monday. Europe/London is at UTC in January.
-export const START_TIME = new Date("2027-01-11T09:41:00Z");
+const START_TIME = new Date("2027-01-11T09:41:00Z");
 
 /**
  * Opens the preview with the given values of dev/fakeStates.js. The clock

@@ -15,7 +15,7 @@ import {
   updateRecord,
 } from "./records";
 
-// Each edit resolves to `{ record, undo }`, where `undo(transaction)` reverses it.
+// Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
 
 const DEFAULT_VIEW = { x: 0, y: 0, width: 350, height: 500 };
 
@@ -27,7 +27,7 @@ async function updateUndoably(transaction, entity, id, changes) {
   return {
     record: await updateRecord(transaction, entity, id, changes),
     undo: (undoTransaction) =>
-      updateRecord(undoTransaction, entity, id, previousValues),
+      updateUndoably(undoTransaction, entity, id, previousValues),
   };
 }
 
@@ -108,6 +108,10 @@ export async function deleteNode(transaction, nodeId) {
     await insertRecord(undoTransaction, CANVAS_NODE, record);
     for (const link of links)
       await insertRecord(undoTransaction, CANVAS_LINK, link);
+    return {
+      record,
+      undo: (redoTransaction) => deleteNode(redoTransaction, nodeId),
+    };
   }
   return { record, undo: restoreNode };
 }
@@ -125,12 +129,11 @@ export async function linkNodes(
   );
   if (existingLink)
     return setLinkRelation(transaction, existingLink.id, relation);
-  const record = await insertRecord(transaction, CANVAS_LINK, {
-    canvasId,
-    fromNodeId,
-    toNodeId,
-    relation,
-  });
+  return insertLink(transaction, { canvasId, fromNodeId, toNodeId, relation });
+}
+
+async function insertLink(transaction, fields) {
+  const record = await insertRecord(transaction, CANVAS_LINK, fields);
   return {
     record,
     undo: (undoTransaction) => deleteLink(undoTransaction, record.id),
@@ -157,7 +160,6 @@ export async function deleteLink(transaction, linkId) {
   const record = await deleteRecord(transaction, CANVAS_LINK, linkId);
   return {
     record,
-    undo: (undoTransaction) =>
-      insertRecord(undoTransaction, CANVAS_LINK, record),
+    undo: (undoTransaction) => insertLink(undoTransaction, record),
   };
 }

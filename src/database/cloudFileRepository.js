@@ -44,8 +44,8 @@ export async function addListedFiles(transaction, files) {
   );
 }
 
-/** Forgets files that left the store. A record with no file left is uploaded again. */
-export async function forgetFiles(transaction, fileIds) {
+/** Drops the rows of files that left the store. A record with no file left is uploaded again. */
+export async function deleteFileRows(transaction, fileIds) {
   const files = await transaction.getAll(
     "DELETE FROM cloudFiles WHERE fileId IN (SELECT value FROM json_each(?)) RETURNING type, id, state",
     [JSON.stringify(fileIds)],
@@ -150,7 +150,13 @@ export async function getSyncSummary(transaction) {
        lastSyncedAt
      FROM syncProgress`,
   );
-  return { ...counts, unsyncedCount: await countUnsyncedRecords(transaction) };
+  const outgoingCount =
+    counts.unconfirmedCount + (await countUnsyncedRecords(transaction));
+  return {
+    ...counts,
+    outgoingCount,
+    remainingCount: outgoingCount + counts.unreadCount,
+  };
 }
 
 /**
@@ -158,8 +164,8 @@ export async function getSyncSummary(transaction) {
  * only then are their successors and conflict copies certain to be there.
  */
 export async function listRemovableFiles(transaction, limit) {
-  const { unsyncedCount, unconfirmedCount } = await getSyncSummary(transaction);
-  if (unsyncedCount + unconfirmedCount > 0) return [];
+  const { outgoingCount } = await getSyncSummary(transaction);
+  if (outgoingCount > 0) return [];
   return transaction.getAll(
     "SELECT fileId FROM cloudFiles WHERE state = 'superseded' LIMIT ?",
     [limit],

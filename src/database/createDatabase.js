@@ -44,6 +44,12 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
         markChanged: (table) => changedTables.add(table),
       }),
     );
+    // The write-ahead log still holds erased text. If emptying it fails, the
+    // commit stands, and later writes overwrite the log.
+    if (changedTables.has("erasures"))
+      await connection
+        .execAsync("PRAGMA wal_checkpoint(TRUNCATE)")
+        .catch(() => {});
     notifySubscribers(changedTables);
     return result;
   }
@@ -58,12 +64,6 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
       subscriptions.add(subscription);
       return () => subscriptions.delete(subscription);
     },
-
-    /** Moves the write-ahead log into the database file and empties the log. */
-    truncateLog: () =>
-      enqueueTask(() =>
-        connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"),
-      ),
   };
 }
 

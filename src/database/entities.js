@@ -1,4 +1,6 @@
 import { appendBodyVersion } from "../domain/sync/bodyVersions";
+import { TEXT_FIELDS } from "../domain/sync/mergeRecords";
+import { isEqualData } from "../utils/isEqualData";
 import {
   createFieldIndexer,
   updateItemIndex,
@@ -21,6 +23,18 @@ function getNoteAncestry({ writerId }, previous, { body, updatedAt }) {
   };
 }
 
+/** Returns a `getAncestry` that keeps `textUpdatedAt` at the last change of `textFields`. */
+function createTextTracker(textFields) {
+  return (_transaction, previous, record) => {
+    const isUnchanged =
+      previous &&
+      textFields.every((field) => isEqualData(previous[field], record[field]));
+    return {
+      textUpdatedAt: isUnchanged ? previous.textUpdatedAt : record.updatedAt,
+    };
+  };
+}
+
 export const NOTE = {
   type: "note",
   table: "notes",
@@ -34,6 +48,7 @@ export const NOTE = {
   ],
   jsonFields: ["tags", "bodyVersions"],
   getAncestry: getNoteAncestry,
+  hasTombstoneAncestry: true,
   updateIndex: updateNoteIndex,
 };
 
@@ -57,8 +72,10 @@ export const ITEM = {
     "reminderLeadMinutes",
     "recurrence",
     "subtasks",
+    "textUpdatedAt",
   ],
   jsonFields: ["recurrence", "subtasks"],
+  getAncestry: createTextTracker(TEXT_FIELDS.item),
   updateIndex: updateItemIndex,
 };
 
@@ -73,7 +90,17 @@ export const CANVAS = {
 export const CANVAS_NODE = {
   type: "canvasNode",
   table: "canvasNodes",
-  fields: ["canvasId", "noteId", "label", "text", "x", "y", "width"],
+  fields: [
+    "canvasId",
+    "noteId",
+    "label",
+    "text",
+    "x",
+    "y",
+    "width",
+    "textUpdatedAt",
+  ],
+  getAncestry: createTextTracker(TEXT_FIELDS.canvasNode),
   jsonFields: [],
   updateIndex: createFieldIndexer("nodeSearch", "text"),
 };

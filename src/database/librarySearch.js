@@ -1,3 +1,4 @@
+import { removeStopWords } from "../domain/keywords";
 import {
   searchCanvasNodes,
   searchCanvasTitles,
@@ -33,22 +34,37 @@ async function searchAllSections(
   filter,
   { previewLimits, limit },
 ) {
-  const page = { results: [], nextCursor: null, truncatedSections: [] };
-  // In reverse, because only the last section with matches pages on scroll.
-  for (const section of Object.keys(SEARCH_BY_SECTION).reverse()) {
-    const isLast = page.results.length === 0;
-    const sectionLimit = isLast
-      ? limit
-      : (previewLimits[section] ?? PREVIEW_LIMIT);
-    const { results, nextCursor } = await searchSection(transaction, section, {
-      ...filter,
-      limit: sectionLimit,
-    });
-    page.results.unshift(...results);
-    if (isLast) page.nextCursor = nextCursor;
-    else if (nextCursor) page.truncatedSections.push(section);
-  }
-  return page;
+  const pages = await Promise.all(
+    Object.keys(SEARCH_BY_SECTION).map(async (section) => {
+      const previewLimit = previewLimits[section] ?? PREVIEW_LIMIT;
+      const page = await searchSection(transaction, section, {
+        ...filter,
+        limit: Math.max(limit, previewLimit),
+      });
+      return { ...page, section, previewLimit };
+    }),
+  );
+  // Only the last section with matches pages on scroll.
+  const previews = pages.filter((page) => page.results.length > 0);
+  const lastPage = previews.pop();
+  const isTruncated = (page) =>
+    page.nextCursor !== null || page.results.length > page.previewLimit;
+  return {
+    results: [
+      ...previews.flatMap((page) => page.results.slice(0, page.previewLimit)),
+      ...(lastPage?.results ?? []),
+    ],
+    nextCursor: lastPage?.nextCursor ?? null,
+    truncatedSections: previews.filter(isTruncated).map((page) => page.section),
+  };
+}
+
+/** `query` without its stop words, so that a question works too, and with its spelling corrected. */
+async function findFallbackQuery(transaction, query) {
+  const keywordQuery = removeStopWords(query) || query;
+  const fallbackQuery =
+    (await findSpellingCorrection(transaction, keywordQuery)) ?? keywordQuery;
+  return fallbackQuery === query ? null : fallbackQuery;
 }
 
 /**
@@ -75,7 +91,7 @@ export async function searchLibrary(
   });
   const spellingCorrection =
     page.results.length === 0
-      ? await findSpellingCorrection(transaction, filter.query)
+      ? await findFallbackQuery(transaction, filter.query)
       : null;
   if (spellingCorrection === null)
     return { ...page, filter, spellingCorrection };

@@ -2,7 +2,7 @@ import { toDateKey } from "../domain/dates";
 import { deriveId } from "../domain/deriveId";
 import { getNextDueDate } from "../domain/recurrence";
 import { ITEM } from "./entities";
-import { deleteRecord, getRecord, insertRecord } from "./records";
+import { deleteRecord, getRecord, insertRecord, updateRecord } from "./records";
 
 // Every device derives the same id, so two completions make one next occurrence.
 const getNextId = (task) => deriveId(task.id, "next");
@@ -37,9 +37,14 @@ export async function addNextOccurrence(transaction, task) {
   });
 }
 
-/** Removes the occurrence that follows the reopened `task`, unless the user has changed it. */
+/**
+ * Removes the occurrence that follows the reopened `task`. If the user has changed
+ * that one, it carries the series on, and `task` stops repeating instead.
+ */
 export async function removeNextOccurrence(transaction, task) {
   const occurrence = await getRecord(transaction, ITEM, getNextId(task));
-  if (occurrence && isUnedited(occurrence))
+  if (!occurrence) return;
+  if (isUnedited(occurrence))
     await deleteRecord(withDerivedClock(transaction), ITEM, occurrence.id);
+  else await updateRecord(transaction, ITEM, task.id, { recurrence: null });
 }

@@ -5,11 +5,11 @@ const MAX_TAG_COUNT = 200;
 const MAX_TAGGED_COUNT = 600;
 const MAX_UNTAGGED_COUNT = 400;
 const MAX_SCANNED_COUNT = 2000;
-const MAX_BODY_LENGTH = 400;
+const SAMPLE_BODY_LENGTH = 400;
 const MAX_HASHTAG_TEXT_LENGTH = 20000;
 
 const SAMPLE_PROPERTIES = `'id', id, 'updatedAt', updatedAt, 'tags', json(tags),
-  'body', substr(body, 1, ${MAX_BODY_LENGTH})`;
+  'body', substr(body, 1, ${SAMPLE_BODY_LENGTH})`;
 
 const SUGGESTIONS = `(
   SELECT json_group_array(json_object(

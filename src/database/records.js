@@ -1,3 +1,5 @@
+import { isEqualData } from "../utils/isEqualData";
+
 // The write path of every synced entity: the row, its search index entry, its
 // `updatedAt`, its sync state and its tombstone change together.
 
@@ -41,6 +43,13 @@ export async function listRecords(transaction, entity, clauses, parameters) {
   return JSON.parse(rows).map((row) => parseRow(entity, row));
 }
 
+export async function countRecords(transaction, entities) {
+  const counts = entities.map(({ table }) => `(SELECT count(*) FROM ${table})`);
+  return (
+    await transaction.getFirst(`SELECT ${counts.join(" + ")} AS recordCount`)
+  ).recordCount;
+}
+
 export async function getRecord(transaction, entity, id) {
   const [record] = await listRecords(transaction, entity, "WHERE id = ?", [id]);
   return record ?? null;
@@ -66,8 +75,7 @@ export async function insertRecord(transaction, entity, fields) {
 export async function updateRecord(transaction, entity, id, changes) {
   const previous = await requireRecord(transaction, entity, id);
   const hasChanges = Object.entries(changes).some(
-    ([field, value]) =>
-      JSON.stringify(value) !== JSON.stringify(previous[field]),
+    ([field, value]) => !isEqualData(value, previous[field]),
   );
   if (!hasChanges) return previous;
   const version = await createVersion(transaction, previous);
@@ -90,7 +98,7 @@ export async function deleteRecord(
   const previous = await requireRecord(transaction, entity, id);
   const version = await createVersion(transaction, previous);
   const updatedAt = isAutomatic ? previous.updatedAt + 1 : version.updatedAt;
-  const data = entity.getAncestry
+  const data = entity.hasTombstoneAncestry
     ? {
         ...entity.getAncestry(transaction, previous, { updatedAt }),
         isAutomatic,

@@ -53,6 +53,7 @@ export function createFieldIndexer(table, field) {
 
 /** Merges each index into one segment, which erases the deleted entries' terms. */
 export async function optimizeSearchIndex(transaction, tables = SEARCH_TABLES) {
+  transaction.markChanged("erasures");
   for (const table of tables) {
     await transaction.run(
       `INSERT INTO ${table} (${table}) VALUES ('optimize')`,

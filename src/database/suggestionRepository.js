@@ -26,3 +26,13 @@ export async function setSuggestionStatus(transaction, suggestionId, status) {
   ]);
   transaction.markChanged("suggestions");
 }
+
+export async function deletePendingSuggestions(transaction, suggestionIds) {
+  if (suggestionIds.length === 0) return;
+  await transaction.run(
+    `DELETE FROM suggestions
+     WHERE id IN (SELECT value FROM json_each(?)) AND status = 'pending'`,
+    [JSON.stringify(suggestionIds)],
+  );
+  transaction.markChanged("suggestions");
+}

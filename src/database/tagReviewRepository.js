@@ -1,6 +1,5 @@
-import { addNoteTag, getNote } from "./noteRepository";
+import { addNoteTag, getNote, removeNoteTag } from "./noteRepository";
 import { setSuggestionStatus } from "./suggestionRepository";
-import { restoreNoteTags } from "./tagEdits";
 
 const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_SIZE = 8;
@@ -62,7 +61,7 @@ export async function listProposals(transaction, limit) {
  * suggestion. Returns `undo(transaction)`.
  */
 export async function reviewSuggestions(transaction, decisions) {
-  const previousNotes = [];
+  const additions = [];
   for (const { suggestion, tag } of decisions) {
     await setSuggestionStatus(
       transaction,
@@ -70,11 +69,13 @@ export async function reviewSuggestions(transaction, decisions) {
       tag === null ? "rejected" : "accepted",
     );
     if (tag === null) continue;
-    previousNotes.unshift(await getNote(transaction, suggestion.targetNoteId));
+    const note = await getNote(transaction, suggestion.targetNoteId);
     await addNoteTag(transaction, suggestion.targetNoteId, tag);
+    if (!note.tags.includes(tag)) additions.push({ noteId: note.id, tag });
   }
   return async function undoReview(undoTransaction) {
-    await restoreNoteTags(undoTransaction, previousNotes);
+    for (const { noteId, tag } of additions)
+      await removeNoteTag(undoTransaction, noteId, tag);
     for (const { suggestion } of decisions)
       await setSuggestionStatus(undoTransaction, suggestion.id, "pending");
   };

@@ -2,6 +2,7 @@ import { addDaysToKey, parseDateKey, toDateKey } from "./dates";
 import {
   applyEnergyRule,
   compareTasks,
+  isOverdue,
   isSnoozed,
   isTodayCandidate,
 } from "./energyRule";
@@ -21,7 +22,7 @@ export function listAgendaDays(today) {
 }
 
 /** The day on which a task that is not in Today is planned. */
-export function getPlannedDate(task, today) {
+function getPlannedDate(task, today) {
   return isSnoozed(task, today) ? task.snoozedUntil : task.dueDate;
 }
 
@@ -114,8 +115,8 @@ export function buildAgenda({
     hiddenDueCount: hiddenTasks.filter(
       (task) => task.dueDate !== null && task.dueDate <= today,
     ).length,
-    overdueTasks: [...visibleTasks, ...hiddenTasks].filter(
-      (task) => task.dueDate !== null && task.dueDate < today,
+    overdueTasks: [...visibleTasks, ...hiddenTasks].filter((task) =>
+      isOverdue(task, today),
     ),
   };
 }

@@ -10,6 +10,9 @@ import {
 import { resolveEnd, resolvePhrase } from "./datePhrases/resolve";
 import { toDateKey } from "./dates";
 
+// Room for "on " or punctuation around a date that has a line to itself.
+const MAX_DATE_LINE_REMAINDER = 3;
+
 /** Returns the first upcoming `{ date, time, end, phrase }` in `normalizedText`, or null. */
 function findFirstDate(normalizedText, reference) {
   const phrases = parsePhrases(normalizedText, reference).filter(
@@ -51,8 +54,8 @@ export function detectDateRange(text, now, locale = "en-US") {
 }
 
 /**
- * `detectDateRange`, with the `line` of `text` that holds the date and a
- * `recurrence` or null. For a repeat, `date` is the first occurrence and `time`
+ * `detectDateRange`, with the `line` of `text` that holds the date ("" if it holds
+ * nothing else) and a `recurrence` or null. For a repeat, `date` is the first occurrence and `time`
  * is null. Returns null for a repeat that no recurrence can represent.
  */
 export function detectSchedule(text, now, locale = "en-US") {
@@ -63,7 +66,12 @@ export function detectSchedule(text, now, locale = "en-US") {
     : findFirstRepeat(normalizedText);
   if (!match && !repeat) return null;
 
-  const line = getSourceLine(text, (match?.phrase ?? repeat).lineIndex);
+  const sourceLine = getSourceLine(text, (match?.phrase ?? repeat).lineIndex);
+  const isDateOnly =
+    match !== null &&
+    sourceLine.trim().length <=
+      match.phrase.text.length + MAX_DATE_LINE_REMAINDER;
+  const line = isDateOnly ? "" : sourceLine;
   if (!repeat) {
     const { date, time, end } = match;
     return { date, time, end, recurrence: null, line };

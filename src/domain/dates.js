@@ -2,6 +2,8 @@ import { addDays } from "date-fns/addDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
+export const MINUTE_MS = 60000;
+
 // A date key is a YYYY-MM-DD string: a calendar day with no time or zone.
 // Date keys compare correctly with < and >.
 
@@ -17,4 +19,9 @@ export function parseDateKey(dateKey) {
 
 export function addDaysToKey(dateKey, dayCount) {
   return toDateKey(addDays(parseDateKey(dateKey), dayCount));
+}
+
+/** `time` is the local "HH:mm" on the day `dateKey`. */
+export function toLocalInstant(dateKey, time) {
+  return parseISO(`${dateKey}T${time}`).getTime();
 }

@@ -14,6 +14,22 @@ export function isSnoozed(task, today) {
   return task.status === "snoozed" && task.snoozedUntil > today;
 }
 
+/** The day for which a dated task was last planned: its due date, or a later snooze's end. */
+export function getLatestPlannedDate({ status, dueDate, snoozedUntil }) {
+  return dueDate !== null && status === "snoozed" && snoozedUntil > dueDate
+    ? snoozedUntil
+    : dueDate;
+}
+
+/** A missed occurrence of a recurring task is simply the current one. */
+export function isOverdue(task, today) {
+  return (
+    !task.recurrence &&
+    task.dueDate !== null &&
+    getLatestPlannedDate(task) < today
+  );
+}
+
 export function isTodayCandidate(task, today) {
   if (task.status === "done" || isSnoozed(task, today)) return false;
   const hasEndedSnooze = task.status === "snoozed";

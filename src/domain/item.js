@@ -6,7 +6,7 @@ import { getFirstLine, getLengthError, isBlank, truncateText } from "./text";
 
 const DEFAULT_EVENT_TIME = "09:00";
 
-export const MAX_TITLE_LENGTH = 200;
+const MAX_TITLE_LENGTH = 200;
 
 export const MAX_SUBTASK_COUNT = 30;
 

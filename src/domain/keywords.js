@@ -21,3 +21,12 @@ export function extractKeywords(text) {
     return isPair ? [{ ...token, term: `${token.term} ${next.term}` }] : [];
   });
 }
+
+/** The words of `text` other than stop words, or `text` itself if it has none to remove. */
+export function removeStopWords(text) {
+  const tokens = tokenizeText(text);
+  const keptTokens = tokens.filter((token) => !STOP_WORDS.has(token.term));
+  return keptTokens.length === tokens.length
+    ? text
+    : keptTokens.map(({ start, end }) => text.slice(start, end)).join(" ");
+}

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { parseISO } from "date-fns/parseISO";
+
 import { subDays } from "date-fns/subDays";
-import { addDaysToKey, toDateKey } from "./dates";
+import { addDaysToKey, toDateKey, MINUTE_MS, toLocalInstant } from "./dates";
 import { findOccurrenceFrom } from "./recurrence";
 
 /** iOS keeps at most this many pending notifications. */
@@ -12,7 +12,6 @@ const SCHEDULED_OCCURRENCE_COUNT = 7;
 
 const DEFAULT_REMINDER_TIME = "09:00";
 const DEFAULT_LEAD_MINUTES = 30;
-const MINUTE_MS = 60000;
 
 export const NO_REMINDER = { reminderTime: null, reminderLeadMinutes: null };
 
@@ -27,10 +26,6 @@ function getTaskDay(task, today) {
   const isSnoozeCurrent =
     task.status === "snoozed" && task.snoozedUntil >= today;
   return isSnoozeCurrent ? task.snoozedUntil : task.dueDate;
-}
-
-export function toLocalInstant(dateKey, time) {
-  return parseISO(`${dateKey}T${time}`).getTime();
 }
 
 /** Returns the task's day. For a recurring task, returns its next days from `today`. */

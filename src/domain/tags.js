@@ -1,6 +1,6 @@
 import { getLengthError } from "./text";
 
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 export const MAX_TAGS_PER_NOTE = 50;
 
 /** Returns the stored form of a typed tag: lower case, no "#", no spaces. */

@@ -1,10 +1,3 @@
-/** `text` with the separator that it needs to follow `precedingText`. */
-export function addLeadingSeparator(precedingText, text, separator) {
-  return precedingText === "" || /\s$/.test(precedingText)
-    ? text
-    : separator + text;
-}
-
 /**
  * Replaces `previousInsertion` in `body` with `transcript`, or appends it on the
  * first call. Returns the new `body`, and the `insertion` for the next call.
@@ -15,7 +8,9 @@ export function insertTranscript(body, previousInsertion, transcript) {
     foundIndex === -1
       ? [body.length, body.length]
       : [foundIndex, foundIndex + previousInsertion.length];
-  const insertion = addLeadingSeparator(body.slice(0, start), transcript, " ");
+  const insertion = /\S$/.test(body.slice(0, start))
+    ? ` ${transcript}`
+    : transcript;
   return {
     body: body.slice(0, start) + insertion + body.slice(end),
     insertion,

@@ -3,7 +3,6 @@ import { listFailedCalendarItemIds } from "../database/calendarWriteRepository";
 import { getPlannerItems } from "../database/plannerRepository";
 import { buildAgenda } from "../domain/agenda";
 import { useNow } from "../stores/clockStore";
-import { useSettingsStore } from "../stores/settingsStore";
 import { useQuery } from "./useQuery";
 
 const TABLES = ["items", "calendarWrites"];
@@ -16,9 +15,9 @@ async function readAgendaData(transaction) {
 }
 
 /** `agenda` is the result of `buildAgenda`, or undefined while loading. */
-export function useAgenda(calendarEvents) {
+export function useAgenda(calendarEvents, energyLevel) {
   const now = useNow();
-  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
+
   const query = useQuery(readAgendaData, TABLES, now);
 
   const agenda = useMemo(() => {

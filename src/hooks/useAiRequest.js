@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
 import { withTimeout } from "../utils/withTimeout";
 
-export const AI_TIMEOUT_MS = 20000;
+const AI_TIMEOUT_MS = 20000;
 export const AI_FAILURE_MESSAGE = "Couldn't suggest right now";
 
 /**
- * Runs `request()`, and then `storeResult(result)` if it came in time and is
- * still wanted. Both need a stable identity. Unmounting cancels the request.
+ * Runs `request()`, and then `storeResult(result)` if it came in time and was
+ * not cancelled. Both need a stable identity. Unmounting cancels the request.
  * `status` is "waiting", "failed" or "done".
  */
 export function useAiRequest(request, storeResult) {

@@ -52,8 +52,8 @@ export function useBoardInteraction({
     onDragStart: (nodeId) => setDraggedNode(findNode(nodeId)),
     onDragCancel: () => setDraggedNode(null),
     async onDragEnd(rect) {
-      const movedNode = await actions.moveNode(rect.id, toBoardUnits(rect));
-      if (!movedNode) setDraggedNode(null);
+      const edit = await actions.moveNode(rect.id, toBoardUnits(rect));
+      if (!edit) setDraggedNode(null);
     },
     onLinkFeedback: playHaptic,
     onLinkEnd(fromNodeId, toNodeId) {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import LinkSheet from "../components/canvas/LinkSheet";
 import LinkTargetSheet from "../components/canvas/LinkTargetSheet";
 import NodeSheet from "../components/canvas/NodeSheet";
@@ -8,11 +7,12 @@ import * as edits from "../database/canvasEdits";
 import { useFlagStore } from "../stores/flagStore";
 import { openSheet } from "../stores/sheetStore";
 import { showToast } from "../utils/toast";
+import { useRecordNavigation } from "./useRecordNavigation";
 
 /**
  * What the user can do on a canvas, from the board and from the list view.
  * `getView()` returns the visible area in board units, if the board is shown.
- * `onSelect({ nodeId, isEditing })` asks the editor to show a node.
+ * `onSelect(selection)` asks the editor to show a node.
  */
 export function useCanvasActions({
   canvasId,
@@ -21,13 +21,18 @@ export function useCanvasActions({
   getView,
   onSelect,
 }) {
-  const navigation = useNavigation();
+  const { openNote } = useRecordNavigation();
 
   async function addNode(options) {
-    const node = await applyEdit((transaction) =>
+    const edit = await applyEdit((transaction) =>
       edits.addNode(transaction, canvasId, { view: getView(), ...options }),
     );
-    if (node) onSelect({ nodeId: node.id, isEditing: node.noteId === null });
+    if (edit)
+      onSelect({
+        nodeId: edit.record.id,
+        isEditing: edit.record.noteId === null,
+        undoAddition: edit.undo,
+      });
   }
 
   function chooseRelation(fromNode, toNode) {
@@ -57,14 +62,18 @@ export function useCanvasActions({
       onReverse: () =>
         applyEdit((transaction) => edits.reverseLink(transaction, link.id)),
       onDelete: () =>
-        applyEdit((transaction) => edits.deleteLink(transaction, link.id)),
+        applyEdit(
+          (transaction) => edits.deleteLink(transaction, link.id),
+          "Link deleted",
+        ),
     });
   }
 
   async function convertToNote(node) {
-    const note = await applyEdit((transaction) =>
+    const edit = await applyEdit((transaction) =>
       edits.convertNodeToNote(transaction, node.id),
     );
+    const note = edit?.record;
     if (note)
       showToast("Saved as a note", {
         label: "Make task",
@@ -86,14 +95,17 @@ export function useCanvasActions({
       onLink: targets.length > 0 ? chooseTarget : null,
       onConvert: () => convertToNote(node),
       onDelete: () =>
-        applyEdit((transaction) => edits.deleteNode(transaction, node.id)),
+        applyEdit(
+          (transaction) => edits.deleteNode(transaction, node.id),
+          "Removed from canvas",
+        ),
     });
   }
 
   function openNode(node) {
     if (node.noteId === null) onSelect({ nodeId: node.id, isEditing: true });
     else if (node.noteText === null) openNodeMenu(node);
-    else navigation.navigate("Note", { noteId: node.noteId }, { pop: true });
+    else openNote(node.noteId);
   }
 
   return {

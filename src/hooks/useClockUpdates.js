@@ -1,8 +1,7 @@
 import { useEffect } from "react";
+import { MINUTE_MS } from "../domain/dates";
 import { refreshClock, useNow } from "../stores/clockStore";
 import { useAppStateChange } from "./useAppStateChange";
-
-const MINUTE_MS = 60000;
 
 /** Refreshes the clock store on each full minute and on each app state change. */
 export function useClockUpdates() {

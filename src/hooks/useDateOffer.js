@@ -32,12 +32,12 @@ function detectItemFields(body, now, locale) {
 export function useDateOffer(body) {
   const now = useNow();
   const locale = useClockStore((clock) => clock.locale);
-  const settledBody = useDebouncedValue(body, DETECTION_DELAY_MS);
-  const settledFields = useMemo(
-    () => (settledBody ? detectItemFields(settledBody, now, locale) : null),
-    [settledBody, now, locale],
+  const debouncedBody = useDebouncedValue(body, DETECTION_DELAY_MS);
+  const debouncedFields = useMemo(
+    () => (debouncedBody ? detectItemFields(debouncedBody, now, locale) : null),
+    [debouncedBody, now, locale],
   );
-  const itemFields = body === "" ? null : settledFields;
+  const itemFields = body === "" ? null : debouncedFields;
   const [isAccepted, setIsAccepted] = useState(false);
   if (isAccepted && itemFields === null) setIsAccepted(false);
   return {

@@ -2,10 +2,10 @@ import { useEffect, useState } from "react";
 
 /** `value`, once it has stayed the same for `delayMs`. It is undefined before that. */
 export function useDebouncedValue(value, delayMs) {
-  const [settledValue, setSettledValue] = useState(undefined);
+  const [debouncedValue, setDebouncedValue] = useState(undefined);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
   }, [value, delayMs]);
-  return settledValue;
+  return debouncedValue;
 }

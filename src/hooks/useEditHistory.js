@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { RecordNotFoundError } from "../database/records";
+import { showToast, showUndoToast } from "../utils/toast";
 import { useSingleFlight } from "./useSingleFlight";
 import { useWrite } from "./useWrite";
 
@@ -17,22 +18,36 @@ export function useEditHistory() {
     [],
   );
 
-  /** Resolves to the edit's record, or to null if the write failed. */
-  async function applyEdit(edit) {
-    const { isSaved, result } = await runWrite(edit);
-    if (!isSaved) return null;
-    recordUndo(result.undo);
-    return result.record;
-  }
-
-  const undoLastEdit = useSingleFlight(async () => {
-    const undo = undoStack.at(-1);
-    const { isSaved } = await runWrite((transaction) =>
+  /** Runs an edit's `undo` and drops it from the history. Resolves to the edit that redoes it. */
+  async function revertEdit(undo) {
+    const { isSaved, result } = await runWrite((transaction) =>
       undo(transaction).catch(ignoreMissingRecord),
     );
     if (isSaved)
       setUndoStack((stack) => stack.filter((entry) => entry !== undo));
+    return result?.undo;
+  }
+
+  /** Resolves to `{ record, undo }`, or to null if the write failed. `message` is shown with Undo. */
+  async function applyEdit(edit, message) {
+    const { isSaved, result } = await runWrite(edit);
+    if (!isSaved) return null;
+    recordUndo(result.undo);
+    if (message) showUndoToast(message, () => revertEdit(result.undo));
+    return result;
+  }
+
+  const undoLastEdit = useSingleFlight(async () => {
+    const redo = await revertEdit(undoStack.at(-1));
+    if (redo)
+      showToast("Undone", { label: "Redo", onPress: () => applyEdit(redo) });
   });
 
-  return { applyEdit, recordUndo, undoLastEdit, canUndo: undoStack.length > 0 };
+  return {
+    applyEdit,
+    revertEdit,
+    recordUndo,
+    undoLastEdit,
+    canUndo: undoStack.length > 0,
+  };
 }

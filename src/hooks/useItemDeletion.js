@@ -6,6 +6,13 @@ import { openSheet } from "../stores/sheetStore";
 import { useSingleFlight } from "./useSingleFlight";
 import { useUndoableWrite } from "./useUndoableWrite";
 
+function describeDeletion({ kind, recurrence, status }) {
+  if (kind === "event") return "Event deleted";
+  return recurrence && status !== "done"
+    ? "Task deleted. It won’t repeat."
+    : "Task deleted";
+}
+
 /** Returns `requestDeletion`, which asks first if the item is in the calendar. */
 export function useItemDeletion(item, calendarWrite, titleEditor) {
   const navigation = useNavigation();
@@ -19,7 +26,7 @@ export function useItemDeletion(item, calendarWrite, titleEditor) {
     await titleEditor.flush();
     titleEditor.discard();
     const isSaved = await runUndoableWrite({
-      message: item.kind === "task" ? "Task deleted" : "Event deleted",
+      message: describeDeletion(item),
       write: (transaction) => deleteItem(transaction, item.id, options),
       undo: (transaction, deletedItem) =>
         restoreItem(transaction, deletedItem, options),

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from "react";
+import { startTransition, useCallback, useEffect, useState } from "react";
 import { useServices } from "./useServices";
 
 /**
@@ -16,7 +16,7 @@ export function useQuery(query, tables, refreshKey) {
     let latestRunId = 0;
     let isMounted = true;
 
-    async function runQuery() {
+    async function runQuery(applyUpdate) {
       latestRunId += 1;
       const runId = latestRunId;
       const isLatest = () => isMounted && runId === latestRunId;
@@ -24,14 +24,17 @@ export function useQuery(query, tables, refreshKey) {
         const data = await database.read((transaction) =>
           isLatest() ? query(transaction) : undefined,
         );
-        if (isLatest()) setResult({ data, error: null });
+        if (isLatest()) applyUpdate(() => setResult({ data, error: null }));
       } catch (error) {
         if (isLatest()) setResult(({ data }) => ({ data, error }));
       }
     }
 
-    runQuery();
-    const unsubscribe = database.subscribe(tables, runQuery);
+    runQuery((update) => update());
+    // A transition lets the confirmation of a write paint before every list updates.
+    const unsubscribe = database.subscribe(tables, () =>
+      runQuery(startTransition),
+    );
     return () => {
       isMounted = false;
       unsubscribe();

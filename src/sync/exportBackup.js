@@ -1,5 +1,5 @@
 import { ENTITIES, NOTE } from "../database/entities";
-import { listRecords } from "../database/records";
+import { countRecords, listRecords } from "../database/records";
 import { toSyncRecord } from "../database/syncRecords";
 import { createBackupWriter } from "../domain/backup/backupFile";
 import { createMarkdownWriter } from "../domain/backup/markdownFile";
@@ -11,17 +11,6 @@ import { createYielder } from "../utils/createYielder";
 // reject once `signal` is aborted.
 
 const PAGE_SIZE = 200;
-
-async function countRows(transaction, entities) {
-  let totalCount = 0;
-  for (const { table } of entities) {
-    const { rowCount } = await transaction.getFirst(
-      `SELECT count(*) AS rowCount FROM ${table}`,
-    );
-    totalCount += rowCount;
-  }
-  return totalCount;
-}
 
 function readPage(database, entity, afterSortKey) {
   return database.read((transaction) =>
@@ -37,7 +26,7 @@ function readPage(database, entity, afterSortKey) {
 /** Calls `visitPage(entity, rows)` for each page of `entities`, oldest first. */
 async function visitPages(database, entities, options, visitPage) {
   const totalCount = await database.read((transaction) =>
-    countRows(transaction, entities),
+    countRecords(transaction, entities),
   );
   const yieldIfDue = createYielder();
   let visitedCount = 0;

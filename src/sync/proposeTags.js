@@ -3,11 +3,15 @@ import {
   readNoteStates,
   readSingleNoteBatch,
 } from "../database/organizeSample";
-import { createSuggestion } from "../database/suggestionRepository";
+import {
+  createSuggestion,
+  deletePendingSuggestions,
+} from "../database/suggestionRepository";
 import { groupSelections } from "../domain/organize/groups";
 import { reviewNote } from "../domain/organize/reviewNote";
 import { getTagCountError, getTagError, normalizeTag } from "../domain/tags";
 import { createYielder } from "../utils/createYielder";
+import { isEqualData } from "../utils/isEqualData";
 import { loadOrganizeModel } from "./organizeModel";
 
 /**
@@ -103,18 +107,8 @@ async function findUnchangedNoteIds(transaction, notes) {
     const state = states.get(id);
     return (
       state?.updatedAt === updatedAt &&
-      JSON.stringify(state.suggestions) === JSON.stringify(suggestions)
+      isEqualData(state.suggestions, suggestions)
     );
   });
   return new Set(unchangedNotes.map(({ id }) => id));
-}
-
-async function deletePendingSuggestions(transaction, suggestionIds) {
-  if (suggestionIds.length === 0) return;
-  await transaction.run(
-    `DELETE FROM suggestions
-     WHERE id IN (SELECT value FROM json_each(?)) AND status = 'pending'`,
-    [JSON.stringify(suggestionIds)],
-  );
-  transaction.markChanged("suggestions");
 }

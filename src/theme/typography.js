@@ -8,6 +8,12 @@ export const FONTS = {
 const TEXT_VARIANTS = {
   title: { font: "serif", size: 32, lineHeight: 38, maxScale: 1.15 },
   heading: { font: "serif", size: 24, lineHeight: 30, maxScale: 1.6 },
+  singleLineHeading: {
+    font: "serif",
+    size: 24,
+    lineHeight: 30,
+    maxScale: 1.15,
+  },
   editor: { font: "regular", size: 20, lineHeight: 28 },
   body: { font: "regular", size: 17, lineHeight: 24 },
   bodyStrong: { font: "semibold", size: 17, lineHeight: 24 },

@@ -1,6 +1,5 @@
-import { parseDateKey } from "../domain/dates";
+import { MINUTE_MS, parseDateKey } from "../domain/dates";
 
-const MINUTE_MS = 60000;
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
 
 /** "Tomorrow, 12 January". */

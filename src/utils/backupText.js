@@ -1,5 +1,6 @@
 import { hasChanges, hasSkippedRecords } from "../domain/backup/importSummary";
 import { ValidationError } from "../domain/ValidationError";
+import { isDiskFullError } from "./describeWriteError";
 import { formatCount } from "./formatCount";
 
 const NO_BREAK_SPACE = "\u00A0";
@@ -116,7 +117,7 @@ export function describeImportResult(summary) {
 /** `operation` is "export", "preview" or "import". */
 export function describeBackupError(operation, error) {
   if (error instanceof ValidationError) return error.message;
-  if (operation === "import" && error.message.includes("disk is full")) {
+  if (operation === "import" && isDiskFullError(error)) {
     return FAILURE_MESSAGES.importOnFullDisk;
   }
   return FAILURE_MESSAGES[operation];

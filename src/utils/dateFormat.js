@@ -83,7 +83,8 @@ export function createDateFormat({ locale, is24Hour }) {
 
 /** Lower-cases "Today", "Just now" and the like for use inside a sentence. */
 export function toMidSentence(dayText) {
-  return dayText.replace(/^(Today|Tomorrow|Yesterday|Just)/, (name) =>
-    name.toLowerCase(),
+  return dayText.replace(
+    /^(Today|Tomorrow|Yesterday|Just|Every|Monthly)/,
+    (name) => name.toLowerCase(),
   );
 }

@@ -1,9 +1,13 @@
 import { ValidationError } from "../domain/ValidationError";
 
+export function isDiskFullError(error) {
+  return error.message.includes("disk is full");
+}
+
 /** Returns the message that the user sees for a rejected database write. */
 export function describeWriteError(error) {
   if (error instanceof ValidationError) return error.message;
-  if (error.message.includes("disk is full")) {
+  if (isDiskFullError(error)) {
     return "Couldn’t save, because this phone is out of storage. Free some space, then try again.";
   }
   return "Couldn’t save that just now. Please try again.";

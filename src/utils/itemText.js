@@ -1,5 +1,9 @@
 import { parseDateKey, toDateKey } from "../domain/dates";
-import { isSnoozed } from "../domain/energyRule";
+import {
+  getLatestPlannedDate,
+  isOverdue,
+  isSnoozed,
+} from "../domain/energyRule";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
 
@@ -30,16 +34,17 @@ export function describeRecurrence({ frequency, anchorDate }, dateFormat) {
 }
 
 function describeDueDate(task, today, dateFormat) {
-  if (task.status === "done") return "Done";
+  if (task.status === "done")
+    return `Done ${toMidSentence(dateFormat.formatDay(toDateKey(task.completedAt), today))}`;
   if (isSnoozed(task, today)) return "Snoozed";
-  // A missed occurrence is simply the current one, and is not shown as late.
+
   const isCurrent = task.dueDate === null || task.dueDate <= today;
   if (task.recurrence && isCurrent)
     return describeRecurrence(task.recurrence, dateFormat);
   if (task.dueDate === null) return null;
-  const dayText = dateFormat.formatDay(task.dueDate, today);
+  const dayText = dateFormat.formatDay(getLatestPlannedDate(task), today);
   if (task.recurrence) return `${dayText}, repeats`;
-  return task.dueDate < today ? `From ${toMidSentence(dayText)}` : dayText;
+  return isOverdue(task, today) ? `From ${toMidSentence(dayText)}` : dayText;
 }
 
 function describeProgress(subtasks) {
@@ -69,6 +74,8 @@ export function describeEvent({ start, end }, today, dateFormat) {
 
 /** "a task for tomorrow", "an event Friday, 15:00". */
 export function describeNewItem(item, today, dateFormat) {
+  if (item.recurrence)
+    return `a task, ${toMidSentence(describeRecurrence(item.recurrence, dateFormat))}`;
   return item.kind === "task"
     ? `a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
     : `an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;

@@ -33,14 +33,19 @@ function buildHiddenRows(
   ];
 }
 
-function buildTodayRows(agenda, { expanded }) {
+function buildTodayRows(agenda, { expanded, today }) {
   const { visibleTasks, hiddenTasks, overdueTasks, upcomingDays, laterItems } =
     agenda;
   if (visibleTasks.length + hiddenTasks.length === 0) {
-    if (agenda.hasCompletedToday) return [createRow("allDone")];
+    const hasEventToday = upcomingDays[0]?.dateKey === today;
+    if (agenda.hasCompletedToday && !hasEventToday)
+      return [createRow("allDone")];
     if (upcomingDays.length + laterItems.length === 0)
       return [createRow("empty")];
-    return [createLabelRow("today", "Today"), createRow("noTasks")];
+    return [
+      createLabelRow("today", "Today"),
+      createRow("noTasks", { hasCompletedToday: agenda.hasCompletedToday }),
+    ];
   }
   const canReschedule =
     overdueTasks.length >= MIN_OVERDUE_COUNT_FOR_RESCHEDULING;

@@ -5,15 +5,8 @@ const LONG_SYNC_RECORD_COUNT = 10;
 
 /** The one-line status as `{ text, color }`. `status` is the sync status store and summary. */
 export function describeSyncStatus(status, { serviceName, now, dateFormat }) {
-  const {
-    isRunning,
-    problem,
-    unreadCount,
-    unsyncedCount,
-    unconfirmedCount,
-    lastSyncedAt,
-  } = status;
-  const remainingCount = unreadCount + unsyncedCount + unconfirmedCount;
+  const { isRunning, problem, remainingCount, lastSyncedAt } = status;
+
   const waitingText = `${formatCount(remainingCount, "change")} waiting`;
 
   if (problem === "signedOut")

@@ -111,6 +111,25 @@ test("one Undo reverts a whole edit", async () => {
   expect(screen.getByLabelText("Idea A, stay in the flat")).toBeOnTheScreen();
 });
 
+test("Redo brings back text that Undo removed", async () => {
+  await renderOutline();
+  await pressButtons(/^Alike/, "Edit text");
+  await typeText("Idea text", "both near the park");
+  await pressButtons("Done", "Undo last change");
+
+  await pressButton("Redo");
+
+  expect(screen.getByLabelText("Alike, both near the park")).toBeOnTheScreen();
+});
+
+test("a new node that is left empty is discarded", async () => {
+  const { database } = await renderOutline();
+
+  await pressButtons("Add an idea", "Done");
+
+  expect(await listRows(database, "canvasNodes")).toHaveLength(4);
+});
+
 test("Undo removes an added note node", async () => {
   await renderOutline();
   await pressButtons("Add a note", /spare key/);

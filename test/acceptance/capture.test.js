@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setFakeState } from "../../dev/fakeStates";
 import { listRows } from "../fixtures";
-import { advanceTime, renderApp, setAppState } from "../renderApp";
+import { advanceTime, renderApp } from "../renderApp";
 import {
   captureNote,
   openTab,
@@ -80,12 +80,12 @@ test("the draft is restored after the process is killed", async () => {
   expect(getField()).toHaveDisplayValue("ring the vet about");
 });
 
-test("the last keystrokes before backgrounding are stored", async () => {
+test("the last keystrokes are stored without a debounce delay", async () => {
   const { restartApp } = await renderApp();
   await typeText("New note", "ring the vet");
 
   fireEvent.changeText(getField(), "ring the vet by 6pm");
-  await setAppState("background");
+  await advanceTime(0);
   await restartApp();
 
   expect(getField()).toHaveDisplayValue("ring the vet by 6pm");

@@ -35,9 +35,7 @@ test("a double tap on Save makes one task", async () => {
   await pressButton("Make task");
 
   await pressTwice(() =>
-    screen
-      .getAllByRole("button", { name: "Save", includeHiddenElements: true })
-      .at(-1),
+    screen.getAllByLabelText("Save", { includeHiddenElements: true }).at(-1),
   );
 
   expect(await listRows(database, "items")).toHaveLength(1);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setFakeState } from "../../dev/fakeStates";
 import { createCanvas } from "../../src/database/canvasRepository";
 import { createNote } from "../../src/database/noteRepository";
@@ -32,7 +32,7 @@ async function pressInOrder(tabName, ...buttonNames) {
 
 const waitForAutosave = () => advanceTime(500);
 const submitField = (label) =>
-  fireEvent(screen.getByLabelText(label), "submitEditing");
+  act(async () => fireEvent(screen.getByLabelText(label), "submitEditing"));
 
 test.each([
   ["New note", () => openTab("Capture"), () => pressButton("Save")],

@@ -1,14 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { createNote } from "../../src/database/noteRepository";
-import { listRows } from "../fixtures";
-import { advanceTime, renderApp } from "../renderApp";
+import { advanceTime } from "../renderApp";
+import { renderNotes } from "../renderNotes";
 import {
   openNote,
   openTab,
   pressButton,
   pressByRole,
-  pressOption,
-  searchLibrary,
   submitSheet,
   typeText,
 } from "../userActions";
@@ -18,20 +15,6 @@ const GROUP_BODIES = [
   "Borrow a paddle for the kayak",
   "Kayak lesson at the reservoir",
 ];
-
-async function renderNotes(entries) {
-  const app = await renderApp({
-    async seed(transaction) {
-      for (const entry of entries)
-        await createNote(transaction, entry.body ? entry : { body: entry });
-    },
-  });
-  const listNoteTags = async () =>
-    (await listRows(app.database, "notes")).map((note) =>
-      JSON.parse(note.tags),
-    );
-  return { listNoteTags };
-}
 
 async function openOrganize() {
   await openTab("Library");
@@ -111,63 +94,19 @@ test("Note detail offers its best suggestion as one tap", async () => {
 
   await pressButton(/^Add suggested tag/);
 
-  expect((await listNoteTags())[0]).toHaveLength(1);
+  expect(await listNoteTags()).toEqual([["shopping"]]);
 });
 
-test("Note detail lists a related note", async () => {
-  await renderNotes([
-    "tomatoes need bigger pots",
-    "pots for the tomato seedlings",
-  ]);
+test("undoing a suggested tag keeps a tag that was added since", async () => {
+  const { listNoteTags } = await renderNotes(["buy oat milk"]);
+  await openNote("buy oat milk");
+  await advanceTime(500);
+  await pressButton(/^Add suggested tag/);
+  await pressButton("Add a tag");
+  await typeText("Tag name", "urgent");
+  await submitSheet("Add tag");
 
-  await openNote("bigger pots");
+  await pressButton("Undo");
 
-  expect(screen.getByText("pots for the tomato seedlings")).toBeOnTheScreen();
-});
-
-test("a misspelled query shows the closest spelling, labelled as such", async () => {
-  await renderNotes(["call the dentist"]);
-
-  await searchLibrary("dentsit");
-
-  expect(
-    screen.getByText("No exact match. Showing “dentist”."),
-  ).toBeOnTheScreen();
-  expect(screen.getByTestId("search-match")).toHaveTextContent("dentist");
-});
-
-describe("editing a tag", () => {
-  async function openTagEditor() {
-    const app = await renderNotes([
-      { body: "beans", tags: ["plants"] },
-      { body: "peas", tags: ["garden", "plants"] },
-    ]);
-    await openTab("Library");
-    await pressOption("#plants");
-    await pressButton("Edit tag");
-    return app;
-  }
-
-  test.each([
-    ["veg", "Rename", [["veg"], ["garden", "veg"]]],
-    ["garden", "Merge into #garden", [["garden"], ["garden"]]],
-    ["plants", "Delete tag", [[], ["garden"]]],
-  ])("the name %s with %s gives %j", async (name, buttonName, expected) => {
-    const { listNoteTags } = await openTagEditor();
-
-    await typeText("Tag name", name);
-    await submitSheet(buttonName);
-
-    expect(await listNoteTags()).toEqual(expected);
-  });
-
-  test("Undo separates merged tags", async () => {
-    const { listNoteTags } = await openTagEditor();
-    await pressButton("#garden");
-    await submitSheet("Merge into #garden");
-
-    await pressButton("Undo");
-
-    expect(await listNoteTags()).toEqual([["plants"], ["garden", "plants"]]);
-  });
+  expect(await listNoteTags()).toEqual([["urgent"]]);
 });

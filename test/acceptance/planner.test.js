@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { createItem } from "../../src/database/itemRepository";
 import { createNote } from "../../src/database/noteRepository";
-import { createTask, listRows } from "../fixtures";
-import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";
+import { createTask } from "../fixtures";
+import { advanceTime, setAppState, TODAY } from "../renderApp";
+import { renderPlanner } from "../renderItems";
 import {
   getCheckboxLabels,
-  openTab,
   pickDateTime,
   pressButton,
   pressByRole,
@@ -14,12 +14,6 @@ import {
   submitSheet,
   typeText,
 } from "../userActions";
-
-async function renderPlanner(seed) {
-  const app = await renderApp({ seed });
-  await openTab("Planner");
-  return { ...app, listItems: () => listRows(app.database, "items") };
-}
 
 const seedTask = (fields) => (transaction) =>
   createTask(transaction, "bins", fields);

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { ensureNoteNode } from "../../database/canvasEdits";
 import {
   createCanvas,
@@ -14,11 +13,12 @@ import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import QueryErrorBanner from "../common/QueryErrorBanner";
 import SheetContent from "../common/SheetContent";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const TABLES = ["canvases"];
 
 export default function AddToCanvasSheet({ note }) {
-  const navigation = useNavigation();
+  const { openCanvas } = useRecordNavigation();
   const runWrite = useWrite();
   const query = usePagedQuery(listCanvasSummaries, TABLES);
 
@@ -33,11 +33,7 @@ export default function AddToCanvasSheet({ note }) {
     );
     if (!isSaved) return;
     closeSheet();
-    navigation.navigate(
-      "CanvasEditor",
-      { canvasId: node.canvasId, nodeId: node.id },
-      { pop: true },
-    );
+    openCanvas(node.canvasId, node.id);
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { toDateKey } from "../../domain/dates";
 import { useDateFormat, useToday } from "../../stores/clockStore";
@@ -11,10 +10,11 @@ import Touchable from "../common/Touchable";
 import { createStyles } from "./CanvasCard.styles";
 import CanvasOptionsSheet from "./CanvasOptionsSheet";
 import CanvasThumbnail from "./CanvasThumbnail";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 export default function CanvasCard({ summary }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openCanvas } = useRecordNavigation();
   const dayText = useDateFormat().formatDay(
     toDateKey(summary.editedAt),
     useToday(),
@@ -26,9 +26,7 @@ export default function CanvasCard({ summary }) {
     <View style={styles.card}>
       <Touchable
         aria-label={`${summary.title}, ${details}`}
-        onPress={() =>
-          navigation.navigate("CanvasEditor", { canvasId: summary.id })
-        }
+        onPress={() => openCanvas(summary.id)}
         onLongPress={openOptions}
         style={styles.content}
       >

@@ -29,7 +29,7 @@ export default function CanvasEditor({ content, requestedNodeId = null }) {
   );
   const boardRef = useRef(null);
   const [isOutline, setIsOutline] = useState(false);
-  // `{ nodeId, isEditing }` of the node that the board keeps in view, or null.
+  // The node that the board keeps in view, or null. A new node also has `undoAddition`.
   const [selection, setSelection] = useState({
     nodeId: requestedNodeId,
     isEditing: false,
@@ -48,6 +48,12 @@ export default function CanvasEditor({ content, requestedNodeId = null }) {
   );
   const isEditing = Boolean(selectedNode && selection.isEditing);
   const clearSelection = () => setSelection(null);
+
+  function closePanel({ isAbandoned }) {
+    if (isAbandoned && selection.undoAddition)
+      history.revertEdit(selection.undoAddition);
+    clearSelection();
+  }
 
   return (
     <Screen
@@ -97,7 +103,7 @@ export default function CanvasEditor({ content, requestedNodeId = null }) {
             node={selectedNode}
             onFirstEdit={history.recordUndo}
             onOpenMenu={actions.openNodeMenu}
-            onClose={clearSelection}
+            onClose={closePanel}
           />
         )}
       </KeyboardAvoidingView>

@@ -18,7 +18,7 @@ function buildSectionRows(type, title, records) {
   ];
 }
 
-/** The canvas as a list of ideas and sentences. Every action needs only taps. */
+/** The canvas as a list of nodes and sentences. Every action needs only taps. */
 export default function CanvasOutline({ board, actions }) {
   const styles = useStyles(createStyles);
 

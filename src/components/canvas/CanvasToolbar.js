@@ -16,7 +16,7 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
   const { bottom } = useSafeAreaInsets();
   const hasLabels =
     useWindowDimensions().width / useTheme().textScale >= MIN_LABELLED_WIDTH;
-  const addIdea = () => actions.addTextNode();
+  const addTextNode = () => actions.addTextNode();
 
   return (
     <View style={[styles.container, { bottom }]}>
@@ -51,7 +51,7 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
               label="Idea"
               aria-label="Add an idea"
               icon="plus"
-              onPress={addIdea}
+              onPress={addTextNode}
             />
             <Button
               label="Note"
@@ -67,7 +67,7 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
               label="Add an idea"
               icon="plus"
               variant="primary"
-              onPress={addIdea}
+              onPress={addTextNode}
             />
             <IconButton
               label="Add a note"

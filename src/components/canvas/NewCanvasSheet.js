@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { createCanvas } from "../../database/canvasRepository";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useWrite } from "../../hooks/useWrite";
@@ -6,6 +5,7 @@ import { closeSheet } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import SheetContent from "../common/SheetContent";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const TEMPLATE_ROWS = {
   blank: { icon: "square", title: "Blank", subtitle: "An open space" },
@@ -27,7 +27,7 @@ const TEMPLATE_ROWS = {
 };
 
 export default function NewCanvasSheet() {
-  const navigation = useNavigation();
+  const { openCanvas } = useRecordNavigation();
   const runWrite = useWrite();
   const startCanvas = useSingleFlight(async (template) => {
     const { isSaved, result: canvas } = await runWrite((transaction) =>
@@ -35,7 +35,7 @@ export default function NewCanvasSheet() {
     );
     if (!isSaved) return;
     closeSheet();
-    navigation.navigate("CanvasEditor", { canvasId: canvas.id });
+    openCanvas(canvas.id);
   });
 
   return (

@@ -10,7 +10,6 @@ import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
 import FieldMessage from "../common/FieldMessage";
-
 import IconButton from "../common/IconButton";
 import { createStyles } from "./NodeTextPanel.styles";
 
@@ -38,13 +37,13 @@ export default function NodeTextPanel({
   useUnsavedTextGuard(Boolean(editor.errorMessage), editor.discard);
 
   async function finishEditing() {
-    const isSaved = await editor.flush();
-    if (isSaved) onClose();
-    return isSaved;
+    if (await editor.flush()) onClose({ isAbandoned: !hasEdited.current });
   }
 
   async function openMenu() {
-    if (await finishEditing()) onOpenMenu({ ...node, text: editor.text });
+    if (!(await editor.flush())) return;
+    onClose({ isAbandoned: false });
+    onOpenMenu({ ...node, text: editor.text });
   }
 
   useHardwareBack(useIsFocused() && !editor.errorMessage, finishEditing);

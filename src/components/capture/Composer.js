@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useCaptureDraft } from "../../hooks/useCaptureDraft";
@@ -9,32 +8,34 @@ import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import { showToast } from "../../utils/toast";
+import CleanupChip from "../ai/CleanupChip";
+import { DRAFT_TARGET } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
 import Button from "../common/Button";
+import ChipRow from "../common/ChipRow";
 import FieldMessage from "../common/FieldMessage";
 import MakeTaskSheet from "../item/MakeTaskSheet";
 import { createStyles } from "./Composer.styles";
+import DateOfferChip from "./DateOfferChip";
 import DictationNotice from "./DictationNotice";
-import DraftOffers from "./DraftOffers";
 import ListeningStatus from "./ListeningStatus";
 import LiveTranscript from "./LiveTranscript";
 import MicrophoneButton from "./MicrophoneButton";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 // A fixed share of the window keeps Save still, and above the keyboard.
-const FIELD_HEIGHT_RATIO = 0.19;
+const FIELD_HEIGHT_RATIO = 0.155;
+const MIN_HEIGHT_FOR_INNER_CHIPS = 700;
 
 export default function Composer() {
   const styles = useStyles(createStyles);
-  const fieldHeight = useWindowDimensions().height * FIELD_HEIGHT_RATIO;
+  const { textScale } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const { openItem } = useRecordNavigation();
   const playHaptic = useHaptics();
-  const navigation = useNavigation();
-  const { shouldStack } = useTheme();
   const inputRef = useRef(null);
   const dictation = useDictation();
   const { isListening } = dictation;
-  // iOS recreates a hidden input, which would raise the keyboard after each dictation.
-  const hasListened = dictation.outcome !== null;
-
   useCaptureRequests({ inputRef, startRecording: dictation.startRecording });
 
   function confirmSave({ note, item }) {
@@ -43,7 +44,7 @@ export default function Composer() {
     if (item)
       showToast("Saved, and added to your planner", {
         label: "Edit",
-        onPress: () => navigation.navigate("Item", { itemId: item.id }),
+        onPress: () => openItem(item.id),
       });
     else
       showToast("Saved", {
@@ -53,12 +54,22 @@ export default function Composer() {
   }
 
   const draft = useCaptureDraft({ onSaved: confirmSave });
-  // With large text the field has no room to spare, so the offers go below it.
-  const offers = !isListening && <DraftOffers draft={draft} />;
+  const dateChip = !isListening && draft.dateOffer.itemFields && (
+    <DateOfferChip offer={draft.dateOffer} />
+  );
+  const cleanupChip = !isListening && draft.isDictated && (
+    <CleanupChip text={draft.body} target={DRAFT_TARGET} />
+  );
+  // The chips have reserved room inside the card, or else go below it, so that
+  // they never cover the text or move Save.
+  const hasInnerChips = windowHeight / textScale >= MIN_HEIGHT_FOR_INNER_CHIPS;
+
   return (
     <View style={styles.container}>
       <View style={styles.composer}>
-        <View style={{ height: fieldHeight }}>
+        <View
+          style={[styles.field, { height: windowHeight * FIELD_HEIGHT_RATIO }]}
+        >
           {isListening && (
             <LiveTranscript
               body={draft.body}
@@ -70,14 +81,15 @@ export default function Composer() {
             label="New note"
             placeholder="What’s on your mind?"
             variant="editor"
-            autoFocus={!hasListened}
+            // iOS recreates a hidden input, which would raise the keyboard after each dictation.
+            autoFocus={dictation.outcome === null}
             multiline
             value={draft.body}
             onChangeText={draft.changeBody}
             style={[styles.input, isListening && styles.hidden]}
           />
-          {!shouldStack && offers}
         </View>
+        {hasInnerChips && <ChipRow style={styles.dateSlot}>{dateChip}</ChipRow>}
         <View style={styles.controls}>
           {dictation.availability === "available" && (
             <MicrophoneButton
@@ -87,6 +99,7 @@ export default function Composer() {
               }
             />
           )}
+          {hasInnerChips && cleanupChip}
           {isListening ? (
             <ListeningStatus />
           ) : (
@@ -99,8 +112,13 @@ export default function Composer() {
           )}
         </View>
       </View>
-      {shouldStack && offers}
       <FieldMessage message={draft.errorMessage} />
+      {!hasInnerChips && (dateChip || cleanupChip) && (
+        <ChipRow>
+          {dateChip}
+          {cleanupChip}
+        </ChipRow>
+      )}
       <DictationNotice dictation={dictation} />
     </View>
   );

@@ -1,23 +1,30 @@
-export function createStyles({ space, radius, surface, shouldStack }) {
+export function createStyles({
+  space,
+  radius,
+  surface,
+  targetSize,
+  typography,
+}) {
   return {
     container: { gap: space.md },
     composer: { ...surface, borderRadius: radius.composer },
+    field: { minHeight: space.lg + 2 * typography.editor.lineHeight },
     input: {
       flex: 1,
       marginTop: space.lg,
       paddingHorizontal: space.screen,
       paddingVertical: 0,
     },
+    hidden: { display: "none" },
+    dateSlot: { minHeight: targetSize, paddingHorizontal: space.lg },
     controls: {
       flexDirection: "row",
       alignItems: "center",
-      gap: space.md,
+      gap: space.sm,
       padding: space.lg,
       paddingTop: space.xs,
     },
-    hidden: { display: "none" },
-    offers: { paddingHorizontal: shouldStack ? 0 : space.lg },
-    listeningStatus: { flex: 1, marginLeft: space.sm },
+
     saveButton: { marginLeft: "auto" },
   };
 }

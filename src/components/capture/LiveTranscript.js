@@ -14,7 +14,7 @@ export default function LiveTranscript({ body, interimText }) {
     <ScrollView
       ref={scrollRef}
       nestedScrollEnabled
-      tabIndex={0}
+
       onContentSizeChange={() =>
         scrollRef.current.scrollToEnd({ animated: false })
       }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
@@ -10,12 +11,7 @@ import Touchable from "./Touchable";
 import { createStyles } from "./ScreenHeader.styles";
 
 /** A tab has a large title and the gear; any other screen has Back. */
-export default function ScreenHeader({
-  title,
-  isTab = false,
-  headerActions,
-  onTitlePress,
-}) {
+function ScreenHeader({ title, isTab = false, headerActions, onTitlePress }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const heading = (
@@ -66,3 +62,5 @@ export default function ScreenHeader({
     </View>
   );
 }
+
+export default memo(ScreenHeader);

@@ -24,7 +24,7 @@ const ListRowContent = memo(
  * A virtualized list of `rows`: plain data, each with a unique `key` and a `type`.
  * While `renderRow` keeps its identity, a row renders only when its data changes.
  */
-export default function ScreenList({ rows, renderRow, ...props }) {
+function ScreenList({ rows, renderRow, ...props }) {
   const padding = useContentPadding();
   const renderItem = useCallback(
     ({ item }) => <ListRowContent row={item} renderRow={renderRow} />,
@@ -46,3 +46,5 @@ export default function ScreenList({ rows, renderRow, ...props }) {
     />
   );
 }
+
+export default memo(ScreenList);

@@ -22,7 +22,7 @@ export default function DateTimeRow({
     date: formatShortDate(instant),
     time: formatTime(instant),
   };
-  const restingTone = isInvalid ? "danger" : "neutral";
+  const defaultTone = isInvalid ? "danger" : "neutral";
 
   return (
     <View style={styles.container}>
@@ -35,7 +35,7 @@ export default function DateTimeRow({
               label={text}
               aria-label={`${label} ${mode}, ${text}`}
               aria-expanded={mode === pickerMode}
-              tone={mode === pickerMode && !isInvalid ? "accent" : restingTone}
+              tone={mode === pickerMode && !isInvalid ? "accent" : defaultTone}
               onPress={() =>
                 onChangePickerMode(mode === pickerMode ? null : mode)
               }

@@ -1,10 +1,11 @@
 export function createStyles({ colors, typography, iconScale }) {
   return {
-    container: {
-      height: typography.caption.lineHeight,
-      justifyContent: "center",
+    bars: {
+      height: typography.caption.lineHeight * 0.75,
+      flexDirection: "row",
+      alignItems: "flex-end",
+      gap: 2,
     },
-    bars: { flexDirection: "row", alignItems: "flex-end", gap: 2 },
     bar: {
       width: 3 * iconScale,
       borderRadius: 1,

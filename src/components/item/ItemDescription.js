@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import EnergyCostBadge from "./EnergyCostBadge";
-import { createStyles } from "./ItemRow.styles";
+import { createStyles } from "./ItemDescription.styles";
 
 /** An item's line of details, after a task's cost bars. */
 export default function ItemDescription({ item, description }) {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { abbreviateText, getFirstLine } from "../../domain/text";
 import { useItemDeletion } from "../../hooks/useItemDeletion";
 import { useItemEditor } from "../../hooks/useItemEditor";
@@ -18,12 +17,13 @@ import SubtaskList from "./SubtaskList";
 import TaskFields from "./TaskFields";
 import TaskStatusActions from "./TaskStatusActions";
 import TitleEditorField from "./TitleEditorField";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const NOTE_PREVIEW_LENGTH = 70;
 
 export default function ItemDetail({ item, note, calendarWrite }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openNote } = useRecordNavigation();
   const { values, updateFields, titleEditor } = useItemEditor(item);
   const requestDeletion = useItemDeletion(item, calendarWrite, titleEditor);
   useUnsavedTextGuard(Boolean(titleEditor.errorMessage), titleEditor.discard);
@@ -52,9 +52,7 @@ export default function ItemDetail({ item, note, calendarWrite }) {
                 getFirstLine(note.body),
                 NOTE_PREVIEW_LENGTH,
               )}
-              onPress={() =>
-                navigation.navigate("Note", { noteId: note.id }, { pop: true })
-              }
+              onPress={() => openNote(note.id)}
             />
           </Group>
         )}

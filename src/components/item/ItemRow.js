@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
 import { useTaskActions } from "../../hooks/useTaskActions";
@@ -11,6 +10,7 @@ import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import ItemDescription from "./ItemDescription";
 import { createStyles } from "./ItemRow.styles";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const SNOOZE_ACTIONS = [{ name: "snooze", label: "Snooze until tomorrow" }];
 
@@ -27,7 +27,7 @@ function findMatchingSubtask({ subtasks }, query) {
  */
 export default function ItemRow({ item, query = "", onSnooze }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openItem } = useRecordNavigation();
   const today = useToday();
   const dateFormat = useDateFormat();
   const { setTaskDone } = useTaskActions();
@@ -64,9 +64,7 @@ export default function ItemRow({ item, query = "", onSnooze }) {
       )}
       <Touchable
         aria-label={`${item.title}, ${description}`}
-        onPress={() =>
-          navigation.navigate("Item", { itemId: item.id }, { pop: true })
-        }
+        onPress={() => openItem(item.id)}
         {...actionProps}
         style={styles.content}
       >

@@ -8,7 +8,5 @@ export function createStyles({ colors, space }) {
     eventIcon: { marginLeft: 18, marginRight: 14 },
     content: { flex: 1, paddingVertical: space.md, paddingRight: space.lg },
     doneTitle: { textDecorationLine: "line-through" },
-    details: { flexDirection: "row", gap: 6 },
-    description: { flex: 1 },
   };
 }

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { addSubtask } from "../../database/subtaskRepository";
 import { isBlank } from "../../domain/text";
+import { useAppStateChange } from "../../hooks/useAppStateChange";
 import { useRetainedForm } from "../../hooks/useRetainedForm";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useWrite } from "../../hooks/useWrite";
@@ -10,7 +11,7 @@ import AppTextInput from "../common/AppTextInput";
 import Icon from "../common/Icon";
 import { createStyles } from "./SubtaskRow.styles";
 
-/** Adds a subtask on Return, or when the field loses focus. */
+/** Adds a subtask on Return, and when the field or the app loses focus. */
 export default function NewSubtaskRow({ taskId }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -22,12 +23,16 @@ export default function NewSubtaskRow({ taskId }) {
   const submitSubtask = useSingleFlight(async () => {
     const { title } = values;
     if (isBlank(title)) return;
-    // Cleared first, so that the next step can be typed during the write.
+    // Cleared first, so that the next subtask can be typed during the write.
     updateValues({ title: "" });
     const { isSaved } = await runWrite((transaction) =>
       addSubtask(transaction, taskId, title),
     );
     if (!isSaved) updateValues({ title });
+  });
+
+  useAppStateChange((appState) => {
+    if (appState === "background") submitSubtask();
   });
 
   return (

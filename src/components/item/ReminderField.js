@@ -6,8 +6,8 @@ import {
   getReminderInstant,
   hasReminder,
   NO_REMINDER,
-  toLocalInstant,
 } from "../../domain/reminders";
+import { toLocalInstant } from "../../domain/dates";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";

@@ -1,27 +1,28 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
-import { createStyles } from "../note/NoteCard.styles";
+import { createStyles } from "./CanvasMatchCard.styles";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 /** A canvas title or a node that matched. Pressing it opens the canvas there. */
 export default function CanvasMatchCard({
   match: { canvasId, nodeId, canvasTitle, snippet },
 }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openCanvas } = useRecordNavigation();
   return (
-    <Touchable
-      onPress={() => navigation.navigate("CanvasEditor", { canvasId, nodeId })}
-      style={styles.card}
-    >
+    <Touchable onPress={() => openCanvas(canvasId, nodeId)} style={styles.card}>
       <HighlightedText segments={snippet} numberOfLines={3} />
       <View style={styles.details}>
         <Icon name="map" size={14} color="textSubtle" />
-        <AppText variant="caption" color="textSubtle" style={styles.tag}>
+        <AppText
+          variant="caption"
+          color="textSubtle"
+          style={styles.canvasTitle}
+        >
           {canvasTitle ?? "Canvas"}
         </AppText>
       </View>

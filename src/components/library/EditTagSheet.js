@@ -9,7 +9,7 @@ export default function EditTagSheet({ tag, onReplaced }) {
   const runUndoableWrite = useUndoableWrite();
 
   async function applyReplacement(replacement) {
-    if (replacement === tag) return;
+    if (replacement === tag) return true;
     const isSaved = await runUndoableWrite({
       message:
         replacement === null
@@ -19,6 +19,7 @@ export default function EditTagSheet({ tag, onReplaced }) {
       undo: restoreNoteTags,
     });
     if (isSaved) onReplaced(replacement);
+    return isSaved;
   }
 
   return (

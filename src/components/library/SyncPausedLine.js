@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
 import { useStyles } from "../../theme/useStyles";
 import Button from "../common/Button";
-import { createStyles } from "./LibraryRow.styles";
+import { createStyles } from "./SyncPausedLine.styles";
 
 const LABELS = {
   signedOut: "Sync is paused: signed out",
@@ -20,7 +20,7 @@ export default function SyncPausedLine() {
       icon="cloud-off"
       variant="subtleLink"
       onPress={() => navigation.navigate("Settings")}
-      style={styles.pausedLine}
+      style={styles.line}
     />
   );
 }

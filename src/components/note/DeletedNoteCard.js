@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { getRemainingDays } from "../../domain/note";
 import { createSnippet } from "../../domain/search/highlight";
@@ -11,17 +10,15 @@ import ChipRow from "../common/ChipRow";
 import HighlightedText from "../common/HighlightedText";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./DeletedNoteCard.styles";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 export default function DeletedNoteCard({ note, onRestore, onPurge }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openNote } = useRecordNavigation();
   const remainingDays = getRemainingDays(note.deletedAt, useNow());
   return (
     <View style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate("Note", { noteId: note.id })}
-        style={styles.text}
-      >
+      <Touchable onPress={() => openNote(note.id)} style={styles.text}>
         <HighlightedText
           segments={createSnippet(note.body, "")}
           numberOfLines={3}

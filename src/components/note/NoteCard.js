@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
@@ -10,6 +9,7 @@ import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./NoteCard.styles";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const ITEM_BADGES = {
   task: { icon: "check-circle", label: "Task" },
@@ -30,16 +30,13 @@ function getTagSegments(tags, query) {
 function NoteCard({ note, timeText, query = "", onPress }) {
   const styles = useStyles(createStyles);
   const { isLowStimulation, shouldStack } = useTheme();
-  const navigation = useNavigation();
+  const { openNote } = useRecordNavigation();
   const badge = isLowStimulation ? null : ITEM_BADGES[note.itemKind];
   const overflowTagCount = note.tags.length - MAX_VISIBLE_TAGS;
 
   return (
     <Touchable
-      onPress={
-        onPress ??
-        (() => navigation.navigate("Note", { noteId: note.id }, { pop: true }))
-      }
+      onPress={onPress ?? (() => openNote(note.id))}
       style={styles.card}
     >
       <HighlightedText

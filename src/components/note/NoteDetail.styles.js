@@ -5,7 +5,7 @@ export function createStyles({ space, targetSize }) {
       paddingHorizontal: space.screen,
       paddingBottom: space.xs,
     },
-    statusNotice: { gap: space.xs, marginBottom: space.md },
+
     input: {
       minHeight: targetSize,
       marginBottom: space.sm,

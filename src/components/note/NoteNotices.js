@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { restoreNote } from "../../database/deletedNoteRepository";
 import { clearConflictMark } from "../../database/noteRepository";
@@ -7,11 +6,12 @@ import { useStyles } from "../../theme/useStyles";
 import Banner from "../common/Banner";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import { createStyles } from "./NoteDetail.styles";
+import { createStyles } from "./NoteNotices.styles";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 /** Says that a note is deleted, or that it is a conflict copy. */
 export default function NoteNotices({ note }) {
-  const navigation = useNavigation();
+  const { openNote } = useRecordNavigation();
   const runWrite = useWrite();
   const styles = useStyles(createStyles);
 
@@ -23,13 +23,13 @@ export default function NoteNotices({ note }) {
         icon="trash-2"
         message="This note is in Recently deleted."
         action={{ label: "Restore", onPress }}
-        style={styles.statusNotice}
+        style={styles.notice}
       />
     );
   }
   if (note.conflictOfId === null) return null;
   return (
-    <View style={styles.statusNotice}>
+    <View style={styles.notice}>
       <Banner
         icon="copy"
         message="This note was changed on two devices at once, so both versions were kept."
@@ -37,13 +37,7 @@ export default function NoteNotices({ note }) {
       <ChipRow>
         <Chip
           label="See the other"
-          onPress={() =>
-            navigation.navigate(
-              "Note",
-              { noteId: note.conflictOfId },
-              { pop: true },
-            )
-          }
+          onPress={() => openNote(note.conflictOfId)}
         />
         <Chip
           label="Keep both"

@@ -1,6 +1,7 @@
 import { addNoteTag, removeNoteTag } from "../../database/noteRepository";
 import { useNoteSuggestion } from "../../hooks/useNoteSuggestion";
 import { useSuggestionReview } from "../../hooks/useSuggestionReview";
+import { useUndoableWrite } from "../../hooks/useUndoableWrite";
 import { useWrite } from "../../hooks/useWrite";
 import { openSheet } from "../../stores/sheetStore";
 import Chip from "../common/Chip";
@@ -10,16 +11,26 @@ import TagNameSheet from "./TagNameSheet";
 /** The note's tags, and its best suggestion. `children` are further chips. */
 export default function NoteTags({ note, children }) {
   const runWrite = useWrite();
+  const runUndoableWrite = useUndoableWrite();
   const reviewSuggestions = useSuggestionReview();
   const suggestion = useNoteSuggestion(note.id);
+
+  function removeTag(tag) {
+    runUndoableWrite({
+      message: `Removed #${tag}`,
+      write: (transaction) => removeNoteTag(transaction, note.id, tag),
+      undo: (transaction) => addNoteTag(transaction, note.id, tag),
+    });
+  }
 
   function askForTag() {
     openSheet(TagNameSheet, {
       title: "Add a tag",
       excludedTags: note.tags,
       getSubmitLabel: () => "Add tag",
-      onSubmit: (tag) =>
-        runWrite((transaction) => addNoteTag(transaction, note.id, tag)),
+      onSubmit: async (tag) =>
+        (await runWrite((transaction) => addNoteTag(transaction, note.id, tag)))
+          .isSaved,
     });
   }
 
@@ -32,9 +43,7 @@ export default function NoteTags({ note, children }) {
           aria-label={`Remove tag ${tag}`}
           tone="accent"
           trailingIcon="x"
-          onPress={() =>
-            runWrite((transaction) => removeNoteTag(transaction, note.id, tag))
-          }
+          onPress={() => removeTag(tag)}
         />
       ))}
       <Chip

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { getTagError, normalizeTag } from "../../domain/tags";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useTags } from "../../hooks/useTags";
-import { withSheetClosed } from "../../stores/sheetStore";
+import { closeSheet } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
@@ -12,7 +13,8 @@ const MAX_SUGGESTION_COUNT = 8;
 
 /**
  * Asks for a tag's name, and suggests the existing tags other than
- * `excludedTags`. `getSubmitLabel(name, isExisting)` labels the button.
+ * `excludedTags`. `getSubmitLabel(name, isExisting)` labels the button, and the
+ * sheet closes when `onSubmit(name)` resolves to true.
  */
 export default function TagNameSheet({
   title,
@@ -30,12 +32,12 @@ export default function TagNameSheet({
   const suggestedTags = tags
     .filter((tag) => tag !== initialName && tag.includes(filterText))
     .slice(0, MAX_SUGGESTION_COUNT);
-  const submitName = withSheetClosed(() => onSubmit(name));
+  const submitTag = useSingleFlight(async (tag) => {
+    if (await onSubmit(tag)) closeSheet();
+  });
+  const submitName = () => submitTag(name);
   // Replacing a name can merge two tags, so that needs a second, labelled tap.
-  const selectTag = (tag) =>
-    initialName === ""
-      ? withSheetClosed(() => onSubmit(tag))
-      : () => setInput(tag);
+  const selectTag = initialName === "" ? submitTag : setInput;
 
   return (
     <SheetContent title={title}>
@@ -46,7 +48,7 @@ export default function TagNameSheet({
               key={tag}
               label={`#${tag}`}
               tone="accent"
-              onPress={selectTag(tag)}
+              onPress={() => selectTag(tag)}
             />
           ))}
         </ChipRow>

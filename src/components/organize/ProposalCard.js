@@ -25,7 +25,10 @@ export default function ProposalCard({ proposal, onEdit, onAccept, onReject }) {
       title: "Name this tag",
       initialName: tag,
       getSubmitLabel: () => "Use this name",
-      onSubmit: (name) => onEdit({ tag: name }),
+      onSubmit(name) {
+        onEdit({ tag: name });
+        return true;
+      },
     });
   }
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { MAX_ENERGY_LEVEL, MIN_ENERGY_LEVEL } from "../../domain/energyRule";
@@ -17,7 +17,7 @@ const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const getStepOffset = (step) => `${(step / STEP_COUNT) * 100}%`;
 
 /** Sets `energyLevel` by tap, by drag or by a screen reader's adjust gesture. */
-export default function EnergySlider() {
+function EnergySlider() {
   const styles = useStyles(createStyles);
   const level = useSettingsStore((settings) => settings.energyLevel);
   const updateSettings = useUpdateSettings();
@@ -55,12 +55,7 @@ export default function EnergySlider() {
         <AppText variant="caption" color="textSubtle">
           {LABEL}
         </AppText>
-        <AppText
-          variant="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.levelName}
-        >
+        <AppText variant="singleLineHeading" numberOfLines={1}>
           {LEVEL_NAMES[currentStep]}
         </AppText>
       </View>
@@ -107,3 +102,5 @@ export default function EnergySlider() {
     </View>
   );
 }
+
+export default memo(EnergySlider);

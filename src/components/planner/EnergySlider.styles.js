@@ -9,7 +9,6 @@ export function createStyles({
   surface,
   controlOutline,
   targetSize,
-  shouldStack,
 }) {
   const trackLayer = { position: "absolute", height: TRACK_HEIGHT };
   const createCircle = (size) => ({
@@ -28,8 +27,7 @@ export function createStyles({
       paddingBottom: space.md,
       borderRadius: radius.composer,
     },
-    // The longest name stays on one line, so the slider never moves while dragged.
-    levelName: shouldStack ? { fontSize: 27 } : {},
+
     slider: { height: targetSize, justifyContent: "center" },
     track: {
       ...trackLayer,

@@ -9,7 +9,7 @@ export function createStyles({ space, shouldStack }) {
     actions: {
       gap: space.md,
       marginTop: "auto",
-      marginBottom: shouldStack ? 0 : 116,
+      marginBottom: shouldStack ? 0 : 132,
       paddingTop: space.xl,
     },
     doneButton: { minHeight: 56 },

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useDateFormat } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
@@ -7,6 +6,7 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./OccurrenceRow.styles";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const FAILED_WRITE_TEXT = "Not in your calendar yet";
 
@@ -17,7 +17,7 @@ export default function OccurrenceRow({
   hasFailedWrite,
 }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openItem } = useRecordNavigation();
   const { event } = occurrence;
   const timeText = describeOccurrenceTime(occurrence, useDateFormat());
   const title = event.title || "Untitled event";
@@ -70,7 +70,7 @@ export default function OccurrenceRow({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => navigation.navigate("Item", { itemId: event.id })}
+      onPress={() => openItem(event.id)}
       style={styles.row}
     >
       {content}

@@ -1,43 +1,49 @@
-import { useCallback } from "react";
+import { memo, useCallback, useMemo } from "react";
 import { useAgenda } from "../../hooks/useAgenda";
 import { useCalendarEvents } from "../../hooks/useCalendarEvents";
 import { usePlannerRows } from "../../hooks/usePlannerRows";
 import QueryErrorBanner from "../common/QueryErrorBanner";
 import ScreenList from "../common/ScreenList";
-import CalendarBanner from "./CalendarBanner";
-import EnergySlider from "./EnergySlider";
+import PlannerHeader from "./PlannerHeader";
 import PlannerRow from "./PlannerRow";
 
-export default function PlannerList() {
-  const calendar = useCalendarEvents();
-  const { agenda, query } = useAgenda(calendar.events);
+function PlannerList({ energyLevel }) {
+  const { events, status, retry } = useCalendarEvents();
+  const { agenda, query } = useAgenda(events, energyLevel);
   const {
     rows,
     toggleSection,
     loadMore,
     query: finishedQuery,
   } = usePlannerRows(agenda);
+  const failedWriteCount = agenda?.failedItemIds.length;
   const renderRow = useCallback(
     (row) => <PlannerRow row={row} onToggleSection={toggleSection} />,
     [toggleSection],
   );
+  const header = useMemo(
+    () => (
+      <PlannerHeader
+        energyLevel={energyLevel}
+        status={status}
+        failedWriteCount={failedWriteCount}
+        onReload={retry}
+      />
+    ),
+    [energyLevel, status, failedWriteCount, retry],
+  );
 
   return (
-    <ScreenList
-      rows={rows}
-      renderRow={renderRow}
-      onEndReached={loadMore}
-      ListHeaderComponent={
-        <>
-          <EnergySlider />
-          <CalendarBanner
-            status={calendar.status}
-            failedWriteCount={agenda?.failedItemIds.length}
-            onReload={calendar.retry}
-          />
-          <QueryErrorBanner queries={[query, finishedQuery]} />
-        </>
-      }
-    />
+    <>
+      <QueryErrorBanner queries={[query, finishedQuery]} />
+      <ScreenList
+        rows={rows}
+        renderRow={renderRow}
+        onEndReached={loadMore}
+        ListHeaderComponent={header}
+      />
+    </>
   );
 }
+
+export default memo(PlannerList);

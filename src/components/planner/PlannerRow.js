@@ -111,7 +111,15 @@ export default function PlannerRow({ row, onToggleSection }) {
       );
     case "noTasks":
       return (
-        <Banner tone="neutral" icon="coffee" message="No tasks for today." />
+        <Banner
+          tone="neutral"
+          icon="coffee"
+          message={
+            row.hasCompletedToday
+              ? "Today’s tasks are done."
+              : "No tasks for today."
+          }
+        />
       );
     case "allDone":
       return (

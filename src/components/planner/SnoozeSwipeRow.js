@@ -40,7 +40,7 @@ export default function SnoozeSwipeRow({ task }) {
   const { motionDurationMs } = useTheme();
   const { snoozeUntilTomorrow } = useTaskActions();
   const offset = useSharedValue(0);
-  const snooze = () => snoozeUntilTomorrow(task);
+  const snoozeTask = () => snoozeUntilTomorrow(task);
 
   // The list reuses this component for another task.
   useEffect(() => offset.set(0), [offset, task.id]);
@@ -53,7 +53,7 @@ export default function SnoozeSwipeRow({ task }) {
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && Math.abs(translationX) >= SNOOZE_DISTANCE)
-        scheduleOnRN(snooze);
+        scheduleOnRN(snoozeTask);
       offset.set(withTiming(0, { duration: motionDurationMs }));
     });
 
@@ -66,7 +66,7 @@ export default function SnoozeSwipeRow({ task }) {
       <View collapsable={false}>
         {hasSwiped && <SnoozeHint offset={offset} />}
         <Animated.View style={rowStyle}>
-          <ItemRow item={task} onSnooze={snooze} />
+          <ItemRow item={task} onSnooze={snoozeTask} />
         </Animated.View>
       </View>
     </GestureDetector>

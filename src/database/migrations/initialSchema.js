@@ -46,6 +46,7 @@ const ITEMS = `
     manualOrder INTEGER NOT NULL,
     reminderTime TEXT,
     reminderLeadMinutes INTEGER,
+    textUpdatedAt INTEGER NOT NULL,
     recurrence TEXT NOT NULL,
     subtasks TEXT NOT NULL
   );
@@ -88,6 +89,7 @@ const CANVASES = `
     x REAL NOT NULL,
     y REAL NOT NULL,
     width REAL NOT NULL,
+    textUpdatedAt INTEGER NOT NULL,
     text TEXT
   );
   CREATE INDEX nodesByCanvas ON canvasNodes (canvasId, sortKey, updatedAt);

@@ -83,3 +83,16 @@ test("day 14 is upcoming and day 15 is later", () => {
   expect(listDateKeys(agenda)).toEqual(["2027-01-25"]);
   expect(agenda.laterItems).toEqual([tasks[1]]);
 });
+
+test.each([
+  ["a recurring task", { status: "open", recurrence: { frequency: "daily" } }],
+  [
+    "a task that was snoozed until today",
+    { status: "snoozed", snoozedUntil: "2027-01-11" },
+  ],
+])("%s from an earlier day is not overdue", (_name, fields) => {
+  expect(
+    createAgenda({ tasks: [{ dueDate: "2027-01-09", ...fields }] })
+      .overdueTasks,
+  ).toEqual([]);
+});

@@ -201,3 +201,9 @@ describe("detectSchedule", () => {
     expect(detectSchedule(text, NOW).line).toBe("vet at three pm");
   });
 });
+
+test("a date that is alone on its line yields no line", () => {
+  expect(
+    detectSchedule("Dentist\ntomorrow at 3", new Date(2027, 0, 11, 9)).line,
+  ).toBe("");
+});

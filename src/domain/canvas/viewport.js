@@ -2,8 +2,8 @@
 // Functions marked "worklet" also run on the UI thread, and a worklet can only
 // call worklets that are defined above it.
 
-export const MIN_ZOOM = 0.05;
-export const MAX_ZOOM = 2.5;
+const MIN_ZOOM = 0.05;
+const MAX_ZOOM = 2.5;
 const MIN_OPENING_ZOOM = 0.8;
 
 export function toBoardPoint(point, viewport) {

@@ -73,6 +73,32 @@ function mergeNotes(winner, loser) {
   return { record: winner, conflictCopy: preserveBody(loser, winner) };
 }
 
+/** The fields that `textUpdatedAt` covers. A node's text moves into its note when it becomes one. */
+export const TEXT_FIELDS = {
+  item: ["title", "subtasks"],
+  canvasNode: ["text", "noteId"],
+};
+
+/** Moving a node or snoozing a task does not revert text written on another device. */
+function keepNewerText(winner, loser) {
+  const textFields = TEXT_FIELDS[winner.type];
+  if (
+    !textFields ||
+    winner.deleted ||
+    loser.deleted ||
+    loser.data.textUpdatedAt <= winner.data.textUpdatedAt
+  )
+    return winner;
+  const newerText = Object.fromEntries(
+    [...textFields, "textUpdatedAt"].map((field) => [field, loser.data[field]]),
+  );
+  return {
+    ...winner,
+    updatedAt: winner.updatedAt + 1,
+    data: { ...winner.data, ...newerText },
+  };
+}
+
 /**
  * Merges two versions of a record into `{ record, conflictCopy }`. The result
  * does not depend on which one is local. `local` may be null, and `record` is
@@ -85,5 +111,5 @@ export function mergeRecords(local, incoming) {
     : [local, incoming];
   return local.type === "note"
     ? mergeNotes(winner, loser)
-    : { record: winner, conflictCopy: null };
+    : { record: keepNewerText(winner, loser), conflictCopy: null };
 }

@@ -21,7 +21,7 @@ const bodyVersions = z
   .array(z.tuple([id, instant]))
   .min(1)
   .max(MAX_BODY_VERSION_COUNT);
-const accepting = (schema, getError) =>
+const applyValidator = (schema, getError) =>
   schema.refine((value) => !getError(value));
 
 // Parsing also puts the keys in this order, which is that of `entity.fields`.
@@ -48,10 +48,10 @@ function hasConsistentSchedule({
 
 const DATA_SCHEMAS = {
   note: defineData({
-    body: accepting(z.string(), getBodyError),
+    body: applyValidator(z.string(), getBodyError),
     source: z.enum(["typed", "dictated"]),
-    tags: accepting(
-      z.array(accepting(z.string(), getTagError)),
+    tags: applyValidator(
+      z.array(applyValidator(z.string(), getTagError)),
       getTagCountError,
     ),
     deletedAt: instant.nullable(),
@@ -83,21 +83,23 @@ const DATA_SCHEMAS = {
     subtasks: z.array(
       z.object({ id, title: z.string(), isDone: z.boolean() }).strict(),
     ),
+    textUpdatedAt: instant,
   }).refine((item) => hasConsistentSchedule(item) && !getItemError(item)),
   canvas: defineData({
-    title: accepting(z.string(), getTitleError),
+    title: applyValidator(z.string(), getTitleError),
     template: z.enum(Object.keys(CANVAS_TEMPLATES)),
   }),
   canvasNode: defineData({
     canvasId: id,
     noteId: id.nullable(),
-    label: accepting(z.string(), getTitleError).nullable(),
-    text: accepting(z.string(), (text) =>
+    label: applyValidator(z.string(), getTitleError).nullable(),
+    text: applyValidator(z.string(), (text) =>
       getLengthError(text, MAX_BODY_LENGTH),
     ).nullable(),
     x: coordinate,
     y: coordinate,
     width: z.number().int().min(60).max(1000),
+    textUpdatedAt: instant,
   }),
   canvasLink: defineData({
     canvasId: id,

@@ -28,12 +28,13 @@ const seedNote = (transaction) =>
   createNote(transaction, { id: NOTE_ID, body: "original" });
 const editNote = (body) => (transaction) =>
   updateNoteBody(transaction, NOTE_ID, body);
-const softDelete = (transaction) => softDeleteNote(transaction, NOTE_ID);
+const softDeleteTestNote = (transaction) =>
+  softDeleteNote(transaction, NOTE_ID);
 const getNoteRecord = (transaction) =>
   getSyncRecord(transaction, "note", NOTE_ID);
 
 async function purgeNote(transaction) {
-  await softDelete(transaction);
+  await softDeleteTestNote(transaction);
   await purgeNotes(transaction, [NOTE_ID]);
 }
 
@@ -89,7 +90,7 @@ describe("export", () => {
   test("Markdown omits soft-deleted notes", async () => {
     const database = await createDevice(seedNote);
     await database.write(seedNotes(1));
-    await database.write(softDelete);
+    await database.write(softDeleteTestNote);
 
     const { text } = await exportMarkdown(database);
 
@@ -119,7 +120,7 @@ describe("import", () => {
 
   test.each([
     ["update", editNote("edited"), ["edited"]],
-    ["softDelete", softDelete, []],
+    ["softDelete", softDeleteTestNote, []],
   ])("applies a newer %s", async (action, change, expectedBodies) => {
     const { source, target } = await createDevicePair();
     await source.write(change);
@@ -157,7 +158,7 @@ describe("import", () => {
   });
 
   test.each([
-    ["soft deletion", softDelete],
+    ["soft deletion", softDeleteTestNote],
     ["purge", purgeNote],
   ])("a restore wins over the %s in sync", async (_name, deleteNote) => {
     const database = await createDevice(seedNote);
@@ -239,7 +240,7 @@ describe("import", () => {
       change: fc.constantFrom(
         editNote("a"),
         editNote("b"),
-        softDelete,
+        softDeleteTestNote,
         purgeNote,
       ),
       clockOffsetMs: fc.constantFrom(0, 1e7, -1e7),

@@ -1,7 +1,7 @@
 import {
   addListedFiles,
   applyDownload,
-  forgetFiles,
+  deleteFileRows,
   getSyncProgress,
   listKnownFileIds,
   listUnreadFiles,
@@ -34,7 +34,7 @@ export async function updateListing({ database, store }) {
     await database.write((transaction) => addListedFiles(transaction, chunk));
   }
   for (const chunk of splitIntoChunks(removedFileIds, LISTING_CHUNK_SIZE)) {
-    await database.write((transaction) => forgetFiles(transaction, chunk));
+    await database.write((transaction) => deleteFileRows(transaction, chunk));
   }
   if (listing.cursor !== cursor)
     await database.write((transaction) =>

@@ -1,7 +1,7 @@
 import {
   applyUpload,
   confirmFiles,
-  forgetFiles,
+  deleteFileRows,
   listRemovableFiles,
   listUnconfirmedFiles,
 } from "../../database/cloudFileRepository";
@@ -51,7 +51,7 @@ export function confirmUploads(context) {
 
 export function removeSupersededFiles(context) {
   const applyRemovals = (transaction, results) =>
-    forgetFiles(transaction, results.map(getFileId));
+    deleteFileRows(transaction, results.map(getFileId));
   return forEachBatch(
     context,
     (transaction) => listRemovableFiles(transaction, BATCH_SIZE),

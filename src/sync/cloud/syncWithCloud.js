@@ -35,9 +35,8 @@ export async function syncWithCloud(
     if (isCancelled()) return false;
     await runStep({ database, store, isCancelled });
   }
-  const { unreadCount, unsyncedCount, unconfirmedCount } =
-    await database.read(getSyncSummary);
-  const isComplete = unreadCount + unsyncedCount + unconfirmedCount === 0;
+  const { remainingCount } = await database.read(getSyncSummary);
+  const isComplete = remainingCount === 0;
   if (isComplete) await database.write(recordCompletedSync);
   return isComplete;
 }

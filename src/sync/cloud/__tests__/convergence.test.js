@@ -8,7 +8,11 @@ import {
   restoreNote,
   softDeleteNote,
 } from "../../../database/deletedNoteRepository";
-import { completeTask, deleteItem } from "../../../database/itemRepository";
+import {
+  completeTask,
+  deleteItem,
+  updateItem,
+} from "../../../database/itemRepository";
 import {
   addNoteTag,
   createNote,
@@ -60,11 +64,13 @@ async function killDuringSync(device, callCount) {
 
 /** Runs `operation` on one of the device's notes. `isDropping` says that its user gives up the body they see. */
 function onNote(operation, { isDropping = false } = {}) {
-  return async ({ device, choice, world }) => {
+  return async ({ device, choice, simulation }) => {
     const note = pickFrom(await device.listNotes(), choice);
     if (!note) return;
-    if (isDropping) world.expectedBodies.delete(note.data.body);
-    await device.write((transaction) => operation(transaction, note, world));
+    if (isDropping) simulation.expectedBodies.delete(note.data.body);
+    await device.write((transaction) =>
+      operation(transaction, note, simulation),
+    );
   };
 }
 
@@ -78,18 +84,18 @@ function onItem(operation) {
   };
 }
 
-function createBody(world, isLive = true) {
-  const body = `body ${world.clock.now}`;
-  if (isLive) world.expectedBodies.add(body);
+function createBody(simulation, isLive = true) {
+  const body = `body ${simulation.clock.now}`;
+  if (isLive) simulation.expectedBodies.add(body);
   return body;
 }
 
 const editNote = onNote(
-  (transaction, note, world) =>
+  (transaction, note, simulation) =>
     updateNoteBody(
       transaction,
       note.id,
-      createBody(world, note.data.deletedAt === null),
+      createBody(simulation, note.data.deletedAt === null),
     ),
   { isDropping: true },
 );
@@ -99,9 +105,9 @@ const syncDevice = ({ device }) => device.sync().catch(ignoreInterruption);
 const ACTIONS = {
   create: [
     2,
-    ({ device, world }) =>
+    ({ device, simulation }) =>
       device.write((transaction) =>
-        createNote(transaction, { body: createBody(world) }),
+        createNote(transaction, { body: createBody(simulation) }),
       ),
   ],
   edit: [8, editNote],
@@ -129,11 +135,17 @@ const ACTIONS = {
     ),
   ],
   completeTask: [1, onItem(completeTask)],
+  renameTask: [
+    2,
+    onItem((transaction, itemId) =>
+      updateItem(transaction, itemId, { title: `title ${transaction.now}` }),
+    ),
+  ],
   deleteTask: [1, onItem(deleteItem)],
   passMonth: [
     1,
-    ({ device, world }) => {
-      world.clock.now += 31 * DAY_MS;
+    ({ device, simulation }) => {
+      simulation.clock.now += 31 * DAY_MS;
       return device.write(purgeExpiredNotes);
     },
   ],
@@ -153,14 +165,14 @@ const ACTIONS = {
   sync: [10, syncDevice],
   syncAllAtOnce: [
     2,
-    ({ world }) =>
-      Promise.all(world.devices.map((device) => syncDevice({ device }))),
+    ({ simulation }) =>
+      Promise.all(simulation.devices.map((device) => syncDevice({ device }))),
   ],
   killDuringSync: [
     4,
     ({ device, choice }) => killDuringSync(device, 1 + (choice % 6)),
   ],
-  emptyCloud: [1, ({ world }) => world.cloud.empty()],
+  emptyCloud: [1, ({ simulation }) => simulation.cloud.empty()],
 };
 
 const stepArbitrary = fc.record({
@@ -174,8 +186,8 @@ const stepArbitrary = fc.record({
   choice: fc.nat(23),
 });
 
-async function createWorld() {
-  const world = {
+async function createSimulation() {
+  const simulation = {
     cloud: createFakeCloud(),
     clock: { now: Date.UTC(2027, 0, 11) },
     devices: [],
@@ -184,12 +196,12 @@ async function createWorld() {
   let idCount = 0;
   const createId = () => String((idCount += 1)).padStart(12, "0");
   for (let index = 0; index < DEVICE_COUNT; index += 1)
-    world.devices.push(
-      await createTestDevice(world.cloud, world.clock, { createId }),
+    simulation.devices.push(
+      await createTestDevice(simulation.cloud, simulation.clock, { createId }),
     );
-  await ACTIONS.create[1]({ device: world.devices[0], world });
-  for (const device of world.devices) await device.sync();
-  return world;
+  await ACTIONS.create[1]({ device: simulation.devices[0], simulation });
+  for (const device of simulation.devices) await device.sync();
+  return simulation;
 }
 
 /** Syncs every device until a whole round leaves the cloud unchanged. */
@@ -204,31 +216,33 @@ async function syncUntilStable({ cloud, devices }) {
 }
 
 async function checkScenario(steps) {
-  const world = await createWorld();
+  const simulation = await createSimulation();
   for (const { action, deviceIndex, choice } of steps) {
     await ACTIONS[action][1]({
-      device: world.devices[deviceIndex],
+      device: simulation.devices[deviceIndex],
       choice,
-      world,
+      simulation,
     });
   }
-  await syncUntilStable(world);
+  await syncUntilStable(simulation);
 
   const [records, ...otherRecords] = await Promise.all(
-    world.devices.map((device) => device.listRecords()),
+    simulation.devices.map((device) => device.listRecords()),
   );
   const liveBodies = records
     .filter(({ data }) => data.deletedAt === null)
     .map(({ data }) => data.body);
-  const cloudTexts = world.cloud
+  const cloudTexts = simulation.cloud
     .listTexts()
     .filter((text) => !JSON.parse(text).deleted);
   expect(otherRecords).toEqual([records, records]);
-  expect(liveBodies).toEqual(expect.arrayContaining([...world.expectedBodies]));
+  expect(liveBodies).toEqual(
+    expect.arrayContaining([...simulation.expectedBodies]),
+  );
   expect(new Set(cloudTexts)).toEqual(
     new Set(records.map((record) => JSON.stringify(record))),
   );
-  for (const device of world.devices) await device.connection.closeAsync();
+  for (const device of simulation.devices) await device.connection.closeAsync();
 }
 
 test(

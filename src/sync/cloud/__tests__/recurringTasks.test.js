@@ -69,3 +69,14 @@ test("an undone completion on one device does not end the series on another", as
     { data: { dueDate: "2027-01-12" } },
   ]);
 });
+
+test("reopening an older occurrence leaves one repeating task", async () => {
+  await first.write(completeTask, task.id);
+  await first.write(completeTask, (await listOpenTasks(first))[0].id);
+
+  await first.write(reopenTask, task.id);
+
+  expect(
+    (await listOpenTasks(first)).filter(({ data }) => data.recurrence),
+  ).toHaveLength(1);
+});

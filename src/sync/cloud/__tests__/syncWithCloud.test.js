@@ -8,6 +8,7 @@ import {
 import { insertGridCanvas } from "../../../../dev/sampleData/insertCanvases";
 import { createTestDevice } from "../../../../test/createTestDevice";
 import { DAY_MS, listRows } from "../../../../test/fixtures";
+import { moveNode, setNodeText } from "../../../database/canvasEdits";
 import { getSyncSummary } from "../../../database/cloudFileRepository";
 import {
   purgeExpiredNotes,
@@ -88,6 +89,25 @@ describe("editing", () => {
     expect(await first.listNotes()).toMatchObject([
       { data: { body: "pack passport", tags: ["trip"] } },
     ]);
+  });
+
+  test("a later move on another device does not revert a node's text", async () => {
+    await first.write(insertGridCanvas, 4);
+    await syncBoth();
+    const getNode = async () =>
+      (await first.listRecords()).find(
+        (record) => record.type === "canvasNode",
+      );
+    const { id } = await getNode();
+    await first.write(setNodeText, id, "written offline");
+    await second.write(moveNode, id, { x: 7, y: 7 });
+
+    await syncBoth();
+
+    expect((await getNode()).data).toMatchObject({
+      text: "written offline",
+      x: 7,
+    });
   });
 
   test("an edit made while its upload is in flight is uploaded next", async () => {

@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { status: { flex: 1, marginLeft: space.md } };
+}

@@ -1,0 +1,6 @@
+export function createStyles() {
+  return {
+    details: { flexDirection: "row", gap: 6 },
+    description: { flex: 1 },
+  };
+}

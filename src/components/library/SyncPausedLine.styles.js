@@ -1,0 +1,3 @@
+export function createStyles() {
+  return { line: { alignSelf: "flex-start" } };
+}

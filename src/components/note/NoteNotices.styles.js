@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { notice: { gap: space.xs, marginBottom: space.md } };
+}

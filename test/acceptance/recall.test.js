@@ -1,0 +1,35 @@
+import { screen } from "@testing-library/react-native";
+import { renderNotes } from "../renderNotes";
+import { openNote, searchLibrary } from "../userActions";
+
+test("a question typed into search finds its note", async () => {
+  await renderNotes(["spare key under the pot"]);
+
+  await searchLibrary("where is the spare key?");
+
+  expect(
+    screen.getByText("No exact match. Showing “spare key”."),
+  ).toBeOnTheScreen();
+});
+
+test("Note detail lists a related note", async () => {
+  await renderNotes([
+    "tomatoes need bigger pots",
+    "pots for the tomato seedlings",
+  ]);
+
+  await openNote("bigger pots");
+
+  expect(screen.getByText("pots for the tomato seedlings")).toBeOnTheScreen();
+});
+
+test("a misspelled query shows the closest spelling, labelled as such", async () => {
+  await renderNotes(["call the dentist"]);
+
+  await searchLibrary("dentsit");
+
+  expect(
+    screen.getByText("No exact match. Showing “dentist”."),
+  ).toBeOnTheScreen();
+  expect(screen.getByTestId("search-match")).toHaveTextContent("dentist");
+});

@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native";
+import { createTask } from "../fixtures";
+import { TODAY } from "../renderApp";
+import { renderPlanner } from "../renderItems";
+import { pressButton, pressByRole, pressOption } from "../userActions";
+
+const seedTask = (fields) => (transaction) =>
+  createTask(transaction, "haircut", fields);
+const WEEKLY = {
+  dueDate: "2026-12-14",
+  recurrence: { frequency: "weekly", anchorDate: "2026-12-14" },
+};
+
+test("a task can be set to repeat", async () => {
+  await renderPlanner(seedTask({ dueDate: TODAY }));
+  await pressButton(/^haircut/);
+  await pressButton("Repeat");
+
+  await pressOption("Every Monday");
+  await pressButton("Back");
+
+  expect(screen.getByText("Low · Every Monday")).toBeOnTheScreen();
+});
+
+test("completing it after four missed weeks makes one next occurrence", async () => {
+  const { listItems } = await renderPlanner(seedTask(WEEKLY));
+
+  await pressByRole("checkbox", "haircut");
+
+  expect(await listItems()).toMatchObject([
+    { status: "done" },
+    { status: "open", dueDate: "2027-01-18" },
+  ]);
+});
+
+test("Undo removes the next occurrence", async () => {
+  const { listItems } = await renderPlanner(seedTask(WEEKLY));
+  await pressByRole("checkbox", "haircut");
+
+  await pressButton("Undo");
+
+  expect(await listItems()).toMatchObject([
+    { status: "open", dueDate: WEEKLY.dueDate },
+  ]);
+});

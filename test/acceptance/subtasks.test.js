@@ -1,0 +1,87 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createNote } from "../../src/database/noteRepository";
+import { createTask } from "../fixtures";
+import { renderItems, renderPlanner } from "../renderItems";
+import {
+  getCheckboxLabels,
+  openNote,
+  pressButton,
+  pressByRole,
+  pressOption,
+  searchLibrary,
+  submitSheet,
+  typeText,
+} from "../userActions";
+
+const SUBTASKS = [
+  { id: "first", title: "find the number", isDone: false },
+  { id: "second", title: "call them", isDone: false },
+];
+
+const seedTask = (fields) => (transaction) =>
+  createTask(transaction, "haircut", fields);
+const seedNote = (body) => (transaction) => createNote(transaction, { body });
+
+test("a row shows the progress of its steps", async () => {
+  await renderPlanner(seedTask({ subtasks: SUBTASKS }));
+  await pressButton(/^haircut/);
+
+  await typeText("Add a small step", "pay");
+  fireEvent(screen.getByLabelText("Add a small step"), "submitEditing");
+  await pressByRole("checkbox", "find the number");
+  await pressButton("Back");
+
+  expect(screen.getByText("Low · 1 of 3 steps")).toBeOnTheScreen();
+});
+
+test("Undo puts a removed step back in its position", async () => {
+  await renderPlanner(seedTask({ subtasks: SUBTASKS }));
+  await pressButton(/^haircut/);
+  await pressButton("Remove step find the number");
+
+  await pressButton("Undo");
+
+  expect(getCheckboxLabels()).toEqual(["find the number", "call them"]);
+});
+
+test("search finds a task by a step, and shows that step", async () => {
+  await renderItems(seedTask({ subtasks: SUBTASKS }));
+
+  await searchLibrary("numb");
+
+  expect(screen.getByTestId("search-match")).toHaveTextContent("number");
+});
+
+async function splitNote(optionName) {
+  const app = await renderItems(
+    seedNote("Jobs\n- wash the car\n- fix the gate"),
+  );
+  await openNote("Jobs");
+  await pressButton("Make task");
+  await pressOption(optionName);
+  return app;
+}
+
+test("a note's lines become one task with steps", async () => {
+  const { listItems } = await splitNote("With steps");
+
+  await submitSheet("Save");
+
+  const [task] = await listItems();
+  expect(JSON.parse(task.subtasks)).toMatchObject([
+    { title: "wash the car" },
+    { title: "fix the gate" },
+  ]);
+});
+
+test("the ticked lines become several tasks", async () => {
+  const { listItems } = await splitNote("Several");
+
+  await pressByRole("checkbox", "Jobs");
+  await submitSheet("Save 2 tasks");
+
+  expect(await listItems()).toMatchObject([
+    { title: "wash the car" },
+    { title: "fix the gate" },
+  ]);
+});

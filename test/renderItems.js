@@ -1,0 +1,14 @@
+import { listRows } from "./fixtures";
+import { renderApp } from "./renderApp";
+import { openTab } from "./userActions";
+
+export async function renderItems(seed) {
+  const { database } = await renderApp({ seed });
+  return { listItems: () => listRows(database, "items") };
+}
+
+export async function renderPlanner(seed) {
+  const app = await renderItems(seed);
+  await openTab("Planner");
+  return app;
+}

@@ -3,7 +3,7 @@ import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { ENTITIES } from "../src/database/entities";
 import { listRecords } from "../src/database/records";
 import { updateSettings } from "../src/database/settingsRepository";
-import { toSyncRecord } from "../src/database/syncRecords";
+import { toSyncRecord } from "../src/database/sync/syncRecords";
 import { syncWithCloud } from "../src/sync/cloud/syncWithCloud";
 import { createTestDatabase } from "./createTestDatabase";
 

@@ -1,4 +1,4 @@
-import { createItem } from "../src/database/itemRepository";
+import { createItem } from "../src/database/items/itemRepository";
 
 export const DAY_MS = 86400000;
 

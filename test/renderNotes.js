@@ -1,4 +1,4 @@
-import { createNote } from "../src/database/noteRepository";
+import { createNote } from "../src/database/notes/noteRepository";
 import { listRows } from "./fixtures";
 import { renderApp } from "./renderApp";
 

@@ -1,5 +1,5 @@
-import { format } from "node:util";
 import { configureGlobal } from "fast-check";
+import { format } from "node:util";
 
 configureGlobal({ seed: 20270111 });
 

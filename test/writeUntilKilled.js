@@ -6,9 +6,12 @@ import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import {
   restoreNote,
   softDeleteNote,
-} from "../src/database/deletedNoteRepository";
-import { saveDraft, saveDraftAsNote } from "../src/database/draftRepository";
-import { addNoteTag } from "../src/database/noteRepository";
+} from "../src/database/notes/deletedNoteRepository";
+import {
+  saveDraft,
+  saveDraftAsNote,
+} from "../src/database/notes/draftRepository";
+import { addNoteTag } from "../src/database/notes/noteRepository";
 import { createTestDatabase } from "./createTestDatabase";
 import { createTask } from "./fixtures";
 

@@ -1,9 +1,9 @@
-import { linkNodes } from "../../src/database/canvasEdits";
+import { linkNodes } from "../../src/database/canvas/canvasEdits";
 import {
   createCanvas,
   createNode,
   renameCanvas,
-} from "../../src/database/canvasRepository";
+} from "../../src/database/canvas/canvasRepository";
 import { RELATION_LABELS } from "../../src/domain/canvas/canvasText";
 
 const RELATIONS = Object.keys(RELATION_LABELS);

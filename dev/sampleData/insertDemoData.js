@@ -1,9 +1,12 @@
 import { addDays } from "date-fns/addDays";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
-import { softDeleteNote } from "../../src/database/deletedNoteRepository";
-import { completeTask, createItem } from "../../src/database/itemRepository";
-import { createNote } from "../../src/database/noteRepository";
+import {
+  completeTask,
+  createItem,
+} from "../../src/database/items/itemRepository";
+import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { toDateKey } from "../../src/domain/dates";
 import { DEMO_NOTES } from "./demoNotes";
 import { insertDemoCanvases } from "./insertCanvases";

@@ -1,7 +1,7 @@
-import { addNode } from "../../src/database/canvasEdits";
-import { createCanvas } from "../../src/database/canvasRepository";
-import { createItem } from "../../src/database/itemRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { addNode } from "../../src/database/canvas/canvasEdits";
+import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import { createItem } from "../../src/database/items/itemRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { deriveTitle } from "../../src/domain/item";
 import { MAX_BODY_LENGTH } from "../../src/domain/note";
 import { MAX_TAGS_PER_NOTE } from "../../src/domain/tags";

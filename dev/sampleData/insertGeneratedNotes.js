@@ -1,5 +1,5 @@
-import { createItem } from "../../src/database/itemRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { createItem } from "../../src/database/items/itemRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { addDaysToKey, toDateKey } from "../../src/domain/dates";
 import { deriveTitle, getDefaultTimeRange } from "../../src/domain/item";
 import { generateNotes } from "./generateNotes";

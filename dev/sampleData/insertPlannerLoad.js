@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { createItem } from "../../src/database/itemRepository";
+import { createItem } from "../../src/database/items/itemRepository";
 import { toDateKey } from "../../src/domain/dates";
 
 const HOUR_MS = 3600000;

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { initializeDatabase } from "../../src/database/initializeDatabase";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { updateSettings } from "../../src/database/settingsRepository";
 import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";

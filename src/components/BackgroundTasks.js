@@ -1,8 +1,8 @@
-import { useCalendarReconciliation } from "../hooks/useCalendarReconciliation";
-import { useClockUpdates } from "../hooks/useClockUpdates";
-import { useCloudSync } from "../hooks/useCloudSync";
-import { useExpiredNotePurge } from "../hooks/useExpiredNotePurge";
-import { useReminderReconciliation } from "../hooks/useReminderReconciliation";
+import { useCalendarReconciliation } from "../hooks/background/useCalendarReconciliation";
+import { useClockUpdates } from "../hooks/background/useClockUpdates";
+import { useCloudSync } from "../hooks/background/useCloudSync";
+import { useExpiredNotePurge } from "../hooks/background/useExpiredNotePurge";
+import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
 export default function BackgroundTasks() {

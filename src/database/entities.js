@@ -5,7 +5,7 @@ import {
   createFieldIndexer,
   updateItemIndex,
   updateNoteIndex,
-} from "./searchIndex";
+} from "./search/searchIndex";
 
 // A descriptor for each synced entity, as `records.js` consumes it. `fields`
 // omits the columns that all of them share; `jsonFields` are stored as JSON text.

@@ -1,4 +1,4 @@
-import { cancelUnwrittenEvents } from "./calendarWriteRepository";
+import { cancelUnwrittenEvents } from "./items/calendarWriteRepository";
 
 const BOOLEAN_FIELDS = [
   "highContrast",

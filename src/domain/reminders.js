@@ -1,5 +1,4 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-
 import { subDays } from "date-fns/subDays";
 import { addDaysToKey, toDateKey, MINUTE_MS, toLocalInstant } from "./dates";
 import { findOccurrenceFrom } from "./recurrence";

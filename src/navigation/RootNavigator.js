@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, useState } from "react";
-import SheetHost from "../components/common/SheetHost";
-import ToastHost from "../components/common/ToastHost";
+import ToastHost from "../components/feedback/ToastHost";
+import SheetHost from "../components/sheet/SheetHost";
 import AboutScreen from "../screens/AboutScreen";
 import AskScreen from "../screens/AskScreen";
 import BackupScreen from "../screens/BackupScreen";

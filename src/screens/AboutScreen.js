@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import appConfig from "../../app.json";
 import AppText from "../components/common/AppText";
-import EmptyState from "../components/common/EmptyState";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
 import SectionLabel from "../components/common/SectionLabel";
+import EmptyState from "../components/feedback/EmptyState";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./AboutScreen.styles";
 

@@ -1,8 +1,8 @@
 import Answer from "../components/ai/Answer";
 import AskField from "../components/ai/AskField";
 import AppText from "../components/common/AppText";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./AskScreen.styles";
 

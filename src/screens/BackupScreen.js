@@ -2,9 +2,9 @@ import BackupMenu from "../components/backup/BackupMenu";
 import BackupProgress from "../components/backup/BackupProgress";
 import ImportPreview from "../components/backup/ImportPreview";
 import ImportResult from "../components/backup/ImportResult";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
-import { useBackup } from "../hooks/useBackup";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
+import { useBackup } from "../hooks/settings/useBackup";
 
 export default function BackupScreen() {
   const { state, percent, ...actions } = useBackup();

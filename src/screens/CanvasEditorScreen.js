@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import CanvasEditor from "../components/canvas/CanvasEditor";
-import MissingRecordScreen from "../components/common/MissingRecordScreen";
-import { getCanvasContent } from "../database/canvasRepository";
-import { useQuery } from "../hooks/useQuery";
+import MissingRecordScreen from "../components/screen/MissingRecordScreen";
+import { getCanvasContent } from "../database/canvas/canvasRepository";
+import { useQuery } from "../hooks/data/useQuery";
 
 const TABLES = ["canvases", "canvasNodes", "canvasLinks", "notes"];
 

@@ -1,7 +1,7 @@
 import Composer from "../components/capture/Composer";
 import RecentNotes from "../components/capture/RecentNotes";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
 
 export default function CaptureScreen() {
   return (

@@ -1,4 +1,4 @@
-import FailureView from "../components/common/FailureView";
+import FailureView from "../components/feedback/FailureView";
 import { NewerSchemaError } from "../database/initializeDatabase";
 
 const NEWER_SCHEMA_TEXT = {

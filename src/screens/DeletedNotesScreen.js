@@ -1,12 +1,12 @@
 import AppText from "../components/common/AppText";
 import Button from "../components/common/Button";
-import EmptyState from "../components/common/EmptyState";
-import QueryErrorBanner from "../components/common/QueryErrorBanner";
-import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
+import EmptyState from "../components/feedback/EmptyState";
+import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import DeletedNoteCard from "../components/note/DeletedNoteCard";
+import Screen from "../components/screen/Screen";
+import ScreenList from "../components/screen/ScreenList";
 import { RETENTION_DAYS } from "../domain/note";
-import { useDeletedNotes } from "../hooks/useDeletedNotes";
+import { useDeletedNotes } from "../hooks/library/useDeletedNotes";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./DeletedNotesScreen.styles";
 

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import Button from "../components/common/Button";
-import EmptyState from "../components/common/EmptyState";
-import QueryErrorBanner from "../components/common/QueryErrorBanner";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
+import EmptyState from "../components/feedback/EmptyState";
+import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import FocusedTask from "../components/planner/FocusedTask";
-import { listUnfinishedTasks } from "../database/plannerRepository";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
+import { listUnfinishedTasks } from "../database/items/plannerRepository";
 import { applyEnergyRule } from "../domain/energyRule";
-import { useQuery } from "../hooks/useQuery";
+import { useQuery } from "../hooks/data/useQuery";
 import { useToday } from "../stores/clockStore";
 import { useSettingsStore } from "../stores/settingsStore";
 

@@ -1,10 +1,10 @@
 import { useCallback } from "react";
-import MissingRecordScreen from "../components/common/MissingRecordScreen";
 import ItemDetail from "../components/item/ItemDetail";
-import { getCalendarWrite } from "../database/calendarWriteRepository";
-import { getItem } from "../database/itemRepository";
-import { getNote } from "../database/noteRepository";
-import { useQuery } from "../hooks/useQuery";
+import MissingRecordScreen from "../components/screen/MissingRecordScreen";
+import { getCalendarWrite } from "../database/items/calendarWriteRepository";
+import { getItem } from "../database/items/itemRepository";
+import { getNote } from "../database/notes/noteRepository";
+import { useQuery } from "../hooks/data/useQuery";
 
 const TABLES = ["items", "notes", "calendarWrites"];
 

@@ -1,5 +1,5 @@
-import Screen from "../components/common/Screen";
 import LibraryContent from "../components/library/LibraryContent";
+import Screen from "../components/screen/Screen";
 
 export default function LibraryScreen() {
   return (

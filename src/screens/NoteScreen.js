@@ -1,9 +1,9 @@
 import { useCallback } from "react";
-import MissingRecordScreen from "../components/common/MissingRecordScreen";
 import NoteDetail from "../components/note/NoteDetail";
-import { listNoteItems } from "../database/itemRepository";
-import { getNote } from "../database/noteRepository";
-import { useQuery } from "../hooks/useQuery";
+import MissingRecordScreen from "../components/screen/MissingRecordScreen";
+import { listNoteItems } from "../database/items/itemRepository";
+import { getNote } from "../database/notes/noteRepository";
+import { useQuery } from "../hooks/data/useQuery";
 
 const TABLES = ["notes", "items"];
 

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
-import Screen from "../components/common/Screen";
 import PlannerList from "../components/planner/PlannerList";
+import Screen from "../components/screen/Screen";
 import { useSettingsStore } from "../stores/settingsStore";
 
 export default function PlannerScreen() {

@@ -1,13 +1,13 @@
 import Group from "../components/common/Group";
 import ListRow from "../components/common/ListRow";
-import Screen from "../components/common/Screen";
-import ScreenScrollView from "../components/common/ScreenScrollView";
 import SectionLabel from "../components/common/SectionLabel";
 import ToggleRow from "../components/common/ToggleRow";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
 import CalendarSettings from "../components/settings/CalendarSettings";
 import SyncSettings from "../components/settings/SyncSettings";
-import { useAi } from "../hooks/useAi";
-import { useUpdateSettings } from "../hooks/useUpdateSettings";
+import { useAi } from "../hooks/ai/useAi";
+import { useUpdateSettings } from "../hooks/data/useUpdateSettings";
 
 export default function SettingsScreen({ navigation }) {
   const ai = useAi();

@@ -2,7 +2,7 @@ import {
   completeCalendarRemoval,
   listOutdatedCalendarWrites,
   updateCalendarWrite,
-} from "../database/calendarWriteRepository";
+} from "../database/items/calendarWriteRepository";
 import { getSettings } from "../database/settingsRepository";
 import { checkCalendarAccess } from "./calendarAccess";
 

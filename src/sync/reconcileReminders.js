@@ -1,5 +1,5 @@
-import { getItem } from "../database/itemRepository";
-import { listReminderItems } from "../database/reminderRepository";
+import { getItem } from "../database/items/itemRepository";
+import { listReminderItems } from "../database/items/reminderRepository";
 import { toDateKey } from "../domain/dates";
 import {
   listReminderInstants,

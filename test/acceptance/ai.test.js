@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { createFakeAiEngine } from "../../dev/fakeAiEngine";
 import { setFakeState } from "../../dev/fakeStates";
-import { saveDraft } from "../../src/database/draftRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { saveDraft } from "../../src/database/notes/draftRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { useDraftStore } from "../../src/stores/draftStore";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { createFakeFileTransfer } from "../../dev/fakeFileTransfer";
 import { setFakeState } from "../../dev/fakeStates";
-import { softDeleteNote } from "../../src/database/deletedNoteRepository";
-import { createNote } from "../../src/database/noteRepository";
-import { exportBackup } from "../../src/sync/exportBackup";
+import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
+import { exportBackup } from "../../src/sync/backup/exportBackup";
 import { createTestDatabase } from "../createTestDatabase";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";

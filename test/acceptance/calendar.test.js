@@ -5,7 +5,7 @@ import {
   createSampleCalendarEvents,
 } from "../../dev/fakeCalendar";
 import { setFakeState } from "../../dev/fakeStates";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { advanceTime, renderApp, setAppState, START_TIME } from "../renderApp";
 import {
   openNote,

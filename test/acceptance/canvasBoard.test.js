@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { insertGridCanvas } from "../../dev/sampleData/insertCanvases";
-import { addNode } from "../../src/database/canvasEdits";
-import { createCanvas } from "../../src/database/canvasRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { addNode } from "../../src/database/canvas/canvasEdits";
+import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { getNodePoint, measureBoard, performGesture } from "../boardActions";
 import { listRows } from "../fixtures";
 import { renderApp } from "../renderApp";

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { linkNodes, setNodeText } from "../../src/database/canvasEdits";
+import { linkNodes, setNodeText } from "../../src/database/canvas/canvasEdits";
 import {
   createCanvas,
   getCanvasContent,
-} from "../../src/database/canvasRepository";
-import { createNote } from "../../src/database/noteRepository";
+} from "../../src/database/canvas/canvasRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { measureBoard } from "../boardActions";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, TODAY } from "../renderApp";
 import {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setFakeState } from "../../dev/fakeStates";
-import { createCanvas } from "../../src/database/canvasRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { softDeleteNote } from "../../src/database/deletedNoteRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask, DAY_MS, shiftClock } from "../fixtures";
 import { renderApp } from "../renderApp";
 import {

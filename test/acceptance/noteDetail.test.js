@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { setFakeState } from "../../dev/fakeStates";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";
 import {

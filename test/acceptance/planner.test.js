@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { createItem } from "../../src/database/itemRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { createItem } from "../../src/database/items/itemRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
 import { advanceTime, setAppState, TODAY } from "../renderApp";
 import { renderPlanner } from "../renderItems";

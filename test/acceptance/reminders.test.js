@@ -8,7 +8,7 @@ import {
   deleteItem,
   snoozeTask,
   updateItem,
-} from "../../src/database/itemRepository";
+} from "../../src/database/items/itemRepository";
 import { addDaysToKey } from "../../src/domain/dates";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { softDeleteNote } from "../../src/database/deletedNoteRepository";
-import { createNote } from "../../src/database/noteRepository";
+import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { PALETTES } from "../../src/theme/palettes";
 import { DAY_MS, listRows, shiftClock } from "../fixtures";
 import { renderApp } from "../renderApp";

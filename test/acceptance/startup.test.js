@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { openNodeDatabase } from "../../dev/sqlite/openNodeDatabase";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { renderApp } from "../renderApp";
 import { openNote, pressButton } from "../userActions";
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
 import { renderItems, renderPlanner } from "../renderItems";
 import {

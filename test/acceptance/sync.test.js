@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { editAsSecondDevice } from "../../dev/editAsSecondDevice";
 import { getFakeState, setFakeState } from "../../dev/fakeStates";
 import { createFakeCloud, createFakeSyncStore } from "../../dev/fakeSyncStore";
-import { createNote } from "../../src/database/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { updateSettings } from "../../src/database/settingsRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";

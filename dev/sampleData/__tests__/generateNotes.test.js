@@ -1,4 +1,4 @@
-import { listUnfinishedTasks } from "../../../src/database/plannerRepository";
+import { listUnfinishedTasks } from "../../../src/database/items/plannerRepository";
 import { getBodyError } from "../../../src/domain/note";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { generateNotes } from "../generateNotes";

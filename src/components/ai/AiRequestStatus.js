@@ -1,7 +1,7 @@
-import { AI_FAILURE_MESSAGE } from "../../hooks/useAiRequest";
-import Banner from "../common/Banner";
+import { AI_FAILURE_MESSAGE } from "../../hooks/ai/useAiRequest";
 import Button from "../common/Button";
-import ProgressCard from "../common/ProgressCard";
+import Banner from "../feedback/Banner";
+import ProgressCard from "../feedback/ProgressCard";
 
 /** The waiting and failed states of a `useAiRequest` result. */
 export default function AiRequestStatus({ request, waitingMessage, onCancel }) {

@@ -1,12 +1,12 @@
 import { useCallback, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { findAnswerSources } from "../../database/noteRetrieval";
+import { findAnswerSources } from "../../database/search/noteRetrieval";
 import { parseAnswer } from "../../domain/aiText";
-import { useAiRequest } from "../../hooks/useAiRequest";
-import { useServices } from "../../hooks/useServices";
+import { useAiRequest } from "../../hooks/ai/useAiRequest";
+import { useServices } from "../../hooks/data/useServices";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
-import EmptyState from "../common/EmptyState";
+import EmptyState from "../feedback/EmptyState";
 import NoteSection from "../note/NoteSection";
 import AiRequestStatus from "./AiRequestStatus";
 import { createStyles } from "./Answer.styles";

@@ -1,5 +1,5 @@
 import { canCleanUp } from "../../domain/aiText";
-import { useAi } from "../../hooks/useAi";
+import { useAi } from "../../hooks/ai/useAi";
 import { openSheet } from "../../stores/sheetStore";
 import { showErrorToast } from "../../utils/toast";
 import Chip from "../common/Chip";

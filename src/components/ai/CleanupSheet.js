@@ -1,12 +1,12 @@
 import { View } from "react-native";
-import { useCleanupReview } from "../../hooks/useCleanupReview";
+import { useCleanupReview } from "../../hooks/ai/useCleanupReview";
 import { closeSheet, withSheetClosed } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
 import SectionLabel from "../common/SectionLabel";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 import AiRequestStatus from "./AiRequestStatus";
 import { createStyles } from "./CleanupSheet.styles";
 

@@ -1,5 +1,5 @@
-import { getDraft } from "../../database/draftRepository";
-import { getNote, updateNoteBody } from "../../database/noteRepository";
+import { getDraft } from "../../database/notes/draftRepository";
+import { getNote, updateNoteBody } from "../../database/notes/noteRepository";
 import { useDraftStore } from "../../stores/draftStore";
 
 // The two places whose text a clean-up can replace. See `useCleanupReview`.

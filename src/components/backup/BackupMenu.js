@@ -1,11 +1,11 @@
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
-import Banner from "../common/Banner";
 import Group from "../common/Group";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./backupStyles";
 
 /** `notice` is null, or the props of a `Banner` about the last attempt. */

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import EmptyState from "../common/EmptyState";
+import EmptyState from "../feedback/EmptyState";
 import { createStyles } from "./backupStyles";
 
 const OPERATIONS = {

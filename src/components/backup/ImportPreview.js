@@ -2,8 +2,8 @@ import { format } from "date-fns/format";
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
-import Banner from "../common/Banner";
 import Button from "../common/Button";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./backupStyles";
 import ImportSummary from "./ImportSummary";
 

@@ -1,19 +1,19 @@
-import { ensureNoteNode } from "../../database/canvasEdits";
+import { ensureNoteNode } from "../../database/canvas/canvasEdits";
 import {
   createCanvas,
   listCanvasSummaries,
-} from "../../database/canvasRepository";
-import { usePagedQuery } from "../../hooks/usePagedQuery";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { useWrite } from "../../hooks/useWrite";
+} from "../../database/canvas/canvasRepository";
+import { usePagedQuery } from "../../hooks/data/usePagedQuery";
+import { useSingleFlight } from "../../hooks/data/useSingleFlight";
+import { useWrite } from "../../hooks/data/useWrite";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { closeSheet } from "../../stores/sheetStore";
 import { formatCount } from "../../utils/formatCount";
 import Button from "../common/Button";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
-import QueryErrorBanner from "../common/QueryErrorBanner";
-import SheetContent from "../common/SheetContent";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
+import SheetContent from "../sheet/SheetContent";
 
 const TABLES = ["canvases"];
 

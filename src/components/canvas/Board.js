@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
-import EmptyState from "../common/EmptyState";
+import EmptyState from "../feedback/EmptyState";
 import { createStyles } from "./Board.styles";
 import BoardSurface from "./BoardSurface";
 

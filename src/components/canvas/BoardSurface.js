@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { cullBoard } from "../../domain/canvas/boardLayout";
-import { useBoardGestures } from "../../hooks/useBoardGestures";
-import { useBoardInteraction } from "../../hooks/useBoardInteraction";
-import { useBoardViewport } from "../../hooks/useBoardViewport";
-import { useRenderArea } from "../../hooks/useRenderArea";
+import { useBoardGestures } from "../../hooks/canvas/useBoardGestures";
+import { useBoardInteraction } from "../../hooks/canvas/useBoardInteraction";
+import { useBoardViewport } from "../../hooks/canvas/useBoardViewport";
+import { useRenderArea } from "../../hooks/canvas/useRenderArea";
 import { useStyles } from "../../theme/useStyles";
 import { createStyles } from "./Board.styles";
 import {

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { toDateKey } from "../../domain/dates";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
@@ -10,7 +11,6 @@ import Touchable from "../common/Touchable";
 import { createStyles } from "./CanvasCard.styles";
 import CanvasOptionsSheet from "./CanvasOptionsSheet";
 import CanvasThumbnail from "./CanvasThumbnail";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 export default function CanvasCard({ summary }) {
   const styles = useStyles(createStyles);

@@ -3,20 +3,20 @@ import {
   deleteCanvas,
   getCanvasContent,
   renameCanvas,
-} from "../../database/canvasRepository";
+} from "../../database/canvas/canvasRepository";
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
-import { useQuery } from "../../hooks/useQuery";
-import { useTextEditor } from "../../hooks/useTextEditor";
-import { useWrite } from "../../hooks/useWrite";
+import { useQuery } from "../../hooks/data/useQuery";
+import { useTextEditor } from "../../hooks/data/useTextEditor";
+import { useWrite } from "../../hooks/data/useWrite";
 import { openSheet } from "../../stores/sheetStore";
 import { shareText } from "../../utils/shareText";
 import { showToast } from "../../utils/toast";
-import ConfirmSheet from "../common/ConfirmSheet";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
-import SheetContent from "../common/SheetContent";
 import TitleEditorField from "../item/TitleEditorField";
+import ConfirmSheet from "../sheet/ConfirmSheet";
+import SheetContent from "../sheet/SheetContent";
 
 const TABLES = ["canvases"];
 

@@ -2,11 +2,11 @@ import { View } from "react-native";
 import { describeLink } from "../../domain/canvas/canvasText";
 import { useStyles } from "../../theme/useStyles";
 import { createGroupRows, createLabelRow } from "../../utils/listRows";
-import EmptyState from "../common/EmptyState";
 import GroupRow from "../common/GroupRow";
 import ListRow from "../common/ListRow";
-import ScreenList from "../common/ScreenList";
 import SectionLabel from "../common/SectionLabel";
+import EmptyState from "../feedback/EmptyState";
+import ScreenList from "../screen/ScreenList";
 import { createStyles } from "./CanvasOutline.styles";
 import NodeRow from "./NodeRow";
 

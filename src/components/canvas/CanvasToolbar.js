@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import Button from "../common/Button";
-
 import IconButton from "../common/IconButton";
 import { createStyles } from "./CanvasToolbar.styles";
 

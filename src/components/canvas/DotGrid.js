@@ -1,6 +1,6 @@
+import { useWindowDimensions } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { useWindowDimensions } from "react-native";
 import { useTheme } from "../../theme/useTheme";
 
 const SPACING = 24;

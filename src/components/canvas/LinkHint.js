@@ -1,6 +1,6 @@
 import { useFlagStore } from "../../stores/flagStore";
 import { useStyles } from "../../theme/useStyles";
-import Banner from "../common/Banner";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./LinkHint.styles";
 
 export default function LinkHint() {

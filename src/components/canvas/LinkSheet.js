@@ -11,8 +11,8 @@ import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
 import Group from "../common/Group";
 import Icon from "../common/Icon";
-import SheetContent from "../common/SheetContent";
 import Touchable from "../common/Touchable";
+import SheetContent from "../sheet/SheetContent";
 import { createStyles, SAMPLE_LENGTH } from "./LinkSheet.styles";
 import RelationLine from "./RelationLine";
 

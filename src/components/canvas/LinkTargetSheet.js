@@ -4,8 +4,8 @@ import { matchesClauses } from "../../domain/search/match";
 import { parseQuery } from "../../domain/search/parseQuery";
 import AppText from "../common/AppText";
 import Group from "../common/Group";
-import SheetContent from "../common/SheetContent";
 import SearchField from "../library/SearchField";
+import SheetContent from "../sheet/SheetContent";
 import NodeRow from "./NodeRow";
 
 const MAX_ROW_COUNT = 12;

@@ -1,11 +1,11 @@
-import { createCanvas } from "../../database/canvasRepository";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { useWrite } from "../../hooks/useWrite";
+import { createCanvas } from "../../database/canvas/canvasRepository";
+import { useSingleFlight } from "../../hooks/data/useSingleFlight";
+import { useWrite } from "../../hooks/data/useWrite";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { closeSheet } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
-import SheetContent from "../common/SheetContent";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import SheetContent from "../sheet/SheetContent";
 
 const TEMPLATE_ROWS = {
   blank: { icon: "square", title: "Blank", subtitle: "An open space" },

@@ -3,7 +3,7 @@ import { isBlank } from "../../domain/text";
 import { withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 
 /** The actions on one node. `onLink` is null when it is the only node. */
 export default function NodeSheet({

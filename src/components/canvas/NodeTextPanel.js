@@ -3,14 +3,14 @@ import { useCallback, useRef } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { setNodeText } from "../../database/canvasEdits";
+import { setNodeText } from "../../database/canvas/canvasEdits";
+import { useTextEditor } from "../../hooks/data/useTextEditor";
+import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
-import { useTextEditor } from "../../hooks/useTextEditor";
-import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
-import FieldMessage from "../common/FieldMessage";
 import IconButton from "../common/IconButton";
+import FieldMessage from "../feedback/FieldMessage";
 import { createStyles } from "./NodeTextPanel.styles";
 
 /** Edits a text node above the keyboard. The whole edit is one step of Undo. */

@@ -1,15 +1,15 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import { searchNotes } from "../../database/searchRepository";
-import { usePagedQuery } from "../../hooks/usePagedQuery";
+import { searchNotes } from "../../database/search/searchRepository";
+import { usePagedQuery } from "../../hooks/data/usePagedQuery";
 import { useDateFormat, useNow } from "../../stores/clockStore";
 import { withSheetClosed } from "../../stores/sheetStore";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import QueryErrorBanner from "../common/QueryErrorBanner";
-import SheetContent from "../common/SheetContent";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import SearchField from "../library/SearchField";
 import NoteCard from "../note/NoteCard";
+import SheetContent from "../sheet/SheetContent";
 
 const TABLES = ["notes"];
 

@@ -1,9 +1,10 @@
 import { useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useCaptureDraft } from "../../hooks/useCaptureDraft";
-import { useCaptureRequests } from "../../hooks/useCaptureRequests";
-import { useDictation } from "../../hooks/useDictation";
+import { useCaptureDraft } from "../../hooks/capture/useCaptureDraft";
+import { useCaptureRequests } from "../../hooks/capture/useCaptureRequests";
+import { useDictation } from "../../hooks/capture/useDictation";
 import { useHaptics } from "../../hooks/useHaptics";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
@@ -13,7 +14,7 @@ import { DRAFT_TARGET } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
 import Button from "../common/Button";
 import ChipRow from "../common/ChipRow";
-import FieldMessage from "../common/FieldMessage";
+import FieldMessage from "../feedback/FieldMessage";
 import MakeTaskSheet from "../item/MakeTaskSheet";
 import { createStyles } from "./Composer.styles";
 import DateOfferChip from "./DateOfferChip";
@@ -21,7 +22,6 @@ import DictationNotice from "./DictationNotice";
 import ListeningStatus from "./ListeningStatus";
 import LiveTranscript from "./LiveTranscript";
 import MicrophoneButton from "./MicrophoneButton";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 // A fixed share of the window keeps Save still, and above the keyboard.
 const FIELD_HEIGHT_RATIO = 0.155;

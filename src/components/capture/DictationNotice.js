@@ -1,6 +1,6 @@
 import { openSettings } from "expo-linking";
-import Banner from "../common/Banner";
-import FieldMessage from "../common/FieldMessage";
+import Banner from "../feedback/Banner";
+import FieldMessage from "../feedback/FieldMessage";
 
 const UNAVAILABLE_REASONS = {
   unsupportedDevice: "No dictation: this phone can’t do it privately.",

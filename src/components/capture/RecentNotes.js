@@ -1,7 +1,7 @@
-import { searchNotes } from "../../database/searchRepository";
-import { useQuery } from "../../hooks/useQuery";
-import EmptyState from "../common/EmptyState";
-import QueryErrorBanner from "../common/QueryErrorBanner";
+import { searchNotes } from "../../database/search/searchRepository";
+import { useQuery } from "../../hooks/data/useQuery";
+import EmptyState from "../feedback/EmptyState";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import NoteSection from "../note/NoteSection";
 
 const TABLES = ["notes", "items"];

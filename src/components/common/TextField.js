@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
+import FieldMessage from "../feedback/FieldMessage";
 import AppTextInput from "./AppTextInput";
-import FieldMessage from "./FieldMessage";
 import { createStyles } from "./TextField.styles";
 
 /** A framed input with its `error` below it. */

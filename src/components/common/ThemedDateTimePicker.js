@@ -1,4 +1,4 @@
-import { useServices } from "../../hooks/useServices";
+import { useServices } from "../../hooks/data/useServices";
 import { useClockStore } from "../../stores/clockStore";
 import { useTheme } from "../../theme/useTheme";
 

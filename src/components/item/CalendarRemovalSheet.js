@@ -1,6 +1,6 @@
 import { withSheetClosed } from "../../stores/sheetStore";
 import Button from "../common/Button";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 
 export default function CalendarRemovalSheet({ onChoose }) {
   return (

@@ -1,7 +1,7 @@
-import { requestCalendarWrite } from "../../database/calendarWriteRepository";
-import { useWrite } from "../../hooks/useWrite";
+import { requestCalendarWrite } from "../../database/items/calendarWriteRepository";
+import { useWrite } from "../../hooks/data/useWrite";
 import { useSettingsStore } from "../../stores/settingsStore";
-import Banner from "../common/Banner";
+import Banner from "../feedback/Banner";
 
 /** The state of an event's copy in the device calendar. */
 export default function CalendarWriteBanner({ calendarWrite }) {

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { getTimeRangeError, moveRangeStart } from "../../domain/item";
 import { useStyles } from "../../theme/useStyles";
-import FieldMessage from "../common/FieldMessage";
 import Group from "../common/Group";
+import FieldMessage from "../feedback/FieldMessage";
 import DateTimeRow from "./DateTimeRow";
 import { createStyles } from "./EventFields.styles";
 

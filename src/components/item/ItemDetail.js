@@ -1,13 +1,14 @@
 import { abbreviateText, getFirstLine } from "../../domain/text";
-import { useItemDeletion } from "../../hooks/useItemDeletion";
-import { useItemEditor } from "../../hooks/useItemEditor";
-import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
+import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
+import { useItemDeletion } from "../../hooks/planner/useItemDeletion";
+import { useItemEditor } from "../../hooks/planner/useItemEditor";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
 import Button from "../common/Button";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
-import Screen from "../common/Screen";
-import ScreenScrollView from "../common/ScreenScrollView";
+import Screen from "../screen/Screen";
+import ScreenScrollView from "../screen/ScreenScrollView";
 import CalendarWriteBanner from "./CalendarWriteBanner";
 import EventFields from "./EventFields";
 import { createStyles } from "./ItemDetail.styles";
@@ -17,7 +18,6 @@ import SubtaskList from "./SubtaskList";
 import TaskFields from "./TaskFields";
 import TaskStatusActions from "./TaskStatusActions";
 import TitleEditorField from "./TitleEditorField";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const NOTE_PREVIEW_LENGTH = 70;
 

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/planner/useTaskActions";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { describeEvent, describeTask } from "../../utils/itemText";
@@ -10,7 +11,6 @@ import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import ItemDescription from "./ItemDescription";
 import { createStyles } from "./ItemRow.styles";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const SNOOZE_ACTIONS = [{ name: "snooze", label: "Snooze until tomorrow" }];
 

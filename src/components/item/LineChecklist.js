@@ -1,7 +1,7 @@
 import { MAX_SUBTASK_COUNT } from "../../domain/item";
 import CheckboxRow from "../common/CheckboxRow";
-import FieldMessage from "../common/FieldMessage";
 import Group from "../common/Group";
+import FieldMessage from "../feedback/FieldMessage";
 
 /** Reviews which of a note's `lines` become subtasks or tasks. */
 export default function LineChecklist({ lines, selectedIndexes, onChange }) {

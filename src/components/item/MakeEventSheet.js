@@ -1,8 +1,8 @@
-import { createItem } from "../../database/itemRepository";
+import { createItem } from "../../database/items/itemRepository";
 import { getDefaultTimeRange, getItemError } from "../../domain/item";
-import { useNewItemForm } from "../../hooks/useNewItemForm";
+import { useNewItemForm } from "../../hooks/planner/useNewItemForm";
 import Button from "../common/Button";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 import EventFields from "./EventFields";
 import TitleField from "./TitleField";
 

@@ -1,15 +1,15 @@
-import { createItem } from "../../database/itemRepository";
-import { createSubtask } from "../../database/subtaskRepository";
+import { createItem } from "../../database/items/itemRepository";
+import { createSubtask } from "../../database/items/subtaskRepository";
 import { listLineTitles } from "../../domain/item";
 import {
   isTaskPlanValid,
   planTasks,
   selectDefaultLines,
 } from "../../domain/taskSplit";
-import { useNewItemForm } from "../../hooks/useNewItemForm";
+import { useNewItemForm } from "../../hooks/planner/useNewItemForm";
 import Button from "../common/Button";
 import SegmentedControl from "../common/SegmentedControl";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 import LineChecklist from "./LineChecklist";
 import TaskFields from "./TaskFields";
 import TitleField from "./TitleField";

@@ -1,5 +1,5 @@
 import { openSettings } from "expo-linking";
-import Banner from "../common/Banner";
+import Banner from "../feedback/Banner";
 
 /** Says why a reminder cannot be shown. Renders nothing while it can. */
 export default function NotificationPermissionBanner({

@@ -4,7 +4,7 @@ import { withSheetClosed } from "../../stores/sheetStore";
 import { describeRecurrence } from "../../utils/itemText";
 import Group from "../common/Group";
 import RadioRow from "../common/RadioRow";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 
 export default function RecurrenceSheet({ task, onSelect }) {
   const dateFormat = useDateFormat();

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { toLocalInstant } from "../../domain/dates";
 import {
   getDefaultReminder,
   getReminderChanges,
@@ -7,18 +8,17 @@ import {
   hasReminder,
   NO_REMINDER,
 } from "../../domain/reminders";
-import { toLocalInstant } from "../../domain/dates";
-import { useNotificationPermission } from "../../hooks/useNotificationPermission";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useSingleFlight } from "../../hooks/data/useSingleFlight";
+import { useNotificationPermission } from "../../hooks/planner/useNotificationPermission";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import FieldMessage from "../common/FieldMessage";
 import Group from "../common/Group";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import ThemedDateTimePicker from "../common/ThemedDateTimePicker";
+import FieldMessage from "../feedback/FieldMessage";
 import NotificationPermissionBanner from "./NotificationPermissionBanner";
 import { createStyles } from "./ReminderField.styles";
 import ReminderLeadOptions from "./ReminderLeadOptions";

@@ -1,16 +1,19 @@
 import { useCallback } from "react";
 import { View } from "react-native";
-import { removeSubtask, updateSubtask } from "../../database/subtaskRepository";
+import {
+  removeSubtask,
+  updateSubtask,
+} from "../../database/items/subtaskRepository";
 import { toSingleLine } from "../../domain/text";
+import { useTextEditor } from "../../hooks/data/useTextEditor";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { useWrite } from "../../hooks/data/useWrite";
 import { useHaptics } from "../../hooks/useHaptics";
-import { useTextEditor } from "../../hooks/useTextEditor";
-import { useUndoableWrite } from "../../hooks/useUndoableWrite";
-import { useWrite } from "../../hooks/useWrite";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
 import Checkbox from "../common/Checkbox";
-import FieldMessage from "../common/FieldMessage";
 import IconButton from "../common/IconButton";
+import FieldMessage from "../feedback/FieldMessage";
 import { createStyles } from "./SubtaskRow.styles";
 
 export default function SubtaskRow({ taskId, subtask, isNext }) {

@@ -1,7 +1,7 @@
-import { moveTaskToTop } from "../../database/itemRepository";
+import { moveTaskToTop } from "../../database/items/itemRepository";
 import { isSnoozed, isTodayCandidate } from "../../domain/energyRule";
-import { useTaskActions } from "../../hooks/useTaskActions";
-import { useWrite } from "../../hooks/useWrite";
+import { useWrite } from "../../hooks/data/useWrite";
+import { useTaskActions } from "../../hooks/planner/useTaskActions";
 import { useToday } from "../../stores/clockStore";
 import { showToast } from "../../utils/toast";
 import ActionTile from "../common/ActionTile";

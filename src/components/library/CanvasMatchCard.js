@@ -1,11 +1,11 @@
 import { View } from "react-native";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./CanvasMatchCard.styles";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 /** A canvas title or a node that matched. Pressing it opens the canvas there. */
 export default function CanvasMatchCard({

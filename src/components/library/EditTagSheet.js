@@ -1,5 +1,5 @@
-import { replaceTag, restoreNoteTags } from "../../database/tagEdits";
-import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+import { replaceTag, restoreNoteTags } from "../../database/tags/tagEdits";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { withSheetClosed } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import TagNameSheet from "../note/TagNameSheet";

@@ -1,5 +1,5 @@
-import { useLibrarySearch } from "../../hooks/useLibrarySearch";
-import QueryErrorBanner from "../common/QueryErrorBanner";
+import { useLibrarySearch } from "../../hooks/library/useLibrarySearch";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import LibraryList from "./LibraryList";
 import SearchField from "./SearchField";
 import TagFilter from "./TagFilter";

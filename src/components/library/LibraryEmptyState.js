@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isBlank } from "../../domain/text";
 import Button from "../common/Button";
-import EmptyState from "../common/EmptyState";
+import EmptyState from "../feedback/EmptyState";
 
 export default function LibraryEmptyState({ filter, onClearTag }) {
   const navigation = useNavigation();

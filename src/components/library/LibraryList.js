@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useScrollReset } from "../../hooks/useScrollReset";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { buildLibraryRows } from "../../utils/libraryRows";
-import ScreenList from "../common/ScreenList";
+import ScreenList from "../screen/ScreenList";
 import LibraryEmptyState from "./LibraryEmptyState";
 import LibraryRow from "./LibraryRow";
 import LibraryToolbar from "./LibraryToolbar";

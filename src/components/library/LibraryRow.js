@@ -1,8 +1,8 @@
 import { useStyles } from "../../theme/useStyles";
-import Banner from "../common/Banner";
 import Button from "../common/Button";
 import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
+import Banner from "../feedback/Banner";
 import ItemRow from "../item/ItemRow";
 import NoteCard from "../note/NoteCard";
 import CanvasMatchCard from "./CanvasMatchCard";

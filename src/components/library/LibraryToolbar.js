@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
-import { useAi } from "../../hooks/useAi";
+import { useAi } from "../../hooks/ai/useAi";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AskField from "../ai/AskField";

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { getRemainingDays } from "../../domain/note";
 import { createSnippet } from "../../domain/search/highlight";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useNow } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { formatCount } from "../../utils/formatCount";
@@ -10,7 +11,6 @@ import ChipRow from "../common/ChipRow";
 import HighlightedText from "../common/HighlightedText";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./DeletedNoteCard.styles";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 export default function DeletedNoteCard({ note, onRestore, onPurge }) {
   const styles = useStyles(createStyles);

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import {
   restoreNote,
   softDeleteNote,
-} from "../../database/deletedNoteRepository";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+} from "../../database/notes/deletedNoteRepository";
+import { useSingleFlight } from "../../hooks/data/useSingleFlight";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AddToCanvasSheet from "../canvas/AddToCanvasSheet";

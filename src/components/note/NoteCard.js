@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import { isEqualData } from "../../utils/isEqualData";
@@ -9,7 +10,6 @@ import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./NoteCard.styles";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const ITEM_BADGES = {
   task: { icon: "check-circle", label: "Task" },

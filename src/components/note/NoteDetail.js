@@ -1,23 +1,20 @@
 import { useCallback } from "react";
 import { View } from "react-native";
-
-import { saveEditedBody } from "../../database/noteRepository";
-import { useTextEditor } from "../../hooks/useTextEditor";
-import { useUnsavedTextGuard } from "../../hooks/useUnsavedTextGuard";
-
+import { saveEditedBody } from "../../database/notes/noteRepository";
+import { useTextEditor } from "../../hooks/data/useTextEditor";
+import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
 import { useStyles } from "../../theme/useStyles";
 import { shareText } from "../../utils/shareText";
 import CleanupChip from "../ai/CleanupChip";
 import { createNoteTarget } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
-
-import FieldMessage from "../common/FieldMessage";
 import Group from "../common/Group";
 import IconButton from "../common/IconButton";
-import Screen from "../common/Screen";
-import ScreenScrollView from "../common/ScreenScrollView";
 import SectionLabel from "../common/SectionLabel";
+import FieldMessage from "../feedback/FieldMessage";
 import ItemRow from "../item/ItemRow";
+import Screen from "../screen/Screen";
+import ScreenScrollView from "../screen/ScreenScrollView";
 import NoteActions from "./NoteActions";
 import { createStyles } from "./NoteDetail.styles";
 import NoteNotices from "./NoteNotices";

@@ -1,13 +1,13 @@
 import { View } from "react-native";
-import { restoreNote } from "../../database/deletedNoteRepository";
-import { clearConflictMark } from "../../database/noteRepository";
-import { useWrite } from "../../hooks/useWrite";
+import { restoreNote } from "../../database/notes/deletedNoteRepository";
+import { clearConflictMark } from "../../database/notes/noteRepository";
+import { useWrite } from "../../hooks/data/useWrite";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
-import Banner from "../common/Banner";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./NoteNotices.styles";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 /** Says that a note is deleted, or that it is a conflict copy. */
 export default function NoteNotices({ note }) {

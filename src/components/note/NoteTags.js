@@ -1,8 +1,8 @@
-import { addNoteTag, removeNoteTag } from "../../database/noteRepository";
-import { useNoteSuggestion } from "../../hooks/useNoteSuggestion";
-import { useSuggestionReview } from "../../hooks/useSuggestionReview";
-import { useUndoableWrite } from "../../hooks/useUndoableWrite";
-import { useWrite } from "../../hooks/useWrite";
+import { addNoteTag, removeNoteTag } from "../../database/notes/noteRepository";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { useWrite } from "../../hooks/data/useWrite";
+import { useNoteSuggestion } from "../../hooks/library/useNoteSuggestion";
+import { useSuggestionReview } from "../../hooks/library/useSuggestionReview";
 import { openSheet } from "../../stores/sheetStore";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";

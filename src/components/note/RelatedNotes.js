@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback } from "react";
-import { listRelatedNotes } from "../../database/relatedNotes";
-import { useQuery } from "../../hooks/useQuery";
+import { listRelatedNotes } from "../../database/search/relatedNotes";
+import { useQuery } from "../../hooks/data/useQuery";
 import NoteSection from "./NoteSection";
 
 // Not "notes": the list would change under the user while they type.

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { getTagError, normalizeTag } from "../../domain/tags";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { useTags } from "../../hooks/useTags";
+import { useSingleFlight } from "../../hooks/data/useSingleFlight";
+import { useTags } from "../../hooks/library/useTags";
 import { closeSheet } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import SheetContent from "../common/SheetContent";
 import TextField from "../common/TextField";
+import SheetContent from "../sheet/SheetContent";
 
 const MAX_SUGGESTION_COUNT = 8;
 

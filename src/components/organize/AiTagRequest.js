@@ -1,10 +1,10 @@
 import { useCallback } from "react";
-import { listUnsuggestedNotes } from "../../database/tagReviewRepository";
+import { listUnsuggestedNotes } from "../../database/tags/tagReviewRepository";
 import { createExcerpt } from "../../domain/aiText";
 import { AI_REASON } from "../../domain/organize/reviewNote";
-import { useAiRequest } from "../../hooks/useAiRequest";
-import { useServices } from "../../hooks/useServices";
-import { storeProposals } from "../../sync/proposeTags";
+import { useAiRequest } from "../../hooks/ai/useAiRequest";
+import { useServices } from "../../hooks/data/useServices";
+import { storeProposals } from "../../sync/organize/proposeTags";
 import AiRequestStatus from "../ai/AiRequestStatus";
 
 const NOTE_COUNT = 15;

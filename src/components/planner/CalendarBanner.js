@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { retryCalendarWrites } from "../../database/calendarWriteRepository";
-import { useWrite } from "../../hooks/useWrite";
+import { retryCalendarWrites } from "../../database/items/calendarWriteRepository";
+import { useWrite } from "../../hooks/data/useWrite";
 import { useStyles } from "../../theme/useStyles";
 import { formatCount } from "../../utils/formatCount";
-import Banner from "../common/Banner";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./PlannerRow.styles";
 
 /** Explains missing calendar events, or events that could not be written. */

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/planner/useTaskActions";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { describeTask } from "../../utils/itemText";

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useDateFormat } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { describeOccurrenceTime } from "../../utils/agendaText";
@@ -6,7 +7,6 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./OccurrenceRow.styles";
-import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 
 const FAILED_WRITE_TEXT = "Not in your calendar yet";
 

@@ -1,9 +1,9 @@
 import { memo, useCallback, useMemo } from "react";
-import { useAgenda } from "../../hooks/useAgenda";
-import { useCalendarEvents } from "../../hooks/useCalendarEvents";
-import { usePlannerRows } from "../../hooks/usePlannerRows";
-import QueryErrorBanner from "../common/QueryErrorBanner";
-import ScreenList from "../common/ScreenList";
+import { useAgenda } from "../../hooks/planner/useAgenda";
+import { useCalendarEvents } from "../../hooks/planner/useCalendarEvents";
+import { usePlannerRows } from "../../hooks/planner/usePlannerRows";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
+import ScreenList from "../screen/ScreenList";
 import PlannerHeader from "./PlannerHeader";
 import PlannerRow from "./PlannerRow";
 

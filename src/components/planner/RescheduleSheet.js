@@ -1,13 +1,13 @@
 import {
   rescheduleOverdueTasks,
   restoreTaskSchedule,
-} from "../../database/itemRepository";
-import { useUndoableWrite } from "../../hooks/useUndoableWrite";
+} from "../../database/items/itemRepository";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useToday } from "../../stores/clockStore";
 import { withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 
 /** Moves every overdue task in one undoable step. */
 export default function RescheduleSheet({ tasks }) {

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/planner/useTaskActions";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "../common/AppText";

@@ -3,7 +3,7 @@ import { withSheetClosed } from "../../stores/sheetStore";
 import AppText from "../common/AppText";
 import Group from "../common/Group";
 import RadioRow from "../common/RadioRow";
-import SheetContent from "../common/SheetContent";
+import SheetContent from "../sheet/SheetContent";
 
 export default function CalendarPickerSheet({ calendars, onSelect }) {
   const calendarId = useSettingsStore((settings) => settings.calendarId);

@@ -1,15 +1,15 @@
 import { openSettings } from "expo-linking";
 import { View } from "react-native";
 import { UPCOMING_DAY_COUNT } from "../../domain/agenda";
-import { useCalendarSettings } from "../../hooks/useCalendarSettings";
-import { useUpdateSettings } from "../../hooks/useUpdateSettings";
+import { useUpdateSettings } from "../../hooks/data/useUpdateSettings";
+import { useCalendarSettings } from "../../hooks/settings/useCalendarSettings";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useStyles } from "../../theme/useStyles";
-import Banner from "../common/Banner";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
 import ToggleRow from "../common/ToggleRow";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./SettingsSection.styles";
 
 function describeConnection(status, calendar) {

@@ -1,9 +1,9 @@
-import { useUpdateSettings } from "../../hooks/useUpdateSettings";
+import { useUpdateSettings } from "../../hooks/data/useUpdateSettings";
 import { useSettingsStore } from "../../stores/settingsStore";
 import Group from "../common/Group";
 import SegmentedControl from "../common/SegmentedControl";
-import SheetContent from "../common/SheetContent";
 import ToggleRow from "../common/ToggleRow";
+import SheetContent from "../sheet/SheetContent";
 
 const TEXT_SIZES = {
   standard: "Standard",

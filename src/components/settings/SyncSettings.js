@@ -1,14 +1,14 @@
 import { openSettings } from "expo-linking";
 import { View } from "react-native";
-import { useSyncSettings } from "../../hooks/useSyncSettings";
+import { useSyncSettings } from "../../hooks/settings/useSyncSettings";
 import { useDateFormat, useNow } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { formatCount } from "../../utils/formatCount";
 import { describeSyncStatus } from "../../utils/syncText";
-import Banner from "../common/Banner";
 import Group from "../common/Group";
 import SectionLabel from "../common/SectionLabel";
 import ToggleRow from "../common/ToggleRow";
+import Banner from "../feedback/Banner";
 import { createStyles } from "./SettingsSection.styles";
 
 const OFF_STATUS = { text: "Off. Everything stays on this phone" };

@@ -7,7 +7,7 @@ import path from "node:path";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { listRows } from "../../../test/fixtures";
-import { searchNotes } from "../searchRepository";
+import { searchNotes } from "../search/searchRepository";
 
 const KILL_COUNT = 200;
 const ROOT_DIRECTORY = path.join(__dirname, "../../..");

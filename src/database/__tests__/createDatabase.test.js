@@ -2,7 +2,7 @@ import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { listRows } from "../../../test/fixtures";
 import { NewerSchemaError } from "../initializeDatabase";
-import { createNote } from "../noteRepository";
+import { createNote } from "../notes/noteRepository";
 
 const writeNote = (transaction) => createNote(transaction, { body: "eggs" });
 

@@ -2,7 +2,7 @@ import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { listRows } from "../../../test/fixtures";
 import { describeWriteError } from "../../utils/describeWriteError";
-import { createNote } from "../noteRepository";
+import { createNote } from "../notes/noteRepository";
 
 const writeLongNote = (transaction) =>
   createNote(transaction, { body: "word ".repeat(4000) });

@@ -1,7 +1,7 @@
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { listRows } from "../../../test/fixtures";
 import { NOTE } from "../entities";
-import { createNote, updateNoteBody } from "../noteRepository";
+import { createNote, updateNoteBody } from "../notes/noteRepository";
 import { deleteRecord, insertRecord } from "../records";
 import { updateSettings } from "../settingsRepository";
 

@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { detectDate, detectDateRange, detectSchedule } from "../dateDetection";
 import { parseDateKey, toDateKey } from "../dates";
 

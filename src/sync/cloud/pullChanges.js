@@ -1,3 +1,4 @@
+import { optimizeSearchIndex } from "../../database/search/searchIndex";
 import {
   addListedFiles,
   applyDownload,
@@ -7,8 +8,7 @@ import {
   listUnreadFiles,
   saveCursor,
   skipFile,
-} from "../../database/cloudFileRepository";
-import { optimizeSearchIndex } from "../../database/searchIndex";
+} from "../../database/sync/cloudFileRepository";
 import { MAX_RECORD_SIZE, parseRecord } from "../../domain/sync/recordSchema";
 import { BATCH_SIZE, forEachBatch, runBatch, splitIntoChunks } from "./batches";
 

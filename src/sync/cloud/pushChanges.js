@@ -4,8 +4,8 @@ import {
   deleteFileRows,
   listRemovableFiles,
   listUnconfirmedFiles,
-} from "../../database/cloudFileRepository";
-import { listUnsyncedRecords } from "../../database/syncRecords";
+} from "../../database/sync/cloudFileRepository";
+import { listUnsyncedRecords } from "../../database/sync/syncRecords";
 import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
 
 const getFileId = ({ input }) => input.fileId;

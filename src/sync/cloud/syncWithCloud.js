@@ -1,7 +1,7 @@
 import {
   getSyncSummary,
   recordCompletedSync,
-} from "../../database/cloudFileRepository";
+} from "../../database/sync/cloudFileRepository";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { downloadRecords, updateListing } from "./pullChanges";
 import {

@@ -3,21 +3,21 @@ import { createFakeCloud } from "../../../../dev/fakeSyncStore";
 import { createTestDevice } from "../../../../test/createTestDevice";
 import { createTask, DAY_MS } from "../../../../test/fixtures";
 import {
+  completeTask,
+  deleteItem,
+  updateItem,
+} from "../../../database/items/itemRepository";
+import {
   purgeExpiredNotes,
   purgeNotes,
   restoreNote,
   softDeleteNote,
-} from "../../../database/deletedNoteRepository";
-import {
-  completeTask,
-  deleteItem,
-  updateItem,
-} from "../../../database/itemRepository";
+} from "../../../database/notes/deletedNoteRepository";
 import {
   addNoteTag,
   createNote,
   updateNoteBody,
-} from "../../../database/noteRepository";
+} from "../../../database/notes/noteRepository";
 import { SyncStoreError } from "../../../domain/sync/SyncStoreError";
 import { syncWithCloud } from "../syncWithCloud";
 

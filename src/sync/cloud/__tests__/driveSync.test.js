@@ -1,7 +1,10 @@
 import { createTestDevice } from "../../../../test/createTestDevice";
 import { startDriveServer } from "../../../../test/driveServer";
 import { createLoopbackDriveStore } from "../../../../test/googleSigninStub";
-import { createNote, updateNoteBody } from "../../../database/noteRepository";
+import {
+  createNote,
+  updateNoteBody,
+} from "../../../database/notes/noteRepository";
 
 let drive;
 

@@ -1,7 +1,10 @@
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
 import { createTestDevice } from "../../../../test/createTestDevice";
 import { createTask, DAY_MS } from "../../../../test/fixtures";
-import { completeTask, reopenTask } from "../../../database/itemRepository";
+import {
+  completeTask,
+  reopenTask,
+} from "../../../database/items/itemRepository";
 
 let clock;
 let first;

@@ -8,20 +8,20 @@ import {
 import { insertGridCanvas } from "../../../../dev/sampleData/insertCanvases";
 import { createTestDevice } from "../../../../test/createTestDevice";
 import { DAY_MS, listRows } from "../../../../test/fixtures";
-import { moveNode, setNodeText } from "../../../database/canvasEdits";
-import { getSyncSummary } from "../../../database/cloudFileRepository";
+import { moveNode, setNodeText } from "../../../database/canvas/canvasEdits";
 import {
   purgeExpiredNotes,
   purgeNotes,
   restoreNote,
   softDeleteNote,
-} from "../../../database/deletedNoteRepository";
+} from "../../../database/notes/deletedNoteRepository";
 import {
   addNoteTag,
   createNote,
   updateNoteBody,
-} from "../../../database/noteRepository";
-import { searchNotes } from "../../../database/searchRepository";
+} from "../../../database/notes/noteRepository";
+import { searchNotes } from "../../../database/search/searchRepository";
+import { getSyncSummary } from "../../../database/sync/cloudFileRepository";
 
 let cloud;
 let clock;

@@ -1,0 +1,31 @@
+import { View } from "react-native";
+import { useStyles } from "../../theme/useStyles";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+import { createStyles } from "./Banner.styles";
+import InlineAction from "./InlineAction";
+
+const TEXT_COLORS = { warning: "warning", danger: "danger", neutral: "text" };
+
+/** A notice in the content. `action` is an optional `{ label, onPress }`. */
+export default function Banner({
+  message,
+  icon = "alert-circle",
+  tone = "warning",
+  action,
+  style,
+}) {
+  const styles = useStyles(createStyles);
+  const color = TEXT_COLORS[tone];
+  return (
+    <View style={[styles.banner, styles[tone], style]}>
+      <View style={styles.content}>
+        <Icon name={icon} size={18} color={color} />
+        <AppText variant="caption" color={color} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {action && <InlineAction {...action} color={color} />}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useStyles } from "../../theme/useStyles";
+import Button from "../common/Button";
+import EmptyState from "./EmptyState";
+import { createStyles } from "./FailureView.styles";
+
+/** A full-screen failure. It needs neither navigation nor the database. */
+export default function FailureView({ title, message, onRetry }) {
+  const styles = useStyles(createStyles);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState title={title} message={message}>
+          <Button label="Try again" icon="refresh-cw" onPress={onRetry} />
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}

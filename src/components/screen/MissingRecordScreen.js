@@ -1,0 +1,18 @@
+import EmptyState from "../feedback/EmptyState";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
+import Screen from "./Screen";
+import ScreenScrollView from "./ScreenScrollView";
+
+/** A detail screen whose `query` is loading, has failed or has found no record. */
+export default function MissingRecordScreen({ title, query, message }) {
+  return (
+    <Screen title={title}>
+      <ScreenScrollView>
+        <QueryErrorBanner queries={[query]} />
+        {query.data && (
+          <EmptyState title="This was deleted." message={message} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

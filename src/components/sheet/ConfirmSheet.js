@@ -1,0 +1,28 @@
+import { closeSheet, withSheetClosed } from "../../stores/sheetStore";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import ButtonRow from "../common/ButtonRow";
+import SheetContent from "./SheetContent";
+
+/** Asks before an action that cannot be undone. */
+export default function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+}) {
+  return (
+    <SheetContent title={title}>
+      <AppText color="textSubtle">{message}</AppText>
+      <ButtonRow>
+        <Button label={cancelLabel} variant="secondary" onPress={closeSheet} />
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          onPress={withSheetClosed(onConfirm)}
+        />
+      </ButtonRow>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,134 @@
+import { NODE_METRICS } from "../../domain/canvas/nodeLayout";
+import { CANVAS_TEMPLATES } from "../../domain/canvas/templates";
+import { getTitleError } from "../../domain/item";
+import { assertValid } from "../../domain/ValidationError";
+import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  listRecords,
+  updateRecord,
+} from "../records";
+import { optimizeSearchIndex } from "../search/searchIndex";
+import { readTablePage } from "../search/searchPage";
+
+const THUMBNAIL_NODE_COUNT = 24;
+const NO_LIMIT = -1;
+
+export async function createCanvas(transaction, template) {
+  const { title, nodes } = CANVAS_TEMPLATES[template];
+  const canvas = await insertRecord(transaction, CANVAS, { title, template });
+  for (const node of nodes) await createNode(transaction, canvas.id, node);
+  return canvas;
+}
+
+export function createNode(transaction, canvasId, fields) {
+  return insertRecord(transaction, CANVAS_NODE, {
+    canvasId,
+    noteId: null,
+    label: null,
+    text: null,
+    width: NODE_METRICS.width,
+    ...fields,
+  });
+}
+
+export function renameCanvas(transaction, canvasId, title) {
+  assertValid(getTitleError(title));
+  return updateRecord(transaction, CANVAS, canvasId, { title: title.trim() });
+}
+
+function listCanvasRecords(transaction, entity, canvasId, limit) {
+  return listRecords(
+    transaction,
+    entity,
+    "WHERE canvasId = ? ORDER BY sortKey LIMIT ?",
+    [canvasId, limit],
+  );
+}
+
+/** Permanently deletes a canvas with its nodes and links. Its notes remain. */
+export async function deleteCanvas(transaction, canvasId) {
+  for (const entity of [CANVAS_LINK, CANVAS_NODE]) {
+    for (const { id } of await listCanvasRecords(
+      transaction,
+      entity,
+      canvasId,
+      NO_LIMIT,
+    )) {
+      await deleteRecord(transaction, entity, id);
+    }
+  }
+  await deleteRecord(transaction, CANVAS, canvasId);
+  await optimizeSearchIndex(transaction, ["canvasSearch", "nodeSearch"]);
+}
+
+/** Adds `noteText` to each node: its note's body, or null without a live note. */
+async function attachNoteTexts(transaction, nodes) {
+  const notes = await transaction.getAll(
+    "SELECT id, body FROM notes WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL",
+    [JSON.stringify(nodes.map((node) => node.noteId).filter(Boolean))],
+  );
+  const bodiesById = new Map(notes.map(({ id, body }) => [id, body]));
+  return nodes.map((node) => ({
+    ...node,
+    noteText: bodiesById.get(node.noteId) ?? null,
+  }));
+}
+
+/** `{ canvas, nodes, links }`, where `canvas` is null if it does not exist. */
+export async function getCanvasContent(
+  transaction,
+  canvasId,
+  { nodeLimit = NO_LIMIT, linkLimit = NO_LIMIT } = {},
+) {
+  const nodes = await listCanvasRecords(
+    transaction,
+    CANVAS_NODE,
+    canvasId,
+    nodeLimit,
+  );
+  return {
+    canvas: await getRecord(transaction, CANVAS, canvasId),
+    nodes: await attachNoteTexts(transaction, nodes),
+    links: await listCanvasRecords(
+      transaction,
+      CANVAS_LINK,
+      canvasId,
+      linkLimit,
+    ),
+  };
+}
+
+const SUMMARY_SOURCE = {
+  table: "canvases",
+  condition: "TRUE",
+  columns: `sortKey, id, title,
+    (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id) AS nodeCount,
+    max(
+      updatedAt,
+      coalesce((SELECT max(updatedAt) FROM canvasNodes WHERE canvasId = canvases.id), 0),
+      coalesce((SELECT max(updatedAt) FROM canvasLinks WHERE canvasId = canvases.id), 0)
+    ) AS editedAt`,
+};
+
+/** A page of canvases, newest first, each with the content of its thumbnail. */
+export async function listCanvasSummaries(transaction, range) {
+  const { rows, nextCursor } = await readTablePage(
+    transaction,
+    SUMMARY_SOURCE,
+    { ...range, sortOrder: "newest" },
+  );
+  const limits = {
+    nodeLimit: THUMBNAIL_NODE_COUNT,
+    linkLimit: 2 * THUMBNAIL_NODE_COUNT,
+  };
+  const results = [];
+  for (const row of rows)
+    results.push({
+      ...row,
+      content: await getCanvasContent(transaction, row.id, limits),
+    });
+  return { results, nextCursor };
+}

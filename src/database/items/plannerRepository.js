@@ -1,0 +1,79 @@
+import { startOfDay } from "date-fns/startOfDay";
+import { ITEM } from "../entities";
+import { listRecords, selectColumns } from "../records";
+
+// Each condition matches a partial index, so done items cost the Planner nothing.
+export const IS_UNFINISHED_TASK = "kind = 'task' AND status != 'done'";
+const IS_DONE_TASK = "kind = 'task' AND status = 'done'";
+const IS_EVENT = "kind = 'event'";
+
+const TASK_SUMMARY = selectColumns(ITEM, [
+  "id",
+  "kind",
+  "title",
+  "dueDate",
+  "energyCost",
+  "status",
+  "snoozedUntil",
+  "manualOrder",
+  "recurrence",
+  "subtasks",
+]);
+const EVENT_SUMMARY = selectColumns(ITEM, [
+  "id",
+  "kind",
+  "title",
+  "start",
+  "end",
+]);
+
+export function listUnfinishedTasks(transaction) {
+  return listRecords(
+    transaction,
+    TASK_SUMMARY,
+    `WHERE ${IS_UNFINISHED_TASK} ORDER BY manualOrder`,
+  );
+}
+
+/** Reads what `buildAgenda` needs. */
+export async function getPlannerItems(transaction) {
+  const { hasCompletedToday } = await transaction.getFirst(
+    `SELECT EXISTS (SELECT 1 FROM items WHERE ${IS_DONE_TASK} AND completedAt >= ?) AS hasCompletedToday`,
+    [startOfDay(transaction.now).getTime()],
+  );
+  return {
+    tasks: await listUnfinishedTasks(transaction),
+    events: await listRecords(
+      transaction,
+      EVENT_SUMMARY,
+      `WHERE ${IS_EVENT} AND "end" > ?`,
+      [transaction.now],
+    ),
+    hasCompletedToday: hasCompletedToday === 1,
+  };
+}
+
+const FIRST_PAGE_CURSOR = [Number.MAX_SAFE_INTEGER, 0];
+
+/** A page of the done tasks and the ended events, latest first. */
+export async function listFinishedItems(transaction, { cursor, limit }) {
+  const position = cursor ?? FIRST_PAGE_CURSOR;
+  const items = await listRecords(
+    transaction,
+    ITEM,
+    `JOIN (
+       SELECT completedAt AS finishedAt, sortKey FROM items
+       WHERE ${IS_DONE_TASK} AND (completedAt, sortKey) < (?, ?)
+       UNION ALL
+       SELECT "end", sortKey FROM items
+       WHERE ${IS_EVENT} AND "end" <= ? AND ("end", sortKey) < (?, ?)
+       ORDER BY 1 DESC, 2 DESC LIMIT ?
+     ) USING (sortKey)
+     ORDER BY finishedAt DESC, sortKey DESC`,
+    [...position, transaction.now, ...position, limit + 1],
+  );
+  const results = items.slice(0, limit);
+  if (items.length <= limit) return { results, nextCursor: null };
+  const { completedAt, end, sortKey } = results.at(-1);
+  return { results, nextCursor: [completedAt ?? end, sortKey] };
+}

@@ -1,0 +1,25 @@
+import { toDateKey } from "../../domain/dates";
+
+/** Returns the unfinished items whose reminder can be after `now`. */
+export async function listReminderItems(transaction, now) {
+  const rows = await transaction.getAll(
+    `SELECT id, kind, title, status, dueDate, snoozedUntil, "start",
+       reminderTime, reminderLeadMinutes, recurrence
+     FROM items INDEXED BY itemsWithReminders
+     WHERE status != 'done'
+       AND (reminderTime IS NOT NULL OR reminderLeadMinutes IS NOT NULL)
+       AND ((kind = 'event' AND "start" > ?)
+         OR (kind = 'task' AND recurrence != 'null')
+         OR (kind = 'task' AND max(ifnull(dueDate, ''), ifnull(snoozedUntil, '')) >= ?))`,
+    [now, toDateKey(now)],
+  );
+  return rows.map((row) => ({
+    ...row,
+    recurrence: JSON.parse(row.recurrence),
+  }));
+}
+
+/** Triggers a reconciliation for a cause outside the database. It writes no row. */
+export function requestReminderReconciliation(transaction) {
+  transaction.markChanged("reminderRequests");
+}

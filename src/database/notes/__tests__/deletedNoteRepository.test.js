@@ -1,0 +1,55 @@
+import { createTestDatabase } from "../../../../test/createTestDatabase";
+import { createTask, DAY_MS, listRows } from "../../../../test/fixtures";
+import {
+  purgeExpiredNotes,
+  purgeNotes,
+  restoreNote,
+  softDeleteNote,
+} from "../deletedNoteRepository";
+import { createNote } from "../noteRepository";
+
+let now;
+let database;
+let note;
+
+beforeEach(async () => {
+  now = new Date(2027, 0, 11, 12).getTime();
+  database = await createTestDatabase({ getNow: () => now });
+  await database.write(async (transaction) => {
+    note = await createNote(transaction, { body: "eggs" });
+    await createTask(transaction, "buy eggs", { noteId: note.id });
+    await softDeleteNote(transaction, note.id);
+  });
+});
+
+test("deleting a note keeps its item, unlinked", async () => {
+  expect(await listRows(database, "items")).toMatchObject([{ noteId: null }]);
+});
+
+test("restoring a note relinks its item", async () => {
+  await database.write((transaction) => restoreNote(transaction, note.id));
+
+  expect(await listRows(database, "items")).toMatchObject([
+    { noteId: note.id, deletedNoteId: null },
+  ]);
+});
+
+test.each([
+  [30 * DAY_MS - 1, 0],
+  [30 * DAY_MS, 1],
+])(
+  "%d ms after deletion, %d notes are purged",
+  async (elapsedMs, expectedCount) => {
+    now += elapsedMs;
+
+    expect(await database.write(purgeExpiredNotes)).toBe(expectedCount);
+  },
+);
+
+test("a note that was restored meanwhile is not purged", async () => {
+  await database.write((transaction) => restoreNote(transaction, note.id));
+
+  await database.write((transaction) => purgeNotes(transaction, [note.id]));
+
+  expect(await listRows(database, "notes")).toHaveLength(1);
+});

@@ -1,0 +1,70 @@
+import { getPurgeCutoff } from "../../domain/note";
+import { ITEM, NOTE } from "../entities";
+import { deleteRecord, listRecords, updateRecord } from "../records";
+import { optimizeSearchIndex } from "../search/searchIndex";
+
+/** Moves a note to Recently deleted and unlinks its items. */
+export async function softDeleteNote(transaction, noteId) {
+  await updateRecord(transaction, NOTE, noteId, { deletedAt: transaction.now });
+  const items = await listRecords(transaction, ITEM, "WHERE noteId = ?", [
+    noteId,
+  ]);
+  for (const item of items) {
+    await updateRecord(transaction, ITEM, item.id, {
+      noteId: null,
+      deletedNoteId: noteId,
+    });
+  }
+}
+
+/** Reverses `softDeleteNote`. */
+export async function restoreNote(transaction, noteId) {
+  await updateRecord(transaction, NOTE, noteId, { deletedAt: null });
+  const items = await listRecords(
+    transaction,
+    ITEM,
+    "WHERE deletedNoteId = ?",
+    [noteId],
+  );
+  for (const item of items) {
+    await updateRecord(transaction, ITEM, item.id, {
+      noteId,
+      deletedNoteId: null,
+    });
+  }
+}
+
+export function listDeletedNotes(transaction) {
+  return listRecords(
+    transaction,
+    NOTE,
+    "WHERE deletedAt IS NOT NULL ORDER BY deletedAt DESC",
+  );
+}
+
+/**
+ * Permanently deletes those of `noteIds` that are still soft-deleted, and
+ * removes their words from the search index's segments.
+ */
+export async function purgeNotes(transaction, noteIds, options) {
+  const notes = await transaction.getAll(
+    `SELECT id FROM notes
+     WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL`,
+    [JSON.stringify(noteIds)],
+  );
+  for (const { id } of notes) {
+    await deleteRecord(transaction, NOTE, id, options);
+  }
+  if (notes.length > 0) await optimizeSearchIndex(transaction);
+  return notes.length;
+}
+
+/** Purges the notes that are past the retention period; returns their count. */
+export async function purgeExpiredNotes(transaction) {
+  const notes = await transaction.getAll(
+    "SELECT id FROM notes WHERE deletedAt <= ?",
+    [getPurgeCutoff(transaction.now)],
+  );
+  const noteIds = notes.map((note) => note.id);
+  return purgeNotes(transaction, noteIds, { isAutomatic: true });
+}

@@ -1,0 +1,58 @@
+import { extractKeywords, stemWord } from "../../domain/keywords";
+import { getNote } from "../notes/noteRepository";
+import { rankNotesByTerms } from "./noteRetrieval";
+import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "./searchRepository";
+
+const RELATED_NOTE_COUNT = 3;
+const CANDIDATE_COUNT = 12;
+const ANALYZED_TEXT_LENGTH = 1000;
+
+// Two rare words are enough, as is one rare word with a shared tag.
+const MIN_EVIDENCE = 1.6;
+const SHARED_TAG_EVIDENCE = 0.7;
+// A note longer than this shares more words by chance, so it needs more evidence.
+const SHORT_NOTE_LENGTH = 300;
+
+/** Longer words first, since they tend to be rarer and only some are looked up. */
+function listSearchTerms(body) {
+  return extractKeywords(body.slice(0, ANALYZED_TEXT_LENGTH))
+    .map(({ term }) => stemWord(term))
+    .filter((term) => term.length > 2 && !/^\d+$/.test(term))
+    .sort((left, right) => right.length - left.length);
+}
+
+/** Up to three cards of the notes that share rare words and tags with a note. */
+export async function listRelatedNotes(transaction, noteId) {
+  const note = await getNote(transaction, noteId);
+  if (!note) return [];
+  const matches = await rankNotesByTerms(
+    transaction,
+    listSearchTerms(note.body),
+  );
+  const candidates = [];
+  for (const match of matches
+    .filter(({ sortKey }) => sortKey !== note.sortKey)
+    .slice(0, CANDIDATE_COUNT)) {
+    const row = await transaction.getFirst(
+      `SELECT ${NOTE_PREVIEW_COLUMNS}, length(notes.body) AS bodyLength FROM notes WHERE sortKey = ?`,
+      [match.sortKey],
+    );
+    const hasSharedTag = JSON.parse(row.tags).some((tag) =>
+      note.tags.includes(tag),
+    );
+    const lengthPenalty = Math.sqrt(
+      Math.max(1, row.bodyLength / SHORT_NOTE_LENGTH),
+    );
+    candidates.push({
+      row,
+      evidence:
+        match.rareTermCount / lengthPenalty +
+        (hasSharedTag ? SHARED_TAG_EVIDENCE : 0),
+    });
+  }
+  return candidates
+    .filter(({ evidence }) => evidence >= MIN_EVIDENCE)
+    .sort((left, right) => right.evidence - left.evidence)
+    .slice(0, RELATED_NOTE_COUNT)
+    .map(({ row }) => toNoteCard(row));
+}

@@ -1,0 +1,110 @@
+import { listItemTexts } from "../../domain/item";
+import { createIndexText, createTagKey } from "../../domain/search/document";
+import { SEARCH_TABLES } from "../migrations/searchSchema";
+import { adjustTagCounts } from "../tags/tagRepository";
+
+/** `previous` is null for a new note, and `next` is null for a purged one. */
+export async function updateNoteIndex(transaction, previous, next) {
+  const indexedNote = isSearchable(previous) ? previous : null;
+  const note = isSearchable(next) ? next : null;
+  const indexedTags = indexedNote?.tags ?? [];
+  const tags = note?.tags ?? [];
+  const addedTags = tags.filter((tag) => !indexedTags.includes(tag));
+  const removedTags = indexedTags.filter((tag) => !tags.includes(tag));
+  const haveTagsChanged = addedTags.length + removedTags.length > 0;
+  if (!haveTagsChanged && indexedNote?.body === note?.body) return;
+
+  if (note) {
+    const texts = [note.body, ...tags];
+    await writeEntry(transaction, "noteSearch", note, { texts, tags });
+  } else {
+    await deleteEntry(transaction, "noteSearch", indexedNote);
+  }
+  if (haveTagsChanged) {
+    await adjustTagCounts(transaction, addedTags, 1);
+    await adjustTagCounts(transaction, removedTags, -1);
+    await reindexNoteItems(transaction, (note ?? indexedNote).id, tags);
+  }
+}
+
+/** `previous` is null for a new item, and `next` is null for a deleted one. */
+export async function updateItemIndex(transaction, previous, next) {
+  const getIndexedState = (item) =>
+    item && JSON.stringify([item.noteId, listItemTexts(item)]);
+  if (getIndexedState(previous) === getIndexedState(next)) return;
+  if (!next) {
+    await deleteEntry(transaction, "itemSearch", previous);
+    return;
+  }
+  const tags = await getNoteTags(transaction, next.noteId);
+  await writeItemEntry(transaction, next, tags);
+}
+
+/** Returns the `updateIndex` of an entity whose one searchable `field` may be null. */
+export function createFieldIndexer(table, field) {
+  return async (transaction, previous, next) => {
+    const text = next?.[field] ?? null;
+    if ((previous?.[field] ?? null) === text) return;
+    if (text === null) await deleteEntry(transaction, table, previous);
+    else
+      await writeEntry(transaction, table, next, { texts: [text], tags: [] });
+  };
+}
+
+/** Merges each index into one segment, which erases the deleted entries' terms. */
+export async function optimizeSearchIndex(transaction, tables = SEARCH_TABLES) {
+  transaction.markChanged("erasures");
+  for (const table of tables) {
+    await transaction.run(
+      `INSERT INTO ${table} (${table}) VALUES ('optimize')`,
+    );
+  }
+}
+
+function isSearchable(note) {
+  return note !== null && note.deletedAt === null;
+}
+
+async function getNoteTags(transaction, noteId) {
+  if (noteId === null) return [];
+  const note = await transaction.getFirst(
+    "SELECT tags FROM notes WHERE id = ? AND deletedAt IS NULL",
+    [noteId],
+  );
+  return note ? JSON.parse(note.tags) : [];
+}
+
+async function reindexNoteItems(transaction, noteId, tags) {
+  const items = await transaction.getAll(
+    "SELECT sortKey, title, subtasks FROM items WHERE noteId = ?",
+    [noteId],
+  );
+  for (const item of items) {
+    await writeItemEntry(
+      transaction,
+      { ...item, subtasks: JSON.parse(item.subtasks) },
+      tags,
+    );
+  }
+}
+
+// An item's entry carries its note's tag keys, so the tag filter needs no join.
+function writeItemEntry(transaction, item, tags) {
+  const texts = listItemTexts(item);
+  return writeEntry(transaction, "itemSearch", item, { texts, tags });
+}
+
+function writeEntry(transaction, table, { sortKey }, { texts, tags }) {
+  return transaction.run(
+    `REPLACE INTO ${table} (rowid, terms, tagKeys)
+     VALUES (CAST(? AS INTEGER), ?, ?)`,
+    [sortKey, createIndexText(texts), tags.map(createTagKey).join(" ")],
+  );
+}
+
+function deleteEntry(transaction, table, { sortKey }) {
+  return transaction.run(
+    `DELETE FROM ${table} WHERE rowid = CAST(? AS INTEGER)`,
+    [sortKey],
+  );
+}

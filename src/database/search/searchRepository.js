@@ -1,0 +1,91 @@
+import { listItemTexts } from "../../domain/item";
+import { createSnippet } from "../../domain/search/highlight";
+import { parseQuery } from "../../domain/search/parseQuery";
+import { ITEM } from "../entities";
+import { parseRow } from "../records";
+import { readMatchPage, readTablePage } from "./searchPage";
+
+const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags, notes.conflictOfId,
+  (SELECT kind FROM items WHERE items.noteId = notes.id
+   ORDER BY items.sortKey DESC LIMIT 1) AS itemKind`;
+
+/**
+ * The columns of `notes` that `toNoteCard` needs when there is no query. The
+ * body is cut to leave a full snippet after whitespace is collapsed.
+ */
+export const NOTE_PREVIEW_COLUMNS = `${CARD_COLUMNS},
+  substr(ltrim(notes.body, char(9, 10, 13, 32)), 1, 600) AS body`;
+
+const NOTE_SOURCE = {
+  table: "notes",
+  searchTable: "noteSearch",
+  columns: `${CARD_COLUMNS}, notes.body`,
+  getTexts: (row) => [row.body, ...JSON.parse(row.tags)],
+};
+
+const NOTE_PREVIEW_SOURCE = {
+  ...NOTE_SOURCE,
+  columns: NOTE_PREVIEW_COLUMNS,
+  condition: "deletedAt IS NULL",
+};
+
+const ITEM_SOURCE = {
+  table: "items",
+  searchTable: "itemSearch",
+  columns: "items.*",
+  getTexts: (row) =>
+    listItemTexts({ ...row, subtasks: JSON.parse(row.subtasks) }),
+};
+
+/** `itemKind` is the kind of the note's newest linked item, or null. */
+export function toNoteCard(row, query = "") {
+  return {
+    id: row.id,
+    createdAt: row.createdAt,
+    tags: JSON.parse(row.tags),
+    snippet: createSnippet(row.body, query),
+    itemKind: row.itemKind,
+    isConflictCopy: row.conflictOfId !== null,
+  };
+}
+
+/**
+ * Returns `{ results, nextCursor }`: a page of note cards in order of creation.
+ * A blank `query` lists notes. `nextCursor` is null on the last page.
+ */
+export async function searchNotes(transaction, options) {
+  const request = createRequest(options);
+  const hasQuery = request.clauses.length > 0;
+  const source = hasQuery ? NOTE_SOURCE : NOTE_PREVIEW_SOURCE;
+  const readPage =
+    hasQuery || request.tag !== null ? readMatchPage : readTablePage;
+  const { rows, nextCursor } = await readPage(transaction, source, request);
+  const results = rows.map((row) => toNoteCard(row, request.query));
+  return { results, nextCursor };
+}
+
+/**
+ * Returns `{ results, nextCursor }`: a page of the items whose text matches,
+ * and whose note has `tag` if one is given. A blank `query` matches none.
+ */
+export async function searchItems(transaction, options) {
+  const request = createRequest(options);
+  if (request.clauses.length === 0) return { results: [], nextCursor: null };
+  const { rows, nextCursor } = await readMatchPage(
+    transaction,
+    ITEM_SOURCE,
+    request,
+  );
+  return { results: rows.map((row) => parseRow(ITEM, row)), nextCursor };
+}
+
+export function createRequest({
+  query = "",
+  tag = null,
+  sortOrder = "newest",
+  cursor = null,
+  limit = 20,
+} = {}) {
+  const { clauses } = parseQuery(query);
+  return { query, clauses, tag, sortOrder, cursor, limit };
+}

@@ -1,0 +1,173 @@
+import { RECORD_FORMAT } from "../../domain/sync/recordSchema";
+import { isEqualData } from "../../utils/isEqualData";
+import { mergeIncomingRecord } from "./mergeIncomingRecord";
+import {
+  countUnsyncedRecords,
+  getSyncRecord,
+  setSyncState,
+} from "./syncRecords";
+
+// `cloudFiles` is this device's knowledge of the store. A file is "listed" until
+// it is read, and then "current" (it holds the version last synced), "superseded"
+// or "skipped".
+
+const IS_UNREAD = `(state = 'listed' OR (state = 'skipped' AND readerFormat < ${RECORD_FORMAT}))`;
+
+export function getSyncProgress(transaction) {
+  return transaction.getFirst("SELECT cursor, lastSyncedAt FROM syncProgress");
+}
+
+export async function saveCursor(transaction, cursor) {
+  await transaction.run("UPDATE syncProgress SET cursor = ?", [cursor]);
+}
+
+export async function recordCompletedSync(transaction) {
+  await transaction.run("UPDATE syncProgress SET lastSyncedAt = ?", [
+    transaction.now,
+  ]);
+  transaction.markChanged("cloudFiles");
+}
+
+export async function listKnownFileIds(transaction) {
+  const { fileIds } = await transaction.getFirst(
+    "SELECT json_group_array(fileId) AS fileIds FROM cloudFiles",
+  );
+  return JSON.parse(fileIds);
+}
+
+/** `files` are `{ fileId, size }`. A known file is left as it is. */
+export async function addListedFiles(transaction, files) {
+  await transaction.run(
+    `INSERT OR IGNORE INTO cloudFiles (fileId, size, state)
+     SELECT value ->> 'fileId', value ->> 'size', 'listed' FROM json_each(?)`,
+    [JSON.stringify(files)],
+  );
+}
+
+/** Drops the rows of files that left the store. A record with no file left is uploaded again. */
+export async function deleteFileRows(transaction, fileIds) {
+  const files = await transaction.getAll(
+    "DELETE FROM cloudFiles WHERE fileId IN (SELECT value FROM json_each(?)) RETURNING type, id, state",
+    [JSON.stringify(fileIds)],
+  );
+  for (const { type, id } of files.filter((file) => file.state === "current")) {
+    const duplicate = await transaction.getFirst(
+      "SELECT 1 FROM cloudFiles WHERE type = ? AND id = ? AND state = 'current'",
+      [type, id],
+    );
+    if (!duplicate) await setSyncState(transaction, { type, id }, "pending");
+  }
+  transaction.markChanged("cloudFiles");
+}
+
+export function listUnreadFiles(transaction, afterFileId, limit) {
+  return transaction.getAll(
+    `SELECT fileId, size FROM cloudFiles INDEXED BY unreadCloudFiles
+     WHERE state IN ('listed', 'skipped') AND ${IS_UNREAD} AND fileId > ? ORDER BY fileId LIMIT ?`,
+    [afterFileId, limit],
+  );
+}
+
+export function listUnconfirmedFiles(transaction, afterFileId, limit) {
+  return transaction.getAll(
+    "SELECT fileId FROM cloudFiles WHERE NOT isUploaded AND fileId > ? ORDER BY fileId LIMIT ?",
+    [afterFileId, limit],
+  );
+}
+
+export async function confirmFiles(transaction, fileIds) {
+  await transaction.run(
+    "UPDATE cloudFiles SET isUploaded = 1 WHERE fileId IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(fileIds)],
+  );
+  transaction.markChanged("cloudFiles");
+}
+
+export async function skipFile(transaction, fileId) {
+  await transaction.run(
+    "UPDATE cloudFiles SET state = 'skipped', readerFormat = ? WHERE fileId = ?",
+    [RECORD_FORMAT, fileId],
+  );
+  transaction.markChanged("cloudFiles");
+}
+
+async function registerFile(
+  transaction,
+  { fileId, isUploaded },
+  { type, id },
+  { isCurrent, isDuplicate = false },
+) {
+  if (isCurrent && !isDuplicate) {
+    await transaction.run(
+      "UPDATE cloudFiles SET state = 'superseded' WHERE type = ? AND id = ?",
+      [type, id],
+    );
+  }
+  await transaction.run(
+    "REPLACE INTO cloudFiles (fileId, type, id, state, isUploaded) VALUES (?, ?, ?, ?, ?)",
+    [
+      fileId,
+      type,
+      id,
+      isCurrent ? "current" : "superseded",
+      Number(isUploaded),
+    ],
+  );
+  transaction.markChanged("cloudFiles");
+}
+
+/** Merges the `record` that was read from `file`. Returns whether that purged a note. */
+export async function applyDownload(transaction, file, record) {
+  const { isCurrent, wasSynced, hasPurgedNote } = await mergeIncomingRecord(
+    transaction,
+    record,
+    { isFromCloud: true },
+  );
+  // Two files of one version both stay, or two devices could each delete one.
+  await registerFile(transaction, file, record, {
+    isCurrent,
+    isDuplicate: wasSynced,
+  });
+  return hasPurgedNote;
+}
+
+/** Records that `file` holds `record`, which stays pending if it was edited meanwhile. */
+export async function applyUpload(transaction, file, record) {
+  const isCurrent = isEqualData(
+    record,
+    await getSyncRecord(transaction, record.type, record.id),
+  );
+  if (isCurrent) await setSyncState(transaction, record, "synced");
+  await registerFile(transaction, file, record, { isCurrent });
+}
+
+export async function getSyncSummary(transaction) {
+  const counts = await transaction.getFirst(
+    `SELECT
+       (SELECT count(*) FROM cloudFiles WHERE state = 'listed') AS unreadCount,
+       (SELECT count(*) FROM cloudFiles WHERE state = 'skipped') AS skippedCount,
+       (SELECT count(*) FROM cloudFiles WHERE NOT isUploaded) AS unconfirmedCount,
+       lastSyncedAt
+     FROM syncProgress`,
+  );
+  const outgoingCount =
+    counts.unconfirmedCount + (await countUnsyncedRecords(transaction));
+  return {
+    ...counts,
+    outgoingCount,
+    remainingCount: outgoingCount + counts.unreadCount,
+  };
+}
+
+/**
+ * Superseded files, but none until every local change is confirmed in the store:
+ * only then are their successors and conflict copies certain to be there.
+ */
+export async function listRemovableFiles(transaction, limit) {
+  const { outgoingCount } = await getSyncSummary(transaction);
+  if (outgoingCount > 0) return [];
+  return transaction.getAll(
+    "SELECT fileId FROM cloudFiles WHERE state = 'superseded' LIMIT ?",
+    [limit],
+  );
+}

@@ -1,0 +1,60 @@
+import { createTagKey } from "../../domain/search/document";
+import { getTagError } from "../../domain/tags";
+import { assertValid } from "../../domain/ValidationError";
+import { NOTE } from "../entities";
+import {
+  getRecord,
+  listRecords,
+  selectColumns,
+  updateRecord,
+} from "../records";
+
+const NOTE_TAGS = selectColumns(NOTE, ["id", "tags"]);
+
+// Deleted notes are not indexed, but must not bring an old tag back when restored.
+async function listTaggedNotes(transaction, tag) {
+  const liveNotes = await listRecords(
+    transaction,
+    NOTE_TAGS,
+    "WHERE sortKey IN (SELECT rowid FROM noteSearch WHERE noteSearch MATCH ?)",
+    [`"${createTagKey(tag)}"`],
+  );
+  const deletedNotes = await listRecords(
+    transaction,
+    NOTE_TAGS,
+    "WHERE deletedAt IS NOT NULL",
+  );
+  return [
+    ...liveNotes,
+    ...deletedNotes.filter((note) => note.tags.includes(tag)),
+  ];
+}
+
+/**
+ * Replaces `tag` on every note with `replacement`, which merges the two if it is
+ * in use, or removes it if `replacement` is null. Returns the previous tags.
+ */
+export async function replaceTag(transaction, tag, replacement) {
+  if (replacement !== null) assertValid(getTagError(replacement));
+  const notes = await listTaggedNotes(transaction, tag);
+  for (const note of notes) {
+    const tags = new Set(
+      note.tags.map((noteTag) => (noteTag === tag ? replacement : noteTag)),
+    );
+    tags.delete(null);
+    await updateRecord(transaction, NOTE, note.id, { tags: [...tags] });
+  }
+  await transaction.run(
+    "DELETE FROM suggestions WHERE status = 'pending' AND kind != 'cleanup' AND proposed = ?",
+    [tag],
+  );
+  return notes;
+}
+
+/** Gives each of `notes`, as `{ id, tags }`, those tags again. */
+export async function restoreNoteTags(transaction, notes) {
+  for (const { id, tags } of notes) {
+    if (await getRecord(transaction, NOTE, id))
+      await updateRecord(transaction, NOTE, id, { tags });
+  }
+}

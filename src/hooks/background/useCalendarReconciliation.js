@@ -1,0 +1,19 @@
+import { useCallback } from "react";
+import { reconcileCalendar } from "../../sync/reconcileCalendar";
+import { useServices } from "../data/useServices";
+import { useReconciliation } from "./useReconciliation";
+
+// "calendarRequests" is the event of a request by the user. The reconciler's own
+// writes emit only "calendarWrites", so that a failure does not trigger itself.
+const TABLES = ["items", "settings", "calendarRequests"];
+
+export function useCalendarReconciliation() {
+  const { database, calendar } = useServices();
+  useReconciliation(
+    useCallback(
+      () => reconcileCalendar(database, calendar),
+      [database, calendar],
+    ),
+    TABLES,
+  );
+}

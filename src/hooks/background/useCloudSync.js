@@ -1,0 +1,64 @@
+import { useEffect } from "react";
+import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+import { useSettingsStore } from "../../stores/settingsStore";
+import { useSyncStatusStore } from "../../stores/syncStatusStore";
+import { syncWithCloud } from "../../sync/cloud/syncWithCloud";
+import { createSerialRunner } from "../../sync/createSerialRunner";
+import { useServices } from "../data/useServices";
+import { useAppStateChange } from "../useAppStateChange";
+
+const CHANGE_DELAY_MS = 2000;
+
+/** Runs one sync, publishes its status, and rejects if another run is needed. */
+async function runSync(database, syncStore, isCancelled) {
+  useSyncStatusStore.setState({ isRunning: true });
+  let isComplete = false;
+  let problem = null;
+  try {
+    isComplete = await syncWithCloud(database, syncStore, { isCancelled });
+  } catch (error) {
+    problem = error instanceof SyncStoreError ? error.reason : "failed";
+  }
+  if (!isCancelled())
+    useSyncStatusStore.setState({ isRunning: false, problem });
+  if (!isComplete) throw new Error(`Sync is incomplete; problem is ${problem}`);
+}
+
+/**
+ * While sync is on, runs it at launch, shortly after a change, on reconnection
+ * and when the app enters or leaves the foreground. While it is off, neither the
+ * store nor the network monitor is touched.
+ */
+export function useCloudSync() {
+  const { database, syncStore, networkMonitor } = useServices();
+  const isEnabled = useSettingsStore((settings) => settings.syncEnabled);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    let isCancelled = false;
+    let changeTimer;
+    const { requestRun, stopRunner } = createSerialRunner(() =>
+      runSync(database, syncStore, () => isCancelled),
+    );
+    const unsubscribeFromNetwork = networkMonitor.subscribe(requestRun);
+    const unsubscribeFromChanges = database.subscribe(["uploads"], () => {
+      clearTimeout(changeTimer);
+      changeTimer = setTimeout(requestRun, CHANGE_DELAY_MS);
+    });
+    useSyncStatusStore.setState({ requestSync: requestRun });
+    requestRun();
+
+    return () => {
+      isCancelled = true;
+      clearTimeout(changeTimer);
+      unsubscribeFromChanges();
+      unsubscribeFromNetwork();
+      stopRunner();
+      useSyncStatusStore.setState(useSyncStatusStore.getInitialState());
+    };
+  }, [isEnabled, database, syncStore, networkMonitor]);
+
+  useAppStateChange((appState) => {
+    if (appState !== "inactive") useSyncStatusStore.getState().requestSync();
+  });
+}

@@ -1,0 +1,28 @@
+import { useEffect, useRef } from "react";
+import { createSerialRunner } from "../../sync/createSerialRunner";
+import { useServices } from "../data/useServices";
+import { useAppStateChange } from "../useAppStateChange";
+
+/**
+ * Runs `reconcile` at launch, on foreground and after each commit to `tables`,
+ * and retries it when it rejects. Both arguments need a stable identity.
+ */
+export function useReconciliation(reconcile, tables) {
+  const { database } = useServices();
+  const runnerRef = useRef(null);
+
+  useEffect(() => {
+    const runner = createSerialRunner(reconcile);
+    const unsubscribe = database.subscribe(tables, runner.requestRun);
+    runnerRef.current = runner;
+    runner.requestRun();
+    return () => {
+      unsubscribe();
+      runner.stopRunner();
+    };
+  }, [database, reconcile, tables]);
+
+  useAppStateChange((appState) => {
+    if (appState === "active") runnerRef.current.requestRun();
+  });
+}

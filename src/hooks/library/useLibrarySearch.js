@@ -1,0 +1,50 @@
+import { useCallback, useMemo, useState } from "react";
+import {
+  PREVIEW_LIMIT,
+  searchLibrary,
+} from "../../database/search/librarySearch";
+import { PAGE_SIZE, usePagedQuery } from "../data/usePagedQuery";
+import { useTags } from "./useTags";
+
+const TABLES = ["notes", "items", "canvases", "canvasNodes"];
+const NO_LIMITS = {};
+
+/** The Library's `{ query, tag, sortOrder }` filter, and the pages that match it. */
+export function useLibrarySearch() {
+  const tags = useTags();
+  const [{ query, tag: selectedTag, sortOrder }, setChoices] = useState({
+    query: "",
+    tag: null,
+    sortOrder: "newest",
+  });
+  const [previewLimits, setPreviewLimits] = useState(NO_LIMITS);
+  // A tag that its last note has lost no longer filters.
+  const tag = tags.includes(selectedTag) ? selectedTag : null;
+  const filter = useMemo(
+    () => ({ query, tag, sortOrder }),
+    [query, tag, sortOrder],
+  );
+
+  const search = usePagedQuery(
+    useCallback(
+      (transaction, range) =>
+        searchLibrary(transaction, filter, { previewLimits, ...range }),
+      [filter, previewLimits],
+    ),
+    TABLES,
+  );
+
+  const changeFilter = useCallback((changes) => {
+    setChoices((choices) => ({ ...choices, ...changes }));
+    setPreviewLimits(NO_LIMITS);
+  }, []);
+
+  const expandSection = useCallback((section) => {
+    setPreviewLimits((limits) => ({
+      ...limits,
+      [section]: (limits[section] ?? PREVIEW_LIMIT) + PAGE_SIZE,
+    }));
+  }, []);
+
+  return { filter, tags, search, changeFilter, expandSection };
+}

@@ -1,0 +1,34 @@
+import { useMemo } from "react";
+import { listFailedCalendarItemIds } from "../../database/items/calendarWriteRepository";
+import { getPlannerItems } from "../../database/items/plannerRepository";
+import { buildAgenda } from "../../domain/agenda";
+import { useNow } from "../../stores/clockStore";
+import { useQuery } from "../data/useQuery";
+
+const TABLES = ["items", "calendarWrites"];
+
+async function readAgendaData(transaction) {
+  return {
+    ...(await getPlannerItems(transaction)),
+    failedItemIds: await listFailedCalendarItemIds(transaction),
+  };
+}
+
+/** `agenda` is the result of `buildAgenda`, or undefined while loading. */
+export function useAgenda(calendarEvents, energyLevel) {
+  const now = useNow();
+
+  const query = useQuery(readAgendaData, TABLES, now);
+
+  const agenda = useMemo(() => {
+    if (!query.data) return undefined;
+    const { tasks, events, hasCompletedToday, failedItemIds } = query.data;
+    return {
+      ...buildAgenda({ tasks, events, calendarEvents, energyLevel, now }),
+      hasCompletedToday,
+      failedItemIds,
+    };
+  }, [query.data, calendarEvents, energyLevel, now]);
+
+  return { agenda, query };
+}

@@ -1,0 +1,42 @@
+import { detectDateRange } from "../../domain/dateDetection";
+import { deriveTitle } from "../../domain/item";
+import { useClockStore } from "../../stores/clockStore";
+import { closeSheet } from "../../stores/sheetStore";
+import { showToast } from "../../utils/toast";
+import { useRetainedForm } from "../data/useRetainedForm";
+import { useSingleFlight } from "../data/useSingleFlight";
+import { useWrite } from "../data/useWrite";
+import { useHaptics } from "../useHaptics";
+
+/**
+ * The form that makes an item of `kind` from `note`. Its first values come from
+ * `getDefaultValues(detection, now)`, given the date in the note, and `saveForm`
+ * stores them through `createItems(transaction, values)`.
+ */
+export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
+  const runWrite = useWrite();
+  const playHaptic = useHaptics();
+  const { now, locale } = useClockStore();
+  const { values, updateValues, clearEdits } = useRetainedForm(
+    `${kind}-${note.id}`,
+    () => ({
+      kind,
+      noteId: note.id,
+      title: deriveTitle(note.body),
+      ...getDefaultValues(detectDateRange(note.body, now, locale), now),
+    }),
+  );
+
+  const saveForm = useSingleFlight(async () => {
+    const { isSaved } = await runWrite((transaction) =>
+      createItems(transaction, values),
+    );
+    if (!isSaved) return;
+    clearEdits();
+    closeSheet();
+    playHaptic();
+    showToast("Added to your planner");
+  });
+
+  return { values, updateValues, saveForm };
+}

@@ -1,0 +1,50 @@
+import { useCallback, useMemo, useState } from "react";
+import { listFinishedItems } from "../../database/items/plannerRepository";
+import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
+import { buildPlannerRows } from "../../utils/plannerRows";
+import { usePagedQuery } from "../data/usePagedQuery";
+
+const TABLES = ["items"];
+
+/** The Planner's rows for `agenda`, and the state of its collapsible sections. */
+export function usePlannerRows(agenda) {
+  const now = useNow();
+  const today = useToday();
+  const dateFormat = useDateFormat();
+  const [expanded, setExpanded] = useState({
+    hidden: false,
+    later: false,
+    done: false,
+  });
+  const finished = usePagedQuery(listFinishedItems, TABLES, now);
+
+  const toggleSection = useCallback(
+    (section) =>
+      setExpanded((previous) => ({
+        ...previous,
+        [section]: !previous[section],
+      })),
+    [],
+  );
+  const finishedItems = finished.page?.results;
+  const rows = useMemo(
+    () =>
+      agenda && finishedItems
+        ? buildPlannerRows(agenda, {
+            finishedItems,
+            expanded,
+            now,
+            today,
+            dateFormat,
+          })
+        : [],
+    [agenda, finishedItems, expanded, now, today, dateFormat],
+  );
+
+  return {
+    rows,
+    toggleSection,
+    loadMore: expanded.done ? finished.loadMore : undefined,
+    query: finished,
+  };
+}

@@ -1,0 +1,35 @@
+import {
+  completeTask,
+  reopenTask,
+  restoreTaskSchedule,
+  snoozeTask,
+} from "../../database/items/itemRepository";
+import { abbreviateText } from "../../domain/text";
+import { useUndoableWrite } from "../data/useUndoableWrite";
+import { useHaptics } from "../useHaptics";
+
+const TOAST_TITLE_LENGTH = 60;
+
+/** Undoable changes of a task's status. Each resolves to `isSaved`. */
+export function useTaskActions() {
+  const runUndoableWrite = useUndoableWrite();
+  const playHaptic = useHaptics();
+
+  function changeStatus(task, applyChange, messagePrefix) {
+    playHaptic();
+    return runUndoableWrite({
+      message: `${messagePrefix}: ${abbreviateText(task.title, TOAST_TITLE_LENGTH)}`,
+      write: (transaction) => applyChange(transaction, task.id),
+      undo: (transaction) => restoreTaskSchedule(transaction, task),
+    });
+  }
+
+  return {
+    setTaskDone: (task, isDone) =>
+      isDone
+        ? changeStatus(task, completeTask, "Done")
+        : changeStatus(task, reopenTask, "Reopened"),
+    snoozeUntilTomorrow: (task) => changeStatus(task, snoozeTask, "Tomorrow"),
+    endSnooze: (task) => changeStatus(task, reopenTask, "Back in Today"),
+  };
+}

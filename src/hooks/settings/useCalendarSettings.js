@@ -1,0 +1,66 @@
+import { useCallback, useState } from "react";
+import CalendarPickerSheet from "../../components/settings/CalendarPickerSheet";
+import { useSettingsStore } from "../../stores/settingsStore";
+import { openSheet } from "../../stores/sheetStore";
+import { getCalendarFingerprint } from "../../sync/calendarAccess";
+import { showErrorToast } from "../../utils/toast";
+import { useDeviceQuery } from "../data/useDeviceQuery";
+import { useServices } from "../data/useServices";
+import { useUpdateSettings } from "../data/useUpdateSettings";
+import { useCalendarAccess } from "../planner/useCalendarAccess";
+
+const DISCONNECTED_SETTINGS = {
+  calendarId: null,
+  calendarFingerprint: null,
+  addItemsToCalendar: false,
+};
+
+export function useCalendarSettings() {
+  const { calendar: calendarService } = useServices();
+  const updateSettings = useUpdateSettings();
+  const checkAccess = useCalendarAccess();
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
+  const { data: access, retry } = useDeviceQuery(
+    useCallback(
+      async () => ({
+        ...(await checkAccess()),
+        hasPermission: await calendarService.hasPermission(),
+      }),
+      [calendarService, checkAccess],
+    ),
+  );
+
+  function selectCalendar(calendar) {
+    updateSettings({
+      calendarId: calendar.id,
+      calendarFingerprint: getCalendarFingerprint(calendar),
+      addItemsToCalendar:
+        calendar.isWritable && useSettingsStore.getState().addItemsToCalendar,
+    });
+  }
+
+  async function chooseCalendar() {
+    try {
+      const isGranted = await calendarService.requestPermission();
+      await retry();
+      setHasRequestedPermission(true);
+      if (!isGranted) return;
+      openSheet(CalendarPickerSheet, {
+        calendars: await calendarService.listCalendars(),
+        onSelect: selectCalendar,
+      });
+    } catch {
+      showErrorToast("Couldn’t read your calendars. Please try again.");
+    }
+  }
+
+  return {
+    status: access?.status,
+    calendar: access?.calendar,
+    isDenied:
+      access?.hasPermission === false &&
+      (hasRequestedPermission || access.status === "revoked"),
+    chooseCalendar,
+    disconnectCalendar: () => updateSettings(DISCONNECTED_SETTINGS),
+  };
+}

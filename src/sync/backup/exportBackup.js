@@ -1,0 +1,67 @@
+import { ENTITIES, NOTE } from "../../database/entities";
+import { countRecords, listRecords } from "../../database/records";
+import { toSyncRecord } from "../../database/sync/syncRecords";
+import { createBackupWriter } from "../../domain/backup/backupFile";
+import { createMarkdownWriter } from "../../domain/backup/markdownFile";
+import { createYielder } from "../../utils/createYielder";
+
+// Exports only read the database, so they work when it cannot be written.
+// Both take `{ onProgress(fraction), signal }`, resolve to a file for
+// `fileTransfer.shareFile` or to null when there is nothing to export, and
+// reject once `signal` is aborted.
+
+const PAGE_SIZE = 200;
+
+function readPage(database, entity, afterSortKey) {
+  return database.read((transaction) =>
+    listRecords(
+      transaction,
+      entity,
+      "WHERE sortKey > ? ORDER BY sortKey LIMIT ?",
+      [afterSortKey, PAGE_SIZE],
+    ),
+  );
+}
+
+/** Calls `visitPage(entity, rows)` for each page of `entities`, oldest first. */
+async function visitPages(database, entities, options, visitPage) {
+  const totalCount = await database.read((transaction) =>
+    countRecords(transaction, entities),
+  );
+  const yieldIfDue = createYielder();
+  let visitedCount = 0;
+  for (const entity of entities) {
+    let rows = await readPage(database, entity, Number.MIN_SAFE_INTEGER);
+    while (rows.length > 0) {
+      visitPage(entity, rows);
+      visitedCount += rows.length;
+      options.onProgress?.(Math.min(1, visitedCount / totalCount));
+      await yieldIfDue();
+      if (options.signal?.aborted) throw new Error("Export was aborted");
+      rows = await readPage(database, entity, rows.at(-1).sortKey);
+    }
+  }
+}
+
+/** Exports every live and soft-deleted record as JSON. */
+export async function exportBackup(database, options = {}) {
+  const writer = createBackupWriter(Date.now());
+  let recordCount = 0;
+  await visitPages(database, ENTITIES, options, (entity, rows) => {
+    writer.addRecords(rows.map((row) => toSyncRecord(entity, row)));
+    recordCount += rows.length;
+  });
+  return recordCount > 0 ? writer.createFile() : null;
+}
+
+/** Exports the live notes as Markdown. */
+export async function exportMarkdown(database, options = {}) {
+  const writer = createMarkdownWriter(Date.now());
+  let noteCount = 0;
+  await visitPages(database, [NOTE], options, (_entity, rows) => {
+    const notes = rows.filter((note) => note.deletedAt === null);
+    writer.addNotes(notes);
+    noteCount += notes.length;
+  });
+  return noteCount > 0 ? writer.createFile() : null;
+}

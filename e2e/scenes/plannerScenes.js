@@ -1,4 +1,5 @@
 import {
+  captureNote,
   openTab,
   scrollUntilVisible,
   setEnergyLevel,
@@ -52,6 +53,23 @@ export const PLANNER_SCENES = [
     await tapListButton(page, /^Done$/);
     await scrollUntilVisible(page, page.getByText("Return the library books"));
   }),
+  {
+    name: "planner-all-done",
+    fakeStates: { seed: "none" },
+    async prepare(page) {
+      await captureNote(page, "Buy stamps");
+      await tapButton(page, "Make task");
+      await tapButton(page, "Save");
+      await openTab(page, "Planner");
+      await tapControl(page, "checkbox", "Buy stamps");
+      await page.getByText("That’s all for today.").waitFor();
+    },
+  },
+  {
+    name: "missing-record",
+    fakeStates: { link: "lowtide://item/missing" },
+    prepare: (page) => page.getByText("This was deleted.").waitFor(),
+  },
   createPlannerScene("planner-overdue", returnAfterTenDays),
   createPlannerScene("planner-start-fresh", async (page) => {
     await returnAfterTenDays(page);

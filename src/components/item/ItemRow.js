@@ -70,6 +70,7 @@ export default function ItemRow({ item, query = "", onSnooze }) {
       >
         <HighlightedText
           segments={highlightText(item.title, query)}
+          numberOfLines={3}
           color={isDone ? "textSubtle" : "text"}
           style={isDone && styles.doneTitle}
         />

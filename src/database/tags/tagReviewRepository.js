@@ -28,18 +28,22 @@ export async function getBestNoteSuggestion(transaction, noteId) {
 }
 
 function createProposal(key, suggestions) {
-  const [{ proposed: tag, reason }] = suggestions;
+  const [{ proposed: tag, reason: bestReason }] = suggestions;
+  const hasOneReason = suggestions.every(
+    (suggestion) => suggestion.reason === bestReason,
+  );
+  const reason = hasOneReason ? bestReason : "These seem to belong together";
   return { key, tag, reason, suggestions, isGroup: suggestions.length > 1 };
 }
 
 /**
  * The best `limit` proposals, as `{ key, tag, reason, suggestions, isGroup }`.
- * Three or more notes with the same tag and reason are offered as one group.
+ * Three or more notes with the same tag are offered as one group.
  */
 export async function listProposals(transaction, limit) {
   const suggestionsByKey = new Map();
   for (const suggestion of await listOpenSuggestions(transaction, "TRUE", [])) {
-    const key = `${suggestion.proposed} ${suggestion.reason}`;
+    const key = suggestion.proposed;
     suggestionsByKey.set(key, [
       ...(suggestionsByKey.get(key) ?? []),
       suggestion,

@@ -1,0 +1,56 @@
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler, Dimensions, Platform } from "react-native";
+import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
+import { measureBoard } from "../boardActions";
+import { advanceTime, renderApp } from "../renderApp";
+import { openNote, openTab, pressButton } from "../userActions";
+
+describe("with the system font scale at 2", () => {
+  beforeEach(async () => {
+    Dimensions.set({
+      window: { width: 390, height: 844, scale: 3, fontScale: 2 },
+    });
+    await renderApp({
+      async seed(transaction) {
+        await createNote(transaction, { body: "stamps" });
+        await createCanvas(transaction, "compare");
+      },
+    });
+  });
+
+  test("a card's text doubles", () => {
+    expect(screen.getByText("stamps")).toHaveStyle({ fontSize: 34 });
+  });
+
+  test("a note's body doubles", async () => {
+    await openNote("stamps");
+
+    expect(screen.getByLabelText("Note text")).toHaveStyle({ fontSize: 40 });
+  });
+
+  test("a node's text doubles", async () => {
+    await openTab("Canvas");
+    await pressButton(/, 4 ideas/);
+    await measureBoard();
+
+    expect(screen.getAllByText("Tap to write")[0]).toHaveStyle({
+      fontSize: 30,
+    });
+  });
+});
+
+test("Android's back button closes a sheet before its screen", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await renderApp();
+  await pressButton("Settings");
+  await pressButton("Display settings");
+  const [, handleBack] = addListener.mock.lastCall;
+
+  const isHandled = await act(async () => handleBack());
+  await advanceTime(300);
+
+  expect(isHandled).toBe(true);
+  expect(screen.queryByText("Text size")).not.toBeOnTheScreen();
+});

@@ -100,6 +100,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // scripts/copySqliteWasm.js creates ./sqlite/, so a fresh clone lacks it.
+    files: ["dev/public/sqliteWorker.js"],
+    rules: { "import/no-unresolved": ["error", { ignore: ["^\\./sqlite/"] }] },
+  },
+  {
     files: TEST_FILES,
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

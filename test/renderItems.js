@@ -3,8 +3,8 @@ import { renderApp } from "./renderApp";
 import { openTab } from "./userActions";
 
 export async function renderItems(seed) {
-  const { database } = await renderApp({ seed });
-  return { listItems: () => listRows(database, "items") };
+  const { database, seeded } = await renderApp({ seed });
+  return { seeded, listItems: () => listRows(database, "items") };
 }
 
 export async function renderPlanner(seed) {

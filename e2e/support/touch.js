@@ -50,6 +50,9 @@ export function pinchTouch(page, center, { fromDistance, toDistance }) {
 }
 
 export async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
+  // A canvas node is remounted when its drag ends. boundingBox() returns null
+  // if that happens during the call; the second call finds the new element.
+  const { x, y, width, height } =
+    (await locator.boundingBox()) ?? (await locator.boundingBox());
   return { x: x + width / 2, y: y + height / 2 };
 }

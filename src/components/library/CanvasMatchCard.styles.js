@@ -1,13 +1,13 @@
-export function createStyles({ space, surface }) {
+import { createStyles as createNoteCardStyles } from "../note/NoteCard.styles";
+
+export function createStyles(theme) {
   return {
-    card: {
-      ...surface,
-      gap: 6,
-      marginBottom: space.md,
-      paddingHorizontal: space.lg,
-      paddingVertical: 14,
+    card: createNoteCardStyles(theme).card,
+    details: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: theme.space.sm,
     },
-    details: { flexDirection: "row", alignItems: "center", gap: space.sm },
     canvasTitle: { flex: 1 },
   };
 }

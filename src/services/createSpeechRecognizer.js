@@ -1,9 +1,8 @@
 import { createSpeechSession } from "./createSpeechSession";
+import { selectSpeechLocale } from "./selectSpeechLocale";
 
 // Earlier Android versions treat on-device recognition as a preference only.
 const MIN_ANDROID_API_LEVEL = 33;
-
-const getLanguage = (locale) => locale.split(/[-_]/)[0].toLowerCase();
 
 /**
  * On-device dictation over `ExpoSpeechRecognitionModule`. On iOS the guarantee
@@ -12,15 +11,11 @@ const getLanguage = (locale) => locale.split(/[-_]/)[0].toLowerCase();
 export function createSpeechRecognizer({ speechModule, platform, getLocale }) {
   const isAndroid = platform.OS === "android";
 
-  /** The phone's locale, or an installed one of the same language. */
-  async function findInstalledLocale(locale) {
+  async function findInstalledLocale() {
     const { installedLocales } = await speechModule
       .getSupportedLocales({})
       .catch(() => ({ installedLocales: [] }));
-    if (installedLocales.includes(locale)) return locale;
-    return installedLocales.find(
-      (installed) => getLanguage(installed) === getLanguage(locale),
-    );
+    return selectSpeechLocale(getLocale(), installedLocales);
   }
 
   async function checkSupport() {
@@ -28,9 +23,7 @@ export function createSpeechRecognizer({ speechModule, platform, getLocale }) {
       return { availability: "unsupportedSystem" };
     if (!speechModule.supportsOnDeviceRecognition())
       return { availability: "unsupportedDevice" };
-    const lang = isAndroid
-      ? await findInstalledLocale(getLocale())
-      : getLocale();
+    const lang = await findInstalledLocale();
     return { availability: lang ? "available" : "missingLanguage", lang };
   }
 

@@ -67,15 +67,18 @@ describe.each([
   });
 });
 
-test("Android uses an installed locale of the same language", async () => {
-  const { speechModule, recognizer } = createRecognizer(ANDROID, {
-    getSupportedLocales: async () => ({ installedLocales: ["en-US"] }),
-  });
+test.each([IOS, ANDROID])(
+  "$OS uses an installed locale of the same language",
+  async (platform) => {
+    const { speechModule, recognizer } = createRecognizer(platform, {
+      getSupportedLocales: async () => ({ installedLocales: ["en-US"] }),
+    });
 
-  await recognizer.startSession({});
+    await recognizer.startSession({});
 
-  expect(speechModule.start.mock.calls[0][0].lang).toBe("en-US");
-});
+    expect(speechModule.start.mock.calls[0][0].lang).toBe("en-US");
+  },
+);
 
 test.each([
   [

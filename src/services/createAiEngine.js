@@ -7,7 +7,10 @@ const ANSWER_INSTRUCTIONS = `Answer "question" in one or two plain sentences, us
 
 const TAG_INSTRUCTIONS = `For each of "notes", choose one short, lower-case topic word. Reply with one line for each note, in the form "number: word". Leave out a note that has no clear topic. ${DATA_RULE}`;
 
-const TAG_LINE = /^\W*(\d+)\W+([\p{L}\p{N}-]+)\W*$/gmu;
+// "2: garden", with any spaces and punctuation around the two. \W would also
+// match line breaks and letters outside ASCII.
+const TAG_LINE =
+  /^[ \p{P}]*(\d+)[ \p{P}]+([\p{L}\p{N}][\p{L}\p{M}\p{N}-]*)[ \p{P}]*$/gmu;
 
 /**
  * The `AiEngine` over Apple's on-device model. `languageModel` is the

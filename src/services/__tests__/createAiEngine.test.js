@@ -45,3 +45,16 @@ test("tag lines that name no note or no single word are dropped", async () => {
 
   expect(tags).toEqual([{ noteId: "a", tag: "garden" }]);
 });
+
+test.each([
+  ["1: école", "école"],
+  ["1: 买菜", "买菜"],
+  ["1: किताबें", "किताबें"],
+  ["- 1. **to-do**.", "to-do"],
+])("the line %j gives the tag %s", async (text, tag) => {
+  const { engine } = createEngine([{ type: "text", text }]);
+
+  const tags = await engine.suggestTags([{ id: "a", body: "beans" }]);
+
+  expect(tags).toEqual([{ noteId: "a", tag }]);
+});

@@ -54,9 +54,10 @@ export function detectDateRange(text, now, locale = "en-US") {
 }
 
 /**
- * `detectDateRange`, with the `line` of `text` that holds the date ("" if it holds
- * nothing else) and a `recurrence` or null. For a repeat, `date` is the first occurrence and `time`
- * is null. Returns null for a repeat that no recurrence can represent.
+ * `detectDateRange`, with the `line` of `text` that holds the date ("" if it
+ * holds nothing else) and a `recurrence` or null. For a repeat, `date` is the
+ * first occurrence and `time` is null. Returns null for a repeat that no
+ * recurrence can represent.
  */
 export function detectSchedule(text, now, locale = "en-US") {
   const normalizedText = normalizeText(extractExcerpt(text), locale);

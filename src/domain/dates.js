@@ -21,6 +21,11 @@ export function addDaysToKey(dateKey, dayCount) {
   return toDateKey(addDays(parseDateKey(dateKey), dayCount));
 }
 
+/** Returns "HH:mm", which compares correctly with < and >. */
+export function toTimeKey(hour, minute) {
+  return [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
+}
+
 /** `time` is the local "HH:mm" on the day `dateKey`. */
 export function toLocalInstant(dateKey, time) {
   return parseISO(`${dateKey}T${time}`).getTime();

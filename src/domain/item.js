@@ -1,7 +1,6 @@
 import { addHours } from "date-fns/addHours";
-import { parseISO } from "date-fns/parseISO";
 import { startOfHour } from "date-fns/startOfHour";
-import { toDateKey } from "./dates";
+import { toDateKey, toLocalInstant } from "./dates";
 import { getFirstLine, getLengthError, isBlank, truncateText } from "./text";
 
 const DEFAULT_EVENT_TIME = "09:00";
@@ -58,15 +57,14 @@ export function getItemError(item) {
  * Without a time it starts at 9:00, or at today's next full hour.
  */
 export function getDefaultTimeRange(now, detection = null) {
-  const nextHour = addHours(startOfHour(now), 1);
+  const nextHour = addHours(startOfHour(now), 1).getTime();
   const isLaterDay = detection !== null && detection.date > toDateKey(now);
   const time = detection?.time ?? (isLaterDay ? DEFAULT_EVENT_TIME : null);
-  const start =
-    time === null ? nextHour : parseISO(`${detection.date}T${time}`);
+  const start = time === null ? nextHour : toLocalInstant(detection.date, time);
   const end = detection?.end
-    ? parseISO(`${detection.end.date}T${detection.end.time}`)
-    : addHours(start, 1);
-  return { start: start.getTime(), end: end.getTime() };
+    ? toLocalInstant(detection.end.date, detection.end.time)
+    : addHours(start, 1).getTime();
+  return { start, end };
 }
 
 /**

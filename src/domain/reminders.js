@@ -1,6 +1,12 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { subDays } from "date-fns/subDays";
-import { addDaysToKey, toDateKey, MINUTE_MS, toLocalInstant } from "./dates";
+import {
+  addDaysToKey,
+  MINUTE_MS,
+  toDateKey,
+  toLocalInstant,
+  toTimeKey,
+} from "./dates";
 import { findOccurrenceFrom } from "./recurrence";
 
 /** iOS keeps at most this many pending notifications. */
@@ -37,9 +43,7 @@ function listTaskDays(task, today) {
     taskDay >= today ? taskDay : findOccurrenceFrom(recurrence, today),
   ];
   while (days.length < SCHEDULED_OCCURRENCE_COUNT)
-    days.push(
-      findOccurrenceFrom(recurrence, addDaysToKey(days[days.length - 1], 1)),
-    );
+    days.push(findOccurrenceFrom(recurrence, addDaysToKey(days.at(-1), 1)));
   return days;
 }
 
@@ -87,9 +91,7 @@ export function getDefaultReminder(item, today) {
  * an event, that is the last such time at or before its start.
  */
 export function getReminderChanges(item, date) {
-  const time = [date.getHours(), date.getMinutes()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
+  const time = toTimeKey(date.getHours(), date.getMinutes());
   if (item.kind === "task") return { reminderTime: time };
   const sameDayInstant = toLocalInstant(toDateKey(item.start), time);
   const fireAt =

@@ -34,6 +34,9 @@ describe("detectDate", () => {
     ["meteor shower tonight at 1", "2027-01-12", "01:00"],
     ["pub Friday 7ish", "2027-01-15", "19:00"],
     ["open evening on the 20th at 6", "2027-01-20", "18:00"],
+    ["lunch tomorrow at noon", "2027-01-12", "12:00"],
+    ["brunch tomorrow at 11 then dinner", "2027-01-12", "11:00"],
+    ["wake the kids, dentist Friday at 4", "2027-01-15", "16:00"],
     ["swim Monday 7am", "2027-01-18", "07:00"],
     ["check the oven in 45 minutes", "2027-01-11", "09:45"],
   ])("reads the day and time in %j", (text, date, time) => {
@@ -142,6 +145,9 @@ describe("detectDateRange", () => {
     ["class Thursday 10-2pm", "10:00", "2027-01-14", "14:00"],
     ["Thursday workshop from 9am until 5", "09:00", "2027-01-14", "17:00"],
     ["shift Thursday 10pm to 6am", "22:00", "2027-01-15", "06:00"],
+    ["class Saturday 10am to noon", "10:00", "2027-01-16", "12:00"],
+    ["class Saturday noon to 2pm", "12:00", "2027-01-16", "14:00"],
+    ["party tomorrow 9pm to midnight", "21:00", "2027-01-13", "00:00"],
     ["trip Friday 6pm to Sunday 2pm", "18:00", "2027-01-17", "14:00"],
   ])("reads the end of %j", (text, startTime, date, time) => {
     expect(detectDateRange(text, NOW)).toMatchObject({
@@ -199,10 +205,8 @@ describe("detectSchedule", () => {
   ])("returns the original line of the date in %s", (_description, text) => {
     expect(detectSchedule(text, NOW).line).toBe("vet at three pm");
   });
-});
 
-test("a date that is alone on its line yields no line", () => {
-  expect(
-    detectSchedule("Dentist\ntomorrow at 3", new Date(2027, 0, 11, 9)).line,
-  ).toBe("");
+  test("returns no line for a date that is alone on its line", () => {
+    expect(detectSchedule("Dentist\ntomorrow at 3", NOW).line).toBe("");
+  });
 });

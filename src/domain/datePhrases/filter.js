@@ -87,7 +87,7 @@ function isOrdinalOrFraction(phrase) {
 /** "look at 5 flats", "John 3:16", "flat 2a" */
 function isNumberWithoutClock(phrase) {
   const { text, before, components, hasDay } = phrase;
-  if (hasDay || /\d[ap]m\b|noon|midday|night|morning|evening/i.test(text))
+  if (hasDay || /\d[ap]m\b|afternoon|night|morning|evening/i.test(text))
     return false;
   if (/^at \d\d?:\d\d/i.test(text))
     return /^(?:%|percent|each|per|a )/i.test(phrase.after);

@@ -2,6 +2,7 @@ import { replaceNumberWords } from "./numberWords";
 
 const NUMERIC_DATE = /(?<![\d/.-])(\d\d?)(\/|[.-](?=\d\d?[.-]\d\d))(\d\d?)\b/g;
 
+// A leading zero would make the hour unambiguous, so `toTimeKey` does not fit.
 const formatTime = (hour, minute) =>
   `${hour}:${String(minute).padStart(2, "0")}`;
 
@@ -33,6 +34,12 @@ const REPLACEMENTS = [
   [/\b(?:(?:the )?end of (?:the )?day|eod)\b/gi, "today"],
   [/\bthis (?:up)?coming\b/gi, "on"],
   [/(\d) ?([ap])\.? ?m\b\.?/gi, "$1$2m"],
+  // chrono-node gives these words the wrong day at the end of a range.
+  [/\b(?:12 )?(?:noon|midday)\b/gi, "12pm"],
+  [
+    /(\d(?:[ap]m)? ?(?:to|till|-|–) ?)midnight\b/gi,
+    (_match, start) => `${start}12am`,
+  ],
   [/\b(?:at |around )?(\d\d?(?::\d\d)?)-?ish\b/gi, "at $1"],
   [/\b(?:at )?(\d\d?) o'? ?clock\b/gi, "at $1:00"],
   [

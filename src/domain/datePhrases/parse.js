@@ -36,7 +36,7 @@ function createPhrase({ text, index, start, end }, source) {
   const precedingSentences = source.slice(0, index).split(SENTENCE_SEPARATOR);
   return {
     text: text.trim(),
-    before: precedingSentences[precedingSentences.length - 1].trim(),
+    before: precedingSentences.at(-1).trim(),
     after: source
       .slice(index + text.length)
       .split(SENTENCE_SEPARATOR)[0]
@@ -51,7 +51,7 @@ function createPhrase({ text, index, start, end }, source) {
       /\b(?:this (?:morning|afternoon|evening)|weekend|in \w+ (?:month|year)s?)\b/i.test(
         text,
       ),
-    hasTime: start.isCertain("hour") || /\b(?:noon|midday)\b/i.test(text),
+    hasTime: start.isCertain("hour"),
   };
 }
 

@@ -1,15 +1,14 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInDays } from "date-fns/differenceInDays";
-import { addDaysToKey, toDateKey } from "../dates";
+import { addDaysToKey, toDateKey, toTimeKey } from "../dates";
 
 const LAST_AFTERNOON_HOUR = 7;
 const MAX_YEAR = 9999;
-const MORNING_WORD = /\b(?:morning|breakfast|wake|alarm)\b/i;
-const EVENING_WORD =
-  /\b(?:tonight|night|evening|afternoon|dinner|supper|drinks|party|bed)\b/i;
-
-const formatTime = (hour, minute) =>
-  [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
+const MORNING_WORD = /\bmorning\b/i;
+const EVENING_WORD = /\b(?:afternoon|evening|night|tonight)\b/i;
+const MORNING_ACTIVITY = /\b(?:breakfast|wake|alarm)\b/i;
+const EVENING_ACTIVITY = /\b(?:dinner|supper|drinks|party|bed)\b/i;
+const CLAUSE_SEPARATOR = /,|\b(?:then|but)\b/i;
 
 /** "tonight at 1" is on the next calendar day. */
 function isAfterMidnight({ text }) {
@@ -27,10 +26,15 @@ function listHours({ text, before, after, components }) {
     /\b0\d:/.test(text);
   if (isUnambiguous) return [hour];
   const sentence = `${before} ${text} ${after}`;
-  if (MORNING_WORD.test(sentence)) return [hour];
-  if (hour <= LAST_AFTERNOON_HOUR || EVENING_WORD.test(sentence))
-    return [hour + 12];
-  return [hour, hour + 12];
+  // An activity counts only in the time's own clause: "brunch at 11, then bed".
+  const clause = `${before.split(CLAUSE_SEPARATOR).at(-1)} ${after.split(CLAUSE_SEPARATOR)[0]}`;
+  if (MORNING_WORD.test(sentence) || MORNING_ACTIVITY.test(clause))
+    return [hour];
+  const isAfternoon =
+    hour <= LAST_AFTERNOON_HOUR ||
+    EVENING_WORD.test(sentence) ||
+    EVENING_ACTIVITY.test(clause);
+  return isAfternoon ? [hour + 12] : [hour, hour + 12];
 }
 
 /** Returns the date keys that `phrase` can mean, the earliest first. */
@@ -55,16 +59,16 @@ function listDates({ components, hasDay, text }, today) {
 export function resolvePhrase(dayPhrase, timePhrase, now) {
   const today = toDateKey(now);
   if (isAfterMidnight(dayPhrase)) {
-    const time = formatTime(
+    const time = toTimeKey(
       dayPhrase.components.get("hour") % 12,
       dayPhrase.components.get("minute"),
     );
     return { date: addDaysToKey(today, 1), time };
   }
-  const currentTime = formatTime(now.getHours(), now.getMinutes());
+  const currentTime = toTimeKey(now.getHours(), now.getMinutes());
   const times = timePhrase?.hasTime
     ? listHours(timePhrase).map((hour) =>
-        formatTime(hour, timePhrase.components.get("minute")),
+        toTimeKey(hour, timePhrase.components.get("minute")),
       )
     : [null];
   const isUpcoming = ({ date, time }) =>
@@ -89,7 +93,7 @@ export function resolveEnd(timePhrase, start) {
     hour >= 1 && hour <= 12 && !endComponents.isCertain("meridiem");
   const hours = isAmbiguous ? [hour % 12, (hour % 12) + 12] : [hour];
   const times = hours.map((endHour) =>
-    formatTime(endHour, endComponents.get("minute")),
+    toTimeKey(endHour, endComponents.get("minute")),
   );
   // chrono-node moves the end of "10:00 to 1:30" to the next day, so its day
   // counts only for a range of 24 hours or more.

@@ -36,3 +36,11 @@ export async function deletePendingSuggestions(transaction, suggestionIds) {
   );
   transaction.markChanged("suggestions");
 }
+
+export async function deletePendingTagSuggestions(transaction, tag) {
+  await transaction.run(
+    "DELETE FROM suggestions WHERE status = 'pending' AND kind != 'cleanup' AND proposed = ?",
+    [tag],
+  );
+  transaction.markChanged("suggestions");
+}

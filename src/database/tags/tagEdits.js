@@ -8,6 +8,7 @@ import {
   selectColumns,
   updateRecord,
 } from "../records";
+import { deletePendingTagSuggestions } from "../suggestionRepository";
 
 const NOTE_TAGS = selectColumns(NOTE, ["id", "tags"]);
 
@@ -44,10 +45,7 @@ export async function replaceTag(transaction, tag, replacement) {
     tags.delete(null);
     await updateRecord(transaction, NOTE, note.id, { tags: [...tags] });
   }
-  await transaction.run(
-    "DELETE FROM suggestions WHERE status = 'pending' AND kind != 'cleanup' AND proposed = ?",
-    [tag],
-  );
+  await deletePendingTagSuggestions(transaction, tag);
   return notes;
 }
 

@@ -1,7 +1,8 @@
+import { MIN_GROUP_SIZE } from "../../domain/organize/groups";
+import { groupByKey } from "../../utils/groupByKey";
 import { addNoteTag, getNote, removeNoteTag } from "../notes/noteRepository";
 import { setSuggestionStatus } from "../suggestionRepository";
 
-const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_SIZE = 8;
 const MAX_ROW_COUNT = 300;
 const PREVIEW_LENGTH = 300;
@@ -38,21 +39,18 @@ function createProposal(key, suggestions) {
 
 /**
  * The best `limit` proposals, as `{ key, tag, reason, suggestions, isGroup }`.
- * Three or more notes with the same tag are offered as one group.
+ * Three or more notes with the same tag are offered as one group, of at most
+ * MAX_GROUP_SIZE notes at a time.
  */
 export async function listProposals(transaction, limit) {
-  const suggestionsByKey = new Map();
-  for (const suggestion of await listOpenSuggestions(transaction, "TRUE", [])) {
-    const key = suggestion.proposed;
-    suggestionsByKey.set(key, [
-      ...(suggestionsByKey.get(key) ?? []),
-      suggestion,
-    ]);
-  }
-  return [...suggestionsByKey]
-    .flatMap(([key, suggestions]) =>
+  const suggestionsByTag = groupByKey(
+    await listOpenSuggestions(transaction, "TRUE", []),
+    (suggestion) => suggestion.proposed,
+  );
+  return [...suggestionsByTag]
+    .flatMap(([tag, suggestions]) =>
       suggestions.length >= MIN_GROUP_SIZE
-        ? [createProposal(key, suggestions.slice(0, MAX_GROUP_SIZE))]
+        ? [createProposal(tag, suggestions.slice(0, MAX_GROUP_SIZE))]
         : suggestions.map((suggestion) =>
             createProposal(suggestion.id, [suggestion]),
           ),

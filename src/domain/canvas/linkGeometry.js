@@ -1,3 +1,4 @@
+import { groupByKey } from "../../utils/groupByKey";
 import { getCenter } from "./viewport";
 
 // Lanes stay within this distance of the centre line, which is inside any node.
@@ -74,11 +75,9 @@ function getLane(link, index, laneCount) {
 
 /** Gives each link a `lane`, so that links between the same two nodes stay apart. */
 export function assignLanes(links) {
-  const linksByPair = new Map();
-  for (const link of links) {
-    const pairKey = [link.fromNodeId, link.toNodeId].sort().join();
-    linksByPair.set(pairKey, [...(linksByPair.get(pairKey) ?? []), link]);
-  }
+  const linksByPair = groupByKey(links, (link) =>
+    [link.fromNodeId, link.toNodeId].sort().join(),
+  );
   return [...linksByPair.values()].flatMap((pairLinks) =>
     pairLinks.map((link, index) => ({
       ...link,

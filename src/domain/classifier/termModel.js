@@ -3,7 +3,7 @@ import { extractKeywords, stemWord } from "../keywords";
 export const MAX_TEXT_LENGTH = 240;
 /** Truncation matches "postgres" with "postgresql". */
 const MAX_STEM_LENGTH = 6;
-const MAX_TAGS_PER_NOTE = 5;
+const MAX_TAGS_PER_EXAMPLE = 5;
 /** A word of a tag's name counts as this many notes with the word and the tag. */
 const TAG_NAME_WEIGHT = 10;
 
@@ -52,7 +52,10 @@ function registerTag(model, tag) {
 }
 
 export function createExample({ body, tags }) {
-  return { terms: extractTerms(body), tags: tags.slice(0, MAX_TAGS_PER_NOTE) };
+  return {
+    terms: extractTerms(body),
+    tags: tags.slice(0, MAX_TAGS_PER_EXAMPLE),
+  };
 }
 
 /** Adds an example to `model` when `amount` is 1, and removes it when -1. */

@@ -1,4 +1,4 @@
-/** The base score of each source. A tie-breaker adds less than 1. */
+/** The base score of each source. Membership of a group adds less than 1. */
 export const SCORES = {
   hashtag: 5,
   classifier: 4,

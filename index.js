@@ -15,13 +15,13 @@ import Share from "react-native-share";
 import App from "./App";
 import { createAiEngine } from "./src/services/createAiEngine";
 import { createCalendar } from "./src/services/createCalendar";
+import { createDatabaseOpener } from "./src/services/createDatabaseOpener";
 import { createFileTransfer } from "./src/services/createFileTransfer";
 import { createIncomingShares } from "./src/services/createIncomingShares";
 import { createNetworkMonitor } from "./src/services/createNetworkMonitor";
 import { createNotificationScheduler } from "./src/services/createNotificationScheduler";
 import { createSpeechRecognizer } from "./src/services/createSpeechRecognizer";
 import DateTimePicker from "./src/services/DateTimePicker";
-import { createDatabaseOpener } from "./src/services/openDatabase";
 import { createDeviceSyncStore } from "./src/services/sync/createDeviceSyncStore";
 
 const services = {

@@ -1,0 +1,11 @@
+import { createDatabaseOpener } from "../createDatabaseOpener";
+
+test("disables the finalization that crashes FTS5 on close", async () => {
+  const openDatabaseAsync = jest.fn();
+
+  await createDatabaseOpener({ openDatabaseAsync })();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith("lowtide.db", {
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
+});

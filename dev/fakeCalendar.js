@@ -1,7 +1,5 @@
-import { addDays } from "date-fns/addDays";
-import { addMinutes } from "date-fns/addMinutes";
-import { startOfDay } from "date-fns/startOfDay";
 import { updateSettings } from "../src/database/settingsRepository";
+import { addDaysToKey, toDateKey, toLocalInstant } from "../src/domain/dates";
 import { getCalendarFingerprint } from "../src/sync/calendarAccess";
 import { getFakeState } from "./fakeStates";
 
@@ -31,20 +29,20 @@ export function connectFakeCalendar(transaction) {
 
 /** A weekly meeting, an appointment later today and a two-day all-day event. */
 export function createSampleCalendarEvents(now) {
-  const getInstant = (dayOffset, minutes = 0) =>
-    addMinutes(addDays(startOfDay(now), dayOffset), minutes).getTime();
+  const getInstant = (dayOffset, time = "00:00") =>
+    toLocalInstant(addDaysToKey(toDateKey(now), dayOffset), time);
   const createMeeting = (dayOffset) => ({
     id: "meeting",
     title: "Team check-in",
-    start: getInstant(dayOffset, 570),
-    end: getInstant(dayOffset, 600),
+    start: getInstant(dayOffset, "09:30"),
+    end: getInstant(dayOffset, "10:00"),
   });
   return [
     {
       id: "visit",
       title: "Boiler inspection",
-      start: getInstant(0, 620),
-      end: getInstant(0, 680),
+      start: getInstant(0, "10:20"),
+      end: getInstant(0, "11:20"),
     },
     createMeeting(1),
     createMeeting(8),

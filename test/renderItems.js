@@ -4,7 +4,7 @@ import { openTab } from "./userActions";
 
 export async function renderItems(seed) {
   const { database, seeded } = await renderApp({ seed });
-  return { seeded, listItems: () => listRows(database, "items") };
+  return { database, seeded, listItems: () => listRows(database, "items") };
 }
 
 export async function renderPlanner(seed) {

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { millisecondsInHour } from "date-fns/constants";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import {
@@ -11,13 +12,11 @@ import { toDateKey } from "../../src/domain/dates";
 import { DEMO_NOTES } from "./demoNotes";
 import { insertDemoCanvases } from "./insertCanvases";
 
-const HOUR_MS = 3600000;
-
 /** Returns `transaction` with its clock set back by `hourCount`. */
 function backdateTransaction(transaction, hourCount) {
   return {
     ...transaction,
-    now: Math.round(transaction.now - hourCount * HOUR_MS),
+    now: Math.round(transaction.now - hourCount * millisecondsInHour),
   };
 }
 
@@ -46,7 +45,7 @@ function insertEvent(transaction, note, now, { title, dayOffset, hour }) {
     noteId: note.id,
     title,
     start,
-    end: start + HOUR_MS,
+    end: start + millisecondsInHour,
   });
 }
 

@@ -1,8 +1,7 @@
 import { addDays } from "date-fns/addDays";
+import { millisecondsInHour } from "date-fns/constants";
 import { createItem } from "../../src/database/items/itemRepository";
 import { toDateKey } from "../../src/domain/dates";
-
-const HOUR_MS = 3600000;
 
 async function insertItems(transaction, count, createFields) {
   for (let index = 0; index < count; index += 1) {
@@ -19,8 +18,8 @@ export function insertOpenItems(transaction, count) {
   return insertItems(transaction, count, (index) => {
     const title = `Open item ${index}`;
     if (index % 5 === 0) {
-      const start = transaction.now + ((index * 7) % 900) * HOUR_MS;
-      return { kind: "event", title, start, end: start + HOUR_MS };
+      const start = transaction.now + ((index * 7) % 900) * millisecondsInHour;
+      return { kind: "event", title, start, end: start + millisecondsInHour };
     }
     const dueDate =
       index % 4 === 0
@@ -47,6 +46,6 @@ export function insertDoneTasks(transaction, count) {
     kind: "task",
     title: `Done task ${index}`,
     status: "done",
-    completedAt: transaction.now - index * HOUR_MS,
+    completedAt: transaction.now - index * millisecondsInHour,
   }));
 }

@@ -52,11 +52,19 @@ describe("Clean up", () => {
     expect(await listStatuses(database)).toEqual(["rejected"]);
   });
 
-  test("Accept replaces the draft, and Undo restores it", async () => {
+  test("Accept replaces the draft", async () => {
+    await renderDraft();
+    await requestCleanup();
+
+    await submitSheet("Accept");
+
+    expect(getField()).toHaveDisplayValue("Buy stamps today.");
+  });
+
+  test("Undo restores the draft that Accept replaced", async () => {
     await renderDraft();
     await requestCleanup();
     await submitSheet("Accept");
-    expect(getField()).toHaveDisplayValue("Buy stamps today.");
 
     await pressButton("Undo");
 
@@ -147,11 +155,16 @@ describe("Ask", () => {
     return aiEngine;
   }
 
-  test("an answer links to its source note", async () => {
+  test("the model's answer is shown", async () => {
     await askQuestion("where did I put the spare key?");
+
     expect(
       screen.getByText("You wrote: Spare key: blue tin"),
     ).toBeOnTheScreen();
+  });
+
+  test("an answer links to its source note", async () => {
+    await askQuestion("where did I put the spare key?");
 
     await openNote("Spare key");
 

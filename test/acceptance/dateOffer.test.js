@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
-import { advanceTime, renderApp } from "../renderApp";
+import { advanceTime } from "../renderApp";
+import { renderItems } from "../renderItems";
 import {
   openNote,
   pressButton,
@@ -16,14 +17,6 @@ const MEETING_RANGE = {
   end: new Date(2027, 0, 14, 12, 30).getTime(),
 };
 const WALK_TEXT = "Thoughts from the walk\nnice heron\ncall vet tomorrow";
-
-async function renderItems(seed) {
-  const { database } = await renderApp({ seed });
-  return {
-    listItems: () => listRows(database, "items"),
-    listNotes: () => listRows(database, "notes"),
-  };
-}
 
 async function renderNote(body) {
   const app = await renderItems((transaction) =>
@@ -41,12 +34,12 @@ async function typeDraft(text) {
 }
 
 test("two taps save the unchanged note with a low-cost dated task", async () => {
-  const { listItems, listNotes } = await typeDraft("call the dentist tomorrow");
+  const { database, listItems } = await typeDraft("call the dentist tomorrow");
 
   await pressByRole("checkbox", "Also a task for tomorrow");
   await pressButton("Save");
 
-  expect(await listNotes()).toMatchObject([
+  expect(await listRows(database, "notes")).toMatchObject([
     { body: "call the dentist tomorrow" },
   ]);
   expect(await listItems()).toMatchObject([

@@ -98,7 +98,7 @@ test("the elapsed time is shown", async () => {
   expect(screen.getByText("Listening · 1:12")).toBeOnTheScreen();
 });
 
-test("the transcript survives a kill, and saves as a dictated note", async () => {
+test("a transcript that outlived a kill saves as a dictated note", async () => {
   const { emitResult, restartApp, database } = await renderDictation();
   await pressButton("Dictate");
   await emitResult("buy stamps");

@@ -121,13 +121,19 @@ test("removing a reminder cancels it", async () => {
   expect(await listFireTimes()).toEqual([]);
 });
 
-test("a denied permission is explained, and recovers on return from settings", async () => {
+test("a denied permission links to the system settings", async () => {
   setFakeState("notifications", "denied");
-  const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  await renderItem(seedTask({ dueDate: TOMORROW }));
   await pressButton("Remind me");
   expect(
     screen.getByRole("button", { name: "Open settings" }),
   ).toBeOnTheScreen();
+});
+
+test("a denied reminder is scheduled on return from settings with permission", async () => {
+  setFakeState("notifications", "denied");
+  const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
+  await pressButton("Remind me");
 
   setFakeState("notifications", "available");
   await setAppState("active");

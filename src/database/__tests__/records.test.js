@@ -36,16 +36,19 @@ test("an update without changes keeps updatedAt", async () => {
   expect((await editNote("eggs")).updatedAt).toBe(5000);
 });
 
-test("a change is pending upload once sync is enabled", async () => {
-  await database.write((transaction) =>
-    updateSettings(transaction, { syncEnabled: true }),
-  );
+test.each([
+  [false, "local"],
+  [true, "pending"],
+])(
+  "with syncEnabled %s, a change is %s",
+  async (syncEnabled, expectedState) => {
+    await database.write((transaction) =>
+      updateSettings(transaction, { syncEnabled }),
+    );
 
-  expect([note.syncState, (await editNote("rice")).syncState]).toEqual([
-    "local",
-    "pending",
-  ]);
-});
+    expect((await editNote("rice")).syncState).toBe(expectedState);
+  },
+);
 
 test("records created in the same millisecond get successive sort keys", async () => {
   const secondNote = await database.write((transaction) =>

@@ -21,14 +21,19 @@ const listDateKeys = (agenda) => agenda.upcomingDays.map((day) => day.dateKey);
 const listOccurrences = (agenda) =>
   agenda.upcomingDays.flatMap((day) => day.occurrences);
 
-test("an event stays until it ends", () => {
-  const events = [createEvent(getInstant(11, 9), getInstant(11, 11))];
+test.each([
+  [10, ["2027-01-11"]],
+  [11, []],
+])(
+  "at %d:00, an event from 9:00 to 11:00 is listed on %j",
+  (hour, expectedDateKeys) => {
+    const events = [createEvent(getInstant(11, 9), getInstant(11, 11))];
 
-  expect(listDateKeys(createAgenda({ events }))).toEqual(["2027-01-11"]);
-  expect(
-    listDateKeys(createAgenda({ events, now: getInstant(11, 11) })),
-  ).toEqual([]);
-});
+    const agenda = createAgenda({ events, now: getInstant(11, hour) });
+
+    expect(listDateKeys(agenda)).toEqual(expectedDateKeys);
+  },
+);
 
 test("an all-day event appears on its own day only", () => {
   const calendarEvents = [

@@ -45,14 +45,19 @@ test("a scheduled notification is listed with the same fields", async () => {
   expect(await scheduler.listNotifications()).toEqual([NOTIFICATION]);
 });
 
-test("a notification has a date trigger on a channel without a badge", async () => {
-  const { api, requests, scheduler } = createScheduler();
+test("a notification has a date trigger on the reminders channel", async () => {
+  const { requests, scheduler } = createScheduler();
   await scheduler.scheduleNotification(NOTIFICATION);
   expect(requests[0].trigger).toEqual({
     type: "date",
     date: 5000,
     channelId: "reminders",
   });
+});
+
+test("the reminders channel shows no badge", async () => {
+  const { api, scheduler } = createScheduler();
+  await scheduler.scheduleNotification(NOTIFICATION);
   expect(api.setNotificationChannelAsync).toHaveBeenCalledWith(
     "reminders",
     expect.objectContaining({ showBadge: false }),

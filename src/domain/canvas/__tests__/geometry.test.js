@@ -159,8 +159,8 @@ test("a placed node never overlaps another", () => {
   );
 });
 
-test.each(["explore", "compare", "plan"])(
-  "the %s template fits a phone, and stays apart when filled",
+describe.each(["explore", "compare", "plan"])(
+  "the filled %s template",
   (template) => {
     const nodes = CANVAS_TEMPLATES[template].nodes.map((node) => ({
       ...node,
@@ -173,13 +173,18 @@ test.each(["explore", "compare", "plan"])(
       (node) => node.rect,
     );
 
-    expect(fitViewport(getBounds(rects), FRAME).scale).toBe(1);
-    expect(
-      rects.filter((first) =>
-        rects.some(
-          (second) => first !== second && doRectsOverlap(first, second),
+    test("fits a phone without zooming", () => {
+      expect(fitViewport(getBounds(rects), FRAME).scale).toBe(1);
+    });
+
+    test("has no overlapping nodes", () => {
+      expect(
+        rects.filter((first) =>
+          rects.some(
+            (second) => first !== second && doRectsOverlap(first, second),
+          ),
         ),
-      ),
-    ).toEqual([]);
+      ).toEqual([]);
+    });
   },
 );

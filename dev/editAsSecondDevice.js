@@ -1,4 +1,4 @@
-import { appendBodyVersion } from "../src/domain/sync/bodyVersions";
+import { appendVersion } from "../src/domain/sync/fieldVersions";
 import { parseRecord } from "../src/domain/sync/recordSchema";
 
 /** Adds a line to the most recently changed note in the fake `cloud`, as another device would. */
@@ -12,8 +12,8 @@ export function editAsSecondDevice(cloud, line = "Added on the other phone") {
     .sort((left, right) => right.updatedAt - left.updatedAt);
   if (!note) return;
   const updatedAt = Math.max(Date.now(), note.updatedAt + 1);
-  const bodyVersions = appendBodyVersion(
-    note.data.bodyVersions,
+  const versions = appendVersion(
+    note.data.fieldVersions.body,
     "second-device",
     updatedAt,
   );
@@ -21,7 +21,11 @@ export function editAsSecondDevice(cloud, line = "Added on the other phone") {
     JSON.stringify({
       ...note,
       updatedAt,
-      data: { ...note.data, body: `${note.data.body}\n${line}`, bodyVersions },
+      data: {
+        ...note.data,
+        body: `${note.data.body}\n${line}`,
+        fieldVersions: { body: versions },
+      },
     }),
   );
 }

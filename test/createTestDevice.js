@@ -1,15 +1,15 @@
 import { createFakeSyncStore } from "../dev/fakeSyncStore";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
-import { ENTITIES } from "../src/database/entities";
+import { ENTITIES, getEntity } from "../src/database/entities";
 import { listRecords } from "../src/database/records";
 import { updateSettings } from "../src/database/settingsRepository";
 import { toSyncRecord } from "../src/database/sync/syncRecords";
 import { syncWithCloud } from "../src/sync/cloud/syncWithCloud";
 import { createTestDatabase } from "./createTestDatabase";
 
-async function listAllRecords(transaction) {
+async function listSyncRecords(transaction, entities) {
   const records = [];
-  for (const entity of ENTITIES) {
+  for (const entity of entities) {
     const rows = await listRecords(transaction, entity, "ORDER BY id");
     records.push(...rows.map((row) => toSyncRecord(entity, row)));
   }
@@ -49,13 +49,23 @@ export async function createTestDevice(
     },
 
     sync: () => syncWithCloud(device.database, device.store),
-    listRecords: () => device.database.read(listAllRecords),
-    listNotes: async () =>
-      (await device.listRecords()).filter((record) => record.type === "note"),
+    listRecords: () =>
+      device.database.read((transaction) =>
+        listSyncRecords(transaction, ENTITIES),
+      ),
+    listRecordsOfType: (type) =>
+      device.database.read((transaction) =>
+        listSyncRecords(transaction, [getEntity(type)]),
+      ),
+    listNotes: () => device.listRecordsOfType("note"),
     listBodies: async () =>
       (await device.listNotes()).map((note) => note.data.body).sort(),
   };
   await device.relaunch();
   await device.write(updateSettings, { syncEnabled: true });
   return device;
+}
+
+export async function syncInOrder(...devices) {
+  for (const device of devices) await device.sync();
 }

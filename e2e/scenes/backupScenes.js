@@ -19,7 +19,7 @@ function createNoteRecord(index) {
       tags: [],
       deletedAt: null,
       conflictOfId: null,
-      bodyVersions: [["old-phone", createdAt]],
+      fieldVersions: { body: [["old-phone", createdAt]] },
     },
   };
 }

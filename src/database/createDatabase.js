@@ -7,7 +7,7 @@
  */
 export function createDatabase(connection, { createId, getNow = Date.now }) {
   const subscriptions = new Set();
-  // Identifies this launch in the ancestry of the note bodies that it writes.
+  // Identifies this launch in the `fieldVersions` of the records that it writes.
   const writerId = createId().slice(-12);
   let queueTail = Promise.resolve();
 

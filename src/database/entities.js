@@ -1,6 +1,3 @@
-import { appendBodyVersion } from "../domain/sync/bodyVersions";
-import { TEXT_FIELDS } from "../domain/sync/mergeRecords";
-import { isEqualData } from "../utils/isEqualData";
 import {
   createFieldIndexer,
   updateItemIndex,
@@ -9,31 +6,6 @@ import {
 
 // A descriptor for each synced entity, as `records.js` consumes it. `fields`
 // omits the columns that all of them share; `jsonFields` are stored as JSON text.
-
-/** A change of the body is a new version, and so are a deletion and a restore. */
-function getNoteAncestry({ writerId }, previous, { body, updatedAt }) {
-  if (previous && previous.body === body)
-    return { bodyVersions: previous.bodyVersions };
-  return {
-    bodyVersions: appendBodyVersion(
-      previous?.bodyVersions ?? [],
-      writerId,
-      updatedAt,
-    ),
-  };
-}
-
-/** Returns a `getAncestry` that keeps `textUpdatedAt` at the last change of `textFields`. */
-function createTextTracker(textFields) {
-  return (_transaction, previous, record) => {
-    const isUnchanged =
-      previous &&
-      textFields.every((field) => isEqualData(previous[field], record[field]));
-    return {
-      textUpdatedAt: isUnchanged ? previous.textUpdatedAt : record.updatedAt,
-    };
-  };
-}
 
 export const NOTE = {
   type: "note",
@@ -44,11 +16,9 @@ export const NOTE = {
     "tags",
     "deletedAt",
     "conflictOfId",
-    "bodyVersions",
+    "fieldVersions",
   ],
-  jsonFields: ["tags", "bodyVersions"],
-  getAncestry: getNoteAncestry,
-  hasTombstoneAncestry: true,
+  jsonFields: ["tags", "fieldVersions"],
   updateIndex: updateNoteIndex,
 };
 
@@ -72,18 +42,17 @@ export const ITEM = {
     "reminderLeadMinutes",
     "recurrence",
     "subtasks",
-    "textUpdatedAt",
+    "fieldVersions",
   ],
-  jsonFields: ["recurrence", "subtasks"],
-  getAncestry: createTextTracker(TEXT_FIELDS.item),
+  jsonFields: ["recurrence", "subtasks", "fieldVersions"],
   updateIndex: updateItemIndex,
 };
 
 export const CANVAS = {
   type: "canvas",
   table: "canvases",
-  fields: ["title", "template"],
-  jsonFields: [],
+  fields: ["title", "template", "fieldVersions"],
+  jsonFields: ["fieldVersions"],
   updateIndex: createFieldIndexer("canvasSearch", "title"),
 };
 
@@ -98,10 +67,9 @@ export const CANVAS_NODE = {
     "x",
     "y",
     "width",
-    "textUpdatedAt",
+    "fieldVersions",
   ],
-  getAncestry: createTextTracker(TEXT_FIELDS.canvasNode),
-  jsonFields: [],
+  jsonFields: ["fieldVersions"],
   updateIndex: createFieldIndexer("nodeSearch", "text"),
 };
 

@@ -1,3 +1,8 @@
+import { advanceFieldVersions } from "../domain/sync/fieldVersions";
+import {
+  getFieldValues,
+  hasFieldVersions,
+} from "../domain/sync/versionedFields";
 import { isEqualData } from "../utils/isEqualData";
 
 // The write path of every synced entity: the row, its search index entry, its
@@ -67,7 +72,11 @@ export async function insertRecord(transaction, entity, fields) {
   const tombstone = await removeTombstone(transaction, entity, id);
   const version = await createVersion(transaction, tombstone);
   const record = { createdAt: transaction.now, ...fields, id, ...version };
-  const ancestry = entity.getAncestry?.(transaction, tombstone?.data, record);
+  const ancestry = createAncestry(transaction, entity, {
+    fieldVersions: tombstone?.data?.fieldVersions,
+    next: record,
+    writtenAt: record.updatedAt,
+  });
   return storeRecord(transaction, entity, null, { ...record, ...ancestry });
 }
 
@@ -80,30 +89,33 @@ export async function updateRecord(transaction, entity, id, changes) {
   if (!hasChanges) return previous;
   const version = await createVersion(transaction, previous);
   const record = { ...previous, ...changes, ...version };
-  const ancestry = entity.getAncestry?.(transaction, previous, record);
+  const ancestry = createAncestry(transaction, entity, {
+    previous,
+    next: record,
+    writtenAt: record.updatedAt,
+  });
   return storeRecord(transaction, entity, previous, { ...record, ...ancestry });
 }
 
 /**
  * Replaces a record with a tombstone and returns the record. An automatic
  * deletion advances `updatedAt` by 1 ms only, so that any later change by the
- * user on another device wins over it.
+ * user on another device wins over it. The tombstone also stores `extraData`.
  */
 export async function deleteRecord(
   transaction,
   entity,
   id,
-  { isAutomatic = false } = {},
+  { isAutomatic = false, extraData } = {},
 ) {
   const previous = await requireRecord(transaction, entity, id);
   const version = await createVersion(transaction, previous);
   const updatedAt = isAutomatic ? previous.updatedAt + 1 : version.updatedAt;
-  const data = entity.hasTombstoneAncestry
-    ? {
-        ...entity.getAncestry(transaction, previous, { updatedAt }),
-        isAutomatic,
-      }
-    : null;
+  const ancestry = createAncestry(transaction, entity, {
+    previous,
+    writtenAt: updatedAt,
+  });
+  const data = ancestry && { ...ancestry, isAutomatic, ...extraData };
   await storeTombstone(transaction, entity, previous, {
     ...version,
     id,
@@ -126,6 +138,32 @@ async function createVersion(transaction, previous) {
   return {
     updatedAt: Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0),
     syncState: await requestUpload(transaction),
+  };
+}
+
+/**
+ * `{ fieldVersions }` after the change from `previous` to `next`, or null if `entity`
+ * has none. A transaction whose `writerId` is null adds no version.
+ */
+function createAncestry(
+  { writerId },
+  { type },
+  {
+    previous = null,
+    next = null,
+    fieldVersions = previous?.fieldVersions ?? {},
+    writtenAt,
+  },
+) {
+  if (!hasFieldVersions(type)) return null;
+  if (writerId === null) return { fieldVersions };
+  return {
+    fieldVersions: advanceFieldVersions(fieldVersions, {
+      previousValues: getFieldValues(type, previous),
+      values: getFieldValues(type, next),
+      writerId,
+      writtenAt,
+    }),
   };
 }
 

@@ -1,6 +1,10 @@
+import { useCallback } from "react";
 import { View } from "react-native";
 import { restoreNote } from "../../database/notes/deletedNoteRepository";
 import { clearConflictMark } from "../../database/notes/noteRepository";
+import { getConflictSource } from "../../database/sync/conflictSource";
+import { abbreviateText } from "../../domain/text";
+import { useQuery } from "../../hooks/data/useQuery";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
@@ -9,9 +13,72 @@ import ChipRow from "../common/ChipRow";
 import Banner from "../feedback/Banner";
 import { createStyles } from "./NoteNotices.styles";
 
+const SOURCE_TABLES = ["notes", "items", "canvases", "canvasNodes"];
+const MAX_TITLE_LENGTH = 40;
+
+/** The notice's `message`, and the `label` and `onPress` of a chip that opens `source`. */
+function describeSource(source, { openNote, openItem, openCanvas }) {
+  if (source === null)
+    return {
+      message:
+        "You wrote this in something that has been deleted, so your words were kept here.",
+    };
+  const { kind, id, canvasId } = source;
+  if (kind === "note")
+    return {
+      message:
+        "This note was changed on two devices at once, so both versions were kept.",
+      label: "See the other",
+      onPress: () => openNote(id),
+    };
+  const title = `“${abbreviateText(source.title, MAX_TITLE_LENGTH)}”`;
+  const describeChange = (subject) =>
+    `${subject} was changed on two devices at once, so these words were kept here.`;
+  if (kind === "canvasNode")
+    return {
+      message: describeChange(`An idea on ${title}`),
+      label: "See the idea",
+      onPress: () => openCanvas(canvasId, id),
+    };
+  return {
+    message: describeChange(`The ${kind} ${title}`),
+    label: `See the ${kind}`,
+    onPress: () => (kind === "canvas" ? openCanvas(id) : openItem(id)),
+  };
+}
+
+function ConflictNotice({ note }) {
+  const navigation = useRecordNavigation();
+  const runWrite = useWrite();
+  const styles = useStyles(createStyles);
+  const { data: source } = useQuery(
+    useCallback(
+      (transaction) => getConflictSource(transaction, note.conflictOfId),
+      [note.conflictOfId],
+    ),
+    SOURCE_TABLES,
+  );
+  if (source === undefined) return null;
+
+  const { message, label, onPress } = describeSource(source, navigation);
+  return (
+    <View style={styles.notice}>
+      <Banner icon="copy" message={message} />
+      <ChipRow>
+        {source && <Chip label={label} onPress={onPress} />}
+        <Chip
+          label={source?.kind === "note" ? "Keep both" : "Keep as a note"}
+          onPress={() =>
+            runWrite((transaction) => clearConflictMark(transaction, note.id))
+          }
+        />
+      </ChipRow>
+    </View>
+  );
+}
+
 /** Says that a note is deleted, or that it is a conflict copy. */
 export default function NoteNotices({ note }) {
-  const { openNote } = useRecordNavigation();
   const runWrite = useWrite();
   const styles = useStyles(createStyles);
 
@@ -27,25 +94,5 @@ export default function NoteNotices({ note }) {
       />
     );
   }
-  if (note.conflictOfId === null) return null;
-  return (
-    <View style={styles.notice}>
-      <Banner
-        icon="copy"
-        message="This note was changed on two devices at once, so both versions were kept."
-      />
-      <ChipRow>
-        <Chip
-          label="See the other"
-          onPress={() => openNote(note.conflictOfId)}
-        />
-        <Chip
-          label="Keep both"
-          onPress={() =>
-            runWrite((transaction) => clearConflictMark(transaction, note.id))
-          }
-        />
-      </ChipRow>
-    </View>
-  );
+  return note.conflictOfId === null ? null : <ConflictNotice note={note} />;
 }

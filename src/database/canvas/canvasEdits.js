@@ -13,6 +13,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
+import { saveEditedText } from "../sync/saveEditedText";
 import { createNode, getCanvasContent } from "./canvasRepository";
 
 // Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
@@ -77,7 +78,20 @@ export function moveNode(transaction, nodeId, { x, y }) {
 
 export function setNodeText(transaction, nodeId, text) {
   assertValid(getLengthError(text, MAX_BODY_LENGTH));
-  return updateUndoably(transaction, CANVAS_NODE, nodeId, { text });
+  // If another device has made the node a note, that note would hide `text`.
+  return updateUndoably(transaction, CANVAS_NODE, nodeId, {
+    text,
+    noteId: null,
+  });
+}
+
+/** Resolves to null if the node was deleted. */
+export function saveEditedNodeText(transaction, nodeId, text, baseText) {
+  return saveEditedText(
+    transaction,
+    { entity: CANVAS_NODE, id: nodeId, text, baseText },
+    () => setNodeText(transaction, nodeId, text),
+  );
 }
 
 /** Moves a node's text into a new note. Undo restores the text and keeps the note. */

@@ -12,6 +12,8 @@ import {
 } from "../records";
 import { optimizeSearchIndex } from "../search/searchIndex";
 import { readTablePage } from "../search/searchPage";
+import { saveEditedText } from "../sync/saveEditedText";
+import { getSyncRecord } from "../sync/syncRecords";
 
 const THUMBNAIL_NODE_COUNT = 24;
 const NO_LIMIT = -1;
@@ -39,7 +41,15 @@ export function renameCanvas(transaction, canvasId, title) {
   return updateRecord(transaction, CANVAS, canvasId, { title: title.trim() });
 }
 
-function listCanvasRecords(transaction, entity, canvasId, limit) {
+export function saveEditedCanvasTitle(transaction, canvasId, title, baseTitle) {
+  return saveEditedText(
+    transaction,
+    { entity: CANVAS, id: canvasId, text: title, baseText: baseTitle },
+    () => renameCanvas(transaction, canvasId, title),
+  );
+}
+
+function listCanvasRecords(transaction, entity, canvasId, limit = NO_LIMIT) {
   return listRecords(
     transaction,
     entity,
@@ -48,19 +58,28 @@ function listCanvasRecords(transaction, entity, canvasId, limit) {
   );
 }
 
+/** Deletes a canvas's records of `entity`, and returns each tombstone's `updatedAt` by id. */
+async function deleteCanvasRecords(transaction, entity, canvasId) {
+  const deletionTimes = {};
+  for (const { id } of await listCanvasRecords(transaction, entity, canvasId)) {
+    await deleteRecord(transaction, entity, id);
+    const tombstone = await getSyncRecord(transaction, entity.type, id);
+    deletionTimes[id] = tombstone.updatedAt;
+  }
+  return deletionTimes;
+}
+
 /** Permanently deletes a canvas with its nodes and links. Its notes remain. */
 export async function deleteCanvas(transaction, canvasId) {
-  for (const entity of [CANVAS_LINK, CANVAS_NODE]) {
-    for (const { id } of await listCanvasRecords(
-      transaction,
-      entity,
-      canvasId,
-      NO_LIMIT,
-    )) {
-      await deleteRecord(transaction, entity, id);
-    }
-  }
-  await deleteRecord(transaction, CANVAS, canvasId);
+  await deleteCanvasRecords(transaction, CANVAS_LINK, canvasId);
+  const deletedNodes = await deleteCanvasRecords(
+    transaction,
+    CANVAS_NODE,
+    canvasId,
+  );
+  await deleteRecord(transaction, CANVAS, canvasId, {
+    extraData: { deletedNodes },
+  });
   await optimizeSearchIndex(transaction, ["canvasSearch", "nodeSearch"]);
 }
 

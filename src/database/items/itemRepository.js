@@ -10,6 +10,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
+import { saveEditedText } from "../sync/saveEditedText";
 import {
   requestCalendarRemoval,
   requestCalendarWrite,
@@ -76,6 +77,14 @@ export async function updateItem(transaction, itemId, changes) {
     ...(shouldEndSnooze && NO_SNOOZE),
     ...changes,
   });
+}
+
+export function saveEditedTitle(transaction, itemId, title, baseTitle) {
+  return saveEditedText(
+    transaction,
+    { entity: ITEM, id: itemId, text: title, baseText: baseTitle },
+    () => updateItem(transaction, itemId, { title }),
+  );
 }
 
 /** Changes a task's status, and keeps a recurring task's next occurrence in step. */

@@ -16,12 +16,18 @@ const getNextId = (task) => deriveId(task.id, "next");
  * Creating or removing an occurrence counts `updatedAt` in seconds. Those writes
  * keep their order among themselves, but lose to any edit by the user, so a
  * device that completes a stale task cannot reset an occurrence already in use.
+ * They have no `writerId`, because text taken over from `task` needs no conflict copy.
  */
-const withDerivedClock = (transaction) => ({
+const toDerivedTransaction = (transaction) => ({
   ...transaction,
   now: Math.floor(transaction.now / 1000),
+  writerId: null,
 });
-const isUnedited = (occurrence) => occurrence.updatedAt < occurrence.createdAt;
+
+// `updatedAt` alone would miss text that was edited under a slow clock.
+const isUnedited = (occurrence) =>
+  occurrence.updatedAt < occurrence.createdAt &&
+  Object.keys(occurrence.fieldVersions).length === 0;
 
 /** Creates the occurrence that follows the completed `task`, unless it exists. */
 export async function addNextOccurrence(transaction, task) {
@@ -30,7 +36,7 @@ export async function addNextOccurrence(transaction, task) {
     (await getRecord(transaction, ITEM, getNextId(task)))
   )
     return;
-  await insertRecord(withDerivedClock(transaction), ITEM, {
+  await insertRecord(toDerivedTransaction(transaction), ITEM, {
     ...task,
     id: getNextId(task),
     createdAt: transaction.now,
@@ -50,6 +56,6 @@ export async function removeNextOccurrence(transaction, task) {
   const occurrence = await getRecord(transaction, ITEM, getNextId(task));
   if (!occurrence) return;
   if (isUnedited(occurrence))
-    await deleteRecord(withDerivedClock(transaction), ITEM, occurrence.id);
+    await deleteRecord(toDerivedTransaction(transaction), ITEM, occurrence.id);
   else await updateRecord(transaction, ITEM, task.id, { recurrence: null });
 }

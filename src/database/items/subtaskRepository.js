@@ -1,5 +1,7 @@
+import { getSubtaskField } from "../../domain/sync/versionedFields";
 import { ITEM } from "../entities";
 import { requireRecord } from "../records";
+import { saveEditedText } from "../sync/saveEditedText";
 import { updateItem } from "./itemRepository";
 
 async function changeSubtasks(transaction, taskId, getNextSubtasks) {
@@ -25,6 +27,21 @@ export function updateSubtask(transaction, taskId, subtaskId, changes) {
     subtasks.map((subtask) =>
       subtask.id === subtaskId ? { ...subtask, ...changes } : subtask,
     ),
+  );
+}
+
+export function saveEditedSubtaskTitle(
+  transaction,
+  taskId,
+  subtaskId,
+  title,
+  baseTitle,
+) {
+  const field = getSubtaskField(subtaskId, "title");
+  return saveEditedText(
+    transaction,
+    { entity: ITEM, id: taskId, field, text: title, baseText: baseTitle },
+    () => updateSubtask(transaction, taskId, subtaskId, { title }),
   );
 }
 

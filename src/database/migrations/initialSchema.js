@@ -17,7 +17,7 @@ const NOTES = `
     tags TEXT NOT NULL,
     deletedAt INTEGER,
     conflictOfId TEXT,
-    bodyVersions TEXT NOT NULL,
+    fieldVersions TEXT NOT NULL,
     body TEXT NOT NULL
   );
   CREATE INDEX deletedNotes ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
@@ -46,7 +46,7 @@ const ITEMS = `
     manualOrder INTEGER NOT NULL,
     reminderTime TEXT,
     reminderLeadMinutes INTEGER,
-    textUpdatedAt INTEGER NOT NULL,
+    fieldVersions TEXT NOT NULL,
     recurrence TEXT NOT NULL,
     subtasks TEXT NOT NULL
   );
@@ -77,6 +77,7 @@ const CANVASES = `
   CREATE TABLE canvases (
     ${SYNCED_COLUMNS},
     title TEXT NOT NULL,
+    fieldVersions TEXT NOT NULL,
     template TEXT NOT NULL
       CHECK (template IN ('blank', 'explore', 'compare', 'plan'))
   );
@@ -89,7 +90,7 @@ const CANVASES = `
     x REAL NOT NULL,
     y REAL NOT NULL,
     width REAL NOT NULL,
-    textUpdatedAt INTEGER NOT NULL,
+    fieldVersions TEXT NOT NULL,
     text TEXT
   );
   CREATE INDEX nodesByCanvas ON canvasNodes (canvasId, sortKey, updatedAt);

@@ -44,7 +44,7 @@ export async function mergeIncomingRecord(
   { isFromCloud = false } = {},
 ) {
   const local = await getLocalVersion(transaction, incoming.type, incoming.id);
-  const { record, conflictCopy } = mergeRecords(local.record, incoming);
+  const { record, conflictCopies } = mergeRecords(local.record, incoming);
   const isCurrent = record === incoming || isEqualData(record, incoming);
   const isInCloud = isFromCloud && isCurrent;
 
@@ -58,7 +58,8 @@ export async function mergeIncomingRecord(
   } else if (isInCloud) {
     await setSyncState(transaction, record, "synced");
   }
-  if (conflictCopy) await mergeIncomingRecord(transaction, conflictCopy);
+  for (const conflictCopy of conflictCopies)
+    await mergeIncomingRecord(transaction, conflictCopy);
 
   return {
     isCurrent,

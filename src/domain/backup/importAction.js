@@ -1,3 +1,5 @@
+import { isLive } from "../sync/mergeRecords";
+
 // Every other action ("unchanged", "corrupt", "newerFormat") writes nothing.
 export const WRITING_ACTIONS = [
   "add",
@@ -6,14 +8,6 @@ export const WRITING_ACTIONS = [
   "keepBoth",
   "softDelete",
 ];
-
-export function isSoftDeleted(record) {
-  return (
-    record.type === "note" && !record.deleted && record.data.deletedAt !== null
-  );
-}
-
-const isLive = (record) => !record.deleted && !isSoftDeleted(record);
 
 /**
  * Names what importing `incoming` does to `local`, which may be null or a

@@ -1,4 +1,5 @@
-import { isSoftDeleted, WRITING_ACTIONS } from "./importAction";
+import { isSoftDeleted } from "../sync/mergeRecords";
+import { WRITING_ACTIONS } from "./importAction";
 
 // A summary maps each action that occurs to its counts by category, such as
 // `{ add: { note: 2, task: 1 }, corrupt: { record: 1 } }`.

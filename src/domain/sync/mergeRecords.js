@@ -1,5 +1,25 @@
-import { deriveId } from "../deriveId";
-import { hasSeenBody } from "./bodyVersions";
+import { isEqualData } from "../../utils/isEqualData";
+import { createConflictCopy } from "./conflictCopy";
+import {
+  compareVersions,
+  getVersions,
+  hasSeenField,
+  normalizeFieldVersions,
+} from "./fieldVersions";
+import {
+  combineFields,
+  getFieldValues,
+  hasFieldVersions,
+  TEXT_FIELDS,
+} from "./versionedFields";
+
+export function isSoftDeleted({ type, deleted, data }) {
+  return type === "note" && !deleted && data.deletedAt !== null;
+}
+
+export function isLive(record) {
+  return !record.deleted && !isSoftDeleted(record);
+}
 
 /** A total order: `updatedAt`, then live over deleted, then the serialized text. */
 function isNewer(record, other) {
@@ -9,107 +29,84 @@ function isNewer(record, other) {
   return JSON.stringify(record) > JSON.stringify(other);
 }
 
-const isLiveNote = (record) =>
-  !record.deleted && record.data.deletedAt === null;
-
-/** A separate, marked note with the body of `record`. Every device makes the same one. */
-export function createConflictCopy(record) {
-  const [writerId, writtenAt] = record.data.bodyVersions.at(-1);
-  return {
-    ...record,
-    id: deriveId(record.id, writerId, writtenAt),
-    updatedAt: writtenAt,
-    data: {
-      ...record.data,
-      createdAt: writtenAt,
-      deletedAt: null,
-      conflictOfId: record.id,
-    },
-  };
-}
-
-/** The copy that keeps the body of `dropped`, unless a user edited or deleted it after seeing it. */
-function preserveBody(dropped, kept) {
-  const isUnseen = isLiveNote(dropped) && !hasSeenBody(kept.data, dropped.data);
-  return isUnseen && dropped.data.body !== kept.data.body
-    ? createConflictCopy(dropped)
-    : null;
-}
-
-function mergeNotes(winner, loser) {
-  const nextUpdatedAt = winner.updatedAt + 1;
-
-  // A permanent deletion also holds against a later change that did not know of it.
-  if (
-    loser.deleted &&
-    !loser.data.isAutomatic &&
-    !winner.deleted &&
-    !hasSeenBody(winner.data, loser.data)
-  ) {
-    return {
-      record: { ...loser, updatedAt: nextUpdatedAt },
-      conflictCopy: preserveBody(winner, loser),
-    };
-  }
-
-  // The winner changed only other fields, so the loser's edit of the body is no conflict.
-  if (
-    isLiveNote(winner) &&
-    !loser.deleted &&
-    hasSeenBody(loser.data, winner.data) &&
-    !hasSeenBody(winner.data, loser.data)
-  ) {
-    const { body, bodyVersions } = loser.data;
-    return {
-      record: {
-        ...winner,
-        updatedAt: nextUpdatedAt,
-        data: { ...winner.data, body, bodyVersions },
-      },
-      conflictCopy: null,
-    };
-  }
-
-  return { record: winner, conflictCopy: preserveBody(loser, winner) };
-}
-
-/** The fields that `textUpdatedAt` covers. A node's text moves into its note when it becomes one. */
-export const TEXT_FIELDS = {
-  item: ["title", "subtasks"],
-  canvasNode: ["text", "noteId"],
-};
-
-/** Moving a node or snoozing a task does not revert text written on another device. */
-function keepNewerText(winner, loser) {
-  const textFields = TEXT_FIELDS[winner.type];
-  if (
-    !textFields ||
-    winner.deleted ||
-    loser.deleted ||
-    loser.data.textUpdatedAt <= winner.data.textUpdatedAt
-  )
-    return winner;
-  const newerText = Object.fromEntries(
-    [...textFields, "textUpdatedAt"].map((field) => [field, loser.data[field]]),
+/** Whether `tombstone` is a user's deletion that the live `record` does not know of. */
+function isUnseenDeletion(tombstone, record) {
+  return (
+    !record.deleted &&
+    !tombstone.data.isAutomatic &&
+    !hasSeenField(record, tombstone, TEXT_FIELDS[record.type])
   );
+}
+
+/** The data of `winner`, with the later version of each versioned field. */
+function mergeFields(winner, loser) {
+  const getSource = (field) =>
+    compareVersions(getVersions(loser, field), getVersions(winner, field)) > 0
+      ? loser.data
+      : winner.data;
+  const data = combineFields(winner.type, winner.data, loser.data, getSource);
+  const entries = Object.keys({
+    ...winner.data.fieldVersions,
+    ...loser.data.fieldVersions,
+  }).map((field) => [field, getSource(field).fieldVersions[field]]);
   return {
-    ...winner,
-    updatedAt: winner.updatedAt + 1,
-    data: { ...winner.data, ...newerText },
+    ...data,
+    fieldVersions: normalizeFieldVersions(
+      Object.fromEntries(entries),
+      getFieldValues(winner.type, data),
+    ),
   };
+}
+
+function mergeOrderedRecords(winner, loser) {
+  const updatedAt = winner.updatedAt + 1;
+  if (loser.deleted)
+    return isUnseenDeletion(loser, winner) ? { ...loser, updatedAt } : winner;
+  if (!isLive(winner)) return winner;
+  const data = mergeFields(winner, loser);
+  return isEqualData(data, winner.data)
+    ? winner
+    : { ...winner, updatedAt, data };
+}
+
+/** A copy of the text in `record` that `merged` lacks and that `other` has not seen, or null. */
+function copyDroppedText(record, other, merged) {
+  if (!isLive(record)) return null;
+  const values = getFieldValues(record.type, record.data);
+  const mergedValues = getFieldValues(
+    merged.type,
+    merged.deleted ? null : merged.data,
+  );
+  const droppedFields = Object.keys(values).filter(
+    (field) =>
+      values[field] !== mergedValues[field] &&
+      !hasSeenField(other, record, field),
+  );
+  return createConflictCopy(record, droppedFields);
 }
 
 /**
- * Merges two versions of a record into `{ record, conflictCopy }`. The result
+ * Merges two versions of a record into `{ record, conflictCopies }`. The result
  * does not depend on which one is local. `local` may be null, and `record` is
  * `local` or `incoming` itself when that version wins unchanged.
  */
 export function mergeRecords(local, incoming) {
-  if (local === null) return { record: incoming, conflictCopy: null };
+  if (local === null) return { record: incoming, conflictCopies: [] };
   const [winner, loser] = isNewer(incoming, local)
     ? [incoming, local]
     : [local, incoming];
-  return local.type === "note"
-    ? mergeNotes(winner, loser)
-    : { record: keepNewerText(winner, loser), conflictCopy: null };
+  if (!hasFieldVersions(winner.type))
+    return { record: winner, conflictCopies: [] };
+  const record = mergeOrderedRecords(winner, loser);
+  const conflictCopies = [
+    copyDroppedText(winner, loser, record),
+    copyDroppedText(loser, winner, record),
+  ].filter(Boolean);
+  return { record, conflictCopies };
 }
+
+// Until noteRepository.js calls saveEditedText.
+function createBodyCopy(record) {
+  return createConflictCopy(record, ["body"]);
+}
+export { createBodyCopy as createConflictCopy };

@@ -6,7 +6,7 @@ import { getBodyError, MAX_BODY_LENGTH } from "../note";
 import { FREQUENCIES } from "../recurrence";
 import { getTagCountError, getTagError } from "../tags";
 import { getLengthError } from "../text";
-import { MAX_BODY_VERSION_COUNT } from "./bodyVersions";
+import { MAX_VERSION_COUNT } from "./fieldVersions";
 
 export const RECORD_FORMAT = 1;
 export const MAX_RECORD_SIZE = 256 * 1024;
@@ -17,10 +17,20 @@ const id = z.string().regex(/^[\w-]{1,64}$/);
 const instant = z.number().int().min(-MAX_INSTANT).max(MAX_INSTANT);
 const dateKey = z.string().date();
 const coordinate = z.number().int().safe();
-const bodyVersions = z
+const versions = z
   .array(z.tuple([id, instant]))
   .min(1)
-  .max(MAX_BODY_VERSION_COUNT);
+  .max(MAX_VERSION_COUNT);
+const defineFieldVersions = (field) => z.object({ [field]: versions }).strict();
+const FIELD_VERSION_SCHEMAS = {
+  note: defineFieldVersions("body"),
+  item: z.record(
+    z.string().regex(/^(title|subtasks\/[\w-]{1,64}\/(title|isDone))$/),
+    versions,
+  ),
+  canvas: defineFieldVersions("title"),
+  canvasNode: defineFieldVersions("text"),
+};
 const applyValidator = (schema, getError) =>
   schema.refine((value) => !getError(value));
 
@@ -56,7 +66,7 @@ const DATA_SCHEMAS = {
     ),
     deletedAt: instant.nullable(),
     conflictOfId: id.nullable(),
-    bodyVersions,
+    fieldVersions: FIELD_VERSION_SCHEMAS.note,
   }),
   item: defineData({
     noteId: id.nullable(),
@@ -83,11 +93,12 @@ const DATA_SCHEMAS = {
     subtasks: z.array(
       z.object({ id, title: z.string(), isDone: z.boolean() }).strict(),
     ),
-    textUpdatedAt: instant,
+    fieldVersions: FIELD_VERSION_SCHEMAS.item,
   }).refine((item) => hasConsistentSchedule(item) && !getItemError(item)),
   canvas: defineData({
     title: applyValidator(z.string(), getTitleError),
     template: z.enum(Object.keys(CANVAS_TEMPLATES)),
+    fieldVersions: FIELD_VERSION_SCHEMAS.canvas,
   }),
   canvasNode: defineData({
     canvasId: id,
@@ -99,7 +110,7 @@ const DATA_SCHEMAS = {
     x: coordinate,
     y: coordinate,
     width: z.number().int().min(60).max(1000),
-    textUpdatedAt: instant,
+    fieldVersions: FIELD_VERSION_SCHEMAS.canvasNode,
   }),
   canvasLink: defineData({
     canvasId: id,
@@ -109,9 +120,23 @@ const DATA_SCHEMAS = {
   }),
 };
 
-const NOTE_TOMBSTONE_SCHEMA = z
-  .object({ bodyVersions, isAutomatic: z.boolean() })
-  .strict();
+const defineTombstone = (type, shape) =>
+  z
+    .object({
+      fieldVersions: FIELD_VERSION_SCHEMAS[type],
+      isAutomatic: z.boolean(),
+      ...shape,
+    })
+    .strict();
+
+const TOMBSTONE_SCHEMAS = {
+  note: defineTombstone("note"),
+  item: defineTombstone("item"),
+  canvas: defineTombstone("canvas", { deletedNodes: z.record(id, instant) }),
+  canvasNode: defineTombstone("canvasNode"),
+  canvasLink: z.null(),
+};
+
 const ENVELOPE_SCHEMA = z.object({
   type: z.enum(Object.keys(DATA_SCHEMAS)),
   id,
@@ -120,8 +145,7 @@ const ENVELOPE_SCHEMA = z.object({
 });
 
 function getDataSchema({ type, deleted }) {
-  if (!deleted) return DATA_SCHEMAS[type];
-  return type === "note" ? NOTE_TOMBSTONE_SCHEMA : z.null();
+  return (deleted ? TOMBSTONE_SCHEMAS : DATA_SCHEMAS)[type];
 }
 
 /** Returns `{ record }` with its keys in order, or `{ problem }`: "corrupt" or "newerFormat". */

@@ -29,11 +29,13 @@ async function planImport(transaction, value, plannedCopies = new Map()) {
   const local =
     plannedCopies.get(record.id) ??
     (await getSyncRecord(transaction, record.type, record.id));
-  const { record: merged, conflictCopy } = mergeRecords(local, record);
-  const hasNewCopy =
-    conflictCopy !== null &&
-    (await getSyncRecord(transaction, "note", conflictCopy.id)) === null;
-  if (hasNewCopy) plannedCopies.set(conflictCopy.id, conflictCopy);
+  const { record: merged, conflictCopies } = mergeRecords(local, record);
+  let hasNewCopy = false;
+  for (const copy of conflictCopies) {
+    if (await getSyncRecord(transaction, "note", copy.id)) continue;
+    plannedCopies.set(copy.id, copy);
+    hasNewCopy = true;
+  }
   const action = getImportAction({
     local,
     incoming: record,

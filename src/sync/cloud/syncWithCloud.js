@@ -2,6 +2,7 @@ import {
   getSyncSummary,
   recordCompletedSync,
 } from "../../database/sync/cloudFileRepository";
+import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { downloadRecords, updateListing } from "./pullChanges";
 import {
@@ -14,6 +15,7 @@ import {
 const STEPS = [
   updateListing,
   downloadRecords,
+  ({ database }) => database.write(replaceOrphanedNodes),
   uploadRecords,
   confirmUploads,
   removeSupersededFiles,

@@ -6,6 +6,7 @@ import {
   createCanvas,
   deleteCanvas,
 } from "../../../database/canvas/canvasRepository";
+import { updateItem } from "../../../database/items/itemRepository";
 import {
   purgeNotes,
   softDeleteNote,
@@ -55,8 +56,8 @@ async function createBackup(database) {
   return file ? parseBackup(file.text) : { records: [] };
 }
 
-async function createDevicePair() {
-  const [source, target] = [await createDevice(seedNote), await createDevice()];
+async function createDevicePair(seed = seedNote) {
+  const [source, target] = [await createDevice(seed), await createDevice()];
   await importBackup(target, await createBackup(source));
   return { source, target };
 }
@@ -149,6 +150,21 @@ describe("import", () => {
       "from source",
       "from target",
     ]);
+  });
+
+  test("concurrent renames of a task keep the earlier title as a note", async () => {
+    const { source, target } = await createDevicePair((transaction) =>
+      createTask(transaction, "Call", { id: "task" }),
+    );
+    const renameTask = (title) => (transaction) =>
+      updateItem(transaction, "task", { title });
+    await source.write(renameTask("Call the bank"));
+    await target.write(renameTask("Call the vet"));
+
+    const summary = await importBackup(target, await createBackup(source));
+
+    expect(summary).toEqual({ keepBoth: { task: 1 } });
+    expect(await listLiveBodies(target)).toEqual(["Call the bank"]);
   });
 
   test("a preview counts a conflict copy that is in the backup once", async () => {

@@ -1,197 +1,59 @@
 import fc from "fast-check";
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
-import { createTestDevice } from "../../../../test/createTestDevice";
-import { createTask, DAY_MS } from "../../../../test/fixtures";
 import {
-  completeTask,
-  deleteItem,
-  updateItem,
-} from "../../../database/items/itemRepository";
+  createTestDevice,
+  syncInOrder,
+} from "../../../../test/createTestDevice";
 import {
-  purgeExpiredNotes,
-  purgeNotes,
-  restoreNote,
-  softDeleteNote,
-} from "../../../database/notes/deletedNoteRepository";
+  CANVAS_ACTIONS,
+  insertCanvas,
+  insertNote,
+  insertTask,
+  ITEM_ACTIONS,
+  listTexts,
+  NOTE_ACTIONS,
+} from "../../../../test/syncSimulation/editActions";
 import {
-  addNoteTag,
-  createNote,
-  updateNoteBody,
-} from "../../../database/notes/noteRepository";
-import { SyncStoreError } from "../../../domain/sync/SyncStoreError";
-import { syncWithCloud } from "../syncWithCloud";
+  CLOCK_ACTIONS,
+  SYNC_ACTIONS,
+} from "../../../../test/syncSimulation/environmentActions";
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 200);
+const SUCCESSIVE_RUN_COUNT = Math.ceil(RUN_COUNT / 10);
+const TIMEOUT_MS = RUN_COUNT * 1000;
 const DEVICE_COUNT = 3;
 const MAX_ROUND_COUNT = 8;
 
-class KilledError extends Error {}
+const EDIT_ACTIONS = { ...NOTE_ACTIONS, ...ITEM_ACTIONS, ...CANVAS_ACTIONS };
+const ACTIONS = { ...EDIT_ACTIONS, ...CLOCK_ACTIONS, ...SYNC_ACTIONS };
 
-const pickFrom = (values, choice) => values[choice % values.length];
-
-function ignoreInterruption(error) {
-  if (!(error instanceof KilledError || error instanceof SyncStoreError))
-    throw error;
-}
-
-/** Syncs until `callCount` store calls have taken effect; nothing is written after that. */
-async function killDuringSync(device, callCount) {
-  let remainingCount = callCount;
-  const guardCall =
-    (call) =>
-    (...parameters) =>
-      remainingCount > 0
-        ? call(...parameters)
-        : Promise.reject(new KilledError());
-  const countCall =
-    (call) =>
-    (...parameters) =>
-      call(...parameters).finally(() => (remainingCount -= 1));
-  const store = { ...device.store };
-  for (const method of [
-    "listRecords",
-    "readRecord",
-    "putRecord",
-    "deleteRecord",
-  ])
-    store[method] = guardCall(countCall(store[method]));
-  await syncWithCloud(
-    { ...device.database, write: guardCall(device.database.write) },
-    store,
-  ).catch(ignoreInterruption);
-  await device.relaunch();
-}
-
-/** Runs `operation` on one of the device's notes. `isDropping` says that its user gives up the body they see. */
-function onNote(operation, { isDropping = false } = {}) {
-  return async ({ device, choice, simulation }) => {
-    const note = pickFrom(await device.listNotes(), choice);
-    if (!note) return;
-    if (isDropping) simulation.expectedBodies.delete(note.data.body);
-    await device.write((transaction) =>
-      operation(transaction, note, simulation),
-    );
+/** Most scenarios edit one kind of record, which makes conflicts frequent. */
+function createScenarioArbitrary(otherActions) {
+  const createStepsArbitrary = (editActions) => {
+    const weightedNames = Object.entries({
+      ...editActions,
+      ...otherActions,
+    }).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) }));
+    const step = fc.record({
+      action: fc.oneof(...weightedNames),
+      deviceIndex: fc.nat(DEVICE_COUNT - 1),
+      choice: fc.nat(23),
+    });
+    return fc.array(step, { minLength: 10, maxLength: 60, size: "max" });
   };
+  return fc.oneof(
+    ...[NOTE_ACTIONS, ITEM_ACTIONS, CANVAS_ACTIONS, EDIT_ACTIONS].map(
+      createStepsArbitrary,
+    ),
+  );
 }
-
-function onItem(operation) {
-  return async ({ device, choice }) => {
-    const item = pickFrom(
-      (await device.listRecords()).filter((record) => record.type === "item"),
-      choice,
-    );
-    if (item) await device.write(operation, item.id);
-  };
-}
-
-function createBody(simulation, isLive = true) {
-  const body = `body ${simulation.clock.now}`;
-  if (isLive) simulation.expectedBodies.add(body);
-  return body;
-}
-
-const editNote = onNote(
-  (transaction, note, simulation) =>
-    updateNoteBody(
-      transaction,
-      note.id,
-      createBody(simulation, note.data.deletedAt === null),
-    ),
-  { isDropping: true },
-);
-const syncDevice = ({ device }) => device.sync().catch(ignoreInterruption);
-
-// Each action with its relative frequency.
-const ACTIONS = {
-  create: [
-    2,
-    ({ device, simulation }) =>
-      device.write((transaction) =>
-        createNote(transaction, { body: createBody(simulation) }),
-      ),
-  ],
-  edit: [8, editNote],
-  tag: [
-    2,
-    onNote((transaction, note) =>
-      addNoteTag(transaction, note.id, `tag${transaction.now % 3}`),
-    ),
-  ],
-  delete: [
-    3,
-    onNote((transaction, note) => softDeleteNote(transaction, note.id), {
-      isDropping: true,
-    }),
-  ],
-  restore: [
-    2,
-    onNote((transaction, note) => restoreNote(transaction, note.id)),
-  ],
-  purge: [2, onNote((transaction, note) => purgeNotes(transaction, [note.id]))],
-  makeTask: [
-    1,
-    onNote((transaction, note) =>
-      createTask(transaction, "task", { noteId: note.id }),
-    ),
-  ],
-  completeTask: [1, onItem(completeTask)],
-  renameTask: [
-    2,
-    onItem((transaction, itemId) =>
-      updateItem(transaction, itemId, { title: `title ${transaction.now}` }),
-    ),
-  ],
-  deleteTask: [1, onItem(deleteItem)],
-  passMonth: [
-    1,
-    ({ device, simulation }) => {
-      simulation.clock.now += 31 * DAY_MS;
-      return device.write(purgeExpiredNotes);
-    },
-  ],
-  skewClock: [
-    2,
-    ({ device, choice }) =>
-      (device.clockOffsetMs = pickFrom([0, -365, 365, -1], choice) * DAY_MS),
-  ],
-  setOutage: [
-    2,
-    ({ device, choice }) =>
-      (device.storeState = pickFrom(
-        ["ok", "ok", "ok", "unreachable", "signedOut", "full"],
-        choice,
-      )),
-  ],
-  sync: [10, syncDevice],
-  syncAllAtOnce: [
-    2,
-    ({ simulation }) =>
-      Promise.all(simulation.devices.map((device) => syncDevice({ device }))),
-  ],
-  killDuringSync: [
-    4,
-    ({ device, choice }) => killDuringSync(device, 1 + (choice % 6)),
-  ],
-  emptyCloud: [1, ({ simulation }) => simulation.cloud.empty()],
-};
-
-const stepArbitrary = fc.record({
-  action: fc.oneof(
-    ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
-      weight,
-      arbitrary: fc.constant(name),
-    })),
-  ),
-  deviceIndex: fc.nat(DEVICE_COUNT - 1),
-  choice: fc.nat(23),
-});
 
 async function createSimulation() {
   const simulation = {
     cloud: createFakeCloud(),
     clock: { now: Date.UTC(2027, 0, 11) },
     devices: [],
-    expectedBodies: new Set(),
+    expectedTexts: new Set(),
   };
   let idCount = 0;
   const createId = () => String((idCount += 1)).padStart(12, "0");
@@ -199,9 +61,19 @@ async function createSimulation() {
     simulation.devices.push(
       await createTestDevice(simulation.cloud, simulation.clock, { createId }),
     );
-  await ACTIONS.create[1]({ device: simulation.devices[0], simulation });
-  for (const device of simulation.devices) await device.sync();
+  for (const insert of [insertNote, insertTask, insertCanvas])
+    await simulation.devices[0].write(insert, simulation);
+  await syncInOrder(...simulation.devices);
   return simulation;
+}
+
+function runStep(simulation, { action, deviceIndex, choice }) {
+  const [, runAction] = ACTIONS[action];
+  return runAction({
+    device: simulation.devices[deviceIndex],
+    choice,
+    simulation,
+  });
 }
 
 /** Syncs every device until a whole round leaves the cloud unchanged. */
@@ -209,51 +81,87 @@ async function syncUntilStable({ cloud, devices }) {
   for (const device of devices) device.storeState = "ok";
   for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
     const { cursor } = cloud.listFiles(null);
-    for (const device of devices) await device.sync();
+    await syncInOrder(...devices);
     if (cloud.listFiles(null).cursor === cursor) return;
   }
   throw new Error(`The cloud still changes after ${MAX_ROUND_COUNT} rounds`);
 }
 
-async function checkScenario(steps) {
-  const simulation = await createSimulation();
-  for (const { action, deviceIndex, choice } of steps) {
-    await ACTIONS[action][1]({
-      device: simulation.devices[deviceIndex],
-      choice,
-      simulation,
-    });
-  }
+/** Syncs until stable, closes the devices, and returns the records of each. */
+async function finishSimulation(simulation) {
   await syncUntilStable(simulation);
-
-  const [records, ...otherRecords] = await Promise.all(
-    simulation.devices.map((device) => device.listRecords()),
+  const { devices } = simulation;
+  const recordsByDevice = await Promise.all(
+    devices.map((device) => device.listRecords()),
   );
-  const liveBodies = records
-    .filter(({ data }) => data.deletedAt === null)
-    .map(({ data }) => data.body);
+  for (const device of devices) await device.connection.closeAsync();
+  return recordsByDevice;
+}
+
+/** A node is visible only on a canvas that exists. */
+function listVisibleTexts(records) {
+  const ids = new Set(records.map((record) => record.id));
+  return records
+    .filter(({ type, data }) => type !== "canvasNode" || ids.has(data.canvasId))
+    .flatMap(listTexts);
+}
+
+async function checkConcurrentScenario(steps) {
+  const simulation = await createSimulation();
+  for (const step of steps) await runStep(simulation, step);
+
+  const [records, ...otherRecords] = await finishSimulation(simulation);
+
+  const visibleTexts = listVisibleTexts(records);
+  const lostTexts = [...simulation.expectedTexts].filter(
+    (text) => !visibleTexts.includes(text),
+  );
   const cloudTexts = simulation.cloud
     .listTexts()
     .filter((text) => !JSON.parse(text).deleted);
+  expect(lostTexts).toEqual([]);
   expect(otherRecords).toEqual([records, records]);
-  expect(liveBodies).toEqual(
-    expect.arrayContaining([...simulation.expectedBodies]),
-  );
   expect(new Set(cloudTexts)).toEqual(
     new Set(records.map((record) => JSON.stringify(record))),
   );
-  for (const device of simulation.devices) await device.connection.closeAsync();
+}
+
+async function checkSuccessiveScenario(steps) {
+  const simulation = await createSimulation();
+  for (const step of steps) {
+    const device = simulation.devices[step.deviceIndex];
+    await device.sync();
+    await runStep(simulation, step);
+    await device.sync();
+  }
+
+  const [records] = await finishSimulation(simulation);
+
+  expect(records.filter(({ data }) => data.conflictOfId)).toEqual([]);
 }
 
 test(
-  "three devices converge, and keep every body that no user replaced or deleted",
+  "three devices converge, and keep every text that no user replaced or deleted",
   () =>
     fc.assert(
       fc.asyncProperty(
-        fc.array(stepArbitrary, { minLength: 10, maxLength: 60, size: "max" }),
-        checkScenario,
+        createScenarioArbitrary({ ...CLOCK_ACTIONS, ...SYNC_ACTIONS }),
+        checkConcurrentScenario,
       ),
       { numRuns: RUN_COUNT },
     ),
-  RUN_COUNT * 1000,
+  TIMEOUT_MS,
+);
+
+test(
+  "devices that sync before and after each edit make no conflict copy",
+  () =>
+    fc.assert(
+      fc.asyncProperty(
+        createScenarioArbitrary(CLOCK_ACTIONS),
+        checkSuccessiveScenario,
+      ),
+      { numRuns: SUCCESSIVE_RUN_COUNT },
+    ),
+  TIMEOUT_MS,
 );

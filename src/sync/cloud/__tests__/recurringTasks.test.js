@@ -1,9 +1,14 @@
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
-import { createTestDevice } from "../../../../test/createTestDevice";
+import {
+  createTestDevice,
+  syncInOrder,
+} from "../../../../test/createTestDevice";
 import { createTask, DAY_MS } from "../../../../test/fixtures";
 import {
   completeTask,
+  deleteItem,
   reopenTask,
+  updateItem,
 } from "../../../database/items/itemRepository";
 
 let clock;
@@ -11,9 +16,7 @@ let first;
 let second;
 let task;
 
-async function syncBoth() {
-  for (const device of [first, second, first]) await device.sync();
-}
+const syncBoth = () => syncInOrder(first, second, first);
 
 async function listOpenTasks(device) {
   return (await device.listRecords()).filter(
@@ -82,4 +85,34 @@ test("reopening an older occurrence leaves one repeating task", async () => {
   expect(
     (await listOpenTasks(first)).filter(({ data }) => data.recurrence),
   ).toHaveLength(1);
+});
+
+test.each([
+  ["renamed", updateItem, { title: "vitamins" }],
+  ["deleted", deleteItem, {}],
+])(
+  "a stale completion makes no copy of an occurrence that was %s",
+  async (_name, operation, parameter) => {
+    await first.write(completeTask, task.id);
+    await first.write(operation, (await listOpenTasks(first))[0].id, parameter);
+    await second.write(completeTask, task.id);
+
+    await syncBoth();
+
+    expect(await first.listNotes()).toEqual([]);
+  },
+);
+
+test("reopening a task keeps an occurrence that was renamed under a slow clock", async () => {
+  await first.write(completeTask, task.id);
+  first.clockOffsetMs = -DAY_MS;
+  await first.write(updateItem, (await listOpenTasks(first))[0].id, {
+    title: "vitamins",
+  });
+
+  await first.write(reopenTask, task.id);
+
+  expect((await listOpenTasks(first)).map(({ data }) => data.title)).toContain(
+    "vitamins",
+  );
 });

@@ -61,6 +61,21 @@ export async function optimizeSearchIndex(transaction, tables = SEARCH_TABLES) {
   }
 }
 
+/**
+ * Runs `callback(transaction)` and then writes its index entries together, in
+ * `sortKey` order. FTS5 starts a segment at each lower rowid and at each multi-row
+ * statement, so writing them in turn would make and merge a segment for each record.
+ * `callback` must not read or optimize the index.
+ */
+export async function deferIndexWrites(transaction, callback) {
+  const deferredStatements = [];
+  const result = await callback({ ...transaction, deferredStatements });
+  deferredStatements.sort((left, right) => left.sortKey - right.sortKey);
+  for (const { sql, parameters } of deferredStatements)
+    await transaction.run(sql, parameters);
+  return result;
+}
+
 function isSearchable(note) {
   return note !== null && note.deletedAt === null;
 }
@@ -95,7 +110,9 @@ function writeItemEntry(transaction, item, tags) {
 }
 
 function writeEntry(transaction, table, { sortKey }, { texts, tags }) {
-  return transaction.run(
+  return runEntryStatement(
+    transaction,
+    sortKey,
     `REPLACE INTO ${table} (rowid, terms, tagKeys)
      VALUES (CAST(? AS INTEGER), ?, ?)`,
     [sortKey, createIndexText(texts), tags.map(createTagKey).join(" ")],
@@ -103,8 +120,16 @@ function writeEntry(transaction, table, { sortKey }, { texts, tags }) {
 }
 
 function deleteEntry(transaction, table, { sortKey }) {
-  return transaction.run(
+  return runEntryStatement(
+    transaction,
+    sortKey,
     `DELETE FROM ${table} WHERE rowid = CAST(? AS INTEGER)`,
     [sortKey],
   );
+}
+
+async function runEntryStatement(transaction, sortKey, sql, parameters) {
+  if (transaction.deferredStatements)
+    transaction.deferredStatements.push({ sortKey, sql, parameters });
+  else await transaction.run(sql, parameters);
 }

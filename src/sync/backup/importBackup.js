@@ -1,6 +1,7 @@
 import { getEntity } from "../../database/entities";
 import { restoreNote } from "../../database/notes/deletedNoteRepository";
 import { insertRecord } from "../../database/records";
+import { deferIndexWrites } from "../../database/search/searchIndex";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
 import { getSyncRecord } from "../../database/sync/syncRecords";
 import {
@@ -108,5 +109,7 @@ export function previewImport(database, { records }, options = {}) {
  * committed batches stay, and a second call imports the remainder.
  */
 export function importBackup(database, { records }, options = {}) {
-  return summarizeInBatches(records, database.write, importRecord, options);
+  const writeBatch = (callback) =>
+    database.write((transaction) => deferIndexWrites(transaction, callback));
+  return summarizeInBatches(records, writeBatch, importRecord, options);
 }

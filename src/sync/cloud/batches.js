@@ -1,5 +1,5 @@
 // A batch is one transaction, so it is small enough not to delay a save.
-export const BATCH_SIZE = 24;
+export const BATCH_SIZE = 48;
 const MAX_CONCURRENT_REQUESTS = 6;
 
 export function splitIntoChunks(values, size) {

@@ -1,4 +1,7 @@
-import { optimizeSearchIndex } from "../../database/search/searchIndex";
+import {
+  deferIndexWrites,
+  optimizeSearchIndex,
+} from "../../database/search/searchIndex";
 import {
   addListedFiles,
   applyDownload,
@@ -51,26 +54,29 @@ async function downloadFile(store, { fileId, size }) {
   );
 }
 
+/** Merges the `downloadFile` results of one batch. Returns whether that purged a note. */
+async function applyDownloads(transaction, results) {
+  let hasPurgedNote = false;
+  for (const { input, output } of results) {
+    if (output?.problem) await skipFile(transaction, input.fileId);
+    if (!output?.record) continue;
+    const file = { fileId: input.fileId, isUploaded: output.isUploaded };
+    if (await applyDownload(transaction, file, output.record))
+      hasPurgedNote = true;
+  }
+  return hasPurgedNote;
+}
+
 /** Merges each listed file. One that is not available yet stays listed for the next run. */
 export async function downloadRecords(context) {
   let hasPurgedNote = false;
 
-  async function applyDownloads(transaction, results) {
-    for (const {
-      input: { fileId },
-      output,
-    } of results) {
-      if (output?.problem) await skipFile(transaction, fileId);
-      if (!output?.record) continue;
-      if (
-        await applyDownload(
-          transaction,
-          { fileId, isUploaded: output.isUploaded },
-          output.record,
-        )
-      )
-        hasPurgedNote = true;
-    }
+  async function storeResults(transaction, results) {
+    const hasBatchPurgedNote = await deferIndexWrites(
+      transaction,
+      (batchTransaction) => applyDownloads(batchTransaction, results),
+    );
+    hasPurgedNote ||= hasBatchPurgedNote;
   }
 
   try {
@@ -83,13 +89,10 @@ export async function downloadRecords(context) {
           context,
           files,
           (file) => downloadFile(context.store, file),
-          applyDownloads,
+          storeResults,
         ),
     );
   } finally {
-    if (hasPurgedNote)
-      await context.database.write((transaction) =>
-        optimizeSearchIndex(transaction),
-      );
+    if (hasPurgedNote) await context.database.write(optimizeSearchIndex);
   }
 }

@@ -4,6 +4,13 @@ import {
   hasFieldVersions,
 } from "../domain/sync/versionedFields";
 import { isEqualData } from "../utils/isEqualData";
+import {
+  listColumns,
+  removeTombstone,
+  requestUpload,
+  storeRecord,
+  storeTombstone,
+} from "./recordStorage";
 
 // The write path of every synced entity: the row, its search index entry, its
 // `updatedAt`, its sync state and its tombstone change together.
@@ -14,10 +21,6 @@ export class RecordNotFoundError extends Error {
     this.name = "RecordNotFoundError";
   }
 }
-
-const SHARED_COLUMNS = ["sortKey", "id", "createdAt", "updatedAt", "syncState"];
-
-const listColumns = (entity) => [...SHARED_COLUMNS, ...entity.fields];
 
 /** A descriptor with which `listRecords` reads only `selectedColumns` of `entity`. */
 export function selectColumns(entity, selectedColumns) {
@@ -48,11 +51,15 @@ export async function listRecords(transaction, entity, clauses, parameters) {
   return JSON.parse(rows).map((row) => parseRow(entity, row));
 }
 
-export async function countRecords(transaction, entities) {
-  const counts = entities.map(({ table }) => `(SELECT count(*) FROM ${table})`);
-  return (
-    await transaction.getFirst(`SELECT ${counts.join(" + ")} AS recordCount`)
-  ).recordCount;
+/** The number of rows in all of `tables` that satisfy the SQL `condition`. */
+export async function countRows(transaction, tables, condition = "TRUE") {
+  const counts = tables.map(
+    (table) => `(SELECT count(*) FROM ${table} WHERE ${condition})`,
+  );
+  const { rowCount } = await transaction.getFirst(
+    `SELECT ${counts.join(" + ")} AS rowCount`,
+  );
+  return rowCount;
 }
 
 export async function getRecord(transaction, entity, id) {
@@ -125,15 +132,6 @@ export async function deleteRecord(
   return previous;
 }
 
-/** The sync state of a change that has yet to be uploaded. Emits the event "uploads". */
-export async function requestUpload(transaction) {
-  const { syncEnabled } = await transaction.getFirst(
-    "SELECT syncEnabled FROM settings",
-  );
-  transaction.markChanged("uploads");
-  return syncEnabled ? "pending" : "local";
-}
-
 async function createVersion(transaction, previous) {
   return {
     updatedAt: Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0),
@@ -165,66 +163,4 @@ function createAncestry(
       writtenAt,
     }),
   };
-}
-
-/** Writes `record` as given, over `previous` (null for a new record). */
-export async function storeRecord(transaction, entity, previous, record) {
-  const sortKey =
-    previous?.sortKey ??
-    (await allocateSortKey(transaction, entity, record.createdAt));
-  const storedRecord = { ...record, sortKey };
-  const columns = listColumns(entity);
-  await transaction.run(
-    `${previous ? "REPLACE" : "INSERT"} INTO ${entity.table}
-     ("${columns.join('", "')}") VALUES (${columns.map(() => "?").join(", ")})`,
-    columns.map((column) =>
-      entity.jsonFields.includes(column)
-        ? JSON.stringify(storedRecord[column])
-        : storedRecord[column],
-    ),
-  );
-  await entity.updateIndex?.(transaction, previous, storedRecord);
-  transaction.markChanged(entity.table);
-  return storedRecord;
-}
-
-/** Writes `tombstone` as given, and deletes the row `previous` unless that is null. */
-export async function storeTombstone(
-  transaction,
-  entity,
-  previous,
-  { id, updatedAt, syncState, data },
-) {
-  if (previous) {
-    await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
-    await entity.updateIndex?.(transaction, previous, null);
-    transaction.markChanged(entity.table);
-  }
-  await transaction.run(
-    "REPLACE INTO tombstones (type, id, updatedAt, syncState, data) VALUES (?, ?, ?, ?, ?)",
-    [entity.type, id, updatedAt, syncState, JSON.stringify(data)],
-  );
-}
-
-/** Deletes a record's tombstone and returns it, or null if there is none. */
-export async function removeTombstone(transaction, entity, id) {
-  const row = await transaction.getFirst(
-    "DELETE FROM tombstones WHERE type = ? AND id = ? RETURNING updatedAt, data",
-    [entity.type, id],
-  );
-  return row && { updatedAt: row.updatedAt, data: JSON.parse(row.data) };
-}
-
-/** Returns the lowest unused `sortKey` that is at least `createdAt`. */
-async function allocateSortKey(transaction, { table }, createdAt) {
-  const { sortKey } = await transaction.getFirst(
-    `WITH RECURSIVE candidates (sortKey) AS (
-       SELECT CAST(? AS INTEGER)
-       UNION ALL
-       SELECT candidates.sortKey + 1 FROM candidates JOIN ${table} USING (sortKey)
-     )
-     SELECT max(sortKey) AS sortKey FROM candidates`,
-    [createdAt],
-  );
-  return sortKey;
 }

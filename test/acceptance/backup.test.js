@@ -14,7 +14,7 @@ async function seedRecords(transaction) {
   return createNote(transaction, { body: "spare key" });
 }
 
-async function exportFromOtherPhone() {
+async function exportFromOtherDevice() {
   const database = await createTestDatabase();
   await database.write(seedRecords);
   return exportBackup(database);
@@ -30,10 +30,11 @@ async function renderBackupScreen({ seed, files, overrides } = {}) {
 
 const pressExport = () => pressButton(/^Export a backup/);
 const pressImport = () => pressButton(/^Import a backup/);
-const getMenuHint = () => screen.getByText(/between iPhone and Android/);
+const getExportButton = () =>
+  screen.getByRole("button", { name: /^Export a backup/ });
 
 test("a note imported from another phone is found by search", async () => {
-  await renderBackupScreen({ files: [await exportFromOtherPhone()] });
+  await renderBackupScreen({ files: [await exportFromOtherDevice()] });
 
   await pressImport();
   await pressButton("Import");
@@ -46,7 +47,7 @@ test("a note imported from another phone is found by search", async () => {
 });
 
 test("cancelling the preview imports nothing", async () => {
-  const files = [await exportFromOtherPhone()];
+  const files = [await exportFromOtherDevice()];
   const { database } = await renderBackupScreen({ files });
 
   await pressImport();
@@ -57,7 +58,7 @@ test("cancelling the preview imports nothing", async () => {
 });
 
 test("importing twice finds nothing new", async () => {
-  await renderBackupScreen({ files: [await exportFromOtherPhone()] });
+  await renderBackupScreen({ files: [await exportFromOtherDevice()] });
   await pressImport();
   await pressButton("Import");
   await pressButton("Done");
@@ -84,7 +85,7 @@ test("a note deleted since the backup is restored", async () => {
 });
 
 test("a truncated backup is refused and changes nothing", async () => {
-  const { text } = await exportFromOtherPhone();
+  const { text } = await exportFromOtherDevice();
   const files = [{ text: text.slice(0, -30) }];
   const { database } = await renderBackupScreen({ files });
 
@@ -95,7 +96,7 @@ test("a truncated backup is refused and changes nothing", async () => {
 });
 
 test("an import stopped by a full disk can be retried", async () => {
-  await renderBackupScreen({ files: [await exportFromOtherPhone()] });
+  await renderBackupScreen({ files: [await exportFromOtherDevice()] });
   await pressImport();
   setFakeState("database", "full");
   await pressButton("Import");
@@ -141,7 +142,7 @@ test("a cancelled share shows neither success nor an error", async () => {
 
   await pressExport();
 
-  expect(getMenuHint()).toBeVisible();
+  expect(getExportButton()).toBeVisible();
   expect(screen.queryByText(/Backup exported|Couldn’t/)).toBeNull();
 });
 
@@ -155,7 +156,7 @@ test("a failed share says that the notes are safe", async () => {
 });
 
 test("a file that finishes loading after Cancel shows no preview", async () => {
-  const { text } = await exportFromOtherPhone();
+  const { text } = await exportFromOtherDevice();
   const readText = () =>
     new Promise((resolve) => setTimeout(resolve, 5000, text));
   const overrides = { pickFile: async () => ({ byteCount: null, readText }) };
@@ -165,6 +166,6 @@ test("a file that finishes loading after Cancel shows no preview", async () => {
   await pressButton("Cancel");
   await advanceTime(5000);
 
-  expect(getMenuHint()).toBeVisible();
+  expect(getExportButton()).toBeVisible();
   expect(screen.queryByText(/Couldn’t/)).toBeNull();
 });

@@ -2,9 +2,13 @@ import { act, screen } from "@testing-library/react-native";
 import { editAsSecondDevice } from "../../dev/editAsSecondDevice";
 import { getFakeState, setFakeState } from "../../dev/fakeStates";
 import { createFakeCloud, createFakeSyncStore } from "../../dev/fakeSyncStore";
+import {
+  createCanvas,
+  createNode,
+} from "../../src/database/canvas/canvasRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { updateSettings } from "../../src/database/settingsRepository";
-import { listRows } from "../fixtures";
+import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";
 import {
   captureNote,
@@ -129,4 +133,54 @@ test("a change that arrives while the user types loses neither text", async () =
     "pack passport",
   );
   expect(await listBodies()).toEqual(["pack\nsocks", "pack passport"]);
+});
+
+describe("a conflict copy", () => {
+  async function openCopy(createSource) {
+    await renderApp({
+      async seed(transaction) {
+        const { id } = await createSource(transaction);
+        await createNote(transaction, { body: "wool socks", conflictOfId: id });
+      },
+    });
+    await openNote("wool socks");
+  }
+
+  async function createCanvasNode(transaction) {
+    const canvas = await createCanvas(transaction, "blank");
+    return createNode(transaction, canvas.id, { text: "by train", x: 0, y: 0 });
+  }
+
+  test.each([
+    [
+      "See the other",
+      (transaction) => createNote(transaction, { body: "pack" }),
+    ],
+    ["See the task", (transaction) => createTask(transaction, "pack")],
+  ])("%s opens its source", async (chipLabel, createSource) => {
+    await openCopy(createSource);
+
+    await pressButton(chipLabel);
+
+    expect(screen.getByDisplayValue("pack")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["See the canvas", (transaction) => createCanvas(transaction, "blank")],
+    ["See the idea", createCanvasNode],
+  ])("%s opens the canvas", async (chipLabel, createSource) => {
+    await openCopy(createSource);
+
+    await pressButton(chipLabel);
+
+    expect(screen.getByText("New canvas")).toBeOnTheScreen();
+  });
+
+  test("says that its source is deleted", async () => {
+    await openCopy(() => ({ id: "deleted" }));
+
+    expect(
+      screen.getByText(/something that has been deleted/),
+    ).toBeOnTheScreen();
+  });
 });

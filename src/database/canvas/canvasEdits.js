@@ -20,7 +20,7 @@ import { createNode, getCanvasContent } from "./canvasRepository";
 
 const DEFAULT_VIEW = { x: 0, y: 0, width: 350, height: 500 };
 
-async function updateUndoably(transaction, entity, id, changes) {
+async function updateWithUndo(transaction, entity, id, changes) {
   const previous = await requireRecord(transaction, entity, id);
   const previousValues = Object.fromEntries(
     Object.keys(changes).map((field) => [field, previous[field]]),
@@ -28,7 +28,7 @@ async function updateUndoably(transaction, entity, id, changes) {
   return {
     record: await updateRecord(transaction, entity, id, changes),
     undo: (undoTransaction) =>
-      updateUndoably(undoTransaction, entity, id, previousValues),
+      updateWithUndo(undoTransaction, entity, id, previousValues),
   };
 }
 
@@ -70,7 +70,7 @@ export async function ensureNoteNode(transaction, canvasId, noteId) {
 }
 
 export function moveNode(transaction, nodeId, { x, y }) {
-  return updateUndoably(transaction, CANVAS_NODE, nodeId, {
+  return updateWithUndo(transaction, CANVAS_NODE, nodeId, {
     x: Math.round(x),
     y: Math.round(y),
   });
@@ -79,7 +79,7 @@ export function moveNode(transaction, nodeId, { x, y }) {
 export function setNodeText(transaction, nodeId, text) {
   assertValid(getLengthError(text, MAX_BODY_LENGTH));
   // If another device has made the node a note, that note would hide `text`.
-  return updateUndoably(transaction, CANVAS_NODE, nodeId, {
+  return updateWithUndo(transaction, CANVAS_NODE, nodeId, {
     text,
     noteId: null,
   });
@@ -100,7 +100,7 @@ export async function convertNodeToNote(transaction, nodeId) {
   const note = await createNote(transaction, {
     body: (node.text ?? "").trim(),
   });
-  const { undo } = await updateUndoably(transaction, CANVAS_NODE, nodeId, {
+  const { undo } = await updateWithUndo(transaction, CANVAS_NODE, nodeId, {
     noteId: note.id,
     text: null,
   });
@@ -155,7 +155,7 @@ async function insertLink(transaction, fields) {
 }
 
 export function setLinkRelation(transaction, linkId, relation) {
-  return updateUndoably(transaction, CANVAS_LINK, linkId, { relation });
+  return updateWithUndo(transaction, CANVAS_LINK, linkId, { relation });
 }
 
 export async function reverseLink(transaction, linkId) {
@@ -164,7 +164,7 @@ export async function reverseLink(transaction, linkId) {
     CANVAS_LINK,
     linkId,
   );
-  return updateUndoably(transaction, CANVAS_LINK, linkId, {
+  return updateWithUndo(transaction, CANVAS_LINK, linkId, {
     fromNodeId: toNodeId,
     toNodeId: fromNodeId,
   });

@@ -3,7 +3,8 @@
 
 const TABLE = "calendarWrites";
 
-async function runAndNotify(transaction, sql, parameters) {
+/** Runs `sql`, and notifies subscribers if it changed a row. */
+async function runStatement(transaction, sql, parameters) {
   const { changes } = await transaction.run(sql, parameters);
   if (changes > 0) transaction.markChanged(TABLE);
 }
@@ -21,7 +22,7 @@ export function retryCalendarWrites(transaction) {
 
 export function requestCalendarWrite(transaction, itemId) {
   retryCalendarWrites(transaction);
-  return runAndNotify(
+  return runStatement(
     transaction,
     `INSERT INTO calendarWrites (itemId, intent) VALUES (?, 'write')
      ON CONFLICT DO UPDATE SET intent = 'write'`,
@@ -43,7 +44,7 @@ export function requestCalendarRemoval(transaction, itemId) {
 
 /** Drops the requests that have not produced a calendar event. */
 export function cancelUnwrittenEvents(transaction) {
-  return runAndNotify(
+  return runStatement(
     transaction,
     "DELETE FROM calendarWrites WHERE calendarEventId IS NULL AND intent != 'remove'",
   );
@@ -52,7 +53,7 @@ export function cancelUnwrittenEvents(transaction) {
 /** The keys of `changes` are column names from code, never user input. */
 export function updateCalendarWrite(transaction, itemId, changes) {
   const assignments = Object.keys(changes).map((column) => `${column} = ?`);
-  return runAndNotify(
+  return runStatement(
     transaction,
     `UPDATE calendarWrites SET ${assignments.join(", ")} WHERE itemId = ?`,
     [...Object.values(changes), itemId],

@@ -87,7 +87,7 @@ export function saveEditedTitle(transaction, itemId, title, baseTitle) {
   );
 }
 
-/** Changes a task's status, and keeps a recurring task's next occurrence in step. */
+/** Changes a task's status, and adds or removes a recurring task's next occurrence. */
 async function updateStatus(transaction, taskId, changes) {
   const previous = await requireRecord(transaction, ITEM, taskId);
   const task = await updateRecord(transaction, ITEM, taskId, changes);

@@ -16,7 +16,7 @@ const getNextId = (task) => deriveId(task.id, "next");
  * Creating or removing an occurrence counts `updatedAt` in seconds. Those writes
  * keep their order among themselves, but lose to any edit by the user, so a
  * device that completes a stale task cannot reset an occurrence already in use.
- * They have no `writerId`, because text taken over from `task` needs no conflict copy.
+ * They have no `writerId`, because text copied from `task` needs no conflict copy.
  */
 const toDerivedTransaction = (transaction) => ({
   ...transaction,
@@ -50,7 +50,7 @@ export async function addNextOccurrence(transaction, task) {
 
 /**
  * Removes the occurrence that follows the reopened `task`. If the user has changed
- * that one, it carries the series on, and `task` stops repeating instead.
+ * that one, it continues the series, and `task` stops repeating instead.
  */
 export async function removeNextOccurrence(transaction, task) {
   const occurrence = await getRecord(transaction, ITEM, getNextId(task));

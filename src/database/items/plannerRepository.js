@@ -2,7 +2,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { ITEM } from "../entities";
 import { listRecords, selectColumns } from "../records";
 
-// Each condition matches a partial index, so done items cost the Planner nothing.
+// Each condition matches a partial index, so the Planner reads no done item.
 export const IS_UNFINISHED_TASK = "kind = 'task' AND status != 'done'";
 const IS_DONE_TASK = "kind = 'task' AND status = 'done'";
 const IS_EVENT = "kind = 'event'";

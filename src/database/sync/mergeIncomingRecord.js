@@ -6,7 +6,7 @@ import {
   requestUpload,
   storeRecord,
   storeTombstone,
-} from "../records";
+} from "../recordStorage";
 import { getLocalVersion, setSyncState } from "./syncRecords";
 
 async function storeSyncRecord(

@@ -1,5 +1,5 @@
 import { ENTITIES, getEntity } from "../entities";
-import { getRecord, listRecords } from "../records";
+import { countRows, getRecord, listRecords } from "../records";
 
 // A sync record is `{ type, id, updatedAt, deleted, data }`, with a fixed key order.
 
@@ -20,7 +20,7 @@ export function toSyncRecord(entity, row) {
   };
 }
 
-function toDeletionRecord({ type, id, updatedAt, data }) {
+function toTombstoneRecord({ type, id, updatedAt, data }) {
   return { type, id, updatedAt, deleted: true, data: JSON.parse(data) };
 }
 
@@ -36,7 +36,7 @@ export async function getLocalVersion(transaction, type, id) {
   );
   return {
     row: null,
-    record: tombstone && toDeletionRecord(tombstone),
+    record: tombstone && toTombstoneRecord(tombstone),
     syncState: tombstone?.syncState,
   };
 }
@@ -52,7 +52,7 @@ export async function listUnsyncedRecords(transaction, limit) {
     `SELECT * FROM tombstones WHERE ${IS_UNSYNCED} LIMIT ?`,
     [limit],
   );
-  const records = tombstones.map(toDeletionRecord);
+  const records = tombstones.map(toTombstoneRecord);
   for (const entity of ENTITIES) {
     const rows = await listRecords(
       transaction,
@@ -65,13 +65,8 @@ export async function listUnsyncedRecords(transaction, limit) {
   return records;
 }
 
-export async function countUnsyncedRecords(transaction) {
-  const counts = SYNCED_TABLES.map(
-    (table) => `(SELECT count(*) FROM ${table} WHERE ${IS_UNSYNCED})`,
-  );
-  return (
-    await transaction.getFirst(`SELECT ${counts.join(" + ")} AS recordCount`)
-  ).recordCount;
+export function countUnsyncedRecords(transaction) {
+  return countRows(transaction, SYNCED_TABLES, IS_UNSYNCED);
 }
 
 export async function setSyncState(transaction, { type, id }, syncState) {

@@ -1,5 +1,5 @@
 import { ENTITIES, NOTE } from "../../database/entities";
-import { countRecords, listRecords } from "../../database/records";
+import { countRows, listRecords } from "../../database/records";
 import { toSyncRecord } from "../../database/sync/syncRecords";
 import { createBackupWriter } from "../../domain/backup/backupFile";
 import { createMarkdownWriter } from "../../domain/backup/markdownFile";
@@ -26,7 +26,10 @@ function readPage(database, entity, afterSortKey) {
 /** Calls `visitPage(entity, rows)` for each page of `entities`, oldest first. */
 async function visitPages(database, entities, options, visitPage) {
   const totalCount = await database.read((transaction) =>
-    countRecords(transaction, entities),
+    countRows(
+      transaction,
+      entities.map((entity) => entity.table),
+    ),
   );
   const yieldIfDue = createYielder();
   let visitedCount = 0;

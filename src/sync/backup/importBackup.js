@@ -24,7 +24,7 @@ const BATCH_SIZE = 50;
 async function planImport(transaction, value, plannedCopies = new Map()) {
   const { record, problem } = validateRecord(value);
   if (problem) return { action: problem };
-  // The format has no tombstones, so no file can delete a record for good.
+  // The format has no tombstones, so no file can delete a record permanently.
   if (record.deleted) return { action: "corrupt" };
 
   const local =

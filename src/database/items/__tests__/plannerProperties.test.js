@@ -8,11 +8,11 @@ import { getPlannerItems, listFinishedItems } from "../plannerRepository";
 const HOUR_MS = 3600000;
 const COST_RANKS = { low: 1, medium: 2, high: 3 };
 const SPECIFIED_RULES = [
-  { energyLevel: 1, cap: 1, maxCostRank: 1 },
-  { energyLevel: 2, cap: 2, maxCostRank: 1 },
-  { energyLevel: 3, cap: 4, maxCostRank: 2 },
-  { energyLevel: 4, cap: 7, maxCostRank: 3 },
-  { energyLevel: 5, cap: Infinity, maxCostRank: 3 },
+  { energyLevel: 1, maxTaskCount: 1, maxCostRank: 1 },
+  { energyLevel: 2, maxTaskCount: 2, maxCostRank: 1 },
+  { energyLevel: 3, maxTaskCount: 4, maxCostRank: 2 },
+  { energyLevel: 4, maxTaskCount: 7, maxCostRank: 3 },
+  { energyLevel: 5, maxTaskCount: Infinity, maxCostRank: 3 },
 ];
 
 // The days around each clock change in New York and in Auckland.
@@ -129,7 +129,7 @@ test("every item is in exactly one of Today, hidden, Upcoming, Later and Done", 
     expect(listIds(shownItems).sort()).toEqual(listIds(items).sort());
   }));
 
-test("Today follows the specified candidates, cost filter, order and cap", () =>
+test("Today follows the specified candidates, cost filter, order and limit", () =>
   assertPlannerProperty(({ items, agenda, rule, today }) => {
     const getSortKey = (task) =>
       `${task.dueDate ?? "9999"} ${task.manualOrder + 500}`;
@@ -141,7 +141,7 @@ test("Today follows the specified candidates, cost filter, order and cap", () =>
       )
       .filter((task) => COST_RANKS[task.energyCost] <= rule.maxCostRank)
       .sort((left, right) => getSortKey(left).localeCompare(getSortKey(right)))
-      .slice(0, rule.cap);
+      .slice(0, rule.maxTaskCount);
 
     expect(listIds(agenda.visibleTasks)).toEqual(listIds(expectedTasks));
   }));

@@ -50,7 +50,7 @@ test.each([
   expect(() => parseBackup(variant)).toThrow(expectedMessage);
 });
 
-test("every truncation after the format name is reported as cut short", () => {
+test("every truncation after the format name is reported as truncated", () => {
   const minLength = text.indexOf(",");
   for (let length = minLength; length < text.trimEnd().length; length += 1) {
     expect(() => parseBackup(text.slice(0, length))).toThrow("cut short");

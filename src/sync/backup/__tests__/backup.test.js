@@ -23,10 +23,10 @@ import { exportBackup, exportMarkdown } from "../exportBackup";
 import { importBackup, previewImport } from "../importBackup";
 
 const NOTE_ID = "note-1";
-let clock = Date.UTC(2027, 0, 11);
+let now = Date.UTC(2027, 0, 11);
 
 async function createDevice(seed) {
-  const database = await createTestDatabase({ getNow: () => (clock += 10) });
+  const database = await createTestDatabase({ getNow: () => (now += 10) });
   if (seed) await database.write(seed);
   return database;
 }
@@ -272,7 +272,7 @@ describe("import", () => {
       for (const { deviceName, change, clockOffsetMs } of steps) {
         await devices[deviceName].write(async (transaction) => {
           if ((await getNoteRecord(transaction)).deleted) return;
-          await change({ ...transaction, now: clock + clockOffsetMs });
+          await change({ ...transaction, now: now + clockOffsetMs });
         });
       }
       const backup = await createBackup(devices.source);

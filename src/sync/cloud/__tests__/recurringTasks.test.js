@@ -76,7 +76,7 @@ test("an undone completion on one device does not end the series on another", as
   ]);
 });
 
-test("reopening an older occurrence leaves one repeating task", async () => {
+test("reopening an older occurrence leaves one recurring task", async () => {
   await first.write(completeTask, task.id);
   await first.write(completeTask, (await listOpenTasks(first))[0].id);
 

@@ -89,7 +89,7 @@ test("editing the item updates its calendar event", async () => {
 
 test.each([
   ["by itself", () => advanceTime(60000)],
-  ["by its button", () => pressButton("Retry")],
+  ["by its button", () => pressButton("Try again")],
 ])("a failed write is marked, and retried %s", async (_trigger, runTrigger) => {
   const calendar = await renderConnectedApp();
   setFakeState("calendar", "failing");

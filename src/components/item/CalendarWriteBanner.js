@@ -18,7 +18,7 @@ export default function CalendarWriteBanner({ calendarWrite }) {
       <Banner
         icon="calendar"
         message="Saved here, but it couldn’t be written to your calendar."
-        action={{ label: "Retry", onPress }}
+        action={{ label: "Try again", onPress }}
       />
     );
   }

@@ -28,11 +28,16 @@ export default function ItemDetail({ item, note, calendarWrite }) {
   const requestDeletion = useItemDeletion(item, calendarWrite, titleEditor);
   useUnsavedTextGuard(Boolean(titleEditor.errorMessage), titleEditor.discard);
   const isTask = item.kind === "task";
+  const isDone = item.status === "done";
 
   return (
     <Screen title={isTask ? "Task" : "Event"}>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <TitleEditorField editor={titleEditor} />
+        <TitleEditorField
+          editor={titleEditor}
+          variant="heading"
+          style={[styles.title, isDone && styles.doneTitle]}
+        />
         {isTask && <TaskStatusActions task={item} />}
         {isTask && <SubtaskList task={item} />}
         {isTask ? (
@@ -40,11 +45,10 @@ export default function ItemDetail({ item, note, calendarWrite }) {
         ) : (
           <EventFields event={values} onChange={updateFields} />
         )}
-        {isTask && <RecurrenceField task={item} onChange={updateFields} />}
-        <ReminderField item={item} onChange={updateFields} />
-        {calendarWrite && <CalendarWriteBanner calendarWrite={calendarWrite} />}
-        {note && (
-          <Group>
+        <Group>
+          {isTask && <RecurrenceField task={item} onChange={updateFields} />}
+          {!isDone && <ReminderField item={item} onChange={updateFields} />}
+          {note && (
             <ListRow
               icon="file-text"
               title="Open its note"
@@ -54,8 +58,9 @@ export default function ItemDetail({ item, note, calendarWrite }) {
               )}
               onPress={() => openNote(note.id)}
             />
-          </Group>
-        )}
+          )}
+        </Group>
+        {calendarWrite && <CalendarWriteBanner calendarWrite={calendarWrite} />}
         <Button
           label="Delete"
           icon="trash-2"

@@ -5,27 +5,18 @@ import Banner from "../feedback/Banner";
 export default function NotificationPermissionBanner({
   permission,
   onRequest,
+  style,
 }) {
-  if (permission === "requestable") {
-    return (
-      <Banner
-        icon="bell-off"
-        message="Allow notifications to get this reminder on this phone."
-        action={{ label: "Allow", onPress: onRequest }}
-      />
-    );
-  }
-  if (permission === "denied") {
-    return (
-      <Banner
-        icon="bell-off"
-        message="Notifications are off. Turn them on to get this reminder."
-        action={{
-          label: "Open settings",
-          onPress: openSettings,
-        }}
-      />
-    );
-  }
-  return null;
+  const noticeByPermission = {
+    requestable: {
+      message: "Allow notifications to get this reminder on this phone.",
+      action: { label: "Allow", onPress: onRequest },
+    },
+    denied: {
+      message: "Notifications are off. Turn them on to get this reminder.",
+      action: { label: "Open settings", onPress: openSettings },
+    },
+  };
+  const notice = noticeByPermission[permission];
+  return notice ? <Banner icon="bell-off" style={style} {...notice} /> : null;
 }

@@ -14,7 +14,6 @@ import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import Group from "../common/Group";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import ThemedDateTimePicker from "../common/ThemedDateTimePicker";
@@ -30,6 +29,7 @@ function describeInactiveReminder(fireAt, now) {
   return null;
 }
 
+/** A row of a `Group` that expands into the reminder's options. */
 export default function ReminderField({ item, onChange }) {
   const styles = useStyles(createStyles);
   const now = useNow();
@@ -55,83 +55,77 @@ export default function ReminderField({ item, onChange }) {
     setIsExpanded(!isExpanded);
   }
 
-  if (item.status === "done") return null;
-  if (!hasReminder(item)) {
-    return (
-      <Group>
-        <ListRow icon="bell" title="Remind me" onPress={addReminder} />
-      </Group>
-    );
-  }
+  if (!hasReminder(item))
+    return <ListRow icon="bell" title="Remind me" onPress={addReminder} />;
 
   const fireAt = getReminderInstant(item, now);
   const pickerInstant = fireAt ?? toLocalInstant(today, item.reminderTime);
-  const timeText = formatTime(pickerInstant);
+  const inactiveMessage = describeInactiveReminder(fireAt, now);
   return (
-    <View style={styles.container}>
-      <Group>
-        <ListRow
-          icon={permission === "denied" ? "bell-off" : "bell"}
-          title="Reminder"
-          subtitle={
-            fireAt === null ? timeText : formatDayAndTime(fireAt, today)
-          }
-          accessory={
-            <Icon
-              name={isExpanded ? "chevron-up" : "chevron-down"}
-              color="textSubtle"
-            />
-          }
-          aria-expanded={isExpanded}
-          onPress={toggleOptions}
-        />
-        {isExpanded && item.kind === "event" && (
-          <View style={styles.options}>
+    <>
+      <ListRow
+        icon={permission === "denied" ? "bell-off" : "bell"}
+        title="Reminder"
+        subtitle={
+          fireAt === null
+            ? formatTime(pickerInstant)
+            : formatDayAndTime(fireAt, today)
+        }
+        accessory={
+          <Icon
+            name={isExpanded ? "chevron-up" : "chevron-down"}
+            color="textSubtle"
+          />
+        }
+        aria-expanded={isExpanded}
+        onPress={toggleOptions}
+      />
+      {isExpanded && (
+        <View style={styles.section}>
+          {item.kind === "event" && (
             <ReminderLeadOptions
               leadMinutes={item.reminderLeadMinutes}
               onChange={(reminderLeadMinutes) =>
                 changeAndClosePicker({ reminderLeadMinutes })
               }
             />
-          </View>
-        )}
-        {isExpanded && (
-          <View style={styles.expansion}>
-            <ChipRow style={styles.expansionChips}>
-              <Chip
-                label="Change time"
-                icon="clock"
-                aria-expanded={isPicking}
-                tone={isPicking ? "accent" : "neutral"}
-                onPress={() => setIsPicking(!isPicking)}
-              />
-              <Chip
-                label="Remove"
-                aria-label="Remove reminder"
-                icon="x"
-                onPress={() => changeAndClosePicker(NO_REMINDER)}
-              />
-            </ChipRow>
-            {isPicking && (
-              <ThemedDateTimePicker
-                mode="time"
-                label="Reminder time"
-                value={new Date(pickerInstant)}
-                onChange={(date) => onChange(getReminderChanges(item, date))}
-                onClose={() => setIsPicking(false)}
-              />
-            )}
-          </View>
-        )}
-      </Group>
-      <FieldMessage
-        message={describeInactiveReminder(fireAt, now)}
-        isError={false}
-      />
+          )}
+          <ChipRow>
+            <Chip
+              label="Change time"
+              icon="clock"
+              aria-expanded={isPicking}
+              tone={isPicking ? "accent" : "neutral"}
+              onPress={() => setIsPicking(!isPicking)}
+            />
+            <Chip
+              label="Remove"
+              aria-label="Remove reminder"
+              icon="x"
+              onPress={() => changeAndClosePicker(NO_REMINDER)}
+            />
+          </ChipRow>
+          {isPicking && (
+            <ThemedDateTimePicker
+              mode="time"
+              label="Reminder time"
+              value={new Date(pickerInstant)}
+              onChange={(date) => onChange(getReminderChanges(item, date))}
+              onClose={() => setIsPicking(false)}
+            />
+          )}
+        </View>
+      )}
+      {inactiveMessage && (
+        <View style={styles.section}>
+          <FieldMessage message={inactiveMessage} isError={false} />
+        </View>
+      )}
       <NotificationPermissionBanner
         permission={permission}
         onRequest={requestPermission}
+        style={styles.banner}
       />
-    </View>
+    </>
   );
 }

@@ -1,12 +1,10 @@
 export function createStyles({ space }) {
   return {
-    container: { gap: space.sm },
-    expansion: { gap: space.sm, paddingVertical: space.md },
-    expansionChips: { paddingHorizontal: space.lg },
-    options: {
-      gap: space.sm,
+    section: {
+      gap: space.md,
       paddingHorizontal: space.lg,
-      paddingVertical: space.md,
+      paddingBottom: space.md,
     },
+    banner: { marginHorizontal: space.sm, marginBottom: space.sm },
   };
 }

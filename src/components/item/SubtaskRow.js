@@ -12,6 +12,7 @@ import { useHaptics } from "../../hooks/useHaptics";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
 import Checkbox from "../common/Checkbox";
+import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import FieldMessage from "../feedback/FieldMessage";
 import { createStyles } from "./SubtaskRow.styles";
@@ -70,10 +71,11 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
       </View>
       <IconButton
         label={`Remove step ${subtask.title}`}
-        icon="x"
         variant="plain"
         onPress={deleteSubtask}
-      />
+      >
+        <Icon name="x" size={16} color="borderStrong" />
+      </IconButton>
     </View>
   );
 }

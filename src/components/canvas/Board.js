@@ -23,7 +23,7 @@ export default function Board(props) {
         <View style={styles.emptyState}>
           <EmptyState
             title="An open space."
-            message="Add an idea below, or double-tap anywhere."
+            message="Double-tap anywhere to add an idea, or use the buttons below."
           />
         </View>
       )}

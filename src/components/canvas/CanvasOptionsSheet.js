@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { View } from "react-native";
 import {
   deleteCanvas,
   getCanvasContent,
@@ -14,6 +15,7 @@ import { shareText } from "../../utils/shareText";
 import { showToast } from "../../utils/toast";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
+import SectionLabel from "../common/SectionLabel";
 import TitleEditorField from "../item/TitleEditorField";
 import ConfirmSheet from "../sheet/ConfirmSheet";
 import SheetContent from "../sheet/SheetContent";
@@ -60,7 +62,14 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
 
   return (
     <SheetContent title="This canvas">
-      <TitleEditorField label="Canvas name" editor={titleEditor} />
+      <View>
+        <SectionLabel title="Name" isCompact />
+        <TitleEditorField
+          label="Canvas name"
+          placeholder="Name"
+          editor={titleEditor}
+        />
+      </View>
       <Group>
         <ListRow
           icon="share"

@@ -1,13 +1,12 @@
 import { View } from "react-native";
-import { describeLink } from "../../domain/canvas/canvasText";
 import { useStyles } from "../../theme/useStyles";
 import { createGroupRows, createLabelRow } from "../../utils/listRows";
 import GroupRow from "../common/GroupRow";
-import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
 import EmptyState from "../feedback/EmptyState";
 import ScreenList from "../screen/ScreenList";
 import { createStyles } from "./CanvasOutline.styles";
+import LinkRow from "./LinkRow";
 import NodeRow from "./NodeRow";
 
 function buildSectionRows(type, title, records) {
@@ -29,10 +28,7 @@ export default function CanvasOutline({ board, actions }) {
         {type === "node" ? (
           <NodeRow node={record} onPress={() => actions.openNodeMenu(record)} />
         ) : (
-          <ListRow
-            title={describeLink(record)}
-            onPress={() => actions.openLink(record)}
-          />
+          <LinkRow link={record} onPress={() => actions.openLink(record)} />
         )}
       </GroupRow>
     );

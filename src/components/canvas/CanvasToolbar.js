@@ -1,50 +1,46 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import Button from "../common/Button";
 import IconButton from "../common/IconButton";
 import { createStyles } from "./CanvasToolbar.styles";
+import ZoomButtons from "./ZoomButtons";
 
-const ZOOM_STEP = 1.4;
-const MIN_LABELLED_WIDTH = 290;
-
-/** Floats over the board, or over the list view when `boardRef` is null. */
+/**
+ * Floats over the board, or over the list view when `boardRef` is null. When
+ * labels do not fit, it is one row of icons, which leaves the board more room.
+ */
 export default function CanvasToolbar({ actions, history, boardRef }) {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
-  const hasLabels =
-    useWindowDimensions().width / useTheme().textScale >= MIN_LABELLED_WIDTH;
+  const { shouldStack: isCompact } = useTheme();
   const addTextNode = () => actions.addTextNode();
+  const zoomButtons = boardRef && <ZoomButtons boardRef={boardRef} />;
 
   return (
     <View style={[styles.container, { bottom }]}>
-      {boardRef && (
-        <View style={styles.zoomControls}>
-          <IconButton
-            label="Zoom out"
-            icon="zoom-out"
-            isRepeatable
-            variant="plain"
-            onPress={() => boardRef.current.zoomBy(1 / ZOOM_STEP)}
-          />
-          <IconButton
-            label="Zoom in"
-            icon="zoom-in"
-            isRepeatable
-            variant="plain"
-            onPress={() => boardRef.current.zoomBy(ZOOM_STEP)}
-          />
-          <IconButton
-            label="Fit to screen"
-            icon="maximize"
-            variant="plain"
-            onPress={() => boardRef.current.fitToScreen()}
-          />
-        </View>
+      {!isCompact && zoomButtons && (
+        <View style={styles.zoomControls}>{zoomButtons}</View>
       )}
       <View style={styles.bar}>
-        {hasLabels ? (
+        {isCompact ? (
+          <>
+            <IconButton
+              label="Add an idea"
+              icon="plus"
+              variant="primary"
+              onPress={addTextNode}
+            />
+            <IconButton
+              label="Add a note"
+              icon="file-text"
+              variant="muted"
+              onPress={actions.pickNote}
+            />
+            {zoomButtons}
+          </>
+        ) : (
           <>
             <Button
               label="Idea"
@@ -60,31 +56,17 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
               onPress={actions.pickNote}
             />
           </>
-        ) : (
-          <>
-            <IconButton
-              label="Add an idea"
-              icon="plus"
-              variant="primary"
-              onPress={addTextNode}
-            />
-            <IconButton
-              label="Add a note"
-              icon="file-text"
-              variant="muted"
-              onPress={actions.pickNote}
-            />
-          </>
         )}
-        <View style={styles.spacer} />
-        <IconButton
-          label="Undo last change"
-          icon="rotate-ccw"
-          isRepeatable
-          variant="muted"
-          isDisabled={!history.canUndo}
-          onPress={history.undoLastEdit}
-        />
+        <View style={styles.undoButton}>
+          <IconButton
+            label="Undo last change"
+            icon="rotate-ccw"
+            isRepeatable
+            variant="muted"
+            isDisabled={!history.canUndo}
+            onPress={history.undoLastEdit}
+          />
+        </View>
       </View>
     </View>
   );

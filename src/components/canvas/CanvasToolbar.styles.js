@@ -1,19 +1,29 @@
 /** The height that the toolbar and the zoom controls cover, above the home bar. */
-export const TOOLBAR_HEIGHT = 128;
+export function getToolbarHeight({ shouldStack }) {
+  return shouldStack ? 72 : 128;
+}
 
-export function createStyles({ space, radius, surface, contentColumn }) {
+export function createStyles({
+  space,
+  radius,
+  surface,
+  contentColumn,
+  shouldStack,
+}) {
   const pill = {
     ...surface,
     flexDirection: "row",
     alignItems: "center",
     borderRadius: radius.full,
+    boxShadow: "0 2px 12px rgba(0, 0, 0, 0.12)",
   };
   return {
     container: {
       ...contentColumn,
+      maxWidth: 440,
       position: "absolute",
       gap: space.sm,
-      paddingHorizontal: space.lg,
+      paddingHorizontal: space.md,
       paddingBottom: space.md,
       pointerEvents: "box-none",
     },
@@ -22,7 +32,7 @@ export function createStyles({ space, radius, surface, contentColumn }) {
       alignSelf: "flex-start",
       paddingHorizontal: space.xs,
     },
-    bar: { ...pill, gap: 6, padding: 6 },
-    spacer: { flex: 1, marginHorizontal: -3 },
+    bar: { ...pill, gap: shouldStack ? 3 : 6, padding: 6 },
+    undoButton: { marginLeft: "auto" },
   };
 }

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { useFlagStore } from "../../stores/flagStore";
 import { useStyles } from "../../theme/useStyles";
 import Banner from "../feedback/Banner";
@@ -8,15 +9,16 @@ export default function LinkHint() {
   const isDismissed = useFlagStore((flags) => flags.isLinkHintDismissed);
   if (isDismissed) return null;
   return (
-    <Banner
-      tone="neutral"
-      icon="link"
-      message="To link two ideas, hold one, then drag to the other."
-      action={{
-        label: "Got it",
-        onPress: () => useFlagStore.setState({ isLinkHintDismissed: true }),
-      }}
-      style={styles.banner}
-    />
+    <View style={styles.column}>
+      <Banner
+        tone="neutral"
+        icon="link"
+        message="To link two ideas, hold one, then drag to the other."
+        action={{
+          label: "Got it",
+          onPress: () => useFlagStore.setState({ isLinkHintDismissed: true }),
+        }}
+      />
+    </View>
   );
 }

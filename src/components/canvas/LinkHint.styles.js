@@ -1,3 +1,9 @@
-export function createStyles({ space }) {
-  return { banner: { marginHorizontal: space.screen, marginBottom: space.xs } };
+export function createStyles({ space, contentColumn }) {
+  return {
+    column: {
+      ...contentColumn,
+      paddingHorizontal: space.screen,
+      paddingBottom: space.xs,
+    },
+  };
 }

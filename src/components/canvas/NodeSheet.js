@@ -20,17 +20,10 @@ export default function NodeSheet({
       subtitle={getNodeName(node)}
     >
       <Group>
-        {isText && (
+        {(isText || node.noteText !== null) && (
           <ListRow
-            icon="edit-3"
-            title="Edit text"
-            onPress={withSheetClosed(onOpen)}
-          />
-        )}
-        {node.noteText !== null && (
-          <ListRow
-            icon="file-text"
-            title="Open note"
+            icon={isText ? "edit-3" : "file-text"}
+            title={isText ? "Edit text" : "Open note"}
             onPress={withSheetClosed(onOpen)}
           />
         )}

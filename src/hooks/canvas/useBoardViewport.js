@@ -6,7 +6,7 @@ import {
 } from "react";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TOOLBAR_HEIGHT } from "../../components/canvas/CanvasToolbar.styles";
+import { getToolbarHeight } from "../../components/canvas/CanvasToolbar.styles";
 import { getBounds, scaleRect } from "../../domain/canvas/rects";
 import {
   fitViewport,
@@ -39,9 +39,13 @@ export function useBoardViewport(
   ref,
   { nodes, size, selectedNode, isEditing },
 ) {
-  const { textScale, motionDurationMs } = useTheme();
+  const theme = useTheme();
+  const { textScale, motionDurationMs } = theme;
   const { bottom } = useSafeAreaInsets();
-  const frame = getFrame(size, isEditing ? 0 : TOOLBAR_HEIGHT + bottom);
+  const frame = getFrame(
+    size,
+    isEditing ? 0 : getToolbarHeight(theme) + bottom,
+  );
   const getNodeBounds = () =>
     nodes.length > 0 ? getBounds(nodes.map((node) => node.rect)) : EMPTY_BOUNDS;
   const [openingViewport] = useState(() =>

@@ -1,3 +1,3 @@
 export function createStyles({ space }) {
-  return { content: { gap: space.lg } };
+  return { content: { gap: space.lg, paddingTop: space.sm } };
 }

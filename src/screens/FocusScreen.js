@@ -46,7 +46,7 @@ export default function FocusScreen({ navigation }) {
             }
             message={
               hasSkippedTasks
-                ? "That’s fine. They will keep."
+                ? "That’s fine. They stay in Planner."
                 : "Nothing else fits your energy right now."
             }
           >

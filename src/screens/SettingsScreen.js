@@ -21,6 +21,7 @@ export default function SettingsScreen({ navigation }) {
         <Group>
           {ai.isSupported && (
             <ToggleRow
+              icon="feather"
               title="AI suggestions"
               subtitle="You review everything first"
               isOn={ai.isEnabled}

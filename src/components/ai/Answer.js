@@ -44,7 +44,7 @@ export default function Answer({ question, onCancel }) {
     return (
       <EmptyState
         title="No note about that."
-        message="Try the words that you would have written down."
+        message="Try asking with words that the note itself might use."
       />
     );
   return (

@@ -1,11 +1,10 @@
-import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Group from "../common/Group";
-import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
 import Banner from "../feedback/Banner";
+import InfoRow from "../settings/InfoRow";
 import { createStyles } from "./backupStyles";
 
 /** `notice` is null, or the props of a `Banner` about the last attempt. */
@@ -16,11 +15,6 @@ export default function BackupMenu({
   onImport,
 }) {
   const styles = useStyles(createStyles);
-  const hintProps = {
-    variant: "caption",
-    color: "textSubtle",
-    style: styles.hint,
-  };
   return (
     <>
       {notice && <Banner {...notice} style={styles.notice} />}
@@ -39,7 +33,7 @@ export default function BackupMenu({
           onPress={onExportMarkdown}
         />
       </Group>
-      <AppText {...hintProps}>
+      <AppText variant="caption" color="textSubtle" style={styles.hint}>
         Anyone who has the file can read it, so keep it somewhere private.
       </AppText>
       <SectionLabel title="Import" />
@@ -53,13 +47,11 @@ export default function BackupMenu({
       </Group>
       <SectionLabel title="Changing phones" />
       <Group>
-        <View style={styles.row}>
-          <Icon name="smartphone" color="accent" />
-          <AppText variant="caption" style={styles.rowText}>
-            This is how to move between iPhone and Android. Export a backup on
-            the old phone, send the file to the new one, and import it there.
-          </AppText>
-        </View>
+        <InfoRow
+          icon="smartphone"
+          title="iPhone to Android, or back"
+          detail="Export a backup on the old phone, send the file to the new one, and import it there."
+        />
       </Group>
     </>
   );

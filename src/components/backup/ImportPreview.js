@@ -1,5 +1,6 @@
-import { format } from "date-fns/format";
 import { View } from "react-native";
+import { toDateKey } from "../../domain/dates";
+import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -16,12 +17,16 @@ export default function ImportPreview({
   onCancel,
 }) {
   const styles = useStyles(createStyles);
+  const dateText = useDateFormat().formatDate(
+    toDateKey(exportedAt),
+    useToday(),
+  );
   return (
     <View style={styles.stack}>
       {errorMessage && <Banner message={errorMessage} />}
       <View style={styles.textBlock}>
         <AppText role="heading" variant="heading">
-          Backup from {format(exportedAt, "d MMMM yyyy")}
+          Backup from {dateText}
         </AppText>
         <AppText color="textSubtle">It will join what is already here.</AppText>
       </View>

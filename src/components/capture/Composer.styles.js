@@ -4,6 +4,7 @@ export function createStyles({
   surface,
   targetSize,
   typography,
+  shouldStack,
 }) {
   return {
     container: { gap: space.md },
@@ -22,9 +23,8 @@ export function createStyles({
       alignItems: "center",
       gap: space.sm,
       padding: space.lg,
-      paddingTop: space.xs,
+      paddingTop: shouldStack ? space.md : space.xs,
     },
-
     saveButton: { marginLeft: "auto" },
   };
 }

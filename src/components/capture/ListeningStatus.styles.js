@@ -1,3 +1,9 @@
-export function createStyles({ space }) {
-  return { status: { flex: 1, marginLeft: space.md } };
+export function createStyles({ space, shouldStack }) {
+  return {
+    status: {
+      flex: 1,
+      marginLeft: space.md,
+      marginRight: shouldStack ? -space.md : 0,
+    },
+  };
 }

@@ -5,12 +5,11 @@ export function createStyles({ space, surface, shouldStack }) {
       flexGrow: 1,
       flexDirection: shouldStack ? "row" : "column",
       alignItems: "center",
-      justifyContent: shouldStack ? "center" : "flex-start",
       gap: shouldStack ? space.md : space.xs,
-      paddingHorizontal: space.xs,
+      paddingHorizontal: shouldStack ? space.lg : space.xs,
       paddingVertical: space.md,
     },
     disabled: { opacity: 0.4 },
-    label: { flexShrink: 1, textAlign: "center" },
+    label: { flexShrink: 1, textAlign: shouldStack ? "auto" : "center" },
   };
 }

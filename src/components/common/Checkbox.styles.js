@@ -22,7 +22,7 @@ export function createStyles({ colors, space, radius, targetSize, iconScale }) {
       flexDirection: "row",
       alignItems: "center",
       gap: space.md,
-      paddingVertical: space.xs,
+      paddingVertical: space.sm,
     },
     label: { flex: 1 },
     checked: { borderColor: colors.primary, backgroundColor: colors.primary },

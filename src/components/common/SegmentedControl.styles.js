@@ -4,6 +4,7 @@ export function createStyles({
   radius,
   targetSize,
   controlOutline,
+  shouldStack,
 }) {
   return {
     track: {
@@ -16,11 +17,12 @@ export function createStyles({
     },
     segment: {
       flexGrow: 1,
+      flexBasis: shouldStack ? "auto" : 0,
       minWidth: "30%",
       minHeight: targetSize,
       alignItems: "center",
       justifyContent: "center",
-      paddingHorizontal: space.sm,
+      paddingHorizontal: shouldStack ? space.sm : 0,
       borderRadius: radius.card - space.xs,
     },
     selected: { backgroundColor: colors.primary },

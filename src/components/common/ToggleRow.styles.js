@@ -1,29 +1,27 @@
-export function createStyles({
-  colors,
-  radius,
-  controlOutline,
-  isHighContrast,
-}) {
-  // In High Contrast a filled track would look the same on and off.
-  const [trackColor, thumbColor] = isHighContrast
-    ? [colors.surface, colors.text]
-    : [colors.borderStrong, colors.surface];
-  const thumbSize = 27 - 2 * controlOutline.borderWidth;
+// Off is outlined and on is filled, so that they differ in every palette.
+export function createStyles({ colors, radius }) {
   return {
     track: {
-      ...controlOutline,
       width: 51,
-      padding: 2,
+      height: 31,
+      justifyContent: "center",
+      borderWidth: 2,
+      borderColor: colors.borderStrong,
       borderRadius: radius.full,
-      backgroundColor: trackColor,
+      backgroundColor: colors.surfaceMuted,
     },
-    trackOn: { alignItems: "flex-end", backgroundColor: colors.primary },
+    trackOn: {
+      alignItems: "flex-end",
+      borderColor: colors.primary,
+      backgroundColor: colors.primary,
+    },
     thumb: {
-      width: thumbSize,
-      height: thumbSize,
+      width: 19,
+      aspectRatio: 1,
+      margin: 4,
       borderRadius: radius.full,
-      backgroundColor: thumbColor,
+      backgroundColor: colors.borderStrong,
     },
-    thumbOn: { backgroundColor: colors.surface },
+    thumbOn: { width: 25, margin: 1, backgroundColor: colors.surface },
   };
 }

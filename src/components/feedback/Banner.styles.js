@@ -1,28 +1,36 @@
+// An action that would leave the message less room wraps below it.
+const MIN_CONTENT_WIDTH = 215;
+
 export function createStyles({
   colors,
   space,
   radius,
   controlOutline,
-  shouldStack,
+  textScale,
 }) {
   return {
     banner: {
       ...controlOutline,
-      flexDirection: shouldStack ? "column" : "row",
-      alignItems: shouldStack ? "stretch" : "center",
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "flex-end",
       columnGap: space.md,
       paddingHorizontal: space.lg,
+      paddingVertical: space.xs,
       borderRadius: radius.card,
     },
     warning: { backgroundColor: colors.warningContainer },
     danger: { backgroundColor: colors.dangerContainer },
     neutral: { backgroundColor: colors.surfaceMuted },
     content: {
-      flex: shouldStack ? undefined : 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: MIN_CONTENT_WIDTH * textScale,
       flexDirection: "row",
       alignItems: "center",
       gap: space.md,
-      paddingVertical: space.md,
+      paddingVertical: space.sm,
     },
     message: { flex: 1 },
   };

@@ -1,13 +1,13 @@
-export function createStyles({ space }) {
+export function createStyles({ space, textScale, shouldStack }) {
   return {
     container: {
       alignItems: "center",
       gap: space.xs,
-      paddingTop: 44,
+      paddingTop: shouldStack ? space.lg : 44,
       paddingBottom: space.lg,
     },
     title: { marginTop: space.sm, textAlign: "center" },
-    message: { maxWidth: 420, textAlign: "center" },
+    message: { maxWidth: 316 * textScale, textAlign: "center" },
     actions: { maxWidth: "100%", gap: space.sm, marginTop: space.lg },
   };
 }

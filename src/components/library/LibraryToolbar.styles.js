@@ -7,9 +7,9 @@ export function createStyles({ space, textScale, shouldStack }) {
   };
   return {
     container: { marginBottom: -space.md },
-    tools: { ...wrappingRow, marginTop: space.xs },
+    tools: { ...wrappingRow, rowGap: space.xs, marginTop: space.xs },
     askField: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * textScale },
-    links: wrappingRow,
+    links: { ...wrappingRow, columnGap: space.lg },
     sortButton: shouldStack ? {} : { marginLeft: "auto" },
   };
 }

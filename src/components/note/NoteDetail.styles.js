@@ -5,7 +5,6 @@ export function createStyles({ space, targetSize }) {
       paddingHorizontal: space.screen,
       paddingBottom: space.xs,
     },
-
     input: {
       minHeight: targetSize,
       marginBottom: space.sm,

@@ -1,4 +1,4 @@
-export function createStyles({ space, surface }) {
+export function createStyles({ space, surface, textScale }) {
   return {
     card: {
       ...surface,
@@ -6,7 +6,7 @@ export function createStyles({ space, surface }) {
       padding: space.lg,
       paddingTop: space.md,
     },
-    reason: { flexShrink: 1 },
+    reason: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * textScale },
     notes: { marginHorizontal: -space.lg, marginBottom: space.xs },
     singleNote: { marginBottom: space.sm },
   };

@@ -27,7 +27,6 @@ export function createStyles({
       paddingBottom: space.md,
       borderRadius: radius.composer,
     },
-
     slider: { height: targetSize, justifyContent: "center" },
     track: {
       ...trackLayer,

@@ -4,6 +4,10 @@ export function createStyles({ space }) {
     day: { marginTop: space.lg, marginBottom: space.sm },
     firstDay: { marginTop: 0 },
     hiddenToggle: { marginTop: space.xs },
-    dueNotice: { marginBottom: space.sm, textAlign: "center" },
+    dueNotice: {
+      marginTop: -space.sm,
+      marginBottom: space.md,
+      textAlign: "center",
+    },
   };
 }

@@ -27,7 +27,6 @@ export default function CalendarPickerSheet({ calendars, onSelect }) {
                 ? calendar.accountName
                 : `${calendar.accountName} · Read-only`
             }
-
             onPress={withSheetClosed(() => onSelect(calendar))}
           />
         ))}

@@ -55,14 +55,16 @@ export default function CalendarSettings() {
         />
         {calendar?.isWritable && (
           <ToggleRow
+            icon="plus-circle"
             title="Add my items"
-            subtitle="New events go into this calendar"
+            subtitle="New events go there too"
             isOn={addItemsToCalendar}
             onChange={(isOn) => updateSettings({ addItemsToCalendar: isOn })}
           />
         )}
         {calendarId !== null && (
           <ListRow
+            icon="x-circle"
             title="Disconnect"
             subtitle="Events already added stay there"
             accessory={null}

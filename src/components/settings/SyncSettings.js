@@ -11,7 +11,7 @@ import ToggleRow from "../common/ToggleRow";
 import Banner from "../feedback/Banner";
 import { createStyles } from "./SettingsSection.styles";
 
-const OFF_STATUS = { text: "Off. Everything stays on this phone" };
+const OFF_STATUS = { text: "Off · only on this phone" };
 
 function getNotice({ status, serviceName, connectAccount }) {
   const retryAction = { label: "Try again", onPress: status.requestSync };
@@ -60,6 +60,7 @@ export default function SyncSettings() {
       <SectionLabel title="Sync" />
       <Group>
         <ToggleRow
+          icon="cloud"
           title={`Sync with ${serviceName}`}
           subtitle={isEnabled && !status ? " " : text}
           subtitleColor={color}

@@ -1,5 +1,4 @@
 import { closeSheet, withSheetClosed } from "../../stores/sheetStore";
-import AppText from "../common/AppText";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
 import SheetContent from "./SheetContent";
@@ -13,8 +12,7 @@ export default function ConfirmSheet({
   onConfirm,
 }) {
   return (
-    <SheetContent title={title}>
-      <AppText color="textSubtle">{message}</AppText>
+    <SheetContent title={title} subtitle={message}>
       <ButtonRow>
         <Button label={cancelLabel} variant="secondary" onPress={closeSheet} />
         <Button

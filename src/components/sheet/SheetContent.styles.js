@@ -1,7 +1,12 @@
-export function createStyles({ space, contentColumn }) {
+export function createStyles({ space, typography, targetSize }) {
+  // Centres the title's first line on the Close button, however many follow.
+  const titleInset = Math.max(
+    0,
+    (targetSize - typography.heading.lineHeight) / 2,
+  );
   return {
-    content: { ...contentColumn, gap: space.lg },
-    titleRow: { flexDirection: "row", alignItems: "center", marginRight: -10 },
-    title: { flex: 1 },
+    content: { gap: space.lg },
+    titleRow: { flexDirection: "row", marginRight: -10 },
+    title: { flex: 1, paddingVertical: titleInset },
   };
 }

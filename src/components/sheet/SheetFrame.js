@@ -1,15 +1,17 @@
 import BottomSheet, { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
 import { useEffect, useMemo, useRef } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Easing, ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { closeSheet } from "../../stores/sheetStore";
+import { MAX_CONTENT_WIDTH } from "../../theme/scales";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import { createStyles } from "./SheetFrame.styles";
 
 function SheetBackdrop(props) {
+  const { isDark } = useTheme();
   // `SheetContent` has the Close button that screen readers use.
   return (
     <BottomSheetBackdrop
@@ -19,7 +21,7 @@ function SheetBackdrop(props) {
       accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.45}
+      opacity={isDark ? 0.65 : 0.45}
       onPress={closeSheet}
     />
   );
@@ -42,7 +44,13 @@ function SheetHandle() {
 /** The sliding surface, as tall as its content. It closes when `isOpen` ends. */
 export default function SheetFrame({ isOpen, children }) {
   const { isMotionReduced, motionDurationMs, space } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const marginHorizontal = Math.max(
+    left,
+    right,
+    (width - MAX_CONTENT_WIDTH) / 2,
+  );
   const sheetRef = useRef(null);
   const animationConfigs = useMemo(
     () => ({ duration: motionDurationMs, easing: Easing.out(Easing.cubic) }),
@@ -70,6 +78,7 @@ export default function SheetFrame({ isOpen, children }) {
       enableOverDrag={false}
       enablePanDownToClose
       topInset={top + space.md}
+      style={{ marginHorizontal }}
       onClose={isOpen ? closeSheet : undefined}
     >
       {children}

@@ -1,7 +1,16 @@
-export function createStyles({ colors, space, radius, controlOutline }) {
+export function createStyles({
+  colors,
+  space,
+  radius,
+  controlOutline,
+  borderWidth,
+  isDark,
+}) {
   return {
     background: {
       ...controlOutline,
+      // A dark sheet has too little contrast with the backdrop to show its edge.
+      ...(isDark && { borderWidth }),
       borderBottomWidth: 0,
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,

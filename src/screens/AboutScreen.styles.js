@@ -1,3 +1,0 @@
-export function createStyles({ space, surface }) {
-  return { card: { ...surface, gap: space.md, padding: space.lg } };
-}

@@ -76,6 +76,15 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "no-console": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ImportSpecifier[imported.name=/^(startTransition|useTransition|useDeferredValue)$/]",
+          message:
+            "FlashList stores its data while rendering, and throws after an interrupted render.",
+        },
+      ],
       "import/no-restricted-paths": [
         "error",
         { basePath: __dirname, zones: importZones },

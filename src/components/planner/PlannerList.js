@@ -1,13 +1,15 @@
-import { memo, useCallback, useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { useAgenda } from "../../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../../hooks/planner/usePlannerRows";
+import { useSettingsStore } from "../../stores/settingsStore";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import ScreenList from "../screen/ScreenList";
 import PlannerHeader from "./PlannerHeader";
 import PlannerRow from "./PlannerRow";
 
-function PlannerList({ energyLevel }) {
+export default function PlannerList() {
+  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
   const { events, status, retry } = useCalendarEvents();
   const { agenda, query } = useAgenda(events, energyLevel);
   const {
@@ -45,5 +47,3 @@ function PlannerList({ energyLevel }) {
     </>
   );
 }
-
-export default memo(PlannerList);

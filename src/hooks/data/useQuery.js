@@ -1,4 +1,5 @@
-import { startTransition, useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { useCommitSubscription } from "./useCommitSubscription";
 import { useServices } from "./useServices";
 
 /**
@@ -9,6 +10,7 @@ import { useServices } from "./useServices";
  */
 export function useQuery(query, tables, refreshKey) {
   const { database } = useServices();
+  const subscribe = useCommitSubscription();
   const [result, setResult] = useState({ data: undefined, error: null });
   const [attemptCount, setAttemptCount] = useState(1);
 
@@ -16,7 +18,7 @@ export function useQuery(query, tables, refreshKey) {
     let latestRunId = 0;
     let isMounted = true;
 
-    async function runQuery(applyUpdate) {
+    async function runQuery() {
       latestRunId += 1;
       const runId = latestRunId;
       const isLatest = () => isMounted && runId === latestRunId;
@@ -24,22 +26,19 @@ export function useQuery(query, tables, refreshKey) {
         const data = await database.read((transaction) =>
           isLatest() ? query(transaction) : undefined,
         );
-        if (isLatest()) applyUpdate(() => setResult({ data, error: null }));
+        if (isLatest()) setResult({ data, error: null });
       } catch (error) {
         if (isLatest()) setResult(({ data }) => ({ data, error }));
       }
     }
 
-    runQuery((update) => update());
-    // A transition lets the confirmation of a write paint before every list updates.
-    const unsubscribe = database.subscribe(tables, () =>
-      runQuery(startTransition),
-    );
+    runQuery();
+    const unsubscribe = subscribe(tables, runQuery);
     return () => {
       isMounted = false;
       unsubscribe();
     };
-  }, [database, query, tables, refreshKey, attemptCount]);
+  }, [database, subscribe, query, tables, refreshKey, attemptCount]);
 
   const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
   return { ...result, retry };

@@ -14,7 +14,9 @@ export function toDateKey(instant) {
 
 /** Returns the local start of the day `dateKey`. */
 export function parseDateKey(dateKey) {
-  return parseISO(dateKey);
+  // Several times faster than parseISO, and every list row needs it.
+  const [year, month, day] = dateKey.split("-").map(Number);
+  return new Date(year, month - 1, day);
 }
 
 export function addDaysToKey(dateKey, dayCount) {

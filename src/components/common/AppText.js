@@ -1,5 +1,6 @@
 import { Text } from "react-native";
-import { useTheme } from "../../theme/useTheme";
+import { useStyles } from "../../theme/useStyles";
+import { createStyles } from "./AppText.styles";
 
 /** `variant` is a key of the theme's typography, and `color` of its palette. */
 export default function AppText({
@@ -8,11 +9,11 @@ export default function AppText({
   style,
   ...props
 }) {
-  const { typography, colors } = useTheme();
+  const styles = useStyles(createStyles);
   return (
     <Text
       allowFontScaling={false}
-      style={[typography[variant], { color: colors[color] }, style]}
+      style={[styles[variant], styles[color], style]}
       {...props}
     />
   );

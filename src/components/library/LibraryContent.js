@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useLibrarySearch } from "../../hooks/library/useLibrarySearch";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import LibraryList from "./LibraryList";
@@ -7,11 +8,15 @@ import TagFilter from "./TagFilter";
 export default function LibraryContent() {
   const { filter, tags, search, changeFilter, expandSection } =
     useLibrarySearch();
+  const changeQuery = useCallback(
+    (query) => changeFilter({ query }),
+    [changeFilter],
+  );
   return (
     <>
       <SearchField
         value={filter.query}
-        onChange={(query) => changeFilter({ query })}
+        onChange={changeQuery}
         placeholder="Search everything"
         hasScreenMargin
       />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
@@ -5,7 +6,7 @@ import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import { createStyles } from "./SearchField.styles";
 
-export default function SearchField({
+function SearchField({
   value,
   onChange,
   placeholder,
@@ -37,3 +38,5 @@ export default function SearchField({
     </View>
   );
 }
+
+export default memo(SearchField);

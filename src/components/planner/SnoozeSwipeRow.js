@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -35,7 +35,7 @@ function SnoozeHint({ offset }) {
 }
 
 /** A task in Today. Swiping it to either side snoozes it until tomorrow. */
-export default function SnoozeSwipeRow({ task }) {
+function SnoozeSwipeRow({ task }) {
   const [hasSwiped, setHasSwiped] = useState(false);
   const { motionDurationMs } = useTheme();
   const { snoozeUntilTomorrow } = useTaskActions();
@@ -72,3 +72,5 @@ export default function SnoozeSwipeRow({ task }) {
     </GestureDetector>
   );
 }
+
+export default memo(SnoozeSwipeRow);

@@ -5,6 +5,8 @@ import ScreenScrollView from "./ScreenScrollView";
 
 /** A detail screen whose `query` is loading, has failed or has found no record. */
 export default function MissingRecordScreen({ title, query, message }) {
+  // A local read takes a few milliseconds, less than mounting a frame to discard.
+  if (!query.data && !query.error) return null;
   return (
     <Screen title={title}>
       <ScreenScrollView>

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback } from "react";
 import { useContentPadding } from "../../hooks/useContentPadding";
-import { isEqualData } from "../../utils/isEqualData";
+import { memoByData } from "../common/memoByData";
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
@@ -11,14 +11,9 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 // About one row beyond each edge. Every further row delays a change of content.
 const DRAW_DISTANCE = 100;
 
-const ListRowContent = memo(
-  function ListRowContent({ row, renderRow }) {
-    return renderRow(row);
-  },
-  (previous, next) =>
-    previous.renderRow === next.renderRow &&
-    isEqualData(previous.row, next.row),
-);
+const ListRowContent = memoByData(function ListRowContent({ row, renderRow }) {
+  return renderRow(row);
+});
 
 /**
  * A virtualized list of `rows`: plain data, each with a unique `key` and a `type`.

@@ -27,5 +27,6 @@ export async function updateSettings(transaction, changes) {
   // A full listing finds out what happened to the store while sync was off.
   if (changes.syncEnabled)
     await transaction.run("UPDATE syncProgress SET cursor = NULL");
-  transaction.markChanged("settings");
+  if ("calendarId" in changes || "addItemsToCalendar" in changes)
+    transaction.markChanged("calendarRequests");
 }

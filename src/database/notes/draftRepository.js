@@ -1,4 +1,3 @@
-import { getSyncRecord } from "../sync/syncRecords";
 import { createNote } from "./noteRepository";
 
 /** Returns `{ noteId, body, source }`, or null when the field is empty. */
@@ -21,15 +20,15 @@ export async function saveDraft(transaction, { body, source }) {
 
 /** Creates the note and clears the draft. */
 export async function saveDraftAsNote(transaction, { body, source }) {
-  const draft = await getDraft(transaction);
   // A system backup copies the draft, so another phone may have used its id.
-  const isIdFree =
-    draft && !(await getSyncRecord(transaction, "note", draft.noteId));
-  const note = await createNote(transaction, {
-    id: isIdFree ? draft.noteId : undefined,
+  const draft = await transaction.getFirst(
+    `DELETE FROM draft RETURNING noteId,
+       EXISTS (SELECT 1 FROM notes WHERE notes.id = noteId)
+       OR EXISTS (SELECT 1 FROM tombstones WHERE type = 'note' AND tombstones.id = noteId) AS isIdUsed`,
+  );
+  return createNote(transaction, {
+    id: draft?.isIdUsed ? undefined : draft?.noteId,
     body: body.trim(),
     source,
   });
-  await transaction.run("DELETE FROM draft");
-  return note;
 }

@@ -5,7 +5,7 @@ import { useReconciliation } from "./useReconciliation";
 
 // "calendarRequests" is the event of a request by the user. The reconciler's own
 // writes emit only "calendarWrites", so that a failure does not trigger itself.
-const TABLES = ["items", "settings", "calendarRequests"];
+const TABLES = ["items", "calendarRequests"];
 
 export function useCalendarReconciliation() {
   const { database, calendar } = useServices();

@@ -38,23 +38,18 @@ function findFirstDate(normalizedText, reference) {
 
 /**
  * Returns the first date in `text` that is not before `now` (a Date or
- * milliseconds) as { date: "YYYY-MM-DD", time: "HH:mm" | null }, or null.
- * `locale` selects the day-month order. See docs/date-detection.md.
+ * milliseconds) as { date: "YYYY-MM-DD", time: "HH:mm" | null, end }, or null.
+ * `end` is the stated end as { date, time }, or null. `locale` selects the
+ * day-month order. See docs/date-detection.md.
  */
 export function detectDate(text, now, locale = "en-US") {
-  const detection = detectDateRange(text, now, locale);
-  return detection && { date: detection.date, time: detection.time };
-}
-
-/** `detectDate`, with the stated `end` as { date, time }, or a null `end`. */
-export function detectDateRange(text, now, locale = "en-US") {
   const normalizedText = normalizeText(extractExcerpt(text), locale);
   const match = findFirstDate(normalizedText, new Date(now));
   return match && { date: match.date, time: match.time, end: match.end };
 }
 
 /**
- * `detectDateRange`, with the `line` of `text` that holds the date ("" if it
+ * `detectDate`, with the `line` of `text` that holds the date ("" if it
  * holds nothing else) and a `recurrence` or null. For a repeat, `date` is the
  * first occurrence and `time` is null. Returns null for a repeat that no
  * recurrence can represent.

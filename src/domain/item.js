@@ -53,7 +53,7 @@ export function getItemError(item) {
 }
 
 /**
- * The range of a `detectDateRange` result, one hour long unless it has an `end`.
+ * The range of a `detectDate` result, one hour long unless it has an `end`.
  * Without a time it starts at 9:00, or at today's next full hour.
  */
 export function getDefaultTimeRange(now, detection = null) {

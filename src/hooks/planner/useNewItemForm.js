@@ -1,4 +1,4 @@
-import { detectDateRange } from "../../domain/dateDetection";
+import { detectDate } from "../../domain/dateDetection";
 import { deriveTitle } from "../../domain/item";
 import { useClockStore } from "../../stores/clockStore";
 import { closeSheet } from "../../stores/sheetStore";
@@ -23,7 +23,7 @@ export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
       kind,
       noteId: note.id,
       title: deriveTitle(note.body),
-      ...getDefaultValues(detectDateRange(note.body, now, locale), now),
+      ...getDefaultValues(detectDate(note.body, now, locale), now),
     }),
   );
 

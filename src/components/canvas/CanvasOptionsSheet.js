@@ -3,7 +3,7 @@ import { View } from "react-native";
 import {
   deleteCanvas,
   getCanvasContent,
-  renameCanvas,
+  saveEditedCanvasTitle,
 } from "../../database/canvas/canvasRepository";
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
@@ -35,7 +35,8 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
   const titleEditor = useTextEditor(
     canvas.title,
     useCallback(
-      (transaction, title) => renameCanvas(transaction, canvas.id, title),
+      (transaction, title, baseTitle) =>
+        saveEditedCanvasTitle(transaction, canvas.id, title, baseTitle),
       [canvas.id],
     ),
   );

@@ -3,7 +3,7 @@ import { useCallback, useRef } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { setNodeText } from "../../database/canvas/canvasEdits";
+import { saveEditedNodeText } from "../../database/canvas/canvasEdits";
 import { useTextEditor } from "../../hooks/data/useTextEditor";
 import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
@@ -26,9 +26,14 @@ export default function NodeTextPanel({
   const hasEdited = useRef(false);
 
   const saveText = useCallback(
-    async (transaction, text) => {
-      const { undo } = await setNodeText(transaction, node.id, text);
-      if (!hasEdited.current) onFirstEdit(undo);
+    async (transaction, text, baseText) => {
+      const edit = await saveEditedNodeText(
+        transaction,
+        node.id,
+        text,
+        baseText,
+      );
+      if (edit && !hasEdited.current) onFirstEdit(edit.undo);
       hasEdited.current = true;
     },
     [node.id, onFirstEdit],

@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { View } from "react-native";
 import {
   removeSubtask,
+  saveEditedSubtaskTitle,
   updateSubtask,
 } from "../../database/items/subtaskRepository";
 import { toSingleLine } from "../../domain/text";
@@ -25,8 +26,14 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
   const editor = useTextEditor(
     subtask.title,
     useCallback(
-      (transaction, title) =>
-        updateSubtask(transaction, taskId, subtask.id, { title }),
+      (transaction, title, baseTitle) =>
+        saveEditedSubtaskTitle(
+          transaction,
+          taskId,
+          subtask.id,
+          title,
+          baseTitle,
+        ),
       [taskId, subtask.id],
     ),
   );

@@ -1,5 +1,4 @@
 import { getBodyError } from "../../domain/note";
-import { createConflictCopy } from "../../domain/sync/mergeRecords";
 import { getTagCountError, getTagError, normalizeTag } from "../../domain/tags";
 import { assertValid } from "../../domain/ValidationError";
 import { NOTE } from "../entities";
@@ -9,8 +8,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
-import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
-import { toSyncRecord } from "../sync/syncRecords";
+import { saveEditedText } from "../sync/saveEditedText";
 
 export function getNote(transaction, noteId) {
   return getRecord(transaction, NOTE, noteId);
@@ -32,24 +30,12 @@ export function updateNoteBody(transaction, noteId, body) {
   return updateRecord(transaction, NOTE, noteId, { body });
 }
 
-/**
- * Saves `body` from an editor that last saw `baseBody`. Text that arrived through
- * sync since then becomes a conflict copy, and if the note was permanently
- * deleted, `body` becomes a new note.
- */
-export async function saveEditedBody(transaction, noteId, body, baseBody) {
-  const note = await getNote(transaction, noteId);
-  if (!note) {
-    await createNote(transaction, { body, conflictOfId: noteId });
-    return;
-  }
-  if (note.body !== baseBody && note.body !== body) {
-    await mergeIncomingRecord(
-      transaction,
-      createConflictCopy(toSyncRecord(NOTE, note)),
-    );
-  }
-  await updateNoteBody(transaction, noteId, body);
+export function saveEditedBody(transaction, noteId, body, baseBody) {
+  return saveEditedText(
+    transaction,
+    { entity: NOTE, id: noteId, text: body, baseText: baseBody },
+    () => updateNoteBody(transaction, noteId, body),
+  );
 }
 
 export function clearConflictMark(transaction, noteId) {

@@ -104,9 +104,3 @@ export function mergeRecords(local, incoming) {
   ].filter(Boolean);
   return { record, conflictCopies };
 }
-
-// Until noteRepository.js calls saveEditedText.
-function createBodyCopy(record) {
-  return createConflictCopy(record, ["body"]);
-}
-export { createBodyCopy as createConflictCopy };

@@ -1,5 +1,8 @@
 import { useCallback, useState } from "react";
-import { updateItem } from "../../database/items/itemRepository";
+import {
+  saveEditedTitle,
+  updateItem,
+} from "../../database/items/itemRepository";
 import { getTimeRangeError } from "../../domain/item";
 import { useTextEditor } from "../data/useTextEditor";
 import { useWrite } from "../data/useWrite";
@@ -11,7 +14,8 @@ export function useItemEditor(item) {
   const titleEditor = useTextEditor(
     item.title,
     useCallback(
-      (transaction, title) => updateItem(transaction, item.id, { title }),
+      (transaction, title, baseTitle) =>
+        saveEditedTitle(transaction, item.id, title, baseTitle),
       [item.id],
     ),
   );

@@ -7,16 +7,31 @@ import { findClippedText, findSmallTargets } from "./support/layoutAudit";
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 const TRANSITION_MS = 400;
 
-async function findAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_TAGS)
-    // This rule is about a browser's keyboard focus; a phone scrolls any region.
-    .disableRules("scrollable-region-focusable")
-    .setLegacyMode()
-    .analyze();
+async function listViolations(axeBuilder) {
+  const { violations } = await axeBuilder.setLegacyMode().analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`),
   );
+}
+
+function findAccessibilityViolations(page) {
+  return listViolations(
+    new AxeBuilder({ page })
+      .withTags(WCAG_TAGS)
+      // This rule is about a browser's keyboard focus; a phone scrolls any region.
+      .disableRules("scrollable-region-focusable"),
+  );
+}
+
+/** Dark mode changes no layout, so the open scene is checked for contrast only. */
+async function findDarkContrastViolations(page) {
+  const heading = page.getByRole("heading").first();
+  const lightColor = await heading.evaluate(
+    (node) => getComputedStyle(node).color,
+  );
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(heading).not.toHaveCSS("color", lightColor);
+  return listViolations(new AxeBuilder({ page }).withRules("color-contrast"));
 }
 
 // The `test` fixture also fails on a console error or a network request.
@@ -33,6 +48,8 @@ for (const variantName of ["light", "small-contrast"]) {
         ...(await page.evaluate(findSmallTargets)),
         ...(await page.evaluate(findClippedText)),
       ]).toEqual([]);
+      if (variantName === "light")
+        expect(await findDarkContrastViolations(page), "in dark").toEqual([]);
     });
   }
 }

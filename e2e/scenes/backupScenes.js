@@ -1,9 +1,10 @@
 import fs from "node:fs/promises";
-import { openSettingsRow, tapButton } from "./steps";
+import { prependStep } from "./prependStep";
+import { tapButton, tapButtons, waitForText } from "./steps";
 
 const EXPORTED_AT = Date.UTC(2027, 0, 4, 18);
 
-const openBackup = (page) => openSettingsRow(page, "Export and import");
+const openBackup = (page) => tapButtons(page, "Settings", "Export and import");
 
 function createNoteRecord(index) {
   const createdAt = EXPORTED_AT - index * 60000;
@@ -56,7 +57,6 @@ async function downloadBackup(page) {
 
 /** Chooses the phone's own backup, with new, changed and invalid records mixed in. */
 async function previewMixedBackup(page) {
-  await openBackup(page);
   const { records } = JSON.parse(await downloadBackup(page));
   for (const record of records) {
     if (record.data.kind === "event") record.updatedAt += 1;
@@ -66,35 +66,32 @@ async function previewMixedBackup(page) {
     page,
     serializeBackup([...records, ...createNoteRecords(128), { type: "note" }]),
   );
-  await page.getByText("Will add").waitFor();
+  await waitForText(page, "Will add");
 }
 
-function defineRefusalScene(name, text, expectedMessage) {
+function createRefusalScene(name, text, expectedMessage) {
   return {
     name,
     async prepare(page) {
-      await openBackup(page);
       await chooseFile(page, text);
-      await page.getByText(expectedMessage).first().waitFor();
+      await waitForText(page, expectedMessage);
     },
   };
 }
 
 async function startImport(page, noteCount) {
-  await openBackup(page);
   await chooseFile(page, serializeBackup(createNoteRecords(noteCount)));
   await tapButton(page, "Import");
 }
 
-export const BACKUP_SCENES = [
-  { name: "backup", prepare: openBackup },
+export const BACKUP_SCENES = prependStep(openBackup, [
+  { name: "backup" },
   {
     name: "backup-nothing-to-export",
     fakeStates: { seed: "none" },
     async prepare(page) {
-      await openBackup(page);
       await tapButton(page, /^Export a backup/);
-      await page.getByText("nothing to back up").first().waitFor();
+      await waitForText(page, "nothing to back up");
     },
   },
   { name: "backup-preview", prepare: previewMixedBackup },
@@ -103,7 +100,7 @@ export const BACKUP_SCENES = [
     isAnimated: true,
     async prepare(page) {
       await startImport(page, 2000);
-      await page.getByText(/^[1-9]\d%$/).waitFor();
+      await waitForText(page, /^[1-9]\d%$/);
     },
   },
   {
@@ -111,15 +108,14 @@ export const BACKUP_SCENES = [
     async prepare(page) {
       await previewMixedBackup(page);
       await tapButton(page, "Import");
-      await page.getByText("Backup imported.").waitFor();
+      await waitForText(page, "Backup imported.");
     },
   },
   {
     name: "backup-nothing-new",
     async prepare(page) {
-      await openBackup(page);
       await chooseFile(page, await downloadBackup(page));
-      await page.getByText("Nothing new.").waitFor();
+      await waitForText(page, "Nothing new.");
     },
   },
   {
@@ -127,14 +123,14 @@ export const BACKUP_SCENES = [
     fakeStates: { database: "full" },
     async prepare(page) {
       await startImport(page, 12);
-      await page.getByText("The import stopped").first().waitFor();
+      await waitForText(page, "The import stopped");
     },
   },
-  defineRefusalScene("backup-wrong-file", "Milk, eggs", "isn’t a Lowtide"),
-  defineRefusalScene(
+  createRefusalScene("backup-wrong-file", "Milk, eggs", "isn’t a Lowtide"),
+  createRefusalScene(
     "backup-truncated",
     serializeBackup(createNoteRecords(2)).slice(0, -20),
     "cut short",
   ),
-  defineRefusalScene("backup-too-new", serializeBackup([], 2), "newer version"),
-];
+  createRefusalScene("backup-too-new", serializeBackup([], 2), "newer version"),
+]);

@@ -1,4 +1,10 @@
-import { captureNote, fillField, tapButton } from "./steps";
+import {
+  captureNote,
+  fillField,
+  tapButton,
+  tapControl,
+  waitForText,
+} from "./steps";
 
 export const CAPTURE_SCENES = [
   { name: "capture-first-run", fakeStates: { seed: "none" } },
@@ -18,6 +24,32 @@ export const CAPTURE_SCENES = [
     async prepare(page) {
       await fillField(page, "New note", "Ring the vet");
       await tapButton(page, "Save");
+    },
+  },
+  {
+    name: "capture-from-link",
+    fakeStates: {
+      link: "lowtide://capture?text=Tide%20tables%0Ahttps://example.com",
+    },
+    prepare: (page) =>
+      page.getByLabel("New note").filter({ hasText: "Tide tables" }).waitFor(),
+  },
+  {
+    name: "date-offer",
+    async prepare(page) {
+      await fillField(
+        page,
+        "New note",
+        "Call the dentist tomorrow about the crown",
+      );
+      await waitForText(page, /^Also a task/);
+    },
+  },
+  {
+    name: "date-offer-accepted",
+    async prepare(page) {
+      await fillField(page, "New note", "Lunch on Friday at 1");
+      await tapControl(page, "checkbox", /^Also an event/);
     },
   },
   { name: "database-error", fakeStates: { database: "unopenable" } },

@@ -1,17 +1,11 @@
-import { fillField, openTab, tapButton } from "./steps";
+import { tapButton, tapButtons, waitForText } from "./steps";
 
-async function dictateSentence(page) {
+async function dictateUntil(page, expectedText) {
   await tapButton(page, "Dictate");
-  await page
-    .getByText(/gets cold/)
-    .first()
-    .waitFor();
+  await waitForText(page, expectedText);
 }
 
-async function finishDictation(page) {
-  await dictateSentence(page);
-  await tapButton(page, "Stop dictating");
-}
+const dictateSentence = (page) => dictateUntil(page, /gets cold/);
 
 function createCleanupScene(name, ai, expectedText) {
   return {
@@ -19,32 +13,26 @@ function createCleanupScene(name, ai, expectedText) {
     fakeStates: { ai },
     isAnimated: ai === "slow",
     async prepare(page) {
-      await finishDictation(page);
-      await tapButton(page, "Clean up");
-      await page.getByText(expectedText).waitFor();
-    },
-  };
-}
-
-function createAskScene(name, question, expectedText) {
-  return {
-    name,
-    async prepare(page) {
-      await openTab(page, "Library");
-      await fillField(page, "Ask your notes", question);
-      await tapButton(page, "Ask");
-      await page.getByText(expectedText).waitFor();
+      await dictateSentence(page);
+      await tapButtons(page, "Stop dictating", "Clean up");
+      await waitForText(page, expectedText);
     },
   };
 }
 
 export const DICTATION_SCENES = [
   { name: "dictation-listening", isAnimated: true, prepare: dictateSentence },
-  { name: "dictation-finished", prepare: finishDictation },
+  {
+    name: "dictation-finished",
+    async prepare(page) {
+      await dictateSentence(page);
+      await tapButton(page, "Stop dictating");
+    },
+  },
   {
     name: "dictation-denied",
     fakeStates: { speech: "denied" },
-    prepare: (page) => tapButton(page, "Dictate"),
+    prepare: (page) => dictateUntil(page, "Open settings"),
   },
   {
     name: "dictation-unsupported",
@@ -53,14 +41,9 @@ export const DICTATION_SCENES = [
   {
     name: "dictation-interrupted",
     fakeStates: { speech: "interrupted" },
-    async prepare(page) {
-      await tapButton(page, "Dictate");
-      await page.getByText(/was interrupted/).waitFor();
-    },
+    prepare: (page) => dictateUntil(page, /was interrupted/),
   },
   createCleanupScene("cleanup-review", "available", "Keep original"),
   createCleanupScene("cleanup-waiting", "slow", "Cancel"),
   createCleanupScene("cleanup-failed", "failing", "Try again"),
-  createAskScene("ask", "Where did I put the spare key?", "From these notes"),
-  createAskScene("ask-no-notes", "When is the concert?", "No note about that."),
 ];

@@ -1,4 +1,4 @@
-import { openTab, searchLibrary, tapButton } from "./steps";
+import { openNote, openTab, tapButton } from "./steps";
 
 function createExtremeScene(name, prepare) {
   return {
@@ -8,19 +8,13 @@ function createExtremeScene(name, prepare) {
   };
 }
 
-async function openFirstMatch(page, query) {
-  await searchLibrary(page, query);
-  await page.getByTestId(`results-for-${query}`).waitFor();
-  await page.getByRole("button", { name: query }).first().tap();
-}
-
 export const EXTREME_SCENES = [
   createExtremeScene("capture"),
   createExtremeScene("library", (page) => openTab(page, "Library")),
   createExtremeScene("planner", (page) => openTab(page, "Planner")),
-  createExtremeScene("long-note", (page) => openFirstMatch(page, "Chapter")),
-  createExtremeScene("long-word", (page) => openFirstMatch(page, "mmmm")),
-  createExtremeScene("many-tags", (page) => openFirstMatch(page, "Tagged")),
+  createExtremeScene("long-note", (page) => openNote(page, "Chapter")),
+  createExtremeScene("long-word", (page) => openNote(page, "mmmm")),
+  createExtremeScene("many-tags", (page) => openNote(page, "Tagged")),
   createExtremeScene("canvas", async (page) => {
     await openTab(page, "Canvas");
     await tapButton(page, /, 4 ideas/);

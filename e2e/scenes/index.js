@@ -1,14 +1,15 @@
+import { ASK_SCENES } from "./askScenes";
 import { BACKUP_SCENES } from "./backupScenes";
 import { CANVAS_SCENES } from "./canvasScenes";
 import { CAPTURE_SCENES } from "./captureScenes";
 import { DICTATION_SCENES } from "./dictationScenes";
 import { EXTREME_SCENES } from "./extremeScenes";
+import { ITEM_SCENES } from "./itemScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
+import { NOTE_SCENES } from "./noteScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
-import { REMINDER_SCENES } from "./reminderScenes";
 import { SETTINGS_SCENES } from "./settingsScenes";
 import { SYNC_SCENES } from "./syncScenes";
-import { TASK_SCENES } from "./taskScenes";
 
 /**
  * Every screen and state, as `{ name, fakeStates, prepare(page) }`. The seed is
@@ -18,9 +19,10 @@ export const SCENES = [
   ...CAPTURE_SCENES,
   ...DICTATION_SCENES,
   ...LIBRARY_SCENES,
+  ...ASK_SCENES,
+  ...NOTE_SCENES,
   ...PLANNER_SCENES,
-  ...TASK_SCENES,
-  ...REMINDER_SCENES,
+  ...ITEM_SCENES,
   ...CANVAS_SCENES,
   ...SETTINGS_SCENES,
   ...SYNC_SCENES,

@@ -1,89 +1,101 @@
+import { prependStep } from "./prependStep";
 import {
   captureNote,
   openTab,
   scrollUntilVisible,
   setEnergyLevel,
   tapButton,
+  tapButtons,
   tapControl,
+  tapListButton,
+  waitForText,
 } from "./steps";
 
-function createPlannerScene(name, prepare, fakeStates) {
-  return {
-    name,
-    fakeStates,
-    async prepare(page) {
-      await openTab(page, "Planner");
-      await prepare?.(page);
-    },
-  };
-}
-
-async function tapListButton(page, name) {
-  await scrollUntilVisible(page, page.getByRole("button", { name }));
-  await tapButton(page, name);
-}
+const openPlanner = (page) => openTab(page, "Planner");
+const completeTask = (page, title) => tapControl(page, "checkbox", title);
 
 async function returnAfterTenDays(page) {
   await page.clock.fastForward(10 * 24 * 3600000);
-  await page.getByText("Start fresh").waitFor();
+  await waitForText(page, "Start fresh");
 }
 
+async function planOneTask(page) {
+  await captureNote(page, "Buy stamps");
+  await tapButtons(page, "Make task", "Save");
+  await openPlanner(page);
+}
+
+const skipTasks = (page, count) =>
+  tapButtons(page, "Just one thing", ...Array(count).fill("Not this one"));
+
 export const PLANNER_SCENES = [
-  createPlannerScene("planner"),
-  createPlannerScene("planner-empty", null, { seed: "none" }),
-  createPlannerScene("planner-calendar-revoked", null, {
-    seed: "none",
-    calendar: "revoked",
-  }),
-  createPlannerScene("planner-hidden", async (page) => {
-    await setEnergyLevel(page, 1);
-    await tapButton(page, /^Show hidden/);
-  }),
-  createPlannerScene("planner-undo", (page) =>
-    page.getByRole("checkbox", { name: "Water the tomatoes" }).tap(),
-  ),
-  createPlannerScene("planner-all-hidden", async (page) => {
-    await setEnergyLevel(page, 1);
-    for (const name of ["Water the tomatoes", "Buy stamps", "Book a haircut"]) {
-      await tapControl(page, "checkbox", name);
-    }
-  }),
-  createPlannerScene("planner-later-and-done", async (page) => {
-    await tapListButton(page, /^Later/);
-    await tapListButton(page, /^Done$/);
-    await scrollUntilVisible(page, page.getByText("Return the library books"));
-  }),
-  {
-    name: "planner-all-done",
-    fakeStates: { seed: "none" },
-    async prepare(page) {
-      await captureNote(page, "Buy stamps");
-      await tapButton(page, "Make task");
-      await tapButton(page, "Save");
-      await openTab(page, "Planner");
-      await tapControl(page, "checkbox", "Buy stamps");
-      await page.getByText("That’s all for today.").waitFor();
+  ...prependStep(openPlanner, [
+    { name: "planner" },
+    { name: "planner-empty", fakeStates: { seed: "none" } },
+    {
+      name: "planner-calendar-revoked",
+      fakeStates: { seed: "none", calendar: "revoked" },
     },
-  },
-  {
-    name: "missing-record",
-    fakeStates: { link: "lowtide://item/missing" },
-    prepare: (page) => page.getByText("This was deleted.").waitFor(),
-  },
-  createPlannerScene("planner-overdue", returnAfterTenDays),
-  createPlannerScene("planner-start-fresh", async (page) => {
-    await returnAfterTenDays(page);
-    await tapButton(page, "Start fresh");
-  }),
-  createPlannerScene("task", (page) => tapButton(page, /^Water the tomatoes/)),
-  createPlannerScene("event", (page) => tapListButton(page, /^Dentist, 15:00/)),
-  createPlannerScene(
-    "event-write-failed",
-    (page) => tapListButton(page, /^Dentist, 15:00/),
-    { calendar: "failing" },
-  ),
-  createPlannerScene("event-delete", async (page) => {
-    await tapListButton(page, /^Dentist, 15:00/);
-    await tapButton(page, "Delete");
-  }),
+    {
+      name: "planner-hidden",
+      async prepare(page) {
+        await setEnergyLevel(page, 1);
+        await tapButton(page, /^Show hidden/);
+      },
+    },
+    {
+      name: "planner-undo",
+      prepare: (page) => completeTask(page, "Water the tomatoes"),
+    },
+    {
+      name: "planner-all-hidden",
+      async prepare(page) {
+        await setEnergyLevel(page, 1);
+        for (const title of [
+          "Water the tomatoes",
+          "Buy stamps",
+          "Book a haircut",
+        ])
+          await completeTask(page, title);
+      },
+    },
+    {
+      name: "planner-later-and-done",
+      async prepare(page) {
+        await tapListButton(page, /^Later/);
+        await tapListButton(page, /^Done$/);
+        await scrollUntilVisible(
+          page,
+          page.getByText("Return the library books"),
+        );
+      },
+    },
+    ...prependStep(returnAfterTenDays, [
+      { name: "planner-overdue" },
+      {
+        name: "planner-start-fresh",
+        prepare: (page) => tapButton(page, "Start fresh"),
+      },
+    ]),
+    { name: "focus", prepare: (page) => skipTasks(page, 4) },
+    { name: "focus-all-skipped", prepare: (page) => skipTasks(page, 5) },
+  ]),
+  ...prependStep(planOneTask, [
+    {
+      name: "planner-all-done",
+      fakeStates: { seed: "none" },
+      async prepare(page) {
+        await completeTask(page, "Buy stamps");
+        await waitForText(page, "That’s all for today.");
+      },
+    },
+    {
+      name: "focus-finished",
+      fakeStates: { seed: "none" },
+      async prepare(page) {
+        await tapButtons(page, "Just one thing", "Done");
+        await waitForText(page, "That’s enough for now.");
+      },
+    },
+  ]),
 ];

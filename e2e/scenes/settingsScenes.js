@@ -1,31 +1,38 @@
-import { openSettingsRow, tapButton } from "./steps";
-
-const openDeletedNotes = (page) => openSettingsRow(page, "Recently deleted");
+import { prependStep } from "./prependStep";
+import { tapButton } from "./steps";
 
 export const SETTINGS_SCENES = [
   { name: "display", prepare: (page) => tapButton(page, "Display settings") },
-  { name: "settings", prepare: (page) => tapButton(page, "Settings") },
-  {
-    name: "calendar-picker",
-    prepare: (page) => openSettingsRow(page, /^Personal/),
-  },
-  {
-    name: "calendar-denied",
-    fakeStates: { calendar: "denied" },
-    prepare: (page) => openSettingsRow(page, /^Connect a calendar/),
-  },
-  { name: "about", prepare: (page) => openSettingsRow(page, "About Lowtide") },
-  { name: "recently-deleted", prepare: openDeletedNotes },
-  {
-    name: "recently-deleted-empty",
-    fakeStates: { seed: "none" },
-    prepare: openDeletedNotes,
-  },
-  {
-    name: "recently-deleted-confirm",
-    async prepare(page) {
-      await openDeletedNotes(page);
-      await tapButton(page, "Delete now");
-    },
-  },
+  ...prependStep(
+    (page) => tapButton(page, "Settings"),
+    [
+      { name: "settings" },
+      {
+        name: "calendar-picker",
+        prepare: (page) => tapButton(page, /^Personal/),
+      },
+      {
+        name: "calendar-denied",
+        fakeStates: { calendar: "denied" },
+        prepare: (page) => tapButton(page, /^Connect a calendar/),
+      },
+      { name: "calendar-revoked", fakeStates: { calendar: "revoked" } },
+      { name: "about", prepare: (page) => tapButton(page, "About Lowtide") },
+      ...prependStep(
+        (page) => tapButton(page, "Recently deleted"),
+        [
+          { name: "recently-deleted" },
+          { name: "recently-deleted-empty", fakeStates: { seed: "none" } },
+          {
+            name: "recently-deleted-confirm",
+            prepare: (page) => tapButton(page, "Delete now"),
+          },
+          {
+            name: "recently-deleted-note",
+            prepare: (page) => tapButton(page, /^Old shopping list/),
+          },
+        ],
+      ),
+    ],
+  ),
 ];

@@ -40,6 +40,20 @@ export async function tapControl(page, role, name) {
 export const tapButton = (page, name) => tapControl(page, "button", name);
 export const tapOption = (page, name) => tapControl(page, "radio", name);
 
+export async function tapButtons(page, ...names) {
+  for (const name of names) await tapButton(page, name);
+}
+
+/** Taps a button of the current virtualized list, which may not be rendered yet. */
+export async function tapListButton(page, name) {
+  await scrollUntilVisible(page, page.getByRole("button", { name }));
+  await tapButton(page, name);
+}
+
+export function waitForText(page, text) {
+  return page.getByText(text).first().waitFor();
+}
+
 export function openTab(page, name) {
   return tapControl(page, "tab", name);
 }
@@ -70,15 +84,15 @@ export async function searchLibrary(page, query) {
 
 export async function openNote(page, text) {
   await searchLibrary(page, text);
-  await page.getByText(/^\d+ notes?$/).waitFor();
+  await page.getByTestId(`results-for-${text}`).waitFor();
   await page.getByRole("button", { name: text }).first().tap();
   lastTapTime = Date.now();
   await page.getByLabel("Note text").waitFor();
 }
 
-export async function openSettingsRow(page, name) {
-  await tapButton(page, "Settings");
-  await tapButton(page, name);
+export async function openItem(page, name) {
+  await openTab(page, "Planner");
+  await tapListButton(page, name);
 }
 
 /** Scrolls the current virtualized list until it has rendered `locator`. */
@@ -101,7 +115,6 @@ export async function setEnergyLevel(page, level) {
 
 export async function startCanvas(page, templateName) {
   await openTab(page, "Canvas");
-  await tapButton(page, "New");
-  await tapButton(page, templateName);
+  await tapButtons(page, "New", templateName);
   await waitForSheetRemoval(page);
 }

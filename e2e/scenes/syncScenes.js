@@ -1,4 +1,4 @@
-import { openTab, tapButton, tapControl } from "./steps";
+import { openTab, tapButton, tapControl, waitForText } from "./steps";
 
 function createSyncScene(name, sync, expectedText, prepare) {
   return {
@@ -8,7 +8,7 @@ function createSyncScene(name, sync, expectedText, prepare) {
     async prepare(page) {
       await tapButton(page, "Settings");
       await tapControl(page, "switch", /^Sync with/);
-      await page.getByText(expectedText).waitFor();
+      await waitForText(page, expectedText);
       await prepare?.(page);
     },
   };

@@ -1,0 +1,73 @@
+import { prependStep } from "./prependStep";
+import {
+  captureNote,
+  fillField,
+  openItem,
+  tapButton,
+  tapButtons,
+  tapOption,
+  waitForText,
+} from "./steps";
+
+const LIST_NOTE =
+  "Weekend jobs\n- wash the car\n- fix the gate\n- post the parcel";
+
+async function startTaskFromList(page) {
+  await captureNote(page, LIST_NOTE);
+  await tapButton(page, "Make task");
+}
+
+/** Adds a reminder, taps each of `buttonNames`, and scrolls the reminder into view. */
+async function showReminder(page, ...buttonNames) {
+  await tapButton(page, "Remind me");
+  await page.getByRole("button", { name: "Remove reminder" }).waitFor();
+  await tapButtons(page, ...buttonNames);
+  await page
+    .getByRole("button", { name: /^Reminder,/ })
+    .evaluate((row) => row.scrollIntoView());
+}
+
+export const ITEM_SCENES = [
+  ...prependStep(startTaskFromList, [
+    {
+      name: "make-task-steps",
+      prepare: (page) => tapOption(page, "With steps"),
+    },
+    {
+      name: "make-several-tasks",
+      prepare: (page) => tapOption(page, "Several"),
+    },
+  ]),
+  ...prependStep(
+    (page) => openItem(page, /^Water the tomatoes/),
+    [
+      { name: "task" },
+      { name: "task-done", prepare: (page) => tapButton(page, "Mark done") },
+      { name: "task-emptied", prepare: (page) => fillField(page, "Title", "") },
+      { name: "task-repeat", prepare: (page) => tapButton(page, "Repeat") },
+      {
+        name: "reminder-passed",
+        prepare: (page) => showReminder(page, "Change time"),
+      },
+    ],
+  ),
+  ...prependStep(
+    (page) => openItem(page, /^Dentist, 15:00/),
+    [
+      { name: "event" },
+      { name: "event-write-failed", fakeStates: { calendar: "failing" } },
+      { name: "event-delete", prepare: (page) => tapButton(page, "Delete") },
+      { name: "reminder-event", prepare: showReminder },
+      {
+        name: "reminder-denied",
+        fakeStates: { notifications: "denied" },
+        prepare: (page) => showReminder(page, /^Reminder,/),
+      },
+    ],
+  ),
+  {
+    name: "missing-record",
+    fakeStates: { link: "lowtide://item/missing" },
+    prepare: (page) => waitForText(page, "This was deleted."),
+  },
+];

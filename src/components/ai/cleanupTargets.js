@@ -2,7 +2,7 @@ import { getDraft } from "../../database/notes/draftRepository";
 import { getNote, updateNoteBody } from "../../database/notes/noteRepository";
 import { useDraftStore } from "../../stores/draftStore";
 
-// The two places whose text a clean-up can replace. See `useCleanupReview`.
+// The two targets whose text a clean-up can replace. See `useCleanupReview`.
 
 export const DRAFT_TARGET = {
   getNoteId: async (transaction) => (await getDraft(transaction)).noteId,

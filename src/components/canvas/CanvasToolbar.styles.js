@@ -4,6 +4,8 @@ export function getToolbarHeight({ shouldStack }) {
 }
 
 export function createStyles({
+  colors,
+  isDark,
   space,
   radius,
   surface,
@@ -16,6 +18,8 @@ export function createStyles({
     alignItems: "center",
     borderRadius: radius.full,
     boxShadow: "0 2px 12px rgba(0, 0, 0, 0.12)",
+    // The shadow is invisible on a dark background.
+    borderColor: isDark ? colors.borderStrong : colors.border,
   };
   return {
     container: {

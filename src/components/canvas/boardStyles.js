@@ -1,4 +1,4 @@
-// Styles that place a shape on the board. They run on both threads.
+// Styles that position a shape on the board. They run on both threads.
 
 export const LINE_STRIP_HEIGHT = 20;
 export const LABEL_BOX = { width: 400, height: 100 };

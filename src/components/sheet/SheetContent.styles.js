@@ -1,7 +1,7 @@
 export function createStyles({ space, typography, targetSize }) {
   // Centres the title's first line on the Close button, however many follow.
   const titleInset = Math.max(
-    0,
+    space.xs,
     (targetSize - typography.heading.lineHeight) / 2,
   );
   return {

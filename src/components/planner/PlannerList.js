@@ -2,6 +2,7 @@ import { useCallback, useMemo } from "react";
 import { useAgenda } from "../../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../../hooks/planner/usePlannerRows";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useSettingsStore } from "../../stores/settingsStore";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import ScreenList from "../screen/ScreenList";
@@ -9,7 +10,9 @@ import PlannerHeader from "./PlannerHeader";
 import PlannerRow from "./PlannerRow";
 
 export default function PlannerList() {
-  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
+  const sliderLevel = useSettingsStore((settings) => settings.energyLevel);
+  // The list renders in a later task, so that the slider moves first.
+  const energyLevel = useDebouncedValue(sliderLevel, 0) ?? sliderLevel;
   const { events, status, retry } = useCalendarEvents();
   const { agenda, query } = useAgenda(events, energyLevel);
   const {

@@ -6,11 +6,14 @@ import EmptyState from "../components/feedback/EmptyState";
 import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
-import { useCanvasSummaries } from "../hooks/canvas/useCanvasSummaries";
+import { listCanvasSummaries } from "../database/canvas/canvasRepository";
+import { usePagedQuery } from "../hooks/data/usePagedQuery";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { useTheme } from "../theme/useTheme";
 import { createStyles } from "./CanvasListScreen.styles";
+
+const TABLES = ["canvases", "canvasNodes", "canvasLinks"];
 
 function buildGridRows(summaries, columnCount) {
   return Array.from(
@@ -28,7 +31,7 @@ function buildGridRows(summaries, columnCount) {
 export default function CanvasListScreen() {
   const styles = useStyles(createStyles);
   const { shouldStack } = useTheme();
-  const query = useCanvasSummaries();
+  const query = usePagedQuery(listCanvasSummaries, TABLES);
 
   return (
     <Screen title="Canvas" isTab>

@@ -36,7 +36,7 @@ async function findDarkContrastViolations(page) {
 
 // The `test` fixture also fails on a console error or a network request.
 for (const variantName of ["light", "small-contrast"]) {
-  for (const scene of SCENES) {
+  for (const scene of SCENES.filter(({ isMidSwipe }) => !isMidSwipe)) {
     test(`${variantName}/${scene.name} is accessible and unclipped`, async ({
       page,
     }) => {

@@ -1,3 +1,4 @@
+import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
   openTab,
@@ -8,6 +9,13 @@ import {
 } from "./steps";
 
 const openNodeMenu = (page) => tapButton(page, /^Idea A, Stay/);
+
+async function startLink(page) {
+  await startCanvas(page, /^Compare/);
+  const from = await getCenter(page.getByTestId("board-node").first());
+  const to = await getCenter(page.getByTestId("board-node").last());
+  await dragTouch(page, from, to, { holdMs: 600, shouldRelease: false });
+}
 
 const OUTLINE_SCENES = prependStep(
   (page) => tapButton(page, "Show as a list"),
@@ -68,6 +76,7 @@ export const CANVAS_SCENES = [
   { name: "canvas-blank", prepare: (page) => startCanvas(page, /^Blank/) },
   { name: "canvas-explore", prepare: (page) => startCanvas(page, /^Explore/) },
   { name: "canvas-compare", prepare: (page) => startCanvas(page, /^Compare/) },
+  { name: "canvas-linking", prepare: startLink },
   {
     name: "canvas-plan",
     prepare: (page) => startCanvas(page, /^Plan a project/),

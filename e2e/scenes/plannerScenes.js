@@ -1,3 +1,4 @@
+import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
   captureNote,
@@ -41,6 +42,21 @@ export const PLANNER_SCENES = [
       async prepare(page) {
         await setEnergyLevel(page, 1);
         await tapButton(page, /^Show hidden/);
+      },
+    },
+    {
+      name: "planner-swiping",
+      isMidSwipe: true,
+      async prepare(page) {
+        const task = page.getByLabel(/^Water the tomatoes, /);
+        await task.scrollIntoViewIfNeeded();
+        const from = await getCenter(task);
+        await dragTouch(
+          page,
+          from,
+          { ...from, x: from.x - 140 },
+          { shouldRelease: false },
+        );
       },
     },
     {

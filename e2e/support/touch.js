@@ -9,7 +9,11 @@ function interpolatePoint({ from, to }, progress) {
 }
 
 // Playwright's touchscreen only taps, so movement uses the DevTools protocol.
-async function dispatchTouchPaths(page, paths, holdMs = 0) {
+async function dispatchTouchPaths(
+  page,
+  paths,
+  { holdMs = 0, shouldRelease = true } = {},
+) {
   const session = await page.context().newCDPSession(page);
 
   function dispatchTouch(type, progress) {
@@ -28,6 +32,7 @@ async function dispatchTouchPaths(page, paths, holdMs = 0) {
     await dispatchTouch("touchMove", step / MOVE_STEP_COUNT);
     await page.waitForTimeout(FRAME_DURATION_MS);
   }
+  if (!shouldRelease) return;
   await session.send("Input.dispatchTouchEvent", {
     type: "touchEnd",
     touchPoints: [],
@@ -35,9 +40,9 @@ async function dispatchTouchPaths(page, paths, holdMs = 0) {
   await session.detach();
 }
 
-/** Drags one finger between two `{ x, y }` points, after holding `holdMs`. */
-export function dragTouch(page, from, to, { holdMs } = {}) {
-  return dispatchTouchPaths(page, [{ from, to }], holdMs);
+/** Drags one finger between two `{ x, y }` points. `options` is `{ holdMs, shouldRelease }`. */
+export function dragTouch(page, from, to, options) {
+  return dispatchTouchPaths(page, [{ from, to }], options);
 }
 
 /** Changes the distance between two fingers on either side of `center`. */

@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { Keyboard } from "react-native";
 import { useServices } from "../../hooks/data/useServices";
 import { useClockStore } from "../../stores/clockStore";
 import { useTheme } from "../../theme/useTheme";
@@ -7,6 +9,8 @@ export default function ThemedDateTimePicker(props) {
   const { DateTimePicker } = useServices();
   const { colors, isDark } = useTheme();
   const is24Hour = useClockStore((clock) => clock.is24Hour);
+  // iOS shows the picker inline, where the keyboard would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <DateTimePicker
       accentColor={colors.accent}

@@ -6,7 +6,7 @@ export default function TideIllustration() {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={104} height={76} viewBox="0 0 104 76">
-      <Path d="M20 34a32 32 0 0 1 64 0z" fill={colors.accent} opacity={0.4} />
+      <Path d="M20 34a32 32 0 0 1 64 0z" fill={colors.illustration} />
       <G
         fill="none"
         stroke={colors.primary}

@@ -31,6 +31,7 @@ function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
         <View testID={`results-for-${filter.query}`}>
           <LibraryToolbar
             isSearching={filter.query !== ""}
+            hasResults={rows.length > 0}
             tag={filter.tag}
             sortOrder={filter.sortOrder}
             onChangeFilter={onChangeFilter}

@@ -17,7 +17,13 @@ const SORT_OPTIONS = {
 };
 
 /** During a search most tools are hidden, to leave room for the results. */
-function LibraryToolbar({ isSearching, tag, sortOrder, onChangeFilter }) {
+function LibraryToolbar({
+  isSearching,
+  hasResults,
+  tag,
+  sortOrder,
+  onChangeFilter,
+}) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { isEnabled: isAiEnabled } = useAi();
@@ -31,7 +37,7 @@ function LibraryToolbar({ isSearching, tag, sortOrder, onChangeFilter }) {
   return (
     <View style={styles.container}>
       <SyncPausedLine />
-      {!isSearching && (
+      {hasResults && !isSearching && (
         <View style={styles.tools}>
           {isAiEnabled && (
             <View style={styles.askField}>
@@ -66,14 +72,16 @@ function LibraryToolbar({ isSearching, tag, sortOrder, onChangeFilter }) {
             onPress={() => navigation.navigate("DeletedNotes")}
           />
         )}
-        <Button
-          label={label}
-          icon={icon}
-          variant="subtleLink"
-          accessibilityHint="Reverses the order"
-          onPress={() => onChangeFilter({ sortOrder: opposite })}
-          style={styles.sortButton}
-        />
+        {hasResults && (
+          <Button
+            label={label}
+            icon={icon}
+            variant="subtleLink"
+            accessibilityHint="Reverses the order"
+            onPress={() => onChangeFilter({ sortOrder: opposite })}
+            style={styles.sortButton}
+          />
+        )}
       </View>
     </View>
   );

@@ -13,7 +13,7 @@ export function createStyles({ space, surface }) {
       alignItems: "center",
       columnGap: space.sm,
     },
-    badgeIcon: { marginRight: -space.xs },
+    badge: { flexDirection: "row", alignItems: "center", gap: space.xs },
     tag: { flexShrink: 1 },
   };
 }

@@ -22,14 +22,17 @@ function NoteCardDetails({ itemKind, timeText, isConflictCopy, tags }) {
 
   return (
     <View style={styles.details}>
+      <AppText variant="caption" color="textSubtle">
+        {timeText}
+      </AppText>
       {badge && (
-        <View testID="badge" style={styles.badgeIcon}>
+        <View testID="badge" style={styles.badge}>
           <Icon name={badge.icon} size={14} color="textSubtle" />
+          <AppText variant="caption" color="textSubtle">
+            {badge.label}
+          </AppText>
         </View>
       )}
-      <AppText variant="caption" color="textSubtle">
-        {badge ? `${badge.label} · ${timeText}` : timeText}
-      </AppText>
       {isConflictCopy && (
         <AppText variant="captionStrong" color="warning">
           Second version

@@ -31,11 +31,14 @@ export default function CalendarBanner({
     },
     failed: {
       message: "Couldn’t read your calendar, so only your own items are shown.",
-      action: { label: "Retry", onPress: onReload },
+      action: { label: "Try again", onPress: onReload },
     },
     ready: failedWriteCount > 0 && {
       message: `${formatCount(failedWriteCount, "event is", "events are")} safe here, but couldn’t be written to your calendar.`,
-      action: { label: "Retry", onPress: () => runWrite(retryCalendarWrites) },
+      action: {
+        label: "Try again",
+        onPress: () => runWrite(retryCalendarWrites),
+      },
     },
   };
   const notice = noticeByStatus[status];

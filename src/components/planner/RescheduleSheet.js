@@ -34,7 +34,7 @@ export default function RescheduleSheet({ tasks }) {
         <ListRow
           icon="sun"
           title="Move them to today"
-          subtitle="Your energy still decides how many show"
+          subtitle="Your energy sets how many show"
           onPress={withSheetClosed(() =>
             rescheduleTasks(today, "Moved to today"),
           )}

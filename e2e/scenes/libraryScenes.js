@@ -1,5 +1,12 @@
 import { prependStep } from "./prependStep";
-import { fillField, openTab, tapButton, tapOption, waitForText } from "./steps";
+import {
+  captureNote,
+  fillField,
+  openTab,
+  tapButton,
+  tapOption,
+  waitForText,
+} from "./steps";
 
 const enterQuery = (page, query) => fillField(page, "Search everything", query);
 
@@ -41,8 +48,13 @@ export const LIBRARY_SCENES = prependStep(
     },
     {
       name: "organize-empty",
-      fakeStates: { seed: "none" },
-      prepare: (page) => openOrganize(page, "Nothing to suggest."),
+      fakeStates: { seed: "none", ai: "unavailable" },
+      async prepare(page) {
+        await openTab(page, "Capture");
+        await captureNote(page, "Hello");
+        await openTab(page, "Library");
+        await openOrganize(page, "Nothing to suggest.");
+      },
     },
     {
       name: "organize-ai-failed",

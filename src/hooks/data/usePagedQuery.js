@@ -2,7 +2,8 @@ import { useCallback, useRef, useState } from "react";
 import { useQuery } from "./useQuery";
 import { useServices } from "./useServices";
 
-export const PAGE_SIZE = 20;
+// More than a phone shows at once. Every further result delays a keystroke in search.
+export const PAGE_SIZE = 12;
 
 /**
  * `useQuery` for `queryPage(transaction, { cursor, limit })`, which resolves to

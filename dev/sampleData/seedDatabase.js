@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { initializeDatabase } from "../../src/database/initializeDatabase";
+import { createItem } from "../../src/database/items/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { updateSettings } from "../../src/database/settingsRepository";
 import { connectFakeCalendar } from "../fakeCalendar";
@@ -18,10 +19,17 @@ const LOADS = {
   extremes: insertExtremeData,
   async conflict(transaction) {
     const note = await createNote(transaction, { body: "Pack socks" });
-    await createNote(transaction, {
-      body: "Pack passport",
-      conflictOfId: note.id,
+    const task = await createItem(transaction, {
+      kind: "task",
+      title: "Book the train",
     });
+    const sourceIdsByBody = {
+      "Pack passport": note.id,
+      "Book the night train": task.id,
+      "Ask about the ferry": transaction.createId(),
+    };
+    for (const [body, conflictOfId] of Object.entries(sourceIdsByBody))
+      await createNote(transaction, { body, conflictOfId });
   },
 };
 

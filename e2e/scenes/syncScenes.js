@@ -1,5 +1,13 @@
 import { openTab, tapButton, tapControl, waitForText } from "./steps";
 
+function createConflictScene(name, cardName) {
+  return {
+    name,
+    fakeStates: { load: "conflict" },
+    prepare: (page) => tapButton(page, cardName),
+  };
+}
+
 function createSyncScene(name, sync, expectedText, prepare) {
   return {
     name,
@@ -24,9 +32,7 @@ export const SYNC_SCENES = [
     await tapButton(page, "Back");
     await openTab(page, "Library");
   }),
-  {
-    name: "sync-conflict-copy",
-    fakeStates: { load: "conflict" },
-    prepare: (page) => tapButton(page, /Second version/),
-  },
+  createConflictScene("sync-conflict-copy", /^Pack passport/),
+  createConflictScene("sync-conflict-task", /^Book the night train/),
+  createConflictScene("sync-conflict-deleted", /^Ask about the ferry/),
 ];

@@ -89,3 +89,21 @@ test("a query without matches says so", async () => {
 
   expect(screen.getByText("Nothing found.")).toBeOnTheScreen();
 });
+
+test("an empty Library does not offer Organize", async () => {
+  await renderApp();
+
+  await openTab("Library");
+
+  expect(screen.getByText("No notes yet.")).toBeOnTheScreen();
+  expect(screen.queryByText("Organize")).toBeNull();
+});
+
+test("a search without results does not offer sorting", async () => {
+  await renderApp({ seed: seedNotes });
+
+  await searchLibrary("xylophone");
+
+  expect(screen.getByText("Nothing found.")).toBeOnTheScreen();
+  expect(screen.queryByText("Newest first")).toBeNull();
+});

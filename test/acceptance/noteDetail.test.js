@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { setFakeState } from "../../dev/fakeStates";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
@@ -50,6 +51,16 @@ test("acceptance 6: an end before the start disables Save and shows an error", a
   expect(
     screen.getByText("The end needs to be after the start."),
   ).toBeOnTheScreen();
+});
+
+test("opening a date picker dismisses the keyboard", async () => {
+  await renderNote();
+  await pressButton("Make event");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  await pressButton(/^Starts time/);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test("an event's end moves with its start", async () => {

@@ -1,12 +1,14 @@
 import { toDateKey } from "../../domain/dates";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
+import { useTheme } from "../../theme/useTheme";
 import { toMidSentence } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import { createStyles } from "./NoteTimes.styles";
 
 export default function NoteTimes({ note: { createdAt, updatedAt } }) {
   const styles = useStyles(createStyles);
+  const separator = useTheme().shouldStack ? "\n" : " · ";
   const today = useToday();
   const { formatDayAndTime, formatTime } = useDateFormat();
   const formatInstant = (instant) =>
@@ -17,7 +19,7 @@ export default function NoteTimes({ note: { createdAt, updatedAt } }) {
     : formatInstant(updatedAt);
   return (
     <AppText variant="caption" color="textSubtle" style={styles.text}>
-      {`Created ${formatInstant(createdAt)} · Updated ${updatedText}`}
+      {`Created ${formatInstant(createdAt)}${separator}Updated ${updatedText}`}
     </AppText>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { MAX_ENERGY_LEVEL, MIN_ENERGY_LEVEL } from "../../domain/energyRule";
@@ -17,9 +17,8 @@ const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const getStepOffset = (step) => `${(step / STEP_COUNT) * 100}%`;
 
 /** Sets `energyLevel` by tap, by drag or by a screen reader's adjust gesture. */
-function EnergySlider() {
+export default function EnergySlider({ level }) {
   const styles = useStyles(createStyles);
-  const level = useSettingsStore((settings) => settings.energyLevel);
   const updateSettings = useUpdateSettings();
   const playHaptic = useHaptics();
   const [width, setWidth] = useState(0);
@@ -102,5 +101,3 @@ function EnergySlider() {
     </View>
   );
 }
-
-export default memo(EnergySlider);

@@ -2,51 +2,47 @@ import { useCallback, useMemo } from "react";
 import { useAgenda } from "../../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../../hooks/planner/usePlannerRows";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useSettingsStore } from "../../stores/settingsStore";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import ScreenList from "../screen/ScreenList";
-import PlannerHeader from "./PlannerHeader";
 import PlannerRow from "./PlannerRow";
 
 export default function PlannerList() {
-  const sliderLevel = useSettingsStore((settings) => settings.energyLevel);
-  // The list renders in a later task, so that the slider moves first.
-  const energyLevel = useDebouncedValue(sliderLevel, 0) ?? sliderLevel;
+  const energyLevel = useSettingsStore((settings) => settings.energyLevel);
   const { events, status, retry } = useCalendarEvents();
   const { agenda, query } = useAgenda(events, energyLevel);
   const {
-    rows,
+    rows: agendaRows,
     toggleSection,
     loadMore,
     query: finishedQuery,
   } = usePlannerRows(agenda);
   const failedWriteCount = agenda?.failedItemIds.length;
-  const renderRow = useCallback(
-    (row) => <PlannerRow row={row} onToggleSection={toggleSection} />,
-    [toggleSection],
+  // These are rows, because FlashList adds the height of a ListHeaderComponent
+  // to the area that it renders below the screen.
+  const rows = useMemo(
+    () => [
+      { type: "energy", key: "energy", energyLevel },
+      { type: "calendar", key: "calendar", status, failedWriteCount },
+      ...agendaRows,
+    ],
+    [energyLevel, status, failedWriteCount, agendaRows],
   );
-  const header = useMemo(
-    () => (
-      <PlannerHeader
-        energyLevel={energyLevel}
-        status={status}
-        failedWriteCount={failedWriteCount}
-        onReload={retry}
+  const renderRow = useCallback(
+    (row) => (
+      <PlannerRow
+        row={row}
+        onToggleSection={toggleSection}
+        onReloadCalendar={retry}
       />
     ),
-    [energyLevel, status, failedWriteCount, retry],
+    [toggleSection, retry],
   );
 
   return (
     <>
       <QueryErrorBanner queries={[query, finishedQuery]} />
-      <ScreenList
-        rows={rows}
-        renderRow={renderRow}
-        onEndReached={loadMore}
-        ListHeaderComponent={header}
-      />
+      <ScreenList rows={rows} renderRow={renderRow} onEndReached={loadMore} />
     </>
   );
 }

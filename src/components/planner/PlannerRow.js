@@ -10,14 +10,16 @@ import SectionLabel from "../common/SectionLabel";
 import Banner from "../feedback/Banner";
 import EmptyState from "../feedback/EmptyState";
 import ItemRow from "../item/ItemRow";
+import CalendarBanner from "./CalendarBanner";
+import EnergySlider from "./EnergySlider";
 import OccurrenceRow from "./OccurrenceRow";
 import { createStyles } from "./PlannerRow.styles";
 import RescheduleSheet from "./RescheduleSheet";
 import SectionToggle from "./SectionToggle";
 import SnoozeSwipeRow from "./SnoozeSwipeRow";
 
-/** Renders one row of `buildPlannerRows`. */
-export default function PlannerRow({ row, onToggleSection }) {
+/** Renders one row of `PlannerList`. */
+export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const wrapInGroup = (content) => (
@@ -27,6 +29,16 @@ export default function PlannerRow({ row, onToggleSection }) {
   );
 
   switch (row.type) {
+    case "energy":
+      return <EnergySlider level={row.energyLevel} />;
+    case "calendar":
+      return (
+        <CalendarBanner
+          status={row.status}
+          failedWriteCount={row.failedWriteCount}
+          onReload={onReloadCalendar}
+        />
+      );
     case "label":
       return <SectionLabel title={row.title} />;
     case "todayLabel":

@@ -1,5 +1,5 @@
 import { memo, useEffect, useState } from "react";
-import { View } from "react-native";
+
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
@@ -34,7 +34,7 @@ function SnoozeHint({ offset }) {
   );
 }
 
-/** A task in Today. Swiping it to either side snoozes it until tomorrow. */
+/** A task in Today, inside a `GroupRow`. Swiping it to either side snoozes it until tomorrow. */
 function SnoozeSwipeRow({ task }) {
   const [hasSwiped, setHasSwiped] = useState(false);
   const { motionDurationMs } = useTheme();
@@ -46,7 +46,6 @@ function SnoozeSwipeRow({ task }) {
   useEffect(() => offset.set(0), [offset, task.id]);
 
   const swipe = Gesture.Pan()
-
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setHasSwiped, true))
@@ -62,14 +61,14 @@ function SnoozeSwipeRow({ task }) {
   }));
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false}>
-        {hasSwiped && <SnoozeHint offset={offset} />}
+    <>
+      {hasSwiped && <SnoozeHint offset={offset} />}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={rowStyle}>
           <ItemRow item={task} onSnooze={snoozeTask} />
         </Animated.View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </>
   );
 }
 

@@ -1,12 +1,15 @@
 import { toDateKey } from "../dates";
 import { isBlank } from "../text";
 import { ValidationError } from "../ValidationError";
+import {
+  countBytes,
+  createFileBuffer,
+  MAX_FILE_BYTE_COUNT,
+  MAX_MEGABYTE_COUNT,
+} from "./fileSize";
 
 const FORMAT = "lowtide-backup";
 const VERSION = 1;
-const BYTES_PER_MEGABYTE = 1e6;
-const MAX_MEGABYTE_COUNT = 100;
-export const MAX_BACKUP_BYTE_COUNT = MAX_MEGABYTE_COUNT * BYTES_PER_MEGABYTE;
 
 const FORMAT_PROPERTY = new RegExp(`"format"\\s*:\\s*"${FORMAT}"`);
 
@@ -23,36 +26,34 @@ const MESSAGES = {
   tooLargeToExport: `This backup would be larger than ${MAX_MEGABYTE_COUNT} MB, which is more than Lowtide can import. You can still export your notes as text.`,
 };
 
-const countBytes = (text) => new TextEncoder().encode(text).length;
-
 /**
- * Builds a backup from pages of records, one record to a line. `addRecords`
- * throws a ValidationError once the file would exceed `maxByteCount`.
+ * Builds a backup from pages of records, one record to a line. Both methods
+ * throw a ValidationError once the file would exceed `maxByteCount`.
  */
 export function createBackupWriter(
   exportedAt,
-  maxByteCount = MAX_BACKUP_BYTE_COUNT,
+  maxByteCount = MAX_FILE_BYTE_COUNT,
 ) {
-  const header = `{"format":"${FORMAT}","version":${VERSION},"exportedAt":${exportedAt},"records":[`;
-  const footer = "\n]}\n";
-  const chunks = [];
-  let byteCount = countBytes(header + footer);
+  const buffer = createFileBuffer(maxByteCount, MESSAGES.tooLargeToExport);
+  buffer.append(
+    `{"format":"${FORMAT}","version":${VERSION},"exportedAt":${exportedAt},"records":[`,
+  );
+  let separator = "";
 
   return {
     addRecords(records) {
       const lines = records.map((record) => `\n${JSON.stringify(record)}`);
-      const chunk = (chunks.length > 0 ? "," : "") + lines.join(",");
-      byteCount += countBytes(chunk);
-      if (byteCount > maxByteCount) {
-        throw new ValidationError(MESSAGES.tooLargeToExport);
-      }
-      chunks.push(chunk);
+      buffer.append(separator + lines.join(","));
+      separator = ",";
     },
-    createFile: () => ({
-      name: `${FORMAT}-${toDateKey(exportedAt)}.json`,
-      mimeType: "application/json",
-      text: [header, ...chunks, footer].join(""),
-    }),
+    createFile() {
+      buffer.append("\n]}\n");
+      return {
+        name: `${FORMAT}-${toDateKey(exportedAt)}.json`,
+        mimeType: "application/json",
+        text: buffer.getText(),
+      };
+    },
   };
 }
 
@@ -89,7 +90,7 @@ export function parseBackup(text) {
 }
 
 function assertImportableSize(byteCount) {
-  if (byteCount > MAX_BACKUP_BYTE_COUNT) {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
     throw new ValidationError(MESSAGES.tooLargeToImport);
   }
 }

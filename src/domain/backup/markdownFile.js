@@ -1,5 +1,12 @@
 import { format } from "date-fns/format";
 import { toDateKey } from "../dates";
+import {
+  createFileBuffer,
+  MAX_FILE_BYTE_COUNT,
+  MAX_MEGABYTE_COUNT,
+} from "./fileSize";
+
+const TOO_LARGE_MESSAGE = `Your notes would make a file larger than ${MAX_MEGABYTE_COUNT} MB, which is more than Lowtide can share. They are still safe on this phone.`;
 
 // An underscore inside a word and an ampersand outside an entity are not markup.
 const INLINE_MARKUP = /[\\`*[<~]|&(?=#?\w+;)|(?<![A-Za-z\d])_|_(?![A-Za-z\d])/g;
@@ -33,19 +40,26 @@ function formatNote({ createdAt, body, tags }) {
   return `\n${blocks.join("\n\n")}\n`;
 }
 
-/** Builds one Markdown file from pages of notes. */
-export function createMarkdownWriter(exportedAt) {
-  const chunks = [
+/**
+ * Builds one Markdown file from pages of notes. `addNotes` throws a
+ * ValidationError once the file would exceed `maxByteCount`.
+ */
+export function createMarkdownWriter(
+  exportedAt,
+  maxByteCount = MAX_FILE_BYTE_COUNT,
+) {
+  const buffer = createFileBuffer(maxByteCount, TOO_LARGE_MESSAGE);
+  buffer.append(
     `# Lowtide notes\n\nExported on ${format(exportedAt, "d MMMM yyyy")}.\n`,
-  ];
+  );
   return {
     addNotes(notes) {
-      chunks.push(notes.map(formatNote).join(""));
+      buffer.append(notes.map(formatNote).join(""));
     },
     createFile: () => ({
       name: `lowtide-notes-${toDateKey(exportedAt)}.md`,
       mimeType: "text/markdown",
-      text: chunks.join(""),
+      text: buffer.getText(),
     }),
   };
 }

@@ -1,10 +1,6 @@
 import { Buffer } from "node:buffer";
-import {
-  createBackupWriter,
-  MAX_BACKUP_BYTE_COUNT,
-  parseBackup,
-  readBackup,
-} from "../backupFile";
+import { createBackupWriter, parseBackup, readBackup } from "../backupFile";
+import { MAX_FILE_BYTE_COUNT } from "../fileSize";
 
 const EXPORTED_AT = new Date(2027, 0, 11, 9, 41).getTime();
 const RECORDS = [{ body: "café\r\n👩‍👧" }, { body: '"]}' }, { body: "日本語" }];
@@ -58,9 +54,9 @@ test("every truncation after the format name is reported as truncated", () => {
 });
 
 test("an oversized file is refused without being read", async () => {
-  const file = { byteCount: MAX_BACKUP_BYTE_COUNT + 1, readText: jest.fn() };
+  const file = { byteCount: MAX_FILE_BYTE_COUNT + 1, readText: jest.fn() };
 
-  await expect(readBackup(file)).rejects.toThrow("larger than 100 MB");
+  await expect(readBackup(file)).rejects.toThrow("larger than 70 MB");
   expect(file.readText).not.toHaveBeenCalled();
 });
 

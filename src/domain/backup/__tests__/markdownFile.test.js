@@ -38,3 +38,10 @@ test("each note has its date, body and tags", () => {
     text: "# Lowtide notes\n\nExported on 11 January 2027.\n\n## Saturday 9 January 2027, 14:05\n\nPlant beans\n\nTags: garden, x\n",
   });
 });
+
+test("notes that would exceed the size limit are refused", () => {
+  const writer = createMarkdownWriter(0, 200);
+  const note = { createdAt: 0, body: "x".repeat(200), tags: [] };
+
+  expect(() => writer.addNotes([note])).toThrow("more than Lowtide can share");
+});

@@ -1,11 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { initializeDatabase } from "../../src/database/initializeDatabase";
-import { createItem } from "../../src/database/items/itemRepository";
-import { createNote } from "../../src/database/notes/noteRepository";
 import { updateSettings } from "../../src/database/settingsRepository";
 import { connectFakeCalendar } from "../fakeCalendar";
 import { getFakeState } from "../fakeStates";
 import { insertGridCanvas } from "./insertCanvases";
+import { insertConflictCopies } from "./insertConflictCopies";
 import { insertDemoData } from "./insertDemoData";
 import { insertExtremeData } from "./insertExtremeData";
 import { insertGeneratedNotes } from "./insertGeneratedNotes";
@@ -17,20 +16,7 @@ const LOADS = {
   smallCanvas: (transaction) => insertGridCanvas(transaction, 20),
   largeCanvas: (transaction) => insertGridCanvas(transaction, 500),
   extremes: insertExtremeData,
-  async conflict(transaction) {
-    const note = await createNote(transaction, { body: "Pack socks" });
-    const task = await createItem(transaction, {
-      kind: "task",
-      title: "Book the train",
-    });
-    const sourceIdsByBody = {
-      "Pack passport": note.id,
-      "Book the night train": task.id,
-      "Ask about the ferry": transaction.createId(),
-    };
-    for (const [body, conflictOfId] of Object.entries(sourceIdsByBody))
-      await createNote(transaction, { body, conflictOfId });
-  },
+  conflict: insertConflictCopies,
 };
 
 const DISPLAY_SETTINGS = {

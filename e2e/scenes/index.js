@@ -14,7 +14,7 @@ import { SYNC_SCENES } from "./syncScenes";
 /**
  * Every screen and state, as `{ name, fakeStates, prepare(page) }`. The seed is
  * "demo" unless `fakeStates` sets another. An `isAnimated` scene never holds still.
- * An `isMidSwipe` scene has a row partly off screen by design, so it is not audited.
+ * An `isMidSwipe` scene has a row that is pressed and partly off screen, so it is not audited.
  */
 export const SCENES = [
   ...CAPTURE_SCENES,

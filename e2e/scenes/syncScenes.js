@@ -1,10 +1,21 @@
-import { openTab, tapButton, tapControl, waitForText } from "./steps";
+import {
+  fillField,
+  openTab,
+  tapButton,
+  tapControl,
+  waitForText,
+} from "./steps";
 
-function createConflictScene(name, cardName) {
+function createConflictScene(name, body) {
   return {
     name,
     fakeStates: { load: "conflict" },
-    prepare: (page) => tapButton(page, cardName),
+    async prepare(page) {
+      await openTab(page, "Library");
+      await fillField(page, "Search everything", body);
+      await tapButton(page, new RegExp(`^${body}`));
+      await waitForText(page, /were kept/);
+    },
   };
 }
 
@@ -32,7 +43,10 @@ export const SYNC_SCENES = [
     await tapButton(page, "Back");
     await openTab(page, "Library");
   }),
-  createConflictScene("sync-conflict-copy", /^Pack passport/),
-  createConflictScene("sync-conflict-task", /^Book the night train/),
-  createConflictScene("sync-conflict-deleted", /^Ask about the ferry/),
+  createConflictScene("sync-conflict-copy", "Pack passport"),
+  createConflictScene("sync-conflict-task", "Book the night train"),
+  createConflictScene("sync-conflict-event", "Collect the rail passes"),
+  createConflictScene("sync-conflict-canvas", "Autumn trip"),
+  createConflictScene("sync-conflict-idea", "Go by the mountains"),
+  createConflictScene("sync-conflict-deleted", "Ask about the ferry"),
 ];

@@ -18,12 +18,11 @@ export default function PlannerList() {
     query: finishedQuery,
   } = usePlannerRows(agenda);
   const failedWriteCount = agenda?.failedItemIds.length;
-  // These are rows, because FlashList adds the height of a ListHeaderComponent
+  // The header is a row, because FlashList adds the height of a ListHeaderComponent
   // to the area that it renders below the screen.
   const rows = useMemo(
     () => [
-      { type: "energy", key: "energy", energyLevel },
-      { type: "calendar", key: "calendar", status, failedWriteCount },
+      { type: "header", key: "header", energyLevel, status, failedWriteCount },
       ...agendaRows,
     ],
     [energyLevel, status, failedWriteCount, agendaRows],

@@ -29,15 +29,16 @@ export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
   );
 
   switch (row.type) {
-    case "energy":
-      return <EnergySlider level={row.energyLevel} />;
-    case "calendar":
+    case "header":
       return (
-        <CalendarBanner
-          status={row.status}
-          failedWriteCount={row.failedWriteCount}
-          onReload={onReloadCalendar}
-        />
+        <>
+          <EnergySlider level={row.energyLevel} />
+          <CalendarBanner
+            status={row.status}
+            failedWriteCount={row.failedWriteCount}
+            onReload={onReloadCalendar}
+          />
+        </>
       );
     case "label":
       return <SectionLabel title={row.title} />;

@@ -20,7 +20,7 @@ export default class ErrorBoundary extends Component {
     return (
       <FailureView
         title="Something went wrong"
-        message="Your saved notes are safe on this phone. Try again to pick up where you were."
+        message="Your saved notes are safe on this phone."
         onRetry={this.retryRender}
       />
     );

@@ -1,5 +1,9 @@
 import { extractExcerpt, getSourceLine } from "./datePhrases/excerpt";
-import { isScheduledPhrase } from "./datePhrases/filter";
+import {
+  hasUnreadDay,
+  isDeadline,
+  isScheduledPhrase,
+} from "./datePhrases/filter";
 import { normalizeText } from "./datePhrases/normalize";
 import { parsePhrases } from "./datePhrases/parse";
 import {
@@ -12,8 +16,9 @@ import { toDateKey } from "./dates";
 
 // Room for "on " or punctuation around a date that has a line to itself.
 const MAX_DATE_LINE_REMAINDER = 3;
+const REMINDER_REQUEST = /\bremind me\b/i;
 
-/** Returns the first upcoming `{ date, time, end, phrase }` in `normalizedText`, or null. */
+/** Returns the first upcoming `{ date, time, end, phrase, timePhrase }` in `normalizedText`, or null. */
 function findFirstDate(normalizedText, reference) {
   const phrases = parsePhrases(normalizedText, reference).filter(
     isScheduledPhrase,
@@ -25,13 +30,20 @@ function findFirstDate(normalizedText, reference) {
       ({ sentenceIndex }) => sentenceIndex === phrase.sentenceIndex,
     );
     const dayPhrases = sentencePhrases.filter(({ hasDay }) => hasDay);
-    if (!phrase.hasDay && dayPhrases.length > 0) continue;
+    if (!phrase.hasDay && (dayPhrases.length > 0 || hasUnreadDay(phrase)))
+      continue;
     const timePhrase =
       phrase.hasTime || dayPhrases.length > 1
         ? phrase
         : sentencePhrases.find(({ hasTime }) => hasTime);
     const start = resolvePhrase(phrase, timePhrase, reference);
-    if (start) return { ...start, end: resolveEnd(timePhrase, start), phrase };
+    if (start)
+      return {
+        ...start,
+        end: resolveEnd(timePhrase, start),
+        phrase,
+        timePhrase,
+      };
   }
   return null;
 }
@@ -50,9 +62,9 @@ export function detectDate(text, now, locale = "en-US") {
 
 /**
  * `detectDate`, with the `line` of `text` that holds the date ("" if it
- * holds nothing else) and a `recurrence` or null. For a repeat, `date` is the
- * first occurrence and `time` is null. Returns null for a repeat that no
- * recurrence can represent.
+ * holds nothing else), a `recurrence` or null, `isReminderRequested` and the
+ * `kind` of item that fits. For a repeat, `date` is the first occurrence.
+ * Returns null for a repeat that no recurrence can represent.
  */
 export function detectSchedule(text, now, locale = "en-US") {
   const normalizedText = normalizeText(extractExcerpt(text), locale);
@@ -68,9 +80,22 @@ export function detectSchedule(text, now, locale = "en-US") {
     sourceLine.trim().length <=
       match.phrase.text.length + MAX_DATE_LINE_REMAINDER;
   const line = isDateOnly ? "" : sourceLine;
+  const time = match?.time ?? null;
+  const isReminderRequested = REMINDER_REQUEST.test(
+    isDateOnly ? text : sourceLine,
+  );
+  const details = { time, line, isReminderRequested };
   if (!repeat) {
-    const { date, time, end } = match;
-    return { date, time, end, recurrence: null, line };
+    const isEvent =
+      time !== null && !isReminderRequested && !isDeadline(match.timePhrase);
+    const { date, end } = match;
+    return {
+      ...details,
+      kind: isEvent ? "event" : "task",
+      date,
+      end,
+      recurrence: null,
+    };
   }
   // chrono-node reads "weekday" as the next one after today.
   const hasStartDate = match !== null && !/weekday/i.test(match.phrase.text);
@@ -78,5 +103,20 @@ export function detectSchedule(text, now, locale = "en-US") {
     repeat,
     hasStartDate ? match.date : toDateKey(now),
   );
-  return series && { ...series, time: null, end: null, line };
+  return (
+    series && { ...details, ...series, kind: "task", end: match?.end ?? null }
+  );
+}
+
+/**
+ * The `{ date, time, end, recurrence }` in a stored `text`, or null if it has
+ * none or that day has passed. "Tomorrow" counts from `writtenAt`.
+ */
+export function detectStoredSchedule(text, { writtenAt, now, locale }) {
+  const schedule = detectSchedule(text, now, locale);
+  if (schedule?.recurrence) return schedule;
+  const detection = detectDate(text, writtenAt, locale);
+  return detection && detection.date >= toDateKey(now)
+    ? { ...detection, recurrence: null }
+    : null;
 }

@@ -19,6 +19,16 @@ export function listLineTitles(noteBody) {
     .filter(Boolean);
 }
 
+/** Whether the first line of a note introduces the others: it ends in ":", or only it has no list marker. */
+export function hasHeadingLine(noteBody) {
+  const [firstLine, secondLine = ""] = noteBody.trim().split(/\s*[\r\n]\s*/);
+  const isListEntry = (line) => LIST_MARKER.exec(line)[0] !== "";
+  return (
+    firstLine.endsWith(":") ||
+    (!isListEntry(firstLine) && isListEntry(secondLine))
+  );
+}
+
 /** The texts of an item that search covers. */
 export function listItemTexts({ title, subtasks }) {
   return [title, ...subtasks.map((subtask) => subtask.title)];

@@ -15,8 +15,8 @@ export const MAX_REMINDER_COUNT = 64;
 /** Occurrences scheduled ahead for a recurring task, so that it reminds while the app is closed. */
 const SCHEDULED_OCCURRENCE_COUNT = 7;
 
-const DEFAULT_REMINDER_TIME = "09:00";
-const DEFAULT_LEAD_MINUTES = 30;
+const DEFAULT_REMINDER_HOUR = 9;
+const DEFAULT_LEAD_MINUTES = [30, 10];
 
 export const NO_REMINDER = { reminderTime: null, reminderLeadMinutes: null };
 
@@ -75,14 +75,35 @@ export function listUpcomingReminders(items, now) {
     .slice(0, MAX_REMINDER_COUNT);
 }
 
-/** Returns the changes that add a reminder. An undated task becomes due `today`. */
-export function getDefaultReminder(item, today) {
-  if (item.kind === "event")
-    return { reminderLeadMinutes: DEFAULT_LEAD_MINUTES };
-  const isUndated = getTaskDay(item, today) === null;
+/** 9:00, or the next full hour once that has passed on `dateKey`. */
+export function getDefaultReminderTime(dateKey, now) {
+  const nextHour =
+    dateKey === toDateKey(now) ? new Date(now).getHours() + 1 : 0;
+  return nextHour === 24
+    ? "23:59"
+    : toTimeKey(Math.max(DEFAULT_REMINDER_HOUR, nextHour), 0);
+}
+
+/**
+ * Returns the changes that add a reminder, after `now` where possible. A task
+ * prefers `statedTime`, which can be null, and an undated one becomes due today.
+ */
+export function getDefaultReminder(item, now, statedTime) {
+  if (item.kind === "event") {
+    const isUpcoming = (minutes) => item.start - minutes * MINUTE_MS > now;
+    return { reminderLeadMinutes: DEFAULT_LEAD_MINUTES.find(isUpcoming) ?? 0 };
+  }
+  const today = toDateKey(now);
+  const taskDay = getTaskDay(item, today);
+  // A repeat whose time has passed today still reminds on its next day.
+  const day = item.recurrence ? addDaysToKey(today, 1) : (taskDay ?? today);
+  const isStatedTimeUpcoming =
+    statedTime !== null && toLocalInstant(day, statedTime) > now;
   return {
-    reminderTime: DEFAULT_REMINDER_TIME,
-    ...(isUndated && { dueDate: today }),
+    reminderTime: isStatedTimeUpcoming
+      ? statedTime
+      : getDefaultReminderTime(day, now),
+    ...(taskDay === null && { dueDate: today }),
   };
 }
 

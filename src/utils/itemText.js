@@ -1,4 +1,4 @@
-import { parseDateKey, toDateKey } from "../domain/dates";
+import { parseDateKey, toDateKey, toLocalInstant } from "../domain/dates";
 import {
   getLatestPlannedDate,
   isOverdue,
@@ -72,8 +72,21 @@ export function describeEvent({ start, end }, today, dateFormat) {
   return `${dateFormat.formatDayAndTime(start, today)} – ${endText}`;
 }
 
-/** "a task for tomorrow", "an event Friday, 15:00". */
+function describeNewReminder(
+  { dueDate, reminderTime, recurrence },
+  today,
+  dateFormat,
+) {
+  const fireAt = toLocalInstant(dueDate, reminderTime);
+  return recurrence
+    ? `${describeRecurrence(recurrence, dateFormat)}, ${dateFormat.formatTime(fireAt)}`
+    : dateFormat.formatDayAndTime(fireAt, today);
+}
+
+/** "a task for tomorrow", "an event Friday, 15:00", "a reminder today, 10:00". */
 export function describeNewItem(item, today, dateFormat) {
+  if (item.reminderTime)
+    return `a reminder ${toMidSentence(describeNewReminder(item, today, dateFormat))}`;
   if (item.recurrence)
     return `a task, ${toMidSentence(describeRecurrence(item.recurrence, dateFormat))}`;
   return item.kind === "task"

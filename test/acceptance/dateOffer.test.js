@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createNote } from "../../src/database/notes/noteRepository";
-import { listRows } from "../fixtures";
+import { DAY_MS, listRows, shiftClock } from "../fixtures";
 import { advanceTime } from "../renderApp";
 import { renderItems } from "../renderItems";
 import {
@@ -18,9 +18,9 @@ const MEETING_RANGE = {
 };
 const WALK_TEXT = "Thoughts from the walk\nnice heron\ncall vet tomorrow";
 
-async function renderNote(body) {
+async function renderNote(body, ageInDays = 0) {
   const app = await renderItems((transaction) =>
-    createNote(transaction, { body }),
+    createNote(shiftClock(transaction, -ageInDays * DAY_MS), { body }),
   );
   await openNote(body.split(" ")[0]);
   return app;
@@ -135,4 +135,36 @@ test("an unsupported repeat makes no offer", async () => {
   await typeDraft("bins every other Tuesday");
 
   expect(screen.queryByRole("checkbox")).toBeNull();
+});
+
+test.each([
+  [1, "Today"],
+  [10, "No date"],
+])(
+  "“tomorrow” in a note from %d days ago starts Make task at %s",
+  async (ageInDays, optionName) => {
+    await renderNote("bins tomorrow", ageInDays);
+
+    await pressButton("Make task");
+
+    expect(screen.getByRole("radio", { name: optionName })).toBeChecked();
+  },
+);
+
+test("Make task starts from the note's repeat", async () => {
+  const { listItems } = await renderNote("rent on the 1st of every month");
+  await pressButton("Make task");
+
+  await submitSheet("Save");
+
+  const [task] = await listItems();
+  expect(JSON.parse(task.recurrence).frequency).toBe("monthly");
+});
+
+test("a deadline with a time offers a task", async () => {
+  await typeDraft("pay council tax by 5pm tomorrow");
+
+  expect(
+    screen.getByRole("checkbox", { name: "Also a task for tomorrow" }),
+  ).toBeOnTheScreen();
 });

@@ -12,7 +12,12 @@ import {
 import { addDaysToKey } from "../../src/domain/dates";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";
-import { pressButton, pressOption } from "../userActions";
+import {
+  pressButton,
+  pressByRole,
+  pressOption,
+  typeText,
+} from "../userActions";
 
 const TOMORROW = addDaysToKey(TODAY, 1);
 const getInstant = (day, hour, minute = 0) =>
@@ -103,13 +108,45 @@ test("an undated task gets a date with its reminder", async () => {
   const { database } = await renderItem(seedTask());
   await pressButton("Remind me");
   expect(await listRows(database, "items")).toMatchObject([
-    { dueDate: TODAY, reminderTime: "09:00" },
+    { dueDate: TODAY, reminderTime: "10:00" },
   ]);
 });
 
-test("a time that has passed is explained and not scheduled", async () => {
-  const { listFireTimes } = await renderItem(seedTask({ dueDate: TODAY }));
+test("a reminder starts from the time in the task's title", async () => {
+  const { listFireTimes } = await renderItem((transaction) =>
+    createTask(transaction, "Call the dentist at 4pm", { dueDate: TOMORROW }),
+  );
   await pressButton("Remind me");
+  expect(await listFireTimes()).toEqual([getInstant(12, 16)]);
+});
+
+test("accepting the offer for “remind me” schedules a reminder", async () => {
+  const { listFireTimes } = await renderReminders();
+  await typeText("New note", "remind me to move the laundry in 20 minutes");
+  await advanceTime(200);
+
+  await pressByRole("checkbox", "Also a reminder today, 10:01");
+  await pressButton("Save");
+
+  expect(await listFireTimes()).toEqual([getInstant(11, 10, 1)]);
+});
+
+test("Capture says when an accepted reminder cannot be shown", async () => {
+  setFakeState("notifications", "denied");
+  await renderReminders();
+  await typeText("New note", "remind me to call tomorrow");
+  await advanceTime(200);
+
+  await pressByRole("checkbox", /^Also a reminder/);
+
+  expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
+});
+
+test("a time that has passed is explained and not scheduled", async () => {
+  const { listFireTimes } = await renderItem(
+    seedTask({ dueDate: TODAY, reminderTime: "09:00" }),
+    { isPermitted: true },
+  );
   expect(screen.getByText(/already passed/)).toBeOnTheScreen();
   expect(await listFireTimes()).toEqual([]);
 });

@@ -74,14 +74,35 @@ test("a note's lines become one task with steps", async () => {
   ]);
 });
 
-test("the ticked lines become several tasks", async () => {
+test("only the ticked lines below the heading become tasks", async () => {
   const { listItems } = await splitNote("Several");
 
-  await pressByRole("checkbox", "Jobs");
+  await pressByRole("checkbox", "wash the car");
+  await submitSheet("Save");
+
+  expect(await listItems()).toMatchObject([{ title: "fix the gate" }]);
+});
+
+test.each([
+  [
+    "a line's date applies to that line only",
+    "Jobs\n- wash the car\n- post it by Wednesday",
+    [null, "2027-01-13"],
+  ],
+  [
+    "a heading's date applies to the undated lines",
+    "Jobs for tomorrow:\nwash the car\npost it by Wednesday",
+    ["2027-01-12", "2027-01-13"],
+  ],
+])("in several tasks, %s", async (_description, body, expectedDates) => {
+  const { listItems } = await renderItems(seedNote(body));
+  await openNote("Jobs");
+  await pressButton("Make task");
+  await pressOption("Several");
+
   await submitSheet("Save 2 tasks");
 
-  expect(await listItems()).toMatchObject([
-    { title: "wash the car" },
-    { title: "fix the gate" },
-  ]);
+  expect((await listItems()).map((task) => task.dueDate)).toEqual(
+    expectedDates,
+  );
 });

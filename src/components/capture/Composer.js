@@ -22,6 +22,7 @@ import DictationNotice from "./DictationNotice";
 import ListeningStatus from "./ListeningStatus";
 import LiveTranscript from "./LiveTranscript";
 import MicrophoneButton from "./MicrophoneButton";
+import ReminderPermissionRequest from "./ReminderPermissionRequest";
 
 // A fixed share of the window keeps Save still, and above the keyboard.
 const FIELD_HEIGHT_RATIO = 0.155;
@@ -119,6 +120,7 @@ export default function Composer() {
           {cleanupChip}
         </ChipRow>
       )}
+      {draft.dateOffer.isReminderAccepted && <ReminderPermissionRequest />}
       <DictationNotice dictation={dictation} />
     </View>
   );

@@ -2,13 +2,18 @@ import { createItem } from "../../database/items/itemRepository";
 import { createSubtask } from "../../database/items/subtaskRepository";
 import { listLineTitles } from "../../domain/item";
 import {
+  applySplitMode,
   isTaskPlanValid,
   planTasks,
-  selectDefaultLines,
 } from "../../domain/taskSplit";
 import { useNewItemForm } from "../../hooks/planner/useNewItemForm";
+import { useDateFormat } from "../../stores/clockStore";
+import { describeRecurrence } from "../../utils/itemText";
 import Button from "../common/Button";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
 import SegmentedControl from "../common/SegmentedControl";
+import FieldMessage from "../feedback/FieldMessage";
 import SheetContent from "../sheet/SheetContent";
 import LineChecklist from "./LineChecklist";
 import TaskFields from "./TaskFields";
@@ -21,40 +26,48 @@ const SPLIT_MODES = {
 };
 
 async function createTasks(transaction, values) {
-  const { kind, noteId, dueDate, energyCost } = values;
-  for (const { title, subtaskTitles } of planTasks(values)) {
+  const { kind, noteId, energyCost } = values;
+  for (const { subtaskTitles, ...fields } of planTasks(values)) {
     const subtasks = subtaskTitles.map((subtaskTitle) =>
       createSubtask(transaction, subtaskTitle),
     );
     await createItem(transaction, {
+      ...fields,
       kind,
       noteId,
-      dueDate,
       energyCost,
-      title,
       subtasks,
     });
   }
 }
 
 export default function MakeTaskSheet({ note }) {
-  const { values, updateValues, saveForm } = useNewItemForm(note, "task", {
-    getDefaultValues: (detection) => ({
-      dueDate: detection?.date ?? null,
-      energyCost: "low",
-      lines: listLineTitles(note.body),
-      splitMode: "none",
-      selectedIndexes: [],
-    }),
-    createItems: createTasks,
-  });
-  const { lines, splitMode } = values;
+  const dateFormat = useDateFormat();
+  const { values, updateValues, saveForm, detectInNote } = useNewItemForm(
+    note,
+    "task",
+    {
+      getDefaultValues: (detection) => ({
+        dueDate: detection?.date ?? null,
+        recurrence: detection?.recurrence ?? null,
+        energyCost: "low",
+        lines: listLineTitles(note.body),
+        lineDates: [],
+        splitMode: "none",
+        selectedIndexes: [],
+      }),
+      createItems: createTasks,
+    },
+  );
+  const { lines, lineDates, splitMode, recurrence } = values;
   const plannedTasks = planTasks(values);
   const selectSplitMode = (mode) =>
-    updateValues({
-      splitMode: mode,
-      selectedIndexes: selectDefaultLines(lines, mode),
-    });
+    updateValues(
+      applySplitMode(values, mode, {
+        noteBody: note.body,
+        detectDate: (text) => detectInNote(text)?.date ?? null,
+      }),
+    );
 
   return (
     <SheetContent title="Make a task" isFullHeight={lines.length > 1}>
@@ -78,6 +91,24 @@ export default function MakeTaskSheet({ note }) {
           selectedIndexes={values.selectedIndexes}
           onChange={(selectedIndexes) => updateValues({ selectedIndexes })}
         />
+      )}
+      {values.selectedIndexes.some((index) => lineDates[index]) && (
+        <FieldMessage
+          isError={false}
+          message="A line that names a day keeps that day."
+        />
+      )}
+      {recurrence && splitMode !== "tasks" && (
+        <ChipRow>
+          <Chip
+            label={describeRecurrence(recurrence, dateFormat)}
+            accessibilityHint="Removes the repeat"
+            icon="repeat"
+            trailingIcon="x"
+            tone="accent"
+            onPress={() => updateValues({ recurrence: null })}
+          />
+        </ChipRow>
       )}
       <TaskFields task={values} onChange={updateValues} />
       <Button

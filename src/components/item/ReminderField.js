@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { detectDate } from "../../domain/dateDetection";
 import { toLocalInstant } from "../../domain/dates";
 import {
   getDefaultReminder,
@@ -10,7 +11,12 @@ import {
 } from "../../domain/reminders";
 import { useSingleFlight } from "../../hooks/data/useSingleFlight";
 import { useNotificationPermission } from "../../hooks/planner/useNotificationPermission";
-import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
+import {
+  useClockStore,
+  useDateFormat,
+  useNow,
+  useToday,
+} from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
@@ -41,7 +47,10 @@ export default function ReminderField({ item, onChange }) {
 
   const addReminder = useSingleFlight(async () => {
     await requestPermission();
-    onChange(getDefaultReminder(item, today));
+    const { locale } = useClockStore.getState();
+    const statedTime =
+      detectDate(item.title, item.createdAt, locale)?.time ?? null;
+    onChange(getDefaultReminder(item, now, statedTime));
     setIsExpanded(true);
   });
 

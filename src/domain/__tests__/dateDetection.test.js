@@ -17,6 +17,8 @@ describe("detectDate", () => {
     ["concert on the 2nd of April", "2027-04-02"],
     ["chase the refund in a fortnight", "2027-01-25"],
     ["ordered yesterday, collect Thursday", "2027-01-14"],
+    ["not tomorrow, friday: vet", "2027-01-15"],
+    ["date night 12 Feb", "2027-02-12"],
   ])("reads the day in %j", (text, date) => {
     expect(detectDate(text, NOW)).toEqual({ date, time: null, end: null });
   });
@@ -37,6 +39,10 @@ describe("detectDate", () => {
     ["lunch tomorrow at noon", "2027-01-12", "12:00"],
     ["brunch tomorrow at 11 then dinner", "2027-01-12", "11:00"],
     ["wake the kids, dentist Friday at 4", "2027-01-15", "16:00"],
+    ["dentist 21st at 3pm", "2027-01-21", "15:00"],
+    ["quiz night 4 Feb 7pm", "2027-02-04", "19:00"],
+    ["parents evening Thursday 5:30pm", "2027-01-14", "17:30"],
+    ["dentist moved from Tuesday to Friday at 11", "2027-01-15", "11:00"],
     ["swim Monday 7am", "2027-01-18", "07:00"],
     ["check the oven in 45 minutes", "2027-01-11", "09:45"],
   ])("reads the day and time in %j", (text, date, time) => {
@@ -54,6 +60,9 @@ describe("detectDate", () => {
     "flat on the 4th floor",
     "stretch for 10 minutes",
     "aim at 3 pages",
+    "the room is 4 by 3",
+    "flight in March at 6pm",
+    "Ali's 21st at 8pm",
     "saw Priya last Friday",
     "we met on Tuesday",
     "lease signed 4 March 2020",
@@ -173,8 +182,8 @@ describe("detectSchedule", () => {
     ["rent on the 1st of every month", "monthly", "2027-02-01"],
   ])("reads the repeat in %j", (text, frequency, date) => {
     expect(detectSchedule(text, NOW)).toMatchObject({
+      kind: "task",
       date,
-      time: null,
       recurrence: { frequency },
     });
   });
@@ -191,6 +200,19 @@ describe("detectSchedule", () => {
     "buy the daily paper",
   ])("returns null for %j", (text) => {
     expect(detectSchedule(text, NOW)).toBeNull();
+  });
+
+  test.each([
+    ["dentist Friday at 5pm", "event"],
+    ["stop by Friday at 3", "event"],
+    ["lunch by the river tomorrow at 1", "event"],
+    ["bins Friday", "task"],
+    ["pay council tax by 5pm Friday", "task"],
+    ["collect the prescription today before 5", "task"],
+    ["essay due Friday at noon", "task"],
+    ["remind me to call at 4", "task"],
+  ])("%j has the kind %s", (text, kind) => {
+    expect(detectSchedule(text, NOW).kind).toBe(kind);
   });
 
   test("ignores a repeat that is not part of the date phrase", () => {

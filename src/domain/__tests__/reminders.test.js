@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import {
+  getDefaultReminder,
   getReminderChanges,
   getReminderInstant,
   listUpcomingReminders,
@@ -96,3 +97,18 @@ test("the upcoming reminders are the nearest future ones, up to the limit", () =
     { seed: 1 },
   );
 });
+
+test.each([
+  [60, 30],
+  [20, 10],
+  [5, 0],
+])(
+  "an event in %d minutes gets a reminder %d minutes before",
+  (minuteCount, reminderLeadMinutes) => {
+    const now = EVENT.start - minuteCount * 60000;
+
+    expect(getDefaultReminder(EVENT, now, null)).toEqual({
+      reminderLeadMinutes,
+    });
+  },
+);

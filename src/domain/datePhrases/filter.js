@@ -12,6 +12,11 @@ const PAST_VERB =
 const FUTURE_MARKER =
   /\b(?:tomorrow|next|will|due|until|till|by|need|must|remind|remember|appointment|get)\b|'ll\b|\b(?:for|to)$/i;
 
+const UNREAD_DAY =
+  /\b(?:\d\d?(?:st|nd|rd|th)(?= *(?:$|[,.!]))|next (?:week|month|year)|in (?:january|february|march|april|may|june|july|august|september|october|november|december))\b/i;
+const DEADLINE_MARKER =
+  /\b(?:due(?! to\b)|deadline|(?:(?<!\b(?:stop|come|drop|pop|swing|pass)\w* )by|before) (?:at \d|\d|the \d|to(?:day|night|morrow)|\w+day))/i;
+
 const hasPreposition = ({ text, before }) =>
   LEADING_PREPOSITION.test(text) || DATE_PREPOSITION.test(before);
 const endsAtBoundary = ({ after }) => PHRASE_BOUNDARY.test(after);
@@ -97,7 +102,13 @@ function isNumberWithoutClock(phrase) {
   return !isRoundTime || /\b(?:is|ratio|of|in)$/i.test(before);
 }
 
+/** "not tomorrow", "instead of Friday" */
+function isRuledOut({ before }) {
+  return /\b(?:not|instead of|rather than)(?: on| this)?$/i.test(before);
+}
+
 const REJECTION_RULES = [
+  isRuledOut,
   isDurationOrPresent,
   isPast,
   isNameOrModifier,
@@ -112,4 +123,19 @@ export function isScheduledPhrase(phrase) {
     (phrase.hasDay || phrase.hasTime) &&
     !REJECTION_RULES.some((isRejected) => isRejected(phrase))
   );
+}
+
+/**
+ * Returns whether the sentence of `phrase`, a time without a day, hints at a day
+ * that could not be read: "in March at 6pm", "Ali's 21st at 8".
+ */
+export function hasUnreadDay({ before, text, after }) {
+  return [before, `${before} ${text}`, after].some((part) =>
+    UNREAD_DAY.test(part),
+  );
+}
+
+/** "by 5pm", "due Friday at noon", but not "stop by Friday at 3" */
+export function isDeadline({ before, text }) {
+  return DEADLINE_MARKER.test(`${before} ${text}`);
 }

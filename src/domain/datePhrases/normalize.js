@@ -19,6 +19,10 @@ const CLOCK_NUMBER =
   /\d\d?(?::\d\d)?(?:[ ,!?]|\.?$)(?!min|hour|day|week|month|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/
     .source;
 
+const WEEKDAY_OR_MONTH =
+  /(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|(?:t?em|o)ber)?)/
+    .source;
+
 // Pairs of pattern and replacement, applied in order.
 const REPLACEMENTS = [
   [/\b(?:https?:\/\/|www\.)\S+/gi, "URL"],
@@ -27,8 +31,19 @@ const REPLACEMENTS = [
   [/\b(?:tommorr?ow|tomorow|tomoz|tmw|2moro)\b/gi, "tomorrow"],
   [/\btonite\b/gi, "tonight"],
   [/\b(at|by|before|until|day) midnight\b/gi, "$1 11:59pm"],
-  // chrono-node loses the day when it merges "evening on the 18th at 6".
-  [/\b(morning|afternoon|evening|night) on\b/gi, "$1, on"],
+  // chrono-node loses the day when it merges "quiz night 4 Feb 7pm". It does not merge across "|".
+  [
+    new RegExp(
+      `\\b(morning|afternoon|evening|night),? (?=on |the \\d|next |this |tomorrow|\\d\\d?(?:\\w\\w)?[ /]|${WEEKDAY_OR_MONTH}\\b)`,
+      "gi",
+    ),
+    "$1 | ",
+  ],
+  // In "moved from Tuesday to Friday", only the second day counts.
+  [
+    /\b((?:mov|reschedul|chang|postpon|switch)ed?(?: \w+){0,3}?) from(?: \S+){1,4}? to\b/gi,
+    "$1 to",
+  ],
   [/\bweds\b/gi, "wed"],
   [/\ba fortnight\b/gi, "2 weeks"],
   [/\b(?:(?:the )?end of (?:the )?day|eod)\b/gi, "today"],
@@ -53,10 +68,20 @@ const REPLACEMENTS = [
   [/\b(at \d\d?) ([0-5]\d[ap]m)\b/gi, "$1:$2"],
   [
     new RegExp(
-      `(?:\\b(?:at )?(?:around|by|before)|\\bat about|@) ?(?=${CLOCK_NUMBER})`,
+      `(?:\\b(?:at )?around|\\bat about|@) ?(?=${CLOCK_NUMBER})`,
       "gim",
     ),
     "at ",
+  ],
+  // chrono-node reads a bare number as a time only after "at".
+  [new RegExp(`(?<!\\d )\\b(by|before) (?=${CLOCK_NUMBER})`, "gim"), "$1 at "],
+  // An ordinal directly before a time is a day, unless it is a birthday: "Ali's 21st at 8".
+  [
+    new RegExp(
+      `(?<!\\b(?:the|my|your|his|her|our|their|\\w+'s|${WEEKDAY_OR_MONTH}),? )\\b(\\d\\d?(?:st|nd|rd|th)),? (?=at \\d|\\d\\d?(?::\\d\\d|[ap]m))`,
+      "gi",
+    ),
+    "the $1 ",
   ],
 ];
 

@@ -1,28 +1,9 @@
 import { useMemo, useState } from "react";
-import { detectSchedule } from "../../domain/dateDetection";
-import {
-  deriveTitle,
-  getDefaultTimeRange,
-  listLineTitles,
-} from "../../domain/item";
+import { detectItemFields } from "../../domain/itemOffer";
 import { useClockStore, useNow } from "../../stores/clockStore";
 import { useDebouncedValue } from "../useDebouncedValue";
 
 const DETECTION_DELAY_MS = 150;
-
-function detectItemFields(body, now, locale) {
-  const schedule = detectSchedule(body, now, locale);
-  if (schedule === null) return null;
-  const title = listLineTitles(schedule.line)[0] ?? deriveTitle(body);
-  return schedule.time === null
-    ? {
-        kind: "task",
-        title,
-        dueDate: schedule.date,
-        recurrence: schedule.recurrence,
-      }
-    : { kind: "event", title, ...getDefaultTimeRange(now, schedule) };
-}
 
 /**
  * The item that a date in the draft `body` suggests, as `itemFields` or null.
@@ -43,6 +24,7 @@ export function useDateOffer(body) {
   return {
     itemFields,
     isAccepted,
+    isReminderAccepted: isAccepted && Boolean(itemFields?.reminderTime),
     toggleOffer: () => setIsAccepted(!isAccepted),
     getAcceptedFields: (savedBody) =>
       isAccepted ? detectItemFields(savedBody, now, locale) : null,

@@ -1,5 +1,6 @@
-import { detectDate } from "../../domain/dateDetection";
+import { detectStoredSchedule } from "../../domain/dateDetection";
 import { deriveTitle } from "../../domain/item";
+import { getBodyWrittenAt } from "../../domain/note";
 import { useClockStore } from "../../stores/clockStore";
 import { closeSheet } from "../../stores/sheetStore";
 import { showToast } from "../../utils/toast";
@@ -17,13 +18,19 @@ export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
   const runWrite = useWrite();
   const playHaptic = useHaptics();
   const { now, locale } = useClockStore();
+  const detectInNote = (text) =>
+    detectStoredSchedule(text, {
+      writtenAt: getBodyWrittenAt(note),
+      now,
+      locale,
+    });
   const { values, updateValues, clearEdits } = useRetainedForm(
     `${kind}-${note.id}`,
     () => ({
       kind,
       noteId: note.id,
       title: deriveTitle(note.body),
-      ...getDefaultValues(detectDate(note.body, now, locale), now),
+      ...getDefaultValues(detectInNote(note.body), now),
     }),
   );
 
@@ -38,5 +45,5 @@ export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
     showToast("Added to your planner");
   });
 
-  return { values, updateValues, saveForm };
+  return { values, updateValues, saveForm, detectInNote };
 }

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from "react";
+import { useNotificationPermission } from "../../hooks/planner/useNotificationPermission";
+import NotificationPermissionBanner from "../item/NotificationPermissionBanner";
+
+/** Requests the notification permission on mount, and explains a refusal. */
+export default function ReminderPermissionRequest() {
+  const { permission, requestPermission } = useNotificationPermission();
+  const onMount = useEffectEvent(requestPermission);
+  useEffect(() => void onMount(), []);
+  return (
+    <NotificationPermissionBanner
+      permission={permission}
+      onRequest={requestPermission}
+    />
+  );
+}

@@ -97,7 +97,9 @@ export function buildAgenda({
     .map((day) => ({
       dateKey: day.dateKey,
       occurrences: listOccurrences(windowEvents, day),
-      tasks: tasksByDate.get(day.dateKey).sort(compareTasks),
+      tasks: tasksByDate
+        .get(day.dateKey)
+        .sort((left, right) => compareTasks(left, right, today)),
     }))
     .filter((day) => day.occurrences.length + day.tasks.length > 0);
 

@@ -36,14 +36,19 @@ export function isTodayCandidate(task, today) {
   return hasEndedSnooze || task.dueDate === null || task.dueDate <= today;
 }
 
+/** A missed occurrence of a recurring task sorts as today's. */
+function getSortDate({ dueDate, recurrence }, today) {
+  return recurrence && dueDate !== null && dueDate < today ? today : dueDate;
+}
+
 /** Orders by due date, which puts overdue tasks first and undated ones last. */
-export function compareTasks(left, right) {
-  if (left.dueDate === right.dueDate) {
-    return left.manualOrder - right.manualOrder;
-  }
-  if (left.dueDate === null) return 1;
-  if (right.dueDate === null) return -1;
-  return left.dueDate < right.dueDate ? -1 : 1;
+export function compareTasks(left, right, today) {
+  const leftDate = getSortDate(left, today);
+  const rightDate = getSortDate(right, today);
+  if (leftDate === rightDate) return left.manualOrder - right.manualOrder;
+  if (leftDate === null) return 1;
+  if (rightDate === null) return -1;
+  return leftDate < rightDate ? -1 : 1;
 }
 
 /** Splits today's candidates among `tasks` into the visible and the hidden. */
@@ -51,7 +56,7 @@ export function applyEnergyRule(tasks, energyLevel, today) {
   const { maxTaskCount, allowedCosts } = RULE_BY_LEVEL[energyLevel];
   const candidates = tasks
     .filter((task) => isTodayCandidate(task, today))
-    .sort(compareTasks);
+    .sort((left, right) => compareTasks(left, right, today));
   const visibleTasks = [];
   const hiddenTasks = [];
   for (const task of candidates) {

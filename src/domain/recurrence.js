@@ -7,6 +7,8 @@ import { addDaysToKey, parseDateKey, toDateKey } from "./dates";
 // the day of the month, so a series on the 31st returns to it after a short month.
 export const FREQUENCIES = ["daily", "weekdays", "weekly", "monthly"];
 
+const DAY_START_HOUR = 4;
+
 function isOccurrence({ frequency, anchorDate }, dateKey) {
   const date = parseDateKey(dateKey);
   const anchor = parseDateKey(anchorDate);
@@ -34,8 +36,14 @@ export function findOccurrenceFrom(recurrence, dateKey) {
     : findOccurrenceFrom(recurrence, addDaysToKey(dateKey, 1));
 }
 
-/** The due date that follows a task completed on `today`. Missed occurrences are skipped. */
-export function getNextDueDate({ recurrence, dueDate }, today) {
+/**
+ * The due date that follows a task completed at `now`. Missed occurrences are
+ * skipped. The small hours count as the day before, so that finishing an
+ * evening's task after midnight does not skip the new day.
+ */
+export function getNextDueDate({ recurrence, dueDate }, now) {
+  const dayOffset = new Date(now).getHours() < DAY_START_HOUR ? -1 : 0;
+  const today = addDaysToKey(toDateKey(now), dayOffset);
   const lastDate = dueDate !== null && dueDate > today ? dueDate : today;
   return findOccurrenceFrom(recurrence, addDaysToKey(lastDate, 1));
 }

@@ -43,3 +43,35 @@ test("Undo removes the next occurrence", async () => {
     { status: "open", dueDate: WEEKLY.dueDate },
   ]);
 });
+
+test("Skip moves it to its next day without completing it", async () => {
+  const { listItems } = await renderPlanner(seedTask(WEEKLY));
+  await pressButton(/^haircut/);
+
+  await pressButton(/^Skip this one/);
+
+  expect(await listItems()).toMatchObject([
+    { status: "open", dueDate: "2027-01-18" },
+  ]);
+});
+
+test("a date that moves the series says so", async () => {
+  await renderPlanner(seedTask(WEEKLY));
+  await pressButton(/^haircut/);
+
+  await pressOption("Tomorrow");
+
+  expect(screen.getByText("Now repeats every Tuesday")).toBeOnTheScreen();
+});
+
+test("Undo returns a moved series to its day", async () => {
+  const { listItems } = await renderPlanner(seedTask(WEEKLY));
+  await pressButton(/^haircut/);
+  await pressOption("Tomorrow");
+
+  await pressButton("Undo");
+
+  expect(await listItems()).toMatchObject([
+    { dueDate: WEEKLY.dueDate, recurrence: JSON.stringify(WEEKLY.recurrence) },
+  ]);
+});

@@ -14,6 +14,7 @@ import EventFields from "./EventFields";
 import { createStyles } from "./ItemDetail.styles";
 import RecurrenceField from "./RecurrenceField";
 import ReminderField from "./ReminderField";
+import SkipOccurrenceRow from "./SkipOccurrenceRow";
 import SubtaskList from "./SubtaskList";
 import TaskFields from "./TaskFields";
 import TaskStatusActions from "./TaskStatusActions";
@@ -47,6 +48,7 @@ export default function ItemDetail({ item, note, calendarWrite }) {
         )}
         <Group>
           {isTask && <RecurrenceField task={item} onChange={updateFields} />}
+          {item.recurrence && !isDone && <SkipOccurrenceRow task={item} />}
           {!isDone && <ReminderField item={item} onChange={updateFields} />}
           {note && (
             <ListRow

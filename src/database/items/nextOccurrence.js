@@ -1,4 +1,3 @@
-import { toDateKey } from "../../domain/dates";
 import { deriveId } from "../../domain/deriveId";
 import { getNextDueDate } from "../../domain/recurrence";
 import { ITEM } from "../entities";
@@ -40,7 +39,7 @@ export async function addNextOccurrence(transaction, task) {
     ...task,
     id: getNextId(task),
     createdAt: transaction.now,
-    dueDate: getNextDueDate(task, toDateKey(transaction.now)),
+    dueDate: getNextDueDate(task, transaction.now),
     status: "open",
     snoozedUntil: null,
     completedAt: null,

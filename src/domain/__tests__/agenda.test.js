@@ -101,3 +101,22 @@ test.each([
       .overdueTasks,
   ).toEqual([]);
 });
+
+test("a missed repeat has no priority over a task that is due today", () => {
+  const task = { status: "open", energyCost: "low" };
+  const tasks = [
+    {
+      ...task,
+      id: "missed",
+      dueDate: "2027-01-05",
+      manualOrder: 2,
+      recurrence: { frequency: "weekly", anchorDate: "2027-01-05" },
+    },
+    { ...task, id: "today", dueDate: "2027-01-11", manualOrder: 1 },
+  ];
+
+  expect(createAgenda({ tasks }).visibleTasks.map(({ id }) => id)).toEqual([
+    "today",
+    "missed",
+  ]);
+});

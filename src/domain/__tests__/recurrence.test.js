@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { toLocalInstant } from "../dates";
 import { applyFrequency, FREQUENCIES, getNextDueDate } from "../recurrence";
 
 // The reference uses UTC, which has no clock changes, and the code uses local time.
@@ -17,7 +18,7 @@ function assertNextDate(frequency, checkDate) {
   const property = fc.property(dateKey, dateKey, (anchorDate, today) => {
     const nextDate = getNextDueDate(
       { recurrence: { frequency, anchorDate }, dueDate: anchorDate },
-      today,
+      toLocalInstant(today, "12:00"),
     );
     return checkDate({ anchorDate, today, nextDate });
   });
@@ -68,7 +69,10 @@ test("a series on the 31st returns to it after February", () => {
   const recurrence = { frequency: "monthly", anchorDate: "2027-01-31" };
 
   expect(
-    getNextDueDate({ recurrence, dueDate: "2027-02-28" }, "2027-02-28"),
+    getNextDueDate(
+      { recurrence, dueDate: "2027-02-28" },
+      toLocalInstant("2027-02-28", "12:00"),
+    ),
   ).toBe("2027-03-31");
 });
 
@@ -77,3 +81,21 @@ test("an undated weekday task made on a Saturday starts on Monday", () => {
     applyFrequency({ dueDate: null }, "weekdays", "2027-01-16").dueDate,
   ).toBe("2027-01-18");
 });
+
+test.each([
+  ["2027-01-11", "00:19", "2027-01-12"],
+  ["2027-01-11", "04:00", "2027-01-13"],
+  ["2027-01-12", "00:19", "2027-01-13"],
+])(
+  "a daily task due %s and completed at %s on 12 January is next due %s",
+  (dueDate, time, expectedDate) => {
+    const recurrence = { frequency: "daily", anchorDate: dueDate };
+
+    expect(
+      getNextDueDate(
+        { recurrence, dueDate },
+        toLocalInstant("2027-01-12", time),
+      ),
+    ).toBe(expectedDate);
+  },
+);

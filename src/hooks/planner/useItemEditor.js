@@ -4,12 +4,39 @@ import {
   updateItem,
 } from "../../database/items/itemRepository";
 import { getTimeRangeError } from "../../domain/item";
+import { useDateFormat } from "../../stores/clockStore";
+import { toMidSentence } from "../../utils/dateFormat";
+import { describeRecurrence } from "../../utils/itemText";
 import { useTextEditor } from "../data/useTextEditor";
+import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useWrite } from "../data/useWrite";
+
+/** A message if a new due date in `changes` moves the days on which `item` repeats, otherwise null. */
+function describeSeriesChange(item, changes, dateFormat) {
+  if (!item.recurrence || !changes.recurrence || !changes.dueDate) return null;
+  const description = describeRecurrence(changes.recurrence, dateFormat);
+  return description === describeRecurrence(item.recurrence, dateFormat)
+    ? null
+    : `Now repeats ${toMidSentence(description)}`;
+}
+
+function undoSeriesChange(
+  transaction,
+  { id, dueDate, recurrence, status, snoozedUntil },
+) {
+  return updateItem(transaction, id, {
+    dueDate,
+    recurrence,
+    status,
+    snoozedUntil,
+  });
+}
 
 /** Saves each valid edit of `item`. An invalid time range is only shown. */
 export function useItemEditor(item) {
   const runWrite = useWrite();
+  const runUndoableWrite = useUndoableWrite();
+  const dateFormat = useDateFormat();
   const [invalidRange, setInvalidRange] = useState(null);
   const titleEditor = useTextEditor(
     item.title,
@@ -26,7 +53,15 @@ export function useItemEditor(item) {
       setInvalidRange(isInvalid ? changes : null);
       if (isInvalid) return;
     }
-    runWrite((transaction) => updateItem(transaction, item.id, changes));
+    const write = (transaction) => updateItem(transaction, item.id, changes);
+    const message = describeSeriesChange(item, changes, dateFormat);
+    if (message === null) runWrite(write);
+    else
+      runUndoableWrite({
+        message,
+        write,
+        undo: (transaction) => undoSeriesChange(transaction, item),
+      });
   }
 
   return { values: { ...item, ...invalidRange }, updateFields, titleEditor };

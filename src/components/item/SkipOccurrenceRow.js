@@ -1,0 +1,36 @@
+import {
+  restoreTaskSchedule,
+  updateItem,
+} from "../../database/items/itemRepository";
+import { getNextDueDate } from "../../domain/recurrence";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
+import { toMidSentence } from "../../utils/dateFormat";
+import ListRow from "../common/ListRow";
+
+/** A row of a `Group` that moves a recurring `task` to its next occurrence. */
+export default function SkipOccurrenceRow({ task }) {
+  const now = useNow();
+  const today = useToday();
+  const { formatDay } = useDateFormat();
+  const runUndoableWrite = useUndoableWrite();
+  const dueDate = getNextDueDate(task, now);
+  const dayText = toMidSentence(formatDay(dueDate, today));
+
+  const skipOccurrence = () =>
+    runUndoableWrite({
+      message: `Skipped. Next is ${dayText}`,
+      write: (transaction) => updateItem(transaction, task.id, { dueDate }),
+      undo: (transaction) => restoreTaskSchedule(transaction, task),
+    });
+
+  return (
+    <ListRow
+      icon="skip-forward"
+      title="Skip this one"
+      subtitle={`Next is ${dayText}`}
+      accessory={null}
+      onPress={skipOccurrence}
+    />
+  );
+}

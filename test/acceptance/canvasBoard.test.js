@@ -69,6 +69,22 @@ test("dropping a link on its own node changes nothing", async () => {
   expect(screen.queryByRole("button", { name: "Close" })).not.toBeOnTheScreen();
 });
 
+test.each([
+  ["discards an empty new idea", "", []],
+  ["keeps a new idea's text", "borrow the van", ["borrow the van"]],
+])("tapping the background %s", async (_description, text, expectedTexts) => {
+  const { database } = await renderBoard((transaction) =>
+    createCanvas(transaction, "blank"),
+  );
+  await pressButton("Add an idea");
+  if (text) await typeText("Idea text", text);
+
+  await performGesture("tap", [{ x: 5, y: 5 }]);
+
+  const nodes = await listRows(database, "canvasNodes");
+  expect(nodes.map((node) => node.text)).toEqual(expectedTexts);
+});
+
 test("a drag writes once, on release", async () => {
   const { connection } = await renderGrid();
   const executeScript = jest.spyOn(connection, "execAsync");

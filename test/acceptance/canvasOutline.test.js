@@ -122,6 +122,30 @@ test("Redo brings back text that Undo removed", async () => {
   expect(screen.getByLabelText("Alike, both near the park")).toBeOnTheScreen();
 });
 
+test("Redo brings back a new idea's text after two steps of Undo", async () => {
+  await renderOutline();
+  await pressButton("Add an idea");
+  await typeText("Idea text", "borrow the van");
+  await pressButtons("Done", "Undo last change", "Undo last change");
+
+  await pressButtons("Redo", "Redo");
+
+  expect(screen.getByLabelText("borrow the van")).toBeOnTheScreen();
+});
+
+test("a new edit ends Redo", async () => {
+  await renderOutline();
+  await pressButtons(/^Alike/, "Edit text");
+  await typeText("Idea text", "both near the park");
+  await pressButtons("Done", "Undo last change");
+
+  await pressButton("Add an idea");
+  await typeText("Idea text", "borrow the van");
+  await pressButton("Done");
+
+  expect(screen.queryByRole("button", { name: "Redo" })).toBeNull();
+});
+
 test("a new node that is left empty is discarded", async () => {
   const { database } = await renderOutline();
 

@@ -28,6 +28,7 @@ export default function CanvasEditor({ content, requestedNodeId = null }) {
     [content, textScale],
   );
   const boardRef = useRef(null);
+  const panelRef = useRef(null);
   const [isOutline, setIsOutline] = useState(false);
   // The node that the board keeps in view, or null. A new node also has `undoAddition`.
   const [selection, setSelection] = useState({
@@ -86,7 +87,9 @@ export default function CanvasEditor({ content, requestedNodeId = null }) {
               actions={actions}
               selectedNode={selectedNode}
               isEditing={isEditing}
-              onClearSelection={clearSelection}
+              onClearSelection={() =>
+                isEditing ? panelRef.current.finishEditing() : clearSelection()
+              }
             />
           )}
           {!isEditing && (
@@ -100,6 +103,7 @@ export default function CanvasEditor({ content, requestedNodeId = null }) {
         {isEditing && (
           <NodeTextPanel
             key={selectedNode.id}
+            ref={panelRef}
             node={selectedNode}
             onFirstEdit={history.recordUndo}
             onOpenMenu={actions.openNodeMenu}

@@ -20,9 +20,22 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
 
   return (
     <View style={[styles.container, { bottom }]}>
-      {!isCompact && zoomButtons && (
-        <View style={styles.zoomControls}>{zoomButtons}</View>
-      )}
+      <View style={styles.upperRow}>
+        {!isCompact && zoomButtons && (
+          <View style={styles.zoomControls}>{zoomButtons}</View>
+        )}
+        {history.canRedo && (
+          <View style={styles.redoControl}>
+            <IconButton
+              label="Redo"
+              icon="rotate-cw"
+              isRepeatable
+              variant="plain"
+              onPress={history.redoLastEdit}
+            />
+          </View>
+        )}
+      </View>
       <View style={styles.bar}>
         {isCompact ? (
           <>

@@ -31,11 +31,9 @@ export function createStyles({
       paddingBottom: space.md,
       pointerEvents: "box-none",
     },
-    zoomControls: {
-      ...pill,
-      alignSelf: "flex-start",
-      paddingHorizontal: space.xs,
-    },
+    upperRow: { flexDirection: "row", pointerEvents: "box-none" },
+    zoomControls: { ...pill, paddingHorizontal: space.xs },
+    redoControl: { ...pill, marginLeft: "auto", marginRight: 6 },
     bar: { ...pill, gap: shouldStack ? 3 : 6, padding: 6 },
     undoButton: { marginLeft: "auto" },
   };

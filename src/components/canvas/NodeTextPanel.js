@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useCallback, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,6 +15,7 @@ import { createStyles } from "./NodeTextPanel.styles";
 
 /** Edits a text node above the keyboard. The whole edit is one step of Undo. */
 export default function NodeTextPanel({
+  ref,
   node,
   onFirstEdit,
   onOpenMenu,
@@ -51,6 +52,7 @@ export default function NodeTextPanel({
     onOpenMenu({ ...node, text: editor.text });
   }
 
+  useImperativeHandle(ref, () => ({ finishEditing }));
   useHardwareBack(useIsFocused() && !editor.errorMessage, finishEditing);
 
   return (

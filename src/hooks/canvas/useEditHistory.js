@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { RecordNotFoundError } from "../../database/records";
-import { showToast, showUndoToast } from "../../utils/toast";
+import { showUndoToast } from "../../utils/toast";
 import { useSingleFlight } from "../data/useSingleFlight";
 import { useWrite } from "../data/useWrite";
 
@@ -9,24 +10,27 @@ function ignoreMissingRecord(error) {
   if (!(error instanceof RecordNotFoundError)) throw error;
 }
 
-/** Runs the edits of `canvasEdits.js`, and undoes them in reverse order. */
+/** Runs the edits of `canvasEdits.js`, undoes them in reverse order, and redoes them. */
 export function useEditHistory() {
   const runWrite = useWrite();
   const [undoStack, setUndoStack] = useState([]);
-  const recordUndo = useCallback(
-    (undo) => setUndoStack((stack) => [...stack, undo]),
-    [],
-  );
+  const [redoStack, setRedoStack] = useState([]);
+  const recordUndo = useCallback((undo) => {
+    setUndoStack((stack) => [...stack, undo]);
+    setRedoStack([]);
+  }, []);
 
-  /** Runs an edit's `undo` and drops it from the history. Resolves to the edit that redoes it. */
-  async function revertEdit(undo) {
+  /** Runs `edit` and drops it from its stack. Resolves to the opposite edit, if there is one. */
+  async function runStackedEdit(edit, setStack) {
     const { isSaved, result } = await runWrite((transaction) =>
-      undo(transaction).catch(ignoreMissingRecord),
+      edit(transaction).catch(ignoreMissingRecord),
     );
-    if (isSaved)
-      setUndoStack((stack) => stack.filter((entry) => entry !== undo));
+    if (isSaved) setStack((stack) => stack.filter((entry) => entry !== edit));
     return result?.undo;
   }
+
+  /** Runs an edit's `undo`, without offering to redo it. */
+  const revertEdit = (undo) => runStackedEdit(undo, setUndoStack);
 
   /** Resolves to `{ record, undo }`, or to null if the write failed. `message` is shown with Undo. */
   async function applyEdit(edit, message) {
@@ -39,8 +43,16 @@ export function useEditHistory() {
 
   const undoLastEdit = useSingleFlight(async () => {
     const redo = await revertEdit(undoStack.at(-1));
-    if (redo)
-      showToast("Undone", { label: "Redo", onPress: () => applyEdit(redo) });
+    if (!redo) return;
+    setRedoStack((stack) => [...stack, redo]);
+    AccessibilityInfo.announceForAccessibility("Undone");
+  });
+
+  const redoLastEdit = useSingleFlight(async () => {
+    const undo = await runStackedEdit(redoStack.at(-1), setRedoStack);
+    if (!undo) return;
+    setUndoStack((stack) => [...stack, undo]);
+    AccessibilityInfo.announceForAccessibility("Redone");
   });
 
   return {
@@ -48,6 +60,8 @@ export function useEditHistory() {
     revertEdit,
     recordUndo,
     undoLastEdit,
+    redoLastEdit,
     canUndo: undoStack.length > 0,
+    canRedo: redoStack.length > 0,
   };
 }

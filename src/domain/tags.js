@@ -3,9 +3,10 @@ import { getLengthError } from "./text";
 const MAX_TAG_LENGTH = 40;
 export const MAX_TAGS_PER_NOTE = 50;
 
-/** Returns the stored form of a typed tag: lower case, no "#", no spaces. */
+/** Returns the stored form of a typed tag: lower case, no "#", no spaces, no commas. */
 export function normalizeTag(input) {
   return input
+    .replace(/,/g, " ")
     .replace(/^[\s#]+/, "")
     .trimEnd()
     .replace(/\s+/g, "-")

@@ -1,14 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-
-// A record that is already open is returned to, and not opened a second time.
-const OPTIONS = { pop: true };
+import { dismissToast } from "../utils/toast";
 
 export function useRecordNavigation() {
   const navigation = useNavigation();
+
+  function openRecord(screenName, params) {
+    dismissToast();
+    // A record that is already open is returned to, and not opened a second time.
+    navigation.navigate(screenName, params, { pop: true });
+  }
+
   return {
-    openNote: (noteId) => navigation.navigate("Note", { noteId }, OPTIONS),
-    openItem: (itemId) => navigation.navigate("Item", { itemId }, OPTIONS),
+    openNote: (noteId) => openRecord("Note", { noteId }),
+    openItem: (itemId) => openRecord("Item", { itemId }),
     openCanvas: (canvasId, nodeId) =>
-      navigation.navigate("CanvasEditor", { canvasId, nodeId }, OPTIONS),
+      openRecord("CanvasEditor", { canvasId, nodeId }),
   };
 }

@@ -5,7 +5,10 @@ const PLAIN_DURATION_MS = 2500;
 const ACTION_DURATION_MS = 5000;
 const ERROR_DURATION_MS = 8000;
 
+let isLastToastError = false;
+
 function presentToast({ message, visibilityTime, ...props }) {
+  isLastToastError = Boolean(props.isError);
   Toast.show({ type: "message", text1: message, visibilityTime, props });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -27,4 +30,9 @@ export function showErrorToast(message, action) {
     isError: true,
     visibilityTime: ERROR_DURATION_MS,
   });
+}
+
+/** Clears the way for a new screen. An error stays, as its action may hold unsaved text. */
+export function dismissToast() {
+  if (!isLastToastError) Toast.hide();
 }

@@ -5,6 +5,7 @@ import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";
 import {
+  captureNote,
   openNote,
   openTab,
   pickDateTime,
@@ -108,6 +109,87 @@ test("a note emptied by backspacing keeps its whole text and says so", async () 
   expect(screen.getByText(/its last text is kept/)).toBeOnTheScreen();
 });
 
+test("Undo changes returns to the text that the note had when it opened", async () => {
+  const { getStoredNote } = await renderNote();
+  await typeText("Note text", "o");
+  await advanceTime(500);
+
+  await pressButton("Undo changes");
+  await advanceTime(500);
+
+  expect((await getStoredNote()).body).toBe("buy stamps\nsecond class");
+});
+
+test("Redo brings back the changes that were undone", async () => {
+  await renderNote();
+  await typeText("Note text", "buy stamps by 6pm");
+  await pressButton("Undo changes");
+
+  await pressButton("Redo");
+
+  expect(screen.getByLabelText("Note text")).toHaveDisplayValue(
+    "buy stamps by 6pm",
+  );
+});
+
+test("overwritten text can be restored after leaving the note", async () => {
+  const { getStoredNote } = await renderNote();
+  await typeText("Note text", "o");
+  await pressButton("Back");
+
+  await pressButton("Undo");
+
+  expect((await getStoredNote()).body).toBe("buy stamps\nsecond class");
+});
+
+test("leaving after a small edit shows no Undo", async () => {
+  await renderNote();
+  await typeText("Note text", "buy stamps\nfirst class");
+
+  await pressButton("Back");
+
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});
+
+test("deleting an overwritten note keeps the deletion's Undo", async () => {
+  await renderNote();
+  await typeText("Note text", "o");
+
+  await pressButton("Delete");
+
+  expect(screen.getByText("Moved to Recently deleted")).toBeOnTheScreen();
+});
+
+test("a deleted note is read-only", async () => {
+  await renderNote();
+  await pressButton("Delete");
+  await openTab("Library");
+  await pressButton("Recently deleted");
+
+  await openNote("buy stamps");
+
+  expect(screen.getByLabelText("Note text")).toHaveProp("readOnly", true);
+});
+
+test("opening a note dismisses the confirmation that would cover its actions", async () => {
+  await renderApp();
+  await captureNote("call the plumber");
+
+  await openNote("call the plumber");
+
+  expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("a confirmation does not cover a sheet", async () => {
+  await renderNote();
+  await pressButton("Make task");
+  await submitSheet("Save");
+
+  await pressButton("Make event");
+
+  expect(screen.queryByTestId("toast")).toBeNull();
+});
+
 test("leaving after a failed save asks first", async () => {
   await renderNote();
   setFakeState("database", "full");
@@ -130,6 +212,16 @@ test("typing a tag suggests an existing one in any case", async () => {
   await submitSheet("#garden");
 
   expect((await getStoredNote()).tags).toBe('["garden"]');
+});
+
+test("a typed tag loses its commas", async () => {
+  const { getStoredNote } = await renderNote();
+  await pressButton("Add a tag");
+
+  await typeText("Tag name", "post, errands,");
+  await submitSheet("Add tag");
+
+  expect((await getStoredNote()).tags).toBe('["post-errands"]');
 });
 
 test("Undo brings a deleted note back", async () => {

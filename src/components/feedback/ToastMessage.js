@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSheetStore } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
@@ -16,6 +17,10 @@ export default function ToastMessage({ message, action, isError, onHide }) {
     state.isVisible ? state.height : 0,
   );
   const marginBottom = Math.max(keyboardHeight, bottom + TAB_BAR_CLEARANCE);
+
+  const isSheetOpen = useSheetStore((state) => state.isOpen);
+  // A confirmation would cover the sheet's buttons, and pass for one of them.
+  if (isSheetOpen && !isError) return null;
 
   function runAction() {
     onHide();

@@ -19,6 +19,8 @@ export function createStyles({
       minHeight: 52,
       paddingHorizontal: space.lg,
       borderRadius: radius.card,
+      // Separates the toast from a button of the same colour behind it.
+      boxShadow: `0 0 0 3px ${colors.background}`,
       backgroundColor: colors.primary,
     },
     icon: { display: shouldStack ? "none" : "flex" },

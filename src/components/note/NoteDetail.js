@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { saveEditedBody } from "../../database/notes/noteRepository";
 import { useTextEditor } from "../../hooks/data/useTextEditor";
 import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
+import { useErasureUndo } from "../../hooks/library/useErasureUndo";
 import { useStyles } from "../../theme/useStyles";
 import { shareText } from "../../utils/shareText";
 import CleanupChip from "../ai/CleanupChip";
@@ -21,6 +22,7 @@ import NoteNotices from "./NoteNotices";
 import NoteTags from "./NoteTags";
 import NoteTimes from "./NoteTimes";
 import RelatedNotes from "./RelatedNotes";
+import RevertEditsChip from "./RevertEditsChip";
 
 const EMPTIED_MESSAGE =
   "A note can’t be empty, so its last text is kept. To remove the note, use Delete.";
@@ -37,6 +39,7 @@ export default function NoteDetail({ note, items }) {
     ),
   );
   useUnsavedTextGuard(Boolean(editor.errorMessage), editor.discard);
+  useErasureUndo(note.id, editor);
   const currentNote = editor.isEmptied ? note : { ...note, body: editor.text };
   const isDeleted = note.deletedAt !== null;
 
@@ -65,6 +68,7 @@ export default function NoteDetail({ note, items }) {
           variant="editor"
           multiline
           scrollEnabled={false}
+          readOnly={isDeleted}
           value={editor.text}
           onChangeText={editor.changeText}
           onBlur={editor.flush}
@@ -77,6 +81,7 @@ export default function NoteDetail({ note, items }) {
               target={createNoteTarget(note.id)}
             />
           )}
+          {!isDeleted && <RevertEditsChip editor={editor} />}
         </NoteTags>
         <NoteTimes note={note} />
         {items.length > 0 && (

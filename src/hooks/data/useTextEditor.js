@@ -18,6 +18,7 @@ function offerUnsavedText(error, text) {
  * A field over `storedText` that saves while typing and on leaving, through
  * `saveText(transaction, text, baseText)`, which needs a stable identity.
  * Unless `canBeEmpty`, emptying the field keeps the last text in the database.
+ * `originalText` is the stored text without the edits made in this field.
  */
 export function useTextEditor(
   storedText,
@@ -25,6 +26,7 @@ export function useTextEditor(
   { canBeEmpty = false } = {},
 ) {
   const [text, setText] = useState(storedText);
+  const [originalText, setOriginalText] = useState(storedText);
   // The stored text as this field last knew it.
   const baseText = useRef(storedText);
   // The text before the current run of backspaces. An emptied field reverts to
@@ -51,6 +53,7 @@ export function useTextEditor(
     baseText.current = storedText;
     textBeforeDeletion.current = storedText;
     setText(storedText);
+    setOriginalText(storedText);
   }, [storedText, hasUnsavedValue]);
 
   const isRefusedAsEmpty = (candidate) => !canBeEmpty && isBlank(candidate);
@@ -66,6 +69,7 @@ export function useTextEditor(
 
   return {
     text,
+    originalText,
     changeText,
     isEmptied: isRefusedAsEmpty(text),
     errorMessage:

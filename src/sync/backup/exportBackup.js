@@ -1,7 +1,9 @@
 import { ENTITIES, NOTE } from "../../database/entities";
+import { getDraft } from "../../database/notes/draftRepository";
 import { countRows, listRecords } from "../../database/records";
 import { toSyncRecord } from "../../database/sync/syncRecords";
 import { createBackupWriter } from "../../domain/backup/backupFile";
+import { convertDraftToNotes } from "../../domain/backup/draftNotes";
 import { createMarkdownWriter } from "../../domain/backup/markdownFile";
 import { createYielder } from "../../utils/createYielder";
 
@@ -46,11 +48,25 @@ async function visitPages(database, entities, options, visitPage) {
   }
 }
 
+/** The unsaved Capture field as notes, which a move to another phone would otherwise leave behind. */
+function readDraftNotes(database) {
+  return database.read(async (transaction) =>
+    convertDraftToNotes(await getDraft(transaction), transaction.now),
+  );
+}
+
+/** Calls `visitPage` as `visitPages` does, and then with the draft. */
+async function visitExportedPages(database, entities, options, visitPage) {
+  await visitPages(database, entities, options, visitPage);
+  const draftNotes = await readDraftNotes(database);
+  if (draftNotes.length > 0) visitPage(NOTE, draftNotes);
+}
+
 /** Exports every live and soft-deleted record as JSON. */
 export async function exportBackup(database, options = {}) {
   const writer = createBackupWriter(Date.now());
   let recordCount = 0;
-  await visitPages(database, ENTITIES, options, (entity, rows) => {
+  await visitExportedPages(database, ENTITIES, options, (entity, rows) => {
     writer.addRecords(rows.map((row) => toSyncRecord(entity, row)));
     recordCount += rows.length;
   });
@@ -61,7 +77,7 @@ export async function exportBackup(database, options = {}) {
 export async function exportMarkdown(database, options = {}) {
   const writer = createMarkdownWriter(Date.now());
   let noteCount = 0;
-  await visitPages(database, [NOTE], options, (_entity, rows) => {
+  await visitExportedPages(database, [NOTE], options, (_entity, rows) => {
     const notes = rows.filter((note) => note.deletedAt === null);
     writer.addNotes(notes);
     noteCount += notes.length;

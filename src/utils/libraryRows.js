@@ -70,10 +70,10 @@ const SECTIONS = {
 
 /** Flattens a `searchLibrary` page into rows. `context` is `{ today, dateFormat }`. */
 export function buildLibraryRows(
-  { results, nextCursor, truncatedSections, filter, spellingCorrection },
+  { results, nextCursor, truncatedSections, filter, approximation },
   context,
 ) {
-  const query = spellingCorrection ?? filter.query;
+  const query = approximation?.query ?? filter.query;
   const rows = Object.entries(SECTIONS).flatMap(
     ([section, { buildRows, moreLabel }]) => {
       const matches = results
@@ -94,13 +94,9 @@ export function buildLibraryRows(
         : sectionRows;
     },
   );
-  if (spellingCorrection === null || rows.length === 0) return rows;
-  return [
-    {
-      type: "spellingCorrection",
-      key: "spellingCorrection",
-      spellingCorrection,
-    },
-    ...rows,
-  ];
+  if (approximation === null) return rows;
+  const message = approximation.isPartial
+    ? "No exact match. These notes have some of your words."
+    : `No exact match. Showing “${query}”.`;
+  return [{ type: "notice", key: "notice", message }, ...rows];
 }

@@ -33,3 +33,12 @@ test("a misspelled query shows the closest spelling, labelled as such", async ()
   ).toBeOnTheScreen();
   expect(screen.getByTestId("search-match")).toHaveTextContent("dentist");
 });
+
+test("a query with one wrong word shows notes with the others, labelled as such", async () => {
+  await renderNotes(["passport is in the blue folder"]);
+
+  await searchLibrary("passport drawer");
+
+  expect(screen.getByText(/have some of your words/)).toBeOnTheScreen();
+  expect(screen.getByTestId("search-match")).toHaveTextContent("passport");
+});

@@ -44,7 +44,7 @@ export default function Answer({ question, onCancel }) {
     return (
       <EmptyState
         title="No note about that."
-        message="Try asking with words that the note itself might use."
+        message="Try asking with words that the note itself might use. For what’s coming up, look in Planner."
       />
     );
   return (

@@ -23,8 +23,14 @@ export default function LibraryEmptyState({ filter, onClearTag }) {
     return (
       <EmptyState
         title="Nothing found."
-        message="Try fewer words, or just the start of one."
-      />
+        message="Try another word, or just the start of one."
+      >
+        <Button
+          label="Look in Recently deleted"
+          variant="link"
+          onPress={() => navigation.navigate("DeletedNotes")}
+        />
+      </EmptyState>
     );
   }
   return (

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { memo, useCallback } from "react";
 import { View } from "react-native";
 import { useScrollReset } from "../../hooks/useScrollReset";
@@ -15,6 +16,7 @@ function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
   const dateFormat = useDateFormat();
   const rows = buildLibraryRows(page, { today, dateFormat });
   const listRef = useScrollReset(filter);
+  useScrollToTop(listRef);
   const renderRow = useCallback(
     (row) => <LibraryRow row={row} onExpandSection={onExpandSection} />,
     [onExpandSection],
@@ -32,6 +34,7 @@ function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
           <LibraryToolbar
             isSearching={filter.query !== ""}
             hasResults={rows.length > 0}
+            isRanked={Boolean(page.approximation?.isPartial)}
             tag={filter.tag}
             sortOrder={filter.sortOrder}
             onChangeFilter={onChangeFilter}

@@ -26,12 +26,12 @@ export default function LibraryRow({ row, onExpandSection }) {
       );
     case "canvasMatch":
       return <CanvasMatchCard match={row.match} />;
-    case "spellingCorrection":
+    case "notice":
       return (
         <Banner
           tone="neutral"
           icon="search"
-          message={`No exact match. Showing “${row.spellingCorrection}”.`}
+          message={row.message}
           style={styles.notice}
         />
       );

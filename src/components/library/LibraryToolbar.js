@@ -16,10 +16,11 @@ const SORT_OPTIONS = {
   oldest: { label: "Oldest first", icon: "arrow-up", opposite: "newest" },
 };
 
-/** During a search most tools are hidden, to leave room for the results. */
+/** During a search most tools are hidden, to leave room for the results. Ranked results have no sort order. */
 function LibraryToolbar({
   isSearching,
   hasResults,
+  isRanked,
   tag,
   sortOrder,
   onChangeFilter,
@@ -72,7 +73,7 @@ function LibraryToolbar({
             onPress={() => navigation.navigate("DeletedNotes")}
           />
         )}
-        {hasResults && (
+        {hasResults && !isRanked && (
           <Button
             label={label}
             icon={icon}

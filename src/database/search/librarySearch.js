@@ -3,10 +3,12 @@ import {
   searchCanvasNodes,
   searchCanvasTitles,
 } from "./canvasSearchRepository";
+import { listPartialMatches } from "./noteRetrieval";
 import { searchItems, searchNotes } from "./searchRepository";
 import { findSpellingCorrection } from "./spellingRepository";
 
 export const PREVIEW_LIMIT = 8;
+const TWO_WORDS = /^\s*(\S+)\s+(\S+)\s*$/;
 
 const SEARCH_BY_SECTION = {
   notes: searchNotes,
@@ -60,17 +62,49 @@ async function searchAllSections(
 }
 
 /** `query` without its stop words, so that a question works too, and with its spelling corrected. */
-async function findFallbackQuery(transaction, query) {
+async function findKeywordQuery(transaction, query) {
   const keywordQuery = removeStopWords(query) || query;
-  const fallbackQuery =
-    (await findSpellingCorrection(transaction, keywordQuery)) ?? keywordQuery;
-  return fallbackQuery === query ? null : fallbackQuery;
+  return (
+    (await findSpellingCorrection(transaction, keywordQuery)) ?? keywordQuery
+  );
+}
+
+/** The page for a `filter` that matches nothing, or null if nothing is close either. */
+async function searchApproximately(transaction, filter, options) {
+  const keywordQuery = await findKeywordQuery(transaction, filter.query);
+  // "hair cut" can be a note's "haircut".
+  const joinedQuery = filter.query.replace(TWO_WORDS, "$1$2");
+  for (const query of new Set([joinedQuery, keywordQuery])) {
+    if (query === filter.query) continue;
+    const page = await searchAllSections(
+      transaction,
+      { ...filter, query },
+      options,
+    );
+    if (page.results.length > 0)
+      return { ...page, approximation: { query, isPartial: false } };
+  }
+  // The ranking cannot filter by tag.
+  if (filter.tag) return null;
+  const cards = await listPartialMatches(
+    transaction,
+    keywordQuery,
+    options.limit,
+  );
+  if (cards.length === 0) return null;
+  return {
+    results: cards.map((match) => ({ section: "notes", match })),
+    nextCursor: null,
+    truncatedSections: [],
+    approximation: { query: keywordQuery, isPartial: true },
+  };
 }
 
 /**
  * A page of `{ section, match }` across notes, items and canvases. Sections
  * before the last are cut to `previewLimits`, so that the later ones stay in
- * reach. When nothing matches, the results are those of `spellingCorrection`.
+ * reach. When nothing matches, the results are those of `approximation.query`,
+ * and if `approximation.isPartial`, they have only some of its words.
  */
 export async function searchLibrary(
   transaction,
@@ -85,20 +119,11 @@ export async function searchLibrary(
       limit,
     });
   }
-  const page = await searchAllSections(transaction, filter, {
-    previewLimits,
-    limit,
-  });
-  const spellingCorrection =
+  const options = { previewLimits, limit };
+  const page = await searchAllSections(transaction, filter, options);
+  const approximatePage =
     page.results.length === 0
-      ? await findFallbackQuery(transaction, filter.query)
+      ? await searchApproximately(transaction, filter, options)
       : null;
-  if (spellingCorrection === null)
-    return { ...page, filter, spellingCorrection };
-  const correctedPage = await searchAllSections(
-    transaction,
-    { ...filter, query: spellingCorrection },
-    { previewLimits, limit },
-  );
-  return { ...correctedPage, filter, spellingCorrection };
+  return { ...page, approximation: null, ...approximatePage, filter };
 }

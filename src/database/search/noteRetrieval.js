@@ -1,7 +1,17 @@
+import { format } from "date-fns/format";
 import { createExcerpt } from "../../domain/aiText";
 import { toDateKey } from "../../domain/dates";
-import { extractKeywords, stemWord } from "../../domain/keywords";
-import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "./searchRepository";
+import {
+  extractKeywords,
+  removeStopWords,
+  stemWord,
+} from "../../domain/keywords";
+import {
+  NOTE_COLUMNS,
+  NOTE_PREVIEW_COLUMNS,
+  toNoteCard,
+} from "./searchRepository";
+import { findSpellingCorrection } from "./spellingRepository";
 
 // Every lookup has a row limit, so the cost does not grow with the library.
 const MATCH_LIMIT = 100;
@@ -91,6 +101,30 @@ export async function rankNotesByTerms(transaction, terms) {
     );
 }
 
+/** The cards of the notes that contain any keyword of `query`, best first. */
+export async function listPartialMatches(transaction, query, limit) {
+  const terms = extractKeywords(query).map(({ term }) => term);
+  if (terms.length < 2) return [];
+  const matches = await rankNotesByTerms(transaction, terms);
+  const rows = await transaction.getAll(
+    `SELECT ${NOTE_COLUMNS} FROM json_each(?) AS ranks
+     CROSS JOIN notes ON notes.sortKey = ranks.value ORDER BY ranks.key`,
+    [JSON.stringify(matches.slice(0, limit).map(({ sortKey }) => sortKey))],
+  );
+  return rows.map((row) => toNoteCard(row, query));
+}
+
+/** The local day, and for an event the time, of the newest unfinished item of a note, or null. */
+async function readPlannedTime(transaction, noteId) {
+  const item = await transaction.getFirst(
+    "SELECT start, dueDate FROM items WHERE noteId = ? AND status != 'done' ORDER BY sortKey DESC",
+    [noteId],
+  );
+  return item?.start
+    ? format(item.start, "yyyy-MM-dd HH:mm")
+    : (item?.dueDate ?? null);
+}
+
 async function readSource(transaction, { sortKey, terms }) {
   const row = await transaction.getFirst(
     `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
@@ -104,14 +138,30 @@ async function readSource(transaction, { sortKey, terms }) {
   return {
     card: toNoteCard(row),
     date: toDateKey(row.createdAt),
+    plannedFor: await readPlannedTime(transaction, row.id),
     body: createExcerpt(row.fullBody, SOURCE_TOKEN_COUNT, matchOffset),
   };
 }
 
-/** The notes most relevant to `question`, as `{ card, date, body }`, cut to fit the model's context. */
+/** Corrects the spelling of `question` only if it matches nothing as written. */
+async function rankNotesByQuestion(transaction, question) {
+  const rankByStems = (text) =>
+    rankNotesByTerms(
+      transaction,
+      extractKeywords(text).map(({ term }) => stemWord(term)),
+    );
+  const matches = await rankByStems(question);
+  if (matches.length > 0) return matches;
+  const correction = await findSpellingCorrection(
+    transaction,
+    removeStopWords(question),
+  );
+  return correction === null ? [] : rankByStems(correction);
+}
+
+/** The notes most relevant to `question`, as `{ card, date, plannedFor, body }`, cut to fit the model's context. */
 export async function findAnswerSources(transaction, question) {
-  const terms = extractKeywords(question).map(({ term }) => stemWord(term));
-  const matches = await rankNotesByTerms(transaction, terms);
+  const matches = await rankNotesByQuestion(transaction, question);
   const sources = [];
   for (const match of matches.slice(0, SOURCE_COUNT)) {
     if (match.score >= matches[0].score * MIN_RELATIVE_SCORE)

@@ -9,6 +9,9 @@ const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags, note
   (SELECT kind FROM items WHERE items.noteId = notes.id
    ORDER BY items.sortKey DESC LIMIT 1) AS itemKind`;
 
+/** The columns of `notes` that `toNoteCard` needs to highlight a query. */
+export const NOTE_COLUMNS = `${CARD_COLUMNS}, notes.body`;
+
 /**
  * The columns of `notes` that `toNoteCard` needs when there is no query. The
  * body is cut to leave a full snippet after whitespace is collapsed.
@@ -19,7 +22,7 @@ export const NOTE_PREVIEW_COLUMNS = `${CARD_COLUMNS},
 const NOTE_SOURCE = {
   table: "notes",
   searchTable: "noteSearch",
-  columns: `${CARD_COLUMNS}, notes.body`,
+  columns: NOTE_COLUMNS,
   getTexts: (row) => [row.body, ...JSON.parse(row.tags)],
 };
 

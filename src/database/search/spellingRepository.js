@@ -1,3 +1,4 @@
+import { listOtherForms } from "../../domain/keywords";
 import {
   findClosestWord,
   getMaxEditCount,
@@ -52,7 +53,15 @@ function listCandidates(transaction, term) {
   );
 }
 
-/** `query` with each unknown word replaced by the closest indexed one, or null if none changes. */
+/** Another form of the unknown `term` if one is indexed, else the closest indexed word, or null. */
+async function findReplacement(transaction, term) {
+  for (const form of listOtherForms(term)) {
+    if (await isKnownPrefix(transaction, form)) return form;
+  }
+  return findClosestWord(term, await listCandidates(transaction, term));
+}
+
+/** `query` with its unknown words replaced by indexed ones, or null if none changes. */
 export async function findSpellingCorrection(transaction, query) {
   const tokens = tokenizeText(query);
   if (tokens.length > MAX_QUERY_WORD_COUNT) return null;
@@ -61,9 +70,9 @@ export async function findSpellingCorrection(transaction, query) {
   for (const { term, start, end } of tokens.reverse()) {
     if (getMaxEditCount(term) === 0 || (await isKnownPrefix(transaction, term)))
       continue;
-    const word = findClosestWord(term, await listCandidates(transaction, term));
-    if (word === null) return null;
-    correction = correction.slice(0, start) + word + correction.slice(end);
+    const word = await findReplacement(transaction, term);
+    if (word !== null)
+      correction = correction.slice(0, start) + word + correction.slice(end);
   }
   return correction === query ? null : correction;
 }

@@ -1,4 +1,5 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
+import { createTask } from "../../../../test/fixtures";
 import { estimateTokenCount } from "../../../domain/aiText";
 import { softDeleteNote } from "../../notes/deletedNoteRepository";
 import { createNote } from "../../notes/noteRepository";
@@ -73,4 +74,27 @@ test("long notes are cut around the match to fit the context", async () => {
 
   expect(bodies[0]).toContain("in the shed");
   expect(estimateTokenCount(bodies.join(""))).toBeLessThan(3000);
+});
+
+test("a misspelled question finds its note", async () => {
+  const bodies = ["passport is in the blue folder"];
+
+  expect(await findSourceBodies(bodies, "where is my pasport?")).toEqual(
+    bodies,
+  );
+});
+
+test("a source has the date of its note's task", async () => {
+  const database = await createTestDatabase();
+
+  const [source] = await database.write(async (transaction) => {
+    const note = await createNote(transaction, { body: "renew the passport" });
+    await createTask(transaction, "renew", {
+      noteId: note.id,
+      dueDate: "2027-03-01",
+    });
+    return findAnswerSources(transaction, "when is the passport due?");
+  });
+
+  expect(source.plannedFor).toBe("2027-03-01");
 });

@@ -73,6 +73,43 @@ describe("spelling correction", () => {
   });
 });
 
+describe("a query that matches nothing", () => {
+  const NOTES = [
+    "parked on level 3",
+    "AA batteries",
+    "book a haircut",
+    "spare key under the pot",
+    "key lime pie",
+    { body: "wifi password", tags: ["home"] },
+  ];
+
+  async function listFoundTexts(filter) {
+    const { results } = await withNotes(NOTES, (transaction) =>
+      searchLibrary(transaction, filter, { limit: 20 }),
+    );
+    return results.map(({ match }) =>
+      match.snippet.map(({ text }) => text).join(""),
+    );
+  }
+
+  test.each([
+    ["parking", ["parked on level 3"]],
+    ["battery", ["AA batteries"]],
+    ["hair cut", ["book a haircut"]],
+    ["internet pasword", ["wifi password"]],
+    ["spare house key", ["spare key under the pot", "key lime pie"]],
+    ["xylophone lessons", []],
+  ])("%j finds %j", async (query, expectedTexts) => {
+    expect(await listFoundTexts({ query })).toEqual(expectedTexts);
+  });
+
+  test("finds no note outside the selected tag", async () => {
+    expect(await listFoundTexts({ query: "house key", tag: "home" })).toEqual(
+      [],
+    );
+  });
+});
+
 test("many matching notes do not push a matching task out of the first page", async () => {
   const page = await withNotes(Array(50).fill("bins"), async (transaction) => {
     await createTask(transaction, "bins");

@@ -23,3 +23,14 @@ test("a short swipe changes nothing", async ({ page }) => {
     page.getByRole("button", { name: "Snooze", exact: true }),
   ).toBeEnabled();
 });
+
+test("tapping the selected tab returns to the slider", async ({ page }) => {
+  await openApp(page, { seed: "demo" });
+  await openTab(page, "Planner");
+  await page.getByTestId("screen-list").evaluate((list) => list.scroll(0, 500));
+  await expect(page.getByRole("slider")).not.toBeInViewport();
+
+  await openTab(page, "Planner");
+
+  await expect(page.getByRole("slider")).toBeInViewport();
+});

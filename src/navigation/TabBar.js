@@ -10,18 +10,26 @@ import { createStyles } from "./TabBar.styles";
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TabButton = memo(function TabButton({
+  routeKey,
   name,
   iconName,
   isSelected,
   navigate,
+  emit,
 }) {
   const styles = useStyles(createStyles);
+
+  function selectTab() {
+    // `useScrollToTop` responds to this event on the tab that is already selected.
+    emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
+    navigate(name);
+  }
   return (
     <Touchable
       role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
-      onPress={() => navigate(name)}
+      onPress={selectTab}
       style={styles.tab}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
@@ -50,10 +58,12 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
+            routeKey={route.key}
             name={route.name}
             iconName={descriptors[route.key].options.iconName}
             isSelected={index === state.index}
             navigate={navigation.navigate}
+            emit={navigation.emit}
           />
         ))}
       </View>

@@ -1,3 +1,5 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { View } from "react-native";
 import CanvasCard from "../components/canvas/CanvasCard";
 import NewCanvasSheet from "../components/canvas/NewCanvasSheet";
@@ -32,10 +34,13 @@ export default function CanvasListScreen() {
   const styles = useStyles(createStyles);
   const { shouldStack } = useTheme();
   const query = usePagedQuery(listCanvasSummaries, TABLES);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   return (
     <Screen title="Canvas" isTab>
       <ScreenList
+        ref={listRef}
         rows={buildGridRows(query.page?.results ?? [], shouldStack ? 1 : 2)}
         renderRow={({ cells }) => (
           <View style={styles.row}>

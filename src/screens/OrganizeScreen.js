@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import Button from "../components/common/Button";
 import Banner from "../components/feedback/Banner";
 import EmptyState from "../components/feedback/EmptyState";
@@ -22,6 +22,7 @@ export default function OrganizeScreen() {
   const styles = useStyles(createStyles);
   const { isEnabled: isAiEnabled } = useAi();
   const [isAiCancelled, setIsAiCancelled] = useState(false);
+  const scrollRef = useRef(null);
   const search = useProposalSearch();
   const query = useQuery(listShownProposals, TABLES);
   // Proposals appear once the search has ranked them, so that none moves afterwards.
@@ -29,7 +30,7 @@ export default function OrganizeScreen() {
 
   return (
     <Screen title="Organize">
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <QueryErrorBanner queries={[query]} />
         {search.error && (
           <Banner
@@ -38,7 +39,15 @@ export default function OrganizeScreen() {
             action={{ label: "Try again", onPress: search.retry }}
           />
         )}
-        {proposals?.length > 0 && <ProposalList proposals={proposals} />}
+        {proposals?.length > 0 && (
+          <ProposalList
+            proposals={proposals}
+            // The next proposals would otherwise appear under the same button.
+            onAcceptAll={() =>
+              scrollRef.current.scrollTo({ y: 0, animated: false })
+            }
+          />
+        )}
         {proposals?.length === 0 && search.status === "done" && (
           <EmptyState
             title="Nothing to suggest."

@@ -79,3 +79,12 @@ test("an empty planner says how to add a task", async () => {
     screen.getByText("Turn a note into a task from its page."),
   ).toBeOnTheScreen();
 });
+
+test("a new energy level hides the revealed tasks again", async () => {
+  await renderTasks(6);
+  await pressButton("Show hidden (2)");
+
+  await setEnergyLevel(2);
+
+  expect(getCheckboxLabels()).toHaveLength(2);
+});

@@ -5,7 +5,7 @@ import AppText from "../common/AppText";
 import Button from "../common/Button";
 import ProposalCard from "./ProposalCard";
 
-export default function ProposalList({ proposals }) {
+export default function ProposalList({ proposals, onAcceptAll }) {
   const reviewSuggestions = useSuggestionReview();
   // The user's changes to each proposal, by key: `{ tag, excludedIds }`.
   const [editsByKey, setEditsByKey] = useState({});
@@ -20,6 +20,11 @@ export default function ProposalList({ proposals }) {
       suggestion,
       tag: excludedIds.includes(suggestion.id) ? null : tag,
     }));
+  }
+
+  function acceptAll() {
+    reviewSuggestions(editedProposals.flatMap(listAcceptances));
+    onAcceptAll();
   }
 
   return (
@@ -58,9 +63,7 @@ export default function ProposalList({ proposals }) {
           label="Accept all shown"
           icon="check"
           variant="link"
-          onPress={() =>
-            reviewSuggestions(editedProposals.flatMap(listAcceptances))
-          }
+          onPress={acceptAll}
         />
       )}
     </>

@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useCallback, useMemo, useRef } from "react";
 import { useAgenda } from "../../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../../hooks/planner/usePlannerRows";
@@ -16,7 +17,9 @@ export default function PlannerList() {
     toggleSection,
     loadMore,
     query: finishedQuery,
-  } = usePlannerRows(agenda);
+  } = usePlannerRows(agenda, energyLevel);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const failedWriteCount = agenda?.failedItemIds.length;
   // The header is a row, because FlashList adds the height of a ListHeaderComponent
   // to the area that it renders below the screen.
@@ -41,7 +44,12 @@ export default function PlannerList() {
   return (
     <>
       <QueryErrorBanner queries={[query, finishedQuery]} />
-      <ScreenList rows={rows} renderRow={renderRow} onEndReached={loadMore} />
+      <ScreenList
+        ref={listRef}
+        rows={rows}
+        renderRow={renderRow}
+        onEndReached={loadMore}
+      />
     </>
   );
 }

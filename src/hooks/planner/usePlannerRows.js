@@ -7,7 +7,7 @@ import { usePagedQuery } from "../data/usePagedQuery";
 const TABLES = ["items"];
 
 /** The Planner's rows for `agenda`, and the state of its collapsible sections. */
-export function usePlannerRows(agenda) {
+export function usePlannerRows(agenda, energyLevel) {
   const now = useNow();
   const today = useToday();
   const dateFormat = useDateFormat();
@@ -16,6 +16,12 @@ export function usePlannerRows(agenda) {
     later: false,
     done: false,
   });
+  // Left open, the hidden tasks would defeat the next energy level, or the next day.
+  const [energyKey, setEnergyKey] = useState(`${today}/${energyLevel}`);
+  if (energyKey !== `${today}/${energyLevel}`) {
+    setEnergyKey(`${today}/${energyLevel}`);
+    setExpanded({ ...expanded, hidden: false });
+  }
   const finished = usePagedQuery(listFinishedItems, TABLES, now);
 
   const toggleSection = useCallback(

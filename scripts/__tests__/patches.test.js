@@ -49,3 +49,9 @@ test.each([
     ),
   ).toContain(statement);
 });
+
+test("FlashList estimates no negative row height", () => {
+  expect(
+    readInstalledSource("@shopify/flash-list/dist/utils/AverageWindow.js"),
+  ).toContain("Math.max(0, this.currentAverage)");
+});

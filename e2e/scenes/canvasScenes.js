@@ -1,6 +1,7 @@
 import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
+  fillField,
   openTab,
   startCanvas,
   tapButton,
@@ -46,6 +47,15 @@ const EDITOR_SCENES = prependStep(
     {
       name: "canvas-edit-text",
       prepare: (page) => tapButton(page, "Add an idea"),
+    },
+    {
+      name: "canvas-redo",
+      async prepare(page) {
+        await tapButton(page, "Add an idea");
+        await fillField(page, "Idea text", "Ask about the van");
+        await tapButtons(page, "Done", "Undo last change");
+        await page.getByRole("button", { name: "Redo" }).waitFor();
+      },
     },
     {
       name: "canvas-note-picker",

@@ -52,5 +52,18 @@ export const CAPTURE_SCENES = [
       await tapControl(page, "checkbox", /^Also an event/);
     },
   },
+  {
+    name: "reminder-offer-denied",
+    fakeStates: { notifications: "denied" },
+    async prepare(page) {
+      await fillField(
+        page,
+        "New note",
+        "Remind me every Wednesday at 8pm to put the bins out",
+      );
+      await tapControl(page, "checkbox", /^Remind me/);
+      await page.getByText(/^Notifications are off/).scrollIntoViewIfNeeded();
+    },
+  },
   { name: "database-error", fakeStates: { database: "unopenable" } },
 ];

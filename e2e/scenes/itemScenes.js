@@ -10,7 +10,7 @@ import {
 } from "./steps";
 
 const LIST_NOTE =
-  "Weekend jobs\n- wash the car\n- fix the gate\n- post the parcel";
+  "Weekend jobs\n- wash the car\n- fix the gate\n- post the parcel on Friday";
 
 async function startTaskFromList(page) {
   await captureNote(page, LIST_NOTE);
@@ -65,6 +65,20 @@ export const ITEM_SCENES = [
       },
     ],
   ),
+  {
+    name: "make-repeating-task",
+    async prepare(page) {
+      await captureNote(page, "Pay the rent on the 1st of every month");
+      await tapButton(page, "Make task");
+    },
+  },
+  {
+    name: "task-repeating",
+    async prepare(page) {
+      await openItem(page, /^Sort the recycling/);
+      await page.getByText("Skip this one").scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: "missing-record",
     fakeStates: { link: "lowtide://item/missing" },

@@ -29,6 +29,10 @@ export const LIBRARY_SCENES = prependStep(
       name: "library-spelling",
       prepare: (page) => enterQuery(page, "dentsit"),
     },
+    {
+      name: "library-partial-match",
+      prepare: (page) => enterQuery(page, "spare house key"),
+    },
     { name: "canvas-search", prepare: (page) => enterQuery(page, "move") },
     ...prependStep(
       (page) => tapOption(page, "#home"),

@@ -21,6 +21,18 @@ export const NOTE_SCENES = [
         name: "note-emptied",
         prepare: (page) => fillField(page, "Note text", ""),
       },
+      {
+        name: "note-edited",
+        prepare: (page) => fillField(page, "Note text", "o"),
+      },
+      {
+        name: "note-replaced",
+        async prepare(page) {
+          await fillField(page, "Note text", "o");
+          await tapButton(page, "Back");
+          await waitForText(page, "text replaced");
+        },
+      },
       { name: "note-add-tag", prepare: (page) => tapButton(page, "Add a tag") },
       { name: "note-deleted", prepare: (page) => tapButton(page, "Delete") },
       {

@@ -83,13 +83,13 @@ function describeNewReminder(
     : dateFormat.formatDayAndTime(fireAt, today);
 }
 
-/** "a task for tomorrow", "an event Friday, 15:00", "a reminder today, 10:00". */
-export function describeNewItem(item, today, dateFormat) {
+/** "Also a task for tomorrow", "Also an event Friday, 15:00", "Remind me today, 10:00". */
+export function describeItemOffer(item, today, dateFormat) {
   if (item.reminderTime)
-    return `a reminder ${toMidSentence(describeNewReminder(item, today, dateFormat))}`;
+    return `Remind me ${toMidSentence(describeNewReminder(item, today, dateFormat))}`;
   if (item.recurrence)
-    return `a task, ${toMidSentence(describeRecurrence(item.recurrence, dateFormat))}`;
+    return `Also a task, ${toMidSentence(describeRecurrence(item.recurrence, dateFormat))}`;
   return item.kind === "task"
-    ? `a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
-    : `an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;
+    ? `Also a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
+    : `Also an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;
 }

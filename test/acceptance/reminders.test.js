@@ -125,7 +125,7 @@ test("accepting the offer for “remind me” schedules a reminder", async () =>
   await typeText("New note", "remind me to move the laundry in 20 minutes");
   await advanceTime(200);
 
-  await pressByRole("checkbox", "Also a reminder today, 10:01");
+  await pressByRole("checkbox", "Remind me today, 10:01");
   await pressButton("Save");
 
   expect(await listFireTimes()).toEqual([getInstant(11, 10, 1)]);
@@ -137,7 +137,7 @@ test("Capture says when an accepted reminder cannot be shown", async () => {
   await typeText("New note", "remind me to call tomorrow");
   await advanceTime(200);
 
-  await pressByRole("checkbox", /^Also a reminder/);
+  await pressByRole("checkbox", /^Remind me/);
 
   expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useDateFormat, useToday } from "../../stores/clockStore";
-import { describeNewItem } from "../../utils/itemText";
+import { describeItemOffer } from "../../utils/itemText";
 import Chip from "../common/Chip";
 
 /** Offers the item that a `useDateOffer` result found. */
@@ -12,7 +12,7 @@ export default function DateOfferChip({
   return (
     <Chip
       role="checkbox"
-      label={`Also ${describeNewItem(itemFields, today, dateFormat)}`}
+      label={describeItemOffer(itemFields, today, dateFormat)}
       icon={isAccepted ? "check" : "plus"}
       tone="accent"
       isSelected={isAccepted}

@@ -23,7 +23,7 @@ export default function LibraryEmptyState({ filter, onClearTag }) {
     return (
       <EmptyState
         title="Nothing found."
-        message="Try another word, or just the start of one."
+        message="Try another word, or just its start."
       >
         <Button
           label="Look in Recently deleted"

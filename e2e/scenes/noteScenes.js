@@ -30,7 +30,7 @@ export const NOTE_SCENES = [
         async prepare(page) {
           await fillField(page, "Note text", "o");
           await tapButton(page, "Back");
-          await waitForText(page, "text replaced");
+          await waitForText(page, "The earlier text");
         },
       },
       { name: "note-add-tag", prepare: (page) => tapButton(page, "Add a tag") },

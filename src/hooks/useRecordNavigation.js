@@ -5,7 +5,8 @@ export function useRecordNavigation() {
   const navigation = useNavigation();
 
   function openRecord(screenName, params) {
-    dismissToast();
+    // It would cover the new screen's actions.
+    dismissToast("confirmation");
     // A record that is already open is returned to, and not opened a second time.
     navigation.navigate(screenName, params, { pop: true });
   }

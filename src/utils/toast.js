@@ -5,10 +5,12 @@ const PLAIN_DURATION_MS = 2500;
 const ACTION_DURATION_MS = 5000;
 const ERROR_DURATION_MS = 8000;
 
-let isLastToastError = false;
+// The kind of the latest toast: "confirmation", "undo" or "error".
+let latestKind = null;
 
-function presentToast({ message, visibilityTime, ...props }) {
-  isLastToastError = Boolean(props.isError);
+function presentToast({ kind, message, action, visibilityTime }) {
+  latestKind = kind;
+  const props = { action, isError: kind === "error" };
   Toast.show({ type: "message", text1: message, visibilityTime, props });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -16,23 +18,29 @@ function presentToast({ message, visibilityTime, ...props }) {
 /** `action` is an optional `{ label, onPress }`. */
 export function showToast(message, action) {
   const visibilityTime = action ? ACTION_DURATION_MS : PLAIN_DURATION_MS;
-  presentToast({ message, action, visibilityTime });
+  presentToast({ kind: "confirmation", message, action, visibilityTime });
 }
 
 export function showUndoToast(message, onUndo) {
-  showToast(message, { label: "Undo", onPress: onUndo });
+  const action = { label: "Undo", onPress: onUndo };
+  presentToast({
+    kind: "undo",
+    message,
+    action,
+    visibilityTime: ACTION_DURATION_MS,
+  });
 }
 
 export function showErrorToast(message, action) {
   presentToast({
+    kind: "error",
     message,
     action,
-    isError: true,
     visibilityTime: ERROR_DURATION_MS,
   });
 }
 
-/** Clears the way for a new screen. An error stays, as its action may hold unsaved text. */
-export function dismissToast() {
-  if (!isLastToastError) Toast.hide();
+/** Hides the toast if it is of `kind`: "confirmation" or "undo". */
+export function dismissToast(kind) {
+  if (latestKind === kind) Toast.hide();
 }

@@ -133,6 +133,15 @@ test("Redo brings back a new idea's text after two steps of Undo", async () => {
   expect(screen.getByLabelText("borrow the van")).toBeOnTheScreen();
 });
 
+test("the toolbar's Undo withdraws the toast's Undo of the same edit", async () => {
+  await renderOutline();
+  await pressButtons(/^Alike/, /^Remove/);
+
+  await undoLastChange();
+
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});
+
 test("a new edit ends Redo", async () => {
   await renderOutline();
   await pressButtons(/^Alike/, "Edit text");

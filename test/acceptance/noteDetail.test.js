@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { setFakeState } from "../../dev/fakeStates";
+import { listDeletedNotes } from "../../src/database/notes/deletedNoteRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";
@@ -24,7 +25,9 @@ async function renderNote() {
   });
   await openNote("buy stamps");
   const getStoredNote = async () => (await listRows(app.database, "notes"))[1];
-  return { ...app, getStoredNote };
+  const listDeletedBodies = async () =>
+    (await app.database.read(listDeletedNotes)).map((note) => note.body);
+  return { ...app, getStoredNote, listDeletedBodies };
 }
 
 test("acceptance 4: a task made from a note appears in Today, linked to it", async () => {
@@ -120,16 +123,53 @@ test("Undo changes returns to the text that the note had when it opened", async 
   expect((await getStoredNote()).body).toBe("buy stamps\nsecond class");
 });
 
-test("Redo brings back the changes that were undone", async () => {
-  await renderNote();
+test("an undone edit is kept in Recently deleted", async () => {
+  const { listDeletedBodies } = await renderNote();
   await typeText("Note text", "buy stamps by 6pm");
+
   await pressButton("Undo changes");
 
-  await pressButton("Redo");
+  expect(await listDeletedBodies()).toEqual(["buy stamps by 6pm"]);
+});
 
-  expect(screen.getByLabelText("Note text")).toHaveDisplayValue(
-    "buy stamps by 6pm",
-  );
+test("overwritten text is kept in Recently deleted", async () => {
+  const { listDeletedBodies } = await renderNote();
+  await typeText("Note text", "o");
+
+  await pressButton("Back");
+
+  expect(await listDeletedBodies()).toEqual(["buy stamps\nsecond class"]);
+});
+
+test("restoring overwritten text keeps the text that it replaces", async () => {
+  const { listDeletedBodies } = await renderNote();
+  await typeText("Note text", "post office closes at 5");
+  await pressButton("Back");
+
+  await pressButton("Undo");
+
+  expect(await listDeletedBodies()).toEqual(["post office closes at 5"]);
+});
+
+test("a failed last save of overwritten text offers that text", async () => {
+  await renderNote();
+  await typeText("Note text", "new plan");
+  await advanceTime(500);
+  setFakeState("database", "full");
+  await typeText("Note text", "new plan with more words");
+
+  await pressButton("Back");
+
+  expect(screen.getByRole("button", { name: "Share text" })).toBeOnTheScreen();
+});
+
+test("opening a note leaves Undo in place", async () => {
+  await renderNote();
+  await pressButton("Delete");
+
+  await openNote("beans");
+
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
 });
 
 test("overwritten text can be restored after leaving the note", async () => {

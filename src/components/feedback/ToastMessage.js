@@ -19,7 +19,7 @@ export default function ToastMessage({ message, action, isError, onHide }) {
   const marginBottom = Math.max(keyboardHeight, bottom + TAB_BAR_CLEARANCE);
 
   const isSheetOpen = useSheetStore((state) => state.isOpen);
-  // A confirmation would cover the sheet's buttons, and pass for one of them.
+  // A confirmation would overlap the sheet's buttons.
   if (isSheetOpen && !isError) return null;
 
   function runAction() {

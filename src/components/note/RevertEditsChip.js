@@ -1,18 +1,24 @@
+import { keepReplacedText } from "../../database/notes/replacedText";
+import { useWrite } from "../../hooks/data/useWrite";
 import { showToast } from "../../utils/toast";
 import Chip from "../common/Chip";
 
 /** Returns a `useTextEditor` field to its original text. It appears once there is an edit. */
-export default function RevertEditsChip({
-  editor: { text, originalText, changeText },
-}) {
-  if (text === originalText) return null;
+export default function RevertEditsChip({ editor }) {
+  const runWrite = useWrite();
+  const { text, originalText, isEmptied, errorMessage, changeText } = editor;
+  // A text that cannot be saved cannot be kept either.
+  if (text === originalText || errorMessage) return null;
 
-  function revertEdits() {
+  async function revertEdits() {
+    if (!isEmptied) {
+      const { isSaved } = await runWrite((transaction) =>
+        keepReplacedText(transaction, text),
+      );
+      if (!isSaved) return;
+      showToast("Undone. Your edit is in Recently deleted");
+    }
     changeText(originalText);
-    showToast("Changes undone", {
-      label: "Redo",
-      onPress: () => changeText(text),
-    });
   }
 
   return <Chip label="Undo changes" icon="rotate-ccw" onPress={revertEdits} />;

@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { RecordNotFoundError } from "../../database/records";
-import { showUndoToast } from "../../utils/toast";
+import { dismissToast, showUndoToast } from "../../utils/toast";
 import { useSingleFlight } from "../data/useSingleFlight";
 import { useWrite } from "../data/useWrite";
 
@@ -42,6 +42,8 @@ export function useEditHistory() {
   }
 
   const undoLastEdit = useSingleFlight(async () => {
+    // Its Undo would revert the same edit a second time.
+    dismissToast("undo");
     const redo = await revertEdit(undoStack.at(-1));
     if (!redo) return;
     setRedoStack((stack) => [...stack, redo]);

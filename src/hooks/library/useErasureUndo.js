@@ -1,30 +1,30 @@
 import { useEffect, useEffectEvent } from "react";
-import { getNote, saveEditedBody } from "../../database/notes/noteRepository";
-import { isMostlyErased } from "../../domain/note";
+import {
+  keepErasedText,
+  restoreErasedText,
+} from "../../database/notes/replacedText";
 import { showUndoToast } from "../../utils/toast";
 import { useServices } from "../data/useServices";
 import { useWrite } from "../data/useWrite";
 
 /**
- * Offers Undo on leaving a note that has lost most of its words, as it would by
- * a slip. Call it after `useTextEditor`, so that the last save precedes its read.
+ * On leaving a note that has lost most of its words, keeps its original text and
+ * offers Undo. Call it after `useTextEditor`, so that the last save comes first.
  */
-export function useErasureUndo(noteId, { text, originalText }) {
+export function useErasureUndo(noteId, { text, originalText, isEmptied }) {
   const { database } = useServices();
   const runWrite = useWrite();
 
   const offerUndo = useEffectEvent(async () => {
     if (text === originalText) return;
-    const note = await database.read((transaction) =>
-      getNote(transaction, noteId),
-    );
-    if (note?.deletedAt !== null || !isMostlyErased(originalText, note.body))
-      return;
-    showUndoToast("Note’s text replaced", () =>
-      runWrite((transaction) =>
-        saveEditedBody(transaction, noteId, originalText, note.body),
-      ),
-    );
+    // If writes fail, the editor shows an error with the unsaved text. No toast may replace it.
+    const erasure = await database
+      .write((transaction) => keepErasedText(transaction, noteId, originalText))
+      .catch(() => null);
+    if (erasure && (isEmptied || erasure.note.body === text))
+      showUndoToast("The earlier text is in Recently deleted", () =>
+        runWrite((transaction) => restoreErasedText(transaction, erasure)),
+      );
   });
   useEffect(() => () => void offerUndo(), []);
 }

@@ -53,12 +53,15 @@ function listCandidates(transaction, term) {
   );
 }
 
-/** Another form of the unknown `term` if one is indexed, else the closest indexed word, or null. */
+/** An indexed word one edit from `term`, else another form of it, else a more distant word, or null. */
 async function findReplacement(transaction, term) {
+  const candidates = await listCandidates(transaction, term);
+  const nearestWord = findClosestWord(term, candidates, 1);
+  if (nearestWord !== null) return nearestWord;
   for (const form of listOtherForms(term)) {
     if (await isKnownPrefix(transaction, form)) return form;
   }
-  return findClosestWord(term, await listCandidates(transaction, term));
+  return findClosestWord(term, candidates);
 }
 
 /** `query` with its unknown words replaced by indexed ones, or null if none changes. */

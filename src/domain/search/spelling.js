@@ -28,13 +28,17 @@ export function listFirstLetterVariants(term) {
  * The nearest of `candidates`, each `{ term, useCount }`, or null. A
  * transposition is one edit, and the more used word wins a tie.
  */
-export function findClosestWord(term, candidates) {
+export function findClosestWord(
+  term,
+  candidates,
+  maxEditCount = getMaxEditCount(term),
+) {
   const [closest] = candidates
     .map((candidate) => ({
       ...candidate,
       editCount: measureEditDistance(term, candidate.term).steps,
     }))
-    .filter(({ editCount }) => editCount <= getMaxEditCount(term))
+    .filter(({ editCount }) => editCount <= maxEditCount)
     .sort(
       (left, right) =>
         left.editCount - right.editCount || right.useCount - left.useCount,

@@ -78,6 +78,8 @@ describe("a query that matches nothing", () => {
     "parked on level 3",
     "AA batteries",
     "book a haircut",
+    "team meeting",
+    "metal shelf",
     "spare key under the pot",
     "key lime pie",
     { body: "wifi password", tags: ["home"] },
@@ -95,6 +97,7 @@ describe("a query that matches nothing", () => {
   test.each([
     ["parking", ["parked on level 3"]],
     ["battery", ["AA batteries"]],
+    ["meting", ["team meeting"]],
     ["hair cut", ["book a haircut"]],
     ["internet pasword", ["wifi password"]],
     ["spare house key", ["spare key under the pot", "key lime pie"]],

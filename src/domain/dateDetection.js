@@ -1,3 +1,4 @@
+import { startOfDay } from "date-fns/startOfDay";
 import { extractExcerpt, getSourceLine } from "./datePhrases/excerpt";
 import {
   hasUnreadDay,
@@ -16,10 +17,12 @@ import { toDateKey } from "./dates";
 
 // Room for "on " or punctuation around a date that has a line to itself.
 const MAX_DATE_LINE_REMAINDER = 3;
-const REMINDER_REQUEST = /\bremind me\b/i;
 
-/** Returns the first upcoming `{ date, time, end, phrase, timePhrase }` in `normalizedText`, or null. */
-function findFirstDate(normalizedText, reference) {
+/**
+ * Returns the first `{ date, time, end, phrase, timePhrase }` in `normalizedText`
+ * that is upcoming at `reference` and not before `minDate`, or null.
+ */
+function findFirstDate(normalizedText, reference, minDate = "") {
   const phrases = parsePhrases(normalizedText, reference).filter(
     isScheduledPhrase,
   );
@@ -37,7 +40,7 @@ function findFirstDate(normalizedText, reference) {
         ? phrase
         : sentencePhrases.find(({ hasTime }) => hasTime);
     const start = resolvePhrase(phrase, timePhrase, reference);
-    if (start)
+    if (start && start.date >= minDate)
       return {
         ...start,
         end: resolveEnd(timePhrase, start),
@@ -46,6 +49,14 @@ function findFirstDate(normalizedText, reference) {
       };
   }
   return null;
+}
+
+/** True for "remind me to call at 4", but not for "dentist at 3, remind me the day before". */
+function hasReminderRequest(text, phrase) {
+  return (
+    /\bremind me to\b/i.test(text) ||
+    /\bremind me\b/i.test(phrase?.before ?? text)
+  );
 }
 
 /**
@@ -80,32 +91,34 @@ export function detectSchedule(text, now, locale = "en-US") {
     sourceLine.trim().length <=
       match.phrase.text.length + MAX_DATE_LINE_REMAINDER;
   const line = isDateOnly ? "" : sourceLine;
-  const time = match?.time ?? null;
-  const isReminderRequested = REMINDER_REQUEST.test(
+  const isReminderRequested = hasReminderRequest(
     isDateOnly ? text : sourceLine,
+    match?.phrase,
   );
-  const details = { time, line, isReminderRequested };
+  const details = { line, isReminderRequested, end: match?.end ?? null };
   if (!repeat) {
+    const { date, time, phrase, timePhrase } = match;
     const isEvent =
-      time !== null && !isReminderRequested && !isDeadline(match.timePhrase);
-    const { date, end } = match;
+      time !== null &&
+      !isReminderRequested &&
+      ![phrase, timePhrase].some(isDeadline);
     return {
       ...details,
       kind: isEvent ? "event" : "task",
       date,
-      end,
+      time,
       recurrence: null,
     };
   }
+  // "Every day at 8" is the morning, also when it is written after 8:00.
+  const time = findFirstDate(normalizedText, startOfDay(now))?.time ?? null;
   // chrono-node reads "weekday" as the next one after today.
   const hasStartDate = match !== null && !/weekday/i.test(match.phrase.text);
   const series = resolveRepeat(
     repeat,
     hasStartDate ? match.date : toDateKey(now),
   );
-  return (
-    series && { ...details, ...series, kind: "task", end: match?.end ?? null }
-  );
+  return series && { ...details, ...series, kind: "task", time };
 }
 
 /**
@@ -115,8 +128,18 @@ export function detectSchedule(text, now, locale = "en-US") {
 export function detectStoredSchedule(text, { writtenAt, now, locale }) {
   const schedule = detectSchedule(text, now, locale);
   if (schedule?.recurrence) return schedule;
-  const detection = detectDate(text, writtenAt, locale);
-  return detection && detection.date >= toDateKey(now)
-    ? { ...detection, recurrence: null }
-    : null;
+  const normalizedText = normalizeText(extractExcerpt(text), locale);
+  const match = findFirstDate(
+    normalizedText,
+    new Date(writtenAt),
+    toDateKey(now),
+  );
+  return (
+    match && {
+      date: match.date,
+      time: match.time,
+      end: match.end,
+      recurrence: null,
+    }
+  );
 }

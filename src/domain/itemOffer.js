@@ -1,6 +1,11 @@
 import { detectSchedule } from "./dateDetection";
 import { deriveTitle, getDefaultTimeRange, listLineTitles } from "./item";
-import { getDefaultReminderTime } from "./reminders";
+import { getDefaultReminder } from "./reminders";
+
+function detectDayPartTime(text) {
+  if (/\bafternoon\b/i.test(text)) return "14:00";
+  return /\b(?:evening|night|tonight)\b/i.test(text) ? "19:00" : null;
+}
 
 /** The fields of the task or event that a date in the draft `body` suggests, or null. */
 export function detectItemFields(body, now, locale) {
@@ -10,8 +15,10 @@ export function detectItemFields(body, now, locale) {
   const title = listLineTitles(line)[0] ?? deriveTitle(body);
   if (kind === "event")
     return { kind, title, ...getDefaultTimeRange(now, schedule) };
-  const reminderTime = isReminderRequested
-    ? (time ?? getDefaultReminderTime(date, now))
-    : null;
-  return { kind, title, dueDate: date, recurrence, reminderTime };
+  const task = { kind, title, dueDate: date, recurrence };
+  if (!isReminderRequested) return task;
+  return {
+    ...task,
+    ...getDefaultReminder(task, now, time ?? detectDayPartTime(line || body)),
+  };
 }

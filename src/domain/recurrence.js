@@ -38,8 +38,8 @@ export function findOccurrenceFrom(recurrence, dateKey) {
 
 /**
  * The due date that follows a task completed at `now`. Missed occurrences are
- * skipped. The small hours count as the day before, so that finishing an
- * evening's task after midnight does not skip the new day.
+ * skipped. A time before `DAY_START_HOUR` belongs to the previous day, so that a
+ * completion after midnight does not skip the new day's occurrence.
  */
 export function getNextDueDate({ recurrence, dueDate }, now) {
   const dayOffset = new Date(now).getHours() < DAY_START_HOUR ? -1 : 0;

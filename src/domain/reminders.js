@@ -76,7 +76,7 @@ export function listUpcomingReminders(items, now) {
 }
 
 /** 9:00, or the next full hour once that has passed on `dateKey`. */
-export function getDefaultReminderTime(dateKey, now) {
+function getDefaultReminderTime(dateKey, now) {
   const nextHour =
     dateKey === toDateKey(now) ? new Date(now).getHours() + 1 : 0;
   return nextHour === 24

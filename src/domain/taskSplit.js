@@ -1,44 +1,83 @@
-import { getTitleError, hasHeadingLine, MAX_SUBTASK_COUNT } from "./item";
+import {
+  getTitleError,
+  hasHeadingLine,
+  listLineTitles,
+  MAX_SUBTASK_COUNT,
+} from "./item";
 
 // How the lines of a note become tasks. `splitMode` is "none" (one task),
 // "subtasks" (one task with a checklist) or "tasks" (a task for each line).
 
-/**
- * The form's changes for a new `splitMode`. `detectDate(text)` returns a date
- * key or null. With a task for each line, a date applies to its own line only,
- * unless it is in the heading.
- */
-export function applySplitMode(values, splitMode, { noteBody, detectDate }) {
-  const lines = values.lines.slice(0, MAX_SUBTASK_COUNT);
-  const hasHeading = hasHeadingLine(noteBody);
-  const lineDates = splitMode === "tasks" ? lines.map(detectDate) : [];
-  const getDefaultDate = (mode) => {
-    if (mode !== "tasks") return detectDate(noteBody);
-    return hasHeading ? detectDate(lines[0]) : null;
-  };
-  const isDateEdited = values.dueDate !== getDefaultDate(values.splitMode);
+// A choice applies only while the same text is at the same index of the note.
+const getChoiceKey = (line, index) => `${index}/${line}`;
+
+/** The form's first values. `detectSchedule(text)` returns `{ date, recurrence }` or null. */
+export function createSplitValues(noteBody, detectSchedule) {
+  const lines = listLineTitles(noteBody);
+  const { date = null, recurrence = null } = detectSchedule(noteBody) ?? {};
   return {
-    splitMode,
-    lineDates,
-    dueDate: isDateEdited ? values.dueDate : getDefaultDate(splitMode),
-    // A checklist starts without the first line, which is the task's title.
-    selectedIndexes: lines
-      .map((_line, index) => index)
-      .slice(splitMode === "subtasks" || hasHeading ? 1 : 0),
+    splitMode: "none",
+    dueDate: date,
+    recurrence,
+    noteDate: date,
+    lines,
+    lineDates: lines
+      .slice(0, MAX_SUBTASK_COUNT)
+      .map((line) => detectSchedule(line)?.date ?? null),
+    hasHeading: hasHeadingLine(noteBody),
+    lineChoices: {},
   };
 }
 
-/** Returns `{ title, subtaskTitles, dueDate, recurrence }` for each task that the form describes. */
-export function planTasks({
-  title,
+/** With a task for each line, only a date in the heading applies to all of them. */
+function getDefaultDate({ noteDate, lineDates, hasHeading }, splitMode) {
+  if (splitMode !== "tasks") return noteDate;
+  return hasHeading ? lineDates[0] : null;
+}
+
+/** The form's changes for a new `splitMode`. A date that the user chose stays. */
+export function applySplitMode(values, splitMode) {
+  const isDateEdited =
+    values.dueDate !== getDefaultDate(values, values.splitMode);
+  return {
+    splitMode,
+    dueDate: isDateEdited ? values.dueDate : getDefaultDate(values, splitMode),
+    lineChoices: {},
+  };
+}
+
+/** The form's changes that select or deselect the line at `index`. */
+export function applyLineChoice({ lines, lineChoices }, index, isSelected) {
+  return {
+    lineChoices: {
+      ...lineChoices,
+      [getChoiceKey(lines[index], index)]: isSelected,
+    },
+  };
+}
+
+/** By default the first line is left out if it is a heading, or the title of a checklist. */
+export function listSelectedIndexes({
   splitMode,
   lines,
-  lineDates,
-  selectedIndexes,
-  dueDate,
-  recurrence,
+  lineChoices,
+  hasHeading,
 }) {
-  const indexes = [...selectedIndexes].sort((left, right) => left - right);
+  if (splitMode === "none") return [];
+  const firstDefaultIndex = splitMode === "subtasks" || hasHeading ? 1 : 0;
+  return [...lines.keys()]
+    .slice(0, MAX_SUBTASK_COUNT)
+    .filter(
+      (index) =>
+        lineChoices[getChoiceKey(lines[index], index)] ??
+        index >= firstDefaultIndex,
+    );
+}
+
+/** Returns `{ title, subtaskTitles, dueDate, recurrence }` for each task that the form describes. */
+export function planTasks(values) {
+  const { title, splitMode, lines, lineDates, dueDate, recurrence } = values;
+  const indexes = listSelectedIndexes(values);
   if (splitMode === "tasks")
     return indexes.map((index) => ({
       title: lines[index],
@@ -46,9 +85,14 @@ export function planTasks({
       dueDate: lineDates[index] ?? dueDate,
       recurrence: null,
     }));
-  const subtaskTitles =
-    splitMode === "subtasks" ? indexes.map((index) => lines[index]) : [];
-  return [{ title, subtaskTitles, dueDate, recurrence }];
+  return [
+    {
+      title,
+      subtaskTitles: indexes.map((index) => lines[index]),
+      dueDate,
+      recurrence,
+    },
+  ];
 }
 
 export function isTaskPlanValid(plannedTasks) {

@@ -106,3 +106,23 @@ test.each([
     expectedDates,
   );
 });
+
+test("reopening Make task after an edit of the note uses its new lines", async () => {
+  const { listItems } = await renderItems(
+    seedNote("wash car\npost it by Wednesday"),
+  );
+  await openNote("wash car");
+  await pressButton("Make task");
+  await pressOption("Several");
+  await submitSheet("Close");
+  await typeText("Note text", "wash car\nbuy milk\npost it by Friday");
+
+  await pressButton("Make task");
+  await submitSheet("Save 3 tasks");
+
+  expect((await listItems()).map((task) => task.dueDate)).toEqual([
+    null,
+    null,
+    "2027-01-15",
+  ]);
+});

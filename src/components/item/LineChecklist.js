@@ -13,13 +13,7 @@ export default function LineChecklist({ lines, selectedIndexes, onChange }) {
             key={index}
             label={line}
             isChecked={selectedIndexes.includes(index)}
-            onChange={(isChecked) =>
-              onChange(
-                isChecked
-                  ? [...selectedIndexes, index]
-                  : selectedIndexes.filter((other) => other !== index),
-              )
-            }
+            onChange={(isChecked) => onChange(index, isChecked)}
           />
         ))}
       </Group>

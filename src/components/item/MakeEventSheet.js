@@ -8,7 +8,8 @@ import TitleField from "./TitleField";
 
 export default function MakeEventSheet({ note }) {
   const { values, updateValues, saveForm } = useNewItemForm(note, "event", {
-    getDefaultValues: (detection, now) => getDefaultTimeRange(now, detection),
+    getDefaultValues: (detectInNote, now) =>
+      getDefaultTimeRange(now, detectInNote(note.body)),
     createItems: createItem,
   });
   return (

@@ -1,9 +1,11 @@
 import { createItem } from "../../database/items/itemRepository";
 import { createSubtask } from "../../database/items/subtaskRepository";
-import { listLineTitles } from "../../domain/item";
 import {
+  applyLineChoice,
   applySplitMode,
+  createSplitValues,
   isTaskPlanValid,
+  listSelectedIndexes,
   planTasks,
 } from "../../domain/taskSplit";
 import { useNewItemForm } from "../../hooks/planner/useNewItemForm";
@@ -43,31 +45,16 @@ async function createTasks(transaction, values) {
 
 export default function MakeTaskSheet({ note }) {
   const dateFormat = useDateFormat();
-  const { values, updateValues, saveForm, detectInNote } = useNewItemForm(
-    note,
-    "task",
-    {
-      getDefaultValues: (detection) => ({
-        dueDate: detection?.date ?? null,
-        recurrence: detection?.recurrence ?? null,
-        energyCost: "low",
-        lines: listLineTitles(note.body),
-        lineDates: [],
-        splitMode: "none",
-        selectedIndexes: [],
-      }),
-      createItems: createTasks,
-    },
-  );
+  const { values, updateValues, saveForm } = useNewItemForm(note, "task", {
+    getDefaultValues: (detectInNote) => ({
+      ...createSplitValues(note.body, detectInNote),
+      energyCost: "low",
+    }),
+    createItems: createTasks,
+  });
   const { lines, lineDates, splitMode, recurrence } = values;
   const plannedTasks = planTasks(values);
-  const selectSplitMode = (mode) =>
-    updateValues(
-      applySplitMode(values, mode, {
-        noteBody: note.body,
-        detectDate: (text) => detectInNote(text)?.date ?? null,
-      }),
-    );
+  const selectedIndexes = listSelectedIndexes(values);
 
   return (
     <SheetContent title="Make a task" isFullHeight={lines.length > 1}>
@@ -76,7 +63,7 @@ export default function MakeTaskSheet({ note }) {
           label={`This note has ${lines.length} lines`}
           options={SPLIT_MODES}
           value={splitMode}
-          onChange={selectSplitMode}
+          onChange={(mode) => updateValues(applySplitMode(values, mode))}
         />
       )}
       {splitMode !== "tasks" && (
@@ -88,16 +75,19 @@ export default function MakeTaskSheet({ note }) {
       {splitMode !== "none" && (
         <LineChecklist
           lines={lines}
-          selectedIndexes={values.selectedIndexes}
-          onChange={(selectedIndexes) => updateValues({ selectedIndexes })}
+          selectedIndexes={selectedIndexes}
+          onChange={(index, isSelected) =>
+            updateValues(applyLineChoice(values, index, isSelected))
+          }
         />
       )}
-      {values.selectedIndexes.some((index) => lineDates[index]) && (
-        <FieldMessage
-          isError={false}
-          message="A line that names a day keeps that day."
-        />
-      )}
+      {splitMode === "tasks" &&
+        selectedIndexes.some((index) => lineDates[index]) && (
+          <FieldMessage
+            isError={false}
+            message="A line that names a day keeps that day."
+          />
+        )}
       {recurrence && splitMode !== "tasks" && (
         <ChipRow>
           <Chip

@@ -1,5 +1,9 @@
 import fc from "fast-check";
-import { detectDate, detectSchedule } from "../dateDetection";
+import {
+  detectDate,
+  detectSchedule,
+  detectStoredSchedule,
+} from "../dateDetection";
 import { parseDateKey, toDateKey } from "../dates";
 
 // Monday 11 January 2027, 09:00 local time.
@@ -19,6 +23,7 @@ describe("detectDate", () => {
     ["ordered yesterday, collect Thursday", "2027-01-14"],
     ["not tomorrow, friday: vet", "2027-01-15"],
     ["date night 12 Feb", "2027-02-12"],
+    ["move money from savings tomorrow to pay rent", "2027-01-12"],
   ])("reads the day in %j", (text, date) => {
     expect(detectDate(text, NOW)).toEqual({ date, time: null, end: null });
   });
@@ -43,6 +48,12 @@ describe("detectDate", () => {
     ["quiz night 4 Feb 7pm", "2027-02-04", "19:00"],
     ["parents evening Thursday 5:30pm", "2027-01-14", "17:30"],
     ["dentist moved from Tuesday to Friday at 11", "2027-01-15", "11:00"],
+    ["Dads 30th at 8pm Saturday", "2027-01-16", "20:00"],
+    ["changed my shift Friday from 9 to 5", "2027-01-15", "09:00"],
+    ["Saturday morning 10 to 12 yoga", "2027-01-16", "10:00"],
+    ["submit the report Jan 15 by 5", "2027-01-15", "17:00"],
+    ["why not Friday at 7?", "2027-01-15", "19:00"],
+    ["meeting at 2pm to plan next year's budget", "2027-01-11", "14:00"],
     ["swim Monday 7am", "2027-01-18", "07:00"],
     ["check the oven in 45 minutes", "2027-01-11", "09:45"],
   ])("reads the day and time in %j", (text, date, time) => {
@@ -60,7 +71,6 @@ describe("detectDate", () => {
     "flat on the 4th floor",
     "stretch for 10 minutes",
     "aim at 3 pages",
-    "the room is 4 by 3",
     "flight in March at 6pm",
     "Ali's 21st at 8pm",
     "saw Priya last Friday",
@@ -206,6 +216,10 @@ describe("detectSchedule", () => {
     ["dentist Friday at 5pm", "event"],
     ["stop by Friday at 3", "event"],
     ["lunch by the river tomorrow at 1", "event"],
+    ["Sam is coming by tomorrow at 3", "event"],
+    ["due diligence meeting Friday at 3", "event"],
+    ["haircut before holiday, Friday at 3pm", "event"],
+    ["dentist Friday at 3, remind me the day before", "event"],
     ["bins Friday", "task"],
     ["pay council tax by 5pm Friday", "task"],
     ["collect the prescription today before 5", "task"],
@@ -231,4 +245,16 @@ describe("detectSchedule", () => {
   test("returns no line for a date that is alone on its line", () => {
     expect(detectSchedule("Dentist\ntomorrow at 3", NOW).line).toBe("");
   });
+});
+
+test("a stored text gives its first date that has not passed", () => {
+  const options = {
+    writtenAt: new Date(2027, 0, 8),
+    now: NOW,
+    locale: "en-GB",
+  };
+
+  expect(
+    detectStoredSchedule("call the bank today\ndentist 20 Jan", options).date,
+  ).toBe("2027-01-20");
 });

@@ -13,9 +13,9 @@ const FUTURE_MARKER =
   /\b(?:tomorrow|next|will|due|until|till|by|need|must|remind|remember|appointment|get)\b|'ll\b|\b(?:for|to)$/i;
 
 const UNREAD_DAY =
-  /\b(?:\d\d?(?:st|nd|rd|th)(?= *(?:$|[,.!]))|next (?:week|month|year)|in (?:january|february|march|april|may|june|july|august|september|october|november|december))\b/i;
+  /\b(?:\d\d?(?:st|nd|rd|th)(?= *(?:$|[,.!]))|next (?:week|month|year)(?!')|in (?:january|february|march|april|may|june|july|august|september|october|november|december))\b/i;
 const DEADLINE_MARKER =
-  /\b(?:due(?! to\b)|deadline|(?:(?<!\b(?:stop|come|drop|pop|swing|pass)\w* )by|before) (?:at \d|\d|the \d|to(?:day|night|morrow)|\w+day))/i;
+  /\b(?:due(?: on)?|deadline(?: is|:)?|before|(?<!\b(?:stop|com|drop|pop|swing|pass)\w* )by)$/i;
 
 const hasPreposition = ({ text, before }) =>
   LEADING_PREPOSITION.test(text) || DATE_PREPOSITION.test(before);
@@ -104,7 +104,9 @@ function isNumberWithoutClock(phrase) {
 
 /** "not tomorrow", "instead of Friday" */
 function isRuledOut({ before }) {
-  return /\b(?:not|instead of|rather than)(?: on| this)?$/i.test(before);
+  return /\b(?:(?<!why )not|instead of|rather than)(?: on| this)?$/i.test(
+    before,
+  );
 }
 
 const REJECTION_RULES = [
@@ -137,5 +139,5 @@ export function hasUnreadDay({ before, text, after }) {
 
 /** "by 5pm", "due Friday at noon", but not "stop by Friday at 3" */
 export function isDeadline({ before, text }) {
-  return DEADLINE_MARKER.test(`${before} ${text}`);
+  return DEADLINE_MARKER.test(before) || /\b(?:by|before)\b/i.test(text);
 }

@@ -19,9 +19,30 @@ const CLOCK_NUMBER =
   /\d\d?(?::\d\d)?(?:[ ,!?]|\.?$)(?!min|hour|day|week|month|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/
     .source;
 
-const WEEKDAY_OR_MONTH =
-  /(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|(?:t?em|o)ber)?)/
+const WEEKDAY =
+  /(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?/.source;
+const MONTH =
+  /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|(?:t?em|o)ber)?/
     .source;
+const ORDINAL = /\d\d?(?:st|nd|rd|th)/.source;
+// The start of a phrase that names a day.
+const DAY = `(?:on )?(?:(?:the|this|next) )?(?:today|tomorrow|${WEEKDAY}|${ORDINAL}|\\d\\d?/\\d\\d?|(?:\\d\\d? )?${MONTH})\\b`;
+
+// chrono-node loses the day when it merges "quiz night 4 Feb 7pm".
+const DAY_PART_BEFORE_DAY = new RegExp(
+  `\\b(morning|afternoon|evening|night),? (?=${DAY})`,
+  "gi",
+);
+// The first day of "moved from Tuesday at 3 to Friday".
+const SUPERSEDED_DAY = new RegExp(
+  `\\b((?:mov|reschedul|chang|postpon|switch)ed?(?: \\w+){0,3}?) from ${DAY}(?: \\S+){0,3}? (?=to ${DAY})`,
+  "gi",
+);
+// "dentist 21st at 3pm", but not a birthday ("Ali's 21st at 8") or a line that names another day.
+const ORDINAL_BEFORE_TIME = new RegExp(
+  `(?<!\\b(?:the|and|my|your|her|our|their|[\\w']+s'?),? )(?<!\\b${DAY}.*)\\b(${ORDINAL}),? (?=at \\d|\\d\\d?(?::\\d\\d|[ap]m))(?!.*\\b${DAY})`,
+  "gi",
+);
 
 // Pairs of pattern and replacement, applied in order.
 const REPLACEMENTS = [
@@ -31,19 +52,9 @@ const REPLACEMENTS = [
   [/\b(?:tommorr?ow|tomorow|tomoz|tmw|2moro)\b/gi, "tomorrow"],
   [/\btonite\b/gi, "tonight"],
   [/\b(at|by|before|until|day) midnight\b/gi, "$1 11:59pm"],
-  // chrono-node loses the day when it merges "quiz night 4 Feb 7pm". It does not merge across "|".
-  [
-    new RegExp(
-      `\\b(morning|afternoon|evening|night),? (?=on |the \\d|next |this |tomorrow|\\d\\d?(?:\\w\\w)?[ /]|${WEEKDAY_OR_MONTH}\\b)`,
-      "gi",
-    ),
-    "$1 | ",
-  ],
-  // In "moved from Tuesday to Friday", only the second day counts.
-  [
-    /\b((?:mov|reschedul|chang|postpon|switch)ed?(?: \w+){0,3}?) from(?: \S+){1,4}? to\b/gi,
-    "$1 to",
-  ],
+  // chrono-node does not merge phrases across "|".
+  [DAY_PART_BEFORE_DAY, "$1 | "],
+  [SUPERSEDED_DAY, "$1 "],
   [/\bweds\b/gi, "wed"],
   [/\ba fortnight\b/gi, "2 weeks"],
   [/\b(?:(?:the )?end of (?:the )?day|eod)\b/gi, "today"],
@@ -74,15 +85,8 @@ const REPLACEMENTS = [
     "at ",
   ],
   // chrono-node reads a bare number as a time only after "at".
-  [new RegExp(`(?<!\\d )\\b(by|before) (?=${CLOCK_NUMBER})`, "gim"), "$1 at "],
-  // An ordinal directly before a time is a day, unless it is a birthday: "Ali's 21st at 8".
-  [
-    new RegExp(
-      `(?<!\\b(?:the|my|your|his|her|our|their|\\w+'s|${WEEKDAY_OR_MONTH}),? )\\b(\\d\\d?(?:st|nd|rd|th)),? (?=at \\d|\\d\\d?(?::\\d\\d|[ap]m))`,
-      "gi",
-    ),
-    "the $1 ",
-  ],
+  [new RegExp(`\\b(by|before) (?=${CLOCK_NUMBER})`, "gim"), "$1 at "],
+  [ORDINAL_BEFORE_TIME, "the $1 "],
 ];
 
 const dayFirstByLocale = new Map();

@@ -11,7 +11,7 @@ import { useHaptics } from "../useHaptics";
 
 /**
  * The form that makes an item of `kind` from `note`. Its first values come from
- * `getDefaultValues(detection, now)`, given the date in the note, and `saveForm`
+ * `getDefaultValues(detectInNote, now)`, which can detect dates in its text. `saveForm`
  * stores them through `createItems(transaction, values)`.
  */
 export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
@@ -30,7 +30,7 @@ export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
       kind,
       noteId: note.id,
       title: deriveTitle(note.body),
-      ...getDefaultValues(detectInNote(note.body), now),
+      ...getDefaultValues(detectInNote, now),
     }),
   );
 
@@ -45,5 +45,5 @@ export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
     showToast("Added to your planner");
   });
 
-  return { values, updateValues, saveForm, detectInNote };
+  return { values, updateValues, saveForm };
 }

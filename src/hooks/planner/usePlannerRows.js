@@ -16,7 +16,7 @@ export function usePlannerRows(agenda, energyLevel) {
     later: false,
     done: false,
   });
-  // Left open, the hidden tasks would defeat the next energy level, or the next day.
+  // The hidden section collapses when `today` or `energyLevel` changes.
   const [energyKey, setEnergyKey] = useState(`${today}/${energyLevel}`);
   if (energyKey !== `${today}/${energyLevel}`) {
     setEnergyKey(`${today}/${energyLevel}`);

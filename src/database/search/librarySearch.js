@@ -8,6 +8,8 @@ import { searchItems, searchNotes } from "./searchRepository";
 import { findSpellingCorrection } from "./spellingRepository";
 
 export const PREVIEW_LIMIT = 8;
+// A longer query is pasted text, and highlighting each of its words is slow.
+const MAX_APPROXIMATE_QUERY_LENGTH = 200;
 const TWO_WORDS = /^\s*(\S+)\s+(\S+)\s*$/;
 
 const SEARCH_BY_SECTION = {
@@ -71,6 +73,7 @@ async function findKeywordQuery(transaction, query) {
 
 /** The page for a `filter` that matches nothing, or null if nothing is close either. */
 async function searchApproximately(transaction, filter, options) {
+  if (filter.query.length > MAX_APPROXIMATE_QUERY_LENGTH) return null;
   const keywordQuery = await findKeywordQuery(transaction, filter.query);
   // "hair cut" can be a note's "haircut".
   const joinedQuery = filter.query.replace(TWO_WORDS, "$1$2");

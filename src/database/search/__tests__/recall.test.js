@@ -106,6 +106,12 @@ describe("a query that matches nothing", () => {
     expect(await listFoundTexts({ query })).toEqual(expectedTexts);
   });
 
+  test("gets no fallback when it is a pasted page", async () => {
+    expect(await listFoundTexts({ query: "house key ".repeat(30) })).toEqual(
+      [],
+    );
+  });
+
   test("finds no note outside the selected tag", async () => {
     expect(await listFoundTexts({ query: "house key", tag: "home" })).toEqual(
       [],

@@ -200,6 +200,15 @@ test("deleting an overwritten note keeps the deletion's Undo", async () => {
   expect(screen.getByText("Moved to Recently deleted")).toBeOnTheScreen();
 });
 
+test("deleting an overwritten note keeps its original text too", async () => {
+  const { listDeletedBodies } = await renderNote();
+  await typeText("Note text", "o");
+
+  await pressButton("Delete");
+
+  expect(await listDeletedBodies()).toContain("buy stamps\nsecond class");
+});
+
 test("a deleted note is read-only", async () => {
   await renderNote();
   await pressButton("Delete");

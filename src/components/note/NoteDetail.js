@@ -75,7 +75,7 @@ export default function NoteDetail({ note, items }) {
           style={styles.input}
         />
         <NoteTags note={note}>
-          {note.source === "dictated" && (
+          {!isDeleted && note.source === "dictated" && (
             <CleanupChip
               text={currentNote.body}
               target={createNoteTarget(note.id)}

@@ -88,7 +88,7 @@ export default function NoteNotices({ note }) {
     return (
       <Banner
         icon="trash-2"
-        message="This note is in Recently deleted. Restore it to make changes."
+        message="This note is in Recently deleted. Restore it to edit its text."
         action={{ label: "Restore", onPress }}
         style={styles.notice}
       />

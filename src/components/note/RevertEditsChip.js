@@ -1,4 +1,4 @@
-import { keepReplacedText } from "../../database/notes/replacedText";
+import { archiveReplacedText } from "../../database/notes/replacedText";
 import { useWrite } from "../../hooks/data/useWrite";
 import { showToast } from "../../utils/toast";
 import Chip from "../common/Chip";
@@ -13,7 +13,7 @@ export default function RevertEditsChip({ editor }) {
   async function revertEdits() {
     if (!isEmptied) {
       const { isSaved } = await runWrite((transaction) =>
-        keepReplacedText(transaction, text),
+        archiveReplacedText(transaction, text),
       );
       if (!isSaved) return;
       showToast("Undone. Your edit is in Recently deleted");

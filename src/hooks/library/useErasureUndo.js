@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import {
-  keepErasedText,
+  archiveErasedText,
   restoreErasedText,
 } from "../../database/notes/replacedText";
 import { showUndoToast } from "../../utils/toast";
@@ -19,9 +19,13 @@ export function useErasureUndo(noteId, { text, originalText, isEmptied }) {
     if (text === originalText) return;
     // If writes fail, the editor shows an error with the unsaved text. No toast may replace it.
     const erasure = await database
-      .write((transaction) => keepErasedText(transaction, noteId, originalText))
+      .write((transaction) =>
+        archiveErasedText(transaction, noteId, originalText),
+      )
       .catch(() => null);
-    if (erasure && (isEmptied || erasure.note.body === text))
+    // A deleted note's own toast has the Undo that the user needs.
+    if (erasure?.note.deletedAt !== null) return;
+    if (isEmptied || erasure.note.body === text)
       showUndoToast("The earlier text is in Recently deleted", () =>
         runWrite((transaction) => restoreErasedText(transaction, erasure)),
       );

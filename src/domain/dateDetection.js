@@ -1,7 +1,7 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { extractExcerpt, getSourceLine } from "./datePhrases/excerpt";
 import {
-  hasUnreadDay,
+  hasUnparsedDay,
   isDeadline,
   isScheduledPhrase,
 } from "./datePhrases/filter";
@@ -33,7 +33,7 @@ function findFirstDate(normalizedText, reference, minDate = "") {
       ({ sentenceIndex }) => sentenceIndex === phrase.sentenceIndex,
     );
     const dayPhrases = sentencePhrases.filter(({ hasDay }) => hasDay);
-    if (!phrase.hasDay && (dayPhrases.length > 0 || hasUnreadDay(phrase)))
+    if (!phrase.hasDay && (dayPhrases.length > 0 || hasUnparsedDay(phrase)))
       continue;
     const timePhrase =
       phrase.hasTime || dayPhrases.length > 1
@@ -63,11 +63,11 @@ function hasReminderRequest(text, phrase) {
  * Returns the first date in `text` that is not before `now` (a Date or
  * milliseconds) as { date: "YYYY-MM-DD", time: "HH:mm" | null, end }, or null.
  * `end` is the stated end as { date, time }, or null. `locale` selects the
- * day-month order. See docs/date-detection.md.
+ * day-month order, and a date before `minDate` is skipped. See docs/date-detection.md.
  */
-export function detectDate(text, now, locale = "en-US") {
+export function detectDate(text, now, locale = "en-US", minDate = "") {
   const normalizedText = normalizeText(extractExcerpt(text), locale);
-  const match = findFirstDate(normalizedText, new Date(now));
+  const match = findFirstDate(normalizedText, new Date(now), minDate);
   return match && { date: match.date, time: match.time, end: match.end };
 }
 
@@ -128,18 +128,6 @@ export function detectSchedule(text, now, locale = "en-US") {
 export function detectStoredSchedule(text, { writtenAt, now, locale }) {
   const schedule = detectSchedule(text, now, locale);
   if (schedule?.recurrence) return schedule;
-  const normalizedText = normalizeText(extractExcerpt(text), locale);
-  const match = findFirstDate(
-    normalizedText,
-    new Date(writtenAt),
-    toDateKey(now),
-  );
-  return (
-    match && {
-      date: match.date,
-      time: match.time,
-      end: match.end,
-      recurrence: null,
-    }
-  );
+  const detection = detectDate(text, writtenAt, locale, toDateKey(now));
+  return detection && { ...detection, recurrence: null };
 }

@@ -22,8 +22,8 @@ export function isMostlyErased(body, editedBody) {
 }
 
 /** When the text of `note` last changed. Unlike `updatedAt`, a change of tags does not count. */
-export function getBodyWrittenAt({ fieldVersions, createdAt }) {
-  const [, writtenAt = createdAt] = fieldVersions.body?.at(-1) ?? [];
+export function getBodyWrittenAt({ fieldVersions }) {
+  const [, writtenAt] = fieldVersions.body.at(-1);
   return writtenAt;
 }
 

@@ -95,7 +95,7 @@ export function getDefaultReminder(item, now, statedTime) {
   }
   const today = toDateKey(now);
   const taskDay = getTaskDay(item, today);
-  // A repeat whose time has passed today still reminds on its next day.
+  // A recurring task whose time has passed today still reminds on its next day.
   const day = item.recurrence ? addDaysToKey(today, 1) : (taskDay ?? today);
   const isStatedTimeUpcoming =
     statedTime !== null && toLocalInstant(day, statedTime) > now;

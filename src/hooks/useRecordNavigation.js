@@ -5,7 +5,7 @@ export function useRecordNavigation() {
   const navigation = useNavigation();
 
   function openRecord(screenName, params) {
-    // It would cover the new screen's actions.
+    // A confirmation toast would overlap the new screen's actions.
     dismissToast("confirmation");
     // A record that is already open is returned to, and not opened a second time.
     navigation.navigate(screenName, params, { pop: true });

@@ -5,8 +5,8 @@ import NotificationPermissionBanner from "../item/NotificationPermissionBanner";
 /** Requests the notification permission on mount, and explains a refusal. */
 export default function ReminderPermissionRequest() {
   const { permission, requestPermission } = useNotificationPermission();
-  const onMount = useEffectEvent(requestPermission);
-  useEffect(() => void onMount(), []);
+  const requestPermissionOnMount = useEffectEvent(requestPermission);
+  useEffect(() => void requestPermissionOnMount(), []);
   return (
     <NotificationPermissionBanner
       permission={permission}

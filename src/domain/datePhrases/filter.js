@@ -1,3 +1,5 @@
+import { MONTH, ORDINAL } from "./patterns";
+
 const DATE_PREPOSITION = /\b(?:on|by|due|until|till|before|for|from|every)$/i;
 const LEADING_PREPOSITION = /^(?:on|at|this|next)\b/i;
 const DETERMINER_OR_SUBJECT =
@@ -12,8 +14,10 @@ const PAST_VERB =
 const FUTURE_MARKER =
   /\b(?:tomorrow|next|will|due|until|till|by|need|must|remind|remember|appointment|get)\b|'ll\b|\b(?:for|to)$/i;
 
-const UNREAD_DAY =
-  /\b(?:\d\d?(?:st|nd|rd|th)(?= *(?:$|[,.!]))|next (?:week|month|year)(?!')|in (?:january|february|march|april|may|june|july|august|september|october|november|december))\b/i;
+const UNPARSED_DAY = new RegExp(
+  `\\b(?:${ORDINAL}(?= *(?:$|[,.!]))|next (?:week|month|year)(?!')|in ${MONTH})\\b`,
+  "i",
+);
 const DEADLINE_MARKER =
   /\b(?:due(?: on)?|deadline(?: is|:)?|before|(?<!\b(?:stop|com|drop|pop|swing|pass)\w* )by)$/i;
 
@@ -103,14 +107,14 @@ function isNumberWithoutClock(phrase) {
 }
 
 /** "not tomorrow", "instead of Friday" */
-function isRuledOut({ before }) {
+function isNegated({ before }) {
   return /\b(?:(?<!why )not|instead of|rather than)(?: on| this)?$/i.test(
     before,
   );
 }
 
 const REJECTION_RULES = [
-  isRuledOut,
+  isNegated,
   isDurationOrPresent,
   isPast,
   isNameOrModifier,
@@ -129,11 +133,11 @@ export function isScheduledPhrase(phrase) {
 
 /**
  * Returns whether the sentence of `phrase`, a time without a day, hints at a day
- * that could not be read: "in March at 6pm", "Ali's 21st at 8".
+ * that was not parsed: "in March at 6pm", "Ali's 21st at 8".
  */
-export function hasUnreadDay({ before, text, after }) {
+export function hasUnparsedDay({ before, text, after }) {
   return [before, `${before} ${text}`, after].some((part) =>
-    UNREAD_DAY.test(part),
+    UNPARSED_DAY.test(part),
   );
 }
 

@@ -1,4 +1,5 @@
 import { replaceNumberWords } from "./numberWords";
+import { MONTH, ORDINAL, WEEKDAY } from "./patterns";
 
 const NUMERIC_DATE = /(?<![\d/.-])(\d\d?)(\/|[.-](?=\d\d?[.-]\d\d))(\d\d?)\b/g;
 
@@ -19,12 +20,6 @@ const CLOCK_NUMBER =
   /\d\d?(?::\d\d)?(?:[ ,!?]|\.?$)(?!min|hour|day|week|month|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/
     .source;
 
-const WEEKDAY =
-  /(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?/.source;
-const MONTH =
-  /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|(?:t?em|o)ber)?/
-    .source;
-const ORDINAL = /\d\d?(?:st|nd|rd|th)/.source;
 // The start of a phrase that names a day.
 const DAY = `(?:on )?(?:(?:the|this|next) )?(?:today|tomorrow|${WEEKDAY}|${ORDINAL}|\\d\\d?/\\d\\d?|(?:\\d\\d? )?${MONTH})\\b`;
 

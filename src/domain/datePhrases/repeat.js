@@ -2,9 +2,8 @@ import { addDaysToKey, parseDateKey } from "../dates";
 import { findOccurrenceFrom } from "../recurrence";
 import { isPast } from "./filter";
 import { SENTENCE_SEPARATOR, WEEKDAYS } from "./parse";
+import { WEEKDAY, WEEKDAY_NAME } from "./patterns";
 
-const WEEKDAY_NAME = "(?:sun|mon|tues|wednes|thurs|fri|satur)day";
-const WEEKDAY = `(?:${WEEKDAY_NAME}|sun|mon|tues?|wed|thu(?:rs?)?|fri|sat)`;
 const UNIT = `(?:${WEEKDAY}|minute|hour|day|morning|afternoon|evening|night|weekday|weekend|week|fortnight|month|quarter|year)`;
 const INTERVAL = "(?:other|few|last|couple of|\\d+(?:st|nd|rd|th)?)";
 // An adverb is a repeat only at the end of a clause, unlike in "the daily paper".

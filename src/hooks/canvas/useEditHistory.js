@@ -42,7 +42,7 @@ export function useEditHistory() {
   }
 
   const undoLastEdit = useSingleFlight(async () => {
-    // Its Undo would revert the same edit a second time.
+    // The toast's Undo would revert the same edit a second time.
     dismissToast("undo");
     const redo = await revertEdit(undoStack.at(-1));
     if (!redo) return;

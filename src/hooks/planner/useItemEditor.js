@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import {
+  restoreTaskSchedule,
   saveEditedTitle,
   updateItem,
 } from "../../database/items/itemRepository";
@@ -20,16 +21,9 @@ function describeSeriesChange(item, changes, dateFormat) {
     : `Now repeats ${toMidSentence(description)}`;
 }
 
-function undoSeriesChange(
-  transaction,
-  { id, dueDate, recurrence, status, snoozedUntil },
-) {
-  return updateItem(transaction, id, {
-    dueDate,
-    recurrence,
-    status,
-    snoozedUntil,
-  });
+async function undoSeriesChange(transaction, task) {
+  await restoreTaskSchedule(transaction, task);
+  await updateItem(transaction, task.id, { recurrence: task.recurrence });
 }
 
 /** Saves each valid edit of `item`. An invalid time range is only shown. */

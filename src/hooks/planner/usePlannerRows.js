@@ -17,9 +17,10 @@ export function usePlannerRows(agenda, energyLevel) {
     done: false,
   });
   // The hidden section collapses when `today` or `energyLevel` changes.
-  const [energyKey, setEnergyKey] = useState(`${today}/${energyLevel}`);
-  if (energyKey !== `${today}/${energyLevel}`) {
-    setEnergyKey(`${today}/${energyLevel}`);
+  const resetKey = `${today}/${energyLevel}`;
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey);
     setExpanded({ ...expanded, hidden: false });
   }
   const finished = usePagedQuery(listFinishedItems, TABLES, now);

@@ -25,7 +25,7 @@ function readPage(database, entity, afterSortKey) {
   );
 }
 
-/** Calls `visitPage(entity, rows)` for each page of `entities`, oldest first. */
+/** Calls `visitPage(entity, rows)` for each page of `entities`, oldest first, and then for the unsaved draft. */
 async function visitPages(database, entities, options, visitPage) {
   const totalCount = await database.read((transaction) =>
     countRows(
@@ -46,19 +46,10 @@ async function visitPages(database, entities, options, visitPage) {
       rows = await readPage(database, entity, rows.at(-1).sortKey);
     }
   }
-}
-
-/** The unsaved Capture field as notes, which a move to another phone would otherwise leave behind. */
-function readDraftNotes(database) {
-  return database.read(async (transaction) =>
-    convertDraftToNotes(await getDraft(transaction), transaction.now),
+  const draftNotes = convertDraftToNotes(
+    await database.read(getDraft),
+    Date.now(),
   );
-}
-
-/** Calls `visitPage` as `visitPages` does, and then with the draft. */
-async function visitExportedPages(database, entities, options, visitPage) {
-  await visitPages(database, entities, options, visitPage);
-  const draftNotes = await readDraftNotes(database);
   if (draftNotes.length > 0) visitPage(NOTE, draftNotes);
 }
 
@@ -66,7 +57,7 @@ async function visitExportedPages(database, entities, options, visitPage) {
 export async function exportBackup(database, options = {}) {
   const writer = createBackupWriter(Date.now());
   let recordCount = 0;
-  await visitExportedPages(database, ENTITIES, options, (entity, rows) => {
+  await visitPages(database, ENTITIES, options, (entity, rows) => {
     writer.addRecords(rows.map((row) => toSyncRecord(entity, row)));
     recordCount += rows.length;
   });
@@ -77,7 +68,7 @@ export async function exportBackup(database, options = {}) {
 export async function exportMarkdown(database, options = {}) {
   const writer = createMarkdownWriter(Date.now());
   let noteCount = 0;
-  await visitExportedPages(database, [NOTE], options, (_entity, rows) => {
+  await visitPages(database, [NOTE], options, (_entity, rows) => {
     const notes = rows.filter((note) => note.deletedAt === null);
     writer.addNotes(notes);
     noteCount += notes.length;

@@ -80,6 +80,14 @@ export const ITEM_SCENES = [
     },
   },
   {
+    name: "task-series-moved",
+    async prepare(page) {
+      await openItem(page, /^Sort the recycling/);
+      await tapOption(page, "Tomorrow");
+      await waitForText(page, "Now repeats");
+    },
+  },
+  {
     name: "missing-record",
     fakeStates: { link: "lowtide://item/missing" },
     prepare: (page) => waitForText(page, "This was deleted."),

@@ -33,6 +33,14 @@ export const NOTE_SCENES = [
           await waitForText(page, "The earlier text");
         },
       },
+      {
+        name: "note-undone",
+        async prepare(page) {
+          await fillField(page, "Note text", "o");
+          await tapButton(page, "Undo changes");
+          await waitForText(page, "Undone.");
+        },
+      },
       { name: "note-add-tag", prepare: (page) => tapButton(page, "Add a tag") },
       { name: "note-deleted", prepare: (page) => tapButton(page, "Delete") },
       {

@@ -168,3 +168,13 @@ test("a deadline with a time offers a task", async () => {
     screen.getByRole("checkbox", { name: "Also a task for tomorrow" }),
   ).toBeOnTheScreen();
 });
+
+test("the detected recurrence can be removed before saving", async () => {
+  const { listItems } = await renderNote("rent on the 1st of every month");
+  await pressButton("Make task");
+
+  await pressButton("Monthly on the 1st");
+  await submitSheet("Save");
+
+  expect(await listItems()).toMatchObject([{ recurrence: "null" }]);
+});

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { START_TIME } from "../renderApp";
 import { renderNotes } from "../renderNotes";
-import { openNote, searchLibrary } from "../userActions";
+import { openNote, pressButton, searchLibrary } from "../userActions";
 
 test("a question typed into search finds its note", async () => {
   await renderNotes(["spare key under the pot"]);
@@ -41,4 +42,15 @@ test("a query with one wrong word shows notes with the others, labelled as such"
 
   expect(screen.getByText(/have some of your words/)).toBeOnTheScreen();
   expect(screen.getByTestId("search-match")).toHaveTextContent("passport");
+});
+
+test("a search without results leads to Recently deleted", async () => {
+  await renderNotes([
+    { body: "parcel code 4471", deletedAt: START_TIME.getTime() },
+  ]);
+  await searchLibrary("parcel");
+
+  await pressButton("Look in Recently deleted");
+
+  expect(screen.getByText("parcel code 4471")).toBeOnTheScreen();
 });

@@ -58,3 +58,17 @@ test.each([
 
   expect(tags).toEqual([{ noteId: "a", tag }]);
 });
+
+test("a question carries today's date and each note's planned date", async () => {
+  const { engine, generateText } = createEngine([]);
+  const note = { date: "2027-01-09", plannedFor: "2027-01-12", body: "vet" };
+  jest.spyOn(Date, "now").mockReturnValueOnce(new Date(2027, 0, 11).getTime());
+
+  await engine.answerQuestion("when?", [note]);
+
+  const [, userMessage] = generateText.mock.calls[0][0];
+  expect(JSON.parse(userMessage.content)).toMatchObject({
+    today: "2027-01-11",
+    notes: [note],
+  });
+});

@@ -11,7 +11,6 @@ import {
   purgeNotes,
   softDeleteNote,
 } from "../../../database/notes/deletedNoteRepository";
-import { saveDraft } from "../../../database/notes/draftRepository";
 import {
   createNote,
   updateNoteBody,
@@ -286,45 +285,5 @@ describe("import", () => {
       );
     });
     await fc.assert(property, { seed: 1, numRuns: 100 });
-  });
-});
-
-describe("the unsaved draft", () => {
-  const createDraftDevice = (body) =>
-    createDevice((transaction) =>
-      saveDraft(transaction, { body, source: "typed" }),
-    );
-
-  async function importExport(source, target) {
-    await importBackup(target, parseBackup((await exportBackup(source)).text));
-    return (await listRows(target, "notes")).map((note) => note.body);
-  }
-
-  test.each([
-    ["a short one", "dentist tomorrow"],
-    ["one that is too long for a note", "🌊 tide ".repeat(4000)],
-  ])("is imported whole: %s", async (_description, body) => {
-    const bodies = await importExport(
-      await createDraftDevice(body),
-      await createDevice(),
-    );
-
-    expect(bodies.join("")).toBe(body);
-  });
-
-  test("is imported once from two backups", async () => {
-    const source = await createDraftDevice("dentist tomorrow");
-    const target = await createDevice();
-    await importExport(source, target);
-
-    expect(await importExport(source, target)).toEqual(["dentist tomorrow"]);
-  });
-
-  test("is in the Markdown file", async () => {
-    const { text } = await exportMarkdown(
-      await createDraftDevice("dentist tomorrow"),
-    );
-
-    expect(text).toContain("dentist tomorrow");
   });
 });

@@ -5,29 +5,33 @@ const globals = require("globals");
 
 const TEST_FILES = ["**/__tests__/**/*.js", "test/**/*.js"];
 
-const DATA_LAYERS = ["stores", "sync", "database", "domain", "utils"];
-const VIEW_LAYERS = ["components", "hooks", "theme"];
+// The directories of src/, outermost first. Each may import only the later ones.
+const LAYERS = [
+  "navigation",
+  "screens",
+  "components",
+  "hooks",
+  "theme",
+  "presentation",
+  "stores",
+  "workflows",
+  "database",
+  "domain",
+  "utils",
+];
 
-// For each directory of src/, the other directories of src/ it may import.
 const ALLOWED_IMPORTS = {
-  navigation: ["screens", ...VIEW_LAYERS, ...DATA_LAYERS],
-  screens: [...VIEW_LAYERS, ...DATA_LAYERS],
-  components: [...VIEW_LAYERS, ...DATA_LAYERS],
-  hooks: [...VIEW_LAYERS, ...DATA_LAYERS],
-  theme: ["stores", "domain", "utils"],
-  stores: DATA_LAYERS,
-  sync: DATA_LAYERS,
-  database: ["domain", "utils"],
-  services: ["domain", "utils"],
-  domain: ["utils"],
-  utils: ["domain"],
+  ...Object.fromEntries(
+    LAYERS.map((layer, index) => [layer, LAYERS.slice(index)]),
+  ),
+  services: ["services", "domain", "utils"],
 };
 
 const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
     from: "./src",
-    except: [...new Set([layer, ...allowedLayers])].map((name) => `./${name}`),
+    except: allowedLayers.map((name) => `./${name}`),
     message: `src/${layer} may import only: ${allowedLayers.join(", ")}.`,
   })),
   {
@@ -95,10 +99,31 @@ module.exports = defineConfig([
     files: ["src/domain/**/*.js"],
     ignores: TEST_FILES,
     rules: {
+      "no-restricted-globals": [
+        "error",
+        ...["setTimeout", "setInterval", "performance", "fetch"].map(
+          (name) => ({
+            name,
+            message: "src/domain is pure: no clock, timer or I/O.",
+          }),
+        ),
+      ],
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "Date",
+          property: "now",
+          message: "Take the time as a parameter.",
+        },
+      ],
       "no-restricted-imports": [
         "error",
         {
           patterns: [
+            {
+              regex: "/(createYielder|createSerialRunner|withTimeout)$",
+              message: "src/domain is pure: no clock, timer or I/O.",
+            },
             {
               regex: "^(@?react|@?expo|zustand)",
               message: "src/domain is pure: no React, React Native or Expo.",

@@ -1,6 +1,6 @@
 import { updateSettings } from "../src/database/settingsRepository";
 import { addDaysToKey, toDateKey, toLocalInstant } from "../src/domain/dates";
-import { getCalendarFingerprint } from "../src/sync/calendarAccess";
+import { getCalendarFingerprint } from "../src/workflows/calendar/calendarAccess";
 import { getFakeState } from "./fakeStates";
 
 const FAKE_CALENDARS = [

@@ -4,7 +4,7 @@ import { ENTITIES, getEntity } from "../src/database/entities";
 import { listRecords } from "../src/database/records";
 import { updateSettings } from "../src/database/settingsRepository";
 import { toSyncRecord } from "../src/database/sync/syncRecords";
-import { syncWithCloud } from "../src/sync/cloud/syncWithCloud";
+import { syncWithCloud } from "../src/workflows/cloud/syncWithCloud";
 import { createTestDatabase } from "./createTestDatabase";
 
 async function listSyncRecords(transaction, entities) {

@@ -1,4 +1,4 @@
-import { createItem } from "../src/database/items/itemRepository";
+import { createItem } from "../src/database/item/itemRepository";
 
 export const DAY_MS = 86400000;
 

@@ -3,7 +3,7 @@ import {
   createNode,
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
-import { createItem } from "../../src/database/items/itemRepository";
+import { createItem } from "../../src/database/item/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 
 const HOUR_MS = 60 * 60 * 1000;

@@ -5,7 +5,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import {
   completeTask,
   createItem,
-} from "../../src/database/items/itemRepository";
+} from "../../src/database/item/itemRepository";
 import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { toDateKey } from "../../src/domain/dates";

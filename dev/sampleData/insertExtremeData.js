@@ -1,10 +1,10 @@
 import { addNode } from "../../src/database/canvas/canvasEdits";
 import { createCanvas } from "../../src/database/canvas/canvasRepository";
-import { createItem } from "../../src/database/items/itemRepository";
+import { createItem } from "../../src/database/item/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
-import { deriveTitle } from "../../src/domain/item";
-import { MAX_BODY_LENGTH } from "../../src/domain/note";
-import { MAX_TAGS_PER_NOTE } from "../../src/domain/tags";
+import { deriveTitle } from "../../src/domain/item/itemRules";
+import { MAX_BODY_LENGTH } from "../../src/domain/note/noteRules";
+import { MAX_TAGS_PER_NOTE } from "../../src/domain/note/tags";
 
 const TAGGED_NOTE_COUNT = 10;
 const BODIES = [

@@ -1,7 +1,10 @@
-import { createItem } from "../../src/database/items/itemRepository";
+import { createItem } from "../../src/database/item/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { addDaysToKey, toDateKey } from "../../src/domain/dates";
-import { deriveTitle, getDefaultTimeRange } from "../../src/domain/item";
+import {
+  deriveTitle,
+  getDefaultTimeRange,
+} from "../../src/domain/item/itemRules";
 import { generateNotes } from "./generateNotes";
 
 const BATCH_SIZE = 1000;

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { millisecondsInHour } from "date-fns/constants";
-import { createItem } from "../../src/database/items/itemRepository";
+import { createItem } from "../../src/database/item/itemRepository";
 import { toDateKey } from "../../src/domain/dates";
 
 async function insertItems(transaction, count, createFields) {

@@ -1,4 +1,4 @@
-import { cancelUnwrittenEvents } from "./items/calendarWriteRepository";
+import { cancelUnwrittenEvents } from "./calendar/calendarWriteRepository";
 
 const BOOLEAN_FIELDS = [
   "highContrast",

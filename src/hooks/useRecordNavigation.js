@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { dismissToast } from "../utils/toast";
+import { dismissToast } from "../presentation/toast";
 
 export function useRecordNavigation() {
   const navigation = useNavigation();

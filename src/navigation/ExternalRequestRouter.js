@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { parseAppLink } from "../domain/appLinks";
+import { parseAppLink } from "../domain/capture/appLinks";
 import { useDraftAppender } from "../hooks/capture/useDraftAppender";
-import { useServices } from "../hooks/data/useServices";
+import { useServices } from "../hooks/useServices";
 import { closeSheet, useSheetStore } from "../stores/sheetStore";
 
 const RECORD_ROUTES = {

@@ -5,7 +5,7 @@ import EmptyState from "../components/feedback/EmptyState";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
 import InfoRow from "../components/settings/InfoRow";
-import { RETENTION_DAYS } from "../domain/note";
+import { RETENTION_DAYS } from "../domain/note/noteRules";
 
 const STORAGE_ROWS = [
   {

@@ -4,7 +4,7 @@ import ImportPreview from "../components/backup/ImportPreview";
 import ImportResult from "../components/backup/ImportResult";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
-import { useBackup } from "../hooks/settings/useBackup";
+import { useBackup } from "../hooks/backup/useBackup";
 
 export default function BackupScreen() {
   const { state, percent, ...actions } = useBackup();

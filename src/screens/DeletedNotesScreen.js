@@ -5,8 +5,8 @@ import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import DeletedNoteCard from "../components/note/DeletedNoteCard";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
-import { RETENTION_DAYS } from "../domain/note";
-import { useDeletedNotes } from "../hooks/library/useDeletedNotes";
+import { RETENTION_DAYS } from "../domain/note/noteRules";
+import { useDeletedNotes } from "../hooks/note/useDeletedNotes";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./DeletedNotesScreen.styles";
 

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import ItemDetail from "../components/item/ItemDetail";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
-import { getCalendarWrite } from "../database/items/calendarWriteRepository";
-import { getItem } from "../database/items/itemRepository";
+import { getCalendarWrite } from "../database/calendar/calendarWriteRepository";
+import { getItem } from "../database/item/itemRepository";
 import { getNote } from "../database/notes/noteRepository";
 import { useQuery } from "../hooks/data/useQuery";
 

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import NoteDetail from "../components/note/NoteDetail";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
-import { listNoteItems } from "../database/items/itemRepository";
+import { listNoteItems } from "../database/item/itemRepository";
 import { getNote } from "../database/notes/noteRepository";
 import { useQuery } from "../hooks/data/useQuery";
 

@@ -7,12 +7,12 @@ import AiTagRequest from "../components/organize/AiTagRequest";
 import ProposalList from "../components/organize/ProposalList";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
-import { listProposals } from "../database/tags/tagReviewRepository";
+import { listProposals } from "../database/organize/tagReviewRepository";
 import { useAi } from "../hooks/ai/useAi";
 import { useQuery } from "../hooks/data/useQuery";
-import { useProposalSearch } from "../hooks/library/useProposalSearch";
+import { useProposalSearch } from "../hooks/organize/useProposalSearch";
+import { describeWriteError } from "../presentation/describeWriteError";
 import { useStyles } from "../theme/useStyles";
-import { describeWriteError } from "../utils/describeWriteError";
 import { createStyles } from "./OrganizeScreen.styles";
 
 const TABLES = ["suggestions", "notes"];

@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from "expo-localization";
 import { create } from "zustand";
 import { toDateKey } from "../domain/dates";
-import { createDateFormat } from "../utils/dateFormat";
+import { createDateFormat } from "../presentation/dateFormat";
 
 function readClock(previous) {
   const now = Date.now();

@@ -3,7 +3,7 @@ import { createFakeFileTransfer } from "../../dev/fakeFileTransfer";
 import { setFakeState } from "../../dev/fakeStates";
 import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
-import { exportBackup } from "../../src/sync/backup/exportBackup";
+import { exportBackup } from "../../src/workflows/backup/exportBackup";
 import { createTestDatabase } from "../createTestDatabase";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";

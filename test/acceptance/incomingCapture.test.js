@@ -4,7 +4,7 @@ import { createFakeIncomingShares } from "../../dev/fakeIncomingShares";
 import { setFakeState } from "../../dev/fakeStates";
 import { saveDraft } from "../../src/database/notes/draftRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
-import { MAX_BODY_LENGTH } from "../../src/domain/note";
+import { MAX_BODY_LENGTH } from "../../src/domain/note/noteRules";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import { openTab, pressButton, typeText, TAB_ROLE } from "../userActions";

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createItem } from "../../src/database/items/itemRepository";
+import { createItem } from "../../src/database/item/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
 import { advanceTime, setAppState, TODAY } from "../renderApp";

@@ -8,7 +8,7 @@ import {
   deleteItem,
   snoozeTask,
   updateItem,
-} from "../../src/database/items/itemRepository";
+} from "../../src/database/item/itemRepository";
 import { addDaysToKey } from "../../src/domain/dates";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";

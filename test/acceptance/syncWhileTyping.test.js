@@ -6,14 +6,11 @@ import {
   deleteCanvas,
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
-import {
-  deleteItem,
-  updateItem,
-} from "../../src/database/items/itemRepository";
+import { deleteItem, updateItem } from "../../src/database/item/itemRepository";
 import {
   removeSubtask,
   updateSubtask,
-} from "../../src/database/items/subtaskRepository";
+} from "../../src/database/item/subtaskRepository";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import { openTab, pressButton, typeText } from "../userActions";

@@ -16,13 +16,13 @@ import {
   reopenTask,
   restoreItem,
   updateItem,
-} from "../../src/database/items/itemRepository";
+} from "../../src/database/item/itemRepository";
 import {
   addSubtask,
   createSubtask,
   removeSubtask,
   updateSubtask,
-} from "../../src/database/items/subtaskRepository";
+} from "../../src/database/item/subtaskRepository";
 import {
   purgeNotes,
   restoreNote,

@@ -1,6 +1,6 @@
 import { purgeExpiredNotes } from "../../src/database/notes/deletedNoteRepository";
 import { SyncStoreError } from "../../src/domain/sync/SyncStoreError";
-import { syncWithCloud } from "../../src/sync/cloud/syncWithCloud";
+import { syncWithCloud } from "../../src/workflows/cloud/syncWithCloud";
 import { DAY_MS } from "../fixtures";
 import { selectValue } from "./editActions";
 

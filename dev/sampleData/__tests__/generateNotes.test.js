@@ -1,5 +1,5 @@
-import { listUnfinishedTasks } from "../../../src/database/items/plannerRepository";
-import { getBodyError } from "../../../src/domain/note";
+import { listUnfinishedTasks } from "../../../src/database/planner/plannerRepository";
+import { getBodyError } from "../../../src/domain/note/noteRules";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { generateNotes } from "../generateNotes";
 import {

@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { findAnswerSources } from "../../database/search/noteRetrieval";
-import { parseAnswer } from "../../domain/aiText";
+import { parseAnswer } from "../../domain/ai/aiText";
 import { useAiRequest } from "../../hooks/ai/useAiRequest";
-import { useServices } from "../../hooks/data/useServices";
+import { useServices } from "../../hooks/useServices";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import EmptyState from "../feedback/EmptyState";

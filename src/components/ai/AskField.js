@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { getLengthError, isBlank } from "../../domain/text";
+import { showErrorToast } from "../../presentation/toast";
 import { useStyles } from "../../theme/useStyles";
-import { showErrorToast } from "../../utils/toast";
 import AppTextInput from "../common/AppTextInput";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";

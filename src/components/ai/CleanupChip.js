@@ -1,7 +1,7 @@
-import { canCleanUp } from "../../domain/aiText";
+import { canCleanUp } from "../../domain/ai/aiText";
 import { useAi } from "../../hooks/ai/useAi";
+import { showErrorToast } from "../../presentation/toast";
 import { openSheet } from "../../stores/sheetStore";
-import { showErrorToast } from "../../utils/toast";
 import Chip from "../common/Chip";
 import CleanupSheet from "./CleanupSheet";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
+import { describeImportResult } from "../../presentation/backupText";
 import { useStyles } from "../../theme/useStyles";
-import { describeImportResult } from "../../utils/backupText";
 import Button from "../common/Button";
 import EmptyState from "../feedback/EmptyState";
 import { createStyles } from "./backupStyles";

@@ -1,4 +1,4 @@
-import { listSummaryRows } from "../../utils/backupText";
+import { listSummaryRows } from "../../presentation/backupText";
 import Group from "../common/Group";
 import InfoRow from "../settings/InfoRow";
 

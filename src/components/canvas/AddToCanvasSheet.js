@@ -4,11 +4,11 @@ import {
   listCanvasSummaries,
 } from "../../database/canvas/canvasRepository";
 import { usePagedQuery } from "../../hooks/data/usePagedQuery";
-import { useSingleFlight } from "../../hooks/data/useSingleFlight";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { formatCount } from "../../presentation/formatCount";
 import { closeSheet } from "../../stores/sheetStore";
-import { formatCount } from "../../utils/formatCount";
 import Button from "../common/Button";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { toDateKey } from "../../domain/dates";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { formatCount } from "../../presentation/formatCount";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
-import { formatCount } from "../../utils/formatCount";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import Touchable from "../common/Touchable";

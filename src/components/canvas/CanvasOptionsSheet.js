@@ -8,11 +8,11 @@ import {
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
 import { useQuery } from "../../hooks/data/useQuery";
-import { useTextEditor } from "../../hooks/data/useTextEditor";
 import { useWrite } from "../../hooks/data/useWrite";
+import { useTextEditor } from "../../hooks/editor/useTextEditor";
+import { shareText } from "../../presentation/shareText";
+import { showToast } from "../../presentation/toast";
 import { openSheet } from "../../stores/sheetStore";
-import { shareText } from "../../utils/shareText";
-import { showToast } from "../../utils/toast";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
+import { createGroupRows, createLabelRow } from "../../presentation/listRows";
 import { useStyles } from "../../theme/useStyles";
-import { createGroupRows, createLabelRow } from "../../utils/listRows";
 import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
 import EmptyState from "../feedback/EmptyState";

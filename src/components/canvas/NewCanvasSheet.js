@@ -1,7 +1,7 @@
 import { createCanvas } from "../../database/canvas/canvasRepository";
-import { useSingleFlight } from "../../hooks/data/useSingleFlight";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { closeSheet } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";

@@ -1,5 +1,5 @@
+import { describeItemOffer } from "../../presentation/itemText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
-import { describeItemOffer } from "../../utils/itemText";
 import Chip from "../common/Chip";
 
 /** Offers the item that a `useDateOffer` result found. */

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { useNotificationPermission } from "../../hooks/planner/useNotificationPermission";
+import { useNotificationPermission } from "../../hooks/item/useNotificationPermission";
 import NotificationPermissionBanner from "../item/NotificationPermissionBanner";
 
 /** Requests the notification permission on mount, and explains a refusal. */

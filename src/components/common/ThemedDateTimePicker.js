@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { Keyboard } from "react-native";
-import { useServices } from "../../hooks/data/useServices";
+import { useServices } from "../../hooks/useServices";
 import { useClockStore } from "../../stores/clockStore";
 import { useTheme } from "../../theme/useTheme";
 

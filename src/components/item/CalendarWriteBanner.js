@@ -1,4 +1,4 @@
-import { requestCalendarWrite } from "../../database/items/calendarWriteRepository";
+import { requestCalendarWrite } from "../../database/calendar/calendarWriteRepository";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useSettingsStore } from "../../stores/settingsStore";
 import Banner from "../feedback/Banner";

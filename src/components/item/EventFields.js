@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { getTimeRangeError, moveRangeStart } from "../../domain/item";
+import { getTimeRangeError, moveRangeStart } from "../../domain/item/itemRules";
 import { useStyles } from "../../theme/useStyles";
 import Group from "../common/Group";
 import FieldMessage from "../feedback/FieldMessage";

@@ -1,7 +1,7 @@
 import { abbreviateText, getFirstLine } from "../../domain/text";
-import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
-import { useItemDeletion } from "../../hooks/planner/useItemDeletion";
-import { useItemEditor } from "../../hooks/planner/useItemEditor";
+import { useUnsavedTextGuard } from "../../hooks/editor/useUnsavedTextGuard";
+import { useItemDeletion } from "../../hooks/item/useItemDeletion";
+import { useItemEditor } from "../../hooks/item/useItemEditor";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
 import Button from "../common/Button";

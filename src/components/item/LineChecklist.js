@@ -1,4 +1,4 @@
-import { MAX_SUBTASK_COUNT } from "../../domain/item";
+import { MAX_SUBTASK_COUNT } from "../../domain/item/itemRules";
 import CheckboxRow from "../common/CheckboxRow";
 import Group from "../common/Group";
 import FieldMessage from "../feedback/FieldMessage";

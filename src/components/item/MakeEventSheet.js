@@ -1,6 +1,6 @@
-import { createItem } from "../../database/items/itemRepository";
-import { getDefaultTimeRange, getItemError } from "../../domain/item";
-import { useNewItemForm } from "../../hooks/planner/useNewItemForm";
+import { createItem } from "../../database/item/itemRepository";
+import { getDefaultTimeRange, getItemError } from "../../domain/item/itemRules";
+import { useNewItemForm } from "../../hooks/item/useNewItemForm";
 import Button from "../common/Button";
 import SheetContent from "../sheet/SheetContent";
 import EventFields from "./EventFields";

@@ -1,5 +1,5 @@
-import { createItem } from "../../database/items/itemRepository";
-import { createSubtask } from "../../database/items/subtaskRepository";
+import { createItem } from "../../database/item/itemRepository";
+import { createSubtask } from "../../database/item/subtaskRepository";
 import {
   applyLineChoice,
   applySplitMode,
@@ -7,10 +7,10 @@ import {
   isTaskPlanValid,
   listSelectedIndexes,
   planTasks,
-} from "../../domain/taskSplit";
-import { useNewItemForm } from "../../hooks/planner/useNewItemForm";
+} from "../../domain/extraction/taskSplit";
+import { useNewItemForm } from "../../hooks/item/useNewItemForm";
+import { describeRecurrence } from "../../presentation/itemText";
 import { useDateFormat } from "../../stores/clockStore";
-import { describeRecurrence } from "../../utils/itemText";
 import Button from "../common/Button";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { addSubtask } from "../../database/items/subtaskRepository";
+import { addSubtask } from "../../database/item/subtaskRepository";
 import { isBlank } from "../../domain/text";
-import { useRetainedForm } from "../../hooks/data/useRetainedForm";
-import { useSingleFlight } from "../../hooks/data/useSingleFlight";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useAppStateChange } from "../../hooks/useAppStateChange";
+import { useRetainedForm } from "../../hooks/useRetainedForm";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import AppTextInput from "../common/AppTextInput";

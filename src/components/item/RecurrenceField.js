@@ -1,7 +1,7 @@
-import { applyFrequency } from "../../domain/recurrence";
+import { applyFrequency } from "../../domain/planner/recurrence";
+import { describeRecurrence } from "../../presentation/itemText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { openSheet } from "../../stores/sheetStore";
-import { describeRecurrence } from "../../utils/itemText";
 import ListRow from "../common/ListRow";
 import RecurrenceSheet from "./RecurrenceSheet";
 

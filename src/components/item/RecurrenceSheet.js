@@ -1,7 +1,7 @@
-import { FREQUENCIES } from "../../domain/recurrence";
+import { FREQUENCIES } from "../../domain/planner/recurrence";
+import { describeRecurrence } from "../../presentation/itemText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { withSheetClosed } from "../../stores/sheetStore";
-import { describeRecurrence } from "../../utils/itemText";
 import Group from "../common/Group";
 import RadioRow from "../common/RadioRow";
 import SheetContent from "../sheet/SheetContent";

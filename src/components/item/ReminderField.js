@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { detectDate } from "../../domain/dateDetection";
 import { toLocalInstant } from "../../domain/dates";
+import { detectDate } from "../../domain/extraction/dateDetection";
 import {
   getDefaultReminder,
   getReminderChanges,
   getReminderInstant,
   hasReminder,
   NO_REMINDER,
-} from "../../domain/reminders";
-import { useSingleFlight } from "../../hooks/data/useSingleFlight";
-import { useNotificationPermission } from "../../hooks/planner/useNotificationPermission";
+} from "../../domain/reminders/reminders";
+import { useNotificationPermission } from "../../hooks/item/useNotificationPermission";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import {
   useClockStore,
   useDateFormat,

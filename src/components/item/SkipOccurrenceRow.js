@@ -1,11 +1,11 @@
 import {
   restoreTaskSchedule,
   updateItem,
-} from "../../database/items/itemRepository";
-import { getNextDueDate } from "../../domain/recurrence";
+} from "../../database/item/itemRepository";
+import { getNextDueDate } from "../../domain/planner/recurrence";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { toMidSentence } from "../../presentation/dateFormat";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
-import { toMidSentence } from "../../utils/dateFormat";
 import ListRow from "../common/ListRow";
 
 /** A row of a `Group` that moves a recurring `task` to its next occurrence. */

@@ -1,4 +1,4 @@
-import { MAX_SUBTASK_COUNT } from "../../domain/item";
+import { MAX_SUBTASK_COUNT } from "../../domain/item/itemRules";
 import Group from "../common/Group";
 import NewSubtaskRow from "./NewSubtaskRow";
 import SubtaskRow from "./SubtaskRow";

@@ -4,11 +4,11 @@ import {
   removeSubtask,
   saveEditedSubtaskTitle,
   updateSubtask,
-} from "../../database/items/subtaskRepository";
+} from "../../database/item/subtaskRepository";
 import { toSingleLine } from "../../domain/text";
-import { useTextEditor } from "../../hooks/data/useTextEditor";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useWrite } from "../../hooks/data/useWrite";
+import { useTextEditor } from "../../hooks/editor/useTextEditor";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";

@@ -1,5 +1,5 @@
-import { applyDueDate } from "../../domain/recurrence";
-import { ENERGY_COST_LABELS } from "../../utils/itemText";
+import { applyDueDate } from "../../domain/planner/recurrence";
+import { ENERGY_COST_LABELS } from "../../presentation/itemText";
 import SegmentedControl from "../common/SegmentedControl";
 import DueDateField from "./DueDateField";
 

@@ -1,9 +1,9 @@
-import { moveTaskToTop } from "../../database/items/itemRepository";
-import { isSnoozed, isTodayCandidate } from "../../domain/energyRule";
+import { moveTaskToTop } from "../../database/item/itemRepository";
+import { isSnoozed, isTodayCandidate } from "../../domain/planner/energyRule";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useTaskActions } from "../../hooks/planner/useTaskActions";
+import { showToast } from "../../presentation/toast";
 import { useToday } from "../../stores/clockStore";
-import { showToast } from "../../utils/toast";
 import ActionTile from "../common/ActionTile";
 import ButtonRow from "../common/ButtonRow";
 

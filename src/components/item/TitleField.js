@@ -1,4 +1,4 @@
-import { getTitleError } from "../../domain/item";
+import { getTitleError } from "../../domain/item/itemRules";
 import { toSingleLine } from "../../domain/text";
 import TextField from "../common/TextField";
 

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { getRemainingDays } from "../../domain/note";
+import { getRemainingDays } from "../../domain/note/noteRules";
 import { createSnippet } from "../../domain/search/highlight";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { formatCount } from "../../presentation/formatCount";
 import { useNow } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
-import { formatCount } from "../../utils/formatCount";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";

@@ -4,8 +4,8 @@ import {
   restoreNote,
   softDeleteNote,
 } from "../../database/notes/deletedNoteRepository";
-import { useSingleFlight } from "../../hooks/data/useSingleFlight";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AddToCanvasSheet from "../canvas/AddToCanvasSheet";

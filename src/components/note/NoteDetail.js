@@ -1,11 +1,11 @@
 import { useCallback } from "react";
 import { View } from "react-native";
 import { saveEditedBody } from "../../database/notes/noteRepository";
-import { useTextEditor } from "../../hooks/data/useTextEditor";
-import { useUnsavedTextGuard } from "../../hooks/data/useUnsavedTextGuard";
-import { useErasureUndo } from "../../hooks/library/useErasureUndo";
+import { useTextEditor } from "../../hooks/editor/useTextEditor";
+import { useUnsavedTextGuard } from "../../hooks/editor/useUnsavedTextGuard";
+import { useErasureUndo } from "../../hooks/note/useErasureUndo";
+import { shareText } from "../../presentation/shareText";
 import { useStyles } from "../../theme/useStyles";
-import { shareText } from "../../utils/shareText";
 import CleanupChip from "../ai/CleanupChip";
 import { createNoteTarget } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";

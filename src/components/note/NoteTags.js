@@ -1,8 +1,8 @@
 import { addNoteTag, removeNoteTag } from "../../database/notes/noteRepository";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useWrite } from "../../hooks/data/useWrite";
-import { useNoteSuggestion } from "../../hooks/library/useNoteSuggestion";
-import { useSuggestionReview } from "../../hooks/library/useSuggestionReview";
+import { useNoteSuggestion } from "../../hooks/organize/useNoteSuggestion";
+import { useSuggestionReview } from "../../hooks/organize/useSuggestionReview";
 import { openSheet } from "../../stores/sheetStore";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";

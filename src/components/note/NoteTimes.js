@@ -1,8 +1,8 @@
 import { toDateKey } from "../../domain/dates";
+import { toMidSentence } from "../../presentation/dateFormat";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
-import { toMidSentence } from "../../utils/dateFormat";
 import AppText from "../common/AppText";
 import { createStyles } from "./NoteTimes.styles";
 

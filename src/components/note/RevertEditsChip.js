@@ -1,6 +1,6 @@
 import { archiveReplacedText } from "../../database/notes/replacedText";
 import { useWrite } from "../../hooks/data/useWrite";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../presentation/toast";
 import Chip from "../common/Chip";
 
 /** Returns a `useTextEditor` field to its original text. It appears once there is an edit. */

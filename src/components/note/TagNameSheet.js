@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { getTagError, normalizeTag } from "../../domain/tags";
-import { useSingleFlight } from "../../hooks/data/useSingleFlight";
+import { getTagError, normalizeTag } from "../../domain/note/tags";
 import { useTags } from "../../hooks/library/useTags";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { closeSheet } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import Chip from "../common/Chip";

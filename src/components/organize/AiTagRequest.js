@@ -1,10 +1,10 @@
 import { useCallback } from "react";
-import { listUnsuggestedNotes } from "../../database/tags/tagReviewRepository";
-import { createExcerpt } from "../../domain/aiText";
+import { listUnsuggestedNotes } from "../../database/organize/tagReviewRepository";
+import { createExcerpt } from "../../domain/ai/aiText";
 import { AI_REASON } from "../../domain/organize/reviewNote";
 import { useAiRequest } from "../../hooks/ai/useAiRequest";
-import { useServices } from "../../hooks/data/useServices";
-import { storeProposals } from "../../sync/organize/proposeTags";
+import { useServices } from "../../hooks/useServices";
+import { storeProposals } from "../../workflows/organize/proposeTags";
 import AiRequestStatus from "../ai/AiRequestStatus";
 
 const NOTE_COUNT = 15;

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { useSuggestionReview } from "../../hooks/library/useSuggestionReview";
+import { useSuggestionReview } from "../../hooks/organize/useSuggestionReview";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import ProposalCard from "./ProposalCard";

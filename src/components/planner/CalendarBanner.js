@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { retryCalendarWrites } from "../../database/items/calendarWriteRepository";
+import { retryCalendarWrites } from "../../database/calendar/calendarWriteRepository";
 import { useWrite } from "../../hooks/data/useWrite";
+import { formatCount } from "../../presentation/formatCount";
 import { useStyles } from "../../theme/useStyles";
-import { formatCount } from "../../utils/formatCount";
 import Banner from "../feedback/Banner";
 import { createStyles } from "./PlannerRow.styles";
 

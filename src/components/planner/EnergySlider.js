@@ -1,7 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { MAX_ENERGY_LEVEL, MIN_ENERGY_LEVEL } from "../../domain/energyRule";
+import {
+  MAX_ENERGY_LEVEL,
+  MIN_ENERGY_LEVEL,
+} from "../../domain/planner/energyRule";
 import { useUpdateSettings } from "../../hooks/data/useUpdateSettings";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useSettingsStore } from "../../stores/settingsStore";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { useTaskActions } from "../../hooks/planner/useTaskActions";
+import { describeTask } from "../../presentation/itemText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
-import { describeTask } from "../../utils/itemText";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";

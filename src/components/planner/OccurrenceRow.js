@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { describeOccurrenceTime } from "../../presentation/agendaText";
 import { useDateFormat } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
-import { describeOccurrenceTime } from "../../utils/agendaText";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";

@@ -1,7 +1,7 @@
 import {
   rescheduleOverdueTasks,
   restoreTaskSchedule,
-} from "../../database/items/itemRepository";
+} from "../../database/item/itemRepository";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useToday } from "../../stores/clockStore";
 import { withSheetClosed } from "../../stores/sheetStore";

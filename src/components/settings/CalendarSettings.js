@@ -1,6 +1,6 @@
 import { openSettings } from "expo-linking";
 import { View } from "react-native";
-import { UPCOMING_DAY_COUNT } from "../../domain/agenda";
+import { UPCOMING_DAY_COUNT } from "../../domain/planner/agenda";
 import { useUpdateSettings } from "../../hooks/data/useUpdateSettings";
 import { useCalendarSettings } from "../../hooks/settings/useCalendarSettings";
 import { useSettingsStore } from "../../stores/settingsStore";

@@ -1,10 +1,10 @@
 import { openSettings } from "expo-linking";
 import { View } from "react-native";
 import { useSyncSettings } from "../../hooks/settings/useSyncSettings";
+import { formatCount } from "../../presentation/formatCount";
+import { describeSyncStatus } from "../../presentation/syncText";
 import { useDateFormat, useNow } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
-import { formatCount } from "../../utils/formatCount";
-import { describeSyncStatus } from "../../utils/syncText";
 import Group from "../common/Group";
 import SectionLabel from "../common/SectionLabel";
 import ToggleRow from "../common/ToggleRow";

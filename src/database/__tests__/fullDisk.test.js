@@ -1,7 +1,7 @@
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { listRows } from "../../../test/fixtures";
-import { describeWriteError } from "../../utils/describeWriteError";
+import { describeWriteError } from "../../presentation/describeWriteError";
 import { createNote } from "../notes/noteRepository";
 
 const writeLongNote = (transaction) =>

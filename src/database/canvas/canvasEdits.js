@@ -1,7 +1,7 @@
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { MAX_NODE_SIZE } from "../../domain/canvas/nodeLayout";
 import { findFreePosition } from "../../domain/canvas/placement";
-import { MAX_BODY_LENGTH } from "../../domain/note";
+import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { getLengthError } from "../../domain/text";
 import { assertValid } from "../../domain/ValidationError";
 import { CANVAS_LINK, CANVAS_NODE } from "../entities";

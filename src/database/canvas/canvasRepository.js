@@ -1,6 +1,6 @@
 import { NODE_METRICS } from "../../domain/canvas/nodeLayout";
 import { CANVAS_TEMPLATES } from "../../domain/canvas/templates";
-import { getTitleError } from "../../domain/item";
+import { getTitleError } from "../../domain/item/itemRules";
 import { assertValid } from "../../domain/ValidationError";
 import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
 import {

@@ -1,4 +1,4 @@
-import { getPurgeCutoff } from "../../domain/note";
+import { getPurgeCutoff } from "../../domain/note/noteRules";
 import { ITEM, NOTE } from "../entities";
 import { deleteRecord, listRecords, updateRecord } from "../records";
 import { optimizeSearchIndex } from "../search/searchIndex";

@@ -1,5 +1,9 @@
-import { getBodyError } from "../../domain/note";
-import { getTagCountError, getTagError, normalizeTag } from "../../domain/tags";
+import { getBodyError } from "../../domain/note/noteRules";
+import {
+  getTagCountError,
+  getTagError,
+  normalizeTag,
+} from "../../domain/note/tags";
 import { assertValid } from "../../domain/ValidationError";
 import { NOTE } from "../entities";
 import {

@@ -1,4 +1,4 @@
-import { isMostlyErased } from "../../domain/note";
+import { isMostlyErased } from "../../domain/note/noteRules";
 import {
   createNote,
   getNote,

@@ -1,4 +1,4 @@
-import { removeStopWords } from "../../domain/keywords";
+import { removeStopWords } from "../../domain/search/keywords";
 import {
   searchCanvasNodes,
   searchCanvasTitles,

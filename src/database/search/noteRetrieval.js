@@ -1,11 +1,11 @@
 import { format } from "date-fns/format";
-import { createExcerpt } from "../../domain/aiText";
+import { createExcerpt } from "../../domain/ai/aiText";
 import { toDateKey } from "../../domain/dates";
 import {
   extractKeywords,
   removeStopWords,
   stemWord,
-} from "../../domain/keywords";
+} from "../../domain/search/keywords";
 import {
   NOTE_COLUMNS,
   NOTE_PREVIEW_COLUMNS,

@@ -1,4 +1,4 @@
-import { extractKeywords, stemWord } from "../../domain/keywords";
+import { extractKeywords, stemWord } from "../../domain/search/keywords";
 import { getNote } from "../notes/noteRepository";
 import { rankNotesByTerms } from "./noteRetrieval";
 import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "./searchRepository";

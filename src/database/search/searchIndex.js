@@ -1,4 +1,4 @@
-import { listItemTexts } from "../../domain/item";
+import { listItemTexts } from "../../domain/item/itemRules";
 import { createIndexText, createTagKey } from "../../domain/search/document";
 import { SEARCH_TABLES } from "../migrations/searchSchema";
 import { adjustTagCounts } from "../tags/tagRepository";

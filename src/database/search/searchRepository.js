@@ -1,4 +1,4 @@
-import { listItemTexts } from "../../domain/item";
+import { listItemTexts } from "../../domain/item/itemRules";
 import { createSnippet } from "../../domain/search/highlight";
 import { parseQuery } from "../../domain/search/parseQuery";
 import { ITEM } from "../entities";

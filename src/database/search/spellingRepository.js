@@ -1,4 +1,4 @@
-import { listOtherForms } from "../../domain/keywords";
+import { listOtherForms } from "../../domain/search/keywords";
 import {
   findClosestWord,
   getMaxEditCount,

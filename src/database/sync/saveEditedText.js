@@ -1,4 +1,4 @@
-import { getBodyError } from "../../domain/note";
+import { getBodyError } from "../../domain/note/noteRules";
 import {
   createConflictCopy,
   createCopyFields,

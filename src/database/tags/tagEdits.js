@@ -1,14 +1,14 @@
+import { getTagError } from "../../domain/note/tags";
 import { createTagKey } from "../../domain/search/document";
-import { getTagError } from "../../domain/tags";
 import { assertValid } from "../../domain/ValidationError";
 import { NOTE } from "../entities";
+import { deletePendingTagSuggestions } from "../organize/suggestionRepository";
 import {
   getRecord,
   listRecords,
   selectColumns,
   updateRecord,
 } from "../records";
-import { deletePendingTagSuggestions } from "../suggestionRepository";
 
 const NOTE_TAGS = selectColumns(NOTE, ["id", "tags"]);
 

@@ -1,5 +1,5 @@
 import { deriveId } from "../deriveId";
-import { MAX_BODY_LENGTH } from "../note";
+import { MAX_BODY_LENGTH } from "../note/noteRules";
 import { isBlank } from "../text";
 
 const BODY_PART = new RegExp(`[^]{1,${MAX_BODY_LENGTH}}`, "gu");

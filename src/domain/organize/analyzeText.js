@@ -1,5 +1,5 @@
+import { STOP_WORDS } from "../search/stopWords";
 import { tokenizeText } from "../search/tokenize";
-import { STOP_WORDS } from "../stopWords";
 import { GENERIC_WORDS } from "./genericWords";
 
 const LINK_OR_HASHTAG = /(?:https?:\/\/|www\.|#)\S+|\S@\S+/g;

@@ -1,4 +1,4 @@
-import { getTagError, normalizeTag } from "../tags";
+import { getTagError, normalizeTag } from "../note/tags";
 import { SCORES } from "./scores";
 
 // Requiring a delimiter before "#" excludes URL fragments, "C#" and "&#39;".

@@ -1,4 +1,4 @@
-import { getTagError, normalizeTag } from "../tags";
+import { getTagError, normalizeTag } from "../note/tags";
 import { SCORES } from "./scores";
 import { getTopicTag, listWordTopics } from "./topics";
 

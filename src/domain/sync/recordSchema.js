@@ -1,10 +1,10 @@
 import { z } from "zod/v3";
 import { RELATION_LABELS } from "../canvas/canvasText";
 import { CANVAS_TEMPLATES } from "../canvas/templates";
-import { getItemError, getTitleError } from "../item";
-import { getBodyError, MAX_BODY_LENGTH } from "../note";
-import { FREQUENCIES } from "../recurrence";
-import { getTagCountError, getTagError } from "../tags";
+import { getItemError, getTitleError } from "../item/itemRules";
+import { getBodyError, MAX_BODY_LENGTH } from "../note/noteRules";
+import { getTagCountError, getTagError } from "../note/tags";
+import { FREQUENCIES } from "../planner/recurrence";
 import { getLengthError } from "../text";
 import { MAX_VERSION_COUNT } from "./fieldVersions";
 

@@ -1,4 +1,4 @@
-import { MAX_SUBTASK_COUNT } from "../item";
+import { MAX_SUBTASK_COUNT } from "../item/itemRules";
 
 // The fields that merge one by one: each record's text, and each subtask's title
 // and `isDone`. All other fields come from the later record.

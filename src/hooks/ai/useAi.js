@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSettingsStore } from "../../stores/settingsStore";
-import { useServices } from "../data/useServices";
 import { useAppStateChange } from "../useAppStateChange";
+import { useServices } from "../useServices";
 
 /** `isEnabled` is true when the device has the model and the user has not turned it off. */
 export function useAi() {

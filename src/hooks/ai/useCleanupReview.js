@@ -2,12 +2,12 @@ import { useCallback } from "react";
 import {
   createSuggestion,
   setSuggestionStatus,
-} from "../../database/suggestionRepository";
-import { parseCleanup } from "../../domain/aiText";
+} from "../../database/organize/suggestionRepository";
+import { parseCleanup } from "../../domain/ai/aiText";
 import { ValidationError } from "../../domain/ValidationError";
-import { useServices } from "../data/useServices";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useWrite } from "../data/useWrite";
+import { useServices } from "../useServices";
 import { useAiRequest } from "./useAiRequest";
 
 async function replaceText(transaction, target, expectedText, nextText) {

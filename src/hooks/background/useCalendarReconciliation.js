@@ -1,6 +1,6 @@
 import { useCallback } from "react";
-import { reconcileCalendar } from "../../sync/reconcileCalendar";
-import { useServices } from "../data/useServices";
+import { reconcileCalendar } from "../../workflows/calendar/reconcileCalendar";
+import { useServices } from "../useServices";
 import { useReconciliation } from "./useReconciliation";
 
 // "calendarRequests" is the event of a request by the user. The reconciler's own

@@ -2,10 +2,10 @@ import { useEffect } from "react";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
-import { syncWithCloud } from "../../sync/cloud/syncWithCloud";
-import { createSerialRunner } from "../../sync/createSerialRunner";
-import { useServices } from "../data/useServices";
+import { createSerialRunner } from "../../utils/createSerialRunner";
+import { syncWithCloud } from "../../workflows/cloud/syncWithCloud";
 import { useAppStateChange } from "../useAppStateChange";
+import { useServices } from "../useServices";
 
 const CHANGE_DELAY_MS = 2000;
 

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { purgeExpiredNotes } from "../../database/notes/deletedNoteRepository";
 import { useToday } from "../../stores/clockStore";
-import { useServices } from "../data/useServices";
+import { useServices } from "../useServices";
 
 /** Purges expired notes at launch and whenever the day changes. */
 export function useExpiredNotePurge() {

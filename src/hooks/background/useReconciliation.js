@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
-import { createSerialRunner } from "../../sync/createSerialRunner";
-import { useServices } from "../data/useServices";
+import { createSerialRunner } from "../../utils/createSerialRunner";
 import { useAppStateChange } from "../useAppStateChange";
+import { useServices } from "../useServices";
 
 /**
  * Runs `reconcile` at launch, on foreground and after each commit to `tables`,

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef } from "react";
-import { requestReminderReconciliation } from "../../database/items/reminderRepository";
+import { requestReminderReconciliation } from "../../database/reminders/reminderRepository";
 import { useClockStore } from "../../stores/clockStore";
-import { reconcileReminders } from "../../sync/reconcileReminders";
-import { useServices } from "../data/useServices";
+import { reconcileReminders } from "../../workflows/reminders/reconcileReminders";
+import { useServices } from "../useServices";
 import { useReconciliation } from "./useReconciliation";
 
 const TABLES = ["items", "reminderRequests"];

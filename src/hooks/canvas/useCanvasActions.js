@@ -4,9 +4,9 @@ import NodeSheet from "../../components/canvas/NodeSheet";
 import NotePickerSheet from "../../components/canvas/NotePickerSheet";
 import MakeTaskSheet from "../../components/item/MakeTaskSheet";
 import * as edits from "../../database/canvas/canvasEdits";
+import { showToast } from "../../presentation/toast";
 import { useFlagStore } from "../../stores/flagStore";
 import { openSheet } from "../../stores/sheetStore";
-import { showToast } from "../../utils/toast";
 import { useRecordNavigation } from "../useRecordNavigation";
 
 /**

@@ -1,9 +1,9 @@
 import { useCallback, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { RecordNotFoundError } from "../../database/records";
-import { dismissToast, showUndoToast } from "../../utils/toast";
-import { useSingleFlight } from "../data/useSingleFlight";
+import { dismissToast, showUndoToast } from "../../presentation/toast";
 import { useWrite } from "../data/useWrite";
+import { useSingleFlight } from "../useSingleFlight";
 
 // Another device may have deleted the record, which leaves nothing to undo.
 function ignoreMissingRecord(error) {

@@ -1,16 +1,16 @@
 import { useEffect, useState } from "react";
-import { createItem } from "../../database/items/itemRepository";
+import { createItem } from "../../database/item/itemRepository";
 import {
   saveDraft,
   saveDraftAsNote,
 } from "../../database/notes/draftRepository";
-import { MAX_BODY_LENGTH } from "../../domain/note";
+import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { getLengthError, isBlank } from "../../domain/text";
+import { describeWriteError } from "../../presentation/describeWriteError";
 import { EMPTY_DRAFT, useDraftStore } from "../../stores/draftStore";
-import { describeWriteError } from "../../utils/describeWriteError";
-import { useAutosave } from "../data/useAutosave";
-import { useServices } from "../data/useServices";
-import { useSingleFlight } from "../data/useSingleFlight";
+import { useAutosave } from "../editor/useAutosave";
+import { useServices } from "../useServices";
+import { useSingleFlight } from "../useSingleFlight";
 import { useDateOffer } from "./useDateOffer";
 
 function setDraftBody(body) {

@@ -4,7 +4,7 @@ import {
   useRoute,
 } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { useServices } from "../data/useServices";
+import { useServices } from "../useServices";
 
 // A field cannot take focus until its screen is attached to the window again.
 const TRANSITION_DELAY_MS = 300;

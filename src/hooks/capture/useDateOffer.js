@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { detectItemFields } from "../../domain/itemOffer";
+import { detectItemFields } from "../../domain/extraction/itemOffer";
 import { useClockStore, useNow } from "../../stores/clockStore";
 import { useDebouncedValue } from "../useDebouncedValue";
 

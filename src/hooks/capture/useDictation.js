@@ -1,11 +1,11 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { insertTranscript } from "../../domain/transcript";
+import { insertTranscript } from "../../domain/capture/transcript";
 import { useDraftStore } from "../../stores/draftStore";
 import { useDeviceQuery } from "../data/useDeviceQuery";
-import { useServices } from "../data/useServices";
 import { useAppStateChange } from "../useAppStateChange";
+import { useServices } from "../useServices";
 
 const MAX_DURATION_MS = 5 * 60 * 1000;
 

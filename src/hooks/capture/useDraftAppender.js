@@ -2,8 +2,8 @@ import { useEffect, useRef } from "react";
 import { saveDraft } from "../../database/notes/draftRepository";
 import { isBlank } from "../../domain/text";
 import { useDraftStore } from "../../stores/draftStore";
-import { createSerialRunner } from "../../sync/createSerialRunner";
-import { useServices } from "../data/useServices";
+import { createSerialRunner } from "../../utils/createSerialRunner";
+import { useServices } from "../useServices";
 
 function appendLine(body, text) {
   return body === "" || body.endsWith("\n") ? body + text : `${body}\n${text}`;

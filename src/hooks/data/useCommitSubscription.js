@@ -1,6 +1,6 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useCallback, useContext } from "react";
-import { useServices } from "./useServices";
+import { useServices } from "../useServices";
 
 // Longer than the autosave interval, so that typing reloads no hidden screen.
 export const HIDDEN_SCREEN_DELAY_MS = 600;

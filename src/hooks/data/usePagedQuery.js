@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
+import { useServices } from "../useServices";
 import { useQuery } from "./useQuery";
-import { useServices } from "./useServices";
 
 // More than a phone shows at once. Every further result delays a keystroke in search.
 export const PAGE_SIZE = 12;

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
+import { useServices } from "../useServices";
 import { useCommitSubscription } from "./useCommitSubscription";
-import { useServices } from "./useServices";
 
 /**
  * Runs `query(transaction)`, and runs it again after each commit to `tables`

@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { showUndoToast } from "../../utils/toast";
+import { showUndoToast } from "../../presentation/toast";
 import { useWrite } from "./useWrite";
 
 /**

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
-import { describeWriteError } from "../../utils/describeWriteError";
-import { showErrorToast } from "../../utils/toast";
-import { useServices } from "./useServices";
+import { describeWriteError } from "../../presentation/describeWriteError";
+import { showErrorToast } from "../../presentation/toast";
+import { useServices } from "../useServices";
 
 /**
  * Returns `runWrite(callback)`, which runs one user action as one transaction.

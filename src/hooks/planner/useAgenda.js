@@ -1,7 +1,7 @@
 import { useMemo } from "react";
-import { listFailedCalendarItemIds } from "../../database/items/calendarWriteRepository";
-import { getPlannerItems } from "../../database/items/plannerRepository";
-import { buildAgenda } from "../../domain/agenda";
+import { listFailedCalendarItemIds } from "../../database/calendar/calendarWriteRepository";
+import { getPlannerItems } from "../../database/planner/plannerRepository";
+import { buildAgenda } from "../../domain/planner/agenda";
 import { useNow } from "../../stores/clockStore";
 import { useQuery } from "../data/useQuery";
 

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useSettingsStore } from "../../stores/settingsStore";
-import { checkCalendarAccess } from "../../sync/calendarAccess";
-import { useServices } from "../data/useServices";
+import { checkCalendarAccess } from "../../workflows/calendar/calendarAccess";
+import { useServices } from "../useServices";
 
 /** Returns `checkCalendarAccess` for the chosen calendar. Its identity follows that choice. */
 export function useCalendarAccess() {

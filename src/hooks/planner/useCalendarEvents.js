@@ -1,8 +1,8 @@
 import { useCallback, useEffect } from "react";
-import { listAgendaDays } from "../../domain/agenda";
+import { listAgendaDays } from "../../domain/planner/agenda";
 import { useClockStore, useToday } from "../../stores/clockStore";
 import { useDeviceQuery } from "../data/useDeviceQuery";
-import { useServices } from "../data/useServices";
+import { useServices } from "../useServices";
 import { useCalendarAccess } from "./useCalendarAccess";
 
 const TABLES = ["calendarWrites"];

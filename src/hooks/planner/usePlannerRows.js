@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
-import { listFinishedItems } from "../../database/items/plannerRepository";
+import { listFinishedItems } from "../../database/planner/plannerRepository";
+import { buildPlannerRows } from "../../presentation/plannerRows";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
-import { buildPlannerRows } from "../../utils/plannerRows";
 import { usePagedQuery } from "../data/usePagedQuery";
 
 const TABLES = ["items"];

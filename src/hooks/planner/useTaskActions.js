@@ -3,7 +3,7 @@ import {
   reopenTask,
   restoreTaskSchedule,
   snoozeTask,
-} from "../../database/items/itemRepository";
+} from "../../database/item/itemRepository";
 import { abbreviateText } from "../../domain/text";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useHaptics } from "../useHaptics";

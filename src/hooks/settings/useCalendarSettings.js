@@ -1,13 +1,13 @@
 import { useCallback, useState } from "react";
 import CalendarPickerSheet from "../../components/settings/CalendarPickerSheet";
+import { showErrorToast } from "../../presentation/toast";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { openSheet } from "../../stores/sheetStore";
-import { getCalendarFingerprint } from "../../sync/calendarAccess";
-import { showErrorToast } from "../../utils/toast";
+import { getCalendarFingerprint } from "../../workflows/calendar/calendarAccess";
 import { useDeviceQuery } from "../data/useDeviceQuery";
-import { useServices } from "../data/useServices";
 import { useUpdateSettings } from "../data/useUpdateSettings";
 import { useCalendarAccess } from "../planner/useCalendarAccess";
+import { useServices } from "../useServices";
 
 const DISCONNECTED_SETTINGS = {
   calendarId: null,

@@ -1,11 +1,11 @@
 import { getSyncSummary } from "../../database/sync/cloudFileRepository";
+import { showErrorToast } from "../../presentation/toast";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
-import { showErrorToast } from "../../utils/toast";
 import { useQuery } from "../data/useQuery";
-import { useServices } from "../data/useServices";
-import { useSingleFlight } from "../data/useSingleFlight";
 import { useUpdateSettings } from "../data/useUpdateSettings";
+import { useServices } from "../useServices";
+import { useSingleFlight } from "../useSingleFlight";
 
 const TABLES = ["cloudFiles", "uploads"];
 

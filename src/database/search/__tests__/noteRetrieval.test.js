@@ -1,6 +1,6 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTask } from "../../../../test/fixtures";
-import { estimateTokenCount } from "../../../domain/aiText";
+import { estimateTokenCount } from "../../../domain/ai/aiText";
 import { softDeleteNote } from "../../notes/deletedNoteRepository";
 import { createNote } from "../../notes/noteRepository";
 import { findAnswerSources } from "../noteRetrieval";

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { isBlank } from "../../../domain/text";
 import { ITEM, NOTE } from "../../entities";
-import { createItem } from "../../items/itemRepository";
+import { createItem } from "../../item/itemRepository";
 import {
   purgeNotes,
   restoreNote,

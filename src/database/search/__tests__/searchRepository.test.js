@@ -1,6 +1,6 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTagKey } from "../../../domain/search/document";
-import { createItem } from "../../items/itemRepository";
+import { createItem } from "../../item/itemRepository";
 import {
   purgeNotes,
   restoreNote,

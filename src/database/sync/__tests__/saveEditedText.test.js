@@ -12,11 +12,11 @@ import {
   renameCanvas,
   saveEditedCanvasTitle,
 } from "../../canvas/canvasRepository";
-import { deleteItem, saveEditedTitle } from "../../items/itemRepository";
+import { deleteItem, saveEditedTitle } from "../../item/itemRepository";
 import {
   removeSubtask,
   saveEditedSubtaskTitle,
-} from "../../items/subtaskRepository";
+} from "../../item/subtaskRepository";
 
 let database;
 let canvasId;

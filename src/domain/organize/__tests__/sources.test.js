@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { getTagError, normalizeTag } from "../../tags";
+import { getTagError, normalizeTag } from "../../note/tags";
 import { analyzeText, getWordKey } from "../analyzeText";
 import { groupSelections } from "../groups";
 import { findHashtagCandidates } from "../hashtags";

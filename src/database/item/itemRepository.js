@@ -1,0 +1,161 @@
+import { addDaysToKey, toDateKey } from "../../domain/dates";
+import { getItemError } from "../../domain/item/itemRules";
+import { assertValid } from "../../domain/ValidationError";
+import {
+  requestCalendarRemoval,
+  requestCalendarWrite,
+  requestDefaultCalendarWrite,
+} from "../calendar/calendarWriteRepository";
+import { ITEM } from "../entities";
+import { IS_UNFINISHED_TASK } from "../planner/plannerRepository";
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  listRecords,
+  requireRecord,
+  updateRecord,
+} from "../records";
+import { saveEditedText } from "../sync/saveEditedText";
+import { addNextOccurrence, removeNextOccurrence } from "./nextOccurrence";
+
+const NO_SNOOZE = { status: "open", snoozedUntil: null };
+
+export function getItem(transaction, itemId) {
+  return getRecord(transaction, ITEM, itemId);
+}
+
+export function listNoteItems(transaction, noteId) {
+  // Finished occurrences of a recurring task would grow without bound.
+  return listRecords(
+    transaction,
+    ITEM,
+    "WHERE noteId = ? AND (status != 'done' OR recurrence = 'null') ORDER BY sortKey",
+    [noteId],
+  );
+}
+
+/** `aggregate` is "min" or "max". */
+async function getManualOrderBound(transaction, aggregate) {
+  const { bound } = await transaction.getFirst(
+    `SELECT ${aggregate}(manualOrder) AS bound FROM items WHERE ${IS_UNFINISHED_TASK}`,
+  );
+  return bound ?? 0;
+}
+
+/** Creates a task or an event, ordered after the existing tasks. */
+export async function createItem(transaction, fields) {
+  assertValid(getItemError(fields));
+  const item = await insertRecord(transaction, ITEM, {
+    noteId: null,
+    deletedNoteId: null,
+    dueDate: null,
+    start: null,
+    end: null,
+    energyCost: "low",
+    ...NO_SNOOZE,
+    completedAt: null,
+    reminderTime: null,
+    reminderLeadMinutes: null,
+    recurrence: null,
+    subtasks: [],
+    manualOrder: (await getManualOrderBound(transaction, "max")) + 1,
+    ...fields,
+    title: fields.title.trim(),
+  });
+  if (item.kind === "event")
+    await requestDefaultCalendarWrite(transaction, item.id);
+  return item;
+}
+
+/** Applies the user's edits. Choosing a date ends a snooze. */
+export async function updateItem(transaction, itemId, changes) {
+  const item = await requireRecord(transaction, ITEM, itemId);
+  assertValid(getItemError({ ...item, ...changes }));
+  const shouldEndSnooze = item.status === "snoozed" && "dueDate" in changes;
+  return updateRecord(transaction, ITEM, itemId, {
+    ...(shouldEndSnooze && NO_SNOOZE),
+    ...changes,
+  });
+}
+
+export function saveEditedTitle(transaction, itemId, title, baseTitle) {
+  return saveEditedText(
+    transaction,
+    { entity: ITEM, id: itemId, text: title, baseText: baseTitle },
+    () => updateItem(transaction, itemId, { title }),
+  );
+}
+
+/** Changes a task's status, and adds or removes a recurring task's next occurrence. */
+async function updateStatus(transaction, taskId, changes) {
+  const previous = await requireRecord(transaction, ITEM, taskId);
+  const task = await updateRecord(transaction, ITEM, taskId, changes);
+  if (task.status === "done") await addNextOccurrence(transaction, task);
+  else if (previous.status === "done")
+    await removeNextOccurrence(transaction, task);
+  return task;
+}
+
+export function completeTask(transaction, taskId) {
+  return updateStatus(transaction, taskId, {
+    status: "done",
+    completedAt: transaction.now,
+  });
+}
+
+/** Reopens a done task, or ends a snooze early. */
+export function reopenTask(transaction, taskId) {
+  return updateStatus(transaction, taskId, { ...NO_SNOOZE, completedAt: null });
+}
+
+export function snoozeTask(transaction, taskId) {
+  const snoozedUntil = addDaysToKey(toDateKey(transaction.now), 1);
+  return updateRecord(transaction, ITEM, taskId, {
+    status: "snoozed",
+    snoozedUntil,
+  });
+}
+
+/** Undoes a change of status or date, by restoring those fields of `task`. */
+export function restoreTaskSchedule(transaction, task) {
+  const { status, snoozedUntil, completedAt = null, dueDate } = task;
+  return updateStatus(transaction, task.id, {
+    status,
+    snoozedUntil,
+    completedAt,
+    dueDate,
+  });
+}
+
+/** Orders a task first among those with the same due date. */
+export async function moveTaskToTop(transaction, taskId) {
+  const manualOrder = (await getManualOrderBound(transaction, "min")) - 1;
+  return updateRecord(transaction, ITEM, taskId, { manualOrder });
+}
+
+/** Sets the due date of `tasks` to `dueDate`, which may be null. */
+export async function rescheduleOverdueTasks(transaction, tasks, dueDate) {
+  for (const task of tasks) await updateItem(transaction, task.id, { dueDate });
+}
+
+export async function deleteItem(
+  transaction,
+  itemId,
+  { shouldRemoveFromCalendar = false } = {},
+) {
+  if (shouldRemoveFromCalendar)
+    await requestCalendarRemoval(transaction, itemId);
+  return deleteRecord(transaction, ITEM, itemId);
+}
+
+/** Reverses `deleteItem`, given its result and the same options. */
+export async function restoreItem(
+  transaction,
+  item,
+  { shouldRemoveFromCalendar = false } = {},
+) {
+  if (shouldRemoveFromCalendar)
+    await requestCalendarWrite(transaction, item.id);
+  return insertRecord(transaction, ITEM, item);
+}

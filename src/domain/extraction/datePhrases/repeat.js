@@ -1,0 +1,113 @@
+import { addDaysToKey, parseDateKey } from "../../dates";
+import { findOccurrenceFrom } from "../../planner/recurrence";
+import { isPast } from "./filter";
+import { SENTENCE_SEPARATOR, WEEKDAYS } from "./parse";
+import { WEEKDAY, WEEKDAY_NAME } from "./patterns";
+
+const UNIT = `(?:${WEEKDAY}|minute|hour|day|morning|afternoon|evening|night|weekday|weekend|week|fortnight|month|quarter|year)`;
+const INTERVAL = "(?:other|few|last|couple of|\\d+(?:st|nd|rd|th)?)";
+// An adverb is a repeat only at the end of a clause, unlike in "the daily paper".
+const ADVERB =
+  "(?:daily|weekly|monthly|hourly|fortnightly|yearly|annually)(?=$|[,.!]| (?:at|on|from|starting)\\b)";
+const REPEAT = new RegExp(
+  `\\b(?:(?:every|each) (?:${INTERVAL} )?${UNIT}s?|(?:once|twice|\\d+ times) (?:a ${UNIT}|daily)|${WEEKDAY_NAME}s|weekdays|weekends|${ADVERB})\\b`,
+  "i",
+);
+
+const FREQUENCY_PATTERNS = {
+  daily: /^(?:(?:every|each) (?:day|morning|afternoon|evening|night)|daily)$/i,
+  weekdays: /^(?:(?:every|each) weekday|weekdays)$/i,
+  weekly: new RegExp(
+    `^(?:(?:every|each) (?:week|${WEEKDAY})|weekly|${WEEKDAY_NAME}s)$`,
+    "i",
+  ),
+  monthly: /^(?:(?:every|each) month|monthly)$/i,
+};
+
+const WEEKDAY_WORDS = new RegExp(`\\b${WEEKDAY}s?\\b`, "gi");
+const DAY_OF_MONTH = /\b([1-9]|[12]\d|3[01])(?:st|nd|rd|th)\b/i;
+// A recurrence has no end date and no exceptions.
+const RESTRICTION =
+  /\b(?:except|apart from|but not|(?:until|till) (?!\d\d?(?::|[ap]m|$))|(?:this|next) (?:week|month)|for (?:a|\d+|the next(?: \d+)?) (?:day|week|month))/i;
+const CONNECTIVES =
+  /^(?:[ ,]|of|on|the|from|starting|until|till|except|for|and)*$/i;
+
+function matchRepeat(sentence) {
+  const match = REPEAT.exec(sentence);
+  if (!match) return null;
+  const endIndex = match.index + match[0].length;
+  return { text: match[0], sentence, startIndex: match.index, endIndex };
+}
+
+/** Returns the repeat that `phrase` is part of, or null if it is a single date. */
+export function findPhraseRepeat({ before, text, after, hasDay }) {
+  const repeat = matchRepeat(`${before} ${text} ${after}`.trimEnd());
+  if (!repeat || !hasDay) return repeat;
+  const phraseStartIndex = before.length + 1;
+  const textBetween =
+    repeat.startIndex < phraseStartIndex
+      ? repeat.sentence.slice(repeat.endIndex, phraseStartIndex)
+      : repeat.sentence.slice(
+          phraseStartIndex + text.length,
+          repeat.startIndex,
+        );
+  return CONNECTIVES.test(textBetween) ? repeat : null;
+}
+
+/** Rejects "we walked every day" and "every day is different". */
+function isPlannedRepeat({ text, sentence, startIndex, endIndex }) {
+  const before = sentence.slice(0, startIndex).trim();
+  const after = sentence.slice(endIndex).trim();
+  return (
+    !isPast({ text, before, after }) &&
+    !/^(?:'s|is|are|feels?|seems?|last)\b/i.test(after)
+  );
+}
+
+/** Returns the first planned repeat in `text` with its `lineIndex`, or null. */
+export function findFirstRepeat(text) {
+  for (const [lineIndex, line] of text.split("\n").entries()) {
+    const repeat = line
+      .split(SENTENCE_SEPARATOR)
+      .map((sentence) => matchRepeat(sentence.trim()))
+      .find((match) => match && isPlannedRepeat(match));
+    if (repeat) return { ...repeat, lineIndex };
+  }
+  return null;
+}
+
+/** Returns null for several weekdays, "the first Monday of every month" and "the end of every month". */
+function getAnchorDate(frequency, sentence, startDate) {
+  const weekdayWords = sentence.match(WEEKDAY_WORDS) ?? [];
+  if (frequency === "weekly" && weekdayWords.length > 0) {
+    if (weekdayWords.length > 1) return null;
+    const weekday = WEEKDAYS.indexOf(weekdayWords[0].slice(0, 3).toLowerCase());
+    return addDaysToKey(
+      startDate,
+      (weekday - parseDateKey(startDate).getDay() + 7) % 7,
+    );
+  }
+  if (frequency === "monthly") {
+    if (weekdayWords.length > 0 || /\b(?:last|end)\b/i.test(sentence))
+      return null;
+    const day = DAY_OF_MONTH.exec(sentence)?.[1];
+    // January has every day of the month.
+    if (day) return `${startDate.slice(0, 4)}-01-${day.padStart(2, "0")}`;
+  }
+  return startDate;
+}
+
+/**
+ * Returns `{ recurrence, date }`, where `date` is the first occurrence on or
+ * after `startDate`, or null if no recurrence can represent `repeat`.
+ */
+export function resolveRepeat({ text, sentence }, startDate) {
+  const frequency = Object.keys(FREQUENCY_PATTERNS).find((key) =>
+    FREQUENCY_PATTERNS[key].test(text),
+  );
+  if (!frequency || RESTRICTION.test(sentence)) return null;
+  const anchorDate = getAnchorDate(frequency, sentence, startDate);
+  if (anchorDate === null) return null;
+  const recurrence = { frequency, anchorDate };
+  return { recurrence, date: findOccurrenceFrom(recurrence, startDate) };
+}

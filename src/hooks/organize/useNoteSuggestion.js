@@ -1,0 +1,23 @@
+import { useCallback, useEffect } from "react";
+import { getBestNoteSuggestion } from "../../database/organize/tagReviewRepository";
+import { proposeNoteTag } from "../../workflows/organize/proposeTags";
+import { useQuery } from "../data/useQuery";
+import { useServices } from "../useServices";
+
+const TABLES = ["suggestions", "tags"];
+
+/** Proposes a tag for a note when it opens, and returns its best pending suggestion. */
+export function useNoteSuggestion(noteId) {
+  const { database } = useServices();
+  useEffect(() => {
+    // The user did not ask for a suggestion, so a failure only means there is none.
+    proposeNoteTag(database, noteId).catch(() => {});
+  }, [database, noteId]);
+  return useQuery(
+    useCallback(
+      (transaction) => getBestNoteSuggestion(transaction, noteId),
+      [noteId],
+    ),
+    TABLES,
+  ).data;
+}

@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+import { proposeTags } from "../../workflows/organize/proposeTags";
+import { useServices } from "../useServices";
+
+/**
+ * Proposes tags for the newest batch of notes, and for the next older batch on
+ * each `searchOlderNotes`. `status` is "searching", "failed" or "done".
+ */
+export function useProposalSearch() {
+  const { database } = useServices();
+  const [request, setRequest] = useState({ beforeSortKey: null });
+  const [result, setResult] = useState(null);
+
+  useEffect(() => {
+    proposeTags(database, request).then(
+      ({ nextSortKey }) => setResult({ request, status: "done", nextSortKey }),
+      (error) => setResult({ request, status: "failed", error }),
+    );
+  }, [database, request]);
+
+  const status = result?.request === request ? result.status : "searching";
+  return {
+    status,
+    error: status === "failed" ? result.error : null,
+    hasOlderNotes: status === "done" && result.nextSortKey !== null,
+    searchOlderNotes: () => setRequest({ beforeSortKey: result.nextSortKey }),
+    retry: () => setRequest({ ...request }),
+  };
+}

@@ -1,0 +1,95 @@
+import { parseDateKey, toDateKey, toLocalInstant } from "../domain/dates";
+import {
+  getLatestPlannedDate,
+  isOverdue,
+  isSnoozed,
+} from "../domain/planner/energyRule";
+import { toMidSentence } from "./dateFormat";
+import { formatCount } from "./formatCount";
+
+export const ENERGY_COST_LABELS = {
+  low: "Low",
+  medium: "Medium",
+  high: "High",
+};
+
+const ORDINAL_SUFFIXES = {
+  1: "st",
+  2: "nd",
+  3: "rd",
+  21: "st",
+  22: "nd",
+  23: "rd",
+  31: "st",
+};
+
+/** "Every Monday", "Monthly on the 31st". */
+export function describeRecurrence({ frequency, anchorDate }, dateFormat) {
+  const anchor = parseDateKey(anchorDate);
+  if (frequency === "weekly")
+    return `Every ${dateFormat.formatWeekday(anchor)}`;
+  if (frequency === "monthly")
+    return `Monthly on the ${anchor.getDate()}${ORDINAL_SUFFIXES[anchor.getDate()] ?? "th"}`;
+  return frequency === "daily" ? "Every day" : "Every weekday";
+}
+
+function describeDueDate(task, today, dateFormat) {
+  if (task.status === "done")
+    return `Done ${toMidSentence(dateFormat.formatDay(toDateKey(task.completedAt), today))}`;
+  if (isSnoozed(task, today)) return "Snoozed";
+
+  const isCurrent = task.dueDate === null || task.dueDate <= today;
+  if (task.recurrence && isCurrent)
+    return describeRecurrence(task.recurrence, dateFormat);
+  if (task.dueDate === null) return null;
+  const dayText = dateFormat.formatDay(getLatestPlannedDate(task), today);
+  if (task.recurrence) return `${dayText}, repeats`;
+  return isOverdue(task, today) ? `From ${toMidSentence(dayText)}` : dayText;
+}
+
+function describeProgress(subtasks) {
+  if (subtasks.length === 0) return null;
+  return `${subtasks.filter((subtask) => subtask.isDone).length} of ${formatCount(subtasks.length, "step")}`;
+}
+
+/** "Low · From Saturday · 1 of 3 steps". */
+export function describeTask(task, today, dateFormat) {
+  return [
+    ENERGY_COST_LABELS[task.energyCost],
+    describeDueDate(task, today, dateFormat),
+    describeProgress(task.subtasks),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/** "Saturday, 14:00 – 15:00", naming the last day too when it differs. */
+export function describeEvent({ start, end }, today, dateFormat) {
+  const isSameDay = toDateKey(start) === toDateKey(end);
+  const endText = isSameDay
+    ? dateFormat.formatTime(end)
+    : dateFormat.formatDayAndTime(end, today);
+  return `${dateFormat.formatDayAndTime(start, today)} – ${endText}`;
+}
+
+function describeNewReminder(
+  { dueDate, reminderTime, recurrence },
+  today,
+  dateFormat,
+) {
+  const fireAt = toLocalInstant(dueDate, reminderTime);
+  return recurrence
+    ? `${describeRecurrence(recurrence, dateFormat)}, ${dateFormat.formatTime(fireAt)}`
+    : dateFormat.formatDayAndTime(fireAt, today);
+}
+
+/** "Also a task for tomorrow", "Also an event Friday, 15:00", "Remind me today, 10:00". */
+export function describeItemOffer(item, today, dateFormat) {
+  if (item.reminderTime)
+    return `Remind me ${toMidSentence(describeNewReminder(item, today, dateFormat))}`;
+  if (item.recurrence)
+    return `Also a task, ${toMidSentence(describeRecurrence(item.recurrence, dateFormat))}`;
+  return item.kind === "task"
+    ? `Also a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
+    : `Also an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;
+}

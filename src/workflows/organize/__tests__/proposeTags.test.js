@@ -1,0 +1,219 @@
+import { createTestDatabase } from "../../../../test/createTestDatabase";
+import { softDeleteNote } from "../../../database/notes/deletedNoteRepository";
+import {
+  addNoteTag,
+  createNote,
+  updateNoteBody,
+} from "../../../database/notes/noteRepository";
+import {
+  BATCH_SIZE,
+  readTaggedSample,
+} from "../../../database/organize/organizeSample";
+import { AI_REASON } from "../../../domain/organize/reviewNote";
+import { proposeNoteTag, proposeTags, storeProposals } from "../proposeTags";
+
+const WEDDING_NOTES = [
+  "shoes for the wedding",
+  "wedding speech",
+  "RSVP to the wedding",
+];
+
+let database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+/** Creates a note for each of `bodies`, oldest first, and returns their ids. */
+function createNotes(bodies, tags = []) {
+  return database.write(async (transaction) => {
+    const noteIds = [];
+    for (const body of bodies) {
+      noteIds.push((await createNote(transaction, { body, tags })).id);
+    }
+    return noteIds;
+  });
+}
+
+const listPending = () =>
+  database.read((transaction) =>
+    transaction.getAll(
+      "SELECT * FROM suggestions WHERE status = 'pending' ORDER BY score DESC, proposed",
+    ),
+  );
+
+const listPendingTags = async () =>
+  (await listPending()).map(({ proposed }) => proposed);
+
+const rejectAll = () =>
+  database.write((transaction) =>
+    transaction.run("UPDATE suggestions SET status = 'rejected'"),
+  );
+
+const editNote = (noteId, body) =>
+  database.write((transaction) => updateNoteBody(transaction, noteId, body));
+
+const storeAiTags = (targetNoteId, tags) =>
+  database.write((transaction) =>
+    storeProposals(
+      transaction,
+      tags.map((proposed) => ({
+        kind: "tag",
+        targetNoteId,
+        proposed,
+        reason: AI_REASON,
+      })),
+    ),
+  );
+
+describe("sources", () => {
+  test("scores follow the order of confidence", async () => {
+    await createNotes(["scales"], ["violin"]);
+    await createNotes(["buy oat milk", "violin strings", "beans #allotment"]);
+    await createNotes(WEDDING_NOTES);
+    await proposeTags(database);
+    expect([...new Set(await listPendingTags())]).toEqual([
+      "allotment",
+      "violin",
+      "wedding",
+      "shopping",
+    ]);
+  });
+
+  test("a tagged note gets only its missing hashtags", async () => {
+    await createNotes(["buy milk #urgent #errand"], ["errand"]);
+    await proposeTags(database);
+    expect(await listPendingTags()).toEqual(["urgent"]);
+  });
+
+  test("a hashtag at the end of a long note is found", async () => {
+    await createNotes([`${"word ".repeat(500)}#journal`]);
+    await proposeTags(database);
+    expect(await listPendingTags()).toEqual(["journal"]);
+  });
+
+  test("a topic takes the user's own synonym", async () => {
+    await createNotes(["leeks"], ["groceries"]);
+    await createNotes(["buy oat milk"]);
+    await proposeTags(database);
+    expect(await listPendingTags()).toEqual(["groceries"]);
+  });
+
+  test("a user with many tags gets no built-in topic", async () => {
+    const tags = Array.from({ length: 21 }, (_, index) => `tag${index}`);
+    await createNotes(["leeks"], tags);
+    await createNotes(["buy oat milk"]);
+    await proposeTags(database);
+    expect(await listPending()).toEqual([]);
+  });
+
+  test("the sample includes a tagged note that is older than every batch", async () => {
+    await createNotes(["scales"], ["violin"]);
+    await createNotes(Array(BATCH_SIZE + 1).fill("hmm"));
+    const { notes } = await database.read(readTaggedSample);
+    expect(notes).toMatchObject([{ body: "scales", tags: ["violin"] }]);
+  });
+});
+
+describe("groups", () => {
+  test("three notes with a shared word form a group", async () => {
+    await createNotes(WEDDING_NOTES);
+    await proposeTags(database);
+    const rows = await listPending();
+    const { score } = rows[0];
+    const reason = "Mentions wedding";
+    expect(rows).toMatchObject(
+      Array(3).fill({ kind: "group", proposed: "wedding", reason, score }),
+    );
+  });
+
+  test("generic verbs and time words form no group", async () => {
+    await createNotes(
+      ["Al", "Bo", "Cy"].map((name) => `call ${name} today or on Monday`),
+    );
+    await proposeTags(database);
+    expect(await listPending()).toEqual([]);
+  });
+
+  test("a rejected group does not return under another name", async () => {
+    await createNotes(WEDDING_NOTES.map((body) => `${body} with Priya`));
+    await proposeTags(database);
+    await rejectAll();
+    await proposeTags(database);
+    expect(await listPending()).toEqual([]);
+  });
+});
+
+describe("repeated runs", () => {
+  test("a second run creates nothing", async () => {
+    await createNotes([...WEDDING_NOTES, "wedding hotel", "milk #one #two"]);
+    expect((await proposeTags(database)).createdCount).toBe(6);
+    expect((await proposeTags(database)).createdCount).toBe(0);
+  });
+
+  test("a rejected tag never returns", async () => {
+    await createNotes(["buy oat milk"]);
+    await proposeTags(database);
+    await rejectAll();
+    expect((await proposeTags(database)).createdCount).toBe(0);
+  });
+
+  test("an edit replaces the suggestion that it invalidates", async () => {
+    const [noteId] = await createNotes(["buy oat milk"]);
+    await proposeTags(database);
+    await editNote(noteId, "dentist at nine");
+    await proposeTags(database);
+    expect(await listPendingTags()).toEqual(["health"]);
+  });
+
+  test("the AI's suggestions are retained", async () => {
+    const [noteId] = await createNotes(["hmm"]);
+    await storeAiTags(noteId, ["musings"]);
+    await proposeTags(database);
+    expect(await listPendingTags()).toEqual(["musings"]);
+  });
+
+  test("the cursor reaches the notes after the first batch", async () => {
+    await createNotes(["buy oat milk", ...Array(BATCH_SIZE).fill("hmm")]);
+    const { nextSortKey: beforeSortKey } = await proposeTags(database);
+    expect(await proposeTags(database, { beforeSortKey })).toEqual({
+      createdCount: 1,
+      nextSortKey: null,
+    });
+  });
+
+  test("a note deleted during a run gets no suggestion", async () => {
+    const [noteId] = await createNotes(["buy oat milk"]);
+    await Promise.all([
+      proposeTags(database),
+      database.write((transaction) => softDeleteNote(transaction, noteId)),
+    ]);
+    expect(await listPending()).toEqual([]);
+  });
+});
+
+describe("proposeNoteTag", () => {
+  test("stores one tag suggestion, for that note only", async () => {
+    const [targetNoteId] = await createNotes(WEDDING_NOTES);
+    await proposeNoteTag(database, targetNoteId);
+    expect(await listPending()).toMatchObject([
+      { kind: "tag", targetNoteId, proposed: "wedding" },
+    ]);
+  });
+
+  test("learns a tag that was added after its first call", async () => {
+    const [noteId, otherId] = await createNotes(["violin strings", "scales"]);
+    await proposeNoteTag(database, noteId);
+    await database.write((transaction) =>
+      addNoteTag(transaction, otherId, "violin"),
+    );
+    await proposeNoteTag(database, noteId);
+    expect(await listPendingTags()).toEqual(["violin"]);
+  });
+});
+
+test("storeProposals skips invalid, duplicate and present tags", async () => {
+  const [noteId] = await createNotes(["hmm"], ["present"]);
+  await storeAiTags(noteId, ["#", "x".repeat(41), "Present", "A b", "#a-b"]);
+  expect(await listPendingTags()).toEqual(["a-b"]);
+});

@@ -1,0 +1,63 @@
+import {
+  readTaggedSample,
+  readUntaggedSample,
+} from "../../database/organize/organizeSample";
+import { analyzeText } from "../../domain/organize/analyzeText";
+import { countSubjects } from "../../domain/organize/repeatedWords";
+import { createTagClassifier } from "../../domain/organize/tagClassifier";
+import { indexUserTags } from "../../domain/organize/userTags";
+
+const cachesByDatabase = new WeakMap();
+
+function getCache(database) {
+  if (!cachesByDatabase.has(database)) {
+    const cache = { tagModel: null, tagVersion: 0, analyses: new Map() };
+    database.subscribe(["tags"], () => {
+      cache.tagModel = null;
+      cache.tagVersion += 1;
+    });
+    cachesByDatabase.set(database, cache);
+  }
+  return cachesByDatabase.get(database);
+}
+
+async function loadTagModel(database, untaggedNotes, yieldIfDue) {
+  const cache = getCache(database);
+  if (cache.tagModel) return cache.tagModel;
+  const { tagVersion } = cache;
+  const { tags, notes } = await database.read(readTaggedSample);
+  await yieldIfDue();
+  const tagModel = {
+    userTags: indexUserTags(tags),
+    classifier: await createTagClassifier([...notes, ...untaggedNotes]),
+  };
+  if (cache.tagVersion === tagVersion) cache.tagModel = tagModel;
+  return tagModel;
+}
+
+/**
+ * Returns the model that `reviewNote` needs for `targetNotes`, with `analyses`,
+ * a map from body to its analysis. The classifier is reused until the tags
+ * change, and an analysis for as long as its body stays in the sample.
+ */
+export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
+  const cache = getCache(database);
+  const untaggedNotes = await database.read(readUntaggedSample);
+  await yieldIfDue();
+  const tagModel = await loadTagModel(database, untaggedNotes, yieldIfDue);
+
+  const notesById = new Map(
+    [...untaggedNotes, ...targetNotes].map((note) => [note.id, note]),
+  );
+  const analyses = new Map();
+  const wordCounts = new Map();
+  for (const { body, tags } of notesById.values()) {
+    if (tags.length > 0) continue;
+    await yieldIfDue();
+    const analysis = cache.analyses.get(body) ?? analyzeText(body);
+    analyses.set(body, analysis);
+    countSubjects(wordCounts, analysis.subjects);
+  }
+  cache.analyses = analyses;
+  return { ...tagModel, wordCounts, analyses };
+}

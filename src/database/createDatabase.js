@@ -1,3 +1,5 @@
+import { EVENT } from "./events";
+
 /**
  * Wraps one SQLite connection. Reads and writes share a FIFO queue, so a read
  * never observes an uncommitted write.
@@ -46,7 +48,7 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
     );
     // The write-ahead log still holds erased text. If emptying it fails, the
     // commit stands, and later writes overwrite the log.
-    if (changedTables.has("erasures"))
+    if (changedTables.has(EVENT.erasures))
       await connection
         .execAsync("PRAGMA wal_checkpoint(TRUNCATE)")
         .catch(() => {});
@@ -58,7 +60,9 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
     read: (callback) => enqueueTask(() => callback(createReadTransaction())),
     write: (callback) => enqueueTask(() => runWriteTransaction(callback)),
 
-    /** Calls `listener` after each commit that changes one of `tables`. */
+    emit: (event) => notifySubscribers(new Set([event])),
+
+    /** Calls `listener` after each change to one of `tables`, which can include events. */
     subscribe(tables, listener) {
       const subscription = { tables, listener };
       subscriptions.add(subscription);

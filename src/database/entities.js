@@ -1,3 +1,4 @@
+import { TABLE } from "./events";
 import {
   createFieldIndexer,
   updateItemIndex,
@@ -9,7 +10,7 @@ import {
 
 export const NOTE = {
   type: "note",
-  table: "notes",
+  table: TABLE.notes,
   fields: [
     "body",
     "source",
@@ -24,7 +25,7 @@ export const NOTE = {
 
 export const ITEM = {
   type: "item",
-  table: "items",
+  table: TABLE.items,
   fields: [
     "noteId",
     "deletedNoteId",
@@ -50,7 +51,7 @@ export const ITEM = {
 
 export const CANVAS = {
   type: "canvas",
-  table: "canvases",
+  table: TABLE.canvases,
   fields: ["title", "template", "fieldVersions"],
   jsonFields: ["fieldVersions"],
   updateIndex: createFieldIndexer("canvasSearch", "title"),
@@ -58,7 +59,7 @@ export const CANVAS = {
 
 export const CANVAS_NODE = {
   type: "canvasNode",
-  table: "canvasNodes",
+  table: TABLE.canvasNodes,
   fields: [
     "canvasId",
     "noteId",
@@ -75,7 +76,7 @@ export const CANVAS_NODE = {
 
 export const CANVAS_LINK = {
   type: "canvasLink",
-  table: "canvasLinks",
+  table: TABLE.canvasLinks,
   fields: ["canvasId", "fromNodeId", "toNodeId", "relation"],
   jsonFields: [],
 };

@@ -1,15 +1,17 @@
+import { EVENT } from "./events";
+
 // Writes rows and tombstones as given, for local changes and for merged ones.
 
 const SHARED_COLUMNS = ["sortKey", "id", "createdAt", "updatedAt", "syncState"];
 
 export const listColumns = (entity) => [...SHARED_COLUMNS, ...entity.fields];
 
-/** The sync state of a change that has yet to be uploaded. Emits the event "uploads". */
+/** The sync state of a change that has yet to be uploaded. Emits `EVENT.uploads`. */
 export async function requestUpload(transaction) {
   const { syncEnabled } = await transaction.getFirst(
     "SELECT syncEnabled FROM settings",
   );
-  transaction.markChanged("uploads");
+  transaction.markChanged(EVENT.uploads);
   return syncEnabled ? "pending" : "local";
 }
 

@@ -1,4 +1,5 @@
 import { cancelUnwrittenEvents } from "./calendar/calendarWriteRepository";
+import { EVENT } from "./events";
 
 const BOOLEAN_FIELDS = [
   "highContrast",
@@ -28,5 +29,5 @@ export async function updateSettings(transaction, changes) {
   if (changes.syncEnabled)
     await transaction.run("UPDATE syncProgress SET cursor = NULL");
   if ("calendarId" in changes || "addItemsToCalendar" in changes)
-    transaction.markChanged("calendarRequests");
+    transaction.markChanged(EVENT.calendarRequests);
 }

@@ -1,10 +1,133 @@
-import { useCallback } from "react";
-import CanvasEditor from "../components/canvas/CanvasEditor";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Board from "../components/canvas/Board";
+import CanvasOptionsSheet from "../components/canvas/CanvasOptionsSheet";
+import CanvasOutline from "../components/canvas/CanvasOutline";
+import CanvasToolbar from "../components/canvas/CanvasToolbar";
+import { createCanvasActions } from "../components/canvas/createCanvasActions";
+import LinkHint from "../components/canvas/LinkHint";
+import NodeTextPanel from "../components/canvas/NodeTextPanel";
+import IconButton from "../components/common/IconButton";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
+import Screen from "../components/screen/Screen";
 import { getCanvasContent } from "../database/canvas/canvasRepository";
+import { TABLE } from "../database/events";
+import { layOutBoard } from "../domain/canvas/boardLayout";
+import { useEditHistory } from "../hooks/canvas/useEditHistory";
 import { useQuery } from "../hooks/data/useQuery";
+import { useRecordNavigation } from "../hooks/useRecordNavigation";
+import { openSheet } from "../stores/sheetStore";
+import { useStyles } from "../theme/useStyles";
+import { useTheme } from "../theme/useTheme";
+import { createStyles } from "./CanvasEditorScreen.styles";
 
-const TABLES = ["canvases", "canvasNodes", "canvasLinks", "notes"];
+const TABLES = [
+  TABLE.canvases,
+  TABLE.canvasNodes,
+  TABLE.canvasLinks,
+  TABLE.notes,
+];
+
+function CanvasEditor({ content, requestedNodeId = null }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { openNote } = useRecordNavigation();
+  const { textScale } = useTheme();
+  const { canvas } = content;
+  const board = useMemo(
+    () => layOutBoard(content, textScale),
+    [content, textScale],
+  );
+  const boardRef = useRef(null);
+  const panelRef = useRef(null);
+  const [isOutline, setIsOutline] = useState(false);
+  // The node that the board keeps in view, or null. A new node also has `undoAddition`.
+  const [selection, setSelection] = useState({
+    nodeId: requestedNodeId,
+    isEditing: false,
+  });
+  const history = useEditHistory();
+  const actions = createCanvasActions({
+    canvasId: canvas.id,
+    board,
+    applyEdit: history.applyEdit,
+    getView: () => boardRef.current?.getView(),
+    onSelect: setSelection,
+    openNote,
+  });
+
+  const selectedNode = board.nodes.find(
+    (node) => node.id === selection?.nodeId,
+  );
+  const isEditing = Boolean(selectedNode && selection.isEditing);
+  const clearSelection = () => setSelection(null);
+
+  function closePanel({ isAbandoned }) {
+    if (isAbandoned && selection.undoAddition)
+      history.revertEdit(selection.undoAddition);
+    clearSelection();
+  }
+
+  return (
+    <Screen
+      title={canvas.title}
+      isFullWidth
+      onTitlePress={() =>
+        openSheet(CanvasOptionsSheet, { canvas, onDeleted: navigation.goBack })
+      }
+      headerActions={
+        <IconButton
+          label={isOutline ? "Show as a board" : "Show as a list"}
+          icon={isOutline ? "map" : "list"}
+          onPress={() => setIsOutline(!isOutline)}
+        />
+      }
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.fill}
+      >
+        {!isOutline && !isEditing && board.nodes.length > 1 && <LinkHint />}
+        <View style={styles.fill}>
+          {isOutline ? (
+            <CanvasOutline board={board} actions={actions} />
+          ) : (
+            <Board
+              ref={boardRef}
+              board={board}
+              actions={actions}
+              selectedNode={selectedNode}
+              isEditing={isEditing}
+              onClearSelection={() =>
+                isEditing ? panelRef.current.finishEditing() : clearSelection()
+              }
+            />
+          )}
+          {!isEditing && (
+            <CanvasToolbar
+              actions={actions}
+              history={history}
+              boardRef={isOutline ? null : boardRef}
+            />
+          )}
+        </View>
+        {isEditing && (
+          <NodeTextPanel
+            key={selectedNode.id}
+            ref={panelRef}
+            node={selectedNode}
+            onFirstEdit={history.recordUndo}
+            onOpenMenu={actions.openNodeMenu}
+            onClose={closePanel}
+          />
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
 
 export default function CanvasEditorScreen({ route }) {
   const { canvasId, nodeId } = route.params;

@@ -9,13 +9,14 @@ import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
 import { listCanvasSummaries } from "../database/canvas/canvasRepository";
+import { TABLE } from "../database/events";
 import { usePagedQuery } from "../hooks/data/usePagedQuery";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { useTheme } from "../theme/useTheme";
 import { createStyles } from "./CanvasListScreen.styles";
 
-const TABLES = ["canvases", "canvasNodes", "canvasLinks"];
+const TABLES = [TABLE.canvases, TABLE.canvasNodes, TABLE.canvasLinks];
 
 function buildGridRows(summaries, columnCount) {
   return Array.from(

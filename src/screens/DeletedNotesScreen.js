@@ -5,8 +5,11 @@ import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import DeletedNoteCard from "../components/note/DeletedNoteCard";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
+import ConfirmSheet from "../components/sheet/ConfirmSheet";
 import { RETENTION_DAYS } from "../domain/note/noteRules";
 import { useDeletedNotes } from "../hooks/note/useDeletedNotes";
+import { formatCount } from "../presentation/formatCount";
+import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./DeletedNotesScreen.styles";
 
@@ -14,8 +17,20 @@ const RETENTION_MESSAGE = `Deleted notes wait here for ${RETENTION_DAYS} days, i
 
 export default function DeletedNotesScreen() {
   const styles = useStyles(createStyles);
-  const { query, restoreDeletedNote, confirmPurge } = useDeletedNotes();
+  const { query, restoreDeletedNote, purgeDeletedNotes } = useDeletedNotes();
   const notes = query.data ?? [];
+
+  function confirmPurge(notes) {
+    const subject =
+      notes.length === 1 ? "this note" : formatCount(notes.length, "note");
+    openSheet(ConfirmSheet, {
+      title: `Delete ${subject} for good?`,
+      message: "This can’t be undone.",
+      cancelLabel: "Keep",
+      confirmLabel: "Delete for good",
+      onConfirm: () => purgeDeletedNotes(notes),
+    });
+  }
 
   return (
     <Screen title="Recently deleted">

@@ -5,13 +5,14 @@ import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import FocusedTask from "../components/planner/FocusedTask";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
+import { TABLE } from "../database/events";
 import { listUnfinishedTasks } from "../database/planner/plannerRepository";
 import { applyEnergyRule } from "../domain/planner/energyRule";
 import { useQuery } from "../hooks/data/useQuery";
 import { useToday } from "../stores/clockStore";
 import { useSettingsStore } from "../stores/settingsStore";
 
-const TABLES = ["items"];
+const TABLES = [TABLE.items];
 
 export default function FocusScreen({ navigation }) {
   const query = useQuery(listUnfinishedTasks, TABLES);

@@ -1,17 +1,116 @@
 import { useCallback } from "react";
-import NoteDetail from "../components/note/NoteDetail";
+import { View } from "react-native";
+import CleanupChip from "../components/ai/CleanupChip";
+import { createNoteTarget } from "../components/ai/cleanupTargets";
+import AppTextInput from "../components/common/AppTextInput";
+import Group from "../components/common/Group";
+import IconButton from "../components/common/IconButton";
+import SectionLabel from "../components/common/SectionLabel";
+import FieldMessage from "../components/feedback/FieldMessage";
+import ItemRow from "../components/item/ItemRow";
+import NoteActions from "../components/note/NoteActions";
+import NoteNotices from "../components/note/NoteNotices";
+import NoteTags from "../components/note/NoteTags";
+import NoteTimes from "../components/note/NoteTimes";
+import RelatedNotes from "../components/note/RelatedNotes";
+import RevertEditsChip from "../components/note/RevertEditsChip";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
+import Screen from "../components/screen/Screen";
+import ScreenScrollView from "../components/screen/ScreenScrollView";
+import UnsavedTextGuard from "../components/screen/UnsavedTextGuard";
+import { TABLE } from "../database/events";
 import { listNoteItems } from "../database/item/itemRepository";
-import { getNote } from "../database/notes/noteRepository";
+import { getNote, saveEditedBody } from "../database/notes/noteRepository";
 import { useQuery } from "../hooks/data/useQuery";
+import { useTextEditor } from "../hooks/editor/useTextEditor";
+import { useErasureUndo } from "../hooks/note/useErasureUndo";
+import { shareText } from "../presentation/shareText";
+import { useStyles } from "../theme/useStyles";
+import { createStyles } from "./NoteScreen.styles";
 
-const TABLES = ["notes", "items"];
+const TABLES = [TABLE.notes, TABLE.items];
+const EMPTIED_MESSAGE =
+  "A note can’t be empty, so its last text is kept. To remove the note, use Delete.";
 
 async function getNoteDetail(transaction, noteId) {
   return {
     note: await getNote(transaction, noteId),
     items: await listNoteItems(transaction, noteId),
   };
+}
+
+function NoteDetail({ note, items }) {
+  const styles = useStyles(createStyles);
+
+  const editor = useTextEditor(
+    note.body,
+    useCallback(
+      (transaction, body, baseBody) =>
+        saveEditedBody(transaction, note.id, body, baseBody),
+      [note.id],
+    ),
+  );
+  useErasureUndo(note.id, editor);
+  const currentNote = editor.isEmptied ? note : { ...note, body: editor.text };
+  const isDeleted = note.deletedAt !== null;
+
+  return (
+    <Screen
+      title="Note"
+      headerActions={
+        <IconButton
+          label="Share"
+          icon="share"
+          onPress={() => shareText(currentNote.body)}
+        />
+      }
+    >
+      <UnsavedTextGuard editor={editor} />
+      <View style={styles.notices}>
+        <FieldMessage message={editor.errorMessage} />
+        {editor.isEmptied && (
+          <FieldMessage message={EMPTIED_MESSAGE} isError={false} />
+        )}
+      </View>
+      <ScreenScrollView>
+        <NoteNotices note={note} />
+        <AppTextInput
+          label="Note text"
+          placeholder="Write something new"
+          variant="editor"
+          multiline
+          scrollEnabled={false}
+          readOnly={isDeleted}
+          value={editor.text}
+          onChangeText={editor.changeText}
+          onBlur={editor.flush}
+          style={styles.input}
+        />
+        <NoteTags note={note}>
+          {!isDeleted && note.source === "dictated" && (
+            <CleanupChip
+              text={currentNote.body}
+              target={createNoteTarget(note.id)}
+            />
+          )}
+          {!isDeleted && <RevertEditsChip editor={editor} />}
+        </NoteTags>
+        <NoteTimes note={note} />
+        {items.length > 0 && (
+          <View>
+            <SectionLabel title="In your planner" />
+            <Group>
+              {items.map((item) => (
+                <ItemRow key={item.id} item={item} />
+              ))}
+            </Group>
+          </View>
+        )}
+        <RelatedNotes noteId={note.id} />
+        {!isDeleted && <NoteActions note={currentNote} />}
+      </ScreenScrollView>
+    </Screen>
+  );
 }
 
 export default function NoteScreen({ route }) {

@@ -7,6 +7,7 @@ import AiTagRequest from "../components/organize/AiTagRequest";
 import ProposalList from "../components/organize/ProposalList";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
+import { TABLE } from "../database/events";
 import { listProposals } from "../database/organize/tagReviewRepository";
 import { useAi } from "../hooks/ai/useAi";
 import { useQuery } from "../hooks/data/useQuery";
@@ -15,7 +16,7 @@ import { describeWriteError } from "../presentation/describeWriteError";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./OrganizeScreen.styles";
 
-const TABLES = ["suggestions", "notes"];
+const TABLES = [TABLE.suggestions, TABLE.notes];
 const listShownProposals = (transaction) => listProposals(transaction, 4);
 
 export default function OrganizeScreen() {

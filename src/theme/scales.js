@@ -18,3 +18,8 @@ export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 export const MOTION_DURATION_MS = 200;
 export const TEXT_SCALES = { standard: 1, large: 1.2, xlarge: 1.4 };
+
+/** The height that the canvas toolbar and the zoom controls cover, above the home bar. */
+export function getCanvasToolbarHeight({ shouldStack }) {
+  return shouldStack ? 72 : 128;
+}

@@ -3,6 +3,7 @@ import {
   createCanvas,
   listCanvasSummaries,
 } from "../../database/canvas/canvasRepository";
+import { TABLE } from "../../database/events";
 import { usePagedQuery } from "../../hooks/data/usePagedQuery";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
@@ -15,7 +16,7 @@ import ListRow from "../common/ListRow";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import SheetContent from "../sheet/SheetContent";
 
-const TABLES = ["canvases"];
+const TABLES = [TABLE.canvases];
 
 export default function AddToCanvasSheet({ note }) {
   const { openCanvas } = useRecordNavigation();

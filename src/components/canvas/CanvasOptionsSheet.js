@@ -5,6 +5,7 @@ import {
   getCanvasContent,
   saveEditedCanvasTitle,
 } from "../../database/canvas/canvasRepository";
+import { TABLE } from "../../database/events";
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
 import { useQuery } from "../../hooks/data/useQuery";
@@ -20,7 +21,7 @@ import TitleEditorField from "../item/TitleEditorField";
 import ConfirmSheet from "../sheet/ConfirmSheet";
 import SheetContent from "../sheet/SheetContent";
 
-const TABLES = ["canvases"];
+const TABLES = [TABLE.canvases];
 
 /** Renames, shares or deletes `canvas`. */
 export default function CanvasOptionsSheet({ canvas, onDeleted }) {

@@ -1,8 +1,3 @@
-/** The height that the toolbar and the zoom controls cover, above the home bar. */
-export function getToolbarHeight({ shouldStack }) {
-  return shouldStack ? 72 : 128;
-}
-
 export function createStyles({
   colors,
   isDark,

@@ -5,12 +5,12 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { saveEditedNodeText } from "../../database/canvas/canvasEdits";
 import { useTextEditor } from "../../hooks/editor/useTextEditor";
-import { useUnsavedTextGuard } from "../../hooks/editor/useUnsavedTextGuard";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
 import IconButton from "../common/IconButton";
 import FieldMessage from "../feedback/FieldMessage";
+import UnsavedTextGuard from "../screen/UnsavedTextGuard";
 import { createStyles } from "./NodeTextPanel.styles";
 
 /** Edits a text node above the keyboard. The whole edit is one step of Undo. */
@@ -40,7 +40,6 @@ export default function NodeTextPanel({
     [node.id, onFirstEdit],
   );
   const editor = useTextEditor(node.text ?? "", saveText, { canBeEmpty: true });
-  useUnsavedTextGuard(Boolean(editor.errorMessage), editor.discard);
 
   async function finishEditing() {
     if (await editor.flush()) onClose({ isAbandoned: !hasEdited.current });
@@ -59,6 +58,7 @@ export default function NodeTextPanel({
     <View
       style={[styles.panel, { paddingBottom: isKeyboardVisible ? 0 : bottom }]}
     >
+      <UnsavedTextGuard editor={editor} />
       <View style={styles.content}>
         <FieldMessage message={editor.errorMessage} />
         <View style={styles.row}>

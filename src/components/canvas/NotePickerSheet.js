@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import { TABLE } from "../../database/events";
 import { searchNotes } from "../../database/search/searchRepository";
 import { usePagedQuery } from "../../hooks/data/usePagedQuery";
 import { useDateFormat, useNow } from "../../stores/clockStore";
@@ -11,7 +12,7 @@ import SearchField from "../library/SearchField";
 import NoteCard from "../note/NoteCard";
 import SheetContent from "../sheet/SheetContent";
 
-const TABLES = ["notes"];
+const TABLES = [TABLE.notes];
 
 export default function NotePickerSheet({ onSelect }) {
   const now = useNow();

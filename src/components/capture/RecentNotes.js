@@ -1,10 +1,11 @@
+import { TABLE } from "../../database/events";
 import { searchNotes } from "../../database/search/searchRepository";
 import { useQuery } from "../../hooks/data/useQuery";
 import EmptyState from "../feedback/EmptyState";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import NoteSection from "../note/NoteSection";
 
-const TABLES = ["notes", "items"];
+const TABLES = [TABLE.notes, TABLE.items];
 const listRecentNotes = (transaction) => searchNotes(transaction, { limit: 3 });
 
 export default function RecentNotes() {

@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { View } from "react-native";
+import { TABLE } from "../../database/events";
 import { restoreNote } from "../../database/notes/deletedNoteRepository";
 import { clearConflictMark } from "../../database/notes/noteRepository";
 import { getConflictSource } from "../../database/sync/conflictSource";
@@ -13,7 +14,12 @@ import ChipRow from "../common/ChipRow";
 import Banner from "../feedback/Banner";
 import { createStyles } from "./NoteNotices.styles";
 
-const SOURCE_TABLES = ["notes", "items", "canvases", "canvasNodes"];
+const SOURCE_TABLES = [
+  TABLE.notes,
+  TABLE.items,
+  TABLE.canvases,
+  TABLE.canvasNodes,
+];
 const MAX_TITLE_LENGTH = 40;
 
 /** The notice's `message`, and the `label` and `onPress` of a chip that opens `source`. */

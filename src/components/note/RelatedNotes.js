@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback } from "react";
+import { TABLE } from "../../database/events";
 import { listRelatedNotes } from "../../database/search/relatedNotes";
 import { useQuery } from "../../hooks/data/useQuery";
 import NoteSection from "./NoteSection";
 
 // Not "notes": the list would change under the user while they type.
-const TABLES = ["tags"];
+const TABLES = [TABLE.tags];
 
 export default function RelatedNotes({ noteId }) {
   const { data: notes } = useQuery(

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { retryCalendarWrites } from "../../database/calendar/calendarWriteRepository";
-import { useWrite } from "../../hooks/data/useWrite";
+import { EVENT } from "../../database/events";
+import { useServices } from "../../hooks/useServices";
 import { formatCount } from "../../presentation/formatCount";
 import { useStyles } from "../../theme/useStyles";
 import Banner from "../feedback/Banner";
@@ -14,7 +14,7 @@ export default function CalendarBanner({
 }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const runWrite = useWrite();
+  const { database } = useServices();
   const fixAction = {
     label: "Fix",
     onPress: () => navigation.navigate("Settings"),
@@ -37,7 +37,7 @@ export default function CalendarBanner({
       message: `${formatCount(failedWriteCount, "event is", "events are")} safe here, but couldn’t be written to your calendar.`,
       action: {
         label: "Try again",
-        onPress: () => runWrite(retryCalendarWrites),
+        onPress: () => database.emit(EVENT.calendarRequests),
       },
     },
   };

@@ -4,12 +4,14 @@ import { UPCOMING_DAY_COUNT } from "../../domain/planner/agenda";
 import { useUpdateSettings } from "../../hooks/data/useUpdateSettings";
 import { useCalendarSettings } from "../../hooks/settings/useCalendarSettings";
 import { useSettingsStore } from "../../stores/settingsStore";
+import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
 import ToggleRow from "../common/ToggleRow";
 import Banner from "../feedback/Banner";
+import CalendarPickerSheet from "./CalendarPickerSheet";
 import { createStyles } from "./SettingsSection.styles";
 
 function describeConnection(status, calendar) {
@@ -39,10 +41,22 @@ function describeConnection(status, calendar) {
 
 export default function CalendarSettings() {
   const styles = useStyles(createStyles);
-  const { status, calendar, isDenied, chooseCalendar, disconnectCalendar } =
-    useCalendarSettings();
+  const {
+    status,
+    calendar,
+    isDenied,
+    requestCalendars,
+    selectCalendar,
+    disconnectCalendar,
+  } = useCalendarSettings();
   const { calendarId, addItemsToCalendar } = useSettingsStore();
   const updateSettings = useUpdateSettings();
+
+  async function chooseCalendar() {
+    const calendars = await requestCalendars();
+    if (calendars)
+      openSheet(CalendarPickerSheet, { calendars, onSelect: selectCalendar });
+  }
 
   return (
     <View>

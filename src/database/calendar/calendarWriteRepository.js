@@ -1,12 +1,12 @@
+import { EVENT, TABLE } from "../events";
+
 // A row of `calendarWrites` says that this device maintains a calendar event for
 // an item. Rows never sync, because calendar ids are local to a device.
-
-const TABLE = "calendarWrites";
 
 /** Runs `sql`, and notifies subscribers if it changed a row. */
 async function runStatement(transaction, sql, parameters) {
   const { changes } = await transaction.run(sql, parameters);
-  if (changes > 0) transaction.markChanged(TABLE);
+  if (changes > 0) transaction.markChanged(TABLE.calendarWrites);
 }
 
 export function getCalendarWrite(transaction, itemId) {
@@ -15,13 +15,8 @@ export function getCalendarWrite(transaction, itemId) {
   ]);
 }
 
-/** Asks the reconciler to run now. */
-export function retryCalendarWrites(transaction) {
-  transaction.markChanged("calendarRequests");
-}
-
 export function requestCalendarWrite(transaction, itemId) {
-  retryCalendarWrites(transaction);
+  transaction.markChanged(EVENT.calendarRequests);
   return runStatement(
     transaction,
     `INSERT INTO calendarWrites (itemId, intent) VALUES (?, 'write')

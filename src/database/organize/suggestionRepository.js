@@ -1,9 +1,11 @@
+import { TABLE } from "../events";
+
 /** Stores a pending suggestion and returns it. It changes nothing else. */
 export async function createSuggestion(
   transaction,
   { kind, targetNoteId, proposed, reason = null, score = 0 },
 ) {
-  transaction.markChanged("suggestions");
+  transaction.markChanged(TABLE.suggestions);
   return transaction.getFirst(
     `INSERT INTO suggestions (id, kind, targetNoteId, proposed, reason, score, status, createdAt)
      VALUES (?, ?, ?, ?, ?, ?, 'pending', ?) RETURNING *`,
@@ -24,7 +26,7 @@ export async function setSuggestionStatus(transaction, suggestionId, status) {
     status,
     suggestionId,
   ]);
-  transaction.markChanged("suggestions");
+  transaction.markChanged(TABLE.suggestions);
 }
 
 export async function deletePendingSuggestions(transaction, suggestionIds) {
@@ -34,7 +36,7 @@ export async function deletePendingSuggestions(transaction, suggestionIds) {
      WHERE id IN (SELECT value FROM json_each(?)) AND status = 'pending'`,
     [JSON.stringify(suggestionIds)],
   );
-  transaction.markChanged("suggestions");
+  transaction.markChanged(TABLE.suggestions);
 }
 
 export async function deletePendingTagSuggestions(transaction, tag) {
@@ -42,5 +44,5 @@ export async function deletePendingTagSuggestions(transaction, tag) {
     "DELETE FROM suggestions WHERE status = 'pending' AND kind != 'cleanup' AND proposed = ?",
     [tag],
   );
-  transaction.markChanged("suggestions");
+  transaction.markChanged(TABLE.suggestions);
 }

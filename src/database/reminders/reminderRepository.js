@@ -18,8 +18,3 @@ export async function listReminderItems(transaction, now) {
     recurrence: JSON.parse(row.recurrence),
   }));
 }
-
-/** Triggers a reconciliation for a cause outside the database. It writes no row. */
-export function requestReminderReconciliation(transaction) {
-  transaction.markChanged("reminderRequests");
-}

@@ -1,5 +1,6 @@
 import { listItemTexts } from "../../domain/item/itemRules";
 import { createIndexText, createTagKey } from "../../domain/search/document";
+import { EVENT } from "../events";
 import { SEARCH_TABLES } from "../migrations/searchSchema";
 import { adjustTagCounts } from "../tags/tagRepository";
 
@@ -53,7 +54,7 @@ export function createFieldIndexer(table, field) {
 
 /** Merges each index into one segment, which erases the deleted entries' terms. */
 export async function optimizeSearchIndex(transaction, tables = SEARCH_TABLES) {
-  transaction.markChanged("erasures");
+  transaction.markChanged(EVENT.erasures);
   for (const table of tables) {
     await transaction.run(
       `INSERT INTO ${table} (${table}) VALUES ('optimize')`,

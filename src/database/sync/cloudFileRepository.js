@@ -1,5 +1,6 @@
 import { RECORD_FORMAT } from "../../domain/sync/recordSchema";
 import { isEqualData } from "../../utils/isEqualData";
+import { TABLE } from "../events";
 import { mergeIncomingRecord } from "./mergeIncomingRecord";
 import {
   countUnsyncedRecords,
@@ -25,7 +26,7 @@ export async function recordCompletedSync(transaction) {
   await transaction.run("UPDATE syncProgress SET lastSyncedAt = ?", [
     transaction.now,
   ]);
-  transaction.markChanged("cloudFiles");
+  transaction.markChanged(TABLE.cloudFiles);
 }
 
 export async function listKnownFileIds(transaction) {
@@ -57,7 +58,7 @@ export async function deleteFileRows(transaction, fileIds) {
     );
     if (!duplicate) await setSyncState(transaction, { type, id }, "pending");
   }
-  transaction.markChanged("cloudFiles");
+  transaction.markChanged(TABLE.cloudFiles);
 }
 
 export function listUnreadFiles(transaction, afterFileId, limit) {
@@ -80,7 +81,7 @@ export async function confirmFiles(transaction, fileIds) {
     "UPDATE cloudFiles SET isUploaded = 1 WHERE fileId IN (SELECT value FROM json_each(?))",
     [JSON.stringify(fileIds)],
   );
-  transaction.markChanged("cloudFiles");
+  transaction.markChanged(TABLE.cloudFiles);
 }
 
 export async function skipFile(transaction, fileId) {
@@ -88,7 +89,7 @@ export async function skipFile(transaction, fileId) {
     "UPDATE cloudFiles SET state = 'skipped', readerFormat = ? WHERE fileId = ?",
     [RECORD_FORMAT, fileId],
   );
-  transaction.markChanged("cloudFiles");
+  transaction.markChanged(TABLE.cloudFiles);
 }
 
 async function registerFile(
@@ -113,7 +114,7 @@ async function registerFile(
       Number(isUploaded),
     ],
   );
-  transaction.markChanged("cloudFiles");
+  transaction.markChanged(TABLE.cloudFiles);
 }
 
 /** Merges the `record` that was read from `file`. Returns whether that purged a note. */

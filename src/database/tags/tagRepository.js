@@ -1,3 +1,5 @@
+import { TABLE } from "../events";
+
 /** Returns `[{ name, noteCount }]`, most used first and then by name. */
 export function listTags(transaction) {
   return transaction.getAll(
@@ -16,5 +18,5 @@ export async function adjustTagCounts(transaction, tags, delta) {
     [delta, JSON.stringify(tags)],
   );
   if (delta < 0) await transaction.run("DELETE FROM tags WHERE noteCount <= 0");
-  transaction.markChanged("tags");
+  transaction.markChanged(TABLE.tags);
 }

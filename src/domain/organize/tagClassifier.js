@@ -1,4 +1,3 @@
-import { createYielder } from "../../utils/createYielder";
 import { findBestTag } from "./classifier/scoring";
 import {
   countExample,
@@ -74,9 +73,9 @@ function selectThreshold(predictions) {
 /**
  * Learns from `notes`, given as `{ body, tags }` newest first and with the
  * untagged ones included. `predictTag(body)` returns one of their tags, or null.
+ * Training awaits `yieldIfDue()` after each note.
  */
-export async function createTagClassifier(notes) {
-  const yieldIfDue = createYielder();
+export async function createTagClassifier(notes, yieldIfDue = async () => {}) {
   const model = createTermModel();
   const taggedExamples = [];
   for (const note of selectTrainingNotes(notes)) {

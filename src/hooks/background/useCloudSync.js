@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { EVENT } from "../../database/events";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
@@ -41,7 +42,7 @@ export function useCloudSync() {
       runSync(database, syncStore, () => isCancelled),
     );
     const unsubscribeFromNetwork = networkMonitor.subscribe(requestRun);
-    const unsubscribeFromChanges = database.subscribe(["uploads"], () => {
+    const unsubscribeFromChanges = database.subscribe([EVENT.uploads], () => {
       clearTimeout(changeTimer);
       changeTimer = setTimeout(requestRun, CHANGE_DELAY_MS);
     });

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useRef } from "react";
-import { requestReminderReconciliation } from "../../database/reminders/reminderRepository";
+import { EVENT, TABLE } from "../../database/events";
 import { useClockStore } from "../../stores/clockStore";
 import { reconcileReminders } from "../../workflows/reminders/reconcileReminders";
 import { useServices } from "../useServices";
 import { useReconciliation } from "./useReconciliation";
 
-const TABLES = ["items", "reminderRequests"];
+const TABLES = [TABLE.items, EVENT.reminderRequests];
 
 export function useReminderReconciliation() {
   const { database, notificationScheduler } = useServices();
@@ -28,7 +28,7 @@ export function useReminderReconciliation() {
     () =>
       useClockStore.subscribe((clock, previousClock) => {
         if (clock.timeZone !== previousClock.timeZone)
-          database.write(requestReminderReconciliation);
+          database.emit(EVENT.reminderRequests);
       }),
     [database],
   );

@@ -6,7 +6,6 @@ import {
 } from "react";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { getToolbarHeight } from "../../components/canvas/CanvasToolbar.styles";
 import { getBounds, scaleRect } from "../../domain/canvas/rects";
 import {
   fitViewport,
@@ -16,6 +15,7 @@ import {
   toBoardRect,
   zoomViewport,
 } from "../../domain/canvas/viewport";
+import { getCanvasToolbarHeight } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
 
 const MARGIN = 16;
@@ -44,7 +44,7 @@ export function useBoardViewport(
   const { bottom } = useSafeAreaInsets();
   const frame = getFrame(
     size,
-    isEditing ? 0 : getToolbarHeight(theme) + bottom,
+    isEditing ? 0 : getCanvasToolbarHeight(theme) + bottom,
   );
   const getNodeBounds = () =>
     nodes.length > 0 ? getBounds(nodes.map((node) => node.rect)) : EMPTY_BOUNDS;

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import CalendarRemovalSheet from "../../components/item/CalendarRemovalSheet";
 import { deleteItem, restoreItem } from "../../database/item/itemRepository";
 import { useSettingsStore } from "../../stores/settingsStore";
-import { openSheet } from "../../stores/sheetStore";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useSingleFlight } from "../useSingleFlight";
 
@@ -13,7 +11,7 @@ function describeDeletion({ kind, recurrence, status }) {
     : "Task deleted";
 }
 
-/** Returns `requestDeletion`, which asks first if the item is in the calendar. */
+/** `runDeletion` takes the options of `deleteItem`. */
 export function useItemDeletion(item, calendarWrite, titleEditor) {
   const navigation = useNavigation();
   const runUndoableWrite = useUndoableWrite();
@@ -34,11 +32,8 @@ export function useItemDeletion(item, calendarWrite, titleEditor) {
     if (isSaved) navigation.goBack();
   });
 
-  return function requestDeletion() {
-    if (isConnected && calendarWrite?.calendarEventId) {
-      openSheet(CalendarRemovalSheet, { onChoose: runDeletion });
-    } else {
-      runDeletion();
-    }
+  return {
+    isInCalendar: isConnected && Boolean(calendarWrite?.calendarEventId),
+    runDeletion,
   };
 }

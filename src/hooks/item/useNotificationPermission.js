@@ -1,13 +1,11 @@
-import { requestReminderReconciliation } from "../../database/reminders/reminderRepository";
+import { EVENT } from "../../database/events";
 import { showErrorToast } from "../../presentation/toast";
 import { useDeviceQuery } from "../data/useDeviceQuery";
-import { useWrite } from "../data/useWrite";
 import { useServices } from "../useServices";
 
 /** `permission` is "granted", "requestable" or "denied", and undefined until read. */
 export function useNotificationPermission() {
-  const { notificationScheduler } = useServices();
-  const runWrite = useWrite();
+  const { database, notificationScheduler } = useServices();
   const { data: permission, retry } = useDeviceQuery(
     notificationScheduler.getPermission,
   );
@@ -19,7 +17,7 @@ export function useNotificationPermission() {
       showErrorToast("Notifications couldn’t be turned on. Try again.");
     }
     await retry();
-    await runWrite(requestReminderReconciliation);
+    database.emit(EVENT.reminderRequests);
   }
 
   return { permission, requestPermission };

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from "react";
+import { TABLE } from "../../database/events";
 import {
   PREVIEW_LIMIT,
   searchLibrary,
@@ -6,7 +7,7 @@ import {
 import { PAGE_SIZE, usePagedQuery } from "../data/usePagedQuery";
 import { useTags } from "./useTags";
 
-const TABLES = ["notes", "items", "canvases", "canvasNodes"];
+const TABLES = [TABLE.notes, TABLE.items, TABLE.canvases, TABLE.canvasNodes];
 const NO_LIMITS = {};
 
 /** The Library's `{ query, tag, sortOrder }` filter, and the pages that match it. */

@@ -1,8 +1,9 @@
 import { useMemo } from "react";
+import { TABLE } from "../../database/events";
 import { listTags } from "../../database/tags/tagRepository";
 import { useQuery } from "../data/useQuery";
 
-const TABLES = ["tags"];
+const TABLES = [TABLE.tags];
 
 /** The names of the tags in use, most used first. */
 export function useTags() {

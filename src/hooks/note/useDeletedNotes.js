@@ -1,16 +1,14 @@
-import ConfirmSheet from "../../components/sheet/ConfirmSheet";
+import { TABLE } from "../../database/events";
 import {
   listDeletedNotes,
   purgeNotes,
   restoreNote,
 } from "../../database/notes/deletedNoteRepository";
-import { formatCount } from "../../presentation/formatCount";
 import { showToast } from "../../presentation/toast";
-import { openSheet } from "../../stores/sheetStore";
 import { useQuery } from "../data/useQuery";
 import { useWrite } from "../data/useWrite";
 
-const TABLES = ["notes"];
+const TABLES = [TABLE.notes];
 
 export function useDeletedNotes() {
   const query = useQuery(listDeletedNotes, TABLES);
@@ -31,17 +29,5 @@ export function useDeletedNotes() {
     if (isSaved) showToast("Deleted for good");
   }
 
-  function confirmPurge(notes) {
-    const subject =
-      notes.length === 1 ? "this note" : formatCount(notes.length, "note");
-    openSheet(ConfirmSheet, {
-      title: `Delete ${subject} for good?`,
-      message: "This can’t be undone.",
-      cancelLabel: "Keep",
-      confirmLabel: "Delete for good",
-      onConfirm: () => purgeDeletedNotes(notes),
-    });
-  }
-
-  return { query, restoreDeletedNote, confirmPurge };
+  return { query, restoreDeletedNote, purgeDeletedNotes };
 }

@@ -1,10 +1,11 @@
 import { useCallback, useEffect } from "react";
+import { TABLE } from "../../database/events";
 import { getBestNoteSuggestion } from "../../database/organize/tagReviewRepository";
 import { proposeNoteTag } from "../../workflows/organize/proposeTags";
 import { useQuery } from "../data/useQuery";
 import { useServices } from "../useServices";
 
-const TABLES = ["suggestions", "tags"];
+const TABLES = [TABLE.suggestions, TABLE.tags];
 
 /** Proposes a tag for a note when it opens, and returns its best pending suggestion. */
 export function useNoteSuggestion(noteId) {

@@ -1,11 +1,12 @@
 import { useMemo } from "react";
 import { listFailedCalendarItemIds } from "../../database/calendar/calendarWriteRepository";
+import { TABLE } from "../../database/events";
 import { getPlannerItems } from "../../database/planner/plannerRepository";
 import { buildAgenda } from "../../domain/planner/agenda";
 import { useNow } from "../../stores/clockStore";
 import { useQuery } from "../data/useQuery";
 
-const TABLES = ["items", "calendarWrites"];
+const TABLES = [TABLE.items, TABLE.calendarWrites];
 
 async function readAgendaData(transaction) {
   return {

@@ -1,11 +1,12 @@
 import { useCallback, useEffect } from "react";
+import { TABLE } from "../../database/events";
 import { listAgendaDays } from "../../domain/planner/agenda";
 import { useClockStore, useToday } from "../../stores/clockStore";
 import { useDeviceQuery } from "../data/useDeviceQuery";
 import { useServices } from "../useServices";
 import { useCalendarAccess } from "./useCalendarAccess";
 
-const TABLES = ["calendarWrites"];
+const TABLES = [TABLE.calendarWrites];
 const NO_EVENTS = [];
 
 /** The chosen calendar's upcoming events, and its access `status` or "failed". */

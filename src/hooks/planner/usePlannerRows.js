@@ -1,10 +1,11 @@
 import { useCallback, useMemo, useState } from "react";
+import { TABLE } from "../../database/events";
 import { listFinishedItems } from "../../database/planner/plannerRepository";
 import { buildPlannerRows } from "../../presentation/plannerRows";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
 import { usePagedQuery } from "../data/usePagedQuery";
 
-const TABLES = ["items"];
+const TABLES = [TABLE.items];
 
 /** The Planner's rows for `agenda`, and the state of its collapsible sections. */
 export function usePlannerRows(agenda, energyLevel) {

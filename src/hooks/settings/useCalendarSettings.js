@@ -1,8 +1,6 @@
 import { useCallback, useState } from "react";
-import CalendarPickerSheet from "../../components/settings/CalendarPickerSheet";
 import { showErrorToast } from "../../presentation/toast";
 import { useSettingsStore } from "../../stores/settingsStore";
-import { openSheet } from "../../stores/sheetStore";
 import { getCalendarFingerprint } from "../../workflows/calendar/calendarAccess";
 import { useDeviceQuery } from "../data/useDeviceQuery";
 import { useUpdateSettings } from "../data/useUpdateSettings";
@@ -39,18 +37,16 @@ export function useCalendarSettings() {
     });
   }
 
-  async function chooseCalendar() {
+  /** Asks for permission. Resolves to the calendars, or to null without access. */
+  async function requestCalendars() {
     try {
       const isGranted = await calendarService.requestPermission();
       await retry();
       setHasRequestedPermission(true);
-      if (!isGranted) return;
-      openSheet(CalendarPickerSheet, {
-        calendars: await calendarService.listCalendars(),
-        onSelect: selectCalendar,
-      });
+      return isGranted ? await calendarService.listCalendars() : null;
     } catch {
       showErrorToast("Couldn’t read your calendars. Please try again.");
+      return null;
     }
   }
 
@@ -60,7 +56,8 @@ export function useCalendarSettings() {
     isDenied:
       access?.hasPermission === false &&
       (hasRequestedPermission || access.status === "revoked"),
-    chooseCalendar,
+    requestCalendars,
+    selectCalendar,
     disconnectCalendar: () => updateSettings(DISCONNECTED_SETTINGS),
   };
 }

@@ -1,3 +1,4 @@
+import { EVENT, TABLE } from "../../database/events";
 import { getSyncSummary } from "../../database/sync/cloudFileRepository";
 import { showErrorToast } from "../../presentation/toast";
 import { useSettingsStore } from "../../stores/settingsStore";
@@ -7,7 +8,7 @@ import { useUpdateSettings } from "../data/useUpdateSettings";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
 
-const TABLES = ["cloudFiles", "uploads"];
+const TABLES = [TABLE.cloudFiles, EVENT.uploads];
 
 export function useSyncSettings() {
   const { syncStore } = useServices();

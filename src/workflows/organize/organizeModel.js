@@ -1,3 +1,4 @@
+import { TABLE } from "../../database/events";
 import {
   readTaggedSample,
   readUntaggedSample,
@@ -12,7 +13,7 @@ const cachesByDatabase = new WeakMap();
 function getCache(database) {
   if (!cachesByDatabase.has(database)) {
     const cache = { tagModel: null, tagVersion: 0, analyses: new Map() };
-    database.subscribe(["tags"], () => {
+    database.subscribe([TABLE.tags], () => {
       cache.tagModel = null;
       cache.tagVersion += 1;
     });
@@ -29,7 +30,10 @@ async function loadTagModel(database, untaggedNotes, yieldIfDue) {
   await yieldIfDue();
   const tagModel = {
     userTags: indexUserTags(tags),
-    classifier: await createTagClassifier([...notes, ...untaggedNotes]),
+    classifier: await createTagClassifier(
+      [...notes, ...untaggedNotes],
+      yieldIfDue,
+    ),
   };
   if (cache.tagVersion === tagVersion) cache.tagModel = tagModel;
   return tagModel;

@@ -1,28 +1,26 @@
-import LinkSheet from "../../components/canvas/LinkSheet";
-import LinkTargetSheet from "../../components/canvas/LinkTargetSheet";
-import NodeSheet from "../../components/canvas/NodeSheet";
-import NotePickerSheet from "../../components/canvas/NotePickerSheet";
-import MakeTaskSheet from "../../components/item/MakeTaskSheet";
 import * as edits from "../../database/canvas/canvasEdits";
 import { showToast } from "../../presentation/toast";
 import { useFlagStore } from "../../stores/flagStore";
 import { openSheet } from "../../stores/sheetStore";
-import { useRecordNavigation } from "../useRecordNavigation";
+import MakeTaskSheet from "../item/MakeTaskSheet";
+import LinkSheet from "./LinkSheet";
+import LinkTargetSheet from "./LinkTargetSheet";
+import NodeSheet from "./NodeSheet";
+import NotePickerSheet from "./NotePickerSheet";
 
 /**
  * What the user can do on a canvas, from the board and from the list view.
  * `getView()` returns the visible area in board units, if the board is shown.
  * `onSelect(selection)` asks the editor to show a node.
  */
-export function useCanvasActions({
+export function createCanvasActions({
   canvasId,
   board,
   applyEdit,
   getView,
   onSelect,
+  openNote,
 }) {
-  const { openNote } = useRecordNavigation();
-
   async function addNode(options) {
     const edit = await applyEdit((transaction) =>
       edits.addNode(transaction, canvasId, { view: getView(), ...options }),

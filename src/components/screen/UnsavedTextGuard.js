@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import ConfirmSheet from "../../components/sheet/ConfirmSheet";
 import { openSheet } from "../../stores/sheetStore";
+import ConfirmSheet from "../sheet/ConfirmSheet";
 
-/** While `hasUnsavedText`, asks before the screen closes. */
-export function useUnsavedTextGuard(hasUnsavedText, onDiscard) {
+/** While a `useTextEditor` field cannot be saved, asks before the screen closes. */
+export default function UnsavedTextGuard({ editor }) {
   const navigation = useNavigation();
-  usePreventRemove(hasUnsavedText, ({ data }) => {
+  usePreventRemove(Boolean(editor.errorMessage), ({ data }) => {
     openSheet(ConfirmSheet, {
       title: "Leave without saving?",
       message:
@@ -13,9 +13,10 @@ export function useUnsavedTextGuard(hasUnsavedText, onDiscard) {
       cancelLabel: "Keep editing",
       confirmLabel: "Leave",
       onConfirm: () => {
-        onDiscard();
+        editor.discard();
         navigation.dispatch(data.action);
       },
     });
   });
+  return null;
 }

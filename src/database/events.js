@@ -1,0 +1,22 @@
+// What `database.subscribe` can follow.
+
+/** A commit that changes one of these tables notifies its subscribers. */
+export const TABLE = {
+  notes: "notes",
+  items: "items",
+  canvases: "canvases",
+  canvasNodes: "canvasNodes",
+  canvasLinks: "canvasLinks",
+  tags: "tags",
+  suggestions: "suggestions",
+  calendarWrites: "calendarWrites",
+  cloudFiles: "cloudFiles",
+};
+
+/** `transaction.markChanged` emits one of these on commit, and `database.emit` at once. */
+export const EVENT = {
+  uploads: "uploads",
+  erasures: "erasures",
+  calendarRequests: "calendarRequests",
+  reminderRequests: "reminderRequests",
+};

@@ -6,9 +6,9 @@ import Board from "../components/canvas/Board";
 import CanvasOptionsSheet from "../components/canvas/CanvasOptionsSheet";
 import CanvasOutline from "../components/canvas/CanvasOutline";
 import CanvasToolbar from "../components/canvas/CanvasToolbar";
-import { createCanvasActions } from "../components/canvas/createCanvasActions";
 import LinkHint from "../components/canvas/LinkHint";
 import NodeTextPanel from "../components/canvas/NodeTextPanel";
+import { useCanvasActions } from "../components/canvas/useCanvasActions";
 import IconButton from "../components/common/IconButton";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
 import Screen from "../components/screen/Screen";
@@ -17,7 +17,6 @@ import { TABLE } from "../database/events";
 import { layOutBoard } from "../domain/canvas/boardLayout";
 import { useEditHistory } from "../hooks/canvas/useEditHistory";
 import { useQuery } from "../hooks/data/useQuery";
-import { useRecordNavigation } from "../hooks/useRecordNavigation";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { useTheme } from "../theme/useTheme";
@@ -33,7 +32,6 @@ const TABLES = [
 function CanvasEditor({ content, requestedNodeId = null }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { openNote } = useRecordNavigation();
   const { textScale } = useTheme();
   const { canvas } = content;
   const board = useMemo(
@@ -49,13 +47,12 @@ function CanvasEditor({ content, requestedNodeId = null }) {
     isEditing: false,
   });
   const history = useEditHistory();
-  const actions = createCanvasActions({
+  const actions = useCanvasActions({
     canvasId: canvas.id,
     board,
     applyEdit: history.applyEdit,
     getView: () => boardRef.current?.getView(),
     onSelect: setSelection,
-    openNote,
   });
 
   const selectedNode = board.nodes.find(

@@ -1,8 +1,14 @@
 import { listItemTexts } from "../../domain/item/itemRules";
 import { createIndexText, createTagKey } from "../../domain/search/document";
 import { EVENT } from "../events";
-import { SEARCH_TABLES } from "../migrations/searchSchema";
 import { adjustTagCounts } from "../tags/tagRepository";
+
+export const SEARCH_TABLES = [
+  "noteSearch",
+  "itemSearch",
+  "canvasSearch",
+  "nodeSearch",
+];
 
 /** `previous` is null for a new note, and `next` is null for a purged one. */
 export async function updateNoteIndex(transaction, previous, next) {

@@ -5,7 +5,7 @@ import {
   listFirstLetterVariants,
 } from "../../domain/search/spelling";
 import { tokenizeText } from "../../domain/search/tokenize";
-import { SEARCH_TABLES } from "../migrations/searchSchema";
+import { SEARCH_TABLES } from "./searchIndex";
 
 const MAX_QUERY_WORD_COUNT = 6;
 

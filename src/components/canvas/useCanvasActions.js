@@ -1,4 +1,5 @@
 import * as edits from "../../database/canvas/canvasEdits";
+import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { showToast } from "../../presentation/toast";
 import { useFlagStore } from "../../stores/flagStore";
 import { openSheet } from "../../stores/sheetStore";
@@ -13,14 +14,15 @@ import NotePickerSheet from "./NotePickerSheet";
  * `getView()` returns the visible area in board units, if the board is shown.
  * `onSelect(selection)` asks the editor to show a node.
  */
-export function createCanvasActions({
+export function useCanvasActions({
   canvasId,
   board,
   applyEdit,
   getView,
   onSelect,
-  openNote,
 }) {
+  const { openNote } = useRecordNavigation();
+
   async function addNode(options) {
     const edit = await applyEdit((transaction) =>
       edits.addNode(transaction, canvasId, { view: getView(), ...options }),

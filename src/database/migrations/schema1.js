@@ -1,18 +1,19 @@
-import { SEARCH_SCHEMA } from "./searchSchema";
-
+// Released: never edit this script.
+//
 // Instants are UTC milliseconds and dates are YYYY-MM-DD strings. `sortKey` is
 // `createdAt`, incremented on collision, and is the row's id in the search index.
 // Synced tables have no foreign keys, because records arrive in any order.
-const SYNCED_COLUMNS = `
+// A suggestion can quote its note, so a trigger deletes it with the note or its draft.
+// A search table holds terms that src/domain/search has normalized, so its tokenizer
+// only splits at spaces. A query seeks in every segment, and `automerge` keeps them few.
+export const SCHEMA_1 = `
+  CREATE TABLE notes (
+    
   sortKey INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   createdAt INTEGER NOT NULL,
   updatedAt INTEGER NOT NULL,
-  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced'))`;
-
-const NOTES = `
-  CREATE TABLE notes (
-    ${SYNCED_COLUMNS},
+  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
     source TEXT NOT NULL CHECK (source IN ('typed', 'dictated')),
     tags TEXT NOT NULL,
     deletedAt INTEGER,
@@ -27,11 +28,15 @@ const NOTES = `
     noteId TEXT NOT NULL,
     source TEXT NOT NULL,
     body TEXT NOT NULL
-  );`;
+  );
 
-const ITEMS = `
   CREATE TABLE items (
-    ${SYNCED_COLUMNS},
+    
+  sortKey INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
     noteId TEXT,
     deletedNoteId TEXT,
     kind TEXT NOT NULL CHECK (kind IN ('task', 'event')),
@@ -71,11 +76,15 @@ const ITEMS = `
     writtenTitle TEXT,
     writtenStart INTEGER,
     writtenEnd INTEGER
-  );`;
+  );
 
-const CANVASES = `
   CREATE TABLE canvases (
-    ${SYNCED_COLUMNS},
+    
+  sortKey INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
     title TEXT NOT NULL,
     fieldVersions TEXT NOT NULL,
     template TEXT NOT NULL
@@ -83,7 +92,12 @@ const CANVASES = `
   );
 
   CREATE TABLE canvasNodes (
-    ${SYNCED_COLUMNS},
+    
+  sortKey INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
     canvasId TEXT NOT NULL,
     noteId TEXT,
     label TEXT,
@@ -96,17 +110,20 @@ const CANVASES = `
   CREATE INDEX nodesByCanvas ON canvasNodes (canvasId, sortKey, updatedAt);
 
   CREATE TABLE canvasLinks (
-    ${SYNCED_COLUMNS},
+    
+  sortKey INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
     canvasId TEXT NOT NULL,
     fromNodeId TEXT NOT NULL,
     toNodeId TEXT NOT NULL,
     relation TEXT NOT NULL
       CHECK (relation IN ('supports', 'leadsTo', 'questions', 'pushesAgainst'))
   );
-  CREATE INDEX linksByCanvas ON canvasLinks (canvasId, sortKey, updatedAt);`;
+  CREATE INDEX linksByCanvas ON canvasLinks (canvasId, sortKey, updatedAt);
 
-// A suggestion can quote its note, so it is deleted with the note or its draft.
-const SUGGESTIONS = `
   CREATE TABLE suggestions (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL CHECK (kind IN ('cleanup', 'tag', 'group')),
@@ -126,22 +143,23 @@ const SUGGESTIONS = `
   CREATE TRIGGER deleteDraftSuggestions AFTER DELETE ON draft
   WHEN NOT EXISTS (SELECT 1 FROM notes WHERE id = old.noteId) BEGIN
     DELETE FROM suggestions WHERE targetNoteId = old.noteId;
-  END;`;
+  END;
 
-const SYNCED_TABLES = [
-  "notes",
-  "items",
-  "canvases",
-  "canvasNodes",
-  "canvasLinks",
-  "tombstones",
-];
-const UNSYNCED_INDEXES = SYNCED_TABLES.map(
-  (table) =>
-    `CREATE INDEX ${table}Unsynced ON ${table} (syncState) WHERE syncState != 'synced';`,
-);
+  CREATE TABLE tombstones (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncState TEXT NOT NULL,
+    data TEXT NOT NULL,
+    PRIMARY KEY (type, id)
+  ) WITHOUT ROWID;
+  CREATE INDEX notesUnsynced ON notes (syncState) WHERE syncState != 'synced';
+  CREATE INDEX itemsUnsynced ON items (syncState) WHERE syncState != 'synced';
+  CREATE INDEX canvasesUnsynced ON canvases (syncState) WHERE syncState != 'synced';
+  CREATE INDEX canvasNodesUnsynced ON canvasNodes (syncState) WHERE syncState != 'synced';
+  CREATE INDEX canvasLinksUnsynced ON canvasLinks (syncState) WHERE syncState != 'synced';
+  CREATE INDEX tombstonesUnsynced ON tombstones (syncState) WHERE syncState != 'synced';
 
-const CLOUD_FILES = `
   CREATE TABLE cloudFiles (
     fileId TEXT PRIMARY KEY,
     state TEXT NOT NULL
@@ -163,19 +181,8 @@ const CLOUD_FILES = `
     cursor TEXT,
     lastSyncedAt INTEGER
   );
-  INSERT INTO syncProgress (id) VALUES (1);`;
+  INSERT INTO syncProgress (id) VALUES (1);
 
-const TOMBSTONES = `
-  CREATE TABLE tombstones (
-    type TEXT NOT NULL,
-    id TEXT NOT NULL,
-    updatedAt INTEGER NOT NULL,
-    syncState TEXT NOT NULL,
-    data TEXT NOT NULL,
-    PRIMARY KEY (type, id)
-  ) WITHOUT ROWID;`;
-
-const SETTINGS = `
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     textSize TEXT NOT NULL DEFAULT 'standard',
@@ -190,16 +197,54 @@ const SETTINGS = `
     addItemsToCalendar INTEGER NOT NULL DEFAULT 0,
     aiEnabled INTEGER NOT NULL DEFAULT 1
   );
-  INSERT INTO settings (id) VALUES (1);`;
+  INSERT INTO settings (id) VALUES (1);
 
-export const INITIAL_SCHEMA = [
-  NOTES,
-  ITEMS,
-  CANVASES,
-  SUGGESTIONS,
-  TOMBSTONES,
-  ...UNSYNCED_INDEXES,
-  CLOUD_FILES,
-  SETTINGS,
-  SEARCH_SCHEMA,
-].join("\n");
+  CREATE VIRTUAL TABLE noteSearch USING fts5(
+    terms,
+    tagKeys,
+    content = '',
+    contentless_delete = 1,
+    tokenize = 'ascii',
+    prefix = '1 2 3 4 5 6'
+  );
+  INSERT INTO noteSearch (noteSearch, rank) VALUES ('automerge', 2);
+  CREATE VIRTUAL TABLE noteSearchVocabulary USING fts5vocab(noteSearch, row);
+
+  CREATE VIRTUAL TABLE itemSearch USING fts5(
+    terms,
+    tagKeys,
+    content = '',
+    contentless_delete = 1,
+    tokenize = 'ascii',
+    prefix = '1 2 3 4 5 6'
+  );
+  INSERT INTO itemSearch (itemSearch, rank) VALUES ('automerge', 2);
+  CREATE VIRTUAL TABLE itemSearchVocabulary USING fts5vocab(itemSearch, row);
+
+  CREATE VIRTUAL TABLE canvasSearch USING fts5(
+    terms,
+    tagKeys,
+    content = '',
+    contentless_delete = 1,
+    tokenize = 'ascii',
+    prefix = '1 2 3 4 5 6'
+  );
+  INSERT INTO canvasSearch (canvasSearch, rank) VALUES ('automerge', 2);
+  CREATE VIRTUAL TABLE canvasSearchVocabulary USING fts5vocab(canvasSearch, row);
+
+  CREATE VIRTUAL TABLE nodeSearch USING fts5(
+    terms,
+    tagKeys,
+    content = '',
+    contentless_delete = 1,
+    tokenize = 'ascii',
+    prefix = '1 2 3 4 5 6'
+  );
+  INSERT INTO nodeSearch (nodeSearch, rank) VALUES ('automerge', 2);
+  CREATE VIRTUAL TABLE nodeSearchVocabulary USING fts5vocab(nodeSearch, row);
+
+  CREATE TABLE tags (
+    name TEXT PRIMARY KEY,
+    noteCount INTEGER NOT NULL
+  ) WITHOUT ROWID;
+`;

@@ -69,11 +69,11 @@ export function createFakeSyncStore({
       if (getState() === "signedOut") return "signedOut";
       return wasUploadRefused ? "full" : "ok";
     },
-    async listRecords(cursor) {
+    async listFiles(cursor) {
       await simulateRequest();
       return cloud.listFiles(cursor);
     },
-    async readRecord(fileId) {
+    async readFile(fileId) {
       await simulateRequest();
       const text = cloud.readFile(fileId);
       return text === null ? null : { text, isUploaded: true };
@@ -85,7 +85,7 @@ export function createFakeSyncStore({
       return { fileId, isUploaded: true };
     },
     isUploaded: async () => true,
-    async deleteRecord(fileId) {
+    async deleteFile(fileId) {
       await simulateRequest();
       cloud.deleteFile(fileId);
     },

@@ -4,12 +4,7 @@ import { syncWithCloud } from "../../src/workflows/cloud/syncWithCloud";
 import { DAY_MS } from "../fixtures";
 import { selectValue } from "./editActions";
 
-const STORE_METHODS = [
-  "listRecords",
-  "readRecord",
-  "putRecord",
-  "deleteRecord",
-];
+const STORE_METHODS = ["listFiles", "readFile", "putRecord", "deleteFile"];
 
 class KilledError extends Error {}
 

@@ -48,7 +48,7 @@ export function createDriveStore({ tokenProvider, ...clientOptions }) {
       return wasUploadRefused ? "full" : "ok";
     },
 
-    async listRecords(cursor) {
+    async listFiles(cursor) {
       const { accountId } = await tokenProvider.getCredentials();
       const startPageToken = parsePageToken(cursor, accountId);
       const changes = startPageToken
@@ -58,7 +58,7 @@ export function createDriveStore({ tokenProvider, ...clientOptions }) {
       return { ...listing, cursor: `${accountId}:${pageToken}` };
     },
 
-    async readRecord(fileId) {
+    async readFile(fileId) {
       const text = await client.requestText({
         path: getFilePath(fileId),
         query: { alt: "media" },
@@ -80,7 +80,7 @@ export function createDriveStore({ tokenProvider, ...clientOptions }) {
 
     isUploaded: async () => true,
 
-    async deleteRecord(fileId) {
+    async deleteFile(fileId) {
       await client.requestText({
         method: "DELETE",
         path: getFilePath(fileId),

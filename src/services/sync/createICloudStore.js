@@ -44,7 +44,7 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
       return wasUploadRefused ? "full" : "ok";
     },
 
-    async listRecords(cursor) {
+    async listFiles(cursor) {
       const names = await directory.listNames();
       const digest = getListingDigest(names);
       const isSnapshot =
@@ -60,7 +60,7 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
       };
     },
 
-    async readRecord(fileId) {
+    async readFile(fileId) {
       const state = await directory.getFileState(fileId);
       const text = state?.isDownloaded
         ? await directory.readFile(fileId)
@@ -94,6 +94,6 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
       return state.isUploaded;
     },
 
-    deleteRecord: directory.deleteFile,
+    deleteFile: directory.deleteFile,
   };
 }

@@ -29,7 +29,7 @@ async function compareSnapshot(database, files) {
 /** Stores the listing before its cursor, so that an interrupted run misses no file. */
 export async function updateListing({ database, store }) {
   const { cursor } = await database.read(getSyncProgress);
-  const listing = await store.listRecords(cursor);
+  const listing = await store.listFiles(cursor);
   const { files, removedFileIds } = listing.isSnapshot
     ? await compareSnapshot(database, listing.files)
     : listing;
@@ -48,7 +48,7 @@ export async function updateListing({ database, store }) {
 /** `{ record, isUploaded }`, `{ problem }`, or null while the file is not available. */
 async function downloadFile(store, { fileId, size }) {
   if (size > MAX_RECORD_SIZE) return { problem: "corrupt" };
-  const content = await store.readRecord(fileId);
+  const content = await store.readFile(fileId);
   return (
     content && { ...parseRecord(content.text), isUploaded: content.isUploaded }
   );
@@ -68,7 +68,7 @@ async function applyDownloads(transaction, results) {
 }
 
 /** Merges each listed file. One that is not available yet stays listed for the next run. */
-export async function downloadRecords(context) {
+export async function downloadFiles(context) {
   let hasPurgedNote = false;
 
   async function storeResults(transaction, results) {

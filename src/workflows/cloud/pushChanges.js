@@ -59,7 +59,7 @@ export function removeSupersededFiles(context) {
       runBatch(
         context,
         files,
-        ({ fileId }) => context.store.deleteRecord(fileId),
+        ({ fileId }) => context.store.deleteFile(fileId),
         applyRemovals,
       ),
   );

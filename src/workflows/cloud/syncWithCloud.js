@@ -4,7 +4,7 @@ import {
 } from "../../database/sync/cloudFileRepository";
 import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
-import { downloadRecords, updateListing } from "./pullChanges";
+import { downloadFiles, updateListing } from "./pullChanges";
 import {
   confirmUploads,
   removeSupersededFiles,
@@ -14,7 +14,7 @@ import {
 // Downloads come first, so that a conflict is resolved before anything is uploaded.
 const STEPS = [
   updateListing,
-  downloadRecords,
+  downloadFiles,
   ({ database }) => database.write(replaceOrphanedNodes),
   uploadRecords,
   confirmUploads,

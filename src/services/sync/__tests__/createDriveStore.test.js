@@ -38,10 +38,10 @@ describe("request count", () => {
   test("is one for 2,500 unchanged files", async () => {
     for (let index = 0; index < 2500; index += 1)
       drive.getAccount().addFile(`${index}.json`, "{}");
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
     drive.requestCount = 0;
 
-    await store.listRecords(cursor);
+    await store.listFiles(cursor);
 
     expect(drive.requestCount).toBe(1);
   });
@@ -51,9 +51,7 @@ describe("listing", () => {
   test("reports a file's size in bytes", async () => {
     const fileId = drive.getAccount().addFile("a.json", "é");
 
-    expect((await store.listRecords(null)).files).toEqual([
-      { fileId, size: 2 },
-    ]);
+    expect((await store.listFiles(null)).files).toEqual([{ fileId, size: 2 }]);
   });
 
   test("reports a file added during a snapshot in the next listing", async () => {
@@ -62,22 +60,22 @@ describe("listing", () => {
       if (url.pathname === "/drive/v3/files")
         fileId = drive.getAccount().addFile("a.json", "{}");
     };
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
 
-    expect(getFileIds(await store.listRecords(cursor))).toEqual([fileId]);
+    expect(getFileIds(await store.listFiles(cursor))).toEqual([fileId]);
   });
 
   test("is a snapshot when Drive rejects the page token", async () => {
-    expect((await store.listRecords("account-1:999")).isSnapshot).toBe(true);
+    expect((await store.listFiles("account-1:999")).isSnapshot).toBe(true);
   });
 
   test("is a snapshot of the new account after an account change", async () => {
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
     const fileId = drive.getAccount("account-2").addFile("a.json", "{}");
     googleSignin.selectedAccountId = "account-2";
     await store.connect();
 
-    expect(await store.listRecords(cursor)).toMatchObject({
+    expect(await store.listFiles(cursor)).toMatchObject({
       isSnapshot: true,
       files: [{ fileId }],
     });
@@ -92,7 +90,7 @@ describe("listing", () => {
       .listFiles()
       .map((file) => file.name);
     expect(names).toEqual(Array(2).fill(getRecordFileName(record)));
-    expect((await store.listRecords(null)).files).toHaveLength(2);
+    expect((await store.listFiles(null)).files).toHaveLength(2);
   });
 });
 
@@ -137,7 +135,7 @@ describe("failures", () => {
       retryDelaysMs: [],
     });
 
-    await expect(store.listRecords(null)).rejects.toMatchObject({
+    await expect(store.listFiles(null)).rejects.toMatchObject({
       reason: "unreachable",
     });
   });
@@ -145,7 +143,7 @@ describe("failures", () => {
   test("rejects a successful response that is not JSON", async () => {
     drive.failRequests({ status: 200, body: "<html></html>" });
 
-    await expect(store.listRecords(null)).rejects.toMatchObject({
+    await expect(store.listFiles(null)).rejects.toMatchObject({
       reason: "unreachable",
     });
   });
@@ -153,7 +151,7 @@ describe("failures", () => {
 
 describe("authorization", () => {
   test("refreshes an expired token once for concurrent requests", async () => {
-    await store.listRecords(null);
+    await store.listFiles(null);
     drive.expireTokens();
     jest.spyOn(googleSignin, "getTokens");
 
@@ -169,12 +167,12 @@ describe("authorization", () => {
     [{ status: 403, reason: "insufficientPermissions" }, 1],
   ])("is signed out after %j until connect", async (fault, count) => {
     drive.failRequests(fault, count);
-    await expect(store.listRecords(null)).rejects.toMatchObject({
+    await expect(store.listFiles(null)).rejects.toMatchObject({
       reason: "signedOut",
     });
     expect(await store.getStatus()).toBe("signedOut");
 
     await store.connect();
-    expect((await store.listRecords(null)).isSnapshot).toBe(true);
+    expect((await store.listFiles(null)).isSnapshot).toBe(true);
   });
 });

@@ -22,7 +22,7 @@ test("does not confirm an upload that has not finished", async () => {
 
   expect(isUploaded).toBe(false);
   expect(await store.isUploaded(fileId)).toBe(false);
-  expect((await store.readRecord(fileId)).isUploaded).toBe(false);
+  expect((await store.readFile(fileId)).isUploaded).toBe(false);
 });
 
 test("does not confirm the upload of a missing file", async () => {
@@ -52,19 +52,16 @@ test("lists normalized names once and omits temporary files", async () => {
   ])
     cloudStorage.addFile(`/records/${name}`);
 
-  expect(getFileIds(await store.listRecords(null))).toEqual([
-    "a.json",
-    "b.json",
-  ]);
+  expect(getFileIds(await store.listFiles(null))).toEqual(["a.json", "b.json"]);
 });
 
 test("ignores the order of a listing", async () => {
   cloudStorage.addFile("/records/a.json");
   cloudStorage.addFile("/records/b.json");
-  const { cursor } = await store.listRecords(null);
+  const { cursor } = await store.listFiles(null);
   cloudStorage.readdir = async () => ["b.json", "a.json"];
 
-  expect((await store.listRecords(cursor)).isSnapshot).toBe(false);
+  expect((await store.listFiles(cursor)).isSnapshot).toBe(false);
 });
 
 test.each([".a.json.icloud", "a.json"])(
@@ -72,23 +69,23 @@ test.each([".a.json.icloud", "a.json"])(
   async (name) => {
     cloudStorage.addFile(`/records/${name}`, { isDownloaded: false });
 
-    expect(await store.readRecord("a.json")).toBeNull();
+    expect(await store.readFile("a.json")).toBeNull();
     expect(cloudStorage.requestedDownloadPaths).toEqual(["/records/a.json"]);
   },
 );
 
 test("lists a file again after a read found it undownloaded", async () => {
   cloudStorage.addFile("/records/.a.json.icloud");
-  const { cursor } = await store.listRecords(null);
-  await store.readRecord("a.json");
+  const { cursor } = await store.listFiles(null);
+  await store.readFile("a.json");
 
-  expect(getFileIds(await store.listRecords(cursor))).toEqual(["a.json"]);
+  expect(getFileIds(await store.listFiles(cursor))).toEqual(["a.json"]);
 });
 
 test("deletes a placeholder", async () => {
   cloudStorage.addFile("/records/.a.json.icloud");
 
-  await store.deleteRecord("a.json");
+  await store.deleteFile("a.json");
 
   expect(cloudStorage.fileByPath.size).toBe(0);
 });
@@ -97,7 +94,7 @@ test("rejects when a file remains after deletion", async () => {
   cloudStorage.addFile("/records/a.json");
   cloudStorage.unlink = () => Promise.reject({ code: "ERR_DELETE_ERROR" });
 
-  await expect(store.deleteRecord("a.json")).rejects.toMatchObject({
+  await expect(store.deleteFile("a.json")).rejects.toMatchObject({
     reason: "unreachable",
   });
 });
@@ -106,7 +103,7 @@ test("does not report an unreadable directory as empty", async () => {
   cloudStorage.addFile("/records/a.json");
   cloudStorage.readdir = () => Promise.reject({ code: "ERR_READ_ERROR" });
 
-  await expect(store.listRecords(null)).rejects.toMatchObject({
+  await expect(store.listFiles(null)).rejects.toMatchObject({
     reason: "unreachable",
   });
 });
@@ -115,7 +112,7 @@ test("times out a native call that never settles", async () => {
   cloudStorage.exists = () => new Promise(() => {});
   store = createICloudStore({ cloudStorage, timeoutMs: 1 });
 
-  await expect(store.listRecords(null)).rejects.toMatchObject({
+  await expect(store.listFiles(null)).rejects.toMatchObject({
     reason: "unreachable",
   });
 });

@@ -80,7 +80,7 @@ describe.each([
 
   /** Applies the listing after `cursor` to `knownFileIds`, as a caller would. */
   async function listCurrentFileIds(cursor, knownFileIds) {
-    const listing = await store.listRecords(cursor);
+    const listing = await store.listFiles(cursor);
     const retainedIds = listing.isSnapshot
       ? []
       : knownFileIds.filter((id) => !listing.removedFileIds.includes(id));
@@ -88,7 +88,7 @@ describe.each([
   }
 
   test("lists a new store as an empty snapshot", async () => {
-    expect(await store.listRecords(null)).toEqual({
+    expect(await store.listFiles(null)).toEqual({
       files: [],
       removedFileIds: [],
       isSnapshot: true,
@@ -103,7 +103,7 @@ describe.each([
     );
     const fileId = await uploadRecord(record, otherStore);
 
-    expect(await store.readRecord(fileId)).toEqual({
+    expect(await store.readFile(fileId)).toEqual({
       text: serializeRecord(record),
       isUploaded: true,
     });
@@ -117,7 +117,7 @@ describe.each([
     await uploadRecord(createStoreRecord("note-1", "First"));
     await uploadRecord(createStoreRecord("note-1", "Second"), otherStore);
 
-    expect((await store.listRecords(null)).files).toHaveLength(2);
+    expect((await store.listFiles(null)).files).toHaveLength(2);
   });
 
   test.each([null, "invalid"])(
@@ -127,7 +127,7 @@ describe.each([
         [..."abcdef"].map((id) => uploadRecord(createStoreRecord(id))),
       );
 
-      const listing = await store.listRecords(cursor);
+      const listing = await store.listFiles(cursor);
 
       expect(listing.isSnapshot).toBe(true);
       expect(getFileIds(listing)).toEqual(fileIds.sort());
@@ -136,9 +136,9 @@ describe.each([
 
   test("lists nothing when nothing changed", async () => {
     await uploadRecord();
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
 
-    expect(await backend.createStore().listRecords(cursor)).toEqual({
+    expect(await backend.createStore().listFiles(cursor)).toEqual({
       files: [],
       removedFileIds: [],
       isSnapshot: false,
@@ -148,7 +148,7 @@ describe.each([
 
   test("reports a late upload with an older updatedAt", async () => {
     const firstId = await uploadRecord();
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
     const lateId = await uploadRecord(
       { ...createStoreRecord("note-2"), updatedAt: 1 },
       otherStore,
@@ -161,21 +161,21 @@ describe.each([
 
   test("reports a file that another device replaced", async () => {
     const oldId = await uploadRecord();
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
     const newId = await uploadRecord(
       createStoreRecord("note-1", "Edited"),
       otherStore,
     );
-    await otherStore.deleteRecord(oldId);
+    await otherStore.deleteFile(oldId);
 
     expect(await listCurrentFileIds(cursor, [oldId])).toEqual([newId]);
   });
 
   test("reports the removal of a file uploaded after the cursor", async () => {
     const firstId = await uploadRecord();
-    const { cursor } = await store.listRecords(null);
+    const { cursor } = await store.listFiles(null);
     const removedId = await uploadRecord(createStoreRecord("note-2"));
-    await otherStore.deleteRecord(removedId);
+    await otherStore.deleteFile(removedId);
 
     expect(await listCurrentFileIds(cursor, [firstId, removedId])).toEqual([
       firstId,
@@ -184,16 +184,16 @@ describe.each([
 
   test("reads a deleted file as null", async () => {
     const fileId = await uploadRecord();
-    await store.deleteRecord(fileId);
+    await store.deleteFile(fileId);
 
-    expect(await store.readRecord(fileId)).toBeNull();
+    expect(await store.readFile(fileId)).toBeNull();
   });
 
   test("deletes a file that is already deleted", async () => {
     const fileId = await uploadRecord();
-    await otherStore.deleteRecord(fileId);
+    await otherStore.deleteFile(fileId);
 
-    await expect(store.deleteRecord(fileId)).resolves.toBeUndefined();
+    await expect(store.deleteFile(fileId)).resolves.toBeUndefined();
   });
 
   test.each([
@@ -211,10 +211,10 @@ describe.each([
 
   describe.each(["signedOut", "unreachable"])("while %s", (reason) => {
     test.each([
-      ["listRecords", null],
-      ["readRecord", "file.json"],
+      ["listFiles", null],
+      ["readFile", "file.json"],
       ["putRecord", createStoreRecord()],
-      ["deleteRecord", "file.json"],
+      ["deleteFile", "file.json"],
     ])("%s rejects with that reason", async (method, argument) => {
       backend.setState(reason);
 
@@ -239,6 +239,6 @@ describe.each([
     const fileId = await uploadRecord();
     backend.setState("full");
 
-    expect(await store.readRecord(fileId)).not.toBeNull();
+    expect(await store.readFile(fileId)).not.toBeNull();
   });
 });

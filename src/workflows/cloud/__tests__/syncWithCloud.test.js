@@ -259,8 +259,8 @@ describe("the store", () => {
   test("a file that is not downloaded yet is read by a later sync", async () => {
     await first.write(updateNoteBody, noteId, "pack socks");
     await first.sync();
-    second.store.readRecord = jest
-      .fn(second.store.readRecord)
+    second.store.readFile = jest
+      .fn(second.store.readFile)
       .mockResolvedValueOnce(null);
 
     expect([await second.sync(), await second.sync()]).toEqual([false, true]);

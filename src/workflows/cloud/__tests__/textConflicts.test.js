@@ -293,7 +293,7 @@ describe("a canvas", () => {
   test("a canvas's tombstone that arrives before those of its nodes makes no copy", async () => {
     await first.write(deleteCanvas, canvasId);
     await first.sync();
-    second.store.readRecord = async (fileId) => {
+    second.store.readFile = async (fileId) => {
       const text = cloud.readFile(fileId);
       return JSON.parse(text).type === "canvas"
         ? { text, isUploaded: true }

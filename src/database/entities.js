@@ -1,4 +1,5 @@
 import { TABLE } from "./events";
+import { updateRevisions } from "./notes/revisionRepository";
 import {
   createFieldIndexer,
   updateItemIndex,
@@ -20,7 +21,10 @@ export const NOTE = {
     "fieldVersions",
   ],
   jsonFields: ["tags", "fieldVersions"],
-  updateIndex: updateNoteIndex,
+  async updateIndex(transaction, previous, next) {
+    await updateNoteIndex(transaction, previous, next);
+    await updateRevisions(transaction, previous, next);
+  },
 };
 
 export const ITEM = {

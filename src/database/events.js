@@ -7,6 +7,7 @@ export const TABLE = {
   canvases: "canvases",
   canvasNodes: "canvasNodes",
   canvasLinks: "canvasLinks",
+  revisions: "revisions",
   tags: "tags",
   suggestions: "suggestions",
   calendarWrites: "calendarWrites",

@@ -22,13 +22,17 @@ export async function saveDraft(transaction, { body, source }) {
 export async function saveDraftAsNote(transaction, { body, source }) {
   // A system backup copies the draft, so another phone may have used its id.
   const draft = await transaction.getFirst(
-    `DELETE FROM draft RETURNING noteId,
+    `SELECT noteId,
        EXISTS (SELECT 1 FROM notes WHERE notes.id = noteId)
-       OR EXISTS (SELECT 1 FROM tombstones WHERE type = 'note' AND tombstones.id = noteId) AS isIdUsed`,
+       OR EXISTS (SELECT 1 FROM tombstones WHERE type = 'note' AND tombstones.id = noteId) AS isIdUsed
+     FROM draft`,
   );
-  return createNote(transaction, {
+  const note = await createNote(transaction, {
     id: draft?.isIdUsed ? undefined : draft?.noteId,
     body: body.trim(),
     source,
   });
+  // After the insertion, because deleting a draft without a note deletes its revisions.
+  await transaction.run("DELETE FROM draft");
+  return note;
 }

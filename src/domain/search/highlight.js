@@ -82,7 +82,7 @@ function getDisplayWidth(text) {
 }
 
 /** Returns the start of the word at `index`, or of its grapheme if it is long. */
-function findBoundary(text, index) {
+export function findBoundary(text, index) {
   const wordStart = text.lastIndexOf(" ", index) + 1;
   if (index - wordStart <= MAX_WORD_LENGTH) return wordStart;
   const scanStart = Math.max(wordStart, text.lastIndexOf("。", index));
@@ -90,7 +90,8 @@ function findBoundary(text, index) {
   return scanStart + truncateText(text.slice(scanStart), maxLength).length;
 }
 
-function createSegments(text, ranges) {
+/** Splits `text` into `{ text, isMatch }` segments at the ordered `ranges`. */
+export function createSegments(text, ranges) {
   const segments = [];
   let offset = 0;
   for (const { start, end } of ranges) {

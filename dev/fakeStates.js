@@ -9,7 +9,16 @@ export const FAKE_STATE_VALUES = {
   database: ["ok", "unopenable", "full"],
   speech: ["available", "denied", "unsupported", "interrupted"],
   ai: ["available", "unavailable", "slow", "failing"],
-  sync: ["ok", "slow", "unreachable", "signedOut", "full"],
+  sync: [
+    "ok",
+    "slow",
+    "unreachable",
+    "signedOut",
+    "full",
+    "otherAccount",
+    "htmlResponses",
+    "partialListing",
+  ],
   calendar: ["available", "denied", "revoked", "failing"],
   notifications: ["available", "denied"],
 };

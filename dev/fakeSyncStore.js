@@ -2,9 +2,10 @@ import { serializeRecord } from "../src/domain/sync/recordFile";
 import { SyncStoreError } from "../src/domain/sync/SyncStoreError";
 
 const SLOW_DELAY_MS = 400;
+const HTML_RESPONSE = "<html><body>Sign in to this network</body></html>";
 
 /** In-memory files with a change log, shared by the stores of several devices. */
-export function createFakeCloud() {
+export function createFakeCloud(accountId = "account-1") {
   const textByFileId = new Map();
   const changedFileIds = [];
   const describeFile = (fileId) => ({
@@ -31,6 +32,7 @@ export function createFakeCloud() {
   }
 
   return {
+    accountId,
     /** Returns the new file's id. Equal texts make separate files, as on Drive. */
     addFile(text) {
       const fileId = `file-${changedFileIds.length + 1}`;
@@ -46,12 +48,23 @@ export function createFakeCloud() {
   };
 }
 
-/** `getState` returns "ok", "slow", "unreachable", "signedOut" or "full". */
+/**
+ * `getState` returns "ok", "slow", "unreachable", "signedOut", "full",
+ * "htmlResponses" (for every read), "partialListing" (every second file is
+ * omitted) or "otherAccount" (the store is `otherCloud`).
+ */
 export function createFakeSyncStore({
   cloud = createFakeCloud(),
+  otherCloud = createFakeCloud("account-2"),
   getState = () => "ok",
 } = {}) {
   let wasUploadRefused = false;
+  const getCloud = () => (getState() === "otherAccount" ? otherCloud : cloud);
+
+  async function getAccount() {
+    if (getState() === "signedOut") throw new SyncStoreError("signedOut");
+    return { id: getCloud().accountId, displayName: null };
+  }
 
   async function simulateRequest() {
     const state = getState();
@@ -65,29 +78,35 @@ export function createFakeSyncStore({
   return {
     serviceName: "iCloud",
     connect: async () => getState() !== "signedOut",
+    getAccount,
+    registerAccount: getAccount,
     async getStatus() {
       if (getState() === "signedOut") return "signedOut";
       return wasUploadRefused ? "full" : "ok";
     },
     async listFiles(cursor) {
-      await simulateRequest();
-      return cloud.listFiles(cursor);
+      const state = await simulateRequest();
+      const listing = getCloud().listFiles(cursor);
+      if (state !== "partialListing") return listing;
+      const files = listing.files.filter((_file, index) => index % 2 === 1);
+      return { ...listing, files };
     },
     async readFile(fileId) {
-      await simulateRequest();
-      const text = cloud.readFile(fileId);
+      const state = await simulateRequest();
+      const text =
+        state === "htmlResponses" ? HTML_RESPONSE : getCloud().readFile(fileId);
       return text === null ? null : { text, isUploaded: true };
     },
     async putRecord(record) {
       wasUploadRefused = (await simulateRequest()) === "full";
       if (wasUploadRefused) throw new SyncStoreError("full");
-      const fileId = cloud.addFile(serializeRecord(record));
+      const fileId = getCloud().addFile(serializeRecord(record));
       return { fileId, isUploaded: true };
     },
     isUploaded: async () => true,
     async deleteFile(fileId) {
       await simulateRequest();
-      cloud.deleteFile(fileId);
+      getCloud().deleteFile(fileId);
     },
   };
 }

@@ -13,6 +13,7 @@ import { createFakeServices } from "./createFakeServices";
 import DevMenu from "./DevMenu";
 import { editAsSecondDevice } from "./editAsSecondDevice";
 import { createSampleCalendarEvents } from "./fakeCalendar";
+import { setFakeState } from "./fakeStates";
 import { createFakeCloud } from "./fakeSyncStore";
 import { openWasmDatabase } from "./sqlite/openWasmDatabase";
 
@@ -38,6 +39,13 @@ const services = {
   }),
   ...platformServices,
 };
+
+// Browser tests have no dev menu.
+if (isAutomated)
+  window.devControls = {
+    setFakeState,
+    editAsSecondDevice: () => editAsSecondDevice(cloud),
+  };
 
 const launchLink =
   isBrowser && new URLSearchParams(window.location.search).get("link");

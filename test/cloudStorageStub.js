@@ -56,7 +56,9 @@ export function createCloudStorageStub() {
     readdir: createMethod((directoryPath) => {
       if (!directoryPaths.has(directoryPath))
         throwNativeError("ERR_READ_ERROR");
-      return [...fileByPath.keys()].map((key) => path.posix.basename(key));
+      return [...fileByPath.keys()]
+        .filter((key) => path.posix.dirname(key) === directoryPath)
+        .map((key) => path.posix.basename(key));
     }),
     stat: createMethod((filePath) => {
       const { text, ...state } = getFile(filePath);

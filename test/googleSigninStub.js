@@ -13,7 +13,7 @@ export function createGoogleSigninStub(drive) {
     hasPlayServices: async () => true,
     getCurrentUser: () =>
       stub.accountId && {
-        user: { id: stub.accountId },
+        user: { id: stub.accountId, email: `${stub.accountId}@example.com` },
         scopes: stub.grantedScopes,
       },
     async signIn() {

@@ -33,7 +33,40 @@ function createSyncScene(name, sync, expectedText, prepare) {
   };
 }
 
+/** Syncs the demo data, lets a second device edit it, and syncs with the store in `state`. */
+function createStateChangeScene(name, state, expectedText, prepare) {
+  return createSyncScene(name, "ok", /^Up to date/, async (page) => {
+    await page.evaluate((value) => {
+      window.devControls.editAsSecondDevice();
+      window.devControls.setFakeState("sync", value);
+    }, state);
+    await tapButton(page, "Sync now");
+    await waitForText(page, expectedText);
+    await prepare?.(page);
+  });
+}
+
+function createSyncOffScene(name, prepare) {
+  return createSyncScene(name, "ok", /^Up to date/, async (page) => {
+    await tapControl(page, "switch", /^Sync with/);
+    await waitForText(page, /copies remain/);
+    await prepare?.(page);
+  });
+}
+
 export const SYNC_SCENES = [
+  createStateChangeScene("sync-unread-files", "htmlResponses", /not read yet/),
+  createStateChangeScene("sync-account-changed", "otherAccount", /^Paused/),
+  createStateChangeScene(
+    "sync-account-review",
+    "otherAccount",
+    /^Paused/,
+    (page) => tapButton(page, "Review"),
+  ),
+  createSyncOffScene("sync-off-copies"),
+  createSyncOffScene("sync-off-removal", (page) =>
+    tapButton(page, /^Remove copies/),
+  ),
   createSyncScene("sync-up-to-date", "ok", /^Up to date/),
   createSyncScene("sync-progress", "slow", /to go$/),
   createSyncScene("sync-offline", "unreachable", /^Offline/),

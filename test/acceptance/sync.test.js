@@ -110,6 +110,91 @@ test("after turning sync off, notes stay and nothing more is uploaded", async ()
   expect(cloud.listTexts()).toHaveLength(1);
 });
 
+describe("another device's change", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderSyncedApp();
+    await pressButton("Settings");
+  });
+
+  test.each([
+    ["within a minute", () => advanceTime(60_000)],
+    ["on Sync now", () => pressButton("Sync now")],
+  ])("arrives %s", async (_condition, trigger) => {
+    editAsSecondDevice(app.cloud, "socks");
+
+    await trigger();
+
+    expect(await app.listBodies()).toEqual(["pack\nsocks"]);
+  });
+
+  test("is not polled for in the background", async () => {
+    await setAppState("background");
+    editAsSecondDevice(app.cloud, "socks");
+
+    await advanceTime(120_000);
+
+    expect(await app.listBodies()).toEqual(["pack"]);
+  });
+
+  test("is reported while it cannot be read", async () => {
+    editAsSecondDevice(app.cloud, "socks");
+    setFakeState("sync", "htmlResponses");
+
+    await pressButton("Sync now");
+
+    expect(screen.getByText("1 change not read yet")).toBeOnTheScreen();
+  });
+});
+
+test("another account pauses sync until the user accepts it", async () => {
+  await renderSyncedApp();
+  setFakeState("sync", "otherAccount");
+  await pressButton("Settings");
+  await pressButton("Review");
+
+  await pressButton("Sync with it");
+
+  expect(screen.getByText("Up to date · just now")).toBeOnTheScreen();
+});
+
+describe("with sync turned off", () => {
+  let cloud;
+
+  async function removeCopies() {
+    await pressButton("Remove copies from iCloud");
+    await pressButton("Remove");
+  }
+
+  beforeEach(async () => {
+    ({ cloud } = await renderSyncedApp());
+    await pressButton("Settings");
+    await toggleSync();
+  });
+
+  test("Settings says that copies remain", () => {
+    expect(screen.getByText("Off · copies remain in iCloud")).toBeOnTheScreen();
+  });
+
+  test("the copies can be removed", async () => {
+    await removeCopies();
+
+    expect(cloud.listTexts()).toEqual([]);
+    expect(screen.getByText("Off · only on this phone")).toBeOnTheScreen();
+  });
+
+  test("a removal while offline says that copies remain", async () => {
+    setFakeState("sync", "unreachable");
+
+    await removeCopies();
+
+    expect(
+      screen.getByText(/^Couldn’t reach iCloud, so copies remain/),
+    ).toBeOnTheScreen();
+  });
+});
+
 test("an open note shows a change from another device", async () => {
   const { cloud } = await renderSyncedApp();
   await openNote("pack");

@@ -6,6 +6,7 @@ import { createStyles } from "./SyncPausedLine.styles";
 
 const LABELS = {
   signedOut: "Sync is paused: signed out",
+  accountChanged: "Sync is paused: check the account",
   full: "Sync is paused: cloud is full",
 };
 

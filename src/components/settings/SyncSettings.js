@@ -1,20 +1,36 @@
 import { openSettings } from "expo-linking";
 import { View } from "react-native";
+import { useCloudCopyRemoval } from "../../hooks/settings/useCloudCopyRemoval";
 import { useSyncSettings } from "../../hooks/settings/useSyncSettings";
-import { formatCount } from "../../presentation/formatCount";
-import { describeSyncStatus } from "../../presentation/syncText";
+import {
+  describeAccountChange,
+  describeCopyRemoval,
+  describeOffStatus,
+  describeSkippedFiles,
+  describeSyncStatus,
+} from "../../presentation/syncText";
 import { useDateFormat, useNow } from "../../stores/clockStore";
+import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import Group from "../common/Group";
+import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
 import ToggleRow from "../common/ToggleRow";
 import Banner from "../feedback/Banner";
+import ConfirmSheet from "../sheet/ConfirmSheet";
 import { createStyles } from "./SettingsSection.styles";
 
-const OFF_STATUS = { text: "Off · only on this phone" };
+// Keeps the row's height while the status loads.
+const LOADING_STATUS = { text: " " };
 
-function getNotice({ status, serviceName, connectAccount }) {
-  const retryAction = { label: "Try again", onPress: status.requestSync };
+function getNotice({
+  status,
+  serviceName,
+  connectAccount,
+  acceptChangedAccount,
+  syncNow,
+}) {
+  const retryAction = { label: "Try again", onPress: syncNow };
   // Google's sign-in opens in the app, whereas iCloud's is in the system settings.
   const signInAction =
     serviceName === "iCloud"
@@ -24,6 +40,17 @@ function getNotice({ status, serviceName, connectAccount }) {
     signedOut: {
       message: `Sign in to ${serviceName} to sync. Your notes are safe on this phone.`,
       action: signInAction,
+    },
+    accountChanged: {
+      message: `This doesn’t look like the ${serviceName} account you synced with before. Your notes stay on this phone until you choose.`,
+      action: {
+        label: "Review",
+        onPress: () =>
+          openSheet(ConfirmSheet, {
+            ...describeAccountChange(status, serviceName),
+            onConfirm: acceptChangedAccount,
+          }),
+      },
     },
     full: {
       message: `Free some space in ${serviceName} to sync. Your notes are safe on this phone.`,
@@ -40,7 +67,7 @@ function getNotice({ status, serviceName, connectAccount }) {
   return {
     tone: "neutral",
     icon: "info",
-    message: `${formatCount(status.skippedCount, "file")} in ${serviceName} couldn’t be read and stayed untouched. Updating Lowtide may help.`,
+    message: describeSkippedFiles(status, serviceName),
   };
 }
 
@@ -49,11 +76,22 @@ export default function SyncSettings() {
   const sync = useSyncSettings();
   const { serviceName, isEnabled, status } = sync;
   const context = { serviceName, now: useNow(), dateFormat: useDateFormat() };
-  const isActive = isEnabled && Boolean(status);
-  const { text, color } = isActive
-    ? describeSyncStatus(status, context)
-    : OFF_STATUS;
-  const notice = isActive && getNotice(sync);
+  const removeCopies = useCloudCopyRemoval(status?.accountName);
+  const describeStatus = isEnabled ? describeSyncStatus : describeOffStatus;
+  const { text, color } = status
+    ? describeStatus(status, context)
+    : LOADING_STATUS;
+  const notice = isEnabled && status && getNotice(sync);
+  // A notice with an action replaces Sync now.
+  const canSyncNow = isEnabled && !notice?.action;
+  const canRemoveCopies =
+    !isEnabled && status?.hasCloudFiles && !status.isRemovingCopies;
+
+  const confirmRemoval = () =>
+    openSheet(ConfirmSheet, {
+      ...describeCopyRemoval(serviceName),
+      onConfirm: removeCopies,
+    });
 
   return (
     <View>
@@ -62,11 +100,28 @@ export default function SyncSettings() {
         <ToggleRow
           icon="cloud"
           title={`Sync with ${serviceName}`}
-          subtitle={isEnabled && !status ? " " : text}
+          subtitle={text}
           subtitleColor={color}
           isOn={isEnabled}
           onChange={sync.setEnabled}
+          disabled={status?.isRemovingCopies}
         />
+        {canSyncNow && (
+          <ListRow
+            title="Sync now"
+            icon="refresh-cw"
+            accessory={null}
+            onPress={sync.syncNow}
+          />
+        )}
+        {canRemoveCopies && (
+          <ListRow
+            title={`Remove copies from ${serviceName}`}
+            icon="cloud-off"
+            accessory={null}
+            onPress={confirmRemoval}
+          />
+        )}
       </Group>
       {notice && <Banner icon="cloud-off" style={styles.banner} {...notice} />}
     </View>

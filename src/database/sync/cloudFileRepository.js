@@ -12,22 +12,9 @@ import {
 // it is read, and then "current" (it holds the version last synced), "superseded"
 // or "skipped".
 
-const IS_UNREAD = `(state = 'listed' OR (state = 'skipped' AND readerFormat < ${RECORD_FORMAT}))`;
-
-export function getSyncProgress(transaction) {
-  return transaction.getFirst("SELECT cursor, lastSyncedAt FROM syncProgress");
-}
-
-export async function saveCursor(transaction, cursor) {
-  await transaction.run("UPDATE syncProgress SET cursor = ?", [cursor]);
-}
-
-export async function recordCompletedSync(transaction) {
-  await transaction.run("UPDATE syncProgress SET lastSyncedAt = ?", [
-    transaction.now,
-  ]);
-  transaction.markChanged(TABLE.cloudFiles);
-}
+// A corrupt file is read again by the next run, then after 5 s, 15 s, 35 s and
+// so on, up to about a day.
+const RETRY_DELAY_MS = "5000 * ((1 << min(failureCount - 1, 14)) - 1)";
 
 export async function listKnownFileIds(transaction) {
   const { fileIds } = await transaction.getFirst(
@@ -61,11 +48,24 @@ export async function deleteFileRows(transaction, fileIds) {
   transaction.markChanged(TABLE.cloudFiles);
 }
 
+/** Listed files, and skipped files that are due to be read again. */
 export function listUnreadFiles(transaction, afterFileId, limit) {
   return transaction.getAll(
     `SELECT fileId, size FROM cloudFiles INDEXED BY unreadCloudFiles
-     WHERE state IN ('listed', 'skipped') AND ${IS_UNREAD} AND fileId > ? ORDER BY fileId LIMIT ?`,
-    [afterFileId, limit],
+     WHERE state IN ('listed', 'skipped') AND fileId > ? AND (
+       failedAt IS NULL
+       OR readerFormat < ${RECORD_FORMAT}
+       OR (problem = 'corrupt' AND abs(? - failedAt) >= ${RETRY_DELAY_MS})
+     )
+     ORDER BY fileId LIMIT ?`,
+    [afterFileId, transaction.now, limit],
+  );
+}
+
+export function listMergedFiles(transaction, limit) {
+  return transaction.getAll(
+    "SELECT fileId FROM cloudFiles WHERE state IN ('current', 'superseded') LIMIT ?",
+    [limit],
   );
 }
 
@@ -84,12 +84,32 @@ export async function confirmFiles(transaction, fileIds) {
   transaction.markChanged(TABLE.cloudFiles);
 }
 
-export async function skipFile(transaction, fileId) {
+/** `problem` is "corrupt" or "newerFormat". */
+export async function skipFile(transaction, fileId, problem) {
   await transaction.run(
-    "UPDATE cloudFiles SET state = 'skipped', readerFormat = ? WHERE fileId = ?",
-    [RECORD_FORMAT, fileId],
+    `UPDATE cloudFiles
+     SET state = 'skipped', problem = ?, readerFormat = ?, failedAt = ?, failureCount = failureCount + 1
+     WHERE fileId = ?`,
+    [problem, RECORD_FORMAT, transaction.now, fileId],
   );
   transaction.markChanged(TABLE.cloudFiles);
+}
+
+export async function clearRetryDelays(transaction) {
+  await transaction.run(
+    "UPDATE cloudFiles SET failedAt = NULL WHERE state = 'skipped' AND problem = 'corrupt'",
+  );
+}
+
+/** Marks each current file of a record, except the one with the lowest `fileId`. */
+async function markDuplicateFiles(transaction, type, id) {
+  await transaction.run(
+    `UPDATE cloudFiles SET isDuplicate = 1 WHERE fileId IN (
+       SELECT fileId FROM cloudFiles INDEXED BY cloudFilesByRecord
+       WHERE type = ? AND id = ? AND state = 'current' ORDER BY fileId LIMIT -1 OFFSET 1
+     )`,
+    [type, id],
+  );
 }
 
 async function registerFile(
@@ -114,6 +134,7 @@ async function registerFile(
       Number(isUploaded),
     ],
   );
+  if (isCurrent && isDuplicate) await markDuplicateFiles(transaction, type, id);
   transaction.markChanged(TABLE.cloudFiles);
 }
 
@@ -124,7 +145,6 @@ export async function applyDownload(transaction, file, record) {
     record,
     { isFromCloud: true },
   );
-  // Two files of one version both stay, or two devices could each delete one.
   await registerFile(transaction, file, record, {
     isCurrent,
     isDuplicate: wasSynced,
@@ -148,6 +168,9 @@ export async function getSyncSummary(transaction) {
        (SELECT count(*) FROM cloudFiles WHERE state = 'listed') AS unreadCount,
        (SELECT count(*) FROM cloudFiles WHERE state = 'skipped') AS skippedCount,
        (SELECT count(*) FROM cloudFiles WHERE NOT isUploaded) AS unconfirmedCount,
+       (SELECT count(*) FROM cloudFiles WHERE state = 'skipped' AND problem = 'newerFormat') AS newerFormatCount,
+       EXISTS (SELECT 1 FROM cloudFiles) AS hasCloudFiles,
+       accountName,
        lastSyncedAt
      FROM syncProgress`,
   );
@@ -155,20 +178,30 @@ export async function getSyncSummary(transaction) {
     counts.unconfirmedCount + (await countUnsyncedRecords(transaction));
   return {
     ...counts,
+    hasCloudFiles: counts.hasCloudFiles === 1,
     outgoingCount,
     remainingCount: outgoingCount + counts.unreadCount,
   };
 }
 
 /**
- * Superseded files, but none until every local change is confirmed in the store:
- * only then are their successors and conflict copies certain to be there.
+ * Superseded and duplicate files, but none until every local change is confirmed
+ * in the store: only then are their successors and conflict copies certain to be
+ * there. A duplicate needs an equal file with a lower `fileId`, so no device
+ * deletes the lowest.
  */
 export async function listRemovableFiles(transaction, limit) {
   const { outgoingCount } = await getSyncSummary(transaction);
   if (outgoingCount > 0) return [];
   return transaction.getAll(
-    "SELECT fileId FROM cloudFiles WHERE state = 'superseded' LIMIT ?",
+    `SELECT fileId FROM cloudFiles WHERE state = 'superseded'
+     UNION ALL
+     SELECT fileId FROM cloudFiles AS file INDEXED BY duplicateCloudFiles
+     WHERE isDuplicate AND state = 'current' AND EXISTS (
+       SELECT 1 FROM cloudFiles INDEXED BY cloudFilesByRecord
+       WHERE type = file.type AND id = file.id AND state = 'current' AND fileId < file.fileId
+     )
+     LIMIT ?`,
     [limit],
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { EVENT } from "../../database/events";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { useSettingsStore } from "../../stores/settingsStore";
@@ -9,30 +9,34 @@ import { useAppStateChange } from "../useAppStateChange";
 import { useServices } from "../useServices";
 
 const CHANGE_DELAY_MS = 2000;
+const POLL_INTERVAL_MS = 60_000;
 
 /** Runs one sync, publishes its status, and rejects if another run is needed. */
 async function runSync(database, syncStore, isCancelled) {
   useSyncStatusStore.setState({ isRunning: true });
   let isComplete = false;
   let problem = null;
+  let changedAccount = null;
   try {
     isComplete = await syncWithCloud(database, syncStore, { isCancelled });
   } catch (error) {
     problem = error instanceof SyncStoreError ? error.reason : "failed";
+    changedAccount = error.account ?? null;
   }
   if (!isCancelled())
-    useSyncStatusStore.setState({ isRunning: false, problem });
+    useSyncStatusStore.setState({ isRunning: false, problem, changedAccount });
   if (!isComplete) throw new Error(`Sync is incomplete; problem is ${problem}`);
 }
 
 /**
- * While sync is on, runs it at launch, shortly after a change, on reconnection
- * and when the app enters or leaves the foreground. While it is off, neither the
- * store nor the network monitor is touched.
+ * While sync is on, runs it at launch, shortly after a change, on reconnection,
+ * when the app enters or leaves the foreground, and periodically in the
+ * foreground. While it is off, neither the store nor the network monitor is touched.
  */
 export function useCloudSync() {
   const { database, syncStore, networkMonitor } = useServices();
   const isEnabled = useSettingsStore((settings) => settings.syncEnabled);
+  const [isInForeground, setIsInForeground] = useState(true);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
@@ -59,7 +63,18 @@ export function useCloudSync() {
     };
   }, [isEnabled, database, syncStore, networkMonitor]);
 
+  useEffect(() => {
+    if (!isEnabled || !isInForeground) return undefined;
+    const pollTimer = setInterval(
+      () => useSyncStatusStore.getState().requestSync(),
+      POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(pollTimer);
+  }, [isEnabled, isInForeground]);
+
   useAppStateChange((appState) => {
-    if (appState !== "inactive") useSyncStatusStore.getState().requestSync();
+    if (appState === "inactive") return;
+    setIsInForeground(appState === "active");
+    useSyncStatusStore.getState().requestSync();
   });
 }

@@ -1,17 +1,22 @@
+import { useEffect } from "react";
 import { EVENT, TABLE } from "../../database/events";
 import { getSyncSummary } from "../../database/sync/cloudFileRepository";
 import { showErrorToast } from "../../presentation/toast";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
+import { acceptAccount } from "../../workflows/cloud/cloudAccount";
+import { requestFullCheck } from "../../workflows/cloud/requestFullCheck";
 import { useQuery } from "../data/useQuery";
 import { useUpdateSettings } from "../data/useUpdateSettings";
+import { useWrite } from "../data/useWrite";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
 
 const TABLES = [TABLE.cloudFiles, EVENT.uploads];
 
 export function useSyncSettings() {
-  const { syncStore } = useServices();
+  const { database, syncStore } = useServices();
+  const runWrite = useWrite();
   const updateSettings = useUpdateSettings();
   const isEnabled = useSettingsStore((settings) => settings.syncEnabled);
   const runStatus = useSyncStatusStore();
@@ -20,6 +25,11 @@ export function useSyncSettings() {
     TABLES,
     runStatus.isRunning,
   );
+
+  // The status on screen must not be older than the screen.
+  useEffect(() => {
+    useSyncStatusStore.getState().requestSync();
+  }, []);
 
   /** Sync turns on even without an account, and then says how to sign in. */
   const connectAccount = useSingleFlight(async () => {
@@ -34,12 +44,30 @@ export function useSyncSettings() {
     runStatus.requestSync();
   });
 
+  async function syncNow() {
+    await runWrite(requestFullCheck);
+    runStatus.requestSync();
+  }
+
+  async function acceptChangedAccount() {
+    try {
+      await acceptAccount(database, syncStore, runStatus.changedAccount);
+    } catch {
+      showErrorToast(
+        `Couldn’t reach ${syncStore.serviceName}. Sync is still paused.`,
+      );
+    }
+    runStatus.requestSync();
+  }
+
   return {
     serviceName: syncStore.serviceName,
     isEnabled,
     status: summary && { ...runStatus, ...summary },
 
     connectAccount,
+    acceptChangedAccount,
+    syncNow,
     setEnabled: (isOn) =>
       isOn ? connectAccount() : updateSettings({ syncEnabled: false }),
   };

@@ -39,9 +39,17 @@ export function createDriveStore({ tokenProvider, ...clientOptions }) {
   const client = createDriveClient({ tokenProvider, ...clientOptions });
   let wasUploadRefused = false;
 
+  async function getAccount() {
+    const { accountId, email } = await tokenProvider.getCredentials();
+    return { id: accountId, displayName: email };
+  }
+
   return {
     serviceName: "Google Drive",
     connect: tokenProvider.signIn,
+    getAccount,
+    // A Google account already has an id.
+    registerAccount: getAccount,
 
     async getStatus() {
       if (!tokenProvider.isSignedIn()) return "signedOut";

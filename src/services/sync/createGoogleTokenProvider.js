@@ -16,7 +16,7 @@ function toStoreError(error) {
 }
 
 /**
- * Provides credentials, `{ accountId, accessToken }`, from `googleSignin`
+ * Provides credentials, `{ accountId, email, accessToken }`, from `googleSignin`
  * (`GoogleSignin`). Concurrent callers share one native call, because the
  * library rejects a call that another one overlaps.
  */
@@ -48,7 +48,7 @@ export function createGoogleTokenProvider({
     if (!hasDriveScope(user))
       throw new SyncStoreError("signedOut", `No account grants ${DRIVE_SCOPE}`);
     const { accessToken } = await googleSignin.getTokens();
-    return { accountId: user.user.id, accessToken };
+    return { accountId: user.user.id, email: user.user.email, accessToken };
   }
 
   async function loadCredentials(expiredToken) {

@@ -1,7 +1,6 @@
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { withTimeout } from "../../utils/withTimeout";
 
-const DIRECTORY_PATH = "/records";
 const SCOPE = "app_data";
 // iCloud can list an undownloaded file NAME as ".NAME.icloud".
 const PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/;
@@ -11,12 +10,17 @@ const PLACEHOLDER_STATE = {
   isOverQuota: false,
 };
 
-const getPath = (name) => `${DIRECTORY_PATH}/${name}`;
-const getPlaceholderPath = (name) => getPath(`.${name}.icloud`);
 const normalizeName = (name) => name.replace(PLACEHOLDER_PATTERN, "$1");
 
-/** The directory of record files in the app's private iCloud container. */
-export function createICloudDirectory({ cloudStorage, timeoutMs }) {
+/** The JSON files at `directoryPath` in the app's private iCloud container. */
+export function createICloudDirectory({
+  cloudStorage,
+  directoryPath,
+  timeoutMs,
+}) {
+  const getPath = (name) => `${directoryPath}/${name}`;
+  const getPlaceholderPath = (name) => getPath(`.${name}.icloud`);
+
   /** Resolves with null when the native call rejects with one of `ignoredCodes`. */
   async function awaitNativeCall(promise, ignoredCodes = []) {
     try {
@@ -47,9 +51,9 @@ export function createICloudDirectory({ cloudStorage, timeoutMs }) {
     isAvailable: () => awaitNativeCall(cloudStorage.isCloudAvailable()),
 
     async listNames() {
-      if (!(await hasPath(DIRECTORY_PATH))) return [];
+      if (!(await hasPath(directoryPath))) return [];
       const entries = await awaitNativeCall(
-        cloudStorage.readdir(DIRECTORY_PATH, SCOPE),
+        cloudStorage.readdir(directoryPath, SCOPE),
       );
       return [...new Set(entries.map(normalizeName))].filter(
         (name) => name.endsWith(".json") && !name.startsWith("."),
@@ -84,7 +88,7 @@ export function createICloudDirectory({ cloudStorage, timeoutMs }) {
       ]),
 
     async writeFile(name, text) {
-      await awaitNativeCall(cloudStorage.mkdir(DIRECTORY_PATH, SCOPE));
+      await awaitNativeCall(cloudStorage.mkdir(directoryPath, SCOPE));
       await awaitNativeCall(cloudStorage.writeFile(getPath(name), text, SCOPE));
     },
 

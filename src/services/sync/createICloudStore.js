@@ -27,17 +27,47 @@ function getListingDigest(names) {
 
 /** The `SyncStore` for iCloud. `cloudStorage` is react-native-cloud-storage's `CloudStorage`. */
 export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
-  const directory = createICloudDirectory({ cloudStorage, timeoutMs });
+  const directory = createICloudDirectory({
+    cloudStorage,
+    directoryPath: "/records",
+    timeoutMs,
+  });
+  const markerDirectory = createICloudDirectory({
+    cloudStorage,
+    directoryPath: "/account",
+    timeoutMs,
+  });
   let wasUploadRefused = false;
   // A file that is written and then removed between two listings leaves the
   // digest unchanged, and so does a download that finishes.
   let needsSnapshot = false;
+
+  /**
+   * iCloud gives an app no account id, so the id is the name of a marker file in
+   * the container, or null without one. Two devices can each write a marker, and
+   * `expectedId` selects among them.
+   */
+  async function getAccount(expectedId) {
+    const ids = (await markerDirectory.listNames()).sort();
+    const id = ids.includes(expectedId) ? expectedId : (ids[0] ?? null);
+    return { id, displayName: null };
+  }
 
   return {
     serviceName: "iCloud",
 
     // Only the system's Settings app can sign in to iCloud.
     connect: directory.isAvailable,
+
+    getAccount,
+
+    async registerAccount(newId) {
+      const account = await getAccount(null);
+      if (account.id !== null) return account;
+      const id = `${newId}.json`;
+      await markerDirectory.writeFile(id, "{}");
+      return { ...account, id };
+    },
 
     async getStatus() {
       if (!(await directory.isAvailable())) return "signedOut";

@@ -1,3 +1,5 @@
+import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+
 const LIST_QUERY = { spaces: "appDataFolder", pageSize: "1000" };
 const INVALID_PAGE_TOKEN_STATUSES = [400, 404, 410];
 
@@ -19,10 +21,15 @@ export async function listAllFiles(client) {
       path: "/drive/v3/files",
       query: {
         ...LIST_QUERY,
-        fields: "nextPageToken,files(id,size)",
+        fields: "nextPageToken,incompleteSearch,files(id,size)",
         ...(pageToken && { pageToken }),
       },
     });
+    if (page.incompleteSearch)
+      throw new SyncStoreError(
+        "unreachable",
+        "Drive listing has incompleteSearch set",
+      );
     for (const { id, size } of page.files ?? [])
       fileById.set(id, describeFile(id, size));
     pageToken = page.nextPageToken;

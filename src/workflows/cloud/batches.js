@@ -1,3 +1,5 @@
+import { verifyAccount } from "./cloudAccount";
+
 // A batch is one transaction, so it is small enough not to delay a save.
 export const BATCH_SIZE = 48;
 const MAX_CONCURRENT_REQUESTS = 6;
@@ -40,17 +42,16 @@ export async function runBatch(
 }
 
 /** Calls `processBatch(inputs)` until `listBatch(transaction, lastInput)` is empty. */
-export async function forEachBatch(
-  { database, isCancelled },
-  listBatch,
-  processBatch,
-) {
+export async function forEachBatch(context, listBatch, processBatch) {
+  const { database, isCancelled } = context;
   let lastInput;
   while (!isCancelled()) {
     const inputs = await database.read((transaction) =>
       listBatch(transaction, lastInput),
     );
     if (inputs.length === 0) return;
+    // The account can change during a long run.
+    await verifyAccount(context);
     await processBatch(inputs);
     lastInput = inputs.at(-1);
   }

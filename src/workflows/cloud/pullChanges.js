@@ -3,47 +3,14 @@ import {
   optimizeSearchIndex,
 } from "../../database/search/searchIndex";
 import {
-  addListedFiles,
   applyDownload,
-  deleteFileRows,
-  getSyncProgress,
-  listKnownFileIds,
   listUnreadFiles,
-  saveCursor,
   skipFile,
 } from "../../database/sync/cloudFileRepository";
+import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { MAX_RECORD_SIZE, parseRecord } from "../../domain/sync/recordSchema";
-import { BATCH_SIZE, forEachBatch, runBatch, splitIntoChunks } from "./batches";
-
-const LISTING_CHUNK_SIZE = 200;
-
-async function compareSnapshot(database, files) {
-  const knownIds = new Set(await database.read(listKnownFileIds));
-  const listedIds = new Set(files.map((file) => file.fileId));
-  return {
-    files: files.filter((file) => !knownIds.has(file.fileId)),
-    removedFileIds: [...knownIds].filter((fileId) => !listedIds.has(fileId)),
-  };
-}
-
-/** Stores the listing before its cursor, so that an interrupted run misses no file. */
-export async function updateListing({ database, store }) {
-  const { cursor } = await database.read(getSyncProgress);
-  const listing = await store.listFiles(cursor);
-  const { files, removedFileIds } = listing.isSnapshot
-    ? await compareSnapshot(database, listing.files)
-    : listing;
-  for (const chunk of splitIntoChunks(files, LISTING_CHUNK_SIZE)) {
-    await database.write((transaction) => addListedFiles(transaction, chunk));
-  }
-  for (const chunk of splitIntoChunks(removedFileIds, LISTING_CHUNK_SIZE)) {
-    await database.write((transaction) => deleteFileRows(transaction, chunk));
-  }
-  if (listing.cursor !== cursor)
-    await database.write((transaction) =>
-      saveCursor(transaction, listing.cursor),
-    );
-}
+import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
+import { updateListing } from "./updateListing";
 
 /** `{ record, isUploaded }`, `{ problem }`, or null while the file is not available. */
 async function downloadFile(store, { fileId, size }) {
@@ -58,7 +25,8 @@ async function downloadFile(store, { fileId, size }) {
 async function applyDownloads(transaction, results) {
   let hasPurgedNote = false;
   for (const { input, output } of results) {
-    if (output?.problem) await skipFile(transaction, input.fileId);
+    if (output?.problem)
+      await skipFile(transaction, input.fileId, output.problem);
     if (!output?.record) continue;
     const file = { fileId: input.fileId, isUploaded: output.isUploaded };
     if (await applyDownload(transaction, file, output.record))
@@ -68,7 +36,7 @@ async function applyDownloads(transaction, results) {
 }
 
 /** Merges each listed file. One that is not available yet stays listed for the next run. */
-export async function downloadFiles(context) {
+async function downloadFiles(context) {
   let hasPurgedNote = false;
 
   async function storeResults(transaction, results) {
@@ -96,3 +64,9 @@ export async function downloadFiles(context) {
     if (hasPurgedNote) await context.database.write(optimizeSearchIndex);
   }
 }
+
+export const PULL_STEPS = [
+  updateListing,
+  downloadFiles,
+  ({ database }) => database.write(replaceOrphanedNodes),
+];

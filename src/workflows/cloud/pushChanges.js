@@ -10,7 +10,7 @@ import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
 
 const getFileId = ({ input }) => input.fileId;
 
-export function uploadRecords(context) {
+function uploadRecords(context) {
   async function applyUploads(transaction, results) {
     for (const { input: record, output: file } of results)
       await applyUpload(transaction, file, record);
@@ -29,7 +29,7 @@ export function uploadRecords(context) {
 }
 
 /** iCloud accepts a file at once and uploads it later. */
-export function confirmUploads(context) {
+function confirmUploads(context) {
   const applyConfirmations = (transaction, results) =>
     confirmFiles(
       transaction,
@@ -49,12 +49,13 @@ export function confirmUploads(context) {
   );
 }
 
-export function removeSupersededFiles(context) {
+/** Deletes files until `listFiles(transaction, limit)` returns none. */
+export function deleteFiles(context, listFiles) {
   const applyRemovals = (transaction, results) =>
     deleteFileRows(transaction, results.map(getFileId));
   return forEachBatch(
     context,
-    (transaction) => listRemovableFiles(transaction, BATCH_SIZE),
+    (transaction) => listFiles(transaction, BATCH_SIZE),
     (files) =>
       runBatch(
         context,
@@ -64,3 +65,9 @@ export function removeSupersededFiles(context) {
       ),
   );
 }
+
+export const PUSH_STEPS = [
+  uploadRecords,
+  confirmUploads,
+  (context) => deleteFiles(context, listRemovableFiles),
+];

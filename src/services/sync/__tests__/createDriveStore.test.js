@@ -140,6 +140,18 @@ describe("failures", () => {
     });
   });
 
+  test("rejects a listing that Drive marks as incomplete", async () => {
+    drive.failRequests({ status: 200, body: { startPageToken: "0" } });
+    drive.failRequests({
+      status: 200,
+      body: { files: [], incompleteSearch: true },
+    });
+
+    await expect(store.listFiles(null)).rejects.toMatchObject({
+      reason: "unreachable",
+    });
+  });
+
   test("rejects a successful response that is not JSON", async () => {
     drive.failRequests({ status: 200, body: "<html></html>" });
 
@@ -150,6 +162,13 @@ describe("failures", () => {
 });
 
 describe("authorization", () => {
+  test("names the account by its email address", async () => {
+    expect(await store.getAccount(null)).toEqual({
+      id: "account-1",
+      displayName: "account-1@example.com",
+    });
+  });
+
   test("refreshes an expired token once for concurrent requests", async () => {
     await store.listFiles(null);
     drive.expireTokens();

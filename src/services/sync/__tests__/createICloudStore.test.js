@@ -82,6 +82,13 @@ test("lists a file again after a read found it undownloaded", async () => {
   expect(getFileIds(await store.listFiles(cursor))).toEqual(["a.json"]);
 });
 
+test("recognizes the expected account marker among several, also undownloaded", async () => {
+  cloudStorage.addFile("/account/a.json");
+  cloudStorage.addFile("/account/.b.json.icloud");
+
+  expect((await store.getAccount("b.json")).id).toBe("b.json");
+});
+
 test("deletes a placeholder", async () => {
   cloudStorage.addFile("/records/.a.json.icloud");
 

@@ -109,6 +109,28 @@ describe.each([
     });
   });
 
+  test("gives two devices one account id", async () => {
+    const { id } = await store.registerAccount("first");
+
+    expect(id).toEqual(expect.any(String));
+    expect(await otherStore.registerAccount("second")).toMatchObject({ id });
+    expect(await otherStore.getAccount(id)).toMatchObject({ id });
+  });
+
+  test("lists no file for a registered account", async () => {
+    await store.registerAccount("first");
+
+    expect((await store.listFiles(null)).files).toEqual([]);
+  });
+
+  test("rejects getAccount while signed out", async () => {
+    backend.setState("signedOut");
+
+    await expect(store.getAccount(null)).rejects.toMatchObject({
+      reason: "signedOut",
+    });
+  });
+
   test("confirms a finished upload", async () => {
     expect(await store.isUploaded(await uploadRecord())).toBe(true);
   });

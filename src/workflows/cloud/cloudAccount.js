@@ -1,0 +1,64 @@
+import { listKnownFileIds } from "../../database/sync/cloudFileRepository";
+import {
+  getSyncProgress,
+  saveAccount,
+} from "../../database/sync/syncProgressRepository";
+import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+
+/** The signed-in `account` is not the one that the database syncs with. */
+export class AccountChangedError extends SyncStoreError {
+  constructor(account) {
+    super("accountChanged");
+    this.account = account;
+  }
+}
+
+async function registerAccount({ database, store }) {
+  const newId = await database.write((transaction) => transaction.createId());
+  return store.registerAccount(newId);
+}
+
+/**
+ * Identifies the account of a database that has no `accountId`. One shared file
+ * is no evidence, because an imported backup yields the same iCloud file names.
+ */
+async function hasMostKnownFiles({ database, store }) {
+  const knownIds = await database.read(listKnownFileIds);
+  if (knownIds.length === 0) return true;
+  const { files } = await store.listFiles(null);
+  const listedIds = new Set(files.map((file) => file.fileId));
+  const sharedIds = knownIds.filter((fileId) => listedIds.has(fileId));
+  return sharedIds.length > knownIds.length / 2;
+}
+
+/**
+ * Rejects with `AccountChangedError` unless the signed-in account is the one that
+ * the database syncs with. The first sync stores that account.
+ */
+export async function verifyAccount(context) {
+  const { database, store } = context;
+  const { accountId, accountName } = await database.read(getSyncProgress);
+  let account = await store.getAccount(accountId);
+  if (accountId === null) {
+    if (!(await hasMostKnownFiles(context)))
+      throw new AccountChangedError(account);
+    account = await registerAccount(context);
+  } else if (account.id !== accountId) {
+    throw new AccountChangedError(account);
+  }
+  if (account.id !== accountId || account.displayName !== accountName)
+    await database.write((transaction) => saveAccount(transaction, account));
+}
+
+/**
+ * Makes `account`, from an `AccountChangedError`, the one that the database syncs
+ * with. Does nothing if yet another account has signed in since that error.
+ */
+export async function acceptAccount(database, store, account) {
+  const { id } = await store.getAccount(account.id);
+  if (id !== account.id) return;
+  const registeredAccount = await registerAccount({ database, store });
+  await database.write((transaction) =>
+    saveAccount(transaction, registeredAccount),
+  );
+}

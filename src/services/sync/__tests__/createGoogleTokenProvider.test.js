@@ -46,6 +46,7 @@ test("requests a token again after a network error", async () => {
 
   expect(await provider.getCredentials()).toEqual({
     accountId: "account-1",
+    email: "account-1@example.com",
     accessToken: "token",
   });
 });

@@ -2,13 +2,51 @@ import { prependStep } from "./prependStep";
 import {
   fillField,
   openNote,
+  openTab,
   tapButton,
   tapButtons,
   tapOption,
   waitForText,
 } from "./steps";
 
+const MOVE_TEXT =
+  "Before the move\nBoxes from the shop, books, winter clothes\nMovers: 555-0142, mornings.";
+
+const openRevisions = (page) =>
+  tapButtons(page, "More options", "Earlier versions");
+
+async function openEditedRevisions(page) {
+  await fillField(
+    page,
+    "Note text",
+    `${MOVE_TEXT} Gate code is 4471, ring first`,
+  );
+  await page.getByLabel("Note text").blur();
+  await fillField(page, "Note text", MOVE_TEXT);
+  await openRevisions(page);
+  await waitForText(page, "Show all");
+}
+
 export const NOTE_SCENES = [
+  {
+    name: "note-with-conflict-copy",
+    fakeStates: { load: "conflict" },
+    async prepare(page) {
+      await openNote(page, "Pack socks");
+      await waitForText(page, "has a second version");
+    },
+  },
+  {
+    name: "canvas-name-unsaved",
+    async prepare(page) {
+      await openTab(page, "Canvas");
+      await tapButton(page, /^Options for/);
+      await fillField(page, "Canvas name", "So many words. ".repeat(40));
+      await waitForText(page, /not saved yet/);
+      await tapButton(page, "Close");
+      await waitForText(page, "Leave without saving?");
+    },
+  },
   {
     name: "note-suggestion",
     prepare: (page) => openNote(page, "Repot the basil"),
@@ -26,11 +64,24 @@ export const NOTE_SCENES = [
         prepare: (page) => fillField(page, "Note text", "o"),
       },
       {
-        name: "note-replaced",
+        name: "note-options",
+        prepare: (page) => tapButton(page, "More options"),
+      },
+      { name: "note-revisions-empty", prepare: openRevisions },
+      { name: "note-revisions", prepare: openEditedRevisions },
+      {
+        name: "note-revision-expanded",
         async prepare(page) {
-          await fillField(page, "Note text", "o");
-          await tapButton(page, "Back");
-          await waitForText(page, "The earlier text");
+          await openEditedRevisions(page);
+          await tapButton(page, /Show all/);
+        },
+      },
+      {
+        name: "note-revision-restored",
+        async prepare(page) {
+          await openEditedRevisions(page);
+          await tapButton(page, /^Restore the version/);
+          await waitForText(page, "Restored.");
         },
       },
       {

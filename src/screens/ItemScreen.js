@@ -65,6 +65,7 @@ function ItemDetail({ item, note, calendarWrite }) {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <TitleEditorField
           editor={titleEditor}
+          onBlur={titleEditor.finishEditing}
           variant="heading"
           style={[styles.title, isDone && styles.doneTitle]}
         />

@@ -10,6 +10,7 @@ import FieldMessage from "../components/feedback/FieldMessage";
 import ItemRow from "../components/item/ItemRow";
 import NoteActions from "../components/note/NoteActions";
 import NoteNotices from "../components/note/NoteNotices";
+import NoteOptionsSheet from "../components/note/NoteOptionsSheet";
 import NoteTags from "../components/note/NoteTags";
 import NoteTimes from "../components/note/NoteTimes";
 import RelatedNotes from "../components/note/RelatedNotes";
@@ -20,11 +21,10 @@ import ScreenScrollView from "../components/screen/ScreenScrollView";
 import UnsavedTextGuard from "../components/screen/UnsavedTextGuard";
 import { TABLE } from "../database/events";
 import { listNoteItems } from "../database/item/itemRepository";
-import { getNote, saveEditedBody } from "../database/notes/noteRepository";
+import { getNote } from "../database/notes/noteRepository";
 import { useQuery } from "../hooks/data/useQuery";
-import { useTextEditor } from "../hooks/editor/useTextEditor";
-import { useErasureUndo } from "../hooks/note/useErasureUndo";
-import { shareText } from "../presentation/shareText";
+import { useNoteEditor } from "../hooks/note/useNoteEditor";
+import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./NoteScreen.styles";
 
@@ -42,26 +42,26 @@ async function getNoteDetail(transaction, noteId) {
 function NoteDetail({ note, items }) {
   const styles = useStyles(createStyles);
 
-  const editor = useTextEditor(
-    note.body,
-    useCallback(
-      (transaction, body, baseBody) =>
-        saveEditedBody(transaction, note.id, body, baseBody),
-      [note.id],
-    ),
-  );
-  useErasureUndo(note.id, editor);
+  const editor = useNoteEditor(note);
   const currentNote = editor.isEmptied ? note : { ...note, body: editor.text };
   const isDeleted = note.deletedAt !== null;
+
+  function openOptions() {
+    editor.flush();
+    openSheet(NoteOptionsSheet, {
+      note: currentNote,
+      onRestore: editor.restoreRevision,
+    });
+  }
 
   return (
     <Screen
       title="Note"
       headerActions={
         <IconButton
-          label="Share"
-          icon="share"
-          onPress={() => shareText(currentNote.body)}
+          label="More options"
+          icon="more-horizontal"
+          onPress={openOptions}
         />
       }
     >

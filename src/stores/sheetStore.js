@@ -1,8 +1,15 @@
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
-/** The one bottom sheet. `sheet` outlives `isOpen` by the closing animation. */
-export const useSheetStore = create(() => ({ sheet: null, isOpen: false }));
+/**
+ * The one bottom sheet. `sheet` outlives `isOpen` by the closing animation.
+ * `onDismiss`, unless null, runs instead of closing when the user dismisses it.
+ */
+export const useSheetStore = create(() => ({
+  sheet: null,
+  isOpen: false,
+  onDismiss: null,
+}));
 
 let lastSheetId = 0;
 
@@ -19,6 +26,13 @@ export function openSheet(Component, props = {}) {
 export function closeSheet() {
   Keyboard.dismiss();
   useSheetStore.setState({ isOpen: false });
+}
+
+/** Handles Close, Back and a tap on the backdrop. */
+export function dismissSheet() {
+  const { onDismiss } = useSheetStore.getState();
+  if (onDismiss) onDismiss();
+  else closeSheet();
 }
 
 /** Returns a press handler that closes the sheet and runs `action`, at most once. */

@@ -10,6 +10,7 @@ import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
 import { useQuery } from "../../hooks/data/useQuery";
 import { useWrite } from "../../hooks/data/useWrite";
+import { useSheetDismissalGuard } from "../../hooks/editor/useSheetDismissalGuard";
 import { useTextEditor } from "../../hooks/editor/useTextEditor";
 import { shareText } from "../../presentation/shareText";
 import { showToast } from "../../presentation/toast";
@@ -20,6 +21,7 @@ import SectionLabel from "../common/SectionLabel";
 import TitleEditorField from "../item/TitleEditorField";
 import ConfirmSheet from "../sheet/ConfirmSheet";
 import SheetContent from "../sheet/SheetContent";
+import UnsavedTextSheet from "../sheet/UnsavedTextSheet";
 
 const TABLES = [TABLE.canvases];
 
@@ -40,6 +42,9 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
         saveEditedCanvasTitle(transaction, canvas.id, title, baseTitle),
       [canvas.id],
     ),
+  );
+  const { isConfirming, cancelDismissal } = useSheetDismissalGuard(
+    Boolean(titleEditor.errorMessage),
   );
 
   async function runDeletion() {
@@ -62,6 +67,13 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
     });
   }
 
+  if (isConfirming)
+    return (
+      <UnsavedTextSheet
+        onConfirm={titleEditor.discard}
+        onCancel={cancelDismissal}
+      />
+    );
   return (
     <SheetContent title="This canvas">
       <View>

@@ -8,7 +8,7 @@ import {
 import { toSingleLine } from "../../domain/text";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useWrite } from "../../hooks/data/useWrite";
-import { useTextEditor } from "../../hooks/editor/useTextEditor";
+import { useTitleEditor } from "../../hooks/item/useTitleEditor";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
@@ -16,6 +16,7 @@ import Checkbox from "../common/Checkbox";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import FieldMessage from "../feedback/FieldMessage";
+import UnsavedTextGuard from "../screen/UnsavedTextGuard";
 import { createStyles } from "./SubtaskRow.styles";
 
 export default function SubtaskRow({ taskId, subtask, isNext }) {
@@ -23,7 +24,7 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
   const runWrite = useWrite();
   const runUndoableWrite = useUndoableWrite();
   const playHaptic = useHaptics();
-  const editor = useTextEditor(
+  const editor = useTitleEditor(
     subtask.title,
     useCallback(
       (transaction, title, baseTitle) =>
@@ -36,6 +37,7 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
         ),
       [taskId, subtask.id],
     ),
+    "Step changed",
   );
 
   function setDone(isDone) {
@@ -45,8 +47,9 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
     );
   }
 
-  function deleteSubtask() {
-    editor.flush();
+  async function deleteSubtask() {
+    // Undo restores the stored subtask, so its title is stored first.
+    if (await editor.flush()) editor.discard();
     runUndoableWrite({
       message: "Step removed",
       write: (transaction) => removeSubtask(transaction, taskId, subtask.id),
@@ -56,6 +59,7 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
 
   return (
     <View style={styles.row}>
+      <UnsavedTextGuard editor={editor} />
       <Checkbox
         label={subtask.title}
         isChecked={subtask.isDone}
@@ -71,7 +75,7 @@ export default function SubtaskRow({ taskId, subtask, isNext }) {
           submitBehavior="blurAndSubmit"
           value={editor.text}
           onChangeText={(text) => editor.changeText(toSingleLine(text))}
-          onBlur={editor.flush}
+          onBlur={editor.finishEditing}
           style={[styles.input, subtask.isDone && styles.done]}
         />
         <FieldMessage message={editor.errorMessage} />

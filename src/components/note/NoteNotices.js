@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { View } from "react-native";
 import { TABLE } from "../../database/events";
+import { findConflictCopyId } from "../../database/notes/conflictCopyRepository";
 import { restoreNote } from "../../database/notes/deletedNoteRepository";
 import { clearConflictMark } from "../../database/notes/noteRepository";
 import { getConflictSource } from "../../database/sync/conflictSource";
@@ -20,6 +21,7 @@ const SOURCE_TABLES = [
   TABLE.canvases,
   TABLE.canvasNodes,
 ];
+const COPY_TABLES = [TABLE.notes];
 const MAX_TITLE_LENGTH = 40;
 
 /** The notice's `message`, and the `label` and `onPress` of a chip that opens `source`. */
@@ -83,7 +85,29 @@ function ConflictNotice({ note }) {
   );
 }
 
-/** Says that a note is deleted, or that it is a conflict copy. */
+function ConflictSourceNotice({ note }) {
+  const { openNote } = useRecordNavigation();
+  const styles = useStyles(createStyles);
+  const { data: copyId } = useQuery(
+    useCallback(
+      (transaction) => findConflictCopyId(transaction, note.id),
+      [note.id],
+    ),
+    COPY_TABLES,
+  );
+  if (!copyId) return null;
+  return (
+    <Banner
+      icon="copy"
+      tone="neutral"
+      message="This note has a second version. Both were kept."
+      action={{ label: "See it", onPress: () => openNote(copyId) }}
+      style={styles.notice}
+    />
+  );
+}
+
+/** Says that a note is deleted, that it is a conflict copy, or that it has one. */
 export default function NoteNotices({ note }) {
   const runWrite = useWrite();
   const styles = useStyles(createStyles);
@@ -100,5 +124,9 @@ export default function NoteNotices({ note }) {
       />
     );
   }
-  return note.conflictOfId === null ? null : <ConflictNotice note={note} />;
+  return note.conflictOfId === null ? (
+    <ConflictSourceNotice note={note} />
+  ) : (
+    <ConflictNotice note={note} />
+  );
 }

@@ -10,11 +10,12 @@ export default function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  onCancel = closeSheet,
 }) {
   return (
     <SheetContent title={title} subtitle={message}>
       <ButtonRow>
-        <Button label={cancelLabel} variant="secondary" onPress={closeSheet} />
+        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         <Button
           label={confirmLabel}
           variant="danger"

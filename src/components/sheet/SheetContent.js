@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useWindowDimensions, View } from "react-native";
 import { useContentPadding } from "../../hooks/useContentPadding";
-import { closeSheet } from "../../stores/sheetStore";
+import { dismissSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
@@ -26,7 +26,7 @@ export default function SheetContent({
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={closeSheet}
+        onAccessibilityEscape={dismissSheet}
         style={[styles.content, padding, isFullHeight && { minHeight }]}
       >
         <View>
@@ -38,7 +38,7 @@ export default function SheetContent({
               label="Close"
               icon="x"
               variant="plain"
-              onPress={closeSheet}
+              onPress={dismissSheet}
             />
           </View>
           {subtitle ? (

@@ -4,14 +4,21 @@ import { useWindowDimensions, View } from "react-native";
 import { Easing, ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
-import { closeSheet } from "../../stores/sheetStore";
+import {
+  closeSheet,
+  dismissSheet,
+  useSheetStore,
+} from "../../stores/sheetStore";
 import { MAX_CONTENT_WIDTH } from "../../theme/scales";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import { createStyles } from "./SheetFrame.styles";
 
+const selectIsGuarded = (state) => state.onDismiss !== null;
+
 function SheetBackdrop(props) {
   const { isDark } = useTheme();
+  const isGuarded = useSheetStore(selectIsGuarded);
   // `SheetContent` has the Close button that screen readers use.
   return (
     <BottomSheetBackdrop
@@ -22,7 +29,9 @@ function SheetBackdrop(props) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={isDark ? 0.65 : 0.45}
-      onPress={closeSheet}
+      // A number is the snap point index to move to, and 0 is the open position.
+      pressBehavior={isGuarded ? 0 : "close"}
+      onPress={dismissSheet}
     />
   );
 }
@@ -51,13 +60,14 @@ export default function SheetFrame({ isOpen, children }) {
     right,
     (width - MAX_CONTENT_WIDTH) / 2,
   );
+  const isGuarded = useSheetStore(selectIsGuarded);
   const sheetRef = useRef(null);
   const animationConfigs = useMemo(
     () => ({ duration: motionDurationMs, easing: Easing.out(Easing.cubic) }),
     [motionDurationMs],
   );
 
-  useHardwareBack(isOpen, closeSheet);
+  useHardwareBack(isOpen, dismissSheet);
   useEffect(() => {
     if (!isOpen) sheetRef.current.forceClose();
   }, [isOpen]);
@@ -76,7 +86,7 @@ export default function SheetFrame({ isOpen, children }) {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       enableOverDrag={false}
-      enablePanDownToClose
+      enablePanDownToClose={!isGuarded}
       topInset={top + space.md}
       style={{ marginHorizontal }}
       onClose={isOpen ? closeSheet : undefined}

@@ -2,33 +2,73 @@ import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { MAX_NODE_SIZE } from "../../domain/canvas/nodeLayout";
 import { findFreePosition } from "../../domain/canvas/placement";
 import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
+import { createConflictCopy } from "../../domain/sync/conflictCopy";
 import { getLengthError } from "../../domain/text";
 import { assertValid } from "../../domain/ValidationError";
+import { isEqualData } from "../../utils/isEqualData";
 import { CANVAS_LINK, CANVAS_NODE } from "../entities";
 import { createNote } from "../notes/noteRepository";
 import {
   deleteRecord,
+  getRecord,
   insertRecord,
   listRecords,
   requireRecord,
   updateRecord,
 } from "../records";
+import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { saveEditedText } from "../sync/saveEditedText";
+import { toSyncRecord } from "../sync/syncRecords";
 import { createNode, getCanvasContent } from "./canvasRepository";
 
 // Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
 
 const DEFAULT_VIEW = { x: 0, y: 0, width: 350, height: 500 };
 
+/**
+ * Precedes an undo that removes a node's text. If another writer has changed that
+ * text since the node was `editedNode`, keeps it as a conflict copy.
+ */
+async function keepIncomingText(transaction, editedNode) {
+  const node = await requireRecord(transaction, CANVAS_NODE, editedNode.id);
+  const listIncomingVersions = ({ fieldVersions }) =>
+    (fieldVersions.text ?? []).filter(
+      ([writerId]) => writerId !== transaction.writerId,
+    );
+  if (
+    node.text === editedNode.text ||
+    isEqualData(listIncomingVersions(node), listIncomingVersions(editedNode))
+  )
+    return;
+  const conflictCopy = createConflictCopy(toSyncRecord(CANVAS_NODE, node), [
+    "text",
+  ]);
+  if (conflictCopy) await mergeIncomingRecord(transaction, conflictCopy);
+}
+
+/** The result of an edit that inserted the node `record`. */
+function createInsertionResult(record) {
+  return {
+    record,
+    async undo(transaction) {
+      await keepIncomingText(transaction, record);
+      return deleteNode(transaction, record.id);
+    },
+  };
+}
+
 async function updateWithUndo(transaction, entity, id, changes) {
   const previous = await requireRecord(transaction, entity, id);
   const previousValues = Object.fromEntries(
     Object.keys(changes).map((field) => [field, previous[field]]),
   );
+  const record = await updateRecord(transaction, entity, id, changes);
   return {
-    record: await updateRecord(transaction, entity, id, changes),
-    undo: (undoTransaction) =>
-      updateWithUndo(undoTransaction, entity, id, previousValues),
+    record,
+    async undo(undoTransaction) {
+      if ("text" in changes) await keepIncomingText(undoTransaction, record);
+      return updateWithUndo(undoTransaction, entity, id, previousValues);
+    },
   };
 }
 
@@ -52,10 +92,7 @@ export async function addNode(
     noteId,
     ...position,
   });
-  return {
-    record,
-    undo: (undoTransaction) => deleteNode(undoTransaction, record.id),
-  };
+  return createInsertionResult(record);
 }
 
 /** Returns the canvas's node for `noteId`, adding one if there is none. */
@@ -119,13 +156,12 @@ export async function deleteNode(transaction, nodeId) {
     await deleteRecord(transaction, CANVAS_LINK, link.id);
 
   async function restoreNode(undoTransaction) {
-    await insertRecord(undoTransaction, CANVAS_NODE, record);
+    // A later edit on another device may have restored the node already.
+    if (!(await getRecord(undoTransaction, CANVAS_NODE, nodeId)))
+      await insertRecord(undoTransaction, CANVAS_NODE, record);
     for (const link of links)
       await insertRecord(undoTransaction, CANVAS_LINK, link);
-    return {
-      record,
-      undo: (redoTransaction) => deleteNode(redoTransaction, nodeId),
-    };
+    return createInsertionResult(record);
   }
   return { record, undo: restoreNode };
 }

@@ -1,6 +1,5 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { tokenizeText } from "../search/tokenize";
 import { getLengthError, isBlank } from "../text";
 
 export const MAX_BODY_LENGTH = 20000;
@@ -9,16 +8,6 @@ export const RETENTION_DAYS = 30;
 export function getBodyError(body) {
   if (isBlank(body)) return "A note needs some text.";
   return getLengthError(body, MAX_BODY_LENGTH);
-}
-
-/** Whether `editedBody` has lost more than half of the words of `body`. */
-export function isMostlyErased(body, editedBody) {
-  const listWords = (text) => tokenizeText(text).map(({ term }) => term);
-  const editedWords = new Set(listWords(editedBody));
-  const words = listWords(body);
-  return (
-    words.filter((word) => !editedWords.has(word)).length > words.length / 2
-  );
 }
 
 /** When the text of `note` last changed. Unlike `updatedAt`, a change of tags does not count. */

@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { keepRevision } from "../../database/notes/revisionRepository";
 import {
   createSuggestion,
   setSuggestionStatus,
@@ -16,6 +17,11 @@ async function replaceText(transaction, target, expectedText, nextText) {
       "The text has changed since, so it was left as it is.",
     );
   }
+  await keepRevision(
+    transaction,
+    await target.getNoteId(transaction),
+    expectedText,
+  );
   await target.setText(transaction, nextText);
 }
 

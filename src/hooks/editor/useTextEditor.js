@@ -67,10 +67,20 @@ export function useTextEditor(
     scheduleSave(isRefused ? textBeforeDeletion.current : nextText);
   }
 
+  /** Shows `nextText` and saves it at once. Resolves to whether it was saved. */
+  function replaceText(nextText) {
+    textBeforeDeletion.current = nextText;
+    setText(nextText);
+    scheduleSave(nextText);
+    return flush();
+  }
+
   return {
     text,
     originalText,
     changeText,
+    replaceText,
+    getSavedText: () => baseText.current,
     isEmptied: isRefusedAsEmpty(text),
     errorMessage:
       error &&

@@ -10,7 +10,7 @@ import { describeRecurrence } from "../../presentation/itemText";
 import { useDateFormat } from "../../stores/clockStore";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useWrite } from "../data/useWrite";
-import { useTextEditor } from "../editor/useTextEditor";
+import { useTitleEditor } from "./useTitleEditor";
 
 /** A message if a new due date in `changes` moves the days on which `item` repeats, otherwise null. */
 function describeSeriesChange(item, changes, dateFormat) {
@@ -32,13 +32,14 @@ export function useItemEditor(item) {
   const runUndoableWrite = useUndoableWrite();
   const dateFormat = useDateFormat();
   const [invalidRange, setInvalidRange] = useState(null);
-  const titleEditor = useTextEditor(
+  const titleEditor = useTitleEditor(
     item.title,
     useCallback(
       (transaction, title, baseTitle) =>
         saveEditedTitle(transaction, item.id, title, baseTitle),
       [item.id],
     ),
+    "Title changed",
   );
 
   function updateFields(changes) {

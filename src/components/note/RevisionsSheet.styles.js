@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { list: { gap: space.md } };
+}

@@ -1,0 +1,36 @@
+import { createSegments, findBoundary } from "../search/highlight";
+import { truncateText } from "../text";
+import { findRemovedRanges } from "./revisionDiff";
+
+const CONTEXT_LENGTH = 16;
+const EXCERPT_LENGTH = 100;
+const ELLIPSIS = { text: "…", isMatch: false };
+
+/**
+ * Segments of `body` in which the words that `currentBody` lacks are matches: `whole`,
+ * and a one-paragraph `excerpt` around the first of them, or null if that omits nothing.
+ */
+export function highlightRevision(body, currentBody) {
+  const ranges = findRemovedRanges(body, currentBody);
+  const whole = createSegments(body, ranges);
+  if (body.length <= EXCERPT_LENGTH) return { whole, excerpt: null };
+
+  const contextStart = (ranges[0]?.start ?? 0) - CONTEXT_LENGTH;
+  const start = contextStart > 0 ? findBoundary(body, contextStart) : 0;
+  const text = truncateText(body.slice(start), EXCERPT_LENGTH);
+  const segments = createSegments(
+    text,
+    ranges.map((range) => ({
+      start: range.start - start,
+      end: range.end - start,
+    })),
+  ).map((segment) => ({ ...segment, text: segment.text.replace(/\s+/g, " ") }));
+  return {
+    whole,
+    excerpt: [
+      ...(start > 0 ? [ELLIPSIS] : []),
+      ...segments,
+      ...(start + text.length < body.length ? [ELLIPSIS] : []),
+    ],
+  };
+}

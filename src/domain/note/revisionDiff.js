@@ -73,13 +73,13 @@ function diffSentences(before, after) {
   };
 }
 
-/** The `removed` sentences of which no `added` sentence has half the words. */
+/** The `removed` sentences of which no `added` sentence has most of the words. */
 function listLostSentences({ removed, added }) {
   const termSets = added.map(
     (tokens) => new Set(tokens.map(({ term }) => term)),
   );
   const isRetainedIn = (tokens, terms) =>
-    tokens.filter(({ term }) => terms.has(term)).length >= tokens.length / 2;
+    tokens.filter(({ term }) => terms.has(term)).length > tokens.length / 2;
   return removed.filter(
     (tokens) => !termSets.some((terms) => isRetainedIn(tokens, terms)),
   );

@@ -53,6 +53,6 @@ test("a long revision's excerpt starts shortly before the removed words", () => 
   );
 
   expect(formatSegments(excerpt)).toBe(
-    "…the books. Pack the books. [Sell the sofa]",
+    "…books. Pack the books. [Sell the sofa]",
   );
 });

@@ -10,7 +10,7 @@ import {
 } from "./steps";
 
 const MOVE_TEXT =
-  "Before the move\nBoxes from the shop, books, winter clothes\nMovers: 555-0142, mornings.";
+  "Before the move\nBoxes from the shop, books, winter clothes, the spare keys and the kettle\nMovers: 555-0142, mornings.";
 
 const openRevisions = (page) =>
   tapButtons(page, "More options", "Earlier versions");

@@ -1,8 +1,11 @@
 import { tokenizeText } from "../search/tokenize";
 
 const MAX_MINOR_WORD_COUNT = 2;
+// Comparing sentences in pairs is quadratic, so more added sentences count as one.
+const MAX_COMPARED_SENTENCE_COUNT = 30;
 // A line, or the part of one up to a sentence terminator.
 const SENTENCE = /\S.*?(?:[.!?](?=\s)|[。！？]|$)/gm;
+const SEPARATOR = /^[\p{P} ]*$/u;
 
 /** The range of `before` that is outside its common prefix and suffix with `after`. */
 function findChangedRange(before, after) {
@@ -75,7 +78,9 @@ function diffSentences(before, after) {
 
 /** The `removed` sentences of which no `added` sentence has most of the words. */
 function listLostSentences({ removed, added }) {
-  const termSets = added.map(
+  const candidates =
+    added.length > MAX_COMPARED_SENTENCE_COUNT ? [added.flat()] : added;
+  const termSets = candidates.map(
     (tokens) => new Set(tokens.map(({ term }) => term)),
   );
   const isRetainedIn = (tokens, terms) =>
@@ -107,12 +112,12 @@ export function findRemovedRanges(before, after) {
     ...listLostSentences(diff).flat(),
   ]);
   const ranges = [];
-  for (const tokens of diff.removed) {
-    tokens.forEach((token, index) => {
-      if (!lostTokens.has(token)) return;
-      if (lostTokens.has(tokens[index - 1])) ranges.at(-1).end = token.end;
-      else ranges.push({ start: token.start, end: token.end });
-    });
+  for (const token of diff.removed.flat()) {
+    if (!lostTokens.has(token)) continue;
+    const lastRange = ranges.at(-1);
+    if (lastRange && SEPARATOR.test(before.slice(lastRange.end, token.start)))
+      lastRange.end = token.end;
+    else ranges.push({ start: token.start, end: token.end });
   }
   return ranges;
 }

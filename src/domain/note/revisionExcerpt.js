@@ -1,23 +1,25 @@
 import { createSegments, findBoundary } from "../search/highlight";
-import { truncateText } from "../text";
 import { findRemovedRanges } from "./revisionDiff";
 
 const CONTEXT_LENGTH = 16;
 const EXCERPT_LENGTH = 100;
+const MAX_UNCUT_LENGTH = 130;
 const ELLIPSIS = { text: "…", isMatch: false };
 
 /**
  * Segments of `body` in which the words that `currentBody` lacks are matches: `whole`,
- * and a one-paragraph `excerpt` around the first of them, or null if that omits nothing.
+ * and a one-paragraph `excerpt` around the first of them, or null if `body` is short.
  */
 export function highlightRevision(body, currentBody) {
   const ranges = findRemovedRanges(body, currentBody);
   const whole = createSegments(body, ranges);
-  if (body.length <= EXCERPT_LENGTH) return { whole, excerpt: null };
+  if (body.length <= MAX_UNCUT_LENGTH) return { whole, excerpt: null };
 
   const contextStart = (ranges[0]?.start ?? 0) - CONTEXT_LENGTH;
   const start = contextStart > 0 ? findBoundary(body, contextStart) : 0;
-  const text = truncateText(body.slice(start), EXCERPT_LENGTH);
+  const maxEnd = start + EXCERPT_LENGTH;
+  const end = maxEnd < body.length ? findBoundary(body, maxEnd) : body.length;
+  const text = body.slice(start, end).trimEnd();
   const segments = createSegments(
     text,
     ranges.map((range) => ({
@@ -30,7 +32,7 @@ export function highlightRevision(body, currentBody) {
     excerpt: [
       ...(start > 0 ? [ELLIPSIS] : []),
       ...segments,
-      ...(start + text.length < body.length ? [ELLIPSIS] : []),
+      ...(end < body.length ? [ELLIPSIS] : []),
     ],
   };
 }

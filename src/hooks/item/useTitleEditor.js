@@ -19,7 +19,7 @@ export function useTitleEditor(storedTitle, saveTitle, undoMessage) {
     editor.changeText(text);
   }
 
-  function discard() {
+  function discardEdit() {
     titleBeforeEdit.current = null;
     editor.discard();
   }
@@ -38,5 +38,5 @@ export function useTitleEditor(storedTitle, saveTitle, undoMessage) {
   const finishOnUnmount = useEffectEvent(finishEditing);
   useEffect(() => () => void finishOnUnmount(), []);
 
-  return { ...editor, changeText, discard, finishEditing };
+  return { ...editor, changeText, discard: discardEdit, finishEditing };
 }

@@ -24,7 +24,7 @@ export function editAsSecondDevice(cloud, line = "Added on the other phone") {
       data: {
         ...note.data,
         body: `${note.data.body}\n${line}`,
-        fieldVersions: { body: versions },
+        fieldVersions: { ...note.data.fieldVersions, body: versions },
       },
     }),
   );

@@ -1,88 +1,52 @@
+import { CANVAS_DEFINITION } from "../domain/entities/canvas";
+import { CANVAS_LINK_DEFINITION } from "../domain/entities/canvasLink";
+import { CANVAS_NODE_DEFINITION } from "../domain/entities/canvasNode";
+import { ITEM_DEFINITION } from "../domain/entities/item";
+import { NOTE_DEFINITION } from "../domain/entities/note";
 import { TABLE } from "./events";
 import { updateRevisions } from "./notes/revisionRepository";
+import { trackDeletion } from "./retention";
 import {
   createFieldIndexer,
   updateItemIndex,
   updateNoteIndex,
 } from "./search/searchIndex";
 
-// A descriptor for each synced entity, as `records.js` consumes it. `fields`
-// omits the columns that all of them share; `jsonFields` are stored as JSON text.
+// Each synced entity's definition, with its storage. `updateIndex` and each of
+// `observers` take `(transaction, previous, next)` after a row is written or deleted.
 
 export const NOTE = {
-  type: "note",
+  ...NOTE_DEFINITION,
   table: TABLE.notes,
-  fields: [
-    "body",
-    "source",
-    "tags",
-    "deletedAt",
-    "conflictOfId",
-    "fieldVersions",
-  ],
-  jsonFields: ["tags", "fieldVersions"],
-  async updateIndex(transaction, previous, next) {
-    await updateNoteIndex(transaction, previous, next);
-    await updateRevisions(transaction, previous, next);
-  },
+  searchTable: "noteSearch",
+  updateIndex: updateNoteIndex,
+  observers: [trackDeletion, updateRevisions],
 };
 
 export const ITEM = {
-  type: "item",
+  ...ITEM_DEFINITION,
   table: TABLE.items,
-  fields: [
-    "noteId",
-    "deletedNoteId",
-    "kind",
-    "title",
-    "dueDate",
-    "start",
-    "end",
-    "energyCost",
-    "status",
-    "snoozedUntil",
-    "completedAt",
-    "manualOrder",
-    "reminderTime",
-    "reminderLeadMinutes",
-    "recurrence",
-    "subtasks",
-    "fieldVersions",
-  ],
-  jsonFields: ["recurrence", "subtasks", "fieldVersions"],
+  searchTable: "itemSearch",
   updateIndex: updateItemIndex,
 };
 
 export const CANVAS = {
-  type: "canvas",
+  ...CANVAS_DEFINITION,
   table: TABLE.canvases,
-  fields: ["title", "template", "fieldVersions"],
-  jsonFields: ["fieldVersions"],
+  searchTable: "canvasSearch",
   updateIndex: createFieldIndexer("canvasSearch", "title"),
 };
 
 export const CANVAS_NODE = {
-  type: "canvasNode",
+  ...CANVAS_NODE_DEFINITION,
   table: TABLE.canvasNodes,
-  fields: [
-    "canvasId",
-    "noteId",
-    "label",
-    "text",
-    "x",
-    "y",
-    "width",
-    "fieldVersions",
-  ],
-  jsonFields: ["fieldVersions"],
+  searchTable: "nodeSearch",
   updateIndex: createFieldIndexer("nodeSearch", "text"),
 };
 
 export const CANVAS_LINK = {
-  type: "canvasLink",
+  ...CANVAS_LINK_DEFINITION,
   table: TABLE.canvasLinks,
-  fields: ["canvasId", "fromNodeId", "toNodeId", "relation"],
-  jsonFields: [],
 };
 
 export const ENTITIES = [NOTE, ITEM, CANVAS, CANVAS_NODE, CANVAS_LINK];

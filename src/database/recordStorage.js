@@ -1,10 +1,14 @@
 import { EVENT } from "./events";
+import { requestErasure } from "./search/searchIndex";
 
 // Writes rows and tombstones as given, for local changes and for merged ones.
 
-const SHARED_COLUMNS = ["sortKey", "id", "createdAt", "updatedAt", "syncState"];
+const SHARED_COLUMNS = ["sortKey", "id", "updatedAt", "syncState"];
 
-export const listColumns = (entity) => [...SHARED_COLUMNS, ...entity.fields];
+export const listColumns = (entity) => [
+  ...SHARED_COLUMNS,
+  ...entity.dataFields,
+];
 
 /** The sync state of a change that has yet to be uploaded. Emits `EVENT.uploads`. */
 export async function requestUpload(transaction) {
@@ -13,6 +17,13 @@ export async function requestUpload(transaction) {
   );
   transaction.markChanged(EVENT.uploads);
   return syncEnabled ? "pending" : "local";
+}
+
+async function propagateChange(transaction, entity, previous, next) {
+  await entity.updateIndex?.(transaction, previous, next);
+  for (const observeChange of entity.observers ?? [])
+    await observeChange(transaction, previous, next);
+  transaction.markChanged(entity.table);
 }
 
 /** Writes `record` as given, over `previous` (null for a new record). */
@@ -31,8 +42,7 @@ export async function storeRecord(transaction, entity, previous, record) {
         : storedRecord[column],
     ),
   );
-  await entity.updateIndex?.(transaction, previous, storedRecord);
-  transaction.markChanged(entity.table);
+  await propagateChange(transaction, entity, previous, storedRecord);
   return storedRecord;
 }
 
@@ -45,8 +55,9 @@ export async function storeTombstone(
 ) {
   if (previous) {
     await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
-    await entity.updateIndex?.(transaction, previous, null);
-    transaction.markChanged(entity.table);
+    await propagateChange(transaction, entity, previous, null);
+    if (entity.searchTable)
+      await requestErasure(transaction, entity.searchTable);
   }
   await transaction.run(
     "REPLACE INTO tombstones (type, id, updatedAt, syncState, data) VALUES (?, ?, ?, ?, ?)",

@@ -1,8 +1,9 @@
-import { advanceFieldVersions } from "../domain/sync/fieldVersions";
 import {
-  getFieldValues,
-  hasFieldVersions,
-} from "../domain/sync/versionedFields";
+  getVersionsAfterDeletion,
+  getVersionsAfterInsertion,
+  getVersionsAfterUpdate,
+  omitTagVersions,
+} from "../domain/sync/fieldVersions";
 import { isEqualData } from "../utils/isEqualData";
 import {
   listColumns,
@@ -73,18 +74,34 @@ export async function requireRecord(transaction, entity, id) {
   return record;
 }
 
-/** Creates a record. Passing a deleted record as `fields` restores it. */
-export async function insertRecord(transaction, entity, fields) {
+/**
+ * Creates a record, with the defaults of its entity. Passing a deleted record as
+ * `fields` restores it. An automatic insertion has no versions, so it loses to any edit.
+ */
+export async function insertRecord(
+  transaction,
+  entity,
+  fields,
+  { isAutomatic = false } = {},
+) {
   const id = fields.id ?? transaction.createId();
   const tombstone = await removeTombstone(transaction, entity, id);
-  const version = await createVersion(transaction, tombstone);
-  const record = { createdAt: transaction.now, ...fields, id, ...version };
-  const ancestry = createAncestry(transaction, entity, {
-    fieldVersions: tombstone?.data?.fieldVersions,
-    next: record,
-    writtenAt: record.updatedAt,
-  });
-  return storeRecord(transaction, entity, null, { ...record, ...ancestry });
+  const record = {
+    ...entity.defaults,
+    createdAt: transaction.now,
+    ...fields,
+    id,
+    ...(await getChangeFields(transaction, tombstone)),
+  };
+  const fieldVersions = isAutomatic
+    ? {}
+    : getVersionsAfterInsertion(
+        entity.type,
+        tombstone?.data.fieldVersions ?? {},
+        record,
+        [transaction.writerId, record.updatedAt],
+      );
+  return storeRecord(transaction, entity, null, { ...record, fieldVersions });
 }
 
 /** Applies `changes`. Writes nothing when they equal the stored values. */
@@ -94,20 +111,24 @@ export async function updateRecord(transaction, entity, id, changes) {
     ([field, value]) => !isEqualData(value, previous[field]),
   );
   if (!hasChanges) return previous;
-  const version = await createVersion(transaction, previous);
-  const record = { ...previous, ...changes, ...version };
-  const ancestry = createAncestry(transaction, entity, {
-    previous,
-    next: record,
-    writtenAt: record.updatedAt,
+  const record = {
+    ...previous,
+    ...changes,
+    ...(await getChangeFields(transaction, previous)),
+  };
+  const fieldVersions = getVersionsAfterUpdate(entity.type, previous, record, [
+    transaction.writerId,
+    record.updatedAt,
+  ]);
+  return storeRecord(transaction, entity, previous, {
+    ...record,
+    fieldVersions,
   });
-  return storeRecord(transaction, entity, previous, { ...record, ...ancestry });
 }
 
 /**
- * Replaces a record with a tombstone and returns the record. An automatic
- * deletion advances `updatedAt` by 1 ms only, so that any later change by the
- * user on another device wins over it. The tombstone also stores `extraData`.
+ * Replaces a record with a tombstone, which also stores `extraData`, and returns the
+ * record. An automatic deletion adds no version, so it loses to any later edit.
  */
 export async function deleteRecord(
   transaction,
@@ -116,51 +137,27 @@ export async function deleteRecord(
   { isAutomatic = false, extraData } = {},
 ) {
   const previous = await requireRecord(transaction, entity, id);
-  const version = await createVersion(transaction, previous);
-  const updatedAt = isAutomatic ? previous.updatedAt + 1 : version.updatedAt;
-  const ancestry = createAncestry(transaction, entity, {
-    previous,
-    writtenAt: updatedAt,
-  });
-  const data = ancestry && { ...ancestry, isAutomatic, ...extraData };
+  const { updatedAt, syncState } = await getChangeFields(transaction, previous);
+  const keptVersions = omitTagVersions(previous.fieldVersions);
+  const fieldVersions = isAutomatic
+    ? keptVersions
+    : getVersionsAfterDeletion(entity.type, keptVersions, [
+        transaction.writerId,
+        updatedAt,
+      ]);
   await storeTombstone(transaction, entity, previous, {
-    ...version,
     id,
     updatedAt,
-    data,
+    syncState,
+    data: { fieldVersions, isAutomatic, ...extraData },
   });
   return previous;
 }
 
-async function createVersion(transaction, previous) {
+/** `{ updatedAt, syncState }` of a local change to `previous`, which can be null. */
+async function getChangeFields(transaction, previous) {
   return {
     updatedAt: Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0),
     syncState: await requestUpload(transaction),
-  };
-}
-
-/**
- * `{ fieldVersions }` after the change from `previous` to `next`, or null if `entity`
- * has none. A transaction whose `writerId` is null adds no version.
- */
-function createAncestry(
-  { writerId },
-  { type },
-  {
-    previous = null,
-    next = null,
-    fieldVersions = previous?.fieldVersions ?? {},
-    writtenAt,
-  },
-) {
-  if (!hasFieldVersions(type)) return null;
-  if (writerId === null) return { fieldVersions };
-  return {
-    fieldVersions: advanceFieldVersions(fieldVersions, {
-      previousValues: getFieldValues(type, previous),
-      values: getFieldValues(type, next),
-      writerId,
-      writtenAt,
-    }),
   };
 }

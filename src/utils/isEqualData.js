@@ -1,4 +1,4 @@
-/** Compares two values that hold only JSON data, with the same key order. */
-export function isEqualData(first, second) {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
-}
+import isDeepEqual from "fast-deep-equal";
+
+/** Compares two values by content, whatever the order of their keys. */
+export const isEqualData = isDeepEqual;

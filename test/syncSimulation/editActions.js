@@ -59,7 +59,7 @@ export function listTexts({ type, data }) {
 }
 
 /** An action that runs `operation(transaction, record, simulation, choice)` on a record of `type`. */
-function createRecordAction(type, operation) {
+export function createRecordAction(type, operation) {
   return async ({ device, choice, simulation }) => {
     const record = selectValue(await device.listRecordsOfType(type), choice);
     if (record) await device.write(operation, record, simulation, choice);
@@ -168,11 +168,14 @@ export const ITEM_ACTIONS = {
   ],
   toggleTask: [
     3,
-    createRecordAction("item", (transaction, task) =>
-      (task.data.status === "done" ? reopenTask : completeTask)(
-        transaction,
-        task.id,
-      ),
+    createRecordAction(
+      "item",
+      (transaction, task) =>
+        task.data.kind === "task" &&
+        (task.data.status === "done" ? reopenTask : completeTask)(
+          transaction,
+          task.id,
+        ),
     ),
   ],
   renameTask: [

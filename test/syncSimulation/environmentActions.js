@@ -43,9 +43,11 @@ async function killDuringSync(device, callCount) {
 export const CLOCK_ACTIONS = {
   advanceMonth: [
     1,
-    ({ device, simulation }) => {
+    async ({ device, simulation }) => {
       simulation.clock.now += 31 * DAY_MS;
-      return device.write(purgeExpiredNotes);
+      await device.write(purgeExpiredNotes);
+      simulation.clock.now += 3 * DAY_MS;
+      await device.write(purgeExpiredNotes);
     },
   ],
   skewClock: [

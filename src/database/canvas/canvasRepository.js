@@ -1,6 +1,6 @@
-import { NODE_METRICS } from "../../domain/canvas/nodeLayout";
 import { CANVAS_TEMPLATES } from "../../domain/canvas/templates";
 import { getTitleError } from "../../domain/item/itemRules";
+import { listNodeDigests } from "../../domain/sync/nodeDigests";
 import { assertValid } from "../../domain/ValidationError";
 import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
 import {
@@ -10,10 +10,9 @@ import {
   listRecords,
   updateRecord,
 } from "../records";
-import { optimizeSearchIndex } from "../search/searchIndex";
+import { eraseDeletedText } from "../search/searchIndex";
 import { readTablePage } from "../search/searchPage";
 import { saveEditedText } from "../sync/saveEditedText";
-import { getSyncRecord } from "../sync/syncRecords";
 
 const THUMBNAIL_NODE_COUNT = 24;
 const NO_LIMIT = -1;
@@ -26,14 +25,7 @@ export async function createCanvas(transaction, template) {
 }
 
 export function createNode(transaction, canvasId, fields) {
-  return insertRecord(transaction, CANVAS_NODE, {
-    canvasId,
-    noteId: null,
-    label: null,
-    text: null,
-    width: NODE_METRICS.width,
-    ...fields,
-  });
+  return insertRecord(transaction, CANVAS_NODE, { canvasId, ...fields });
 }
 
 export function renameCanvas(transaction, canvasId, title) {
@@ -58,29 +50,21 @@ function listCanvasRecords(transaction, entity, canvasId, limit = NO_LIMIT) {
   );
 }
 
-/** Deletes a canvas's records of `entity`, and returns each tombstone's `updatedAt` by id. */
+/** Deletes a canvas's records of `entity`, and returns them. */
 async function deleteCanvasRecords(transaction, entity, canvasId) {
-  const deletionTimes = {};
-  for (const { id } of await listCanvasRecords(transaction, entity, canvasId)) {
-    await deleteRecord(transaction, entity, id);
-    const tombstone = await getSyncRecord(transaction, entity.type, id);
-    deletionTimes[id] = tombstone.updatedAt;
-  }
-  return deletionTimes;
+  const records = await listCanvasRecords(transaction, entity, canvasId);
+  for (const { id } of records) await deleteRecord(transaction, entity, id);
+  return records;
 }
 
 /** Permanently deletes a canvas with its nodes and links. Its notes remain. */
 export async function deleteCanvas(transaction, canvasId) {
   await deleteCanvasRecords(transaction, CANVAS_LINK, canvasId);
-  const deletedNodes = await deleteCanvasRecords(
-    transaction,
-    CANVAS_NODE,
-    canvasId,
-  );
+  const nodes = await deleteCanvasRecords(transaction, CANVAS_NODE, canvasId);
   await deleteRecord(transaction, CANVAS, canvasId, {
-    extraData: { deletedNodes },
+    extraData: { nodeDigests: listNodeDigests(nodes) },
   });
-  await optimizeSearchIndex(transaction, ["canvasSearch", "nodeSearch"]);
+  await eraseDeletedText(transaction);
 }
 
 /** Adds `noteText` to each node: its note's body, or null without a live note. */

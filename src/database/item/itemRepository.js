@@ -16,6 +16,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
+import { eraseDeletedText } from "../search/searchIndex";
 import { saveEditedText } from "../sync/saveEditedText";
 import { addNextOccurrence, removeNextOccurrence } from "./nextOccurrence";
 
@@ -47,18 +48,6 @@ async function getManualOrderBound(transaction, aggregate) {
 export async function createItem(transaction, fields) {
   assertValid(getItemError(fields));
   const item = await insertRecord(transaction, ITEM, {
-    noteId: null,
-    deletedNoteId: null,
-    dueDate: null,
-    start: null,
-    end: null,
-    energyCost: "low",
-    ...NO_SNOOZE,
-    completedAt: null,
-    reminderTime: null,
-    reminderLeadMinutes: null,
-    recurrence: null,
-    subtasks: [],
     manualOrder: (await getManualOrderBound(transaction, "max")) + 1,
     ...fields,
     title: fields.title.trim(),
@@ -146,7 +135,9 @@ export async function deleteItem(
 ) {
   if (shouldRemoveFromCalendar)
     await requestCalendarRemoval(transaction, itemId);
-  return deleteRecord(transaction, ITEM, itemId);
+  const item = await deleteRecord(transaction, ITEM, itemId);
+  await eraseDeletedText(transaction);
+  return item;
 }
 
 /** Reverses `deleteItem`, given its result and the same options. */

@@ -7,44 +7,38 @@ import {
   insertRecord,
   updateRecord,
 } from "../records";
+import { getSyncRecord } from "../sync/syncRecords";
 
 // Every device derives the same id, so two completions make one next occurrence.
 const getNextId = (task) => deriveId(task.id, "next");
 
-/**
- * Creating or removing an occurrence counts `updatedAt` in seconds. Those writes
- * keep their order among themselves, but lose to any edit by the user, so a
- * device that completes a stale task cannot reset an occurrence already in use.
- * They have no `writerId`, because text copied from `task` needs no conflict copy.
- */
-const toDerivedTransaction = (transaction) => ({
-  ...transaction,
-  now: Math.floor(transaction.now / 1000),
-  writerId: null,
-});
-
-// `updatedAt` alone would miss text that was edited under a slow clock.
 const isUnedited = (occurrence) =>
-  occurrence.updatedAt < occurrence.createdAt &&
   Object.keys(occurrence.fieldVersions).length === 0;
 
-/** Creates the occurrence that follows the completed `task`, unless it exists. */
+/**
+ * Creates the occurrence that follows the completed `task`, unless it exists or the
+ * user deleted it. It loses to any edit, so a device that completes a stale task
+ * cannot reset an occurrence that is already in use.
+ */
 export async function addNextOccurrence(transaction, task) {
-  if (
-    task.recurrence === null ||
-    (await getRecord(transaction, ITEM, getNextId(task)))
-  )
-    return;
-  await insertRecord(toDerivedTransaction(transaction), ITEM, {
-    ...task,
-    id: getNextId(task),
-    createdAt: transaction.now,
-    dueDate: getNextDueDate(task, transaction.now),
-    status: "open",
-    snoozedUntil: null,
-    completedAt: null,
-    subtasks: task.subtasks.map((subtask) => ({ ...subtask, isDone: false })),
-  });
+  if (task.recurrence === null) return;
+  const existing = await getSyncRecord(transaction, ITEM.type, getNextId(task));
+  if (existing && !existing.data.isAutomatic) return;
+  await insertRecord(
+    transaction,
+    ITEM,
+    {
+      ...task,
+      id: getNextId(task),
+      createdAt: transaction.now,
+      dueDate: getNextDueDate(task, transaction.now),
+      status: "open",
+      snoozedUntil: null,
+      completedAt: null,
+      subtasks: task.subtasks.map((subtask) => ({ ...subtask, isDone: false })),
+    },
+    { isAutomatic: true },
+  );
 }
 
 /**
@@ -55,6 +49,6 @@ export async function removeNextOccurrence(transaction, task) {
   const occurrence = await getRecord(transaction, ITEM, getNextId(task));
   if (!occurrence) return;
   if (isUnedited(occurrence))
-    await deleteRecord(toDerivedTransaction(transaction), ITEM, occurrence.id);
+    await deleteRecord(transaction, ITEM, occurrence.id, { isAutomatic: true });
   else await updateRecord(transaction, ITEM, task.id, { recurrence: null });
 }

@@ -1,6 +1,7 @@
-import { getSubtaskField } from "../../domain/sync/versionedFields";
+import { getSubtaskTitleGroup } from "../../domain/entities/subtask";
 import { ITEM } from "../entities";
 import { requireRecord } from "../records";
+import { eraseDeletedText, requestErasure } from "../search/searchIndex";
 import { saveEditedText } from "../sync/saveEditedText";
 import { updateItem } from "./itemRepository";
 
@@ -37,10 +38,10 @@ export function saveEditedSubtaskTitle(
   title,
   baseTitle,
 ) {
-  const field = getSubtaskField(subtaskId, "title");
+  const group = getSubtaskTitleGroup(subtaskId);
   return saveEditedText(
     transaction,
-    { entity: ITEM, id: taskId, field, text: title, baseText: baseTitle },
+    { entity: ITEM, id: taskId, group, text: title, baseText: baseTitle },
     () => updateSubtask(transaction, taskId, subtaskId, { title }),
   );
 }
@@ -53,6 +54,8 @@ export async function removeSubtask(transaction, taskId, subtaskId) {
   await updateItem(transaction, taskId, {
     subtasks: subtasks.filter((subtask) => subtask.id !== subtaskId),
   });
+  await requestErasure(transaction, ITEM.searchTable);
+  await eraseDeletedText(transaction);
   return (undoTransaction) =>
     changeSubtasks(undoTransaction, taskId, (current) => [
       ...current.slice(0, index),

@@ -1,7 +1,7 @@
-import { getPurgeCutoff } from "../../domain/note/noteRules";
 import { ITEM, NOTE } from "../entities";
 import { deleteRecord, listRecords, updateRecord } from "../records";
-import { optimizeSearchIndex } from "../search/searchIndex";
+import { listExpiredIds, updateRetentionCutoff } from "../retention";
+import { eraseDeletedText } from "../search/searchIndex";
 
 /** Moves a note to Recently deleted and unlinks its items. */
 export async function softDeleteNote(transaction, noteId) {
@@ -55,16 +55,13 @@ export async function purgeNotes(transaction, noteIds, options) {
   for (const { id } of notes) {
     await deleteRecord(transaction, NOTE, id, options);
   }
-  if (notes.length > 0) await optimizeSearchIndex(transaction);
+  await eraseDeletedText(transaction);
   return notes.length;
 }
 
 /** Purges the notes that are past the retention period; returns their count. */
 export async function purgeExpiredNotes(transaction) {
-  const notes = await transaction.getAll(
-    "SELECT id FROM notes WHERE deletedAt <= ?",
-    [getPurgeCutoff(transaction.now)],
-  );
-  const noteIds = notes.map((note) => note.id);
+  const cutoff = await updateRetentionCutoff(transaction);
+  const noteIds = await listExpiredIds(transaction, cutoff);
   return purgeNotes(transaction, noteIds, { isAutomatic: true });
 }

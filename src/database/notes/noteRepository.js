@@ -20,13 +20,7 @@ export function getNote(transaction, noteId) {
 
 export function createNote(transaction, fields) {
   assertValid(getBodyError(fields.body));
-  return insertRecord(transaction, NOTE, {
-    source: "typed",
-    tags: [],
-    deletedAt: null,
-    conflictOfId: null,
-    ...fields,
-  });
+  return insertRecord(transaction, NOTE, fields);
 }
 
 export function updateNoteBody(transaction, noteId, body) {

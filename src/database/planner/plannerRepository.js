@@ -1,3 +1,4 @@
+import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { ITEM } from "../entities";
 import { listRecords, selectColumns } from "../records";
@@ -38,8 +39,11 @@ export function listUnfinishedTasks(transaction) {
 /** Reads what `buildAgenda` needs. */
 export async function getPlannerItems(transaction) {
   const { hasCompletedToday } = await transaction.getFirst(
-    `SELECT EXISTS (SELECT 1 FROM items WHERE ${IS_DONE_TASK} AND completedAt >= ?) AS hasCompletedToday`,
-    [startOfDay(transaction.now).getTime()],
+    `SELECT EXISTS (SELECT 1 FROM items WHERE ${IS_DONE_TASK} AND completedAt BETWEEN ? AND ?) AS hasCompletedToday`,
+    [
+      startOfDay(transaction.now).getTime(),
+      endOfDay(transaction.now).getTime(),
+    ],
   );
   return {
     tasks: await listUnfinishedTasks(transaction),

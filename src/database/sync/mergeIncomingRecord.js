@@ -7,6 +7,7 @@ import {
   storeRecord,
   storeTombstone,
 } from "../recordStorage";
+import { deleteRedundantCopies } from "./redundantCopies";
 import { getLocalVersion, setSyncState } from "./syncRecords";
 
 async function storeSyncRecord(
@@ -60,11 +61,11 @@ export async function mergeIncomingRecord(
   }
   for (const conflictCopy of conflictCopies)
     await mergeIncomingRecord(transaction, conflictCopy);
+  if (record.data.conflictOfId)
+    await deleteRedundantCopies(transaction, record.data.conflictOfId);
 
   return {
     isCurrent,
     wasSynced: record === local.record && local.syncState === "synced",
-    hasPurgedNote:
-      record.deleted && local.row !== null && record.type === "note",
   };
 }

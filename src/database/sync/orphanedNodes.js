@@ -1,29 +1,39 @@
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
+import { getNodeDigest } from "../../domain/sync/nodeDigests";
 import { CANVAS_NODE } from "../entities";
-import { deleteRecord } from "../records";
+import { deleteRecord, listRecords } from "../records";
 import { mergeIncomingRecord } from "./mergeIncomingRecord";
 import { toSyncRecord } from "./syncRecords";
 
 /**
- * The ids of the nodes whose canvas was deleted without knowledge of them. A node
- * that the canvas's tombstone lists as deleted waits for its own tombstone instead.
+ * The nodes whose canvas was deleted without knowledge of their text. A node that
+ * the canvas's tombstone lists waits for its own tombstone instead.
  */
-async function listOrphanedNodeIds(transaction) {
-  const nodes = await transaction.getAll(
-    `SELECT canvasNodes.id FROM tombstones
-     CROSS JOIN canvasNodes ON canvasId = tombstones.id
-     WHERE type = 'canvas' AND NOT EXISTS (
-       SELECT 1 FROM json_each(data, '$.deletedNodes')
-       WHERE key = canvasNodes.id AND value > canvasNodes.updatedAt
-     )`,
+async function listOrphanedNodes(transaction) {
+  const tombstones = await transaction.getAll(
+    `SELECT id, data FROM tombstones
+     WHERE type = 'canvas' AND EXISTS (SELECT 1 FROM canvasNodes WHERE canvasId = tombstones.id)`,
   );
-  return nodes.map((node) => node.id);
+  const orphanedNodes = [];
+  for (const { id, data } of tombstones) {
+    const digests = new Set(JSON.parse(data).nodeDigests);
+    const nodes = await listRecords(
+      transaction,
+      CANVAS_NODE,
+      "WHERE canvasId = ?",
+      [id],
+    );
+    orphanedNodes.push(
+      ...nodes.filter((node) => !digests.has(getNodeDigest(node))),
+    );
+  }
+  return orphanedNodes;
 }
 
 /** Deletes each orphaned node, and keeps its text as a conflict copy. */
 export async function replaceOrphanedNodes(transaction) {
-  for (const nodeId of await listOrphanedNodeIds(transaction)) {
-    const node = await deleteRecord(transaction, CANVAS_NODE, nodeId);
+  for (const node of await listOrphanedNodes(transaction)) {
+    await deleteRecord(transaction, CANVAS_NODE, node.id);
     const copy = createConflictCopy(toSyncRecord(CANVAS_NODE, node), ["text"]);
     if (copy) await mergeIncomingRecord(transaction, copy);
   }

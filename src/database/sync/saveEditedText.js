@@ -1,9 +1,6 @@
 import { getBodyError } from "../../domain/note/noteRules";
-import {
-  createConflictCopy,
-  createCopyFields,
-} from "../../domain/sync/conflictCopy";
-import { getFieldValues, TEXT_FIELDS } from "../../domain/sync/versionedFields";
+import { createConflictCopy } from "../../domain/sync/conflictCopy";
+import { getTexts } from "../../domain/sync/mergeGroups";
 import { isBlank } from "../../domain/text";
 import { assertValid } from "../../domain/ValidationError";
 import { NOTE } from "../entities";
@@ -21,32 +18,32 @@ async function saveAsCopy(transaction, conflictOfId, text, baseText) {
     [conflictOfId, baseText],
   );
   if (copy) await updateRecord(transaction, NOTE, copy.id, { body: text });
-  else
-    await insertRecord(transaction, NOTE, createCopyFields(conflictOfId, text));
+  else await insertRecord(transaction, NOTE, { body: text, conflictOfId });
 }
 
 /**
- * Saves `text` from an editor that last saw `baseText` in `field`, and resolves to
+ * Saves `text` from an editor that last saw `baseText` in `group`, and resolves to
  * the result of `writeText()`. Text that arrived through sync since then becomes a
- * conflict copy. If the field was deleted, `text` does, and the result is null.
+ * conflict copy. If its record or step was deleted, `text` does, and the result is null.
  */
 export async function saveEditedText(
   transaction,
-  { entity, id, field = TEXT_FIELDS[entity.type], text, baseText },
+  { entity, id, group = entity.textField, text, baseText },
   writeText,
 ) {
   const row = await getRecord(transaction, entity, id);
-  const values = getFieldValues(entity.type, row);
-  if (!(field in values)) {
+  const texts = getTexts(entity.type, row);
+  if (!texts.has(group)) {
     if (!isBlank(text)) await saveAsCopy(transaction, id, text, baseText);
     return null;
   }
   // A canvas title is stored without the white space that its editor shows.
   const isKnownText = [baseText, text].some(
-    (editorText) => editorText.trim() === values[field]?.trim(),
+    (editorText) => editorText.trim() === texts.get(group)?.trim(),
   );
   const conflictCopy =
-    !isKnownText && createConflictCopy(toSyncRecord(entity, row), [field]);
+    !isKnownText && createConflictCopy(toSyncRecord(entity, row), [group]);
+  const result = await writeText();
   if (conflictCopy) await mergeIncomingRecord(transaction, conflictCopy);
-  return writeText();
+  return result;
 }

@@ -1,7 +1,8 @@
+import { RECORD_FORMAT } from "../../domain/sync/upgradeRecord";
 import { ENTITIES, getEntity } from "../entities";
 import { countRows, getRecord, listRecords } from "../records";
 
-// A sync record is `{ type, id, updatedAt, deleted, data }`, with a fixed key order.
+// A sync record is `{ format, type, id, updatedAt, deleted, data }`.
 
 // Matches the partial index that every synced table has.
 const IS_UNSYNCED = "syncState != 'synced'";
@@ -9,9 +10,10 @@ const SYNCED_TABLES = [...ENTITIES.map((entity) => entity.table), "tombstones"];
 
 export function toSyncRecord(entity, row) {
   const data = Object.fromEntries(
-    ["createdAt", ...entity.fields].map((field) => [field, row[field]]),
+    entity.dataFields.map((field) => [field, row[field]]),
   );
   return {
+    format: RECORD_FORMAT,
     type: entity.type,
     id: row.id,
     updatedAt: row.updatedAt,
@@ -21,7 +23,14 @@ export function toSyncRecord(entity, row) {
 }
 
 function toTombstoneRecord({ type, id, updatedAt, data }) {
-  return { type, id, updatedAt, deleted: true, data: JSON.parse(data) };
+  return {
+    format: RECORD_FORMAT,
+    type,
+    id,
+    updatedAt,
+    deleted: true,
+    data: JSON.parse(data),
+  };
 }
 
 /** `{ row, record, syncState }` of the local version. `row` is null for a tombstone. */

@@ -11,9 +11,8 @@ export function getBodyError(body) {
 }
 
 /** When the text of `note` last changed. Unlike `updatedAt`, a change of tags does not count. */
-export function getBodyWrittenAt({ fieldVersions }) {
-  const [, writtenAt] = fieldVersions.body.at(-1);
-  return writtenAt;
+export function getBodyWrittenAt({ fieldVersions, createdAt }) {
+  return fieldVersions.body?.at(-1)[1] ?? createdAt;
 }
 
 /** Notes deleted at or before the returned instant are due for purging. */
@@ -22,6 +21,6 @@ export function getPurgeCutoff(now) {
 }
 
 export function getRemainingDays(deletedAt, now) {
-  const purgeTime = addDays(deletedAt, RETENTION_DAYS);
+  const purgeTime = addDays(Math.min(deletedAt, now), RETENTION_DAYS);
   return Math.max(0, differenceInCalendarDays(purgeTime, now));
 }

@@ -1,44 +1,66 @@
 import { deriveId } from "../deriveId";
+import { NOTE_DEFINITION } from "../entities/note";
 import { isBlank } from "../text";
 import { compareVersions, getVersions } from "./fieldVersions";
-import { getFieldValues } from "./versionedFields";
-
-const isText = (value) => typeof value === "string" && !isBlank(value);
-
-/** The fields of a note that holds `body`, a text from the record `conflictOfId`. */
-export function createCopyFields(conflictOfId, body) {
-  return { body, source: "typed", tags: [], deletedAt: null, conflictOfId };
-}
+import { getTexts } from "./mergeGroups";
+import { RECORD_FORMAT } from "./upgradeRecord";
 
 /**
- * A marked note with the text of those `fields` of `record` that a user wrote, one
- * to a line, or null if there is none. Every device makes the same note.
+ * A marked note with the texts of those `groups` of `record`, one to a line, or null
+ * if they are blank. Every device makes the same note. `isVariant` says that another
+ * text has the same version, so the version alone cannot identify this one.
  */
-export function createConflictCopy(record, fields) {
-  const values = getFieldValues(record.type, record.data);
-  const textFields = fields.filter(
-    (field) => isText(values[field]) && getVersions(record, field).length > 0,
+export function createConflictCopy(record, groups, { isVariant = false } = {}) {
+  const texts = getTexts(record.type, record.data);
+  const filledGroups = groups.filter(
+    (group) => !isBlank(texts.get(group) ?? ""),
   );
-  if (textFields.length === 0) return null;
+  if (filledGroups.length === 0) return null;
 
-  const body = textFields.map((field) => values[field]).join("\n");
-  const latestVersion = textFields
-    .map((field) => getVersions(record, field))
+  const body = filledGroups.map((group) => texts.get(group)).join("\n");
+  const latestVersions = filledGroups
+    .map((group) => getVersions(record, group))
     .sort(compareVersions)
-    .at(-1)
     .at(-1);
-  const [writerId, writtenAt] = latestVersion;
+  const version = latestVersions.at(-1) ?? ["unknown", record.updatedAt];
+  const [, writtenAt] = version;
+  const variantParts = isVariant ? [JSON.stringify(body)] : [];
   const { source, tags } = record.data;
   return {
+    format: RECORD_FORMAT,
     type: "note",
-    id: deriveId(record.id, ...textFields, writerId, writtenAt),
+    id: deriveId(record.id, ...filledGroups, ...version, ...variantParts),
     updatedAt: writtenAt,
     deleted: false,
     data: {
-      createdAt: writtenAt,
-      ...createCopyFields(record.id, body),
+      ...NOTE_DEFINITION.defaults,
       ...(record.type === "note" && { source, tags }),
-      fieldVersions: { body: [latestVersion] },
+      createdAt: writtenAt,
+      body,
+      conflictOfId: record.id,
+      fieldVersions: { body: [version] },
     },
   };
+}
+
+/** Whether typing at one position turns `text` into `laterText`. */
+function isContinuedBy(text, laterText) {
+  let index = 0;
+  while (index < text.length && text[index] === laterText[index]) index += 1;
+  return (
+    laterText.length >= text.length && laterText.endsWith(text.slice(index))
+  );
+}
+
+/** Whether the note `copy` is untouched, and its writer went on to type the note `other` from it. */
+export function isRedundantCopy(copy, other) {
+  const [writerId, writtenAt] = copy.fieldVersions.body?.at(-1) ?? [];
+  const [otherWriterId, otherWrittenAt] =
+    other.fieldVersions.body?.at(-1) ?? [];
+  return (
+    copy.updatedAt === copy.createdAt &&
+    writerId === otherWriterId &&
+    writtenAt < otherWrittenAt &&
+    isContinuedBy(copy.body, other.body)
+  );
 }

@@ -1,12 +1,17 @@
-// A record's `fieldVersions` maps each versioned field to its ancestry: a list of
-// `[writerId, writtenAt]` that ends with the current version. A writer is one launch
+import { isEqualData } from "../../utils/isEqualData";
+import { DEFINITIONS } from "../entities";
+import { getTexts, splitIntoGroups } from "./mergeGroups";
+
+// A record's `fieldVersions` maps each merge group that was edited to a list of
+// `[writerId, writtenAt]` that ends with its current version. A writer is one launch
 // of the app. Its versions follow one another, so its latest stands for all of them.
+// Only a text keeps earlier versions, which show whether another record has seen it.
 
 export const MAX_VERSION_COUNT = 32;
-const MAX_REMOVED_FIELD_COUNT = 200;
+const MAX_REMOVED_GROUP_COUNT = 200;
 
-export function getVersions(record, field) {
-  return record.data.fieldVersions[field] ?? [];
+export function getVersions(record, group) {
+  return record.data.fieldVersions[group] ?? [];
 }
 
 export function appendVersion(versions, writerId, writtenAt) {
@@ -14,12 +19,12 @@ export function appendVersion(versions, writerId, writtenAt) {
   return [...otherVersions, [writerId, writtenAt]].slice(-MAX_VERSION_COUNT);
 }
 
-/** Whether `record` was written with knowledge of the value that `field` has in `other`. */
-export function hasSeenField(record, other, field) {
-  const otherVersion = getVersions(other, field).at(-1);
+/** Whether `record` was written with knowledge of the text that `group` has in `other`. */
+export function hasSeenText(record, other, group) {
+  const otherVersion = getVersions(other, group).at(-1);
   if (!otherVersion) return true;
   const [otherWriterId, otherWrittenAt] = otherVersion;
-  return getVersions(record, field).some(
+  return getVersions(record, group).some(
     ([writerId, writtenAt]) =>
       writerId === otherWriterId && writtenAt >= otherWrittenAt,
   );
@@ -35,37 +40,70 @@ export function compareVersions(left, right) {
 }
 
 /**
- * Sorts the fields by name. Of those that are not in `values`, such as removed
- * subtasks, it keeps only the latest, which bounds the size of a record.
+ * Of the groups that are not in the Map `values`, such as removed tags and subtasks,
+ * keeps only the latest, which bounds the size of a record.
  */
-export function normalizeFieldVersions(fieldVersions, values) {
-  const fields = Object.keys(fieldVersions).sort();
-  const expiredFields = fields
-    .filter((field) => !(field in values))
+export function pruneFieldVersions(fieldVersions, values) {
+  const expiredGroups = Object.keys(fieldVersions)
+    .filter((group) => !values.has(group))
+    .sort()
     .sort((left, right) =>
       compareVersions(fieldVersions[left], fieldVersions[right]),
     )
-    .slice(0, -MAX_REMOVED_FIELD_COUNT);
+    .slice(0, -MAX_REMOVED_GROUP_COUNT);
   return Object.fromEntries(
-    fields
-      .filter((field) => !expiredFields.includes(field))
-      .map((field) => [field, fieldVersions[field]]),
+    Object.entries(fieldVersions).filter(
+      ([group]) => !expiredGroups.includes(group),
+    ),
   );
 }
 
-/** Appends a version to each field that differs between `previousValues` and `values`. */
-export function advanceFieldVersions(
-  fieldVersions,
-  { previousValues, values, writerId, writtenAt },
-) {
-  const changedEntries = Object.keys({ ...previousValues, ...values })
-    .filter((field) => previousValues[field] !== values[field])
-    .map((field) => [
-      field,
-      appendVersion(fieldVersions[field] ?? [], writerId, writtenAt),
-    ]);
-  return normalizeFieldVersions(
-    { ...fieldVersions, ...Object.fromEntries(changedEntries) },
+function addVersions(fieldVersions, groups, textGroups, [writerId, writtenAt]) {
+  const entries = groups.map((group) => {
+    const ancestry = textGroups.includes(group)
+      ? (fieldVersions[group] ?? [])
+      : [];
+    return [group, appendVersion(ancestry, writerId, writtenAt)];
+  });
+  return { ...fieldVersions, ...Object.fromEntries(entries) };
+}
+
+/** `fieldVersions` after `version` created or restored `data`: only its texts change. */
+export function getVersionsAfterInsertion(type, fieldVersions, data, version) {
+  const textGroups = [...getTexts(type, data).keys()];
+  return addVersions(fieldVersions, textGroups, textGroups, version);
+}
+
+/** The `fieldVersions` of `next`, after `version` changed `previous` into it. */
+export function getVersionsAfterUpdate(type, previous, next, version) {
+  const previousValues = splitIntoGroups(type, previous);
+  const values = splitIntoGroups(type, next);
+  const changedGroups = [
+    ...new Set([...previousValues.keys(), ...values.keys()]),
+  ].filter(
+    (group) => !isEqualData(previousValues.get(group), values.get(group)),
+  );
+  const textGroups = [previous, next].flatMap((data) => [
+    ...getTexts(type, data).keys(),
+  ]);
+  return pruneFieldVersions(
+    addVersions(previous.fieldVersions, changedGroups, textGroups, version),
     values,
   );
+}
+
+/** A tombstone holds none of the user's words, and a tag's group has the tag in its name. */
+export function omitTagVersions(fieldVersions) {
+  return Object.fromEntries(
+    Object.entries(fieldVersions).filter(
+      ([group]) => !group.startsWith("tags/"),
+    ),
+  );
+}
+
+/** The `fieldVersions` of a tombstone, where a user's deletion is the `version` of the text. */
+export function getVersionsAfterDeletion(type, fieldVersions, version) {
+  const { textField } = DEFINITIONS[type];
+  const groups = textField === null ? [] : [textField];
+  return addVersions(fieldVersions, groups, groups, version);
 }

@@ -1,88 +1,135 @@
 import { isEqualData } from "../../utils/isEqualData";
+import { toCanonicalJson } from "../../utils/toCanonicalJson";
+import { DEFINITIONS } from "../entities";
 import { createConflictCopy } from "./conflictCopy";
 import {
   compareVersions,
   getVersions,
-  hasSeenField,
-  normalizeFieldVersions,
+  hasSeenText,
+  omitTagVersions,
+  pruneFieldVersions,
 } from "./fieldVersions";
-import {
-  combineFields,
-  getFieldValues,
-  hasFieldVersions,
-  TEXT_FIELDS,
-} from "./versionedFields";
+import { getTexts, joinGroups, splitIntoGroups } from "./mergeGroups";
+import { FORMAT_1_KEY } from "./upgradeRecord";
 
-export function isSoftDeleted({ type, deleted, data }) {
-  return type === "note" && !deleted && data.deletedAt !== null;
+export function isSoftDeleted({ deleted, data }) {
+  return !deleted && (data.deletedAt ?? null) !== null;
 }
 
 export function isLive(record) {
   return !record.deleted && !isSoftDeleted(record);
 }
 
-/** A total order: `updatedAt`, then live over deleted, then the serialized text. */
+/** A total order: `updatedAt`, then live over deleted, then the content. */
 function isNewer(record, other) {
   if (record.updatedAt !== other.updatedAt)
     return record.updatedAt > other.updatedAt;
   if (record.deleted !== other.deleted) return other.deleted;
-  return JSON.stringify(record) > JSON.stringify(other);
+  return toCanonicalJson(record) > toCanonicalJson(other);
 }
 
-/** Whether `tombstone` is a user's deletion that the live `record` does not know of. */
-function isUnseenDeletion(tombstone, record) {
-  return (
-    !record.deleted &&
-    !tombstone.data.isAutomatic &&
-    !hasSeenField(record, tombstone, TEXT_FIELDS[record.type])
+/** Positive if `record` changed `group` later than `other` did, and 0 for a tie. */
+function compareGroup(record, other, group) {
+  const hasVersions = [record, other].some(
+    (side) => getVersions(side, group).length > 0,
   );
+  const key = hasVersions ? group : FORMAT_1_KEY;
+  return compareVersions(getVersions(record, key), getVersions(other, key));
 }
 
-/** The data of `winner`, with the later version of each versioned field. */
-function mergeFields(winner, loser) {
-  const getSource = (field) =>
-    compareVersions(getVersions(loser, field), getVersions(winner, field)) > 0
-      ? loser.data
-      : winner.data;
-  const data = combineFields(winner.type, winner.data, loser.data, getSource);
-  const entries = Object.keys({
-    ...winner.data.fieldVersions,
-    ...loser.data.fieldVersions,
-  }).map((field) => [field, getSource(field).fieldVersions[field]]);
+/** Takes each merge group from the record that changed it last. A tie goes to `newer`. */
+function mergeData(newer, older) {
+  const { type } = newer;
+  const [newerValues, olderValues] = [newer, older].map(({ data }) =>
+    splitIntoGroups(type, data),
+  );
+  const groups = new Set([
+    ...newerValues.keys(),
+    ...olderValues.keys(),
+    ...Object.keys({
+      ...newer.data.fieldVersions,
+      ...older.data.fieldVersions,
+    }),
+  ]);
+  const values = new Map();
+  const fieldVersions = {};
+  for (const group of groups) {
+    const [source, sourceValues] =
+      compareGroup(older, newer, group) > 0
+        ? [older, olderValues]
+        : [newer, newerValues];
+    if (sourceValues.has(group)) values.set(group, sourceValues.get(group));
+    const versions = getVersions(source, group);
+    if (versions.length > 0) fieldVersions[group] = versions;
+  }
   return {
-    ...data,
-    fieldVersions: normalizeFieldVersions(
-      Object.fromEntries(entries),
-      getFieldValues(winner.type, data),
-    ),
+    ...joinGroups(type, values),
+    fieldVersions: pruneFieldVersions(fieldVersions, values),
   };
 }
 
-function mergeOrderedRecords(winner, loser) {
-  const updatedAt = winner.updatedAt + 1;
-  if (loser.deleted)
-    return isUnseenDeletion(loser, winner) ? { ...loser, updatedAt } : winner;
-  if (!isLive(winner)) return winner;
-  const data = mergeFields(winner, loser);
-  return isEqualData(data, winner.data)
-    ? winner
-    : { ...winner, updatedAt, data };
+/** When `record` was last edited, apart from its tags, or -Infinity if never. */
+function getLastEditTime({ data }) {
+  const versionLists = Object.values(omitTagVersions(data.fieldVersions));
+  return Math.max(...versionLists.map((versions) => versions.at(-1)[1]));
 }
 
-/** A copy of the text in `record` that `merged` lacks and that `other` has not seen, or null. */
+/** Whether `tombstone` wins over the live `record`. */
+function isDeletionFinal(tombstone, record) {
+  const { textField } = DEFINITIONS[record.type];
+  const isUnedited = [tombstone, record].every(
+    (side) => getLastEditTime(side) === -Infinity,
+  );
+  if (textField === null || isUnedited) return isNewer(tombstone, record);
+  // An automatic deletion yields to a later edit, and a user's only to a restore.
+  return tombstone.data.isAutomatic
+    ? getLastEditTime(record) <= getLastEditTime(tombstone)
+    : !hasSeenText(record, tombstone, textField);
+}
+
+/** Returns `newer` itself if it wins unchanged, and otherwise a record that is newer than both. */
+function mergeOrderedRecords(newer, older) {
+  const updatedAt = newer.updatedAt + 1;
+  if (newer.deleted && older.deleted) return newer;
+  if (newer.deleted)
+    return isDeletionFinal(newer, older) ? newer : { ...older, updatedAt };
+  if (older.deleted)
+    return isDeletionFinal(older, newer) ? { ...older, updatedAt } : newer;
+  const data = mergeData(newer, older);
+  return isEqualData(data, newer.data) ? newer : { ...newer, updatedAt, data };
+}
+
+/** Whether both records hold `group` at one version, as after a backup was edited by hand. */
+function hasSameVersion(record, other, group) {
+  const versions = getVersions(record, group);
+  return (
+    !other.deleted &&
+    getTexts(other.type, other.data).has(group) &&
+    compareVersions(versions, getVersions(other, group)) === 0 &&
+    (versions.length > 0 || record.updatedAt === other.updatedAt)
+  );
+}
+
+/** Copies of the text in `record` that `merged` does not show, and that nobody chose to remove. */
 function copyDroppedText(record, other, merged) {
-  if (!isLive(record)) return null;
-  const values = getFieldValues(record.type, record.data);
-  const mergedValues = getFieldValues(
+  if (!isLive(record)) return [];
+  const mergedTexts = getTexts(
     merged.type,
     merged.deleted ? null : merged.data,
   );
-  const droppedFields = Object.keys(values).filter(
-    (field) =>
-      values[field] !== mergedValues[field] &&
-      !hasSeenField(other, record, field),
-  );
-  return createConflictCopy(record, droppedFields);
+  const unseenGroups = [];
+  const variantGroups = [];
+  for (const [group, text] of getTexts(record.type, record.data)) {
+    const isKept = text === mergedTexts.get(group);
+    if (isKept && isLive(merged)) continue;
+    if (!hasSeenText(other, record, group)) unseenGroups.push(group);
+    else if (!isKept && hasSameVersion(record, other, group))
+      variantGroups.push(group);
+  }
+  return [
+    createConflictCopy(record, unseenGroups),
+    createConflictCopy(record, variantGroups, { isVariant: true }),
+  ].filter(Boolean);
 }
 
 /**
@@ -92,15 +139,17 @@ function copyDroppedText(record, other, merged) {
  */
 export function mergeRecords(local, incoming) {
   if (local === null) return { record: incoming, conflictCopies: [] };
-  const [winner, loser] = isNewer(incoming, local)
+  if (isEqualData(local, incoming))
+    return { record: local, conflictCopies: [] };
+  const [newer, older] = isNewer(incoming, local)
     ? [incoming, local]
     : [local, incoming];
-  if (!hasFieldVersions(winner.type))
-    return { record: winner, conflictCopies: [] };
-  const record = mergeOrderedRecords(winner, loser);
-  const conflictCopies = [
-    copyDroppedText(winner, loser, record),
-    copyDroppedText(loser, winner, record),
-  ].filter(Boolean);
-  return { record, conflictCopies };
+  const record = mergeOrderedRecords(newer, older);
+  return {
+    record,
+    conflictCopies: [
+      ...copyDroppedText(newer, older, record),
+      ...copyDroppedText(older, newer, record),
+    ],
+  };
 }

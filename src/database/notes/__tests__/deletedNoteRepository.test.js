@@ -40,7 +40,10 @@ test.each([
 ])(
   "%d ms after deletion, %d notes are purged",
   async (elapsedMs, expectedCount) => {
-    now += elapsedMs;
+    const endTime = now + elapsedMs;
+    for (; now < endTime; now += DAY_MS)
+      await database.write(purgeExpiredNotes);
+    now = endTime;
 
     expect(await database.write(purgeExpiredNotes)).toBe(expectedCount);
   },

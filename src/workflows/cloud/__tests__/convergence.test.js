@@ -17,14 +17,31 @@ import {
   CLOCK_ACTIONS,
   SYNC_ACTIONS,
 } from "../../../../test/syncSimulation/environmentActions";
+import {
+  insertEvent,
+  ITEM_FIELD_ACTIONS,
+  LINK_ACTIONS,
+  NOTE_FIELD_ACTIONS,
+} from "../../../../test/syncSimulation/fieldActions";
+import { createFieldModel } from "../../../../test/syncSimulation/fieldModel";
+import { validateRecord } from "../../../domain/sync/recordSchema";
+import { toCanonicalJson } from "../../../utils/toCanonicalJson";
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 200);
 const SUCCESSIVE_RUN_COUNT = Math.ceil(RUN_COUNT / 10);
 const TIMEOUT_MS = RUN_COUNT * 1000;
+const SEED = Number(process.env.SYNC_SEED ?? 1);
 const DEVICE_COUNT = 3;
 const MAX_ROUND_COUNT = 8;
 
-const EDIT_ACTIONS = { ...NOTE_ACTIONS, ...ITEM_ACTIONS, ...CANVAS_ACTIONS };
+const ACTIONS_BY_SUBJECT = [
+  { ...NOTE_ACTIONS, ...NOTE_FIELD_ACTIONS },
+  { ...ITEM_ACTIONS, ...ITEM_FIELD_ACTIONS },
+  { ...CANVAS_ACTIONS, ...LINK_ACTIONS },
+];
+const EDIT_ACTIONS = Object.assign({}, ...ACTIONS_BY_SUBJECT);
+// A restored record is written anew, which its values do not show.
+const RESTORING_ACTIONS = ["deleteAndRestoreTask", "deleteAndRestoreNode"];
 const ACTIONS = { ...EDIT_ACTIONS, ...CLOCK_ACTIONS, ...SYNC_ACTIONS };
 
 /** Most scenarios edit one kind of record, which makes conflicts frequent. */
@@ -42,9 +59,7 @@ function createScenarioArbitrary(otherActions) {
     return fc.array(step, { minLength: 10, maxLength: 60, size: "max" });
   };
   return fc.oneof(
-    ...[NOTE_ACTIONS, ITEM_ACTIONS, CANVAS_ACTIONS, EDIT_ACTIONS].map(
-      createStepsArbitrary,
-    ),
+    ...[...ACTIONS_BY_SUBJECT, EDIT_ACTIONS].map(createStepsArbitrary),
   );
 }
 
@@ -61,7 +76,7 @@ async function createSimulation() {
     simulation.devices.push(
       await createTestDevice(simulation.cloud, simulation.clock, { createId }),
     );
-  for (const insert of [insertNote, insertTask, insertCanvas])
+  for (const insert of [insertNote, insertTask, insertEvent, insertCanvas])
     await simulation.devices[0].write(insert, simulation);
   await syncInOrder(...simulation.devices);
   return simulation;
@@ -116,14 +131,36 @@ async function checkConcurrentScenario(steps) {
   const lostTexts = [...simulation.expectedTexts].filter(
     (text) => !visibleTexts.includes(text),
   );
-  const cloudTexts = simulation.cloud
+  const cloudRecords = simulation.cloud
     .listTexts()
-    .filter((text) => !JSON.parse(text).deleted);
+    .map((text) => JSON.parse(text))
+    .filter((record) => !record.deleted);
   expect(lostTexts).toEqual([]);
   expect(otherRecords).toEqual([records, records]);
-  expect(new Set(cloudTexts)).toEqual(
-    new Set(records.map((record) => JSON.stringify(record))),
+  expect(new Set(cloudRecords.map(toCanonicalJson))).toEqual(
+    new Set(records.map(toCanonicalJson)),
   );
+  expect(records.filter((record) => validateRecord(record).problem)).toEqual(
+    [],
+  );
+}
+
+async function checkFieldScenario(steps) {
+  const simulation = await createSimulation();
+  const model = createFieldModel();
+  for (const step of steps.filter(
+    ({ action }) => !RESTORING_ACTIONS.includes(action),
+  )) {
+    const device = simulation.devices[step.deviceIndex];
+    const previousRecords = await device.listRecords();
+    await runStep(simulation, step);
+    if (step.action in EDIT_ACTIONS)
+      model.recordChanges(previousRecords, await device.listRecords());
+  }
+
+  const [records] = await finishSimulation(simulation);
+
+  expect(model.listLostChanges(records)).toEqual([]);
 }
 
 async function checkSuccessiveScenario(steps) {
@@ -148,7 +185,23 @@ test(
         createScenarioArbitrary({ ...CLOCK_ACTIONS, ...SYNC_ACTIONS }),
         checkConcurrentScenario,
       ),
-      { numRuns: RUN_COUNT },
+      { numRuns: RUN_COUNT, seed: SEED },
+    ),
+  TIMEOUT_MS,
+);
+
+test(
+  "with correct clocks, the latest change of every field wins",
+  () =>
+    fc.assert(
+      fc.asyncProperty(
+        createScenarioArbitrary(SYNC_ACTIONS),
+        checkFieldScenario,
+      ),
+      {
+        numRuns: RUN_COUNT,
+        seed: SEED,
+      },
     ),
   TIMEOUT_MS,
 );
@@ -161,7 +214,7 @@ test(
         createScenarioArbitrary(CLOCK_ACTIONS),
         checkSuccessiveScenario,
       ),
-      { numRuns: SUCCESSIVE_RUN_COUNT },
+      { numRuns: SUCCESSIVE_RUN_COUNT, seed: SEED },
     ),
   TIMEOUT_MS,
 );

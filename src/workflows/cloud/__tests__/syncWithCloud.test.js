@@ -149,10 +149,16 @@ describe("clocks", () => {
 });
 
 describe("deleting", () => {
+  async function passRetentionPeriod(device) {
+    for (let day = 0; day < 31; day += 1) {
+      clock.now += DAY_MS;
+      await device.write(purgeExpiredNotes);
+    }
+  }
+
   test("a purged note does not return from a device that was offline", async () => {
     await first.write(softDeleteNote, noteId);
-    clock.now += 31 * DAY_MS;
-    await first.write(purgeExpiredNotes);
+    await passRetentionPeriod(first);
 
     await syncBoth();
 
@@ -198,8 +204,7 @@ describe("deleting", () => {
     await syncBoth();
     second.clockOffsetMs = -DAY_MS;
     await second.write(restoreNote, noteId);
-    clock.now += 31 * DAY_MS;
-    await first.write(purgeExpiredNotes);
+    await passRetentionPeriod(first);
 
     await syncBoth();
 

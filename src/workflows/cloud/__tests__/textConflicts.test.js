@@ -27,7 +27,9 @@ import {
   removeSubtask,
   updateSubtask,
 } from "../../../database/item/subtaskRepository";
+import { getSyncRecord } from "../../../database/sync/syncRecords";
 import { MAX_SUBTASK_COUNT } from "../../../domain/item/itemRules";
+import { MAX_RECORD_SIZE } from "../../../domain/sync/recordSchema";
 
 let cloud;
 let first;
@@ -289,6 +291,20 @@ describe("a canvas", () => {
       expect(await first.listBodies()).toEqual(["by bus"]);
     },
   );
+
+  test("the tombstone of a canvas with 5,000 nodes is small enough to sync", async () => {
+    await first.write(async (transaction) => {
+      for (let count = 0; count < 5000; count += 1)
+        await addNode(transaction, null);
+    });
+
+    await first.write(deleteCanvas, canvasId);
+
+    const tombstone = await first.database.read((transaction) =>
+      getSyncRecord(transaction, "canvas", canvasId),
+    );
+    expect(JSON.stringify(tombstone).length).toBeLessThan(MAX_RECORD_SIZE);
+  });
 
   test("a canvas's tombstone that arrives before those of its nodes makes no copy", async () => {
     await first.write(deleteCanvas, canvasId);

@@ -1,0 +1,17 @@
+import { z } from "zod/v3";
+import { CANVAS_TEMPLATES } from "../canvas/templates";
+import { getTitleError } from "../item/itemRules";
+import { defineEntity } from "./defineEntity";
+import { applyValidator } from "./fieldSchemas";
+
+export const CANVAS_DEFINITION = defineEntity({
+  type: "canvas",
+  textField: "title",
+  fields: {
+    title: { schema: applyValidator(z.string(), getTitleError) },
+    template: {
+      schema: z.enum(Object.keys(CANVAS_TEMPLATES)),
+      defaultValue: "blank",
+    },
+  },
+});

@@ -1,0 +1,82 @@
+import { z } from "zod/v3";
+import { getItemError } from "../item/itemRules";
+import { FREQUENCIES } from "../planner/recurrence";
+import { defineEntity } from "./defineEntity";
+import {
+  dateKeySchema,
+  defineNullableField,
+  idSchema,
+  instantSchema,
+} from "./fieldSchemas";
+import { SUBTASKS_FIELD } from "./subtask";
+
+const MAX_LEAD_MINUTES = 366 * 24 * 60;
+const MAX_MANUAL_ORDER = 1e12;
+
+const timeKeySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const recurrenceSchema = z.object({
+  frequency: z.enum(FREQUENCIES),
+  anchorDate: dateKeySchema,
+});
+
+function hasConsistentSchedule({
+  kind,
+  start,
+  end,
+  status,
+  snoozedUntil,
+  completedAt,
+}) {
+  if (kind === "event") return start !== null && end !== null;
+  return (
+    start === null &&
+    end === null &&
+    (status !== "snoozed" || snoozedUntil !== null) &&
+    (status !== "done" || completedAt !== null)
+  );
+}
+
+export const ITEM_DEFINITION = defineEntity({
+  type: "item",
+  textField: "title",
+  fields: {
+    kind: { schema: z.enum(["task", "event"]) },
+    title: { schema: z.string() },
+    subtasks: SUBTASKS_FIELD,
+    energyCost: {
+      schema: z.enum(["low", "medium", "high"]),
+      defaultValue: "low",
+    },
+    manualOrder: {
+      schema: z.number().int().min(-MAX_MANUAL_ORDER).max(MAX_MANUAL_ORDER),
+      defaultValue: 0,
+    },
+
+    noteId: defineNullableField(idSchema, { group: "note" }),
+    deletedNoteId: defineNullableField(idSchema, { group: "note" }),
+
+    status: {
+      schema: z.enum(["open", "done", "snoozed"]),
+      defaultValue: "open",
+      group: "status",
+    },
+    snoozedUntil: defineNullableField(dateKeySchema, { group: "status" }),
+    completedAt: defineNullableField(instantSchema, { group: "status" }),
+
+    dueDate: defineNullableField(dateKeySchema, { group: "schedule" }),
+    recurrence: defineNullableField(recurrenceSchema, {
+      group: "schedule",
+      isJson: true,
+    }),
+
+    start: defineNullableField(instantSchema, { group: "timeRange" }),
+    end: defineNullableField(instantSchema, { group: "timeRange" }),
+
+    reminderTime: defineNullableField(timeKeySchema, { group: "reminder" }),
+    reminderLeadMinutes: defineNullableField(
+      z.number().int().min(0).max(MAX_LEAD_MINUTES),
+      { group: "reminder" },
+    ),
+  },
+  isValid: (item) => hasConsistentSchedule(item) && !getItemError(item),
+});

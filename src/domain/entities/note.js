@@ -1,0 +1,33 @@
+import { z } from "zod/v3";
+import { getBodyError } from "../note/noteRules";
+import { getTagCountError, getTagError, MAX_TAGS_PER_NOTE } from "../note/tags";
+import { defineEntity } from "./defineEntity";
+import {
+  applyValidator,
+  defineNullableField,
+  idSchema,
+  instantSchema,
+} from "./fieldSchemas";
+
+const tagSchema = applyValidator(z.string(), getTagError);
+
+export const NOTE_DEFINITION = defineEntity({
+  type: "note",
+  textField: "body",
+  fields: {
+    body: { schema: applyValidator(z.string(), getBodyError) },
+    source: { schema: z.enum(["typed", "dictated"]), defaultValue: "typed" },
+    tags: {
+      schema: applyValidator(z.array(tagSchema), getTagCountError),
+      defaultValue: [],
+      isJson: true,
+      collection: {
+        split: (tags) => tags.map((tag) => [tag, true]),
+        join: (entries) =>
+          entries.map(([tag]) => tag).slice(0, MAX_TAGS_PER_NOTE),
+      },
+    },
+    deletedAt: defineNullableField(instantSchema),
+    conflictOfId: defineNullableField(idSchema),
+  },
+});

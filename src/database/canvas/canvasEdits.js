@@ -1,6 +1,7 @@
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { MAX_NODE_SIZE } from "../../domain/canvas/nodeLayout";
 import { findFreePosition } from "../../domain/canvas/placement";
+import { toCoordinate } from "../../domain/entities/canvasNode";
 import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
 import { getLengthError } from "../../domain/text";
@@ -16,6 +17,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
+import { eraseDeletedText } from "../search/searchIndex";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { saveEditedText } from "../sync/saveEditedText";
 import { toSyncRecord } from "../sync/syncRecords";
@@ -108,8 +110,8 @@ export async function ensureNoteNode(transaction, canvasId, noteId) {
 
 export function moveNode(transaction, nodeId, { x, y }) {
   return updateWithUndo(transaction, CANVAS_NODE, nodeId, {
-    x: Math.round(x),
-    y: Math.round(y),
+    x: toCoordinate(x),
+    y: toCoordinate(y),
   });
 }
 
@@ -154,6 +156,7 @@ export async function deleteNode(transaction, nodeId) {
   );
   for (const link of links)
     await deleteRecord(transaction, CANVAS_LINK, link.id);
+  await eraseDeletedText(transaction);
 
   async function restoreNode(undoTransaction) {
     // A later edit on another device may have restored the node already.

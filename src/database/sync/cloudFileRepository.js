@@ -138,9 +138,9 @@ async function registerFile(
   transaction.markChanged(TABLE.cloudFiles);
 }
 
-/** Merges the `record` that was read from `file`. Returns whether that purged a note. */
+/** Merges the `record` that was read from `file`. */
 export async function applyDownload(transaction, file, record) {
-  const { isCurrent, wasSynced, hasPurgedNote } = await mergeIncomingRecord(
+  const { isCurrent, wasSynced } = await mergeIncomingRecord(
     transaction,
     record,
     { isFromCloud: true },
@@ -149,7 +149,6 @@ export async function applyDownload(transaction, file, record) {
     isCurrent,
     isDuplicate: wasSynced,
   });
-  return hasPurgedNote;
 }
 
 /** Records that `file` holds `record`, which stays pending if it was edited meanwhile. */

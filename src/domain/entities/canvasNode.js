@@ -6,7 +6,12 @@ import { getLengthError } from "../text";
 import { defineEntity } from "./defineEntity";
 import { applyValidator, defineNullableField, idSchema } from "./fieldSchemas";
 
-export const MAX_COORDINATE = 1e7;
+const MAX_COORDINATE = 1e7;
+
+/** The nearest valid `x` or `y` to `value`. */
+export function toCoordinate(value) {
+  return Math.min(MAX_COORDINATE, Math.max(-MAX_COORDINATE, Math.round(value)));
+}
 
 const coordinateSchema = z
   .number()

@@ -1,6 +1,6 @@
 import {
   deferIndexWrites,
-  optimizeSearchIndex,
+  eraseDeletedText,
 } from "../../database/search/searchIndex";
 import {
   applyDownload,
@@ -21,52 +21,40 @@ async function downloadFile(store, { fileId, size }) {
   );
 }
 
-/** Merges the `downloadFile` results of one batch. Returns whether that purged a note. */
+/** Merges the `downloadFile` results of one batch. */
 async function applyDownloads(transaction, results) {
-  let hasPurgedNote = false;
   for (const { input, output } of results) {
     if (output?.problem)
       await skipFile(transaction, input.fileId, output.problem);
     if (!output?.record) continue;
     const file = { fileId: input.fileId, isUploaded: output.isUploaded };
-    if (await applyDownload(transaction, file, output.record))
-      hasPurgedNote = true;
+    await applyDownload(transaction, file, output.record);
   }
-  return hasPurgedNote;
 }
 
 /** Merges each listed file. One that is not available yet stays listed for the next run. */
-async function downloadFiles(context) {
-  let hasPurgedNote = false;
-
-  async function storeResults(transaction, results) {
-    const hasBatchPurgedNote = await deferIndexWrites(
-      transaction,
-      (batchTransaction) => applyDownloads(batchTransaction, results),
+function downloadFiles(context) {
+  const storeResults = (transaction, results) =>
+    deferIndexWrites(transaction, (batchTransaction) =>
+      applyDownloads(batchTransaction, results),
     );
-    hasPurgedNote ||= hasBatchPurgedNote;
-  }
-
-  try {
-    await forEachBatch(
-      context,
-      (transaction, lastFile) =>
-        listUnreadFiles(transaction, lastFile?.fileId ?? "", BATCH_SIZE),
-      (files) =>
-        runBatch(
-          context,
-          files,
-          (file) => downloadFile(context.store, file),
-          storeResults,
-        ),
-    );
-  } finally {
-    if (hasPurgedNote) await context.database.write(optimizeSearchIndex);
-  }
+  return forEachBatch(
+    context,
+    (transaction, lastFile) =>
+      listUnreadFiles(transaction, lastFile?.fileId ?? "", BATCH_SIZE),
+    (files) =>
+      runBatch(
+        context,
+        files,
+        (file) => downloadFile(context.store, file),
+        storeResults,
+      ),
+  );
 }
 
 export const PULL_STEPS = [
   updateListing,
   downloadFiles,
   ({ database }) => database.write(replaceOrphanedNodes),
+  ({ database }) => database.write(eraseDeletedText),
 ];

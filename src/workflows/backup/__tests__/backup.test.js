@@ -227,7 +227,7 @@ describe("import", () => {
 
   test("skips and counts invalid records", async () => {
     const [record] = (await createBackup(await createDevice(seedNote))).records;
-    const records = [null, { ...record, data: {} }, { format: 2 }, record];
+    const records = [null, { ...record, data: {} }, { format: 3 }, record];
 
     expect(await importBackup(await createDevice(), { records })).toEqual({
       corrupt: { record: 2 },

@@ -11,6 +11,7 @@ import { useStartup } from "./src/hooks/startup/useStartup";
 import { ServicesContext } from "./src/hooks/useServices";
 import RootNavigator from "./src/navigation/RootNavigator";
 import DatabaseErrorScreen from "./src/screens/DatabaseErrorScreen";
+import RepairScreen from "./src/screens/RepairScreen";
 import { FONT_ASSETS } from "./src/theme/fonts";
 import ThemeProvider from "./src/theme/ThemeProvider";
 
@@ -18,14 +19,17 @@ SplashScreen.preventAutoHideAsync();
 
 export default function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { database, error, retry } = useStartup(services.openDatabase);
+  const startup = useStartup(services);
+  const { database, status } = startup;
   const contextValue = useMemo(
     () => ({ ...services, database }),
     [services, database],
   );
 
   // The splash screen stays until the first frame can use the stored settings.
-  const isReady = Boolean((areFontsLoaded || fontError) && (database || error));
+  const isReady = Boolean(
+    (areFontsLoaded || fontError) && status !== "loading",
+  );
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
@@ -37,15 +41,23 @@ export default function App({ services }) {
         <KeyboardProvider>
           <ThemeProvider>
             <SystemBars />
-            {database ? (
+            {status === "ready" && (
               <ServicesContext value={contextValue}>
                 <ErrorBoundary>
                   <RootNavigator />
                   <BackgroundTasks />
                 </ErrorBoundary>
               </ServicesContext>
-            ) : (
-              <DatabaseErrorScreen error={error} onRetry={retry} />
+            )}
+            {status === "repair" && (
+              <RepairScreen key={startup.retryCount} startup={startup} />
+            )}
+            {status === "failed" && (
+              <DatabaseErrorScreen
+                error={startup.error}
+                hasRetryFailed={startup.retryCount > 0}
+                onRetry={() => startup.reload()}
+              />
             )}
           </ThemeProvider>
         </KeyboardProvider>

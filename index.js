@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import * as Calendar from "expo-calendar";
 import * as LegacyCalendar from "expo-calendar/legacy";
 import * as DocumentPicker from "expo-document-picker";
+import * as FileSystem from "expo-file-system";
 import * as Linking from "expo-linking";
 import { getLocales } from "expo-localization";
 import * as Network from "expo-network";
@@ -15,6 +16,7 @@ import Share from "react-native-share";
 import App from "./App";
 import { createAiEngine } from "./src/services/createAiEngine";
 import { createCalendar } from "./src/services/createCalendar";
+import { createDatabaseFiles } from "./src/services/createDatabaseFiles";
 import { createDatabaseOpener } from "./src/services/createDatabaseOpener";
 import { createFileTransfer } from "./src/services/createFileTransfer";
 import { createIncomingShares } from "./src/services/createIncomingShares";
@@ -26,6 +28,10 @@ import { createDeviceSyncStore } from "./src/services/sync/createDeviceSyncStore
 
 const services = {
   openDatabase: createDatabaseOpener(SQLite),
+  databaseFiles: createDatabaseFiles({
+    fileSystem: FileSystem,
+    directoryPath: SQLite.defaultDatabaseDirectory,
+  }),
   calendar: createCalendar({
     api: Calendar,
     legacyApi: LegacyCalendar,

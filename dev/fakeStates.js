@@ -6,7 +6,7 @@ export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
   load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict", "extremes"],
   display: ["standard", "largeContrast", "lowStimulation"],
-  database: ["ok", "unopenable", "full"],
+  database: ["ok", "unopenable", "full", "damaged"],
   speech: ["available", "denied", "unsupported", "interrupted"],
   ai: ["available", "unavailable", "slow", "failing"],
   sync: [

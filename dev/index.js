@@ -8,14 +8,14 @@ import DateTimePicker from "../src/services/DateTimePicker";
 import { useSyncStatusStore } from "../src/stores/syncStatusStore";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { createBrowserFileTransfer } from "./browserFileTransfer";
-import { createDevDatabaseOpener } from "./createDevDatabaseOpener";
+import { createDevStorage } from "./createDevStorage";
 import { createFakeServices } from "./createFakeServices";
 import DevMenu from "./DevMenu";
 import { editAsSecondDevice } from "./editAsSecondDevice";
 import { createSampleCalendarEvents } from "./fakeCalendar";
 import { setFakeState } from "./fakeStates";
 import { createFakeCloud } from "./fakeSyncStore";
-import { openWasmDatabase } from "./sqlite/openWasmDatabase";
+import { createWasmStorage } from "./sqlite/createWasmStorage";
 
 const isBrowser = Platform.OS === "web";
 const isAutomated = isBrowser && navigator.webdriver;
@@ -23,12 +23,15 @@ const cloud = createFakeCloud();
 
 const platformServices = isBrowser
   ? {
-      openDatabase: createDevDatabaseOpener(openWasmDatabase),
+      ...createDevStorage(createWasmStorage()),
       DateTimePicker: BrowserDateTimePicker,
       fileTransfer: createBrowserFileTransfer(),
     }
   : {
-      openDatabase: createDevDatabaseOpener(createDatabaseOpener(SQLite)),
+      ...createDevStorage({
+        openDatabase: createDatabaseOpener(SQLite),
+        databaseFiles: { listNames: async () => [] },
+      }),
       DateTimePicker,
     };
 

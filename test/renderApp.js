@@ -5,6 +5,7 @@ import { createFakeServices } from "../dev/createFakeServices";
 import { getFakeState, useFakeStates } from "../dev/fakeStates";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
+import { EMPTY_DRAFT, useDraftStore } from "../src/stores/draftStore";
 import { useFormStore } from "../src/stores/formStore";
 import { removeSheet } from "../src/stores/sheetStore";
 import { createTestDatabase } from "./createTestDatabase";
@@ -47,6 +48,7 @@ export async function setAppState(appState) {
 /** Renders `App` with `services`, from the in-memory state of a new process. */
 async function launchApp(services) {
   removeSheet();
+  useDraftStore.setState(EMPTY_DRAFT);
   useFormStore.setState({}, true);
   render(<App services={services} />);
   await screen.findAllByRole("heading");
@@ -66,6 +68,8 @@ export async function renderApp({ seed, services: serviceOverrides } = {}) {
   const services = {
     ...createFakeServices(),
     DateTimePicker: TestDateTimePicker,
+    // The database is in memory.
+    databaseFiles: { listNames: async () => [] },
     async openDatabase() {
       const owner = process;
       return simulateFullDisk(

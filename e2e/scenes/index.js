@@ -8,6 +8,7 @@ import { ITEM_SCENES } from "./itemScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { NOTE_SCENES } from "./noteScenes";
 import { PLANNER_SCENES } from "./plannerScenes";
+import { REPAIR_SCENES } from "./repairScenes";
 import { SETTINGS_SCENES } from "./settingsScenes";
 import { SYNC_SCENES } from "./syncScenes";
 
@@ -28,5 +29,6 @@ export const SCENES = [
   ...SETTINGS_SCENES,
   ...SYNC_SCENES,
   ...BACKUP_SCENES,
+  ...REPAIR_SCENES,
   ...EXTREME_SCENES,
 ];

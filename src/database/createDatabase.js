@@ -1,4 +1,5 @@
 import { EVENT } from "./events";
+import { isDamageError } from "./repair/isDamageError";
 
 /**
  * Wraps one SQLite connection. Reads and writes share a FIFO queue, so a read
@@ -12,11 +13,14 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
   // Identifies this launch in the `fieldVersions` of the records that it writes.
   const writerId = createId().slice(-12);
   let queueTail = Promise.resolve();
+  let closeResult = null;
 
   function enqueueTask(task) {
     const result = queueTail.then(task);
     // The caller receives the rejection through `result`; the queue continues.
-    queueTail = result.catch(() => {});
+    queueTail = result.catch((error) => {
+      if (isDamageError(error)) notifySubscribers(new Set([EVENT.damage]));
+    });
     return result;
   }
 
@@ -59,6 +63,9 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
   return {
     read: (callback) => enqueueTask(() => callback(createReadTransaction())),
     write: (callback) => enqueueTask(() => runWriteTransaction(callback)),
+
+    /** Closes the connection after the queued tasks. Later calls do nothing. */
+    close: () => (closeResult ??= enqueueTask(() => connection.closeAsync())),
 
     emit: (event) => notifySubscribers(new Set([event])),
 

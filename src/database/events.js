@@ -16,6 +16,8 @@ export const TABLE = {
 
 /** `transaction.markChanged` emits one of these on commit, and `database.emit` at once. */
 export const EVENT = {
+  // A read or write found a damaged page.
+  damage: "damage",
   uploads: "uploads",
   erasures: "erasures",
   calendarRequests: "calendarRequests",

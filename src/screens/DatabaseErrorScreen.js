@@ -13,8 +13,14 @@ const OPEN_FAILURE_TEXT = {
     "Nothing has been deleted or changed. Check that this phone has some free storage, or restart it, then try again. Keep Lowtide installed, because removing it removes your notes.",
 };
 
-export default function DatabaseErrorScreen({ error, onRetry }) {
+export default function DatabaseErrorScreen({
+  error,
+  hasRetryFailed,
+  onRetry,
+}) {
   const text =
     error instanceof NewerSchemaError ? NEWER_SCHEMA_TEXT : OPEN_FAILURE_TEXT;
-  return <FailureView {...text} onRetry={onRetry} />;
+  return (
+    <FailureView {...text} hasRetryFailed={hasRetryFailed} onRetry={onRetry} />
+  );
 }

@@ -1,8 +1,6 @@
-const DATABASE_NAME = "lowtide.db";
-
 export function createDatabaseOpener(sqliteModule) {
-  return function openDatabase() {
-    return sqliteModule.openDatabaseAsync(DATABASE_NAME, {
+  return function openDatabase(name) {
+    return sqliteModule.openDatabaseAsync(name, {
       // The default also finalizes FTS5's internal statements, which causes a
       // use-after-free when the connection closes.
       finalizeUnusedStatementsBeforeClosing: false,

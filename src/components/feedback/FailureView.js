@@ -4,9 +4,15 @@ import { useStyles } from "../../theme/useStyles";
 import Button from "../common/Button";
 import EmptyState from "./EmptyState";
 import { createStyles } from "./FailureView.styles";
+import FieldMessage from "./FieldMessage";
 
 /** A full-screen failure. It needs neither navigation nor the database. */
-export default function FailureView({ title, message, onRetry }) {
+export default function FailureView({
+  title,
+  message,
+  hasRetryFailed,
+  onRetry,
+}) {
   const styles = useStyles(createStyles);
   return (
     <SafeAreaView style={styles.screen}>
@@ -14,6 +20,9 @@ export default function FailureView({ title, message, onRetry }) {
         <EmptyState title={title} message={message}>
           <Button label="Try again" icon="refresh-cw" onPress={onRetry} />
         </EmptyState>
+        <FieldMessage
+          message={hasRetryFailed && "Tried again, and it still didn’t work."}
+        />
       </ScrollView>
     </SafeAreaView>
   );

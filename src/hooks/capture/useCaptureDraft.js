@@ -4,24 +4,13 @@ import {
   saveDraft,
   saveDraftAsNote,
 } from "../../database/notes/draftRepository";
-import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
-import { getLengthError, isBlank } from "../../domain/text";
-import { describeWriteError } from "../../presentation/describeWriteError";
-import { EMPTY_DRAFT, useDraftStore } from "../../stores/draftStore";
+import { isBlank } from "../../domain/text";
+import { useDraftStore } from "../../stores/draftStore";
 import { useAutosave } from "../editor/useAutosave";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
+import { getDraftStatus, removeSavedText, setDraftBody } from "./draftText";
 import { useDateOffer } from "./useDateOffer";
-
-function setDraftBody(body) {
-  useDraftStore.setState(body === "" ? EMPTY_DRAFT : { body });
-}
-
-/** Clears `savedBody` from the field, keeping what was typed during the write. */
-function removeSavedText(savedBody) {
-  const { body } = useDraftStore.getState();
-  if (body.startsWith(savedBody)) setDraftBody(body.slice(savedBody.length));
-}
 
 /** Resolves to `{ note, item }`. `item` is null unless `itemFields` is given. */
 async function saveCapture(transaction, draft, itemFields) {
@@ -30,14 +19,6 @@ async function saveCapture(transaction, draft, itemFields) {
     itemFields &&
     (await createItem(transaction, { ...itemFields, noteId: note.id }));
   return { note, item };
-}
-
-function describeDraftError(lengthError, writeError) {
-  if (lengthError)
-    return `${lengthError} Your words are still here. Shorten it to save.`;
-  if (writeError)
-    return `${describeWriteError(writeError)} Your words are still here.`;
-  return null;
 }
 
 /** The Capture field: persists each change, and saves the draft as a note. */
@@ -76,14 +57,12 @@ export function useCaptureDraft({ onSaved }) {
     setDraftBody(nextBody);
   }
 
-  const lengthError = getLengthError(body, MAX_BODY_LENGTH);
   return {
     body,
     changeBody,
     saveNote,
     dateOffer,
     isDictated: source === "dictated",
-    canSave: !isBlank(body) && !lengthError,
-    errorMessage: describeDraftError(lengthError, saveError ?? draftError),
+    ...getDraftStatus(body, saveError ?? draftError),
   };
 }

@@ -1,13 +1,17 @@
 import { useCallback, useEffect, useRef, useState } from "react";
+import { isDamageError } from "../../database/repair/isDamageError";
 import { isBlank } from "../../domain/text";
 import { describeWriteError } from "../../presentation/describeWriteError";
 import { shareText } from "../../presentation/shareText";
 import { showErrorToast } from "../../presentation/toast";
+import { appendDraftText } from "../capture/draftText";
 import { useAutosave } from "./useAutosave";
 
 const AUTOSAVE_DELAY_MS = 400;
 
 function offerUnsavedText(error, text) {
+  // The repair screen replaces the app, and shows the Capture field but no toast.
+  if (isDamageError(error)) return appendDraftText(text);
   showErrorToast(describeWriteError(error), {
     label: "Share text",
     onPress: () => shareText(text),

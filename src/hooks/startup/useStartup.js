@@ -1,40 +1,48 @@
 import { randomUUID } from "expo-crypto";
-import { useEffect, useState } from "react";
-import { initializeDatabase } from "../../database/initializeDatabase";
-import { getDraft } from "../../database/notes/draftRepository";
-import { getSettings } from "../../database/settingsRepository";
-import { refreshClock } from "../../stores/clockStore";
-import { EMPTY_DRAFT, useDraftStore } from "../../stores/draftStore";
-import { useSettingsStore } from "../../stores/settingsStore";
+import { useEffect, useMemo, useState } from "react";
+import { EVENT } from "../../database/events";
+import { isDamageError } from "../../database/repair/isDamageError";
+import { useSingleFlight } from "../useSingleFlight";
+import { loadDatabase } from "./loadDatabase";
 
-async function loadDatabase(openDatabase) {
-  const connection = await openDatabase();
-  try {
-    const database = await initializeDatabase(connection, {
-      createId: randomUUID,
-    });
-    const { body, source } = (await database.read(getDraft)) ?? EMPTY_DRAFT;
-    useDraftStore.setState({ body, source });
-    useSettingsStore.setState(await database.read(getSettings));
-    refreshClock();
-    return database;
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
+function loadState(storage, options) {
+  return loadDatabase(storage, options).then(
+    (result) => ({ ...result, status: result.report ? "repair" : "ready" }),
+    (error) => ({ error, status: isDamageError(error) ? "repair" : "failed" }),
+  );
 }
 
-/** Opens the database and loads the state that the first frame depends on. */
-export function useStartup(openDatabase) {
-  const [result, setResult] = useState({ database: null, error: null });
-  const [attemptCount, setAttemptCount] = useState(1);
+/**
+ * `status` is "loading", "ready", "failed" or "repair". In "repair", `database` is
+ * the damaged one if it is still open, and `report` is set if the repair is done.
+ */
+export function useStartup({ openDatabase, databaseFiles }) {
+  const storage = useMemo(
+    () => ({ openDatabase, databaseFiles, createId: randomUUID }),
+    [openDatabase, databaseFiles],
+  );
+  const [state, setState] = useState({ status: "loading" });
+  const [retryCount, setRetryCount] = useState(0);
+  const { database } = state;
 
   useEffect(() => {
-    loadDatabase(openDatabase).then(
-      (database) => setResult({ database, error: null }),
-      (error) => setResult({ database: null, error }),
-    );
-  }, [openDatabase, attemptCount]);
+    loadState(storage, { isReportSeen: false }).then(setState);
+  }, [storage]);
 
-  return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
+  // Effects of the screens run first, but their queries reject only later.
+  useEffect(
+    () =>
+      database?.subscribe([EVENT.damage], () =>
+        setState({ status: "repair", database }),
+      ),
+    [database],
+  );
+
+  const reload = useSingleFlight(async ({ isReportSeen = false } = {}) => {
+    const nextState = await loadState(storage, { isReportSeen });
+    setState(nextState);
+    setRetryCount(isReportSeen ? 0 : retryCount + 1);
+  });
+
+  return { ...state, storage, retryCount, reload };
 }

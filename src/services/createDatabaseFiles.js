@@ -1,0 +1,28 @@
+/** The files in expo-sqlite's directory. `fileSystem` is expo-file-system. */
+export function createDatabaseFiles({ fileSystem, directoryPath }) {
+  const { Directory, File, FileMode } = fileSystem;
+  const directoryUri = `file://${encodeURI(directoryPath)}`;
+  const getFile = (name) => new File(directoryUri, name);
+
+  return {
+    async listNames() {
+      const directory = new Directory(directoryUri);
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
+    },
+    renameFile: async (name, newName) => getFile(name).rename(newName),
+    deleteFile: async (name) => getFile(name).delete(),
+
+    /** No connection to `name` may be open: closing a handle drops its POSIX locks. */
+    async openReader(name) {
+      const handle = getFile(name).open(FileMode.ReadOnly);
+      return {
+        size: handle.size,
+        readBytes(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+        close: () => handle.close(),
+      };
+    },
+  };
+}

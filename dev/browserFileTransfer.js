@@ -20,7 +20,7 @@ export function createBrowserFileTransfer() {
           resolve({
             name: file.name,
             byteCount: file.size,
-            readText: () => file.text(),
+            readBytes: async () => new Uint8Array(await file.arrayBuffer()),
           });
         });
         input.click();

@@ -1,10 +1,10 @@
-/** Returns what `pickFile` resolves to for a file that contains `text`. */
-export function createPickedFile({ name = "backup.json", text }) {
-  return {
-    name,
-    byteCount: new TextEncoder().encode(text).length,
-    readText: async () => text,
-  };
+/** Returns what `pickFile` resolves to for a file that contains `bytes`, or `text` in UTF-8. */
+export function createPickedFile({
+  name = "backup.json",
+  text,
+  bytes = new TextEncoder().encode(text),
+}) {
+  return { name, byteCount: bytes.length, readBytes: async () => bytes };
 }
 
 /**

@@ -33,7 +33,7 @@ function serializeBackup(records, version = 1) {
   return JSON.stringify({ format, version, exportedAt: EXPORTED_AT, records });
 }
 
-async function chooseFile(page, text) {
+async function chooseFile(page, content) {
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     tapButton(page, /^Import a backup/),
@@ -41,7 +41,7 @@ async function chooseFile(page, text) {
   await chooser.setFiles({
     name: "lowtide-backup.json",
     mimeType: "application/json",
-    buffer: Buffer.from(text),
+    buffer: Buffer.from(content),
   });
 }
 
@@ -69,11 +69,11 @@ async function previewMixedBackup(page) {
   await waitForText(page, "Will add");
 }
 
-function createRefusalScene(name, text, expectedMessage) {
+function createRefusalScene(name, content, expectedMessage) {
   return {
     name,
     async prepare(page) {
-      await chooseFile(page, text);
+      await chooseFile(page, content);
       await waitForText(page, expectedMessage);
     },
   };
@@ -132,5 +132,10 @@ export const BACKUP_SCENES = prependStep(openBackup, [
     serializeBackup(createNoteRecords(2)).slice(0, -20),
     "cut short",
   ),
-  createRefusalScene("backup-too-new", serializeBackup([], 2), "newer version"),
+  createRefusalScene(
+    "backup-wrong-encoding",
+    Buffer.from(serializeBackup(["Café"]), "latin1"),
+    "isn’t UTF-8",
+  ),
+  createRefusalScene("backup-too-new", serializeBackup([], 3), "newer version"),
 ]);

@@ -9,10 +9,12 @@ const NO_BREAK_SPACE = "\u00A0";
 const NOUNS = {
   note: ["note", "notes"],
   task: ["task", "tasks"],
+  subtask: ["step", "steps"],
   event: ["event", "events"],
   canvas: ["canvas", "canvases"],
   canvasNode: ["idea", "ideas"],
   canvasLink: ["link", "links"],
+  tag: ["tag", "tags"],
   deletedNote: ["recently deleted note", "recently deleted notes"],
   record: ["entry", "entries"],
 };
@@ -41,7 +43,7 @@ const ACTION_ROWS = {
     icon: "trash-2",
     planned: "Will move to Recently deleted",
     finished: "Moved to Recently deleted",
-    reason: "that you deleted on another phone",
+    reason: "that the backup has as deleted",
   },
   unchanged: {
     icon: "check",

@@ -16,12 +16,12 @@ async function encodeBase64(text) {
 }
 
 /** Expo's `fetch` reads file:// URIs on both platforms, but not content:// URIs. */
-async function readFileText(uri) {
+async function readFileBytes(uri) {
   const response = await fetch(uri);
   if (!response.ok) {
     throw new Error(`Reading the picked file gave status ${response.status}`);
   }
-  return response.text();
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 /**
@@ -45,7 +45,7 @@ export function createFileTransfer({ share, documentPicker }) {
     },
 
     /**
-     * Resolves to `{ name, byteCount, readText }`, or null when the user
+     * Resolves to `{ name, byteCount, readBytes }`, or null when the user
      * cancels. `byteCount` is null when the file's provider does not report it.
      */
     async pickFile() {
@@ -60,7 +60,7 @@ export function createFileTransfer({ share, documentPicker }) {
       return {
         name,
         byteCount: size ?? null,
-        readText: () => readFileText(uri),
+        readBytes: () => readFileBytes(uri),
       };
     },
   };

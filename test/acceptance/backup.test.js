@@ -7,7 +7,7 @@ import { exportBackup } from "../../src/workflows/backup/exportBackup";
 import { createTestDatabase } from "../createTestDatabase";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
-import { pressButton, searchLibrary } from "../userActions";
+import { pressButton, searchLibrary, typeText } from "../userActions";
 
 async function seedRecords(transaction) {
   await createTask(transaction, "Call the vet");
@@ -118,6 +118,19 @@ test("export works on a full disk", async () => {
   expect(JSON.parse(files[0].text).records).toHaveLength(2);
 });
 
+test("on a full disk, an export includes the text in Capture", async () => {
+  const fileTransfer = createFakeFileTransfer();
+  await renderApp({ services: { fileTransfer } });
+  setFakeState("database", "full");
+  await typeText("New note", "only in memory");
+  await pressButton("Settings");
+  await pressButton(/^Export and import/);
+
+  await pressExport();
+
+  expect(fileTransfer.files[0].text).toContain("only in memory");
+});
+
 test("notes export as Markdown", async () => {
   const { files } = await renderBackupScreen({ seed: seedRecords });
 
@@ -156,10 +169,10 @@ test("a failed share says that the notes are safe", async () => {
 });
 
 test("a file that finishes loading after Cancel shows no preview", async () => {
-  const { text } = await exportFromOtherDevice();
-  const readText = () =>
-    new Promise((resolve) => setTimeout(resolve, 5000, text));
-  const overrides = { pickFile: async () => ({ byteCount: null, readText }) };
+  const bytes = new TextEncoder().encode((await exportFromOtherDevice()).text);
+  const readBytes = () =>
+    new Promise((resolve) => setTimeout(resolve, 5000, bytes));
+  const overrides = { pickFile: async () => ({ byteCount: null, readBytes }) };
   await renderBackupScreen({ overrides });
   await pressImport();
 

@@ -10,9 +10,9 @@ import {
 import { getSyncRecord } from "../sync/syncRecords";
 
 // Every device derives the same id, so two completions make one next occurrence.
-const getNextId = (task) => deriveId(task.id, "next");
+export const getNextId = (task) => deriveId(task.id, "next");
 
-const isUnedited = (occurrence) =>
+export const isUnedited = (occurrence) =>
   Object.keys(occurrence.fieldVersions).length === 0;
 
 /**

@@ -1,5 +1,7 @@
 import { createNote } from "./noteRepository";
 
+const MAX_SUCCESSOR_COUNT = 100;
+
 /** Returns `{ noteId, body, source }`, or null when the field is empty. */
 export function getDraft(transaction) {
   return transaction.getFirst("SELECT noteId, body, source FROM draft");
@@ -18,21 +20,34 @@ export async function saveDraft(transaction, { body, source }) {
   );
 }
 
-/** Creates the note and clears the draft. */
-export async function saveDraftAsNote(transaction, { body, source }) {
+/** The id that Save will give the draft, or null if there is none or it is in use. */
+export async function getUnusedDraftId(transaction) {
   // A system backup copies the draft, so another phone may have used its id.
   const draft = await transaction.getFirst(
-    `SELECT noteId,
-       EXISTS (SELECT 1 FROM notes WHERE notes.id = noteId)
-       OR EXISTS (SELECT 1 FROM tombstones WHERE type = 'note' AND tombstones.id = noteId) AS isIdUsed
-     FROM draft`,
+    `SELECT noteId FROM draft
+     WHERE NOT EXISTS (SELECT 1 FROM notes WHERE notes.id = noteId)
+       AND NOT EXISTS (SELECT 1 FROM tombstones WHERE type = 'note' AND tombstones.id = noteId)`,
   );
-  const note = await createNote(transaction, {
-    id: draft?.isIdUsed ? undefined : draft?.noteId,
-    body: body.trim(),
-    source,
-  });
+  return draft?.noteId ?? null;
+}
+
+/** Creates the note and clears the draft. */
+export async function saveDraftAsNote(transaction, { body, source }) {
+  const id = (await getUnusedDraftId(transaction)) ?? transaction.createId();
+  const note = await createNote(transaction, { id, body: body.trim(), source });
   // After the insertion, because deleting a draft without a note deletes its revisions.
   await transaction.run("DELETE FROM draft");
   return note;
+}
+
+/**
+ * The first live notes created from the instant `since`, one of which a draft may
+ * have become. Only other devices and imports can add notes before the next Save.
+ */
+export function listDraftSuccessors(transaction, since) {
+  return transaction.getAll(
+    `SELECT id, createdAt, body FROM notes WHERE sortKey >= ? AND deletedAt IS NULL
+     ORDER BY sortKey LIMIT ${MAX_SUCCESSOR_COUNT}`,
+    [since],
+  );
 }

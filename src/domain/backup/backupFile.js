@@ -2,14 +2,15 @@ import { toDateKey } from "../dates";
 import { isBlank } from "../text";
 import { ValidationError } from "../ValidationError";
 import {
-  countBytes,
   createFileBuffer,
   MAX_FILE_BYTE_COUNT,
   MAX_MEGABYTE_COUNT,
 } from "./fileSize";
 
 const FORMAT = "lowtide-backup";
-const VERSION = 1;
+const VERSION = 2;
+// Version 1 differs only in the format of its records, which validation upgrades.
+const READABLE_VERSIONS = [1, VERSION];
 
 const FORMAT_PROPERTY = new RegExp(`"format"\\s*:\\s*"${FORMAT}"`);
 
@@ -18,6 +19,8 @@ const MESSAGES = {
     "That file is empty. It may not have finished downloading. Download or export it again.",
   wrongFile:
     "That file isn’t a Lowtide backup. Look for one whose name starts with “lowtide-backup” and ends in “.json”.",
+  wrongEncoding:
+    "That file isn’t UTF-8 text, so its letters would come out wrong. If it’s a backup that was saved again as Windows-1252 (ANSI) or UTF-16, choose the original.",
   damaged:
     "That backup is cut short or damaged. Download or export it again, then choose the new copy.",
   newerFormat:
@@ -80,7 +83,7 @@ export function parseBackup(text) {
   if (format !== FORMAT) throw new ValidationError(MESSAGES.wrongFile);
   if (version > VERSION) throw new ValidationError(MESSAGES.newerFormat);
   if (
-    version !== VERSION ||
+    !READABLE_VERSIONS.includes(version) ||
     !isInstant(exportedAt) ||
     !Array.isArray(records)
   ) {
@@ -95,10 +98,21 @@ function assertImportableSize(byteCount) {
   }
 }
 
+function decodeUtf8(bytes) {
+  try {
+    // With `stream`, a file that ends inside a character is reported as truncated.
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, {
+      stream: true,
+    });
+  } catch {
+    throw new ValidationError(MESSAGES.wrongEncoding);
+  }
+}
+
 /** Parses a picked file. Its size is checked first, when that is known. */
-export async function readBackup({ byteCount, readText }) {
+export async function readBackup({ byteCount, readBytes }) {
   if (byteCount !== null) assertImportableSize(byteCount);
-  const text = await readText();
-  if (byteCount === null) assertImportableSize(countBytes(text));
-  return parseBackup(text);
+  const bytes = await readBytes();
+  assertImportableSize(bytes.length);
+  return parseBackup(decodeUtf8(bytes));
 }

@@ -5,7 +5,7 @@ import { ValidationError } from "../ValidationError";
 export const MAX_MEGABYTE_COUNT = 70;
 export const MAX_FILE_BYTE_COUNT = MAX_MEGABYTE_COUNT * 1e6;
 
-export const countBytes = (text) => new TextEncoder().encode(text).length;
+const countBytes = (text) => new TextEncoder().encode(text).length;
 
 /**
  * Collects the text of an exported file. `append` throws a ValidationError with

@@ -22,3 +22,12 @@ export function getImportAction({ local, incoming, merged, hasNewCopy }) {
   if (local.deleted) return "add";
   return isLive(local) && !isLive(merged) ? "softDelete" : "update";
 }
+
+/** Whether `merged` reopens the completed recurring task `local`, which may be null. */
+export function isReopenedRepeat(local, merged) {
+  return (
+    local?.data?.status === "done" &&
+    merged.data.status !== "done" &&
+    merged.data.recurrence !== null
+  );
+}

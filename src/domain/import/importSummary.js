@@ -11,11 +11,18 @@ function getCategory(action, record) {
   return isAlreadyDeleted ? "deletedNote" : record.type;
 }
 
-/** Counts `record`, which is undefined when it failed validation, in `summary`. */
-export function countAction(summary, { action, record }) {
-  const category = getCategory(action, record);
+function addCount(summary, action, category, count) {
   summary[action] ??= {};
-  summary[action][category] = (summary[action][category] ?? 0) + 1;
+  summary[action][category] = (summary[action][category] ?? 0) + count;
+}
+
+/** Counts the plan for one entry in `summary`. An invalid entry has no `record`. */
+export function countPlan(summary, { action, record, removedParts }) {
+  if (removedParts) {
+    addCount(summary, "restore", removedParts.category, removedParts.count);
+    if (action === "unchanged") return;
+  }
+  addCount(summary, action, getCategory(action, record), 1);
 }
 
 export function hasChanges(summary) {

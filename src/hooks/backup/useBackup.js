@@ -4,6 +4,7 @@ import { readBackup } from "../../domain/backup/backupFile";
 import { hasChanges } from "../../domain/import/importSummary";
 import { describeBackupError } from "../../presentation/backupText";
 import { showErrorToast, showToast } from "../../presentation/toast";
+import { useDraftStore } from "../../stores/draftStore";
 import {
   exportBackup,
   exportMarkdown,
@@ -52,7 +53,10 @@ export function useBackup() {
   const shareExport = useSingleFlight(async (exportFile, messages) => {
     const options = startOperation("export");
     try {
-      const file = await exportFile(database, options);
+      const file = await exportFile(database, {
+        ...options,
+        draft: useDraftStore.getState(),
+      });
       if (options.signal.aborted) return;
       if (!file) {
         showNotice({ message: messages.empty, tone: "neutral", icon: "info" });

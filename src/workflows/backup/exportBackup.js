@@ -1,5 +1,8 @@
 import { ENTITIES, NOTE } from "../../database/entities";
-import { getDraft } from "../../database/notes/draftRepository";
+import {
+  getDraft,
+  getUnusedDraftId,
+} from "../../database/notes/draftRepository";
 import { countRows, listRecords } from "../../database/records";
 import { toSyncRecord } from "../../database/sync/syncRecords";
 import { createBackupWriter } from "../../domain/backup/backupFile";
@@ -8,9 +11,10 @@ import { createMarkdownWriter } from "../../domain/backup/markdownFile";
 import { createYielder } from "../../utils/createYielder";
 
 // Exports only read the database, so they work when it cannot be written.
-// Both take `{ onProgress(fraction), signal }`, resolve to a file for
+// Both take `{ draft, onProgress(fraction), signal }`, resolve to a file for
 // `fileTransfer.shareFile` or to null when there is nothing to export, and
-// reject once `signal` is aborted.
+// reject once `signal` is aborted. `draft` is the content of the Capture field,
+// which on a full disk is newer than the stored draft.
 
 const PAGE_SIZE = 200;
 
@@ -21,6 +25,18 @@ function readPage(database, entity, afterSortKey) {
       entity,
       "WHERE sortKey > ? ORDER BY sortKey LIMIT ?",
       [afterSortKey, PAGE_SIZE],
+    ),
+  );
+}
+
+const readTime = (database) => database.read((transaction) => transaction.now);
+
+function readDraftNotes(database, draft) {
+  return database.read(async (transaction) =>
+    convertDraftToNotes(
+      draft ?? (await getDraft(transaction)),
+      await getUnusedDraftId(transaction),
+      transaction.now,
     ),
   );
 }
@@ -46,16 +62,13 @@ async function visitPages(database, entities, options, visitPage) {
       rows = await readPage(database, entity, rows.at(-1).sortKey);
     }
   }
-  const draftNotes = convertDraftToNotes(
-    await database.read(getDraft),
-    Date.now(),
-  );
+  const draftNotes = await readDraftNotes(database, options.draft);
   if (draftNotes.length > 0) visitPage(NOTE, draftNotes);
 }
 
 /** Exports every live and soft-deleted record as JSON. */
 export async function exportBackup(database, options = {}) {
-  const writer = createBackupWriter(Date.now());
+  const writer = createBackupWriter(await readTime(database));
   let recordCount = 0;
   await visitPages(database, ENTITIES, options, (entity, rows) => {
     writer.addRecords(rows.map((row) => toSyncRecord(entity, row)));
@@ -66,7 +79,7 @@ export async function exportBackup(database, options = {}) {
 
 /** Exports the live notes as Markdown. */
 export async function exportMarkdown(database, options = {}) {
-  const writer = createMarkdownWriter(Date.now());
+  const writer = createMarkdownWriter(await readTime(database));
   let noteCount = 0;
   await visitPages(database, [NOTE], options, (_entity, rows) => {
     const notes = rows.filter((note) => note.deletedAt === null);

@@ -1,50 +1,23 @@
 import { getEntity } from "../../database/entities";
-import { restoreNote } from "../../database/notes/deletedNoteRepository";
-import { insertRecord } from "../../database/records";
+import { removeNextOccurrence } from "../../database/item/nextOccurrence";
+import {
+  restoreNote,
+  softDeleteNote,
+} from "../../database/notes/deletedNoteRepository";
+import { insertRecord, updateRecord } from "../../database/records";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
-import { getSyncRecord } from "../../database/sync/syncRecords";
 import {
-  getImportAction,
+  isReopenedRepeat,
   WRITING_ACTIONS,
 } from "../../domain/import/importAction";
-import { countAction } from "../../domain/import/importSummary";
-import { mergeRecords } from "../../domain/sync/mergeRecords";
-import { validateRecord } from "../../domain/sync/recordSchema";
+import { countPlan } from "../../domain/import/importSummary";
+import { isLive, isSoftDeleted } from "../../domain/sync/mergeRecords";
 import { createYielder } from "../../utils/createYielder";
+import { indexPreviousOccurrences, planImport } from "./planImport";
 
 // Each batch is one transaction, and a Save waits for at most one of them.
 const BATCH_SIZE = 50;
-
-/**
- * Returns `{ action, record, local }` for one entry of a backup, without writing.
- * `plannedCopies` collects by id the conflict copies that a preview would have
- * stored, because the backup can contain the same copies.
- */
-async function planImport(transaction, value, plannedCopies = new Map()) {
-  const { record, problem } = validateRecord(value);
-  if (problem) return { action: problem };
-  // The format has no tombstones, so no file can delete a record permanently.
-  if (record.deleted) return { action: "corrupt" };
-
-  const local =
-    plannedCopies.get(record.id) ??
-    (await getSyncRecord(transaction, record.type, record.id));
-  const { record: merged, conflictCopies } = mergeRecords(local, record);
-  let hasNewCopy = false;
-  for (const copy of conflictCopies) {
-    if (await getSyncRecord(transaction, "note", copy.id)) continue;
-    plannedCopies.set(copy.id, copy);
-    hasNewCopy = true;
-  }
-  const action = getImportAction({
-    local,
-    incoming: record,
-    merged,
-    hasNewCopy,
-  });
-  return { action, record, local };
-}
 
 /** Reverses the deletion of `local` as a new local write, which sync then uploads. */
 async function restoreRecord(transaction, local, record) {
@@ -61,14 +34,31 @@ async function restoreRecord(transaction, local, record) {
   if (type === "note") await restoreNote(transaction, id);
 }
 
-async function importRecord(transaction, value) {
-  const plan = await planImport(transaction, value);
-  const { action, record, local } = plan;
+async function applyPlan(
+  transaction,
+  { action, record, local, merged, removedParts },
+) {
   if (action === "restore") await restoreRecord(transaction, local, record);
   if (WRITING_ACTIONS.includes(action)) {
+    // A local write, so the note's items are unlinked and sync gets a new deletion.
+    if (local && isLive(local) && isSoftDeleted(merged))
+      await softDeleteNote(transaction, record.id);
     await mergeIncomingRecord(transaction, record);
+    if (isReopenedRepeat(local, merged))
+      await removeNextOccurrence(transaction, record);
   }
-  return plan;
+  if (removedParts) {
+    await updateRecord(
+      transaction,
+      getEntity(record.type),
+      record.id,
+      removedParts.changes,
+    );
+  }
+}
+
+function createImportContext({ exportedAt, records }) {
+  return { exportedAt, previousOccurrences: indexPreviousOccurrences(records) };
 }
 
 async function summarizeInBatches(
@@ -84,7 +74,7 @@ async function summarizeInBatches(
     const batch = records.slice(offset, offset + BATCH_SIZE);
     await runTransaction(async (transaction) => {
       for (const value of batch) {
-        countAction(summary, await processRecord(transaction, value));
+        countPlan(summary, await processRecord(transaction, value));
       }
     });
     onProgress?.((offset + batch.length) / records.length);
@@ -97,19 +87,25 @@ async function summarizeInBatches(
  * Resolves to the summary of what `importBackup` would do, and writes nothing.
  * `options` is `{ onProgress(fraction), signal }`.
  */
-export function previewImport(database, { records }, options = {}) {
-  const plannedCopies = new Map();
+export function previewImport(database, backup, options = {}) {
+  const context = { ...createImportContext(backup), plannedRecords: new Map() };
   const planRecord = (transaction, value) =>
-    planImport(transaction, value, plannedCopies);
-  return summarizeInBatches(records, database.read, planRecord, options);
+    planImport(transaction, value, context);
+  return summarizeInBatches(backup.records, database.read, planRecord, options);
 }
 
 /**
  * Merges a parsed backup and resolves to its summary. After a failure the
  * committed batches stay, and a second call imports the remainder.
  */
-export function importBackup(database, { records }, options = {}) {
+export function importBackup(database, backup, options = {}) {
+  const context = createImportContext(backup);
+  async function importRecord(transaction, value) {
+    const plan = await planImport(transaction, value, context);
+    await applyPlan(transaction, plan);
+    return plan;
+  }
   const writeBatch = (callback) =>
     database.write((transaction) => deferIndexWrites(transaction, callback));
-  return summarizeInBatches(records, writeBatch, importRecord, options);
+  return summarizeInBatches(backup.records, writeBatch, importRecord, options);
 }

@@ -18,7 +18,7 @@ import {
 import { getSyncRecord } from "../../../database/sync/syncRecords";
 import { parseBackup } from "../../../domain/backup/backupFile";
 import { hasChanges } from "../../../domain/import/importSummary";
-import { mergeRecords } from "../../../domain/sync/mergeRecords";
+import { isLive, mergeRecords } from "../../../domain/sync/mergeRecords";
 import { importBackup, previewImport } from "../../import/importBackup";
 import { exportBackup, exportMarkdown } from "../exportBackup";
 
@@ -78,7 +78,11 @@ describe("export", () => {
     await importBackup(target, backup);
 
     expect(new Set(backup.records.map(({ type }) => type)).size).toBe(5);
-    expect((await createBackup(target)).records).toEqual(backup.records);
+    // Import dates a deletion anew.
+    const omitDeleted = (records) => records.filter(isLive);
+    const { records } = await createBackup(target);
+    expect(records).toHaveLength(backup.records.length);
+    expect(omitDeleted(records)).toEqual(omitDeleted(backup.records));
   });
 
   test("includes every page", async () => {

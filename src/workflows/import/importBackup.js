@@ -40,10 +40,10 @@ async function applyPlan(
 ) {
   if (action === "restore") await restoreRecord(transaction, local, record);
   if (WRITING_ACTIONS.includes(action)) {
+    await mergeIncomingRecord(transaction, record);
     // A local write, so the note's items are unlinked and sync gets a new deletion.
     if (local && isLive(local) && isSoftDeleted(merged))
       await softDeleteNote(transaction, record.id);
-    await mergeIncomingRecord(transaction, record);
     if (isReopenedRepeat(local, merged))
       await removeNextOccurrence(transaction, record);
   }

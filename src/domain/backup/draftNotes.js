@@ -3,7 +3,7 @@ import { MAX_BODY_LENGTH } from "../note/noteRules";
 import { getVersions } from "../sync/fieldVersions";
 import { isBlank } from "../text";
 
-const DRAFT_WRITER_ID = "draft";
+export const DRAFT_WRITER_ID = "draft";
 const BODY_PART = new RegExp(`[^]{1,${MAX_BODY_LENGTH}}`, "gu");
 
 /**

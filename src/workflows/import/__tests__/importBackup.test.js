@@ -17,6 +17,7 @@ import {
 } from "../../../database/item/subtaskRepository";
 import {
   purgeExpiredNotes,
+  purgeNotes,
   restoreNote,
   softDeleteNote,
 } from "../../../database/notes/deletedNoteRepository";
@@ -28,10 +29,12 @@ import {
   addNoteTag,
   createNote,
   removeNoteTag,
+  updateNoteBody,
 } from "../../../database/notes/noteRepository";
 import { parseBackup } from "../../../domain/backup/backupFile";
 import { hasChanges } from "../../../domain/import/importSummary";
 import { MAX_SUBTASK_COUNT } from "../../../domain/item/itemRules";
+import { isLive } from "../../../domain/sync/mergeRecords";
 import { exportBackup } from "../../backup/exportBackup";
 import { importBackup, previewImport } from "../importBackup";
 
@@ -193,6 +196,28 @@ describe("a deletion from 40 days ago", () => {
     expect(await getDeletedAt(device)).toBe(clock.now);
   });
 
+  test("keeps an edit that the deleting device had not seen", async () => {
+    await syncInOrder(device, otherDevice);
+    await otherDevice.write(updateNoteBody, note.id, "key under the mat");
+    await exportOldDeletion();
+
+    await importAndVerify(otherDevice, backup);
+
+    const liveNotes = (await otherDevice.listNotes()).filter(isLive);
+    expect(liveNotes).toMatchObject([{ data: { body: "key under the mat" } }]);
+  });
+
+  test("is not purged by a device whose own 30 days are over", async () => {
+    await syncInOrder(device, otherDevice);
+    await exportOldDeletion();
+    await device.write(purgeNotes, [note.id], { isAutomatic: true });
+    await importAndVerify(otherDevice, backup);
+
+    await syncInOrder(device, otherDevice);
+
+    expect(await otherDevice.listBodies()).toEqual(["spare key"]);
+  });
+
   test("on a new device does not delete the note that was restored elsewhere", async () => {
     await exportOldDeletion();
     await device.write(restoreNote, note.id);
@@ -238,14 +263,17 @@ describe("an exported draft", () => {
     expect(await device.listBodies()).toEqual(["call the dentst"]);
   });
 
-  test("on another device merges with the note that it became", async () => {
-    await importAndVerify(otherDevice, backup);
-    await device.write(saveDraftAsNote, createDraft("call the dentst "));
+  test.each(["call the dentst", "call the dentst today"])(
+    "on another device merges with the note %j that it became",
+    async (body) => {
+      await importAndVerify(otherDevice, backup);
+      await device.write(saveDraftAsNote, createDraft(body));
 
-    await syncInOrder(device, otherDevice, device);
+      await syncInOrder(device, otherDevice, device);
 
-    expect(await device.listBodies()).toEqual(["call the dentst"]);
-  });
+      expect(await device.listBodies()).toEqual([body]);
+    },
+  );
 });
 
 describe("a reopened repeat", () => {

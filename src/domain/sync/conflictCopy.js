@@ -1,3 +1,4 @@
+import { DRAFT_WRITER_ID } from "../backup/draftNotes";
 import { deriveId } from "../deriveId";
 import { NOTE_DEFINITION } from "../entities/note";
 import { isBlank } from "../text";
@@ -52,14 +53,17 @@ function isContinuedBy(text, laterText) {
   );
 }
 
-/** Whether the note `copy` is untouched, and its writer went on to type the note `other` from it. */
+/**
+ * Whether the note `copy` is untouched, and its writer went on to type the note
+ * `other` from it. An exported draft can be continued by any writer.
+ */
 export function isRedundantCopy(copy, other) {
   const [writerId, writtenAt] = copy.fieldVersions.body?.at(-1) ?? [];
   const [otherWriterId, otherWrittenAt] =
     other.fieldVersions.body?.at(-1) ?? [];
   return (
     copy.updatedAt === copy.createdAt &&
-    writerId === otherWriterId &&
+    [otherWriterId, DRAFT_WRITER_ID].includes(writerId) &&
     writtenAt < otherWrittenAt &&
     isContinuedBy(copy.body, other.body)
   );

@@ -1,10 +1,14 @@
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
+import { insertDemoData } from "../../../../dev/sampleData/insertDemoData";
 import {
   createTestDevice,
   syncInOrder,
 } from "../../../../test/createTestDevice";
 import { createTask, DAY_MS } from "../../../../test/fixtures";
-import { createCanvas } from "../../../database/canvas/canvasRepository";
+import {
+  createCanvas,
+  deleteCanvas,
+} from "../../../database/canvas/canvasRepository";
 import {
   completeTask,
   createItem,
@@ -380,4 +384,20 @@ describe("parts deleted since the backup", () => {
     });
     expect((await device.listNotes())[0].data.tags).toEqual(["home", "spare"]);
   });
+});
+
+test("a restored canvas reaches a device that saw its deletion", async () => {
+  await device.write(insertDemoData);
+  const backup = await createBackup(device);
+  const listIds = async (target) =>
+    (await target.listRecords()).map(({ id }) => id);
+  const expectedIds = await listIds(device);
+  for (const { id } of await device.listRecordsOfType("canvas"))
+    await device.write(deleteCanvas, id);
+  await syncInOrder(device, otherDevice);
+  await importAndVerify(device, backup);
+
+  await syncInOrder(device, otherDevice, device);
+
+  expect(await listIds(otherDevice)).toEqual(expectedIds);
 });

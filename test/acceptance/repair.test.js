@@ -8,8 +8,15 @@ import { MAIN_FILE } from "../../src/workflows/repair/databaseFiles";
 import { createTestDatabase } from "../createTestDatabase";
 import { createTemporaryDirectory, damagePage } from "../damagedFiles";
 import { advanceTime, renderApp } from "../renderApp";
-import { captureNote, pressButton, typeText } from "../userActions";
+import {
+  captureNote,
+  openNote,
+  pressButton,
+  submitSheet,
+  typeText,
+} from "../userActions";
 
+const SET_ASIDE_NAME = expect.stringContaining("damaged");
 const HEADER = "pageno = 1";
 const NOTE_INDEX = "name = 'sqlite_autoindex_notes_1'";
 
@@ -74,6 +81,35 @@ test("a Save that meets damage offers Repair and keeps the words", async () => {
   await repairAndContinue();
 
   expect(getDraftText()).toBe("ring the vet");
+});
+
+test("an edit that meets damage moves to the Capture field", async () => {
+  await renderDamagedApp("name = 'noteSearch_docsize'");
+  await openNote("buy stamps");
+
+  await typeText("Note text", "buy stamps and string");
+  await advanceTime(1000);
+
+  expect(getDraftText()).toBe("buy stamps and string");
+});
+
+test("deleting a note for good deletes the set-aside file", async () => {
+  const { services } = await renderDamagedApp(HEADER, (transaction) =>
+    createNote(transaction, { body: "secret", deletedAt: transaction.now }),
+  );
+  await repairAndContinue();
+  expect(await services.databaseFiles.listNames()).toContainEqual(
+    SET_ASIDE_NAME,
+  );
+
+  await pressButton("Settings");
+  await pressButton("Recently deleted");
+  await pressButton("Delete now");
+  await submitSheet("Delete for good");
+
+  expect(await services.databaseFiles.listNames()).not.toContainEqual(
+    SET_ASIDE_NAME,
+  );
 });
 
 test("a failed Try again says so", async () => {

@@ -53,7 +53,8 @@ export function listUnreadFiles(transaction, afterFileId, limit) {
   return transaction.getAll(
     `SELECT fileId, size FROM cloudFiles INDEXED BY unreadCloudFiles
      WHERE state IN ('listed', 'skipped') AND fileId > ? AND (
-       failedAt IS NULL
+       state = 'listed'
+       OR failedAt IS NULL
        OR readerFormat < ${RECORD_FORMAT}
        OR (problem = 'corrupt' AND abs(? - failedAt) >= ${RETRY_DELAY_MS})
      )

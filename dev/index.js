@@ -1,8 +1,10 @@
 import { registerRootComponent } from "expo";
+import * as FileSystem from "expo-file-system";
 import * as SQLite from "expo-sqlite";
 import { useState } from "react";
 import { Platform } from "react-native";
 import App from "../App";
+import { createDatabaseFiles } from "../src/services/createDatabaseFiles";
 import { createDatabaseOpener } from "../src/services/createDatabaseOpener";
 import DateTimePicker from "../src/services/DateTimePicker";
 import { useSyncStatusStore } from "../src/stores/syncStatusStore";
@@ -30,7 +32,10 @@ const platformServices = isBrowser
   : {
       ...createDevStorage({
         openDatabase: createDatabaseOpener(SQLite),
-        databaseFiles: { listNames: async () => [] },
+        databaseFiles: createDatabaseFiles({
+          fileSystem: FileSystem,
+          directoryPath: SQLite.defaultDatabaseDirectory,
+        }),
       }),
       DateTimePicker,
     };

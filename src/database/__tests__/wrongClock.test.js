@@ -6,7 +6,7 @@ import {
   purgeExpiredNotes,
   softDeleteNote,
 } from "../notes/deletedNoteRepository";
-import { createNote } from "../notes/noteRepository";
+import { createNote, updateNoteBody } from "../notes/noteRepository";
 
 const START_TIME = new Date(2027, 0, 11, 12).getTime();
 const FAR_FUTURE_DAY = 72 * 365;
@@ -62,6 +62,25 @@ describe("a deleted note", () => {
     await launchOnDays(60, 63);
 
     expect(await listRows(database, "notes")).toEqual([]);
+  });
+});
+
+describe("a revision", () => {
+  beforeEach(async () => {
+    await write(createNote, { id: "note", body: "the gate code is 4471" });
+    await write(updateNoteBody, "note", "x");
+  });
+
+  test("survives one launch 31 days ahead", async () => {
+    await launchOnDays(31, 1);
+
+    expect(await listRows(database, "revisions")).toHaveLength(1);
+  });
+
+  test("is deleted after the retention period", async () => {
+    await launchOnDays(31, 34);
+
+    expect(await listRows(database, "revisions")).toEqual([]);
   });
 });
 

@@ -2,6 +2,7 @@ import { ITEM, NOTE } from "../entities";
 import { deleteRecord, listRecords, updateRecord } from "../records";
 import { listExpiredIds, updateRetentionCutoff } from "../retention";
 import { eraseDeletedText } from "../search/searchIndex";
+import { deleteExpiredRevisions } from "./revisionRepository";
 
 /** Moves a note to Recently deleted and unlinks its items. */
 export async function softDeleteNote(transaction, noteId) {
@@ -59,9 +60,10 @@ export async function purgeNotes(transaction, noteIds, options) {
   return notes.length;
 }
 
-/** Purges the notes that are past the retention period; returns their count. */
+/** Purges the deleted notes and the revisions past the retention period. Returns the note count. */
 export async function purgeExpiredNotes(transaction) {
   const cutoff = await updateRetentionCutoff(transaction);
+  await deleteExpiredRevisions(transaction, cutoff);
   const noteIds = await listExpiredIds(transaction, cutoff);
   return purgeNotes(transaction, noteIds, { isAutomatic: true });
 }

@@ -1,6 +1,7 @@
 import { isInsertion, isMajorRemoval } from "../../domain/note/revisionDiff";
 import { coversRemoval } from "../../domain/note/revisionRules";
 import { TABLE } from "../events";
+import { getRetentionStart } from "../retention";
 
 // Autosave splits slow backspacing into minor removals. So a note has at most one
 // unlisted revision, the text from before them, which is listed once they add up.
@@ -13,7 +14,7 @@ async function storeRevision(transaction, noteId, { body, isListed }) {
   );
   await transaction.run(
     "INSERT INTO revisions (noteId, replacedAt, isListed, body) VALUES (?, ?, ?, ?)",
-    [noteId, transaction.now, Number(isListed), body],
+    [noteId, await getRetentionStart(transaction), Number(isListed), body],
   );
   if (isListed) transaction.markChanged(TABLE.revisions);
 }
@@ -61,4 +62,13 @@ export async function listRevisions(transaction, noteId, { cursor, limit }) {
     results,
     nextCursor: rows.length > limit ? results.at(-1).id : null,
   };
+}
+
+/** Deletes the revisions that were replaced at or before `cutoff`, listed or not. */
+export async function deleteExpiredRevisions(transaction, cutoff) {
+  const { changes } = await transaction.run(
+    "DELETE FROM revisions WHERE replacedAt <= ?",
+    [cutoff],
+  );
+  if (changes > 0) transaction.markChanged(TABLE.revisions);
 }

@@ -71,8 +71,11 @@ test("permanent deletion happens only after confirmation", async () => {
   expect(await listRows(database, "notes")).toEqual([]);
 });
 
-test("a note deleted 31 days ago is purged at launch", async () => {
-  const { database } = await renderDeletedNote(31);
+test("a note deleted 31 days ago is purged at a launch that confirms the date", async () => {
+  const { database, restartApp } = await renderDeletedNote(31);
+  jest.setSystemTime(Date.now() + 3 * DAY_MS);
+
+  await restartApp();
 
   expect(await listRows(database, "notes")).toEqual([]);
 });

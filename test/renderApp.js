@@ -5,14 +5,16 @@ import { createFakeServices } from "../dev/createFakeServices";
 import { getFakeState, useFakeStates } from "../dev/fakeStates";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
-import { EMPTY_DRAFT, useDraftStore } from "../src/stores/draftStore";
+import { useDraftStore } from "../src/stores/draftStore";
 import { useFormStore } from "../src/stores/formStore";
-import { removeSheet } from "../src/stores/sheetStore";
+import { useSheetStore } from "../src/stores/sheetStore";
 import { createTestDatabase } from "./createTestDatabase";
 
 /** Monday 11 January 2027, 09:41 local time. */
 export const START_TIME = new Date(2027, 0, 11, 9, 41);
 export const TODAY = "2027-01-11";
+
+const RUNTIME_STORES = [useDraftStore, useFormStore, useSheetStore];
 
 const appStateListeners = new Set();
 
@@ -45,11 +47,13 @@ export async function setAppState(appState) {
   await advanceTime();
 }
 
-/** Renders `App` with `services`, from the in-memory state of a new process. */
-async function launchApp(services) {
-  removeSheet();
-  useDraftStore.setState(EMPTY_DRAFT);
-  useFormStore.setState({}, true);
+/** Returns the module-level stores to their state in a new JS runtime. */
+export function resetStores() {
+  for (const store of RUNTIME_STORES)
+    store.setState(store.getInitialState(), true);
+}
+
+export async function mountApp(services) {
   render(<App services={services} />);
   await screen.findAllByRole("heading");
   await advanceTime();
@@ -86,9 +90,11 @@ export async function renderApp({ seed, services: serviceOverrides } = {}) {
     screen.unmount();
     await advanceTime();
     process = { isAlive: true };
-    await launchApp(services);
+    resetStores();
+    await mountApp(services);
   }
 
-  await launchApp(services);
+  resetStores();
+  await mountApp(services);
   return { connection, database, seeded, services, restartApp };
 }

@@ -2,6 +2,7 @@ import { configure } from "@testing-library/react-native";
 
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
+import "./native/mockNativeModules";
 
 setUpTests();
 

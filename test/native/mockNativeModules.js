@@ -39,3 +39,11 @@ jest.mock("react-native-cloud-storage", () =>
   mockModule(({ cloudStorage }) => ({ CloudStorage: cloudStorage })),
 );
 jest.mock("react-native-share", () => ({}), { virtual: true });
+
+// The picker requires its Android dialog modules on import. No test opens them.
+for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`,
+    () => ({}),
+  );
+}

@@ -8,7 +8,7 @@ import { getLengthError } from "../../domain/text";
 import { assertValid } from "../../domain/ValidationError";
 import { isEqualData } from "../../utils/isEqualData";
 import { CANVAS_LINK, CANVAS_NODE } from "../entities";
-import { createNote } from "../notes/noteRepository";
+import { createNote, retainReferencedNote } from "../notes/noteRepository";
 import {
   deleteRecord,
   getRecord,
@@ -94,6 +94,7 @@ export async function addNode(
     noteId,
     ...position,
   });
+  await retainReferencedNote(transaction, noteId);
   return createInsertionResult(record);
 }
 

@@ -7,6 +7,7 @@ import {
   requestDefaultCalendarWrite,
 } from "../calendar/calendarWriteRepository";
 import { ITEM } from "../entities";
+import { retainReferencedNote } from "../notes/noteRepository";
 import { IS_UNFINISHED_TASK } from "../planner/plannerRepository";
 import {
   deleteRecord,
@@ -52,6 +53,7 @@ export async function createItem(transaction, fields) {
     ...fields,
     title: fields.title.trim(),
   });
+  await retainReferencedNote(transaction, item.noteId);
   if (item.kind === "event")
     await requestDefaultCalendarWrite(transaction, item.id);
   return item;

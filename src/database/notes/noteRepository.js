@@ -40,6 +40,15 @@ export function clearConflictMark(transaction, noteId) {
   return updateRecord(transaction, NOTE, noteId, { conflictOfId: null });
 }
 
+/**
+ * Call it when a record starts to refer to `noteId`, which can be null. A conflict copy
+ * becomes an ordinary note, so that no device deletes it as redundant.
+ */
+export async function retainReferencedNote(transaction, noteId) {
+  const note = noteId && (await getNote(transaction, noteId));
+  if (note?.conflictOfId) await clearConflictMark(transaction, noteId);
+}
+
 export async function addNoteTag(transaction, noteId, input) {
   const tag = normalizeTag(input);
   assertValid(getTagError(tag));

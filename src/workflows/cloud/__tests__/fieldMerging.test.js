@@ -4,6 +4,8 @@ import {
   syncInOrder,
 } from "../../../../test/createTestDevice";
 import { createTask } from "../../../../test/fixtures";
+import { ensureNoteNode } from "../../../database/canvas/canvasEdits";
+import { createCanvas } from "../../../database/canvas/canvasRepository";
 import {
   completeTask,
   moveTaskToTop,
@@ -142,4 +144,34 @@ test("typing in one note on two devices leaves one conflict copy", async () => {
   await syncBoth();
 
   expect(await second.listBodies()).toEqual([...texts.values()]);
+});
+
+describe("a conflict copy whose writer typed on", () => {
+  let copyId;
+
+  beforeEach(async () => {
+    await first.write(updateNoteBody, "note", "pakc hat");
+    await second.write(updateNoteBody, "note", "pakc map");
+    await syncInOrder(first, second);
+    const notes = await second.listNotes();
+    copyId = notes.find(({ data }) => data.conflictOfId).id;
+    await first.write(updateNoteBody, "note", "pakc hat and coat");
+  });
+
+  test("stays if a task was made from it", async () => {
+    await second.write(createTask, "hat", { noteId: copyId });
+
+    await syncInOrder(second, first, second, first);
+
+    expect(await first.listBodies()).toContain("pakc hat");
+  });
+
+  test("stays if it is on a canvas", async () => {
+    const canvas = await second.write(createCanvas, "blank");
+    await second.write(ensureNoteNode, canvas.id, copyId);
+
+    await syncInOrder(second, first, second, first);
+
+    expect(await first.listBodies()).toContain("pakc hat");
+  });
 });

@@ -17,7 +17,10 @@ import {
 import { updateNoteBody } from "../../database/notes/noteRepository";
 import { searchLibrary } from "../../database/search/librarySearch";
 import { getSettings } from "../../database/settingsRepository";
-import { getSyncRecord } from "../../database/sync/syncRecords";
+import {
+  getSyncRecord,
+  listUnsyncedRecords,
+} from "../../database/sync/syncRecords";
 import { parseBackup } from "../../domain/backup/backupFile";
 import { importBackup } from "../import/importBackup";
 
@@ -196,6 +199,29 @@ describe("the released cloud", () => {
     await expectContents(newDevice, STORED_RECORDS);
     expect(cloud.listTexts()).toHaveLength(CLOUD_RECORDS.length);
   });
+
+  test.each([
+    ["canvasNodes", "x"],
+    ["items", "reminderLeadMinutes"],
+    ["items", "manualOrder"],
+  ])(
+    "is due to receive the %s whose %s the migration corrected",
+    async (table, column) => {
+      const connection = await openNodeDatabase(databaseCopy.filePath);
+      await connection.execAsync(`UPDATE ${table} SET ${column} = 9e15`);
+      await connection.closeAsync();
+      const cloud = createReleasedCloud();
+      const upgradedDevice = await createUpgradedDevice(cloud);
+
+      const uploads = await upgradedDevice.database.read((transaction) =>
+        listUnsyncedRecords(transaction, 100),
+      );
+
+      expect(uploads).toHaveLength(
+        (await listRows(upgradedDevice.database, table)).length,
+      );
+    },
+  );
 
   test("carries an edit after the upgrade without a conflict copy", async () => {
     const cloud = createReleasedCloud();

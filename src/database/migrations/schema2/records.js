@@ -1,5 +1,6 @@
 // The updates give each row the values that `upgradeRecord` gives its file in the
-// cloud, so an upgrade uploads nothing. They also correct the values that format 2 refuses.
+// cloud, so an upgrade uploads nothing. The exception is a row with a value that format 2
+// refuses: its file is now unreadable, so the corrected row is uploaded to replace it.
 export const RECORD_SCHEMA = `
   ALTER TABLE canvasLinks ADD COLUMN fieldVersions TEXT NOT NULL DEFAULT '{}';
 
@@ -29,9 +30,15 @@ export const RECORD_SCHEMA = `
     )
   END;
 
-  UPDATE canvasNodes SET x = 0, y = 0 WHERE max(abs(x), abs(y)) > 1e7;
-  UPDATE items SET reminderLeadMinutes = NULL WHERE reminderLeadMinutes > 527040;
-  UPDATE items SET manualOrder = 0 WHERE abs(manualOrder) > 1e12;
+  UPDATE canvasNodes
+  SET x = 0, y = 0, syncState = iif(syncState = 'synced', 'pending', syncState)
+  WHERE max(abs(x), abs(y)) > 1e7;
+  UPDATE items
+  SET reminderLeadMinutes = NULL, syncState = iif(syncState = 'synced', 'pending', syncState)
+  WHERE reminderLeadMinutes > 527040;
+  UPDATE items
+  SET manualOrder = 0, syncState = iif(syncState = 'synced', 'pending', syncState)
+  WHERE abs(manualOrder) > 1e12;
 
   CREATE INDEX conflictCopies ON notes (conflictOfId) WHERE conflictOfId IS NOT NULL;
 

@@ -3,6 +3,8 @@ import { getFakeState, setFakeState } from "./fakeStates";
 import { seedDatabase } from "./sampleData/seedDatabase";
 import { simulateFullDisk } from "./sqlite/simulateFullDisk";
 
+const SLOW_REPAIR_DELAY_MS = 20000;
+
 /** While the state is "damaged", SQLite's error replaces each read of a note or a draft. */
 function simulateDamage(connection) {
   const wrapMethod = (method) => async (sql, parameters) => {
@@ -17,7 +19,7 @@ function simulateDamage(connection) {
   };
 }
 
-/** Applies the `seed` and `database` fake states to real SQLite storage. */
+/** Applies the `seed`, `database` and `repair` fake states to real SQLite storage. */
 export function createDevStorage({ openDatabase, databaseFiles }) {
   // A restart from the dev menu reuses the open connections, because a browser
   // allows only one handle on a database file.
@@ -49,8 +51,17 @@ export function createDevStorage({ openDatabase, databaseFiles }) {
     if (newName === MAIN_FILE) setFakeState("database", "ok");
   }
 
+  async function openReader(name) {
+    const state = getFakeState("repair");
+    if (state === "full") throw new Error("database or disk is full");
+    if (state === "failing") throw new Error("disk I/O error");
+    if (state === "slow")
+      await new Promise((resolve) => setTimeout(resolve, SLOW_REPAIR_DELAY_MS));
+    return databaseFiles.openReader(name);
+  }
+
   return {
     openDatabase: openDevDatabase,
-    databaseFiles: { ...databaseFiles, renameFile },
+    databaseFiles: { ...databaseFiles, openReader, renameFile },
   };
 }

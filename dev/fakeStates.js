@@ -7,6 +7,7 @@ export const FAKE_STATE_VALUES = {
   load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict", "extremes"],
   display: ["standard", "largeContrast", "lowStimulation"],
   database: ["ok", "unopenable", "full", "damaged"],
+  repair: ["ok", "slow", "full", "failing"],
   speech: ["available", "denied", "unsupported", "interrupted"],
   ai: ["available", "unavailable", "slow", "failing"],
   sync: [

@@ -16,6 +16,31 @@ export const REPAIR_SCENES = [
     },
   },
   {
+    name: "repair-running",
+    fakeStates: { ...fakeStates, repair: "slow" },
+    isAnimated: true,
+    async prepare(page) {
+      await tapButton(page, "Repair");
+      await waitForText(page, "Repairing…");
+    },
+  },
+  {
+    name: "repair-disk-full",
+    fakeStates: { ...fakeStates, repair: "full" },
+    async prepare(page) {
+      await tapButton(page, "Repair");
+      await waitForText(page, "needs more free storage");
+    },
+  },
+  {
+    name: "repair-failed",
+    fakeStates: { ...fakeStates, repair: "failing" },
+    async prepare(page) {
+      await tapButton(page, "Repair");
+      await waitForText(page, "Repair didn’t finish");
+    },
+  },
+  {
     name: "repair-done",
     fakeStates,
     async prepare(page) {

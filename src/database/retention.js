@@ -25,6 +25,15 @@ export async function trackDeletion(transaction, previous, next) {
     );
 }
 
+/** Starts a retention period for each deleted note that has none, as after a repair. */
+export async function startMissingRetentions(transaction) {
+  await transaction.run(
+    `INSERT OR IGNORE INTO retentions (id, startedAt)
+     SELECT id, ? FROM notes WHERE deletedAt IS NOT NULL`,
+    [await getRetentionStart(transaction)],
+  );
+}
+
 /** Reads the phone's clock, and returns the latest start of a retention period that is over. */
 export async function updateRetentionCutoff(transaction) {
   const { confirmedAt, jumpedAt, readAt } = advanceRetentionClock(

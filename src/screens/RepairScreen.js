@@ -46,7 +46,12 @@ function RepairActions({ repair, hasRetryFailed }) {
   return (
     <>
       <FieldMessage message={errorMessage} />
-      <Button label="Repair" icon="tool" onPress={repair.startRepair} />
+      <Button
+        label="Repair"
+        icon="tool"
+        isDisabled={repair.isOpeningApp}
+        onPress={repair.startRepair}
+      />
       <Button label="Try again" variant="link" onPress={repair.openApp} />
     </>
   );

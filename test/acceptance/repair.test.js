@@ -120,6 +120,17 @@ test("a failed Try again says so", async () => {
   expect(screen.getByText(/still damaged/)).toBeOnTheScreen();
 });
 
+test("Repair is disabled while Try again opens the database", async () => {
+  const { services } = await renderDamagedApp(HEADER);
+  jest
+    .spyOn(services.databaseFiles, "listNames")
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressButton("Try again");
+
+  expect(screen.getByRole("button", { name: "Repair" })).toBeDisabled();
+});
+
 test("the screen follows the display settings that are readable", async () => {
   await renderDamagedApp("name = 'draft'", (transaction) =>
     updateSettings(transaction, { theme: "dark" }),

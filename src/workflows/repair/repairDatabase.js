@@ -8,6 +8,7 @@ import {
   resetSyncProgress,
 } from "../../database/repair/repairedRecords";
 import { readJournal, saveReport } from "../../database/repair/repairJournal";
+import { startMissingRetentions } from "../../database/retention";
 import { rebuildSearchIndex } from "../../database/search/rebuildSearchIndex";
 import { getBodyError } from "../../domain/note/noteRules";
 import {
@@ -63,6 +64,7 @@ async function buildDatabase({ databaseFiles, createId }, connection) {
       fragments.push(...rows.filter((row) => !row.deletedAt));
   }
   await database.write(resetSyncProgress);
+  await database.write(startMissingRetentions);
   await rebuildSearchIndex(database);
   return database.write(async (transaction) => ({
     counts: await countRecoveredRows(transaction, expectedCounts),

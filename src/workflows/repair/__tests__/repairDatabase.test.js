@@ -307,3 +307,16 @@ test.each([
     expect(names.some((name) => name.includes("damaged"))).toBe(expected);
   },
 );
+
+test("a deleted note whose retention row is unreadable gets a new one", async () => {
+  const database = await openMainDatabase();
+  const { id } = await database.write((transaction) =>
+    createNote(transaction, { body: "old list", deletedAt: transaction.now }),
+  );
+  await database.close();
+  await damagePage(directory, "name = 'retentions'");
+
+  await runRepair();
+
+  expect(await queryRows("SELECT id FROM retentions")).toEqual([{ id }]);
+});

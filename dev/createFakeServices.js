@@ -17,6 +17,7 @@ export function createFakeServices({ cloud, calendarEvents } = {}) {
     syncStore: createFakeSyncStore({
       cloud,
       getState: () => getFakeState("sync"),
+      getProvider: () => getFakeState("cloud"),
     }),
     networkMonitor: createFakeNetworkMonitor(),
     fileTransfer: createFakeFileTransfer(),

@@ -16,10 +16,13 @@ export const FAKE_STATE_VALUES = {
     "unreachable",
     "signedOut",
     "full",
+    "rateLimited",
+    "forbidden",
     "otherAccount",
     "htmlResponses",
     "partialListing",
   ],
+  cloud: ["iCloud", "drive"],
   calendar: ["available", "denied", "revoked", "failing"],
   notifications: ["available", "denied"],
 };

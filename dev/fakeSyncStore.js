@@ -2,6 +2,7 @@ import { serializeRecord } from "../src/domain/sync/recordFile";
 import { SyncStoreError } from "../src/domain/sync/SyncStoreError";
 
 const SLOW_DELAY_MS = 400;
+const FAILURE_STATES = ["unreachable", "signedOut", "rateLimited", "forbidden"];
 const HTML_RESPONSE = "<html><body>Sign in to this network</body></html>";
 
 /** In-memory files with a change log, shared by the stores of several devices. */
@@ -49,37 +50,43 @@ export function createFakeCloud(accountId = "account-1") {
 }
 
 /**
- * `getState` returns "ok", "slow", "unreachable", "signedOut", "full",
+ * `getState` returns "ok", "slow", "full", one of `FAILURE_STATES`,
  * "htmlResponses" (for every read), "partialListing" (every second file is
- * omitted) or "otherAccount" (the store is `otherCloud`).
+ * omitted) or "otherAccount" (the store is `otherCloud`). `getProvider` returns
+ * "iCloud" or "drive", whose accounts have names.
  */
 export function createFakeSyncStore({
   cloud = createFakeCloud(),
   otherCloud = createFakeCloud("account-2"),
   getState = () => "ok",
+  getProvider = () => "iCloud",
 } = {}) {
   let wasUploadRefused = false;
+  const isDrive = () => getProvider() === "drive";
   const getCloud = () => (getState() === "otherAccount" ? otherCloud : cloud);
 
   async function getAccount() {
     if (getState() === "signedOut") throw new SyncStoreError("signedOut");
-    return { id: getCloud().accountId, displayName: null };
+    const id = getCloud().accountId;
+    return { id, displayName: isDrive() ? `${id}@example.com` : null };
   }
 
   async function simulateRequest() {
     const state = getState();
     if (state === "slow")
       await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
-    if (state === "unreachable" || state === "signedOut")
-      throw new SyncStoreError(state);
+    if (FAILURE_STATES.includes(state)) throw new SyncStoreError(state);
     return state;
   }
 
   return {
-    serviceName: "iCloud",
+    get serviceName() {
+      return isDrive() ? "Google Drive" : "iCloud";
+    },
     connect: async () => getState() !== "signedOut",
     getAccount,
     registerAccount: getAccount,
+    isListingReliable: async () => true,
     async getStatus() {
       if (getState() === "signedOut") return "signedOut";
       return wasUploadRefused ? "full" : "ok";

@@ -4,8 +4,12 @@ function throwNativeError(code) {
   throw Object.assign(new Error(code), { code });
 }
 
-/** The patched `CloudStorage` on iOS, with the error codes of its Swift source. */
-export function createCloudStorageStub() {
+/**
+ * The patched `CloudStorage` on one iPhone, with the error codes of its Swift
+ * source. Devices share `cloudTextByPath`. A file that is only there appears in
+ * `readdir`, and in no other call until `triggerSync` and `runDownloads`.
+ */
+export function createCloudStorageStub(cloudTextByPath = new Map()) {
   const fileByPath = new Map();
   const directoryPaths = new Set();
 
@@ -25,6 +29,9 @@ export function createCloudStorageStub() {
     isSignedIn: true,
     isFull: false,
     failureCode: null,
+    /** "complete", "timedOut", or "empty", as before iCloud has fetched its metadata. */
+    queryResult: "complete",
+    queryCount: 0,
     requestedDownloadPaths: [],
 
     /** Adds a file as iCloud delivers it from another device. */
@@ -40,9 +47,18 @@ export function createCloudStorageStub() {
     },
     /** Runs the system's background uploads. */
     runUploads() {
-      for (const file of fileByPath.values()) {
+      for (const [filePath, file] of fileByPath) {
+        if (!file.isUploaded && !stub.isFull)
+          cloudTextByPath.set(filePath, file.text);
         file.isUploaded ||= !stub.isFull;
         file.isOverQuota = !file.isUploaded;
+      }
+    },
+    /** Finishes the downloads that `triggerSync` started. */
+    runDownloads() {
+      for (const filePath of stub.requestedDownloadPaths.splice(0)) {
+        if (cloudTextByPath.has(filePath))
+          stub.addFile(filePath, { text: cloudTextByPath.get(filePath) });
       }
     },
 
@@ -54,9 +70,12 @@ export function createCloudStorageStub() {
       directoryPaths.add(directoryPath);
     }),
     readdir: createMethod((directoryPath) => {
-      if (!directoryPaths.has(directoryPath))
-        throwNativeError("ERR_READ_ERROR");
-      return [...fileByPath.keys()]
+      stub.queryCount += 1;
+      if (stub.queryResult === "timedOut")
+        throwNativeError("ERR_NETWORK_ERROR");
+      const cloudPaths =
+        stub.queryResult === "empty" ? [] : cloudTextByPath.keys();
+      return [...new Set([...fileByPath.keys(), ...cloudPaths])]
         .filter((key) => path.posix.dirname(key) === directoryPath)
         .map((key) => path.posix.basename(key));
     }),
@@ -72,11 +91,16 @@ export function createCloudStorageStub() {
     }),
     unlink: createMethod((filePath) => {
       if (!fileByPath.delete(filePath)) throwNativeError("ERR_DELETE_ERROR");
+      cloudTextByPath.delete(filePath);
     }),
     triggerSync: createMethod((filePath) => {
       const { dir, base } = path.posix.parse(filePath);
       const hasPlaceholder = fileByPath.has(`${dir}/.${base}.icloud`);
-      if (!hasPlaceholder && !fileByPath.has(filePath))
+      if (
+        !hasPlaceholder &&
+        !fileByPath.has(filePath) &&
+        !cloudTextByPath.has(filePath)
+      )
         throwNativeError("ERR_FILE_NOT_DOWNLOADABLE");
       stub.requestedDownloadPaths.push(filePath);
     }),

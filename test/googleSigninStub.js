@@ -17,8 +17,9 @@ export function createGoogleSigninStub(drive) {
         scopes: stub.grantedScopes,
       },
     async signIn() {
-      if (!stub.selectedAccountId) return { type: "cancelled", data: null };
-      stub.accountId = stub.selectedAccountId;
+      // Play services shows no picker while it has a cached account.
+      stub.accountId ??= stub.selectedAccountId;
+      if (!stub.accountId) return { type: "cancelled", data: null };
       return { type: "success", data: stub.getCurrentUser() };
     },
     signInSilently: async () => ({

@@ -53,7 +53,27 @@ function createSyncOffScene(name, prepare) {
   });
 }
 
+function withFakeStates(fakeStates, scene) {
+  return { ...scene, fakeStates: { ...scene.fakeStates, ...fakeStates } };
+}
+
+const DRIVE_SCENES = [
+  createSyncScene("sync-drive-account", "ok", /^Up to date/),
+  createSyncScene("sync-drive-busy", "rateLimited", /is busy/),
+  createSyncScene("sync-drive-forbidden", "forbidden", /^Paused/),
+  createStateChangeScene(
+    "sync-drive-account-changed",
+    "otherAccount",
+    /^Paused/,
+  ),
+  withFakeStates(
+    { seed: "1000" },
+    createSyncScene("sync-drive-first", "slow", /^This may take a while/),
+  ),
+].map((scene) => withFakeStates({ cloud: "drive" }, scene));
+
 export const SYNC_SCENES = [
+  ...DRIVE_SCENES,
   createStateChangeScene("sync-unread-files", "htmlResponses", /not read yet/),
   createStateChangeScene("sync-account-changed", "otherAccount", /^Paused/),
   createStateChangeScene(

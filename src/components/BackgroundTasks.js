@@ -3,6 +3,7 @@ import { useClockUpdates } from "../hooks/background/useClockUpdates";
 import { useCloudSync } from "../hooks/background/useCloudSync";
 import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
+import SyncWakeLock from "./SyncWakeLock";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
 export default function BackgroundTasks() {
@@ -11,5 +12,5 @@ export default function BackgroundTasks() {
   useCalendarReconciliation();
   useReminderReconciliation();
   useCloudSync();
-  return null;
+  return <SyncWakeLock />;
 }

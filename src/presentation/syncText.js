@@ -1,7 +1,11 @@
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
 
-const LONG_SYNC_RECORD_COUNT = 10;
+const MIN_SHOWN_RECORD_COUNT = 10;
+
+// iCloud reports no account also when iCloud Drive is off for the phone or the app.
+const ICLOUD_INSTRUCTIONS =
+  "On the first page of your phone’s Settings, sign in, tap your name, then iCloud, and turn on iCloud Drive for Lowtide.";
 
 /** The one-line status as `{ text, color }`. `status` is the sync status store and summary. */
 export function describeSyncStatus(status, { serviceName, now, dateFormat }) {
@@ -11,15 +15,23 @@ export function describeSyncStatus(status, { serviceName, now, dateFormat }) {
   const waitingText = `${formatCount(remainingCount, "change")} waiting`;
 
   if (problem === "signedOut")
-    return { text: "Paused · signed out", color: "warning" };
+    return {
+      text:
+        serviceName === "iCloud"
+          ? "Paused · iCloud Drive is off"
+          : "Paused · signed out",
+      color: "warning",
+    };
   if (problem === "accountChanged")
     return { text: "Paused · check the account", color: "warning" };
   if (problem === "full")
     return { text: `Paused · ${serviceName} is full`, color: "warning" };
-  if (isRunning) {
+  if (problem === "forbidden")
+    return { text: `Paused · no access to ${serviceName}`, color: "warning" };
+  if (isRunning || status.isLongSync) {
     return {
       text:
-        remainingCount >= LONG_SYNC_RECORD_COUNT
+        remainingCount >= MIN_SHOWN_RECORD_COUNT
           ? `Syncing · ${remainingCount.toLocaleString("en")} to go`
           : "Syncing…",
     };
@@ -31,12 +43,15 @@ export function describeSyncStatus(status, { serviceName, now, dateFormat }) {
           ? `Offline · ${waitingText}`
           : "Offline · will try again",
     };
+  if (problem === "rateLimited")
+    return { text: `${serviceName} is busy · will try again` };
   if (problem === "failed")
     return { text: "Couldn’t sync · will try again", color: "warning" };
   if (remainingCount > 0) return { text: `${waitingText} for ${serviceName}` };
   if (skippedCount > 0)
     return { text: `${formatCount(skippedCount, "change")} not read yet` };
-  if (lastSyncedAt === null) return { text: "Syncing…" };
+  if (!status.isComplete || lastSyncedAt === null)
+    return { text: `Waiting for ${serviceName}` };
   return {
     text: `Up to date · ${toMidSentence(dateFormat.formatAge(lastSyncedAt, Math.max(now, lastSyncedAt)))}`,
     color: "success",
@@ -51,6 +66,21 @@ export function describeOffStatus(status, { serviceName }) {
       ? `Off · copies remain in ${serviceName}`
       : "Off · only on this phone",
   };
+}
+
+export function describeSignIn(serviceName) {
+  const instructions =
+    serviceName === "iCloud"
+      ? ICLOUD_INSTRUCTIONS
+      : `Sign in to ${serviceName} to sync.`;
+  return `${instructions} Your notes are safe on this phone.`;
+}
+
+export function describeAccountMismatch({ accountName }, serviceName) {
+  const mismatch = accountName
+    ? `You synced with ${accountName} before, and this is a different account.`
+    : `This doesn’t look like the ${serviceName} account you synced with before.`;
+  return `${mismatch} Your notes stay on this phone until you choose.`;
 }
 
 export function describeSkippedFiles(
@@ -89,7 +119,12 @@ export function describeCopyRemoval(serviceName) {
 /** `reason` is that of a `SyncStoreError`, "filesRemain", or undefined for a database error. */
 export function describeRemovalFailure(reason, { serviceName, accountName }) {
   const messageByReason = {
-    signedOut: `Sign in to ${serviceName} to remove the copies.`,
+    signedOut:
+      serviceName === "iCloud"
+        ? "Sign in and turn on iCloud Drive to remove the copies."
+        : `Sign in to ${serviceName} to remove the copies.`,
+    rateLimited: `${serviceName} is busy, so copies remain. Try again later.`,
+    forbidden: `${serviceName} isn’t letting Lowtide in, so copies remain.`,
     accountChanged: `The copies are in ${accountName ?? `another ${serviceName} account`}. Sign in to it to remove them.`,
     unreachable: `Couldn’t reach ${serviceName}, so copies remain. Try again later.`,
     filesRemain:

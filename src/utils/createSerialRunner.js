@@ -13,11 +13,15 @@ export function createSerialRunner(runTask) {
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer;
 
+  function resetRetryDelay() {
+    retryDelayMs = FIRST_RETRY_DELAY_MS;
+  }
+
   async function runOnce() {
     clearTimeout(retryTimer);
     try {
       await runTask();
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      resetRetryDelay();
     } catch {
       if (isStopped) return;
       retryTimer = setTimeout(requestRun, retryDelayMs);
@@ -41,5 +45,5 @@ export function createSerialRunner(runTask) {
     clearTimeout(retryTimer);
   }
 
-  return { requestRun, stopRunner };
+  return { requestRun, resetRetryDelay, stopRunner };
 }

@@ -5,7 +5,8 @@ import Button from "../common/Button";
 import { createStyles } from "./SyncPausedLine.styles";
 
 const LABELS = {
-  signedOut: "Sync is paused: signed out",
+  signedOut: "Sync is paused: check your sign-in",
+  forbidden: "Sync is paused: no access",
   accountChanged: "Sync is paused: check the account",
   full: "Sync is paused: cloud is full",
 };

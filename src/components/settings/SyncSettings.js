@@ -4,8 +4,10 @@ import { useCloudCopyRemoval } from "../../hooks/settings/useCloudCopyRemoval";
 import { useSyncSettings } from "../../hooks/settings/useSyncSettings";
 import {
   describeAccountChange,
+  describeAccountMismatch,
   describeCopyRemoval,
   describeOffStatus,
+  describeSignIn,
   describeSkippedFiles,
   describeSyncStatus,
 } from "../../presentation/syncText";
@@ -38,11 +40,11 @@ function getNotice({
       : { label: "Sign in", onPress: connectAccount };
   const noticeByProblem = {
     signedOut: {
-      message: `Sign in to ${serviceName} to sync. Your notes are safe on this phone.`,
+      message: describeSignIn(serviceName),
       action: signInAction,
     },
     accountChanged: {
-      message: `This doesn’t look like the ${serviceName} account you synced with before. Your notes stay on this phone until you choose.`,
+      message: describeAccountMismatch(status, serviceName),
       action: {
         label: "Review",
         onPress: () =>
@@ -56,6 +58,10 @@ function getNotice({
       message: `Free some space in ${serviceName} to sync. Your notes are safe on this phone.`,
       action: retryAction,
     },
+    forbidden: {
+      message: `${serviceName} isn’t letting Lowtide in. A work or school account may not allow it, so try another. Your notes are safe on this phone.`,
+      action: retryAction,
+    },
     failed: {
       message:
         "Check that this phone has some free storage. Your notes are safe.",
@@ -63,6 +69,13 @@ function getNotice({
     },
   };
   if (status.problem in noticeByProblem) return noticeByProblem[status.problem];
+  if (status.isLongSync)
+    return {
+      tone: "neutral",
+      icon: "info",
+      message:
+        "This may take a while. Keep Lowtide open and use it as usual. If you leave, it carries on next time.",
+    };
   if (status.skippedCount === 0) return null;
   return {
     tone: "neutral",
@@ -82,8 +95,13 @@ export default function SyncSettings() {
     ? describeStatus(status, context)
     : LOADING_STATUS;
   const notice = isEnabled && status && getNotice(sync);
-  // A notice with an action replaces Sync now.
-  const canSyncNow = isEnabled && !notice?.action;
+  // A notice with an action replaces Sync now, and so does a long sync.
+  const canSyncNow = isEnabled && !notice?.action && !status?.isLongSync;
+  // Only a Google account has a name, and can be changed in the app.
+  const accountName =
+    status?.changedAccount?.displayName ?? status?.accountName;
+  const canChangeAccount =
+    isEnabled && Boolean(accountName) && status.problem !== "signedOut";
   const canRemoveCopies =
     !isEnabled && status?.hasCloudFiles && !status.isRemovingCopies;
 
@@ -106,6 +124,14 @@ export default function SyncSettings() {
           onChange={sync.setEnabled}
           disabled={status?.isRemovingCopies}
         />
+        {canChangeAccount && (
+          <ListRow
+            title="Change account"
+            subtitle={accountName}
+            icon="user"
+            onPress={sync.connectAccount}
+          />
+        )}
         {canSyncNow && (
           <ListRow
             title="Sync now"

@@ -30,6 +30,7 @@ export async function addListedFiles(transaction, files) {
      SELECT value ->> 'fileId', value ->> 'size', 'listed' FROM json_each(?)`,
     [JSON.stringify(files)],
   );
+  transaction.markChanged(TABLE.cloudFiles);
 }
 
 /** Drops the rows of files that left the store. A record with no file left is uploaded again. */

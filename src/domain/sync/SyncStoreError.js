@@ -1,6 +1,7 @@
 /**
- * A failed `SyncStore` call. `reason` is "signedOut", "full", "unreachable" or
- * "accountChanged". `message` contains no record content and no access token.
+ * A failed `SyncStore` call. `reason` is "signedOut", "full", "unreachable",
+ * "rateLimited", "forbidden" or "accountChanged". `message` contains no record
+ * content and no access token.
  */
 export class SyncStoreError extends Error {
   name = "SyncStoreError";

@@ -1,32 +1,13 @@
 import { useEffect, useState } from "react";
 import { EVENT } from "../../database/events";
-import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
-import { createSerialRunner } from "../../utils/createSerialRunner";
-import { syncWithCloud } from "../../workflows/cloud/syncWithCloud";
 import { useAppStateChange } from "../useAppStateChange";
 import { useServices } from "../useServices";
+import { createSyncRunner } from "./createSyncRunner";
 
 const CHANGE_DELAY_MS = 2000;
 const POLL_INTERVAL_MS = 60_000;
-
-/** Runs one sync, publishes its status, and rejects if another run is needed. */
-async function runSync(database, syncStore, isCancelled) {
-  useSyncStatusStore.setState({ isRunning: true });
-  let isComplete = false;
-  let problem = null;
-  let changedAccount = null;
-  try {
-    isComplete = await syncWithCloud(database, syncStore, { isCancelled });
-  } catch (error) {
-    problem = error instanceof SyncStoreError ? error.reason : "failed";
-    changedAccount = error.account ?? null;
-  }
-  if (!isCancelled())
-    useSyncStatusStore.setState({ isRunning: false, problem, changedAccount });
-  if (!isComplete) throw new Error(`Sync is incomplete; problem is ${problem}`);
-}
 
 /**
  * While sync is on, runs it at launch, shortly after a change, on reconnection,
@@ -40,11 +21,8 @@ export function useCloudSync() {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    let isCancelled = false;
     let changeTimer;
-    const { requestRun, stopRunner } = createSerialRunner(() =>
-      runSync(database, syncStore, () => isCancelled),
-    );
+    const { requestRun, stopRunner } = createSyncRunner(database, syncStore);
     const unsubscribeFromNetwork = networkMonitor.subscribe(requestRun);
     const unsubscribeFromChanges = database.subscribe([EVENT.uploads], () => {
       clearTimeout(changeTimer);
@@ -54,7 +32,6 @@ export function useCloudSync() {
     requestRun();
 
     return () => {
-      isCancelled = true;
       clearTimeout(changeTimer);
       unsubscribeFromChanges();
       unsubscribeFromNetwork();

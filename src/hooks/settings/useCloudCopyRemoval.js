@@ -13,11 +13,20 @@ export function useCloudCopyRemoval(accountName) {
       describeRemovalFailure(reason, { serviceName, accountName }),
     );
 
+  async function isOtherAccountSignedIn() {
+    if (!accountName) return false;
+    const { displayName } = await syncStore.getAccount(null);
+    return displayName !== accountName;
+  }
+
   return async function removeCopies() {
     useSyncStatusStore.setState({ isRemovingCopies: true });
     try {
-      // With sync off, Settings has no other way to sign in to Google.
-      if ((await syncStore.getStatus()) === "signedOut")
+      // With sync off, Settings has no other way to choose the Google account.
+      if (
+        (await syncStore.getStatus()) === "signedOut" ||
+        (await isOtherAccountSignedIn())
+      )
         await syncStore.connect();
       if (await removeCloudCopies(database, syncStore))
         showToast(`Copies removed from ${serviceName}`);

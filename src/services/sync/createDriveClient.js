@@ -1,7 +1,11 @@
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
 import { withTimeout } from "../../utils/withTimeout";
 
-const RATE_LIMIT_REASONS = ["rateLimitExceeded", "userRateLimitExceeded"];
+const RATE_LIMIT_REASONS = [
+  "rateLimitExceeded",
+  "userRateLimitExceeded",
+  "dailyLimitExceeded",
+];
 
 function parseErrorReason(text) {
   try {
@@ -12,19 +16,23 @@ function parseErrorReason(text) {
   }
 }
 
-function isRetryable({ status, errorReason }) {
-  return (
-    status === null ||
-    status === 429 ||
-    status >= 500 ||
-    RATE_LIMIT_REASONS.includes(errorReason)
-  );
+function isRateLimited({ status, errorReason }) {
+  return status === 429 || RATE_LIMIT_REASONS.includes(errorReason);
 }
 
-function getFailureReason({ status, errorReason }) {
+function isRetryable(response) {
+  const { status } = response;
+  return status === null || status >= 500 || isRateLimited(response);
+}
+
+function getFailureReason(response) {
+  const { status, errorReason } = response;
   if (errorReason === "storageQuotaExceeded") return "full";
   if (status === 401 || errorReason === "insufficientPermissions")
     return "signedOut";
+  if (isRateLimited(response)) return "rateLimited";
+  // A 403 without `errorReason` comes from a proxy, not from Drive.
+  if (status === 403 && errorReason !== null) return "forbidden";
   return "unreachable";
 }
 
@@ -42,6 +50,13 @@ export function createDriveClient({
   timeoutMs = 30_000,
   retryDelaysMs = [500, 1500, 4000],
 }) {
+  let boundAccountId = null;
+
+  /** Rejects later requests whose credentials are not those of `accountId`. */
+  function bindAccount(accountId) {
+    boundAccountId = accountId;
+  }
+
   async function fetchResponse(request, accessToken, signal) {
     const { method = "GET", path, query, headers, body } = request;
     const queryString = query ? `?${new URLSearchParams(query)}` : "";
@@ -62,7 +77,12 @@ export function createDriveClient({
   }
 
   /** The result's `status` is null after a network error or a timeout. */
-  async function sendOnce(request, { accessToken }) {
+  async function sendOnce(request, { accountId, accessToken }) {
+    if (boundAccountId !== null && accountId !== boundAccountId)
+      throw new SyncStoreError(
+        "signedOut",
+        `The Google account changed before the request to ${request.path}`,
+      );
     const controller = new AbortController();
     try {
       return await withTimeout(
@@ -120,5 +140,5 @@ export function createDriveClient({
     }
   }
 
-  return { requestText, requestJson };
+  return { bindAccount, requestText, requestJson };
 }

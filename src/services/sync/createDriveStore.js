@@ -41,6 +41,8 @@ export function createDriveStore({ tokenProvider, ...clientOptions }) {
 
   async function getAccount() {
     const { accountId, email } = await tokenProvider.getCredentials();
+    // The user can change the account during a batch, after the account check.
+    client.bindAccount(accountId);
     return { id: accountId, displayName: email };
   }
 
@@ -50,6 +52,7 @@ export function createDriveStore({ tokenProvider, ...clientOptions }) {
     getAccount,
     // A Google account already has an id.
     registerAccount: getAccount,
+    isListingReliable: async () => true,
 
     async getStatus() {
       if (!tokenProvider.isSignedIn()) return "signedOut";

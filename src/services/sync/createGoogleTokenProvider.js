@@ -89,15 +89,16 @@ export function createGoogleTokenProvider({
     isSignedIn: () =>
       !isSignInRequired && hasDriveScope(googleSignin.getCurrentUser()),
 
-    /** Shows the sign-in UI, and returns whether the user granted the scope. */
+    /** Shows the account picker, and returns whether the user granted the scope. */
     async signIn() {
       try {
         configure();
         await googleSignin.hasPlayServices({
           showPlayServicesUpdateDialog: true,
         });
+        requireSignIn();
         // Otherwise `signIn` returns the cached account without asking again.
-        if (isSignInRequired) await googleSignin.signOut();
+        await googleSignin.signOut();
         const { data: user } = await googleSignin.signIn();
         clearCredentials();
         isSignInRequired = !hasDriveScope(user);

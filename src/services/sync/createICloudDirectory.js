@@ -50,8 +50,11 @@ export function createICloudDirectory({
   return {
     isAvailable: () => awaitNativeCall(cloudStorage.isCloudAvailable()),
 
+    /**
+     * Includes the files that are only in iCloud, which the library's patch finds
+     * with a metadata query over the whole container. Never call it per file.
+     */
     async listNames() {
-      if (!(await hasPath(directoryPath))) return [];
       const entries = await awaitNativeCall(
         cloudStorage.readdir(directoryPath, SCOPE),
       );
@@ -61,8 +64,8 @@ export function createICloudDirectory({
     },
 
     /**
-     * Returns `{ isDownloaded, isUploaded, isOverQuota }`, or null for a missing
-     * file. The library's patch in patches/ adds these fields to `stat`.
+     * Returns `{ isDownloaded, isUploaded, isOverQuota }`, or null for a file
+     * that is missing or only in iCloud. The library's patch adds these fields to `stat`.
      */
     async getFileState(name) {
       const state = await awaitNativeCall(

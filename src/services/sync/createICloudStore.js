@@ -48,9 +48,19 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
    * `expectedId` selects among them.
    */
   async function getAccount(expectedId) {
+    // This runs before every batch, so a local marker avoids the metadata query.
+    if (expectedId && (await markerDirectory.getFileState(expectedId)))
+      return { id: expectedId, displayName: null };
     const ids = (await markerDirectory.listNames()).sort();
     const id = ids.includes(expectedId) ? expectedId : (ids[0] ?? null);
+    if (id !== null) await markerDirectory.startDownload(id);
     return { id, displayName: null };
+  }
+
+  /** A file that is not on disk is either deleted or only in iCloud. */
+  async function requestMissingFile(fileId) {
+    needsSnapshot = true;
+    await directory.startDownload(fileId);
   }
 
   return {
@@ -67,6 +77,15 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
       const id = `${newId}.json`;
       await markerDirectory.writeFile(id, "{}");
       return { ...account, id };
+    },
+
+    /**
+     * After an installation, a metadata query can finish empty before iCloud has
+     * contacted its server. A marker that was uploaded or downloaded proves contact.
+     */
+    async isListingReliable(accountId) {
+      const state = await markerDirectory.getFileState(accountId);
+      return state?.isUploaded ?? false;
     },
 
     async getStatus() {
@@ -96,8 +115,7 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
         ? await directory.readFile(fileId)
         : null;
       if (text !== null) return { text, isUploaded: state.isUploaded };
-      needsSnapshot = true;
-      await directory.startDownload(fileId);
+      await requestMissingFile(fileId);
       return null;
     },
 
@@ -113,7 +131,7 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
     async isUploaded(fileId) {
       const state = await directory.getFileState(fileId);
       if (!state) {
-        needsSnapshot = true;
+        await requestMissingFile(fileId);
         return false;
       }
       if (state.isOverQuota) {
@@ -124,6 +142,11 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
       return state.isUploaded;
     },
 
-    deleteFile: directory.deleteFile,
+    /** A file that is only in iCloud is listed again, and deleted once it is on disk. */
+    async deleteFile(fileId) {
+      if (await directory.getFileState(fileId))
+        await directory.deleteFile(fileId);
+      else await requestMissingFile(fileId);
+    },
   };
 }

@@ -2,7 +2,8 @@ import { verifyAccount } from "./cloudAccount";
 
 // A batch is one transaction, so it is small enough not to delay a save.
 export const BATCH_SIZE = 48;
-const MAX_CONCURRENT_REQUESTS = 6;
+// Android's HTTP client, OkHttp, runs five requests per host and queues the rest.
+const WORKER_COUNT = 5;
 
 export function splitIntoChunks(values, size) {
   return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
@@ -11,7 +12,7 @@ export function splitIntoChunks(values, size) {
 }
 
 /**
- * Calls `request(input)` a few at a time, then `storeResults(transaction, results)`
+ * Calls `request(input)` in a worker pool, then `storeResults(transaction, results)`
  * with the `{ input, output }` of those that succeeded, and only then rethrows a
  * failure, so that finished work is never repeated. Returns the results.
  */
@@ -21,23 +22,25 @@ export async function runBatch(
   request,
   storeResults,
 ) {
+  const pendingInputs = [...inputs];
   const results = [];
-  let failure;
-  for (const chunk of splitIntoChunks(inputs, MAX_CONCURRENT_REQUESTS)) {
-    if (failure || isCancelled()) break;
-    const outcomes = await Promise.allSettled(
-      chunk.map(async (input) => ({ input, output: await request(input) })),
-    );
-    results.push(
-      ...outcomes
-        .filter((outcome) => outcome.status === "fulfilled")
-        .map((outcome) => outcome.value),
-    );
-    failure = outcomes.find((outcome) => outcome.status === "rejected");
+  const errors = [];
+
+  async function runWorker() {
+    while (pendingInputs.length > 0 && errors.length === 0 && !isCancelled()) {
+      const input = pendingInputs.shift();
+      try {
+        results.push({ input, output: await request(input) });
+      } catch (error) {
+        errors.push(error);
+      }
+    }
   }
+
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   if (results.length > 0)
     await database.write((transaction) => storeResults(transaction, results));
-  if (failure) throw failure.reason;
+  if (errors.length > 0) throw errors[0];
   return results;
 }
 

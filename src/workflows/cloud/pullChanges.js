@@ -10,7 +10,6 @@ import {
 import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { MAX_RECORD_SIZE, parseRecord } from "../../domain/sync/recordSchema";
 import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
-import { updateListing } from "./updateListing";
 
 /** `{ record, isUploaded }`, `{ problem }`, or null while the file is not available. */
 async function downloadFile(store, { fileId, size }) {
@@ -52,8 +51,8 @@ function downloadFiles(context) {
   );
 }
 
+/** Merges the files that `updateListing` stored. */
 export const PULL_STEPS = [
-  updateListing,
   downloadFiles,
   ({ database }) => database.write(replaceOrphanedNodes),
   ({ database }) => database.write(eraseDeletedText),

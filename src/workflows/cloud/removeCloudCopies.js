@@ -11,6 +11,7 @@ import { updateListing } from "./updateListing";
 
 const STEPS = [
   ({ database }) => database.write(requestFullCheck),
+  updateListing,
   ...PULL_STEPS,
   (context) => deleteFiles(context, listMergedFiles),
   // The result is what the store lists, not what it acknowledged.

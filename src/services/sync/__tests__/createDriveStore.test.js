@@ -119,6 +119,18 @@ describe("failures", () => {
     expect(drive.requestCount).toBe(4);
   });
 
+  test.each([
+    [{ status: 429, body: "Too Many Requests" }, "rateLimited"],
+    [{ status: 403, reason: "userRateLimitExceeded" }, "rateLimited"],
+    [{ status: 403, reason: "dailyLimitExceeded" }, "rateLimited"],
+    [{ status: 403, reason: "accessNotConfigured" }, "forbidden"],
+    [{ status: 403, body: "<html>Proxy</html>" }, "unreachable"],
+  ])("reports a persistent %j as %s", async (fault, reason) => {
+    drive.failRequests(fault, 4);
+
+    await expect(store.putRecord(record)).rejects.toMatchObject({ reason });
+  });
+
   test("does not retry a quota error", async () => {
     drive.getAccount().isFull = true;
 
@@ -167,6 +179,17 @@ describe("authorization", () => {
       id: "account-1",
       displayName: "account-1@example.com",
     });
+  });
+
+  test("sends nothing to a new account before getAccount returns it", async () => {
+    await store.getAccount(null);
+    googleSignin.selectedAccountId = "account-2";
+    await store.connect();
+
+    await expect(store.putRecord(record)).rejects.toMatchObject({
+      reason: "signedOut",
+    });
+    expect(drive.requestCount).toBe(0);
   });
 
   test("refreshes an expired token once for concurrent requests", async () => {

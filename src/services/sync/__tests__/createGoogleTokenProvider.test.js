@@ -69,3 +69,19 @@ test("does not request a token again after the user refuses consent", async () =
 
   expect(googleSignin.getTokens).toHaveBeenCalledTimes(1);
 });
+
+test("signs in to the selected account although another is cached", async () => {
+  googleSignin.selectedAccountId = "account-2";
+
+  await provider.signIn();
+
+  expect((await provider.getCredentials()).accountId).toBe("account-2");
+});
+
+test("is signed out after the account picker is cancelled", async () => {
+  googleSignin.selectedAccountId = null;
+
+  await provider.signIn();
+
+  expect(provider.isSignedIn()).toBe(false);
+});

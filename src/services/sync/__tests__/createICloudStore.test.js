@@ -116,7 +116,7 @@ test("does not report an unreadable directory as empty", async () => {
 });
 
 test("times out a native call that never settles", async () => {
-  cloudStorage.exists = () => new Promise(() => {});
+  cloudStorage.readdir = () => new Promise(() => {});
   store = createICloudStore({ cloudStorage, timeoutMs: 1 });
 
   await expect(store.listFiles(null)).rejects.toMatchObject({

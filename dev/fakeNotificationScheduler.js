@@ -1,4 +1,4 @@
-import { getFakeState } from "./fakeStates";
+import { getFakeState, setFakeState } from "./fakeStates";
 
 /** In-memory notifications that follow the `notifications` fake state. None is displayed. */
 export function createFakeNotificationScheduler() {
@@ -8,6 +8,11 @@ export function createFakeNotificationScheduler() {
   let hasAnsweredPrompt = false;
 
   return {
+    get hasExactAlarmSetting() {
+      return getFakeState("notifications") === "inexact";
+    },
+    openExactAlarmSetting: async () =>
+      setFakeState("notifications", "available"),
     async getPermission() {
       if (getFakeState("notifications") === "denied") {
         hasAnsweredPrompt = true;

@@ -1,4 +1,4 @@
-import { getFakeState } from "./fakeStates";
+import { getFakeState, setFakeState } from "./fakeStates";
 
 const SPOKEN_WORDS =
   "um so I keep meaning to ask the landlord about the uh boiler before it gets cold".split(
@@ -7,6 +7,12 @@ const SPOKEN_WORDS =
 const WORD_INTERVAL_MS = 250;
 const WORDS_PER_SEGMENT = 7;
 const INTERRUPTED_WORD_COUNT = 10;
+const DOWNLOAD_DURATION_MS = 3000;
+const AVAILABILITY_BY_STATE = {
+  unsupported: "unsupportedDevice",
+  missingModel: "downloadable",
+  failingDownload: "downloadable",
+};
 
 /** Speaks one sentence word by word, following the `speech` fake state. */
 export function createFakeSpeechRecognizer() {
@@ -14,11 +20,16 @@ export function createFakeSpeechRecognizer() {
 
   return {
     getAvailability: async () =>
-      getFakeState("speech") === "unsupported"
-        ? "unsupportedDevice"
-        : "available",
+      AVAILABILITY_BY_STATE[getFakeState("speech")] ?? "available",
     hasPermission,
     requestPermission: hasPermission,
+
+    async requestModelDownload() {
+      if (getFakeState("speech") === "failingDownload")
+        throw new Error('The fake state speech is "failingDownload"');
+      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_DURATION_MS));
+      setFakeState("speech", "available");
+    },
 
     async startSession({ onTranscript, onEnd }) {
       let wordCount = 0;

@@ -8,7 +8,14 @@ export const FAKE_STATE_VALUES = {
   display: ["standard", "largeContrast", "lowStimulation"],
   database: ["ok", "unopenable", "full", "damaged"],
   repair: ["ok", "slow", "full", "failing"],
-  speech: ["available", "denied", "unsupported", "interrupted"],
+  speech: [
+    "available",
+    "denied",
+    "unsupported",
+    "interrupted",
+    "missingModel",
+    "failingDownload",
+  ],
   ai: ["available", "unavailable", "slow", "failing"],
   sync: [
     "ok",
@@ -24,7 +31,7 @@ export const FAKE_STATE_VALUES = {
   ],
   cloud: ["iCloud", "drive"],
   calendar: ["available", "denied", "revoked", "failing"],
-  notifications: ["available", "denied"],
+  notifications: ["available", "denied", "inexact"],
 };
 
 function isValidValue(name, value) {

@@ -15,8 +15,8 @@ export function createSpeechModuleStub(overrides) {
     setAudioSessionActiveIOS: jest.fn(),
     supportsOnDeviceRecognition: () => true,
     getSupportedLocales: async () => ({ installedLocales: ["en-GB"] }),
-    getPermissionsAsync: async () => ({ granted: true }),
-    requestPermissionsAsync: async () => ({ granted: true }),
+    getMicrophonePermissionsAsync: async () => ({ granted: true }),
+    requestMicrophonePermissionsAsync: async () => ({ granted: true }),
     addListener(eventName, listener) {
       const entry = { eventName, listener };
       listeners.add(entry);

@@ -43,6 +43,15 @@ export const DICTATION_SCENES = [
     fakeStates: { speech: "interrupted" },
     prepare: (page) => dictateUntil(page, /was interrupted/),
   },
+  { name: "dictation-download", fakeStates: { speech: "missingModel" } },
+  {
+    name: "dictation-download-failed",
+    fakeStates: { speech: "failingDownload" },
+    async prepare(page) {
+      await tapButton(page, "Download");
+      await waitForText(page, /didn’t download/);
+    },
+  },
   createCleanupScene("cleanup-review", "available", "Keep original"),
   createCleanupScene("cleanup-waiting", "slow", "Cancel"),
   createCleanupScene("cleanup-failed", "failing", "Try again"),

@@ -59,6 +59,11 @@ export const ITEM_SCENES = [
       { name: "event-delete", prepare: (page) => tapButton(page, "Delete") },
       { name: "reminder-event", prepare: showReminder },
       {
+        name: "reminder-inexact",
+        fakeStates: { notifications: "inexact" },
+        prepare: (page) => showReminder(page, /^Reminder,/),
+      },
+      {
         name: "reminder-denied",
         fakeStates: { notifications: "denied" },
         prepare: (page) => showReminder(page, /^Reminder,/),

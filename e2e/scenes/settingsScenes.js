@@ -8,6 +8,10 @@ export const SETTINGS_SCENES = [
     [
       { name: "settings" },
       {
+        name: "settings-exact-alarms",
+        fakeStates: { notifications: "inexact" },
+      },
+      {
         name: "calendar-picker",
         prepare: (page) => tapButton(page, /^Personal/),
       },

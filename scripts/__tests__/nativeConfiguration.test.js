@@ -100,6 +100,17 @@ describe("iOS", () => {
     expect(infoPlist).not.toHaveProperty("NSUbiquitousContainers");
   });
 
+  test("adopts the scene life cycle, which iOS 27 requires", () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }]);
+  });
+
+  test("disables right-to-left layout", () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test("has no background mode", () => {
     expect(infoPlist).not.toHaveProperty("UIBackgroundModes");
   });
@@ -166,6 +177,7 @@ describe("Android", () => {
       "android.permission.READ_CALENDAR",
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.RECORD_AUDIO",
+      "android.permission.SCHEDULE_EXACT_ALARM",
       "android.permission.VIBRATE",
       "android.permission.WRITE_CALENDAR",
     ]);
@@ -181,6 +193,28 @@ describe("Android", () => {
         ...TRANSITIVE_PERMISSIONS,
       ]),
     );
+  });
+
+  test("disables right-to-left layout", () => {
+    expect(manifest.application[0].$["android:supportsRtl"]).toBe("false");
+  });
+
+  test("builds each patched module from source, not from its prebuilt archive", () => {
+    const prebuiltPackages = fs
+      .readdirSync(path.join(ROOT_DIRECTORY, "patches"))
+      .map((fileName) => fileName.split("+").slice(0, -1).join("/"))
+      .filter((name) =>
+        fs.existsSync(
+          path.join(ROOT_DIRECTORY, "node_modules", name, "local-maven-repo"),
+        ),
+      );
+    const { configuration } = runExpoCommand("autolinking", [
+      "resolve",
+      "--platform",
+      "android",
+    ]);
+
+    expect(configuration.buildFromSource).toEqual(prebuiltPackages);
   });
 
   test("has no Firebase metadata", () => {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import { parseAppLink } from "../domain/capture/appLinks";
 import { useDraftAppender } from "../hooks/capture/useDraftAppender";
 import { useServices } from "../hooks/useServices";
+import { showErrorToast } from "../presentation/toast";
 import { closeSheet, useSheetStore } from "../stores/sheetStore";
 
 const RECORD_ROUTES = {
@@ -46,6 +47,10 @@ export default function ExternalRequestRouter() {
       case "share":
         appendText(request.text, request.acknowledge);
         return openCapture("keyboard");
+      case "unreadableShare":
+        return showErrorToast(
+          "That share had no text Lowtide can read. Copy the words and paste them instead.",
+        );
       case "quickAction":
         return openCapture(
           request.actionId === "dictate" ? "dictation" : "keyboard",

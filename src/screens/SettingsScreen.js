@@ -8,9 +8,11 @@ import CalendarSettings from "../components/settings/CalendarSettings";
 import SyncSettings from "../components/settings/SyncSettings";
 import { useAi } from "../hooks/ai/useAi";
 import { useUpdateSettings } from "../hooks/data/useUpdateSettings";
+import { useExactAlarmSetting } from "../hooks/item/useExactAlarmSetting";
 
 export default function SettingsScreen({ navigation }) {
   const ai = useAi();
+  const exactAlarms = useExactAlarmSetting();
   const updateSettings = useUpdateSettings();
   return (
     <Screen title="Settings">
@@ -26,6 +28,14 @@ export default function SettingsScreen({ navigation }) {
               subtitle="You review everything first"
               isOn={ai.isEnabled}
               onChange={(aiEnabled) => updateSettings({ aiEnabled })}
+            />
+          )}
+          {exactAlarms.isSupported && (
+            <ListRow
+              title="On-time reminders"
+              subtitle="Allow “Alarms & reminders”"
+              icon="bell"
+              onPress={exactAlarms.openSetting}
             />
           )}
           <ListRow

@@ -2,6 +2,7 @@ import * as Calendar from "expo-calendar";
 import * as LegacyCalendar from "expo-calendar/legacy";
 import * as DocumentPicker from "expo-document-picker";
 import * as FileSystem from "expo-file-system";
+import * as IntentLauncher from "expo-intent-launcher";
 import * as Linking from "expo-linking";
 import { getLocales } from "expo-localization";
 import * as Network from "expo-network";
@@ -12,6 +13,7 @@ import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import * as SQLite from "expo-sqlite";
 import { AppState, Platform, TurboModuleRegistry } from "react-native";
 import Share from "react-native-share";
+import appConfig from "../../app.json";
 import { createAiEngine } from "./createAiEngine";
 import { createCalendar } from "./createCalendar";
 import { createDatabaseFiles } from "./createDatabaseFiles";
@@ -52,7 +54,9 @@ export function createDeviceServices() {
     }),
     notificationScheduler: createNotificationScheduler({
       api: Notifications,
-      platform: Platform.OS,
+      intentLauncher: IntentLauncher,
+      packageName: appConfig.expo.android.package,
+      platform: Platform,
     }),
     incomingShares: createIncomingShares({
       sharing: Sharing,

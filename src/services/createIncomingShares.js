@@ -1,3 +1,5 @@
+import { isBlank } from "../domain/text";
+
 // The icons are iOS system icons. Android's launcher shows its default.
 const QUICK_ACTIONS = [
   { id: "newNote", title: "New note", icon: "compose" },
@@ -8,8 +10,9 @@ const TEXT_SHARE_TYPES = ["text", "url"];
 /**
  * Unifies expo-sharing, expo-quick-actions and expo-linking. The subscriber
  * receives each request once, including the one that launched the app:
- * `{ type: "share", text, acknowledge }`, `{ type: "quickAction", actionId }` or
- * `{ type: "link", url }`. The system keeps a share until `acknowledge` is called.
+ * `{ type: "share", text, acknowledge }`, `{ type: "unreadableShare" }`,
+ * `{ type: "quickAction", actionId }` or `{ type: "link", url }`. The system
+ * keeps a share until `acknowledge` is called.
  */
 export function createIncomingShares({
   sharing,
@@ -17,7 +20,6 @@ export function createIncomingShares({
   linking,
   appState,
 }) {
-  let launchAction = quickActions.initial;
   let unacknowledgedText = null;
 
   // The library's "resolved" payloads are not used, because it fetches their URLs.
@@ -25,7 +27,8 @@ export function createIncomingShares({
     const values = sharing
       .getSharedPayloads()
       .filter(({ shareType }) => TEXT_SHARE_TYPES.includes(shareType))
-      .map(({ value }) => value);
+      .map(({ value }) => value)
+      .filter((value) => !isBlank(value));
     return [...new Set(values)].join("\n");
   }
 
@@ -37,8 +40,15 @@ export function createIncomingShares({
 
   function subscribeToRequests(listener) {
     function deliverShare() {
+      if (sharing.getSharedPayloads().length === 0) return;
       const text = readSharedText();
-      if (text === "" || text === unacknowledgedText) return;
+      if (text === "") {
+        // This also deletes the copy that iOS makes of a shared file.
+        sharing.clearSharedPayloads();
+        listener({ type: "unreadableShare" });
+        return;
+      }
+      if (text === unacknowledgedText) return;
       unacknowledgedText = text;
       listener({
         type: "share",
@@ -53,8 +63,10 @@ export function createIncomingShares({
       listener({ type: "link", url });
     }
 
-    function deliverQuickAction({ id }) {
-      listener({ type: "quickAction", actionId: id });
+    function deliverQuickAction() {
+      // patches/expo-quick-actions stores each action, also before JavaScript runs.
+      const actionId = quickActions.takePendingActionId();
+      if (actionId) listener({ type: "quickAction", actionId });
     }
 
     const subscriptions = [
@@ -71,8 +83,7 @@ export function createIncomingShares({
     deliverShare();
     const launchUrl = linking.getLinkingURL();
     if (launchUrl) deliverLink(launchUrl);
-    if (launchAction) deliverQuickAction(launchAction);
-    launchAction = null;
+    deliverQuickAction();
     // Android needs a current activity for this call, so it follows the first render.
     quickActions.setItems(QUICK_ACTIONS);
 

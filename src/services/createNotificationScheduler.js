@@ -1,10 +1,17 @@
 const CHANNEL_ID = "reminders";
+const MIN_EXACT_ALARM_SETTING_API_LEVEL = 31;
 
 /**
  * Local notifications through `api` (expo-notifications). A notification is
  * `{ id, itemId, fireAt, title, body }`. A recurring task has several.
  */
-export function createNotificationScheduler({ api, platform }) {
+export function createNotificationScheduler({
+  api,
+  intentLauncher,
+  packageName,
+  platform,
+}) {
+  const isAndroid = platform.OS === "android";
   let lastTapKey = null;
 
   api.setNotificationHandler({
@@ -17,7 +24,7 @@ export function createNotificationScheduler({ api, platform }) {
   });
 
   async function ensureChannel() {
-    if (platform !== "android") return;
+    if (!isAndroid) return;
     await api.setNotificationChannelAsync(CHANNEL_ID, {
       name: "Reminders",
       importance: api.AndroidImportance.HIGH,
@@ -26,12 +33,25 @@ export function createNotificationScheduler({ api, platform }) {
   }
 
   async function isChannelBlocked() {
-    if (platform !== "android") return false;
+    if (!isAndroid) return false;
     const channel = await api.getNotificationChannelAsync(CHANNEL_ID);
     return channel?.importance === api.AndroidImportance.NONE;
   }
 
   return {
+    /**
+     * Whether a system setting decides if a notification can be an hour late.
+     * No module exposes its value, and it applies at the time of scheduling.
+     */
+    hasExactAlarmSetting:
+      isAndroid && platform.Version >= MIN_EXACT_ALARM_SETTING_API_LEVEL,
+
+    openExactAlarmSetting: () =>
+      intentLauncher.startActivityAsync(
+        intentLauncher.ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM,
+        { data: `package:${packageName}` },
+      ),
+
     /** Resolves to "granted", "requestable" or "denied". */
     async getPermission() {
       const { granted, canAskAgain } = await api.getPermissionsAsync();

@@ -11,20 +11,20 @@ const MIN_ANDROID_API_LEVEL = 33;
 export function createSpeechRecognizer({ speechModule, platform, getLocale }) {
   const isAndroid = platform.OS === "android";
 
-  async function findInstalledLocale() {
-    const { installedLocales } = await speechModule
-      .getSupportedLocales({})
-      .catch(() => ({ installedLocales: [] }));
-    return selectSpeechLocale(getLocale(), installedLocales);
-  }
-
   async function checkSupport() {
     if (isAndroid && platform.Version < MIN_ANDROID_API_LEVEL)
       return { availability: "unsupportedSystem" };
     if (!speechModule.supportsOnDeviceRecognition())
       return { availability: "unsupportedDevice" };
-    const lang = await findInstalledLocale();
-    return { availability: lang ? "available" : "missingLanguage", lang };
+    // On iOS the two lists are equal, so no model is downloadable.
+    const { locales, installedLocales } = await speechModule
+      .getSupportedLocales({})
+      .catch(() => ({ locales: [], installedLocales: [] }));
+    const installedLang = selectSpeechLocale(getLocale(), installedLocales);
+    if (installedLang)
+      return { availability: "available", lang: installedLang };
+    const lang = selectSpeechLocale(getLocale(), locales);
+    return { availability: lang ? "downloadable" : "missingLanguage", lang };
   }
 
   function releaseAudioSession() {
@@ -40,10 +40,19 @@ export function createSpeechRecognizer({ speechModule, platform, getLocale }) {
 
   return {
     getAvailability: async () => (await checkSupport()).availability,
+    // On-device recognition needs no speech permission, whose iOS prompt says
+    // that speech is sent to Apple.
     hasPermission: async () =>
-      (await speechModule.getPermissionsAsync()).granted,
+      (await speechModule.getMicrophonePermissionsAsync()).granted,
     requestPermission: async () =>
-      (await speechModule.requestPermissionsAsync()).granted,
+      (await speechModule.requestMicrophonePermissionsAsync()).granted,
+
+    /** Can resolve before the model is installed: Android 13 opens a dialog, and later versions may defer the download. */
+    async requestModelDownload() {
+      const { availability, lang } = await checkSupport();
+      if (availability === "downloadable")
+        await speechModule.androidTriggerOfflineModelDownload({ locale: lang });
+    },
 
     /** Resolves to a `createSpeechSession` result. Rejects unless recognition stays on the device. */
     async startSession({ onTranscript, onEnd }) {

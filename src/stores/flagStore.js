@@ -4,8 +4,11 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 /** Small flags that stay on this device and are harmless to lose. */
 export const useFlagStore = create(
-  persist(() => ({ isLinkHintDismissed: false }), {
-    name: "flags",
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    () => ({ isLinkHintDismissed: false, hasOpenedExactAlarmSetting: false }),
+    {
+      name: "flags",
+      storage: createJSONStorage(() => AsyncStorage),
+    },
+  ),
 );

@@ -4,16 +4,19 @@ import path from "node:path";
 import { Platform } from "react-native";
 import { createCloudStorageStub } from "../cloudStorageStub";
 import { createGoogleSigninStub } from "../googleSigninStub";
-import { createSpeechModuleStub } from "../speechModuleStub";
 import { createCalendarStub } from "./stubs/calendarStub";
 import { createDocumentPickerStub } from "./stubs/documentPickerStub";
 import { createFileSystemStub } from "./stubs/fileSystemStub";
+import { createIntentLauncherStub } from "./stubs/intentLauncherStub";
 import { createLinkingStub } from "./stubs/linkingStub";
 import { createNetworkStub } from "./stubs/networkStub";
 import { createNotificationsStub } from "./stubs/notificationsStub";
 import { createQuickActionsStub } from "./stubs/quickActionsStub";
 import { createSharingStub } from "./stubs/sharingStub";
+import { createSpeechStub } from "./stubs/speechStub";
 import { createSqliteStub } from "./stubs/sqliteStub";
+
+const SYSTEM_VERSIONS = { android: 34, ios: "26.0" };
 
 /**
  * The stub of each native module, new for each test. A stub keeps its state across
@@ -29,18 +32,23 @@ export function endNativeProcess() {
 
 export function setUpDevice() {
   rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "lowtide-device-"));
+  jest
+    .spyOn(Platform, "Version", "get")
+    .mockReturnValue(SYSTEM_VERSIONS[Platform.OS]);
+  const linking = createLinkingStub();
   Object.assign(device, {
     calendar: createCalendarStub(Platform.OS),
     cloudStorage: createCloudStorageStub(),
     documentPicker: createDocumentPickerStub(),
     fileSystem: createFileSystemStub(rootDirectory),
     googleSignin: createGoogleSigninStub(),
-    linking: createLinkingStub(),
+    intentLauncher: createIntentLauncherStub(),
+    linking,
     network: createNetworkStub(),
-    notifications: createNotificationsStub(),
+    notifications: createNotificationsStub(Platform.OS),
     quickActions: createQuickActionsStub(),
-    sharing: createSharingStub(),
-    speech: createSpeechModuleStub(),
+    sharing: createSharingStub(linking),
+    speech: createSpeechStub(Platform.OS),
     sqlite: createSqliteStub(path.join(rootDirectory, "SQLite")),
   });
 }

@@ -22,6 +22,9 @@ jest.mock("expo-document-picker", () =>
   mockModule(({ documentPicker }) => documentPicker),
 );
 jest.mock("expo-file-system", () => mockModule(({ fileSystem }) => fileSystem));
+jest.mock("expo-intent-launcher", () =>
+  mockModule(({ intentLauncher }) => intentLauncher),
+);
 jest.mock("expo-linking", () => mockModule(({ linking }) => linking));
 jest.mock("expo-network", () => mockModule(({ network }) => network));
 jest.mock("expo-notifications", () =>

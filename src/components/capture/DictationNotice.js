@@ -1,6 +1,7 @@
 import { openSettings } from "expo-linking";
 import Banner from "../feedback/Banner";
 import FieldMessage from "../feedback/FieldMessage";
+import SpeechModelBanner from "./SpeechModelBanner";
 
 const UNAVAILABLE_REASONS = {
   unsupportedDevice: "No dictation: this phone can’t do it privately.",
@@ -38,8 +39,15 @@ const NOTICES = {
 
 /** Says why the microphone is hidden, or why the last recording ended. */
 export default function DictationNotice({
-  dictation: { availability, outcome, startRecording },
+  dictation: { availability, modelDownload, outcome, startRecording },
 }) {
+  if (availability === "downloadable")
+    return (
+      <SpeechModelBanner
+        status={modelDownload.status}
+        onDownload={modelDownload.startDownload}
+      />
+    );
   if (availability in UNAVAILABLE_REASONS)
     return (
       <FieldMessage
@@ -51,7 +59,7 @@ export default function DictationNotice({
     return (
       <Banner
         icon="mic-off"
-        message="Dictation needs the microphone and speech recognition. You can still type."
+        message="Dictation needs the microphone. You can still type."
         action={{ label: "Open settings", onPress: openSettings }}
       />
     );

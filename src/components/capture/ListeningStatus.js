@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { View } from "react-native";
 import { useElapsedSeconds } from "../../hooks/useElapsedSeconds";
 import { useStyles } from "../../theme/useStyles";
@@ -7,6 +8,9 @@ import { createStyles } from "./ListeningStatus.styles";
 export default function ListeningStatus() {
   const styles = useStyles(createStyles);
   const seconds = useElapsedSeconds();
+  // The auto-lock would end the recording. Deactivation rejects once Android has
+  // destroyed the activity, which has already released the wake lock.
+  useKeepAwake("dictation", { suppressDeactivateWarnings: true });
   return (
     <View style={styles.status}>
       <AppText variant="captionStrong" color="accent">

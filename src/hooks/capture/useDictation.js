@@ -6,6 +6,7 @@ import { useDraftStore } from "../../stores/draftStore";
 import { useDeviceQuery } from "../data/useDeviceQuery";
 import { useAppStateChange } from "../useAppStateChange";
 import { useServices } from "../useServices";
+import { useSpeechModelDownload } from "./useSpeechModelDownload";
 
 const MAX_DURATION_MS = 5 * 60 * 1000;
 
@@ -30,7 +31,7 @@ export function useDictation() {
   // `{ session, insertion, stopReason, limitTimer }` from the tap until the end.
   const recordingRef = useRef(null);
 
-  const { data: availability } = useDeviceQuery(
+  const { data: availability, retry: refreshAvailability } = useDeviceQuery(
     useCallback(async () => {
       // The user may have just returned from the system settings.
       const hasPermission = await speechRecognizer.hasPermission();
@@ -42,6 +43,7 @@ export function useDictation() {
       return speechRecognizer.getAvailability();
     }, [speechRecognizer]),
   );
+  const modelDownload = useSpeechModelDownload(refreshAvailability);
 
   const stopRecording = useCallback((stopReason) => {
     const recording = recordingRef.current;
@@ -105,6 +107,7 @@ export function useDictation() {
 
   return {
     availability: outcome === "unavailable" ? "missingLanguage" : availability,
+    modelDownload,
     isListening,
     interimText,
     outcome,

@@ -3,8 +3,12 @@ import { createIncomingShares } from "../createIncomingShares";
 const createPayload = (value, shareType = "text") => ({ value, shareType });
 
 // The stub has no `getResolvedSharedPayloadsAsync`, so a fetch would throw.
-function subscribeWithStubs({ payloads = [], url = null, initial } = {}) {
-  const system = { payloads, url };
+function subscribeWithStubs({
+  payloads = [],
+  url = null,
+  actionId = null,
+} = {}) {
+  const system = { payloads, url, actionId };
   const listeners = {};
   const requests = [];
   function addEventListener(eventName, listener) {
@@ -17,7 +21,11 @@ function subscribeWithStubs({ payloads = [], url = null, initial } = {}) {
       clearSharedPayloads: () => (system.payloads = []),
     },
     quickActions: {
-      initial,
+      takePendingActionId() {
+        const pendingActionId = system.actionId;
+        system.actionId = null;
+        return pendingActionId;
+      },
       setItems: async (items) => (system.actions = items),
       addListener: (listener) => addEventListener("quickAction", listener),
     },
@@ -41,7 +49,7 @@ function subscribeWithStubs({ payloads = [], url = null, initial } = {}) {
 
 test.each([
   ["link", { url: "lowtide://capture?text=a" }],
-  ["quickAction", { initial: { id: "dictate" } }],
+  ["quickAction", { actionId: "dictate" }],
   ["share", { payloads: [createPayload("a")] }],
 ])("a launch %s is delivered once", (type, launchState) => {
   const { requests, renewSubscription } = subscribeWithStubs(launchState);
@@ -102,7 +110,10 @@ test("the same text can be shared again after its acknowledgement", () => {
 
 test("each registered quick action is delivered while running", () => {
   const { system, listeners, requests } = subscribeWithStubs();
-  system.actions.forEach((action) => listeners.quickAction(action));
+  for (const action of system.actions) {
+    system.actionId = action.id;
+    listeners.quickAction(action);
+  }
   expect(requests.map(({ actionId }) => actionId)).toEqual([
     "newNote",
     "dictate",

@@ -35,7 +35,10 @@ function createScheduler(overrides) {
   return {
     api,
     requests,
-    scheduler: createNotificationScheduler({ api, platform: "android" }),
+    scheduler: createNotificationScheduler({
+      api,
+      platform: { OS: "android", Version: 34 },
+    }),
   };
 }
 

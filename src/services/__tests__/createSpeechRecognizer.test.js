@@ -42,7 +42,12 @@ describe.each([
   [
     "Android without the language",
     ANDROID,
-    { getSupportedLocales: async () => ({ installedLocales: ["de-DE"] }) },
+    {
+      getSupportedLocales: async () => ({
+        locales: ["de-DE"],
+        installedLocales: ["de-DE"],
+      }),
+    },
     "missingLanguage",
   ],
   [

@@ -8,6 +8,7 @@ import { createCalendarStub } from "./stubs/calendarStub";
 import { createDocumentPickerStub } from "./stubs/documentPickerStub";
 import { createFileSystemStub } from "./stubs/fileSystemStub";
 import { createIntentLauncherStub } from "./stubs/intentLauncherStub";
+import { createKeepAwakeStub } from "./stubs/keepAwakeStub";
 import { createLinkingStub } from "./stubs/linkingStub";
 import { createNetworkStub } from "./stubs/networkStub";
 import { createNotificationsStub } from "./stubs/notificationsStub";
@@ -43,6 +44,7 @@ export function setUpDevice() {
     fileSystem: createFileSystemStub(rootDirectory),
     googleSignin: createGoogleSigninStub(),
     intentLauncher: createIntentLauncherStub(),
+    keepAwake: createKeepAwakeStub(),
     linking,
     network: createNetworkStub(),
     notifications: createNotificationsStub(Platform.OS),

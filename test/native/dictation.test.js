@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-import { requireNativeModule } from "expo";
 import { Platform } from "react-native";
 import { advanceTime, setAppState } from "../renderApp";
 import { pressButton } from "../userActions";
@@ -37,16 +36,11 @@ test("a refused microphone offers the system settings", async () => {
 });
 
 test("the wake lock is held only while recording", async () => {
-  const { activate, deactivate } = requireNativeModule("ExpoKeepAwake");
-  activate.mockClear();
-  deactivate.mockClear();
-
   await launchAndDictate("buy stamps");
-  expect(activate.mock.calls).toEqual([["dictation"]]);
-  expect(deactivate).not.toHaveBeenCalled();
+  expect(device.keepAwake.activeTags.size).toBe(1);
 
   await pressButton("Stop dictating");
-  expect(deactivate.mock.calls).toEqual([["dictation"]]);
+  expect(device.keepAwake.activeTags.size).toBe(0);
 });
 
 testOnIos("dictation continues after an audio interruption", async () => {

@@ -25,6 +25,7 @@ jest.mock("expo-file-system", () => mockModule(({ fileSystem }) => fileSystem));
 jest.mock("expo-intent-launcher", () =>
   mockModule(({ intentLauncher }) => intentLauncher),
 );
+jest.mock("expo-keep-awake", () => mockModule(({ keepAwake }) => keepAwake));
 jest.mock("expo-linking", () => mockModule(({ linking }) => linking));
 jest.mock("expo-network", () => mockModule(({ network }) => network));
 jest.mock("expo-notifications", () =>

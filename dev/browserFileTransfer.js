@@ -1,13 +1,21 @@
+import { createBytesReader } from "./sqlite/createBytesReader";
+
 /** The `fileTransfer` service in a browser: a download and a file input. */
 export function createBrowserFileTransfer() {
   return {
-    async shareFile({ name, mimeType, text }) {
-      const link = document.createElement("a");
-      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-      link.download = name;
-      link.click();
-      URL.revokeObjectURL(link.href);
-      return true;
+    createExportFile({ name, mimeType }) {
+      const chunks = [];
+      return {
+        writeBytes: (bytes) => chunks.push(bytes),
+        async share() {
+          const link = document.createElement("a");
+          link.href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+          link.download = name;
+          link.click();
+          URL.revokeObjectURL(link.href);
+        },
+        discard() {},
+      };
     },
 
     pickFile() {
@@ -19,12 +27,16 @@ export function createBrowserFileTransfer() {
           const [file] = input.files;
           resolve({
             name: file.name,
-            byteCount: file.size,
-            readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+            size: file.size,
+            openReader: async () =>
+              createBytesReader(new Uint8Array(await file.arrayBuffer())),
+            discard() {},
           });
         });
         input.click();
       });
     },
+
+    async deleteTemporaryFiles() {},
   };
 }

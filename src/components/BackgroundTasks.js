@@ -3,6 +3,7 @@ import { useClockUpdates } from "../hooks/background/useClockUpdates";
 import { useCloudSync } from "../hooks/background/useCloudSync";
 import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
+import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
 import SyncWakeLock from "./SyncWakeLock";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
@@ -12,5 +13,6 @@ export default function BackgroundTasks() {
   useCalendarReconciliation();
   useReminderReconciliation();
   useCloudSync();
+  useTemporaryFileCleanup();
   return <SyncWakeLock />;
 }

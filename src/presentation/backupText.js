@@ -68,7 +68,7 @@ const FAILURE_MESSAGES = {
   export:
     "Couldn’t share the file. Your notes are safe. Check that this phone has some free storage, then try again.",
   preview:
-    "Couldn’t open that file. If it’s in the cloud, download it to this phone, then choose it again.",
+    "Couldn’t open that file. If it’s in the cloud, download it to this phone. Check that there’s some free storage, then choose it again.",
   import:
     "The import stopped early. Nothing is lost, and trying again carries on where it stopped.",
   importOnFullDisk:

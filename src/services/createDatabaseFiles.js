@@ -1,6 +1,8 @@
+import { openFileReader } from "./openFileReader";
+
 /** The files in expo-sqlite's directory. `fileSystem` is expo-file-system. */
 export function createDatabaseFiles({ fileSystem, directoryPath }) {
-  const { Directory, File, FileMode } = fileSystem;
+  const { Directory, File } = fileSystem;
   const directoryUri = `file://${encodeURI(directoryPath)}`;
   const getFile = (name) => new File(directoryUri, name);
 
@@ -13,16 +15,6 @@ export function createDatabaseFiles({ fileSystem, directoryPath }) {
     deleteFile: async (name) => getFile(name).delete(),
 
     /** No connection to `name` may be open: closing a handle drops its POSIX locks. */
-    async openReader(name) {
-      const handle = getFile(name).open(FileMode.ReadOnly);
-      return {
-        size: handle.size,
-        readBytes(offset, length) {
-          handle.offset = offset;
-          return handle.readBytes(length);
-        },
-        close: () => handle.close(),
-      };
-    },
+    openReader: async (name) => openFileReader(getFile(name), fileSystem),
   };
 }

@@ -12,7 +12,6 @@ import * as Sharing from "expo-sharing";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import * as SQLite from "expo-sqlite";
 import { AppState, Platform, TurboModuleRegistry } from "react-native";
-import Share from "react-native-share";
 import appConfig from "../../app.json";
 import { createAiEngine } from "./createAiEngine";
 import { createCalendar } from "./createCalendar";
@@ -49,7 +48,9 @@ export function createDeviceServices() {
     syncStore: createDeviceSyncStore(),
     networkMonitor: createNetworkMonitor(Network),
     fileTransfer: createFileTransfer({
-      share: Share,
+      fileSystem: FileSystem,
+      sharing: Sharing,
+      platform: Platform.OS,
       documentPicker: DocumentPicker,
     }),
     notificationScheduler: createNotificationScheduler({

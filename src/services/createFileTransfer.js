@@ -1,67 +1,124 @@
-import { createYielder } from "../utils/createYielder";
+import { openFileReader } from "./openFileReader";
 
-// A multiple of 3, so that only the last chunk has base64 padding.
-const CHUNK_BYTE_COUNT = 3 * 4096;
-
-async function encodeBase64(text) {
-  const bytes = new TextEncoder().encode(text);
-  const yieldIfDue = createYielder();
-  const chunks = [];
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-    const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
-    chunks.push(btoa(String.fromCharCode.apply(null, chunk)));
-    await yieldIfDue();
-  }
-  return chunks.join("");
-}
-
-/** Expo's `fetch` reads file:// URIs on both platforms, but not content:// URIs. */
-async function readFileBytes(uri) {
-  const response = await fetch(uri);
-  if (!response.ok) {
-    throw new Error(`Reading the picked file gave status ${response.status}`);
-  }
-  return new Uint8Array(await response.arrayBuffer());
-}
+// Holds one directory for each transfer, named `<creation time>-<sequence number>`.
+const ROOT_DIRECTORY_NAME = "transfers";
+// Where version 1.0 of the app left its picked and shared files.
+const LEGACY_DIRECTORY_NAMES = ["DocumentPicker", "Download"];
 
 /**
- * The `fileTransfer` service. `share` is react-native-share's default export,
- * and `documentPicker` is the expo-document-picker module.
+ * The `fileTransfer` service. `fileSystem`, `sharing` and `documentPicker` are
+ * the Expo modules, and `platform` is "ios" or "android".
  */
-export function createFileTransfer({ share, documentPicker }) {
+export function createFileTransfer({
+  fileSystem,
+  sharing,
+  documentPicker,
+  platform,
+}) {
+  const { Directory, File, FileMode, Paths } = fileSystem;
+  const activeNames = new Set();
+  let transferCount = 0;
+
+  function deleteDirectory(...names) {
+    const directory = new Directory(Paths.cache, ...names);
+    if (directory.exists) directory.delete();
+  }
+
+  /** `deleteTemporaryFiles` skips the result's directory until `release` or `discard`. */
+  function createTemporaryFile(fileName) {
+    transferCount += 1;
+    const name = `${Date.now()}-${transferCount}`;
+    const directory = new Directory(Paths.cache, ROOT_DIRECTORY_NAME, name);
+    directory.create({ intermediates: true });
+    activeNames.add(name);
+    return {
+      file: new File(directory, fileName),
+      release: () => activeNames.delete(name),
+      discard() {
+        activeNames.delete(name);
+        deleteDirectory(ROOT_DIRECTORY_NAME, name);
+      },
+    };
+  }
+
+  async function createPickedFile({ name, size, uri }) {
+    const { file, discard } = createTemporaryFile("picked");
+    // iOS returns a copy that the app owns. Android returns the user's original
+    // as a content:// URI, whose handle the garbage collector can close.
+    const isCopy = platform === "ios";
+    if (isCopy) await new File(uri).move(file);
+    let reader = null;
+    return {
+      name,
+      size: size ?? null,
+      async openReader() {
+        if (!isCopy) await new File(uri).copy(file);
+        reader = openFileReader(file, fileSystem);
+        return reader;
+      },
+      discard() {
+        reader?.close();
+        reader = null;
+        discard();
+      },
+    };
+  }
+
   return {
-    /** Opens the share sheet. Resolves to false when the user cancels. */
-    async shareFile({ name, mimeType, text }) {
-      const { success } = await share.open({
-        // With `url` and `filename`, only Android would append an extension.
-        urls: [`data:${mimeType};base64,${await encodeBase64(text)}`],
-        filenames: [name],
-        type: mimeType,
-        // The library's Android FileProvider does not serve the external cache.
-        useInternalStorage: true,
-        failOnCancel: false,
-      });
-      return success;
+    /**
+     * Creates an empty file. After the last `writeBytes`, call either `share` or
+     * `discard`. `share` resolves when the sheet closes, cancelled or not, and
+     * keeps the file, because the receiving app may still be reading it.
+     */
+    createExportFile({ name, mimeType }) {
+      const { file, release, discard } = createTemporaryFile(name);
+      file.create();
+      const handle = file.open(FileMode.Truncate);
+      return {
+        writeBytes: (bytes) => handle.writeBytes(bytes),
+        async share() {
+          try {
+            handle.close();
+            await sharing.shareAsync(file.uri, { mimeType });
+            release();
+          } catch (error) {
+            discard();
+            throw error;
+          }
+        },
+        discard() {
+          handle.close();
+          discard();
+        },
+      };
     },
 
     /**
-     * Resolves to `{ name, byteCount, readBytes }`, or null when the user
-     * cancels. `byteCount` is null when the file's provider does not report it.
+     * Resolves to `{ name, size, openReader, discard }`, or null when the user
+     * cancels. `size` is null when the file's provider does not report it.
+     * `discard` closes the reader and deletes the app's copy.
      */
     async pickFile() {
       const { canceled, assets } = await documentPicker.getDocumentAsync({
         // Android providers report JSON files under several MIME types.
         type: "*/*",
-        // The copy has a file:// URI.
-        copyToCacheDirectory: true,
+        // Android would copy on its main thread, before the size is checked.
+        copyToCacheDirectory: false,
       });
-      if (canceled) return null;
-      const [{ name, size, uri }] = assets;
-      return {
-        name,
-        byteCount: size ?? null,
-        readBytes: () => readFileBytes(uri),
-      };
+      return canceled ? null : createPickedFile(assets[0]);
+    },
+
+    /** Deletes the files that are not in use and are at least `minAgeMs` old. */
+    async deleteTemporaryFiles(minAgeMs) {
+      for (const name of LEGACY_DIRECTORY_NAMES) deleteDirectory(name);
+      const root = new Directory(Paths.cache, ROOT_DIRECTORY_NAME);
+      if (!root.exists) return;
+      for (const directory of root.list()) {
+        // The absolute value covers a clock that has been set back.
+        const ageMs = Math.abs(Date.now() - parseInt(directory.name, 10));
+        if (ageMs >= minAgeMs && !activeNames.has(directory.name))
+          directory.delete();
+      }
     },
   };
 }

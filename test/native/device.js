@@ -37,11 +37,12 @@ export function setUpDevice() {
     .spyOn(Platform, "Version", "get")
     .mockReturnValue(SYSTEM_VERSIONS[Platform.OS]);
   const linking = createLinkingStub();
+  const fileSystem = createFileSystemStub(rootDirectory);
   Object.assign(device, {
     calendar: createCalendarStub(Platform.OS),
     cloudStorage: createCloudStorageStub(),
-    documentPicker: createDocumentPickerStub(),
-    fileSystem: createFileSystemStub(rootDirectory),
+    documentPicker: createDocumentPickerStub(Platform.OS, fileSystem),
+    fileSystem,
     googleSignin: createGoogleSigninStub(),
     intentLauncher: createIntentLauncherStub(),
     keepAwake: createKeepAwakeStub(),

@@ -42,7 +42,6 @@ jest.mock("expo-sqlite", () => mockModule(({ sqlite }) => sqlite));
 jest.mock("react-native-cloud-storage", () =>
   mockModule(({ cloudStorage }) => ({ CloudStorage: cloudStorage })),
 );
-jest.mock("react-native-share", () => ({}), { virtual: true });
 
 // The picker requires its Android dialog modules on import. No test opens them.
 for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {

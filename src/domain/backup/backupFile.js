@@ -1,16 +1,18 @@
 import { toDateKey } from "../dates";
 import { isBlank } from "../text";
 import { ValidationError } from "../ValidationError";
-import {
-  createFileBuffer,
-  MAX_FILE_BYTE_COUNT,
-  MAX_MEGABYTE_COUNT,
-} from "./fileSize";
 
 const FORMAT = "lowtide-backup";
 const VERSION = 2;
 // Version 1 differs only in the format of its records, which validation upgrades.
 const READABLE_VERSIONS = [1, VERSION];
+
+const MAX_MEGABYTE_COUNT = 500;
+export const MAX_FILE_BYTE_COUNT = MAX_MEGABYTE_COUNT * 1e6;
+// The most that is parsed in one call, which is far above the largest valid record.
+export const MAX_RANGE_BYTE_COUNT = 8e6;
+// How much of each end of an invalid file is searched for the format's name.
+const SAMPLE_BYTE_COUNT = 65536;
 
 const FORMAT_PROPERTY = new RegExp(`"format"\\s*:\\s*"${FORMAT}"`);
 
@@ -29,57 +31,87 @@ const MESSAGES = {
   tooLargeToExport: `This backup would be larger than ${MAX_MEGABYTE_COUNT} MB, which is more than Lowtide can import. You can still export your notes as text.`,
 };
 
-/**
- * Builds a backup from pages of records, one record to a line. Both methods
- * throw a ValidationError once the file would exceed `maxByteCount`.
- */
-export function createBackupWriter(
-  exportedAt,
-  maxByteCount = MAX_FILE_BYTE_COUNT,
-) {
-  const buffer = createFileBuffer(maxByteCount, MESSAGES.tooLargeToExport);
-  buffer.append(
-    `{"format":"${FORMAT}","version":${VERSION},"exportedAt":${exportedAt},"records":[`,
-  );
-  let separator = "";
-
+/** Describes a backup file for `writeExportFile`. It has one record to a line. */
+export function createBackupFormat(exportedAt) {
   return {
-    addRecords(records) {
-      const lines = records.map((record) => `\n${JSON.stringify(record)}`);
-      buffer.append(separator + lines.join(","));
-      separator = ",";
-    },
-    createFile() {
-      buffer.append("\n]}\n");
-      return {
-        name: `${FORMAT}-${toDateKey(exportedAt)}.json`,
-        mimeType: "application/json",
-        text: buffer.getText(),
-      };
+    name: `${FORMAT}-${toDateKey(exportedAt)}.json`,
+    mimeType: "application/json",
+    header: `{"format":"${FORMAT}","version":${VERSION},"exportedAt":${exportedAt},"records":[`,
+    formatEntry: (record) => `\n${JSON.stringify(record)}`,
+    separator: ",",
+    footer: "\n]}\n",
+    assertSize(byteCount) {
+      if (byteCount > MAX_FILE_BYTE_COUNT)
+        throw new ValidationError(MESSAGES.tooLargeToExport);
     },
   };
 }
 
-function parseJson(text) {
+export function assertImportableSize(byteCount) {
+  if (byteCount > MAX_FILE_BYTE_COUNT)
+    throw new ValidationError(MESSAGES.tooLargeToImport);
+}
+
+/** Removes a byte-order mark. With `options.stream`, `bytes` may end inside a character. */
+function decodeUtf8(bytes, options) {
   try {
-    // `trim` removes a byte-order mark, which JSON.parse rejects.
-    return JSON.parse(text.trim());
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, options);
   } catch {
-    const isBackup = FORMAT_PROPERTY.test(text);
-    throw new ValidationError(isBackup ? MESSAGES.damaged : MESSAGES.wrongFile);
+    throw new ValidationError(MESSAGES.wrongEncoding);
+  }
+}
+
+const readRange = (reader, { start, end }) =>
+  reader.readBytes(start, end - start);
+
+/** Throws the ValidationError that names why the file in `reader` is not valid JSON. */
+export function refuseInvalidJson(reader) {
+  const head = decodeUtf8(reader.readBytes(0, SAMPLE_BYTE_COUNT), {
+    stream: true,
+  });
+  const tail = new TextDecoder().decode(
+    reader.readBytes(
+      Math.max(0, reader.size - SAMPLE_BYTE_COUNT),
+      SAMPLE_BYTE_COUNT,
+    ),
+  );
+  if (isBlank(head + tail)) throw new ValidationError(MESSAGES.empty);
+  const isBackup = FORMAT_PROPERTY.test(head + tail);
+  throw new ValidationError(isBackup ? MESSAGES.damaged : MESSAGES.wrongFile);
+}
+
+function parseJson(reader, text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return refuseInvalidJson(reader);
   }
 }
 
 const isInstant = (value) =>
   Number.isInteger(value) && !Number.isNaN(new Date(value).getTime());
 
+/** Parses the root object, with the contents of each array replaced by its index in the outline. */
+function parseEnvelope(reader, ranges) {
+  const byteCount = ranges.reduce(
+    (sum, { start, end }) => sum + end - start,
+    0,
+  );
+  if (byteCount > MAX_RANGE_BYTE_COUNT) refuseInvalidJson(reader);
+  const text = ranges
+    .map((range) => decodeUtf8(readRange(reader, range), { stream: true }))
+    .reduce((joined, part, index) => `${joined}${index - 1}${part}`);
+  return parseJson(reader, text);
+}
+
 /**
- * Returns `{ exportedAt, records }`, with the records not yet validated, or
- * throws a ValidationError that names the cause.
+ * Returns `{ exportedAt, recordRanges }` for a file and its result from
+ * `getOutline`, or throws a ValidationError that names the cause.
  */
-export function parseBackup(text) {
-  if (isBlank(text)) throw new ValidationError(MESSAGES.empty);
-  const { format, version, exportedAt, records } = parseJson(text) ?? {};
+export function readEnvelope(reader, outline) {
+  if (!outline) refuseInvalidJson(reader);
+  const { format, version, exportedAt, records } =
+    parseEnvelope(reader, outline.envelopeRanges) ?? {};
   if (format !== FORMAT) throw new ValidationError(MESSAGES.wrongFile);
   if (version > VERSION) throw new ValidationError(MESSAGES.newerFormat);
   if (
@@ -89,30 +121,10 @@ export function parseBackup(text) {
   ) {
     throw new ValidationError(MESSAGES.damaged);
   }
-  return { exportedAt, records };
+  return { exportedAt, recordRanges: outline.arrays[records[0]] };
 }
 
-function assertImportableSize(byteCount) {
-  if (byteCount > MAX_FILE_BYTE_COUNT) {
-    throw new ValidationError(MESSAGES.tooLargeToImport);
-  }
-}
-
-function decodeUtf8(bytes) {
-  try {
-    // With `stream`, a file that ends inside a character is reported as truncated.
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, {
-      stream: true,
-    });
-  } catch {
-    throw new ValidationError(MESSAGES.wrongEncoding);
-  }
-}
-
-/** Parses a picked file. Its size is checked first, when that is known. */
-export async function readBackup({ byteCount, readBytes }) {
-  if (byteCount !== null) assertImportableSize(byteCount);
-  const bytes = await readBytes();
-  assertImportableSize(bytes.length);
-  return parseBackup(decodeUtf8(bytes));
+/** Returns the records in one of `recordRanges`, not yet validated. */
+export function readRecords(reader, range) {
+  return parseJson(reader, `[${decodeUtf8(readRange(reader, range))}]`);
 }

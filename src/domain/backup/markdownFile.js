@@ -1,12 +1,5 @@
 import { format } from "date-fns/format";
 import { toDateKey } from "../dates";
-import {
-  createFileBuffer,
-  MAX_FILE_BYTE_COUNT,
-  MAX_MEGABYTE_COUNT,
-} from "./fileSize";
-
-const TOO_LARGE_MESSAGE = `Your notes would make a file larger than ${MAX_MEGABYTE_COUNT} MB, which is more than Lowtide can share. They are still safe on this phone.`;
 
 // An underscore inside a word and an ampersand outside an entity are not markup.
 const INLINE_MARKUP = /[\\`*[<~]|&(?=#?\w+;)|(?<![A-Za-z\d])_|_(?![A-Za-z\d])/g;
@@ -40,26 +33,14 @@ function formatNote({ createdAt, body, tags }) {
   return `\n${blocks.join("\n\n")}\n`;
 }
 
-/**
- * Builds one Markdown file from pages of notes. `addNotes` throws a
- * ValidationError once the file would exceed `maxByteCount`.
- */
-export function createMarkdownWriter(
-  exportedAt,
-  maxByteCount = MAX_FILE_BYTE_COUNT,
-) {
-  const buffer = createFileBuffer(maxByteCount, TOO_LARGE_MESSAGE);
-  buffer.append(
-    `# Lowtide notes\n\nExported on ${format(exportedAt, "d MMMM yyyy")}.\n`,
-  );
+/** Describes a Markdown file of notes for `writeExportFile`. It has no size limit. */
+export function createMarkdownFormat(exportedAt) {
   return {
-    addNotes(notes) {
-      buffer.append(notes.map(formatNote).join(""));
-    },
-    createFile: () => ({
-      name: `lowtide-notes-${toDateKey(exportedAt)}.md`,
-      mimeType: "text/markdown",
-      text: buffer.getText(),
-    }),
+    name: `lowtide-notes-${toDateKey(exportedAt)}.md`,
+    mimeType: "text/markdown",
+    header: `# Lowtide notes\n\nExported on ${format(exportedAt, "d MMMM yyyy")}.\n`,
+    formatEntry: formatNote,
+    separator: "",
+    footer: "",
   };
 }

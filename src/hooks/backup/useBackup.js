@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { readBackup } from "../../domain/backup/backupFile";
 import { hasChanges } from "../../domain/import/importSummary";
 import { describeBackupError } from "../../presentation/backupText";
 import { showErrorToast, showToast } from "../../presentation/toast";
@@ -13,10 +12,34 @@ import {
   importBackup,
   previewImport,
 } from "../../workflows/import/importBackup";
+import { readBackup } from "../../workflows/import/readBackup";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
+import { keepScreenAwake } from "./keepScreenAwake";
 
 const MENU_STATE = { step: "menu", notice: null };
+// The share sheet reports neither success nor cancellation.
+const SHEET_CLOSED_MESSAGE =
+  "If you saved or sent the file, check that it arrived. Lowtide can’t see that part.";
+
+const createInfoNotice = (message) => ({
+  message,
+  tone: "neutral",
+  icon: "info",
+});
+
+/** Reads `file` in the first half of the progress, and previews it in the second. */
+async function previewFile(database, file, { signal, onProgress }) {
+  const backup = await readBackup(file, {
+    signal,
+    onProgress: (fraction) => onProgress(fraction / 2),
+  });
+  const summary = await previewImport(database, backup, {
+    signal,
+    onProgress: (fraction) => onProgress((1 + fraction) / 2),
+  });
+  return { backup, summary };
+}
 
 /**
  * The export and import flow. `state.step` is "menu", "working", "preview" or
@@ -27,8 +50,16 @@ export function useBackup() {
   const [state, setState] = useState(MENU_STATE);
   const [percent, setPercent] = useState(0);
   const abortController = useRef(null);
+  // The picked file while it waits for confirmation. A running operation owns it otherwise.
+  const previewedFile = useRef(null);
 
-  useEffect(() => () => abortController.current?.abort(), []);
+  function cancelOperation() {
+    abortController.current?.abort();
+    previewedFile.current?.discard();
+    previewedFile.current = null;
+  }
+
+  useEffect(() => cancelOperation, []);
 
   function startOperation(operation) {
     abortController.current = new AbortController();
@@ -41,7 +72,7 @@ export function useBackup() {
   }
 
   function showMenu() {
-    abortController.current?.abort();
+    cancelOperation();
     setState(MENU_STATE);
   }
 
@@ -50,20 +81,19 @@ export function useBackup() {
     AccessibilityInfo.announceForAccessibility(notice.message);
   }
 
-  const shareExport = useSingleFlight(async (exportFile, messages) => {
+  const shareExport = useSingleFlight(async (exportFile, emptyMessage) => {
     const options = startOperation("export");
     try {
-      const file = await exportFile(database, {
-        ...options,
-        draft: useDraftStore.getState(),
-      });
-      if (options.signal.aborted) return;
-      if (!file) {
-        showNotice({ message: messages.empty, tone: "neutral", icon: "info" });
+      const draft = useDraftStore.getState();
+      const file = await keepScreenAwake(() =>
+        exportFile(database, fileTransfer, { ...options, draft }),
+      );
+      if (options.signal.aborted) {
+        file?.discard();
         return;
       }
-      if (await fileTransfer.shareFile(file)) showToast(messages.shared);
-      setState(MENU_STATE);
+      await file?.share();
+      showNotice(createInfoNotice(file ? SHEET_CLOSED_MESSAGE : emptyMessage));
     } catch (error) {
       if (options.signal.aborted) return;
       showNotice({ message: describeBackupError("export", error) });
@@ -71,32 +101,37 @@ export function useBackup() {
   });
 
   const pickBackup = useSingleFlight(async () => {
+    let file;
     let options;
     try {
-      const file = await fileTransfer.pickFile();
+      file = await fileTransfer.pickFile();
       if (!file) return;
       options = startOperation("preview");
-      const backup = await readBackup(file);
-      const summary = await previewImport(database, backup, options);
-      if (options.signal.aborted) return;
-      setState(
-        hasChanges(summary)
-          ? { step: "preview", backup, summary }
-          : { step: "result", summary },
+      const { backup, summary } = await keepScreenAwake(() =>
+        previewFile(database, file, options),
       );
+      if (options.signal.aborted) return;
+      if (hasChanges(summary)) {
+        previewedFile.current = file;
+        setState({ step: "preview", backup, summary });
+      } else setState({ step: "result", summary });
     } catch (error) {
       if (options?.signal.aborted) return;
       showNotice({ message: describeBackupError("preview", error) });
+    } finally {
+      if (previewedFile.current !== file) file?.discard();
     }
   });
 
   const confirmImport = useSingleFlight(async () => {
+    const file = previewedFile.current;
+    previewedFile.current = null;
     // Here `signal` only reports that the user has left the screen.
     const { signal, onProgress } = startOperation("import");
     try {
-      const summary = await importBackup(database, state.backup, {
-        onProgress,
-      });
+      const summary = await keepScreenAwake(() =>
+        importBackup(database, state.backup, { onProgress }),
+      );
       setState({ step: "result", summary });
       if (signal.aborted) showToast("Backup imported");
       else AccessibilityInfo.announceForAccessibility("Backup imported");
@@ -104,7 +139,12 @@ export function useBackup() {
       const errorMessage = describeBackupError("import", error);
       setState({ ...state, errorMessage });
       if (signal.aborted) showErrorToast(errorMessage);
-      else AccessibilityInfo.announceForAccessibility(errorMessage);
+      else {
+        previewedFile.current = file;
+        AccessibilityInfo.announceForAccessibility(errorMessage);
+      }
+    } finally {
+      if (previewedFile.current !== file) file.discard();
     }
   });
 
@@ -112,15 +152,15 @@ export function useBackup() {
     state,
     percent,
     shareBackup: () =>
-      shareExport(exportBackup, {
-        shared: "Backup exported",
-        empty: "There’s nothing to back up yet. Save a note first.",
-      }),
+      shareExport(
+        exportBackup,
+        "There’s nothing to back up yet. Save a note first.",
+      ),
     shareMarkdown: () =>
-      shareExport(exportMarkdown, {
-        shared: "Notes exported",
-        empty: "There are no notes to export yet. Save one first.",
-      }),
+      shareExport(
+        exportMarkdown,
+        "There are no notes to export yet. Save one first.",
+      ),
     pickBackup,
     confirmImport,
     showMenu,

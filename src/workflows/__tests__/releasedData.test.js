@@ -1,5 +1,6 @@
 import { createFakeCloud } from "../../../dev/fakeSyncStore";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
+import { importJson } from "../../../test/backupFiles";
 import { createTestDevice, syncInOrder } from "../../../test/createTestDevice";
 import { listRows } from "../../../test/fixtures";
 import {
@@ -21,13 +22,11 @@ import {
   getSyncRecord,
   listUnsyncedRecords,
 } from "../../database/sync/syncRecords";
-import { parseBackup } from "../../domain/backup/backupFile";
-import { importBackup } from "../import/importBackup";
 
 const CLOUD_RECORDS = listReleasedCloudRecords();
 const STORED_RECORDS = CLOUD_RECORDS.filter((record) => !record.deleted);
 const TOMBSTONES = CLOUD_RECORDS.filter((record) => record.deleted);
-const BACKUP = parseBackup(readReleasedBackup());
+const BACKUP = JSON.parse(readReleasedBackup());
 
 let databaseCopy;
 let clock;
@@ -144,7 +143,7 @@ describe("the released backup", () => {
   test("imports every record", async () => {
     const device = await createEmptyDevice();
 
-    await importBackup(device.database, BACKUP);
+    await importJson(device.database, BACKUP);
 
     const redateRecord = (record) =>
       record.data.deletedAt
@@ -156,7 +155,7 @@ describe("the released backup", () => {
   test("changes nothing in the upgraded database that it came from", async () => {
     const { database } = await createUpgradedDevice();
 
-    const summary = await importBackup(database, BACKUP);
+    const summary = await importJson(database, BACKUP);
 
     expect(Object.keys(summary)).toEqual(["unchanged"]);
   });
@@ -165,7 +164,7 @@ describe("the released backup", () => {
     const device = await createUpgradedDevice();
     await device.write(saveDraftAsNote, await device.database.read(getDraft));
 
-    const summary = await importBackup(device.database, BACKUP);
+    const summary = await importJson(device.database, BACKUP);
 
     expect(Object.keys(summary)).toEqual(["unchanged"]);
   });

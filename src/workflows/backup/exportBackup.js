@@ -5,14 +5,15 @@ import {
 } from "../../database/notes/draftRepository";
 import { countRows, listRecords } from "../../database/records";
 import { toSyncRecord } from "../../database/sync/syncRecords";
-import { createBackupWriter } from "../../domain/backup/backupFile";
+import { createBackupFormat } from "../../domain/backup/backupFile";
 import { convertDraftToNotes } from "../../domain/backup/draftNotes";
-import { createMarkdownWriter } from "../../domain/backup/markdownFile";
+import { createMarkdownFormat } from "../../domain/backup/markdownFile";
 import { createYielder } from "../../utils/createYielder";
+import { writeExportFile } from "./writeExportFile";
 
 // Exports only read the database, so they work when it cannot be written.
-// Both take `{ draft, onProgress(fraction), signal }`, resolve to a file for
-// `fileTransfer.shareFile` or to null when there is nothing to export, and
+// Both take `{ draft, onProgress(fraction), signal }`, resolve to a written
+// file of `fileTransfer` or to null when there is nothing to export, and
 // reject once `signal` is aborted. `draft` is the content of the Capture field,
 // which on a full disk is newer than the stored draft.
 
@@ -67,24 +68,21 @@ async function visitPages(database, entities, options, visitPage) {
 }
 
 /** Exports every live and soft-deleted record as JSON. */
-export async function exportBackup(database, options = {}) {
-  const writer = createBackupWriter(await readTime(database));
-  let recordCount = 0;
-  await visitPages(database, ENTITIES, options, (entity, rows) => {
-    writer.addRecords(rows.map((row) => toSyncRecord(entity, row)));
-    recordCount += rows.length;
-  });
-  return recordCount > 0 ? writer.createFile() : null;
+export async function exportBackup(database, fileTransfer, options = {}) {
+  const format = createBackupFormat(await readTime(database));
+  return writeExportFile(fileTransfer, format, (writeEntries) =>
+    visitPages(database, ENTITIES, options, (entity, rows) =>
+      writeEntries(rows.map((row) => toSyncRecord(entity, row))),
+    ),
+  );
 }
 
 /** Exports the live notes as Markdown. */
-export async function exportMarkdown(database, options = {}) {
-  const writer = createMarkdownWriter(await readTime(database));
-  let noteCount = 0;
-  await visitPages(database, [NOTE], options, (_entity, rows) => {
-    const notes = rows.filter((note) => note.deletedAt === null);
-    writer.addNotes(notes);
-    noteCount += notes.length;
-  });
-  return noteCount > 0 ? writer.createFile() : null;
+export async function exportMarkdown(database, fileTransfer, options = {}) {
+  const format = createMarkdownFormat(await readTime(database));
+  return writeExportFile(fileTransfer, format, (writeEntries) =>
+    visitPages(database, [NOTE], options, (_entity, rows) =>
+      writeEntries(rows.filter((note) => note.deletedAt === null)),
+    ),
+  );
 }

@@ -14,7 +14,7 @@ import {
 import { countPlan } from "../../domain/import/importSummary";
 import { isLive, isSoftDeleted } from "../../domain/sync/mergeRecords";
 import { createYielder } from "../../utils/createYielder";
-import { indexPreviousOccurrences, planImport } from "./planImport";
+import { planImport } from "./planImport";
 
 // Each batch is one transaction, and a Save waits for at most one of them.
 const BATCH_SIZE = 50;
@@ -57,27 +57,25 @@ async function applyPlan(
   }
 }
 
-function createImportContext({ exportedAt, records }) {
-  return { exportedAt, previousOccurrences: indexPreviousOccurrences(records) };
-}
-
 async function summarizeInBatches(
-  records,
+  backup,
   runTransaction,
   processRecord,
   { onProgress, signal },
 ) {
   const summary = {};
   const yieldIfDue = createYielder();
-  for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
-    if (signal?.aborted) throw new Error(`Aborted at record index ${offset}`);
-    const batch = records.slice(offset, offset + BATCH_SIZE);
+  let processedCount = 0;
+  for (const batch of backup.readBatches(BATCH_SIZE)) {
+    if (signal?.aborted)
+      throw new Error(`Aborted at record index ${processedCount}`);
     await runTransaction(async (transaction) => {
       for (const value of batch) {
         countPlan(summary, await processRecord(transaction, value));
       }
     });
-    onProgress?.((offset + batch.length) / records.length);
+    processedCount += batch.length;
+    onProgress?.(processedCount / backup.recordCount);
     await yieldIfDue();
   }
   return summary;
@@ -88,24 +86,27 @@ async function summarizeInBatches(
  * `options` is `{ onProgress(fraction), signal }`.
  */
 export function previewImport(database, backup, options = {}) {
-  const context = { ...createImportContext(backup), plannedRecords: new Map() };
+  const context = {
+    ...backup,
+    plannedKeys: new Set(),
+    plannedRecords: new Map(),
+  };
   const planRecord = (transaction, value) =>
     planImport(transaction, value, context);
-  return summarizeInBatches(backup.records, database.read, planRecord, options);
+  return summarizeInBatches(backup, database.read, planRecord, options);
 }
 
 /**
- * Merges a parsed backup and resolves to its summary. After a failure the
+ * Merges a result of `readBackup` and resolves to its summary. After a failure the
  * committed batches stay, and a second call imports the remainder.
  */
 export function importBackup(database, backup, options = {}) {
-  const context = createImportContext(backup);
   async function importRecord(transaction, value) {
-    const plan = await planImport(transaction, value, context);
+    const plan = await planImport(transaction, value, backup);
     await applyPlan(transaction, plan);
     return plan;
   }
   const writeBatch = (callback) =>
     database.write((transaction) => deferIndexWrites(transaction, callback));
-  return summarizeInBatches(backup.records, writeBatch, importRecord, options);
+  return summarizeInBatches(backup, writeBatch, importRecord, options);
 }

@@ -1,4 +1,4 @@
-import { getNextId, isUnedited } from "../../database/item/nextOccurrence";
+import { isUnedited } from "../../database/item/nextOccurrence";
 import {
   getDraft,
   listDraftSuccessors,
@@ -14,16 +14,7 @@ import { findRemovedParts } from "../../domain/import/removedParts";
 import { isLive, mergeRecords } from "../../domain/sync/mergeRecords";
 import { validateRecord } from "../../domain/sync/recordSchema";
 
-/** Maps the id of each recurring task's next occurrence to that task's entry in `records`. */
-export function indexPreviousOccurrences(records) {
-  return new Map(
-    records
-      .filter((value) => value?.type === "item" && value.data?.recurrence)
-      .map((value) => [getNextId(value), value]),
-  );
-}
-
-const getRecordKey = ({ type, id }) => `${type}/${id}`;
+export const getRecordKey = ({ type, id }) => `${type}/${id}`;
 
 async function getLocalRecord(transaction, record, { plannedRecords }) {
   return (
@@ -55,16 +46,27 @@ async function isObsoleteOccurrence(transaction, record, context) {
 async function listNewCopies(transaction, conflictCopies, context) {
   const newCopies = [];
   for (const copy of conflictCopies) {
-    if (!(await getLocalRecord(transaction, copy, context)))
-      newCopies.push(copy);
+    const isKnown =
+      context.plannedKeys?.has(getRecordKey(copy)) ||
+      (await getLocalRecord(transaction, copy, context));
+    if (!isKnown) newCopies.push(copy);
   }
   return newCopies;
 }
 
+/** Keeps a whole record only if a later entry can read it, so that memory stays small. */
+function rememberPlan(context, record, newCopies) {
+  const key = getRecordKey(record);
+  context.plannedKeys.add(key);
+  if (context.rereadKeys.has(key)) context.plannedRecords.set(key, record);
+  for (const copy of newCopies)
+    context.plannedRecords.set(getRecordKey(copy), copy);
+}
+
 /**
  * Returns `{ action, record, local, merged, removedParts }` for one entry of a
- * backup, without writing. `context` is `{ exportedAt, previousOccurrences }`. A
- * preview adds the map `plannedRecords`, which collects what an import would have
+ * backup, without writing. `context` is a result of `readBackup`. A preview adds
+ * `plannedKeys` and `plannedRecords`, which collect what an import would have
  * stored, because a backup can repeat an id or contain the same conflict copies.
  */
 export async function planImport(transaction, value, context) {
@@ -88,8 +90,8 @@ export async function planImport(transaction, value, context) {
     merged,
     hasNewCopy: newCopies.length > 0,
   });
-  for (const planned of [action === "restore" ? record : merged, ...newCopies])
-    context.plannedRecords?.set(getRecordKey(planned), planned);
+  if (context.plannedKeys)
+    rememberPlan(context, action === "restore" ? record : merged, newCopies);
 
   const canLackParts = local !== null && !local.deleted && isLive(record);
   const removedParts = canLackParts ? findRemovedParts(record, merged) : null;

@@ -1,3 +1,6 @@
+import fs from "node:fs";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
 import { Platform } from "react-native";
 
 /** expo-sharing. iOS stores `payloads` in the App Group, and Android in memory. */
@@ -16,7 +19,14 @@ export function createSharingStub(linking) {
     endProcess() {
       if (Platform.OS === "android") stub.clearSharedPayloads();
     },
-    shareAsync: jest.fn(async () => {}),
+    sharedFiles: [],
+    // It takes only file:// URIs, and resolves to null even after a cancellation.
+    shareAsync: jest.fn(async (uri, { mimeType }) => {
+      const filePath = fileURLToPath(uri);
+      const text = fs.readFileSync(filePath, "utf8");
+      stub.sharedFiles.push({ name: path.basename(filePath), mimeType, text });
+      return null;
+    }),
   };
   return stub;
 }

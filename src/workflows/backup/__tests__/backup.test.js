@@ -1,5 +1,11 @@
 import fc from "fast-check";
 import { insertDemoData } from "../../../../dev/sampleData/insertDemoData";
+import {
+  exportJson,
+  exportToMemory,
+  importJson,
+  previewJson,
+} from "../../../../test/backupFiles";
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTask, listRows } from "../../../../test/fixtures";
 import {
@@ -16,11 +22,9 @@ import {
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
 import { getSyncRecord } from "../../../database/sync/syncRecords";
-import { parseBackup } from "../../../domain/backup/backupFile";
 import { hasChanges } from "../../../domain/import/importSummary";
 import { isLive, mergeRecords } from "../../../domain/sync/mergeRecords";
-import { importBackup, previewImport } from "../../import/importBackup";
-import { exportBackup, exportMarkdown } from "../exportBackup";
+import { exportMarkdown } from "../exportBackup";
 
 const NOTE_ID = "note-1";
 let now = Date.UTC(2027, 0, 11);
@@ -51,14 +55,9 @@ const seedNotes = (noteCount) => async (transaction) => {
   }
 };
 
-async function createBackup(database) {
-  const file = await exportBackup(database);
-  return file ? parseBackup(file.text) : { records: [] };
-}
-
 async function createDevicePair(seed = seedNote) {
   const [source, target] = [await createDevice(seed), await createDevice()];
-  await importBackup(target, await createBackup(source));
+  await importJson(target, await exportJson(source));
   return { source, target };
 }
 
@@ -72,21 +71,21 @@ async function listLiveBodies(database) {
 
 describe("export", () => {
   test("every kind of record survives a round trip", async () => {
-    const backup = await createBackup(await createDevice(insertDemoData));
+    const backup = await exportJson(await createDevice(insertDemoData));
     const target = await createDevice();
 
-    await importBackup(target, backup);
+    await importJson(target, backup);
 
     expect(new Set(backup.records.map(({ type }) => type)).size).toBe(5);
     // Import dates a deletion anew.
     const omitDeleted = (records) => records.filter(isLive);
-    const { records } = await createBackup(target);
+    const { records } = await exportJson(target);
     expect(records).toHaveLength(backup.records.length);
     expect(omitDeleted(records)).toEqual(omitDeleted(backup.records));
   });
 
   test("includes every page", async () => {
-    const { records } = await createBackup(await createDevice(seedNotes(401)));
+    const { records } = await exportJson(await createDevice(seedNotes(401)));
 
     expect(new Set(records.map(({ id }) => id)).size).toBe(401);
   });
@@ -95,7 +94,7 @@ describe("export", () => {
     const database = await createDevice(seedNote);
     await database.write(purgeNote);
 
-    expect(await exportBackup(database)).toBeNull();
+    expect(await exportToMemory(database)).toBeNull();
   });
 
   test("Markdown omits soft-deleted notes", async () => {
@@ -103,7 +102,7 @@ describe("export", () => {
     await database.write(seedNotes(1));
     await database.write(softDeleteTestNote);
 
-    const { text } = await exportMarkdown(database);
+    const { text } = await exportToMemory(database, exportMarkdown);
 
     expect(text).toContain("note 0");
     expect(text).not.toContain("original");
@@ -112,19 +111,19 @@ describe("export", () => {
 
 describe("import", () => {
   test("a preview writes nothing", async () => {
-    const backup = await createBackup(await createDevice(seedNote));
+    const backup = await exportJson(await createDevice(seedNote));
     const target = await createDevice();
 
-    expect(await previewImport(target, backup)).toEqual({ add: { note: 1 } });
+    expect(await previewJson(target, backup)).toEqual({ add: { note: 1 } });
     expect(await listRows(target, "notes")).toEqual([]);
   });
 
   test("an older backup does not revert an edit", async () => {
     const database = await createDevice(seedNote);
-    const backup = await createBackup(database);
+    const backup = await exportJson(database);
     await database.write(editNote("edited"));
 
-    await importBackup(database, backup);
+    await importJson(database, backup);
 
     expect(await listLiveBodies(database)).toEqual(["edited"]);
   });
@@ -136,7 +135,7 @@ describe("import", () => {
     const { source, target } = await createDevicePair();
     await source.write(change);
 
-    const summary = await importBackup(target, await createBackup(source));
+    const summary = await importJson(target, await exportJson(source));
 
     expect(summary).toEqual({ [action]: { note: 1 } });
     expect(await listLiveBodies(target)).toEqual(expectedBodies);
@@ -147,7 +146,7 @@ describe("import", () => {
     await source.write(editNote("from source"));
     await target.write(editNote("from target"));
 
-    const summary = await importBackup(target, await createBackup(source));
+    const summary = await importJson(target, await exportJson(source));
 
     expect(summary).toEqual({ keepBoth: { note: 1 } });
     expect(await listLiveBodies(target)).toEqual([
@@ -165,7 +164,7 @@ describe("import", () => {
     await source.write(renameTask("Call the bank"));
     await target.write(renameTask("Call the vet"));
 
-    const summary = await importBackup(target, await createBackup(source));
+    const summary = await importJson(target, await exportJson(source));
 
     expect(summary).toEqual({ keepBoth: { task: 1 } });
     expect(await listLiveBodies(target)).toEqual(["Call the bank"]);
@@ -175,9 +174,9 @@ describe("import", () => {
     const { source, target } = await createDevicePair();
     await source.write(editNote("from source"));
     await target.write(editNote("from target"));
-    await importBackup(target, await createBackup(source));
+    await importJson(target, await exportJson(source));
 
-    expect(await previewImport(source, await createBackup(target))).toEqual({
+    expect(await previewJson(source, await exportJson(target))).toEqual({
       keepBoth: { note: 1 },
       unchanged: { note: 1 },
     });
@@ -188,11 +187,11 @@ describe("import", () => {
     ["purge", purgeNote],
   ])("a restore wins over the %s in sync", async (_name, deleteNote) => {
     const database = await createDevice(seedNote);
-    const backup = await createBackup(database);
+    const backup = await exportJson(database);
     await database.write(deleteNote);
     const deletion = await database.read(getNoteRecord);
 
-    await importBackup(database, backup);
+    await importJson(database, backup);
 
     const restored = await database.read(getNoteRecord);
     expect(restored.data).toMatchObject({ body: "original", deletedAt: null });
@@ -204,10 +203,10 @@ describe("import", () => {
       await seedNote(transaction);
       await createTask(transaction, "Call", { noteId: NOTE_ID });
     });
-    const backup = await createBackup(database);
+    const backup = await exportJson(database);
     await database.write(purgeNote);
 
-    await importBackup(database, backup);
+    await importJson(database, backup);
 
     expect(await listRows(database, "items")).toMatchObject([
       { noteId: NOTE_ID, deletedNoteId: null },
@@ -220,20 +219,20 @@ describe("import", () => {
       createCanvas(transaction, "plan"),
     );
     const nodeCount = (await listRows(database, "canvasNodes")).length;
-    const backup = await createBackup(database);
+    const backup = await exportJson(database);
     await database.write((transaction) => deleteCanvas(transaction, id));
 
-    expect(await importBackup(database, backup)).toEqual({
+    expect(await importJson(database, backup)).toEqual({
       restore: { canvas: 1, canvasNode: nodeCount },
     });
     expect(await listRows(database, "tombstones")).toEqual([]);
   });
 
   test("skips and counts invalid records", async () => {
-    const [record] = (await createBackup(await createDevice(seedNote))).records;
+    const [record] = (await exportJson(await createDevice(seedNote))).records;
     const records = [null, { ...record, data: {} }, { format: 3 }, record];
 
-    expect(await importBackup(await createDevice(), { records })).toEqual({
+    expect(await importJson(await createDevice(), { records })).toEqual({
       corrupt: { record: 2 },
       newerFormat: { record: 1 },
       add: { note: 1 },
@@ -244,16 +243,16 @@ describe("import", () => {
     const { source, target } = await createDevicePair();
     await source.write(purgeNote);
 
-    await importBackup(target, { records: [await source.read(getNoteRecord)] });
+    await importJson(target, { records: [await source.read(getNoteRecord)] });
 
     expect(await listLiveBodies(target)).toEqual(["original"]);
   });
 
   test("a save commits between batches", async () => {
-    const backup = await createBackup(await createDevice(seedNotes(120)));
+    const backup = await exportJson(await createDevice(seedNotes(120)));
     const target = await createDevice();
 
-    const importPromise = importBackup(target, backup);
+    const importPromise = importJson(target, backup);
     await target.write(seedNote);
 
     expect((await listRows(target, "notes")).length).toBeLessThan(120);
@@ -279,14 +278,12 @@ describe("import", () => {
           await change({ ...transaction, now: now + clockOffsetMs });
         });
       }
-      const backup = await createBackup(devices.source);
+      const backup = await exportJson(devices.source);
 
-      const preview = await previewImport(devices.target, backup);
+      const preview = await previewJson(devices.target, backup);
 
-      expect(await importBackup(devices.target, backup)).toEqual(preview);
-      expect(hasChanges(await importBackup(devices.target, backup))).toBe(
-        false,
-      );
+      expect(await importJson(devices.target, backup)).toEqual(preview);
+      expect(hasChanges(await importJson(devices.target, backup))).toBe(false);
     });
     await fc.assert(property, { seed: 1, numRuns: 100 });
   });

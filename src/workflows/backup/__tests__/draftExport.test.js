@@ -1,9 +1,12 @@
+import {
+  exportJson,
+  exportToMemory,
+  importJson,
+} from "../../../../test/backupFiles";
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { listRows } from "../../../../test/fixtures";
 import { saveDraft } from "../../../database/notes/draftRepository";
-import { parseBackup } from "../../../domain/backup/backupFile";
-import { importBackup } from "../../import/importBackup";
-import { exportBackup, exportMarkdown } from "../exportBackup";
+import { exportMarkdown } from "../exportBackup";
 
 async function createDraftDevice(body) {
   const database = await createTestDatabase();
@@ -14,7 +17,7 @@ async function createDraftDevice(body) {
 }
 
 async function transferBackup(source, target) {
-  await importBackup(target, parseBackup((await exportBackup(source)).text));
+  await importJson(target, await exportJson(source));
   return (await listRows(target, "notes")).map((note) => note.body);
 }
 
@@ -39,8 +42,9 @@ test("a draft is imported once from two backups", async () => {
 });
 
 test("a draft is in the Markdown file", async () => {
-  const { text } = await exportMarkdown(
+  const { text } = await exportToMemory(
     await createDraftDevice("dentist tomorrow"),
+    exportMarkdown,
   );
 
   expect(text).toContain("dentist tomorrow");

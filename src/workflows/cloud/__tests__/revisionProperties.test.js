@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
+import { exportJson, importJson } from "../../../../test/backupFiles";
 import {
   createTestDevice,
   syncInOrder,
@@ -11,9 +12,6 @@ import {
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
 import { keepRevision } from "../../../database/notes/revisionRepository";
-import { parseBackup } from "../../../domain/backup/backupFile";
-import { exportBackup } from "../../backup/exportBackup";
-import { importBackup } from "../../import/importBackup";
 
 const RUN_COUNT = Number(process.env.REVISION_RUN_COUNT ?? 40);
 const NOTE_ID = "note";
@@ -62,8 +60,7 @@ const ACTIONS = {
   cleanUp: (device, { body }) => replaceBody(device, body.match(SENTENCE)[0]),
   sync: (device) => device.sync(),
   async import(device, { otherDevice }) {
-    const file = await exportBackup(otherDevice.database);
-    await importBackup(device.database, parseBackup(file.text));
+    await importJson(device.database, await exportJson(otherDevice.database));
   },
   async killBeforeCommit(device, { sentence }) {
     const write = device.write(async (transaction) => {

@@ -1,6 +1,11 @@
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
 import { insertDemoData } from "../../../../dev/sampleData/insertDemoData";
 import {
+  exportJson,
+  importJson,
+  previewJson,
+} from "../../../../test/backupFiles";
+import {
   createTestDevice,
   syncInOrder,
 } from "../../../../test/createTestDevice";
@@ -35,12 +40,9 @@ import {
   removeNoteTag,
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
-import { parseBackup } from "../../../domain/backup/backupFile";
 import { hasChanges } from "../../../domain/import/importSummary";
 import { MAX_SUBTASK_COUNT } from "../../../domain/item/itemRules";
 import { isLive } from "../../../domain/sync/mergeRecords";
-import { exportBackup } from "../../backup/exportBackup";
-import { importBackup, previewImport } from "../importBackup";
 
 let clock;
 let device;
@@ -55,16 +57,16 @@ beforeEach(async () => {
 
 async function createBackup({ database }) {
   clock.now += 1000;
-  return parseBackup((await exportBackup(database)).text);
+  return exportJson(database);
 }
 
 /** Imports, and asserts that the preview was exact and that a second import changes nothing. */
 async function importAndVerify({ database }, backup) {
   clock.now += 1000;
-  const preview = await previewImport(database, backup);
-  expect(await importBackup(database, backup)).toEqual(preview);
+  const preview = await previewJson(database, backup);
+  expect(await importJson(database, backup)).toEqual(preview);
   clock.now += 1000;
-  expect(hasChanges(await importBackup(database, backup))).toBe(false);
+  expect(hasChanges(await importJson(database, backup))).toBe(false);
   return preview;
 }
 
@@ -168,7 +170,7 @@ describe("a deletion from 40 days ago", () => {
     beforeEach(async () => {
       await prepareDevice();
       await exportOldDeletion();
-      await importBackup(otherDevice.database, backup);
+      await importJson(otherDevice.database, backup);
     });
 
     test("is dated at the import", async () => {
@@ -183,7 +185,7 @@ describe("a deletion from 40 days ago", () => {
       const importedAt = clock.now;
       clock.now += DAY_MS;
 
-      expect(hasChanges(await importBackup(otherDevice.database, backup))).toBe(
+      expect(hasChanges(await importJson(otherDevice.database, backup))).toBe(
         false,
       );
       expect(await getDeletedAt(otherDevice)).toBe(importedAt);
@@ -193,7 +195,7 @@ describe("a deletion from 40 days ago", () => {
   test("syncs as a deletion made at the import", async () => {
     await syncInOrder(device, otherDevice);
     await exportOldDeletion();
-    await importBackup(otherDevice.database, backup);
+    await importJson(otherDevice.database, backup);
 
     await syncInOrder(otherDevice, device);
 

@@ -27,7 +27,7 @@ export function describeSyncStatus(status, { serviceName, now, dateFormat }) {
   if (problem === "full")
     return { text: `Paused · ${serviceName} is full`, color: "warning" };
   if (problem === "forbidden")
-    return { text: `Paused · no access to ${serviceName}`, color: "warning" };
+    return { text: "Paused · no access", color: "warning" };
   if (isRunning || status.isLongSync) {
     return {
       text:
@@ -43,8 +43,7 @@ export function describeSyncStatus(status, { serviceName, now, dateFormat }) {
           ? `Offline · ${waitingText}`
           : "Offline · will try again",
     };
-  if (problem === "rateLimited")
-    return { text: `${serviceName} is busy · will try again` };
+  if (problem === "rateLimited") return { text: `${serviceName} is busy` };
   if (problem === "failed")
     return { text: "Couldn’t sync · will try again", color: "warning" };
   if (remainingCount > 0) return { text: `${waitingText} for ${serviceName}` };

@@ -41,8 +41,8 @@ describe("Google Drive", () => {
 
   test.each([
     ["ok", "account-1@example.com"],
-    ["rateLimited", "Google Drive is busy · will try again"],
-    ["forbidden", "Paused · no access to Google Drive"],
+    ["rateLimited", "Google Drive is busy"],
+    ["forbidden", "Paused · no access"],
   ])("a store that is %s shows %s", async (state, expectedText) => {
     setFakeState("sync", state);
 
@@ -68,6 +68,25 @@ describe("Google Drive", () => {
     expect(
       screen.getByText("Sync with account-2@example.com?"),
     ).toBeOnTheScreen();
+  });
+
+  test("Remove copies opens the account picker when another account is signed in", async () => {
+    let state = "ok";
+    const syncStore = createFakeSyncStore({
+      getState: () => state,
+      getProvider: () => "drive",
+    });
+    await openSyncSettings({ services: { syncStore } });
+    await pressByRole("switch", /^Sync with/);
+    state = "otherAccount";
+    syncStore.connect = async () => {
+      state = "ok";
+    };
+
+    await pressButton("Remove copies from Google Drive");
+    await pressButton("Remove");
+
+    expect(screen.getByText("Off · only on this phone")).toBeOnTheScreen();
   });
 });
 

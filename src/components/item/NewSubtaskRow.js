@@ -1,4 +1,6 @@
+import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
+import { getItem } from "../../database/item/itemRepository";
 import { addSubtask } from "../../database/item/subtaskRepository";
 import { isBlank } from "../../domain/text";
 import { useWrite } from "../../hooks/data/useWrite";
@@ -11,7 +13,7 @@ import AppTextInput from "../common/AppTextInput";
 import Icon from "../common/Icon";
 import { createStyles } from "./SubtaskRow.styles";
 
-/** Adds a subtask on Return, and when the field or the app loses focus. */
+/** Adds a subtask on Return, on unmount, and when the field or the app loses focus. */
 export default function NewSubtaskRow({ taskId }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -25,15 +27,21 @@ export default function NewSubtaskRow({ taskId }) {
     if (isBlank(title)) return;
     // Cleared first, so that the next subtask can be typed during the write.
     updateValues({ title: "" });
-    const { isSaved } = await runWrite((transaction) =>
-      addSubtask(transaction, taskId, title),
-    );
-    if (!isSaved) updateValues({ title });
+    const { result: isAdded } = await runWrite(async (transaction) => {
+      // The row also unmounts when its task is deleted. Undo then shows the title again.
+      if (!(await getItem(transaction, taskId))) return false;
+      await addSubtask(transaction, taskId, title);
+      return true;
+    });
+    if (!isAdded) updateValues({ title });
   });
 
   useAppStateChange((appState) => {
-    if (appState === "background") submitSubtask();
+    if (appState !== "active") submitSubtask();
   });
+  // A field that unmounts while focused receives no blur event.
+  const submitOnUnmount = useEffectEvent(submitSubtask);
+  useEffect(() => () => void submitOnUnmount(), []);
 
   return (
     <View style={styles.row}>

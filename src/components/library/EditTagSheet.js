@@ -25,6 +25,7 @@ export default function EditTagSheet({ tag, onReplaced }) {
   return (
     <TagNameSheet
       title="Rename or merge"
+      formKey={`renameTag-${tag}`}
       initialName={tag}
       excludedTags={[tag]}
       getSubmitLabel={(name, isExisting) =>

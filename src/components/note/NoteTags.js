@@ -26,6 +26,7 @@ export default function NoteTags({ note, children }) {
   function askForTag() {
     openSheet(TagNameSheet, {
       title: "Add a tag",
+      formKey: `addTag-${note.id}`,
       excludedTags: note.tags,
       getSubmitLabel: () => "Add tag",
       onSubmit: async (tag) =>

@@ -1,6 +1,6 @@
-import { useState } from "react";
 import { getTagError, normalizeTag } from "../../domain/note/tags";
 import { useTags } from "../../hooks/library/useTags";
+import { useRetainedForm } from "../../hooks/useRetainedForm";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { closeSheet } from "../../stores/sheetStore";
 import Button from "../common/Button";
@@ -14,17 +14,23 @@ const MAX_SUGGESTION_COUNT = 8;
 /**
  * Asks for a tag's name, and suggests the existing tags other than
  * `excludedTags`. `getSubmitLabel(name, isExisting)` labels the button, and the
- * sheet closes when `onSubmit(name)` resolves to true.
+ * sheet closes when `onSubmit(name)` resolves to true. Until then, the typed
+ * name is retained under `formKey`.
  */
 export default function TagNameSheet({
   title,
+  formKey,
   initialName = "",
   excludedTags = [],
   getSubmitLabel,
   onSubmit,
   children,
 }) {
-  const [input, setInput] = useState(initialName);
+  const { values, updateValues, clearEdits } = useRetainedForm(formKey, () => ({
+    tagName: initialName,
+  }));
+  const input = values.tagName;
+  const setInput = (tagName) => updateValues({ tagName });
   const tags = useTags().filter((tag) => !excludedTags.includes(tag));
   const name = normalizeTag(input);
   const error = getTagError(name);
@@ -33,7 +39,9 @@ export default function TagNameSheet({
     .filter((tag) => tag !== initialName && tag.includes(filterText))
     .slice(0, MAX_SUGGESTION_COUNT);
   const submitTag = useSingleFlight(async (tag) => {
-    if (await onSubmit(tag)) closeSheet();
+    if (!(await onSubmit(tag))) return;
+    clearEdits();
+    closeSheet();
   });
   const submitName = () => submitTag(name);
   // Replacing a name can merge two tags, so that needs a second, labelled tap.

@@ -23,6 +23,7 @@ export default function ProposalCard({ proposal, onEdit, onAccept, onReject }) {
   function renameTag() {
     openSheet(TagNameSheet, {
       title: "Name this tag",
+      formKey: `proposalTag-${tag}`,
       initialName: tag,
       getSubmitLabel: () => "Use this name",
       onSubmit(name) {

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
+import { simulateFullDisk } from "../../../dev/sqlite/simulateFullDisk";
 
 const QUERY_METHODS = ["execAsync", "runAsync", "getAllAsync", "getFirstAsync"];
 
@@ -13,7 +14,10 @@ export function createSqliteStub(directory) {
 
   async function openHandle(name) {
     fs.mkdirSync(directory, { recursive: true });
-    const connection = await openNodeDatabase(path.join(directory, name));
+    const connection = simulateFullDisk(
+      await openNodeDatabase(path.join(directory, name)),
+      () => stub.isDiskFull,
+    );
     return { connection, wrapperCount: 0, state: "open" };
   }
 
@@ -42,7 +46,8 @@ export function createSqliteStub(directory) {
     };
   }
 
-  return {
+  const stub = {
+    isDiskFull: false,
     defaultDatabaseDirectory: directory,
     openDatabaseAsync: jest.fn(async (name) => {
       if (!handleByName.has(name))
@@ -64,4 +69,5 @@ export function createSqliteStub(directory) {
       handleByName.clear();
     },
   };
+  return stub;
 }

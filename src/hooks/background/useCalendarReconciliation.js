@@ -8,11 +8,22 @@ import { useReconciliation } from "./useReconciliation";
 // writes emit only "calendarWrites", so that a failure does not trigger itself.
 const TABLES = [TABLE.items, EVENT.calendarRequests];
 
+// A run can outlive a remount of the root, and two at once would write an event twice.
+const lastRunByDatabase = new WeakMap();
+
+function enqueueReconciliation(database, calendar) {
+  const startRun = () => reconcileCalendar(database, calendar);
+  const lastRun = lastRunByDatabase.get(database) ?? Promise.resolve();
+  const run = lastRun.then(startRun, startRun);
+  lastRunByDatabase.set(database, run);
+  return run;
+}
+
 export function useCalendarReconciliation() {
   const { database, calendar } = useServices();
   useReconciliation(
     useCallback(
-      () => reconcileCalendar(database, calendar),
+      () => enqueueReconciliation(database, calendar),
       [database, calendar],
     ),
     TABLES,

@@ -38,7 +38,8 @@ export default function App({ services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading focuses a hidden field, which competes with Capture's autoFocus. */}
+        <KeyboardProvider preload={false}>
           <ThemeProvider>
             <SystemBars />
             {status === "ready" && (

@@ -7,6 +7,7 @@ import App from "../App";
 import { createDatabaseFiles } from "../src/services/createDatabaseFiles";
 import { createDatabaseOpener } from "../src/services/createDatabaseOpener";
 import DateTimePicker from "../src/services/DateTimePicker";
+import { useRepairStore, useStartupStore } from "../src/stores/startupStore";
 import { useSyncStatusStore } from "../src/stores/syncStatusStore";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { createBrowserFileTransfer } from "./browserFileTransfer";
@@ -62,7 +63,11 @@ if (launchLink) services.incomingShares.emitLink(launchLink);
 function DevRoot() {
   const [restartCount, setRestartCount] = useState(0);
   const actions = {
-    "Restart app": () => setRestartCount(restartCount + 1),
+    "Restart app"() {
+      useStartupStore.setState(useStartupStore.getInitialState());
+      useRepairStore.setState(useRepairStore.getInitialState());
+      setRestartCount(restartCount + 1);
+    },
     "Edit on a second device"() {
       editAsSecondDevice(cloud);
       useSyncStatusStore.getState().requestSync();

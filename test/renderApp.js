@@ -5,16 +5,24 @@ import { createFakeServices } from "../dev/createFakeServices";
 import { getFakeState, useFakeStates } from "../dev/fakeStates";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
+import { useClockStore } from "../src/stores/clockStore";
 import { useDraftStore } from "../src/stores/draftStore";
 import { useFormStore } from "../src/stores/formStore";
 import { useSheetStore } from "../src/stores/sheetStore";
+import { useRepairStore, useStartupStore } from "../src/stores/startupStore";
 import { createTestDatabase } from "./createTestDatabase";
 
 /** Monday 11 January 2027, 09:41 local time. */
 export const START_TIME = new Date(2027, 0, 11, 9, 41);
 export const TODAY = "2027-01-11";
 
-const RUNTIME_STORES = [useDraftStore, useFormStore, useSheetStore];
+const RUNTIME_STORES = [
+  useRepairStore,
+  useStartupStore,
+  useDraftStore,
+  useFormStore,
+  useSheetStore,
+];
 
 const appStateListeners = new Set();
 
@@ -51,6 +59,7 @@ export async function setAppState(appState) {
 export function resetStores() {
   for (const store of RUNTIME_STORES)
     store.setState(store.getInitialState(), true);
+  useClockStore.setState({ launchTimeZone: undefined });
 }
 
 export async function mountApp(services) {

@@ -4,11 +4,13 @@ import { useCloudSync } from "../hooks/background/useCloudSync";
 import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
 import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
+import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
 import SyncWakeLock from "./SyncWakeLock";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
 export default function BackgroundTasks() {
   useClockUpdates();
+  useTimeZoneReload();
   useDailyMaintenance();
   useCalendarReconciliation();
   useReminderReconciliation();

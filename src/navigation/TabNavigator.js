@@ -1,13 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import CanvasListScreen from "../screens/CanvasListScreen";
 import CaptureScreen from "../screens/CaptureScreen";
 import LibraryScreen from "../screens/LibraryScreen";
 import PlannerScreen from "../screens/PlannerScreen";
+import { useReloadBlocker } from "../stores/reloadStore";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
+  useReloadBlocker(!useIsFocused());
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

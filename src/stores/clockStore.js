@@ -17,6 +17,7 @@ function readClock(previous) {
     locale,
     is24Hour,
     timeZone,
+    launchTimeZone: previous?.launchTimeZone ?? timeZone,
     dateFormat: isFormatCurrent
       ? previous.dateFormat
       : createDateFormat({ locale, is24Hour }),

@@ -6,6 +6,7 @@ import { useDictation } from "../../hooks/capture/useDictation";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { showToast } from "../../presentation/toast";
+import { useReloadBlocker } from "../../stores/reloadStore";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
@@ -37,6 +38,7 @@ export default function Composer() {
   const inputRef = useRef(null);
   const dictation = useDictation();
   const { isListening } = dictation;
+  useReloadBlocker(isListening);
   useCaptureRequests({ inputRef, startRecording: dictation.startRecording });
 
   function confirmSave({ note, item }) {

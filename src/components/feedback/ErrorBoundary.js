@@ -1,5 +1,4 @@
 import { Component } from "react";
-import { removeSheet } from "../../stores/sheetStore";
 import FailureView from "./FailureView";
 
 /** Replaces a subtree that threw while rendering. The error is not logged, as it may quote a note. */
@@ -11,7 +10,6 @@ export default class ErrorBoundary extends Component {
   }
 
   retryRender = () => {
-    removeSheet();
     this.setState({ hasFailed: false });
   };
 

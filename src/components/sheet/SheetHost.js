@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useReloadBlocker } from "../../stores/reloadStore";
 import { removeSheet, useSheetStore } from "../../stores/sheetStore";
 import { useTheme } from "../../theme/useTheme";
 import SheetFrame from "./SheetFrame";
@@ -10,6 +11,10 @@ import { styles } from "./SheetHost.styles";
 export default function SheetHost({ children }) {
   const { sheet, isOpen } = useSheetStore();
   const { motionDurationMs } = useTheme();
+  useReloadBlocker(sheet !== null);
+
+  // A sheet's props refer to screens that unmount with this component.
+  useEffect(() => removeSheet, []);
 
   useEffect(() => {
     if (!sheet || isOpen) return undefined;

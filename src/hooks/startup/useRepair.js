@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import {
   readJournal,
   saveJournalDraft,
   saveJournalNote,
 } from "../../database/repair/repairJournal";
 import { useDraftStore } from "../../stores/draftStore";
+import { useRepairStore } from "../../stores/startupStore";
 import { openJournal } from "../../workflows/repair/journalFile";
 import { repairDatabase } from "../../workflows/repair/repairDatabase";
 import { removeSavedText } from "../capture/draftText";
@@ -31,24 +32,23 @@ async function openCaptureJournal(storage, replacesMainDraft) {
 
 /** Repair, and Capture into the journal meanwhile. `startup` is the result of `useStartup`. */
 export function useRepair({ storage, database, report: storedReport, reload }) {
-  const [report, setReport] = useState(storedReport);
-  const [isRepairing, setIsRepairing] = useState(false);
-  const [repairError, setRepairError] = useState(null);
+  const repairState = useRepairStore();
+  const { isRepairing, isOpeningApp, isJournalClosed, repairError } =
+    repairState;
+  const report = repairState.report ?? storedReport;
   const [captureError, setCaptureError] = useState(null);
   const [isNoteSaved, setIsNoteSaved] = useState(false);
-  const [isOpeningApp, setIsOpeningApp] = useState(false);
-  const session = useRef(null);
-  const isJournalClosed = useRef(false);
 
   // A failed open, as on a full disk, is tried again by the next call.
   const getSession = useCallback(() => {
-    session.current ??= openCaptureJournal(storage, Boolean(database)).catch(
-      (error) => {
-        session.current = null;
+    const session =
+      useRepairStore.getState().session ??
+      openCaptureJournal(storage, Boolean(database)).catch((error) => {
+        useRepairStore.setState({ session: null });
         throw error;
-      },
-    );
-    return session.current;
+      });
+    useRepairStore.setState({ session });
+    return session;
   }, [storage, database]);
 
   /** Resolves to whether the field is stored. */
@@ -68,12 +68,13 @@ export function useRepair({ storage, database, report: storedReport, reload }) {
   );
 
   useEffect(() => {
+    if (isJournalClosed) return undefined;
     persistDraft();
     return useDraftStore.subscribe(({ body }) => {
       if (body) setIsNoteSaved(false);
-      if (!isJournalClosed.current) persistDraft();
+      if (!useRepairStore.getState().isJournalClosed) persistDraft();
     });
-  }, [persistDraft]);
+  }, [persistDraft, isJournalClosed]);
 
   const saveNote = useSingleFlight(async () => {
     const draft = useDraftStore.getState();
@@ -88,33 +89,34 @@ export function useRepair({ storage, database, report: storedReport, reload }) {
   });
 
   const startRepair = useSingleFlight(async () => {
-    setIsRepairing(true);
-    setRepairError(null);
+    useRepairStore.setState({ isRepairing: true, repairError: null });
     try {
       const { journal } = await getSession();
       await database?.close();
-      setReport(await repairDatabase(storage, journal));
+      useRepairStore.setState({
+        report: await repairDatabase(storage, journal),
+      });
     } catch (error) {
-      setRepairError(error);
+      useRepairStore.setState({ repairError: error });
     }
-    setIsRepairing(false);
+    useRepairStore.setState({ isRepairing: false });
   });
 
   async function reloadDatabase() {
-    isJournalClosed.current = true;
-    await (await session.current)?.journal.close();
-    session.current = null;
+    const { session } = useRepairStore.getState();
+    useRepairStore.setState({ isJournalClosed: true, session: null });
+    await (await session)?.journal.close();
     await database?.close();
     await reload({ isReportSeen: Boolean(report) });
-    isJournalClosed.current = false;
+    useRepairStore.setState(useRepairStore.getInitialState());
   }
 
   /** Opens the main database again, unless the field has text that is stored nowhere. */
   const openApp = useSingleFlight(async () => {
-    setIsOpeningApp(true);
+    useRepairStore.setState({ isOpeningApp: true });
     const isDraftSaved = await persistDraft();
     if (isDraftSaved || !useDraftStore.getState().body) await reloadDatabase();
-    setIsOpeningApp(false);
+    useRepairStore.setState({ isOpeningApp: false });
   });
 
   return {

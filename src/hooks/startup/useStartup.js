@@ -1,48 +1,56 @@
 import { randomUUID } from "expo-crypto";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { EVENT } from "../../database/events";
 import { isDamageError } from "../../database/repair/isDamageError";
-import { useSingleFlight } from "../useSingleFlight";
+import { useStartupStore } from "../../stores/startupStore";
 import { loadDatabase } from "./loadDatabase";
 
-function loadState(storage, options) {
-  return loadDatabase(storage, options).then(
-    (result) => ({ ...result, status: result.report ? "repair" : "ready" }),
-    (error) => ({ error, status: isDamageError(error) ? "repair" : "failed" }),
-  );
+async function loadState(storage, options) {
+  try {
+    const { database, report } = await loadDatabase(storage, options);
+    database?.subscribe([EVENT.damage], () =>
+      useStartupStore.setState({ status: "repair" }),
+    );
+    const status = report ? "repair" : "ready";
+    return { status, database, report, error: undefined };
+  } catch (error) {
+    const status = isDamageError(error) ? "repair" : "failed";
+    return { status, database: undefined, report: undefined, error };
+  }
 }
 
-/**
- * `status` is "loading", "ready", "failed" or "repair". In "repair", `database` is
- * the damaged one if it is still open, and `report` is set if the repair is done.
- */
+async function startOnce(storage) {
+  if (useStartupStore.getState().hasStarted) return;
+  useStartupStore.setState({ hasStarted: true });
+  useStartupStore.setState(await loadState(storage, { isReportSeen: false }));
+}
+
+async function reloadState(storage, { isReportSeen = false } = {}) {
+  const { isReloading, retryCount } = useStartupStore.getState();
+  if (isReloading) return;
+  useStartupStore.setState({ isReloading: true });
+  useStartupStore.setState({
+    ...(await loadState(storage, { isReportSeen })),
+    isReloading: false,
+    retryCount: isReportSeen ? 0 : retryCount + 1,
+  });
+}
+
+/** Opens the database once per JS runtime, and returns the state of `useStartupStore`. */
 export function useStartup({ openDatabase, databaseFiles }) {
   const storage = useMemo(
     () => ({ openDatabase, databaseFiles, createId: randomUUID }),
     [openDatabase, databaseFiles],
   );
-  const [state, setState] = useState({ status: "loading" });
-  const [retryCount, setRetryCount] = useState(0);
-  const { database } = state;
+  const state = useStartupStore();
 
   useEffect(() => {
-    loadState(storage, { isReportSeen: false }).then(setState);
+    startOnce(storage);
   }, [storage]);
 
-  // Effects of the screens run first, but their queries reject only later.
-  useEffect(
-    () =>
-      database?.subscribe([EVENT.damage], () =>
-        setState({ status: "repair", database }),
-      ),
-    [database],
-  );
-
-  const reload = useSingleFlight(async ({ isReportSeen = false } = {}) => {
-    const nextState = await loadState(storage, { isReportSeen });
-    setState(nextState);
-    setRetryCount(isReportSeen ? 0 : retryCount + 1);
-  });
-
-  return { ...state, storage, retryCount, reload };
+  return {
+    ...state,
+    storage,
+    reload: (options) => reloadState(storage, options),
+  };
 }

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { getCalendars } from "expo-localization";
 import { createFakeNotificationScheduler } from "../../dev/fakeNotificationScheduler";
 import { setFakeState } from "../../dev/fakeStates";
 import {
@@ -232,20 +231,20 @@ test("a reminder that the system delivers late is not cancelled", async () => {
   expect(await listFireTimes()).toEqual([getInstant(11, 15)]);
 });
 
-test("a time-zone change corrects a reminder scheduled in the previous zone", async () => {
-  const { scheduler, listFireTimes } = await renderReminders(seedRemindedTask, {
-    isPermitted: true,
-  });
+test("a new runtime corrects a reminder scheduled in the previous time zone", async () => {
+  const { scheduler, listFireTimes, restartApp } = await renderReminders(
+    seedRemindedTask,
+    {
+      isPermitted: true,
+    },
+  );
   const [notification] = await scheduler.listNotifications();
   await scheduler.scheduleNotification({
     ...notification,
     fireAt: getInstant(11, 20),
   });
 
-  getCalendars.mockReturnValueOnce([
-    { ...getCalendars()[0], timeZone: "Asia/Tokyo" },
-  ]);
-  await advanceTime(60000);
+  await restartApp();
 
   expect(await listFireTimes()).toEqual([getInstant(11, 15)]);
 });

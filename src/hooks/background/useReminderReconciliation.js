@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useRef } from "react";
 import { EVENT, TABLE } from "../../database/events";
 import { useClockStore } from "../../stores/clockStore";
 import { reconcileReminders } from "../../workflows/reminders/reconcileReminders";
@@ -36,14 +36,5 @@ export function useReminderReconciliation() {
       }
     }, [database, notificationScheduler]),
     TABLES,
-  );
-
-  useEffect(
-    () =>
-      useClockStore.subscribe((clock, previousClock) => {
-        if (clock.timeZone !== previousClock.timeZone)
-          database.emit(EVENT.reminderRequests);
-      }),
-    [database],
   );
 }

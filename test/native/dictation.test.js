@@ -1,12 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { advanceTime, setAppState } from "../renderApp";
 import { pressButton } from "../userActions";
 import { launchApp, restartApp } from "./appProcess";
 import { device } from "./device";
+import { describeOnAndroid, testOnIos } from "./platformTests";
 
-const describeOnAndroid = Platform.OS === "android" ? describe : describe.skip;
-const testOnIos = Platform.OS === "ios" ? test : test.skip;
 const getField = () => screen.getByLabelText("New note");
 const queryButton = (name) => screen.queryByRole("button", { name });
 

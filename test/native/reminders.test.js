@@ -5,8 +5,8 @@ import { advanceTime, setAppState } from "../renderApp";
 import { pressButton, pressByRole, typeText } from "../userActions";
 import { killApp, launchApp, remountApp, restartApp } from "./appProcess";
 import { device } from "./device";
+import { describeOnAndroid } from "./platformTests";
 
-const describeOnAndroid = Platform.OS === "android" ? describe : describe.skip;
 const REMINDER_TIME = new Date(2027, 0, 11, 15);
 const DATE_DETECTION_DELAY_MS = 1000;
 const queryItemScreen = () =>

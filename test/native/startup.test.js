@@ -1,3 +1,4 @@
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { screen } from "@testing-library/react-native";
 import { createNote } from "../../src/database/notes/noteRepository";
 import {
@@ -25,6 +26,12 @@ test("a saved note survives a restart", async () => {
   await restartApp();
 
   expect(screen.getByText("buy stamps")).toBeOnTheScreen();
+});
+
+test("the keyboard is not preloaded while Capture takes focus", async () => {
+  await launchApp();
+
+  expect(screen.UNSAFE_getByType(KeyboardProvider).props.preload).toBe(false);
 });
 
 test("a remount reuses the database connection", async () => {

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
+import { BackHandler, DeviceEventEmitter } from "react-native";
 import { createCanvas } from "../../src/database/canvas/canvasRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
@@ -13,8 +13,7 @@ import {
 } from "../userActions";
 import { launchApp, restartApp, seedDatabase } from "./appProcess";
 import { device } from "./device";
-
-const describeOnAndroid = Platform.OS === "android" ? describe : describe.skip;
+import { describeOnAndroid } from "./platformTests";
 
 beforeEach(async () => {
   await seedDatabase(async (transaction) => {

@@ -11,6 +11,7 @@ const DOWNLOAD_DURATION_MS = 3000;
 const AVAILABILITY_BY_STATE = {
   unsupported: "unsupportedDevice",
   missingModel: "downloadable",
+  deferredDownload: "downloadable",
   failingDownload: "downloadable",
 };
 
@@ -28,7 +29,8 @@ export function createFakeSpeechRecognizer() {
       if (getFakeState("speech") === "failingDownload")
         throw new Error('The fake state speech is "failingDownload"');
       await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_DURATION_MS));
-      setFakeState("speech", "available");
+      if (getFakeState("speech") === "missingModel")
+        setFakeState("speech", "available");
     },
 
     async startSession({ onTranscript, onEnd }) {

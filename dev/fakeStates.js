@@ -14,6 +14,7 @@ export const FAKE_STATE_VALUES = {
     "unsupported",
     "interrupted",
     "missingModel",
+    "deferredDownload",
     "failingDownload",
   ],
   ai: ["available", "unavailable", "slow", "failing"],

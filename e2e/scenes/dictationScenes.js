@@ -20,6 +20,17 @@ function createCleanupScene(name, ai, expectedText) {
   };
 }
 
+function createDownloadScene(name, speech, expectedText) {
+  return {
+    name,
+    fakeStates: { speech },
+    async prepare(page) {
+      await tapButton(page, "Download");
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
 export const DICTATION_SCENES = [
   { name: "dictation-listening", isAnimated: true, prepare: dictateSentence },
   {
@@ -44,14 +55,21 @@ export const DICTATION_SCENES = [
     prepare: (page) => dictateUntil(page, /was interrupted/),
   },
   { name: "dictation-download", fakeStates: { speech: "missingModel" } },
-  {
-    name: "dictation-download-failed",
-    fakeStates: { speech: "failingDownload" },
-    async prepare(page) {
-      await tapButton(page, "Download");
-      await waitForText(page, /didn’t download/);
-    },
-  },
+  createDownloadScene(
+    "dictation-download-running",
+    "deferredDownload",
+    /^Downloading/,
+  ),
+  createDownloadScene(
+    "dictation-download-deferred",
+    "deferredDownload",
+    "Check again",
+  ),
+  createDownloadScene(
+    "dictation-download-failed",
+    "failingDownload",
+    "Try again",
+  ),
   createCleanupScene("cleanup-review", "available", "Keep original"),
   createCleanupScene("cleanup-waiting", "slow", "Cancel"),
   createCleanupScene("cleanup-failed", "failing", "Try again"),

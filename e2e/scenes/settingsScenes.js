@@ -21,7 +21,25 @@ export const SETTINGS_SCENES = [
         prepare: (page) => tapButton(page, /^Connect a calendar/),
       },
       { name: "calendar-revoked", fakeStates: { calendar: "revoked" } },
-      { name: "about", prepare: (page) => tapButton(page, "About Lowtide") },
+      ...prependStep(
+        (page) => tapButton(page, "About Lowtide"),
+        [
+          { name: "about" },
+          {
+            name: "privacy-policy",
+            prepare: (page) => tapButton(page, "Privacy policy"),
+          },
+          {
+            name: "error-log-empty",
+            prepare: (page) => tapButton(page, "Error log"),
+          },
+          {
+            name: "error-log",
+            fakeStates: { database: "full" },
+            prepare: (page) => tapButton(page, "Error log"),
+          },
+        ],
+      ),
       ...prependStep(
         (page) => tapButton(page, "Recently deleted"),
         [

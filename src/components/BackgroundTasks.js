@@ -6,9 +6,11 @@ import { useReminderReconciliation } from "../hooks/background/useReminderReconc
 import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
 import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
 import SyncWakeLock from "./SyncWakeLock";
+import { useUncaughtErrorLog } from "../hooks/background/useUncaughtErrorLog";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
 export default function BackgroundTasks() {
+  useUncaughtErrorLog();
   useClockUpdates();
   useTimeZoneReload();
   useDailyMaintenance();

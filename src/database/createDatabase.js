@@ -6,19 +6,23 @@ import { isDamageError } from "./repair/isDamageError";
  * never observes an uncommitted write.
  *
  * `read` and `write` pass their callback a transaction, which is the first
- * parameter of every repository function.
+ * parameter of every repository function. `onError(step, error)` sees each failure.
  */
-export function createDatabase(connection, { createId, getNow = Date.now }) {
+export function createDatabase(
+  connection,
+  { createId, getNow = Date.now, onError },
+) {
   const subscriptions = new Set();
   // Identifies this launch in the `fieldVersions` of the records that it writes.
   const writerId = createId().slice(-12);
   let queueTail = Promise.resolve();
   let closeResult = null;
 
-  function enqueueTask(task) {
+  function enqueueTask(step, task) {
     const result = queueTail.then(task);
     // The caller receives the rejection through `result`; the queue continues.
     queueTail = result.catch((error) => {
+      onError?.(`database.${step}`, error);
       if (isDamageError(error)) notifySubscribers(new Set([EVENT.damage]));
     });
     return result;
@@ -61,11 +65,14 @@ export function createDatabase(connection, { createId, getNow = Date.now }) {
   }
 
   return {
-    read: (callback) => enqueueTask(() => callback(createReadTransaction())),
-    write: (callback) => enqueueTask(() => runWriteTransaction(callback)),
+    read: (callback) =>
+      enqueueTask("read", () => callback(createReadTransaction())),
+    write: (callback) =>
+      enqueueTask("write", () => runWriteTransaction(callback)),
 
     /** Closes the connection after the queued tasks. Later calls do nothing. */
-    close: () => (closeResult ??= enqueueTask(() => connection.closeAsync())),
+    close: () =>
+      (closeResult ??= enqueueTask("close", () => connection.closeAsync())),
 
     emit: (event) => notifySubscribers(new Set([event])),
 

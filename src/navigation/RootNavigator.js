@@ -8,10 +8,12 @@ import AskScreen from "../screens/AskScreen";
 import BackupScreen from "../screens/BackupScreen";
 import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
+import ErrorLogScreen from "../screens/ErrorLogScreen";
 import FocusScreen from "../screens/FocusScreen";
 import ItemScreen from "../screens/ItemScreen";
 import NoteScreen from "../screens/NoteScreen";
 import OrganizeScreen from "../screens/OrganizeScreen";
+import PrivacyScreen from "../screens/PrivacyScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import { useTheme } from "../theme/useTheme";
 import ExternalRequestRouter from "./ExternalRequestRouter";
@@ -70,6 +72,8 @@ export default function RootNavigator() {
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
         </Stack.Navigator>
       </SheetHost>
       <ToastHost />

@@ -1,12 +1,17 @@
 import { Component } from "react";
+import { logError } from "../../stores/errorLogStore";
 import FailureView from "./FailureView";
 
-/** Replaces a subtree that threw while rendering. The error is not logged, as it may quote a note. */
+/** Replaces a subtree that threw while rendering. */
 export default class ErrorBoundary extends Component {
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(error) {
+    logError("render", error);
   }
 
   retryRender = () => {

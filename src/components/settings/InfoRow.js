@@ -9,7 +9,7 @@ export default function InfoRow({ icon, title, detail }) {
   const styles = useStyles(createStyles);
   return (
     <View accessible aria-label={`${title}: ${detail}`} style={styles.row}>
-      <Icon name={icon} color="accent" style={styles.icon} />
+      {icon && <Icon name={icon} color="accent" style={styles.icon} />}
       <View style={styles.text}>
         <AppText>{title}</AppText>
         <AppText variant="caption" color="textSubtle">

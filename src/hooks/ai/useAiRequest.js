@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { logError } from "../../stores/errorLogStore";
 import { withTimeout } from "../../utils/withTimeout";
 
 const AI_TIMEOUT_MS = 20000;
@@ -24,7 +25,8 @@ export function useAiRequest(request, storeResult) {
           status: "done",
           result: storeResult ? await storeResult(response) : response,
         });
-      } catch {
+      } catch (error) {
+        logError("ai", error);
         if (!isCancelled) setState({ status: "failed" });
       }
     }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
+import { logError } from "../../stores/errorLogStore";
 import { isEqualData } from "../../utils/isEqualData";
 import { useAppStateChange } from "../useAppStateChange";
 
@@ -18,6 +19,7 @@ export function useDeviceQuery(query) {
       (data) => ({ data, error: null }),
       (error) => ({ data: undefined, error }),
     );
+    if (nextResult.error) logError("deviceQuery", nextResult.error);
     if (runId !== latestRunId.current) return;
     setResult((previous) =>
       isEqualData(previous, nextResult) ? previous : nextResult,

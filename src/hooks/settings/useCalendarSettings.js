@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { showErrorToast } from "../../presentation/toast";
+import { logError } from "../../stores/errorLogStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { getCalendarFingerprint } from "../../workflows/calendar/calendarAccess";
 import { useDeviceQuery } from "../data/useDeviceQuery";
@@ -44,7 +45,8 @@ export function useCalendarSettings() {
       await retry();
       setHasRequestedPermission(true);
       return isGranted ? await calendarService.listCalendars() : null;
-    } catch {
+    } catch (error) {
+      logError("calendar.list", error);
       showErrorToast("Couldn’t read your calendars. Please try again.");
       return null;
     }

@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { content: { gap: space.lg } };
+}

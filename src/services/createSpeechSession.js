@@ -19,7 +19,10 @@ const joinSegments = (...segments) => segments.filter(Boolean).join(" ");
  * once, with a value of `END_REASONS` or "failed". The transcript that was last
  * reported is complete, including an interim segment that never became final.
  */
-export function createSpeechSession(speechModule, { onTranscript, onEnd }) {
+export function createSpeechSession(
+  speechModule,
+  { onTranscript, onEnd, onError },
+) {
   let finalText = "";
   let interimText = "";
   let endReason = null;
@@ -53,9 +56,11 @@ export function createSpeechSession(speechModule, { onTranscript, onEnd }) {
 
   const subscriptions = [
     speechModule.addListener("result", applyResult),
-    speechModule.addListener("error", ({ error }) =>
-      expectEnd(END_REASONS[error] ?? "failed"),
-    ),
+    speechModule.addListener("error", ({ error: code }) => {
+      if (endReason === null && !(code in END_REASONS))
+        onError?.({ name: "SpeechError", code });
+      expectEnd(END_REASONS[code] ?? "failed");
+    }),
     speechModule.addListener("end", () => endSession(endReason ?? "stopped")),
   ];
 

@@ -1,7 +1,7 @@
 const MAX_ENTRY_COUNT = 50;
 
 // An error's message can quote a note, so only its identifiers are kept.
-const IDENTIFIER = /^[A-Za-z][\w.]{0,63}$|^\d{1,5}$/;
+const IDENTIFIER = /^[A-Za-z][\w.-]{0,63}$|^\d{1,5}$/;
 
 // expo-sqlite gives every failure one `code`, and names the cause only in the message.
 const SQLITE_CODES_BY_PHRASE = {

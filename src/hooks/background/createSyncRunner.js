@@ -1,5 +1,6 @@
 import { getSyncSummary } from "../../database/sync/cloudFileRepository";
 import { SyncStoreError } from "../../domain/sync/SyncStoreError";
+import { logError } from "../../stores/errorLogStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
 import { createSerialRunner } from "../../utils/createSerialRunner";
 import { syncWithCloud } from "../../workflows/cloud/syncWithCloud";
@@ -49,6 +50,7 @@ export function createSyncRunner(database, syncStore) {
         changedAccount: null,
       });
     } catch (error) {
+      logError("sync", error);
       publishStatus({
         isRunning: false,
         isComplete: false,

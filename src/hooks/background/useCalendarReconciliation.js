@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { EVENT, TABLE } from "../../database/events";
+import { logError } from "../../stores/errorLogStore";
 import { reconcileCalendar } from "../../workflows/calendar/reconcileCalendar";
 import { useServices } from "../useServices";
 import { useReconciliation } from "./useReconciliation";
@@ -15,6 +16,7 @@ function enqueueReconciliation(database, calendar) {
   const startRun = () => reconcileCalendar(database, calendar);
   const lastRun = lastRunByDatabase.get(database) ?? Promise.resolve();
   const run = lastRun.then(startRun, startRun);
+  run.catch((error) => logError("calendar.write", error));
   lastRunByDatabase.set(database, run);
   return run;
 }

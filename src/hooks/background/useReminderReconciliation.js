@@ -1,6 +1,7 @@
 import { useCallback, useRef } from "react";
 import { EVENT, TABLE } from "../../database/events";
 import { useClockStore } from "../../stores/clockStore";
+import { logError } from "../../stores/errorLogStore";
 import { reconcileReminders } from "../../workflows/reminders/reconcileReminders";
 import { useAppStateChange } from "../useAppStateChange";
 import { useServices } from "../useServices";
@@ -31,6 +32,7 @@ export function useReminderReconciliation() {
           shouldRescheduleAll,
         });
       } catch (error) {
+        logError("reminders.schedule", error);
         needsFullReschedule.current ||= shouldRescheduleAll;
         throw error;
       }

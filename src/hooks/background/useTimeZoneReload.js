@@ -4,6 +4,7 @@ import { saveDraft } from "../../database/notes/draftRepository";
 import { isBlank } from "../../domain/text";
 import { useClockStore } from "../../stores/clockStore";
 import { useDraftStore } from "../../stores/draftStore";
+import { logError } from "../../stores/errorLogStore";
 import { useFormStore } from "../../stores/formStore";
 import { useReloadStore } from "../../stores/reloadStore";
 import { appendDraftText } from "../capture/draftText";
@@ -50,7 +51,10 @@ export function useTimeZoneReload() {
       clearTimeout(timer);
       // After a failed save or reload, the next clock update tries again.
       timer = setTimeout(
-        () => saveAndReload(database).catch(() => {}),
+        () =>
+          saveAndReload(database).catch((error) =>
+            logError("timeZoneReload", error),
+          ),
         IDLE_DELAY_MS,
       );
     }

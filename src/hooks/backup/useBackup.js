@@ -4,6 +4,7 @@ import { hasChanges } from "../../domain/import/importSummary";
 import { describeBackupError } from "../../presentation/backupText";
 import { showErrorToast, showToast } from "../../presentation/toast";
 import { useDraftStore } from "../../stores/draftStore";
+import { logError } from "../../stores/errorLogStore";
 import {
   exportBackup,
   exportMarkdown,
@@ -96,6 +97,7 @@ export function useBackup() {
       showNotice(createInfoNotice(file ? SHEET_CLOSED_MESSAGE : emptyMessage));
     } catch (error) {
       if (options.signal.aborted) return;
+      logError("export", error);
       showNotice({ message: describeBackupError("export", error) });
     }
   });
@@ -117,6 +119,7 @@ export function useBackup() {
       } else setState({ step: "result", summary });
     } catch (error) {
       if (options?.signal.aborted) return;
+      logError("import.preview", error);
       showNotice({ message: describeBackupError("preview", error) });
     } finally {
       if (previewedFile.current !== file) file?.discard();
@@ -136,6 +139,7 @@ export function useBackup() {
       if (signal.aborted) showToast("Backup imported");
       else AccessibilityInfo.announceForAccessibility("Backup imported");
     } catch (error) {
+      logError("import", error);
       const errorMessage = describeBackupError("import", error);
       setState({ ...state, errorMessage });
       if (signal.aborted) showErrorToast(errorMessage);

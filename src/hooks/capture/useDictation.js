@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { insertTranscript } from "../../domain/capture/transcript";
 import { useDraftStore } from "../../stores/draftStore";
+import { logError } from "../../stores/errorLogStore";
 import { useDeviceQuery } from "../data/useDeviceQuery";
 import { useAppStateChange } from "../useAppStateChange";
 import { useServices } from "../useServices";
@@ -90,10 +91,12 @@ export function useDictation() {
       );
       recording.session = await speechRecognizer.startSession({
         onTranscript: (transcript) => applyTranscript(recording, transcript),
+        onError: (error) => logError("dictation", error),
         onEnd: (reason) => endRecording(getOutcome(reason, recording)),
       });
       if (!navigation.isFocused()) stopRecording("finished");
-    } catch {
+    } catch (error) {
+      logError("dictation.start", error);
       endRecording("failed");
     }
   }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { logError } from "../../stores/errorLogStore";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
 
@@ -16,7 +17,8 @@ export function useSpeechModelDownload(refreshAvailability) {
       await speechRecognizer.requestModelDownload();
       await refreshAvailability();
       setStatus("requested");
-    } catch {
+    } catch (error) {
+      logError("dictation.download", error);
       setStatus("failed");
     }
   });

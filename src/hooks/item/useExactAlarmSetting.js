@@ -1,4 +1,5 @@
 import { showErrorToast } from "../../presentation/toast";
+import { logError } from "../../stores/errorLogStore";
 import { useFlagStore } from "../../stores/flagStore";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
@@ -12,7 +13,8 @@ export function useExactAlarmSetting() {
     try {
       await notificationScheduler.openExactAlarmSetting();
       useFlagStore.setState({ hasOpenedExactAlarmSetting: true });
-    } catch {
+    } catch (error) {
+      logError("reminders.openSettings", error);
       showErrorToast(
         "That didn’t open. Look for “Alarms & reminders” in your phone’s settings.",
       );

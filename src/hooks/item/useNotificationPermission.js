@@ -1,5 +1,6 @@
 import { EVENT } from "../../database/events";
 import { showErrorToast } from "../../presentation/toast";
+import { logError } from "../../stores/errorLogStore";
 import { useDeviceQuery } from "../data/useDeviceQuery";
 import { useServices } from "../useServices";
 
@@ -13,7 +14,8 @@ export function useNotificationPermission() {
   async function requestPermission() {
     try {
       await notificationScheduler.requestPermission();
-    } catch {
+    } catch (error) {
+      logError("reminders.permission", error);
       showErrorToast("Notifications couldn’t be turned on. Try again.");
     }
     await retry();

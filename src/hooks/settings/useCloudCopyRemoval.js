@@ -1,5 +1,6 @@
 import { describeRemovalFailure } from "../../presentation/syncText";
 import { showErrorToast, showToast } from "../../presentation/toast";
+import { logError } from "../../stores/errorLogStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
 import { removeCloudCopies } from "../../workflows/cloud/removeCloudCopies";
 import { useServices } from "../useServices";
@@ -32,6 +33,7 @@ export function useCloudCopyRemoval(accountName) {
         showToast(`Copies removed from ${serviceName}`);
       else showFailure("filesRemain");
     } catch (error) {
+      logError("sync.removeCopies", error);
       showFailure(error.reason);
     } finally {
       useSyncStatusStore.setState({ isRemovingCopies: false });

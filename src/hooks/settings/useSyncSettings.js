@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { EVENT, TABLE } from "../../database/events";
 import { getSyncSummary } from "../../database/sync/cloudFileRepository";
 import { showErrorToast } from "../../presentation/toast";
+import { logError } from "../../stores/errorLogStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
 import { acceptAccount } from "../../workflows/cloud/cloudAccount";
@@ -35,7 +36,8 @@ export function useSyncSettings() {
   const connectAccount = useSingleFlight(async () => {
     try {
       await syncStore.connect();
-    } catch {
+    } catch (error) {
+      logError("sync.account", error);
       showErrorToast(
         `Couldn’t reach ${syncStore.serviceName}. Sync will try again.`,
       );
@@ -52,7 +54,8 @@ export function useSyncSettings() {
   async function acceptChangedAccount() {
     try {
       await acceptAccount(database, syncStore, runStatus.changedAccount);
-    } catch {
+    } catch (error) {
+      logError("sync.account", error);
       showErrorToast(
         `Couldn’t reach ${syncStore.serviceName}. Sync is still paused.`,
       );

@@ -5,6 +5,7 @@ import {
   saveJournalNote,
 } from "../../database/repair/repairJournal";
 import { useDraftStore } from "../../stores/draftStore";
+import { logError } from "../../stores/errorLogStore";
 import { useRepairStore } from "../../stores/startupStore";
 import { openJournal } from "../../workflows/repair/journalFile";
 import { repairDatabase } from "../../workflows/repair/repairDatabase";

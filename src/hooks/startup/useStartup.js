@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo } from "react";
 import { EVENT } from "../../database/events";
 import { isDamageError } from "../../database/repair/isDamageError";
+import { logError } from "../../stores/errorLogStore";
 import { useStartupStore } from "../../stores/startupStore";
 import { loadDatabase } from "./loadDatabase";
 
@@ -14,6 +15,7 @@ async function loadState(storage, options) {
     const status = report ? "repair" : "ready";
     return { status, database, report, error: undefined };
   } catch (error) {
+    logError("startup", error);
     const status = isDamageError(error) ? "repair" : "failed";
     return { status, database: undefined, report: undefined, error };
   }
@@ -39,7 +41,12 @@ async function reloadState(storage, { isReportSeen = false } = {}) {
 /** Opens the database once per JS runtime, and returns the state of `useStartupStore`. */
 export function useStartup({ openDatabase, databaseFiles }) {
   const storage = useMemo(
-    () => ({ openDatabase, databaseFiles, createId: randomUUID }),
+    () => ({
+      openDatabase,
+      databaseFiles,
+      createId: randomUUID,
+      onError: logError,
+    }),
     [openDatabase, databaseFiles],
   );
   const state = useStartupStore();

@@ -125,6 +125,7 @@ export function createDriveClient({
     throw new SyncStoreError(
       reason,
       `Drive request to ${request.path} failed: status ${response.status}, reason ${response.errorReason}`,
+      { status: response.status, code: response.errorReason },
     );
   }
 

@@ -12,6 +12,7 @@ function toStoreError(error) {
   return new SyncStoreError(
     CONSENT_ERROR_PATTERN.test(error.message) ? "signedOut" : "unreachable",
     `Google sign-in call failed: ${error.code ?? error.name}`,
+    error,
   );
 }
 

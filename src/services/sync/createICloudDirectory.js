@@ -32,6 +32,7 @@ export function createICloudDirectory({
       throw new SyncStoreError(
         isSignedOut ? "signedOut" : "unreachable",
         `iCloud call failed: ${error.code ?? error.name}`,
+        error,
       );
     }
   }

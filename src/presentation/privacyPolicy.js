@@ -50,7 +50,7 @@ export const PRIVACY_SECTIONS = [
         icon: "share",
         title: "Exports are plain text",
         detail:
-          "A backup, an export or a shared note isn’t encrypted, and goes wherever you send it.",
+          "A backup, an export or a shared note isn’t encrypted, and goes wherever you send it. Lowtide deletes its own copy of the file when it’s next used after an hour.",
       },
       {
         icon: "smartphone",

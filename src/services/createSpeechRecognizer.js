@@ -55,12 +55,13 @@ export function createSpeechRecognizer({ speechModule, platform, getLocale }) {
     },
 
     /** Resolves to a `createSpeechSession` result. Rejects unless recognition stays on the device. */
-    async startSession({ onTranscript, onEnd }) {
+    async startSession({ onTranscript, onEnd, onError }) {
       const { availability, lang } = await checkSupport();
       if (availability !== "available")
         throw new Error(`On-device recognition is ${availability}`);
       const session = createSpeechSession(speechModule, {
         onTranscript,
+        onError,
         onEnd(reason) {
           releaseAudioSession();
           onEnd(reason);

@@ -41,18 +41,16 @@ test("the wake lock is held only while recording", async () => {
   expect(device.keepAwake.activeTags.size).toBe(0);
 });
 
-if (Platform.OS === "ios") {
-  test("dictation continues after an audio interruption", async () => {
-    await launchAndDictate("buy stamps");
+testOnIos("dictation continues after an audio interruption", async () => {
+  await launchAndDictate("buy stamps");
 
-    act(() => device.speech.interruptAudio());
-    await pressButton("Continue");
-    act(() => device.speech.emitInterimResult("and tape"));
-    await pressButton("Stop dictating");
+  act(() => device.speech.interruptAudio());
+  await pressButton("Continue");
+  act(() => device.speech.emitInterimResult("and tape"));
+  await pressButton("Stop dictating");
 
-    expect(getField()).toHaveDisplayValue("buy stamps and tape");
-  });
-}
+  expect(getField()).toHaveDisplayValue("buy stamps and tape");
+});
 
 test("the background ends the recording as an interruption", async () => {
   await launchAndDictate("buy stamps");
@@ -72,53 +70,51 @@ test("an interim transcript survives a kill in the background", async () => {
   expect(getField()).toHaveDisplayValue("buy stamps");
 });
 
-if (Platform.OS === "android") {
-  describe("without the language's model", () => {
-    beforeEach(() => {
-      device.speech.installedLocales = ["de-DE"];
-    });
-
-    test("a download makes dictation available", async () => {
-      await launchApp();
-      expect(queryButton("Dictate")).not.toBeOnTheScreen();
-
-      await pressButton("Download");
-      await pressButton("Dictate");
-
-      expect(device.speech.isRecording).toBe(true);
-    });
-
-    test("a failed download can be retried", async () => {
-      device.speech.downloadStatus = null;
-      await launchApp();
-      await pressButton("Download");
-
-      device.speech.downloadStatus = "download_success";
-      await pressButton("Try again");
-
-      expect(queryButton("Dictate")).toBeOnTheScreen();
-    });
-
-    test("a deferred download is detected on request", async () => {
-      device.speech.downloadStatus = "download_scheduled";
-      await launchApp();
-      await pressButton("Download");
-
-      device.speech.installedLocales.push("en-GB");
-      await pressButton("Check again");
-
-      expect(queryButton("Dictate")).toBeOnTheScreen();
-    });
-
-    test("a download in Android 13's dialog is detected on foreground", async () => {
-      device.speech.downloadStatus = "opened_dialog";
-      await launchApp();
-      await pressButton("Download");
-
-      device.speech.installedLocales.push("en-GB");
-      await setAppState("active");
-
-      expect(queryButton("Dictate")).toBeOnTheScreen();
-    });
+describeOnAndroid("without the language's model", () => {
+  beforeEach(() => {
+    device.speech.installedLocales = ["de-DE"];
   });
-}
+
+  test("a download makes dictation available", async () => {
+    await launchApp();
+    expect(queryButton("Dictate")).not.toBeOnTheScreen();
+
+    await pressButton("Download");
+    await pressButton("Dictate");
+
+    expect(device.speech.isRecording).toBe(true);
+  });
+
+  test("a failed download can be retried", async () => {
+    device.speech.downloadStatus = null;
+    await launchApp();
+    await pressButton("Download");
+
+    device.speech.downloadStatus = "download_success";
+    await pressButton("Try again");
+
+    expect(queryButton("Dictate")).toBeOnTheScreen();
+  });
+
+  test("a deferred download is detected on request", async () => {
+    device.speech.downloadStatus = "download_scheduled";
+    await launchApp();
+    await pressButton("Download");
+
+    device.speech.installedLocales.push("en-GB");
+    await pressButton("Check again");
+
+    expect(queryButton("Dictate")).toBeOnTheScreen();
+  });
+
+  test("a download in Android 13's dialog is detected on foreground", async () => {
+    device.speech.downloadStatus = "opened_dialog";
+    await launchApp();
+    await pressButton("Download");
+
+    device.speech.installedLocales.push("en-GB");
+    await setAppState("active");
+
+    expect(queryButton("Dictate")).toBeOnTheScreen();
+  });
+});

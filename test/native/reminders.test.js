@@ -110,35 +110,33 @@ test("only Android offers the exact-alarm setting", async () => {
   );
 });
 
-if (Platform.OS === "android") {
-  describe("without exact alarms", () => {
-    test("the offer opens the app's own page of the setting", async () => {
-      await launchAndAcceptReminder();
+describeOnAndroid("without exact alarms", () => {
+  test("the offer opens the app's own page of the setting", async () => {
+    await launchAndAcceptReminder();
 
-      await pressButton("Open settings");
+    await pressButton("Open settings");
 
-      expect(device.intentLauncher.startActivityAsync).toHaveBeenCalledWith(
-        "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
-        { data: "package:app.lowtide.notes" },
-      );
-    });
-
-    test("the offer is hidden once the setting has been opened", async () => {
-      await launchAndAcceptReminder();
-
-      await pressButton("Open settings");
-
-      expect(screen.queryByText(/up to an hour late/)).not.toBeOnTheScreen();
-    });
-
-    test("an existing reminder becomes exact on return from the setting", async () => {
-      await launchAndSaveReminder();
-
-      await setAppState("background");
-      device.notifications.canScheduleExactAlarms = true;
-      await setAppState("active");
-
-      expect(deliverAtReminderTime()).toHaveLength(1);
-    });
+    expect(device.intentLauncher.startActivityAsync).toHaveBeenCalledWith(
+      "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+      { data: "package:app.lowtide.notes" },
+    );
   });
-}
+
+  test("the offer is hidden once the setting has been opened", async () => {
+    await launchAndAcceptReminder();
+
+    await pressButton("Open settings");
+
+    expect(screen.queryByText(/up to an hour late/)).not.toBeOnTheScreen();
+  });
+
+  test("an existing reminder becomes exact on return from the setting", async () => {
+    await launchAndSaveReminder();
+
+    await setAppState("background");
+    device.notifications.canScheduleExactAlarms = true;
+    await setAppState("active");
+
+    expect(deliverAtReminderTime()).toHaveLength(1);
+  });
+});

@@ -98,6 +98,7 @@ export function useRepair({ storage, database, report: storedReport, reload }) {
         report: await repairDatabase(storage, journal),
       });
     } catch (error) {
+      logError("repair", error);
       useRepairStore.setState({ repairError: error });
     }
     useRepairStore.setState({ isRepairing: false });

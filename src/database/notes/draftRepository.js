@@ -1,3 +1,4 @@
+import { extractHashtags } from "../../domain/organize/hashtags";
 import { createNote } from "./noteRepository";
 
 const MAX_SUCCESSOR_COUNT = 100;
@@ -31,10 +32,15 @@ export async function getUnusedDraftId(transaction) {
   return draft?.noteId ?? null;
 }
 
-/** Creates the note and clears the draft. */
+/** Creates the note, tagged with its hashtags, and clears the draft. */
 export async function saveDraftAsNote(transaction, { body, source }) {
   const id = (await getUnusedDraftId(transaction)) ?? transaction.createId();
-  const note = await createNote(transaction, { id, body: body.trim(), source });
+  const note = await createNote(transaction, {
+    id,
+    body: body.trim(),
+    source,
+    tags: extractHashtags(body),
+  });
   // After the insertion, because deleting a draft without a note deletes its revisions.
   await transaction.run("DELETE FROM draft");
   return note;

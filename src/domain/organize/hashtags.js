@@ -1,4 +1,4 @@
-import { getTagError, normalizeTag } from "../note/tags";
+import { getTagError, MAX_TAGS_PER_NOTE, normalizeTag } from "../note/tags";
 import { SCORES } from "./scores";
 
 // Requiring a delimiter before "#" excludes URL fragments, "C#" and "&#39;".
@@ -16,17 +16,22 @@ function isColorCode(tag) {
   return HEXADECIMAL_COLOR.test(tag) && !HEXADECIMAL_WORDS.has(tag);
 }
 
-/** Returns a candidate for each distinct hashtag in `text`. */
-export function findHashtagCandidates(text) {
+/** Returns the distinct valid tags that `text` has as hashtags, as many as a note can hold. */
+export function extractHashtags(text) {
   const tags = [...text.matchAll(HASHTAG)].map(([, name]) =>
     normalizeTag(name),
   );
   return [...new Set(tags)]
     .filter((tag) => !NUMBER.test(tag) && !isColorCode(tag))
     .filter((tag) => !getTagError(tag))
-    .map((tag) => ({
-      tag,
-      reason: `You wrote #${tag}`,
-      score: SCORES.hashtag,
-    }));
+    .slice(0, MAX_TAGS_PER_NOTE);
+}
+
+/** Returns a candidate for each distinct hashtag in `text`. */
+export function findHashtagCandidates(text) {
+  return extractHashtags(text).map((tag) => ({
+    tag,
+    reason: `You wrote #${tag}`,
+    score: SCORES.hashtag,
+  }));
 }

@@ -93,3 +93,14 @@ export function describeItemOffer(item, today, dateFormat) {
     ? `Also a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
     : `Also an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;
 }
+
+/** The confirmation for new `items`. `hiddenCount` is the result of `countHiddenTasks`. */
+export function describeAddedItems(items, hiddenCount) {
+  const isSingle = items.length === 1;
+  const confirmation = isSingle
+    ? "Added to your planner"
+    : `Added ${items.length} to your planner`;
+  if (hiddenCount === 0) return confirmation;
+  const subject = isSingle ? "It’s" : formatCount(hiddenCount, "is", "are");
+  return `${confirmation}. ${subject} hidden until you have more energy.`;
+}

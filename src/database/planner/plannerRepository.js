@@ -1,7 +1,10 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
+import { toDateKey } from "../../domain/dates";
+import { applyEnergyRule } from "../../domain/planner/energyRule";
 import { ITEM } from "../entities";
 import { listRecords, selectColumns } from "../records";
+import { getSettings } from "../settingsRepository";
 
 // Each condition matches a partial index, so the Planner reads no done item.
 export const IS_UNFINISHED_TASK = "kind = 'task' AND status != 'done'";
@@ -34,6 +37,19 @@ export function listUnfinishedTasks(transaction) {
     TASK_SUMMARY,
     `WHERE ${IS_UNFINISHED_TASK} ORDER BY manualOrder`,
   );
+}
+
+/** The number of the stored `items` that the energy rule hides today. */
+export async function countHiddenTasks(transaction, items) {
+  if (items.length === 0) return 0;
+  const { energyLevel } = await getSettings(transaction);
+  const { hiddenTasks } = applyEnergyRule(
+    await listUnfinishedTasks(transaction),
+    energyLevel,
+    toDateKey(transaction.now),
+  );
+  const itemIds = new Set(items.map((item) => item.id));
+  return hiddenTasks.filter((task) => itemIds.has(task.id)).length;
 }
 
 /** Reads what `buildAgenda` needs. */

@@ -1,4 +1,5 @@
 import { deriveId } from "../deriveId";
+import { NOTE_DEFINITION } from "../entities/note";
 import { MAX_BODY_LENGTH } from "../note/noteRules";
 import { getVersions } from "../sync/fieldVersions";
 import { isBlank } from "../text";
@@ -17,6 +18,7 @@ export function convertDraftToNotes(draft, noteId, now) {
   return parts
     .filter((body) => !isBlank(body))
     .map((body, index) => ({
+      ...NOTE_DEFINITION.defaults,
       id: isSingleNote
         ? noteId
         : deriveId(DRAFT_WRITER_ID, index, JSON.stringify(body)),
@@ -24,9 +26,6 @@ export function convertDraftToNotes(draft, noteId, now) {
       updatedAt: now,
       body: isSingleNote ? body.trim() : body,
       source: draft.source,
-      tags: [],
-      deletedAt: null,
-      conflictOfId: null,
       fieldVersions: { body: [[DRAFT_WRITER_ID, now]] },
     }));
 }

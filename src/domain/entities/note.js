@@ -29,5 +29,17 @@ export const NOTE_DEFINITION = defineEntity({
     },
     deletedAt: defineNullableField(instantSchema),
     conflictOfId: defineNullableField(idSchema),
+    // Set when no to-do of the note is to be suggested again.
+    taskSuggestionDismissedAt: defineNullableField(instantSchema),
+    // The single suggestions that were added or dismissed.
+    resolvedSuggestionIds: {
+      schema: z.array(idSchema),
+      defaultValue: [],
+      isJson: true,
+      collection: {
+        split: (ids) => ids.map((id) => [id, true]),
+        join: (entries) => entries.map(([id]) => id),
+      },
+    },
   },
 });

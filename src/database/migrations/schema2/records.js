@@ -3,6 +3,8 @@
 // refuses: its file is now unreadable, so the corrected row is uploaded to replace it.
 export const RECORD_SCHEMA = `
   ALTER TABLE canvasLinks ADD COLUMN fieldVersions TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE notes ADD COLUMN taskSuggestionDismissedAt INTEGER;
+  ALTER TABLE notes ADD COLUMN resolvedSuggestionIds TEXT NOT NULL DEFAULT '[]';
 
   UPDATE notes
   SET fieldVersions = json_set(fieldVersions, '$.format1', json_array(json_array('format1', updatedAt)))

@@ -1,63 +1,18 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { toDateKey } from "../dates";
-import { extractExcerpt, getSourceLine } from "./datePhrases/excerpt";
-import {
-  hasUnparsedDay,
-  isDeadline,
-  isScheduledPhrase,
-} from "./datePhrases/filter";
-import { normalizeText } from "./datePhrases/normalize";
+import { isDeadline } from "./datePhrases/filter";
 import { parsePhrases } from "./datePhrases/parse";
+import { removeSpans } from "./datePhrases/remainder";
 import {
-  findFirstRepeat,
-  findPhraseRepeat,
+  findRepeat,
+  isPartOfRepeat,
   resolveRepeat,
 } from "./datePhrases/repeat";
-import { resolveEnd, resolvePhrase } from "./datePhrases/resolve";
+import { getDayPart } from "./datePhrases/resolve";
+import { selectDate } from "./datePhrases/select";
 
-// Room for "on " or punctuation around a date that has a line to itself.
-const MAX_DATE_LINE_REMAINDER = 3;
-
-/**
- * Returns the first `{ date, time, end, phrase, timePhrase }` in `normalizedText`
- * that is upcoming at `reference` and not before `minDate`, or null.
- */
-function findFirstDate(normalizedText, reference, minDate = "") {
-  const phrases = parsePhrases(normalizedText, reference).filter(
-    isScheduledPhrase,
-  );
-
-  for (const phrase of phrases) {
-    // The day and the time can be separate phrases: "Friday dentist at 3".
-    const sentencePhrases = phrases.filter(
-      ({ sentenceIndex }) => sentenceIndex === phrase.sentenceIndex,
-    );
-    const dayPhrases = sentencePhrases.filter(({ hasDay }) => hasDay);
-    if (!phrase.hasDay && (dayPhrases.length > 0 || hasUnparsedDay(phrase)))
-      continue;
-    const timePhrase =
-      phrase.hasTime || dayPhrases.length > 1
-        ? phrase
-        : sentencePhrases.find(({ hasTime }) => hasTime);
-    const start = resolvePhrase(phrase, timePhrase, reference);
-    if (start && start.date >= minDate)
-      return {
-        ...start,
-        end: resolveEnd(timePhrase, start),
-        phrase,
-        timePhrase,
-      };
-  }
-  return null;
-}
-
-/** True for "remind me to call at 4", but not for "dentist at 3, remind me the day before". */
-function hasReminderRequest(text, phrase) {
-  return (
-    /\bremind me to\b/i.test(text) ||
-    /\bremind me\b/i.test(phrase?.before ?? text)
-  );
-}
+// The full stop of "3 p.m. Friday" or "Jan. 5" does not end a sentence.
+const SENTENCE_SEPARATOR = /\n|[!?;] |\. (?!\d)(?<![ap]\.m\. )/i;
 
 /**
  * Returns the first date in `text` that is not before `now` (a Date or
@@ -66,59 +21,92 @@ function hasReminderRequest(text, phrase) {
  * day-month order, and a date before `minDate` is skipped. See docs/date-detection.md.
  */
 export function detectDate(text, now, locale = "en-US", minDate = "") {
-  const normalizedText = normalizeText(extractExcerpt(text), locale);
-  const match = findFirstDate(normalizedText, new Date(now), minDate);
-  return match && { date: match.date, time: match.time, end: match.end };
+  const reference = new Date(now);
+  for (const sentence of text.split(SENTENCE_SEPARATOR)) {
+    const phrases = parsePhrases(sentence, reference, locale);
+    const match = selectDate(phrases, reference, minDate);
+    if (match) return { date: match.date, time: match.time, end: match.end };
+  }
+  return null;
+}
+
+/** Returns the `{ date, time, end, recurrence, spans }` of `repeat`, or null if no recurrence can represent it. */
+function resolveSeries(repeat, clause, phrases, reference) {
+  // "Every day at 8" is the morning, also when it is written after 8:00.
+  const match = selectDate(phrases, startOfDay(reference));
+  const today = toDateKey(reference);
+  const startPhrase = match?.spans.find(({ hasDay }) => hasDay);
+  // chrono-node reads "weekday" as the next one after today.
+  const hasStartDate = startPhrase && !/weekday/i.test(startPhrase.text);
+  const series = resolveRepeat(
+    repeat,
+    clause,
+    hasStartDate ? match.date : today,
+  );
+  return (
+    series && {
+      ...series,
+      time: match?.time ?? null,
+      end: null,
+      spans: [repeat, ...(match?.spans ?? [])],
+    }
+  );
 }
 
 /**
- * `detectDate`, with the `line` of `text` that holds the date ("" if it
- * holds nothing else), a `recurrence` or null, `isReminderRequested` and the
- * `kind` of item that fits. For a repeat, `date` is the first occurrence.
- * Returns null for a repeat that no recurrence can represent.
+ * Returns `{ date, time, end, recurrence, dayPart, isDeadline, remainder }` for
+ * one `clause`, or null if it has no upcoming date or has a repeat that no
+ * recurrence can represent. For a repeat, `date` is the first occurrence.
+ * `dayPart` is "morning", "afternoon", "evening" or null. `remainder` is `clause`
+ * without the date, time and repeat words and their prepositions.
+ */
+export function findSchedule(clause, now, locale = "en-US") {
+  const reference = new Date(now);
+  const phrases = parsePhrases(clause, reference, locale);
+  const match = selectDate(phrases, reference);
+  const repeat = findRepeat(clause);
+  const isSeries =
+    repeat && (!match || isPartOfRepeat(match.spans[0], repeat, clause));
+  const schedule = isSeries
+    ? resolveSeries(repeat, clause, phrases, reference)
+    : match;
+  if (!schedule) return null;
+  const { date, time, end, recurrence = null, spans } = schedule;
+  return {
+    date,
+    time,
+    end,
+    recurrence,
+    dayPart: getDayPart(spans),
+    isDeadline: spans.some(isDeadline),
+    remainder: removeSpans(clause, spans),
+  };
+}
+
+/**
+ * The first `findSchedule` result in `text`, with the `line` that holds it (""
+ * if it holds nothing else), `isReminderRequested` and the `kind` of item that fits.
  */
 export function detectSchedule(text, now, locale = "en-US") {
-  const normalizedText = normalizeText(extractExcerpt(text), locale);
-  const match = findFirstDate(normalizedText, new Date(now));
-  const repeat = match
-    ? findPhraseRepeat(match.phrase)
-    : findFirstRepeat(normalizedText);
-  if (!match && !repeat) return null;
-
-  const sourceLine = getSourceLine(text, (match?.phrase ?? repeat).lineIndex);
-  const isDateOnly =
-    match !== null &&
-    sourceLine.trim().length <=
-      match.phrase.text.length + MAX_DATE_LINE_REMAINDER;
-  const line = isDateOnly ? "" : sourceLine;
-  const isReminderRequested = hasReminderRequest(
-    isDateOnly ? text : sourceLine,
-    match?.phrase,
-  );
-  const details = { line, isReminderRequested, end: match?.end ?? null };
-  if (!repeat) {
-    const { date, time, phrase, timePhrase } = match;
+  for (const line of text.split("\n")) {
+    const schedule = findSchedule(line, now, locale);
+    if (!schedule) continue;
+    const isReminderRequested = /\bremind me\b(?! the day)/i.test(
+      schedule.remainder ? line : text,
+    );
     const isEvent =
-      time !== null &&
-      !isReminderRequested &&
-      ![phrase, timePhrase].some(isDeadline);
+      schedule.time !== null &&
+      !schedule.recurrence &&
+      !schedule.isDeadline &&
+      !isReminderRequested;
     return {
-      ...details,
+      ...schedule,
+      line: schedule.remainder && line,
+      isReminderRequested,
       kind: isEvent ? "event" : "task",
-      date,
-      time,
-      recurrence: null,
     };
   }
-  // "Every day at 8" is the morning, also when it is written after 8:00.
-  const time = findFirstDate(normalizedText, startOfDay(now))?.time ?? null;
-  // chrono-node reads "weekday" as the next one after today.
-  const hasStartDate = match !== null && !/weekday/i.test(match.phrase.text);
-  const series = resolveRepeat(
-    repeat,
-    hasStartDate ? match.date : toDateKey(now),
-  );
-  return series && { ...details, ...series, kind: "task", time };
+  return null;
 }
 
 /**

@@ -8,21 +8,23 @@ const ORDINALS =
   );
 const TENS = { twenty: 20, thirty: 30, forty: 40, fifty: 50 };
 
+const TENS_SOURCE = Object.keys(TENS).join("|");
 const UNIT_SOURCE = [...CARDINALS, ...ORDINALS].join("|");
-const NUMBER_PATTERN = new RegExp(
-  `\\b(?:(${Object.keys(TENS).join("|")})(?:[ -](${UNIT_SOURCE}))?|(${UNIT_SOURCE}))\\b`,
+
+/** The regular expression source for one number word. */
+export const NUMBER_WORD = `(?:${TENS_SOURCE}|${UNIT_SOURCE}|thirtieth)`;
+export const SPELLED_NUMBER = new RegExp(
+  `\\b(?:(?:${TENS_SOURCE})[ -](?:${UNIT_SOURCE})|${NUMBER_WORD})\\b`,
   "gi",
 );
 
-/** Replaces number words below 60 with digits. Every ordinal gets the suffix "th". */
-export function replaceNumberWords(text) {
-  return text
-    .replace(/\bthirtieth\b/gi, "30th")
-    .replace(NUMBER_PATTERN, (match, tensWord, compoundUnit, singleUnit) => {
-      const tens = TENS[tensWord?.toLowerCase()] ?? 0;
-      const unit = (compoundUnit ?? singleUnit)?.toLowerCase();
-      return ORDINALS.includes(unit)
-        ? `${tens + ORDINALS.indexOf(unit) + 1}th`
-        : `${tens + CARDINALS.indexOf(unit) + 1}`;
-    });
+/** Returns the digits for a match of SPELLED_NUMBER. Every ordinal gets the suffix "th". */
+export function convertToDigits(spelledNumber) {
+  const words = spelledNumber.toLowerCase().split(/[ -]/);
+  const unit = words.at(-1);
+  if (unit === "thirtieth") return "30th";
+  const tens = TENS[words[0]] ?? 0;
+  return ORDINALS.includes(unit)
+    ? `${tens + ORDINALS.indexOf(unit) + 1}th`
+    : `${tens + CARDINALS.indexOf(unit) + 1}`;
 }

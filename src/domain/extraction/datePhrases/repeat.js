@@ -1,18 +1,21 @@
 import { addDaysToKey, parseDateKey } from "../../dates";
 import { findOccurrenceFrom } from "../../planner/recurrence";
 import { isPast } from "./filter";
-import { SENTENCE_SEPARATOR, WEEKDAYS } from "./parse";
-import { WEEKDAY, WEEKDAY_NAME } from "./patterns";
+import { convertToDigits, NUMBER_WORD, SPELLED_NUMBER } from "./numberWords";
+import { WEEKDAY, WEEKDAY_NAME, WEEKDAYS } from "./patterns";
 
 const UNIT = `(?:${WEEKDAY}|minute|hour|day|morning|afternoon|evening|night|weekday|weekend|week|fortnight|month|quarter|year)`;
-const INTERVAL = "(?:other|few|last|couple of|\\d+(?:st|nd|rd|th)?)";
+const INTERVAL = `(?:other|few|last|couple of|\\d+(?:st|nd|rd|th)?|${NUMBER_WORD})`;
 // An adverb is a repeat only at the end of a clause, unlike in "the daily paper".
 const ADVERB =
   "(?:daily|weekly|monthly|hourly|fortnightly|yearly|annually)(?=$|[,.!]| (?:at|on|from|starting)\\b)";
 const REPEAT = new RegExp(
-  `\\b(?:(?:every|each) (?:${INTERVAL} )?${UNIT}s?|(?:once|twice|\\d+ times) (?:a ${UNIT}|daily)|${WEEKDAY_NAME}s|weekdays|weekends|${ADVERB})\\b`,
+  `\\b(?:(?:every|each) (?:${INTERVAL} )?${UNIT}s?|(?:once|twice|\\w+ times) (?:a ${UNIT}|daily)|${WEEKDAY_NAME}s|weekdays|weekends|${ADVERB})\\b`,
   "i",
 );
+
+// Much faster than REPEAT, and true wherever REPEAT matches.
+const REPEAT_HINT = /every|each|once|twice|times|days|ends|ly\b/i;
 
 const FREQUENCY_PATTERNS = {
   daily: /^(?:(?:every|each) (?:day|morning|afternoon|evening|night)|daily)$/i,
@@ -32,48 +35,34 @@ const RESTRICTION =
 const CONNECTIVES =
   /^(?:[ ,]|of|on|the|from|starting|until|till|except|for|and)*$/i;
 
-function matchRepeat(sentence) {
-  const match = REPEAT.exec(sentence);
-  if (!match) return null;
-  const endIndex = match.index + match[0].length;
-  return { text: match[0], sentence, startIndex: match.index, endIndex };
-}
-
-/** Returns the repeat that `phrase` is part of, or null if it is a single date. */
-export function findPhraseRepeat({ before, text, after, hasDay }) {
-  const repeat = matchRepeat(`${before} ${text} ${after}`.trimEnd());
-  if (!repeat || !hasDay) return repeat;
-  const phraseStartIndex = before.length + 1;
-  const textBetween =
-    repeat.startIndex < phraseStartIndex
-      ? repeat.sentence.slice(repeat.endIndex, phraseStartIndex)
-      : repeat.sentence.slice(
-          phraseStartIndex + text.length,
-          repeat.startIndex,
-        );
-  return CONNECTIVES.test(textBetween) ? repeat : null;
-}
-
 /** Rejects "we walked every day" and "every day is different". */
-function isPlannedRepeat({ text, sentence, startIndex, endIndex }) {
-  const before = sentence.slice(0, startIndex).trim();
-  const after = sentence.slice(endIndex).trim();
+function isPlannedRepeat({ text, before, after }) {
   return (
     !isPast({ text, before, after }) &&
-    !/^(?:'s|is|are|feels?|seems?|last)\b/i.test(after)
+    !/^(?:['’]s|is|are|feels?|seems?|last)\b/i.test(after)
   );
 }
 
-/** Returns the first planned repeat in `text` with its `lineIndex`, or null. */
-export function findFirstRepeat(text) {
-  for (const [lineIndex, line] of text.split("\n").entries()) {
-    const repeat = line
-      .split(SENTENCE_SEPARATOR)
-      .map((sentence) => matchRepeat(sentence.trim()))
-      .find((match) => match && isPlannedRepeat(match));
-    if (repeat) return { ...repeat, lineIndex };
-  }
-  return null;
+/** Returns the first planned repeat in `sentence` as `{ text, before, startIndex, endIndex }`, or null. */
+export function findRepeat(sentence) {
+  const match = REPEAT_HINT.test(sentence) && REPEAT.exec(sentence);
+  if (!match) return null;
+  const [text] = match;
+  const endIndex = match.index + text.length;
+  const before = sentence.slice(0, match.index).trim();
+  const after = sentence.slice(endIndex).trim();
+  return isPlannedRepeat({ text, before, after })
+    ? { text, before, startIndex: match.index, endIndex }
+    : null;
+}
+
+/** False for a day that is unrelated to `repeat`: "ask tomorrow about the pills I take every day". */
+export function isPartOfRepeat(phrase, repeat, sentence) {
+  const textBetween = sentence.slice(
+    Math.min(phrase.endIndex, repeat.endIndex),
+    Math.max(phrase.startIndex, repeat.startIndex),
+  );
+  return !phrase.hasDay || CONNECTIVES.test(textBetween);
 }
 
 /** Returns null for several weekdays, "the first Monday of every month" and "the end of every month". */
@@ -101,7 +90,8 @@ function getAnchorDate(frequency, sentence, startDate) {
  * Returns `{ recurrence, date }`, where `date` is the first occurrence on or
  * after `startDate`, or null if no recurrence can represent `repeat`.
  */
-export function resolveRepeat({ text, sentence }, startDate) {
+export function resolveRepeat({ text }, sourceSentence, startDate) {
+  const sentence = sourceSentence.replace(SPELLED_NUMBER, convertToDigits);
   const frequency = Object.keys(FREQUENCY_PATTERNS).find((key) =>
     FREQUENCY_PATTERNS[key].test(text),
   );

@@ -4,11 +4,12 @@ import { addDaysToKey, toDateKey, toTimeKey } from "../../dates";
 
 const LAST_AFTERNOON_HOUR = 7;
 const MAX_YEAR = 9999;
-const MORNING_WORD = /\bmorning\b/i;
-const EVENING_WORD = /\b(?:afternoon|evening|night|tonight)\b/i;
-const MORNING_ACTIVITY = /\b(?:breakfast|wake|alarm)\b/i;
-const EVENING_ACTIVITY = /\b(?:dinner|supper|drinks|party|bed)\b/i;
-const CLAUSE_SEPARATOR = /,|\b(?:then|but)\b/i;
+const MORNING_ACTIVITY =
+  /\b(?:breakfast|wake|get up|(?<!(?:smoke|fire|car|burglar) )alarm(?! (?:engineer|fitter|company)))\b/i;
+const EVENING_ACTIVITY =
+  /\b(?:dinner|supper|drinks|party|bed|pub|night|evening)(?:$| (?:with|on|at|for|is|in)\b)/i;
+// "To" and "about" start the purpose of a time: "at 4 to test the alarm".
+const CLAUSE_SEPARATOR = /,|\b(?:then|but|and|to|about|that)\b/i;
 
 /** "tonight at 1" is on the next calendar day. */
 function isAfterMidnight({ text }) {
@@ -16,7 +17,7 @@ function isAfterMidnight({ text }) {
 }
 
 /** Returns the hours that `phrase` can mean, the most likely first. */
-function listHours({ text, before, after, components }) {
+function listHours({ text, before, after, components }, dayPart) {
   const hour = components.get("hour");
   const isUnambiguous =
     hour === 0 ||
@@ -25,15 +26,16 @@ function listHours({ text, before, after, components }) {
     components.tags().has("result/relativeDateAndTime") ||
     /\b0\d:/.test(text);
   if (isUnambiguous) return [hour];
-  const sentence = `${before} ${text} ${after}`;
+  if (dayPart) return [dayPart === "morning" ? hour : hour + 12];
   // An activity counts only in the time's own clause: "brunch at 11, then bed".
-  const clause = `${before.split(CLAUSE_SEPARATOR).at(-1)} ${after.split(CLAUSE_SEPARATOR)[0]}`;
-  if (MORNING_WORD.test(sentence) || MORNING_ACTIVITY.test(clause))
-    return [hour];
+  const clauseParts = [
+    before.split(CLAUSE_SEPARATOR).at(-1).trim(),
+    after.split(CLAUSE_SEPARATOR)[0].trim(),
+  ];
+  if (clauseParts.some((part) => MORNING_ACTIVITY.test(part))) return [hour];
   const isAfternoon =
     hour <= LAST_AFTERNOON_HOUR ||
-    EVENING_WORD.test(sentence) ||
-    EVENING_ACTIVITY.test(clause);
+    clauseParts.some((part) => EVENING_ACTIVITY.test(part));
   return isAfternoon ? [hour + 12] : [hour, hour + 12];
 }
 
@@ -67,7 +69,7 @@ export function resolvePhrase(dayPhrase, timePhrase, now) {
   }
   const currentTime = toTimeKey(now.getHours(), now.getMinutes());
   const times = timePhrase?.hasTime
-    ? listHours(timePhrase).map((hour) =>
+    ? listHours(timePhrase, getDayPart([dayPhrase, timePhrase])).map((hour) =>
         toTimeKey(hour, timePhrase.components.get("minute")),
       )
     : [null];
@@ -104,4 +106,12 @@ export function resolveEnd(timePhrase, start) {
     .map((offset) => addDaysToKey(start.date, offset))
     .flatMap((date) => times.map((time) => ({ date, time })))
     .find(({ date, time }) => date > start.date || time > start.time);
+}
+
+/** Returns "morning", "afternoon" or "evening" if one of `phrases` names it, else null. */
+export function getDayPart(phrases) {
+  const text = phrases.map((phrase) => phrase.text).join(" ");
+  if (/\bmorning\b/i.test(text)) return "morning";
+  if (/\bafternoon\b/i.test(text)) return "afternoon";
+  return /\b(?:evening|night|tonight)\b/i.test(text) ? "evening" : null;
 }

@@ -7,6 +7,13 @@ const DETERMINER_OR_SUBJECT =
 // Matches text that does not continue a noun phrase.
 const PHRASE_BOUNDARY =
   /^(?:$|[^\w%'"/-]|- |(?:at|with|to|for|and|or|in|on|about|re|if|so|but|then|please|before|after|from|because|is|i|we|sharp)\b)/i;
+// Halves, thirds, quarters, ratings out of 5 or 10, and "24/7".
+const COMMON_FRACTION =
+  /^(?:1\/2|[12]\/3|[13]\/4|[1-5]\/5|(?:\d|10)\/10|24\/7)$/;
+const COUNTER_NOUN =
+  /\b(?:chapter|page|part|episode|step|level|round|week|size|score|scored|got|done)$/i;
+const OCCASION =
+  /\b(?:b-?day|birthday|anniversary|wedding|party|appt|appointment|dentist|doctor|vet|meeting|exam|flight|deadline|starts|ends|expires|renews)\b/i;
 const OFFSET_MARKER =
   /\b(?:in|within|next|later|from|end|(?:after|before) \w+)\b/i;
 const PAST_VERB =
@@ -83,13 +90,12 @@ function isOrdinalOrFraction(phrase) {
     );
   if (/^[\d.-]+$/.test(text) && !/\d{4}/.test(text))
     return !hasPreposition(phrase);
-  const fraction = /^(\d+)\/(\d+)$/.exec(text);
-  if (!fraction) return false;
-  const isCommonFraction =
-    (fraction[1] <= 10 && fraction[2] <= 10) || /^(?:24\/7|7\/24)$/.test(text);
+  if (!/^\d+\/\d+$/.test(text)) return false;
+  if (!endsAtBoundary(phrase) || COUNTER_NOUN.test(before)) return true;
   return (
-    !endsAtBoundary(phrase) ||
-    (isCommonFraction && !DATE_PREPOSITION.test(before))
+    COMMON_FRACTION.test(text) &&
+    !DATE_PREPOSITION.test(before) &&
+    !OCCASION.test(before)
   );
 }
 

@@ -2,15 +2,17 @@ import { addDaysToKey, parseDateKey } from "../../dates";
 import { findOccurrenceFrom } from "../../planner/recurrence";
 import { isPast } from "./filter";
 import { convertToDigits, NUMBER_WORD, SPELLED_NUMBER } from "./numberWords";
-import { WEEKDAY, WEEKDAY_NAME, WEEKDAYS } from "./patterns";
+import { ORDINAL, WEEKDAY, WEEKDAY_NAME, WEEKDAYS } from "./patterns";
 
 const UNIT = `(?:${WEEKDAY}|minute|hour|day|morning|afternoon|evening|night|weekday|weekend|week|fortnight|month|quarter|year)`;
 const INTERVAL = `(?:other|few|last|couple of|\\d+(?:st|nd|rd|th)?|${NUMBER_WORD})`;
 // An adverb is a repeat only at the end of a clause, unlike in "the daily paper".
 const ADVERB =
   "(?:daily|weekly|monthly|hourly|fortnightly|yearly|annually)(?=$|[,.!]| (?:at|on|from|starting)\\b)";
+// "the 1st of" in "the 1st of every month"
+const DAY_PREFIX = `(?:the )?(?:${ORDINAL}|${NUMBER_WORD}) of `;
 const REPEAT = new RegExp(
-  `\\b(?:(?:every|each) (?:${INTERVAL} )?${UNIT}s?|(?:once|twice|\\w+ times) (?:a ${UNIT}|daily)|${WEEKDAY_NAME}s|weekdays|weekends|${ADVERB})\\b`,
+  `\\b(?:${DAY_PREFIX}(?=(?:every|each) month))?(?:(?:every|each) (?:${INTERVAL} )?${UNIT}s?|(?:once|twice|\\w+ times) (?:a ${UNIT}|daily)|${WEEKDAY_NAME}s|weekdays|weekends|${ADVERB})\\b`,
   "i",
 );
 
@@ -24,7 +26,7 @@ const FREQUENCY_PATTERNS = {
     `^(?:(?:every|each) (?:week|${WEEKDAY})|weekly|${WEEKDAY_NAME}s)$`,
     "i",
   ),
-  monthly: /^(?:(?:every|each) month|monthly)$/i,
+  monthly: /(?:(?:every|each) month|^monthly)$/i,
 };
 
 const WEEKDAY_WORDS = new RegExp(`\\b${WEEKDAY}s?\\b`, "gi");

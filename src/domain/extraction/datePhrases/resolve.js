@@ -5,9 +5,11 @@ import { addDaysToKey, toDateKey, toTimeKey } from "../../dates";
 const LAST_AFTERNOON_HOUR = 7;
 const MAX_YEAR = 9999;
 const MORNING_ACTIVITY =
-  /\b(?:breakfast|wake|get up|(?<!(?:smoke|fire|car|burglar) )alarm(?! (?:engineer|fitter|company)))\b/i;
+  /\b(?:breakfast|wake|get up|(?<!(?:smoke|fire|car) )alarm)\b/i;
 const EVENING_ACTIVITY =
-  /\b(?:dinner|supper|drinks|party|bed|pub|night|evening)(?:$| (?:with|on|at|for|is|in)\b)/i;
+  /\b(?:dinner|supper|drinks|party|bed|pub|night|evening)(?:$| (?:with|on|at|for|is|in|this|next|tomorrow|\w+day)\b)/i;
+// "Book dinner at 10" can be the time of the booking.
+const PREPARATION = /\b(?:book|buy|order|plan|cancel|test|check|fix)\b/i;
 // "To" and "about" start the purpose of a time: "at 4 to test the alarm".
 const CLAUSE_SEPARATOR = /,|\b(?:then|but|and|to|about|that)\b/i;
 
@@ -32,10 +34,11 @@ function listHours({ text, before, after, components }, dayPart) {
     before.split(CLAUSE_SEPARATOR).at(-1).trim(),
     after.split(CLAUSE_SEPARATOR)[0].trim(),
   ];
-  if (clauseParts.some((part) => MORNING_ACTIVITY.test(part))) return [hour];
+  const activities = clauseParts.filter((part) => !PREPARATION.test(part));
+  if (activities.some((part) => MORNING_ACTIVITY.test(part))) return [hour];
   const isAfternoon =
     hour <= LAST_AFTERNOON_HOUR ||
-    clauseParts.some((part) => EVENING_ACTIVITY.test(part));
+    activities.some((part) => EVENING_ACTIVITY.test(part));
   return isAfternoon ? [hour + 12] : [hour, hour + 12];
 }
 

@@ -1,5 +1,5 @@
 import { convertToDigits, SPELLED_NUMBER } from "./numberWords";
-import { DAY, MONTH } from "./patterns";
+import { DAY, MONTH, WEEKDAY } from "./patterns";
 import { SPELLINGS } from "./spellings";
 
 const MINUTES_BY_WORD = { half: 30, quarter: 15 };
@@ -49,6 +49,19 @@ export const REWRITE_RULES = [
     rewrite: () => "on",
   },
   {
+    example: ["first thing tomorrow", "tomorrow morning"],
+    pattern: createPattern(`\\b1(?:st|th) thing (${DAY})`),
+    rewrite: (_match, day) => `${day} morning`,
+  },
+  {
+    example: ["tomorrow pm", "tomorrow afternoon"],
+    pattern: createPattern(
+      `\\b(today|tomorrow|${WEEKDAY}) (am|pm|1th thing)\\b`,
+    ),
+    rewrite: (_match, day, dayPart) =>
+      `${day} ${/pm/i.test(dayPart) ? "afternoon" : "morning"}`,
+  },
+  {
     // chrono-node merges no phrases across "|". It would lose the day of "quiz night 4 Feb".
     example: ["night 4 Feb", "night | 4 Feb"],
     pattern: createPattern(`^(morning|afternoon|evening|night),? (?=${DAY})`),
@@ -89,7 +102,7 @@ export const REWRITE_RULES = [
   // chrono-node gives "noon" and "midnight" the wrong day.
   {
     example: ["noon", "12pm"],
-    pattern: /\b(?:12 )?(?:noon|midday)\b/gi,
+    pattern: /\b(?:12 )?(?:noon|midday|lunchtime)\b/gi,
     rewrite: () => "12pm",
   },
   {
@@ -137,6 +150,14 @@ export const REWRITE_RULES = [
       `(?:\\b(?:at )?around|\\bat about|@) ?(?=\\d\\d?[ap]m|${BARE_HOUR})`,
     ),
     rewrite: () => "at ",
+  },
+  {
+    example: ["between 9 and 12", "from 9:00 to 12:00"],
+    pattern: createPattern(
+      `\\bbetween (\\d\\d?) and (\\d\\d?)(?=[ap]m|(?![\\w:.]| ${MONTH}))`,
+    ),
+    rewrite: (_match, startHour, endHour) =>
+      `from ${startHour}:00 to ${endHour}:00`,
   },
   // chrono-node reads a bare number as a time only after "at".
   {

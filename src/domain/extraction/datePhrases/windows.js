@@ -5,14 +5,14 @@ import { SPELLINGS } from "./spellings";
 // A URL is one token, so that its digits are not read as a date.
 const TOKEN = /(?:https?:\/\/|www\.)\S+|[a-z\d]+|@/gi;
 const DATE_WORD = new RegExp(
-  `^(?:${WEEKDAY}|${MONTH}|${Object.keys(SPELLINGS).join("|")}|today|tonight|tomorrow|yesterday|noon|midday|midnight|morning|afternoon|evening|night|(?:min|minute|hr|hour|day|weekday|weekend|wk|week|fortnight|month|year)s?)$`,
+  `^(?:${WEEKDAY}|${MONTH}|${Object.keys(SPELLINGS).join("|")}|today|tonight|tomorrow|yesterday|noon|lunchtime|midday|midnight|morning|afternoon|evening|night|(?:min|minute|hr|hour|day|weekday|weekend|wk|week|fortnight|month|year)s?)$`,
 );
 const NUMBER = new RegExp(`^(?:\\d|${NUMBER_WORD}$)`);
 const LINK_WORDS = new Set(
   `@ a about after ago am an and around at before beginning between by clock
   coming couple early end few for from half in ish last late later m mid middle
   next now o oclock of on p past pm quarter start the this through till to
-  until upcoming within`.split(/\s+/),
+  until upcoming within thing`.split(/\s+/),
 );
 
 // A `prefix` of a window is not a date if the text before it matches `context`.
@@ -30,6 +30,10 @@ const IGNORED_PREFIXES = [
   },
 ];
 
+// chrono-node's cost grows with the square of its input. A longer window is a
+// table or a list of numbers, and is skipped.
+const MAX_WINDOW_LENGTH = 120;
+const MAX_WINDOW_COUNT = 20;
 // Rules read at most this many characters on each side of a window.
 const CONTEXT_LENGTH = 60;
 
@@ -37,6 +41,9 @@ export const getTextBefore = (text, index) =>
   text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
 export const getTextAfter = (text, index) =>
   text.slice(index, index + CONTEXT_LENGTH);
+
+// "2" and "one" in "buy 2 tickets" are counts.
+const COUNT = new RegExp(`^(?:\\d+|${NUMBER_WORD})$`, "i");
 
 const isAnchor = (word) => NUMBER.test(word) || DATE_WORD.test(word);
 
@@ -67,5 +74,12 @@ export function listDateWindows(text) {
     current.endIndex = match.index + word.length;
     if (!isLinkWord && windows.at(-1) !== current) windows.push(current);
   }
-  return windows.map((window) => skipIgnoredPrefix(window, text));
+  return windows
+    .filter(
+      ({ startIndex, endIndex }) =>
+        endIndex - startIndex <= MAX_WINDOW_LENGTH &&
+        !COUNT.test(text.slice(startIndex, endIndex)),
+    )
+    .slice(0, MAX_WINDOW_COUNT)
+    .map((window) => skipIgnoredPrefix(window, text));
 }

@@ -1,7 +1,7 @@
 import { openTab, tapButton } from "./scenes/steps";
 import { expect, openApp, test } from "./support";
 
-test("Accept all shown scrolls to the first of the next proposals", async ({
+test("Accept all shown scrolls to the first of the next suggestions", async ({
   page,
 }) => {
   await openApp(page, { seed: "200", ai: "unavailable" });

@@ -8,6 +8,17 @@ import {
   waitForText,
 } from "./steps";
 
+const MOVING_BODIES = [
+  "Ring the movers",
+  "Measure the alcove in the new flat",
+  "Meter readings on moving day",
+  "Give notice to the landlord",
+  "Ask the corner shop for spare boxes",
+  "Redirect the post",
+  "Set up broadband",
+  "Pack the kitchen last",
+];
+
 const enterQuery = (page, query) => fillField(page, "Search everything", query);
 
 async function openOrganize(page, expectedText) {
@@ -49,6 +60,16 @@ export const LIBRARY_SCENES = prependStep(
       name: "organize",
       fakeStates: { ai: "unavailable" },
       prepare: (page) => openOrganize(page, "No thanks"),
+    },
+    {
+      name: "organize-long-group",
+      fakeStates: { seed: "none", ai: "unavailable" },
+      async prepare(page) {
+        await openTab(page, "Capture");
+        for (const body of MOVING_BODIES) await captureNote(page, body);
+        await openTab(page, "Library");
+        await openOrganize(page, "Show all 8 notes");
+      },
     },
     {
       name: "organize-empty",

@@ -4,30 +4,30 @@ import Banner from "../components/feedback/Banner";
 import EmptyState from "../components/feedback/EmptyState";
 import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import AiTagRequest from "../components/organize/AiTagRequest";
-import ProposalList from "../components/organize/ProposalList";
+import SuggestionList from "../components/organize/SuggestionList";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
 import { TABLE } from "../database/events";
-import { listProposals } from "../database/organize/tagReviewRepository";
+import { listSuggestionGroups } from "../database/organize/tagReviewRepository";
 import { useAi } from "../hooks/ai/useAi";
 import { useQuery } from "../hooks/data/useQuery";
-import { useProposalSearch } from "../hooks/organize/useProposalSearch";
+import { useSuggestionSearch } from "../hooks/organize/useSuggestionSearch";
 import { describeWriteError } from "../presentation/describeWriteError";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./OrganizeScreen.styles";
 
 const TABLES = [TABLE.suggestions, TABLE.notes];
-const listShownProposals = (transaction) => listProposals(transaction, 4);
+const listShownGroups = (transaction) => listSuggestionGroups(transaction, 4);
 
 export default function OrganizeScreen() {
   const styles = useStyles(createStyles);
   const { isEnabled: isAiEnabled } = useAi();
   const [isAiCancelled, setIsAiCancelled] = useState(false);
   const scrollRef = useRef(null);
-  const search = useProposalSearch();
-  const query = useQuery(listShownProposals, TABLES);
-  // Proposals appear once the search has ranked them, so that none moves afterwards.
-  const proposals = search.status === "searching" ? undefined : query.data;
+  const search = useSuggestionSearch();
+  const query = useQuery(listShownGroups, TABLES);
+  // Cards appear once the search has ranked them, so that none moves afterwards.
+  const groups = search.status === "searching" ? undefined : query.data;
 
   return (
     <Screen title="Organize">
@@ -40,16 +40,16 @@ export default function OrganizeScreen() {
             action={{ label: "Try again", onPress: search.retry }}
           />
         )}
-        {proposals?.length > 0 && (
-          <ProposalList
-            proposals={proposals}
-            // The next proposals would otherwise appear under the same button.
+        {groups?.length > 0 && (
+          <SuggestionList
+            groups={groups}
+            // The next cards would otherwise appear under the same button.
             onAcceptAll={() =>
               scrollRef.current.scrollTo({ y: 0, animated: false })
             }
           />
         )}
-        {proposals?.length === 0 && search.status === "done" && (
+        {groups?.length === 0 && search.status === "done" && (
           <EmptyState
             title="Nothing to suggest."
             message="Your notes are fine as they are. Ideas will turn up here as you capture more."

@@ -23,7 +23,7 @@ async function openOrganize() {
 }
 
 describe("Organize", () => {
-  test("a proposal changes nothing until it is accepted", async () => {
+  test("a suggestion changes nothing until it is accepted", async () => {
     const { listNoteTags } = await renderNotes(["plant beans #garden"]);
     await openOrganize();
     expect(await listNoteTags()).toEqual([[]]);
@@ -44,7 +44,7 @@ describe("Organize", () => {
     expect(screen.getByText("Add tag")).toBeOnTheScreen();
   });
 
-  test("a rejected proposal does not return", async () => {
+  test("a rejected suggestion does not return", async () => {
     await renderNotes(["hmm #later"]);
     await openOrganize();
     await pressButton("No thanks");
@@ -68,7 +68,30 @@ describe("Organize", () => {
     expect(await listNoteTags()).toEqual([["paddling"], [], ["paddling"]]);
   });
 
-  test("Accept all shown applies every proposal", async () => {
+  test("a long group is one card, which expands to all its notes", async () => {
+    await renderNotes(
+      Array.from({ length: 12 }, (_, index) => `lap ${index} #swim`),
+    );
+    await openOrganize();
+
+    await pressButton("Show all 12 notes");
+
+    expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(12);
+  });
+
+  test("accepting part of a long group leaves no card for its tag", async () => {
+    await renderNotes(
+      Array.from({ length: 9 }, (_, index) => `lap ${index} #swim`),
+    );
+    await openOrganize();
+    await pressByRole("checkbox", "lap 8 #swim");
+
+    await pressButton("Group these");
+
+    expect(screen.getByText("Nothing to suggest.")).toBeOnTheScreen();
+  });
+
+  test("Accept all shown applies every suggestion", async () => {
     const { listNoteTags } = await renderNotes(["one #red", "two #blue"]);
     await openOrganize();
 
@@ -95,6 +118,17 @@ test("Note detail offers its best suggestion as one tap", async () => {
   await pressButton(/^Add suggested tag/);
 
   expect(await listNoteTags()).toEqual([["shopping"]]);
+});
+
+test("a hashtag's tag that was removed by hand is not suggested", async () => {
+  await renderNotes([{ body: "sow beans #garden", tags: ["garden"] }]);
+  await openNote("sow beans #garden");
+  await pressButton("Remove tag garden");
+  await pressButton("Back");
+
+  await openOrganize();
+
+  expect(screen.getByText("Nothing to suggest.")).toBeOnTheScreen();
 });
 
 test("undoing a suggested tag keeps a tag that was added since", async () => {

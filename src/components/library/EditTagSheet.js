@@ -1,4 +1,4 @@
-import { replaceTag, restoreNoteTags } from "../../database/tags/tagEdits";
+import { replaceTag } from "../../database/tags/tagEdits";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { withSheetClosed } from "../../stores/sheetStore";
 import Button from "../common/Button";
@@ -16,7 +16,7 @@ export default function EditTagSheet({ tag, onReplaced }) {
           ? `Deleted #${tag}. Its notes are kept.`
           : `#${tag} is now #${replacement}`,
       write: (transaction) => replaceTag(transaction, tag, replacement),
-      undo: restoreNoteTags,
+      undo: (transaction, undoReplacement) => undoReplacement(transaction),
     });
     if (isSaved) onReplaced(replacement);
     return isSaved;

@@ -1,4 +1,5 @@
-import { addNoteTag, removeNoteTag } from "../../database/notes/noteRepository";
+import { addNoteTag } from "../../database/notes/noteRepository";
+import { rejectNoteTag } from "../../database/tags/tagEdits";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useNoteSuggestion } from "../../hooks/organize/useNoteSuggestion";
@@ -18,8 +19,8 @@ export default function NoteTags({ note, children }) {
   function removeTag(tag) {
     runUndoableWrite({
       message: `Removed #${tag}`,
-      write: (transaction) => removeNoteTag(transaction, note.id, tag),
-      undo: (transaction) => addNoteTag(transaction, note.id, tag),
+      write: (transaction) => rejectNoteTag(transaction, note.id, tag),
+      undo: (transaction, undoRejection) => undoRejection(transaction),
     });
   }
 
@@ -61,7 +62,9 @@ export default function NoteTags({ note, children }) {
           icon="plus"
           tone="tentative"
           onPress={() =>
-            reviewSuggestions([{ suggestion, tag: suggestion.proposed }])
+            reviewSuggestions([
+              { suggestion, tag: suggestion.proposed, isAccepted: true },
+            ])
           }
         />
       )}

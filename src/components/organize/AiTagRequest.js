@@ -1,19 +1,14 @@
 import { useCallback } from "react";
 import { listUnsuggestedNotes } from "../../database/organize/tagReviewRepository";
 import { createExcerpt } from "../../domain/ai/aiText";
-import { AI_REASON } from "../../domain/organize/reviewNote";
+import { createTagSuggestion, SOURCE } from "../../domain/organize/sources";
 import { useAiRequest } from "../../hooks/ai/useAiRequest";
 import { useServices } from "../../hooks/useServices";
-import { storeProposals } from "../../workflows/organize/proposeTags";
+import { storeSuggestions } from "../../workflows/organize/suggestTags";
 import AiRequestStatus from "../ai/AiRequestStatus";
 
 const NOTE_COUNT = 15;
 const NOTE_TOKEN_COUNT = 150;
-const AI_PROPOSAL = {
-  kind: "tag",
-  reason: AI_REASON,
-  score: 0,
-};
 
 /** Asks the model to tag the notes for which the other sources had nothing. */
 export default function AiTagRequest({ onCancel }) {
@@ -33,13 +28,12 @@ export default function AiTagRequest({ onCancel }) {
     }, [aiEngine, database]),
     useCallback(
       (labels) => {
-        const proposals = labels.map(({ noteId, tag }) => ({
-          ...AI_PROPOSAL,
+        const suggestions = labels.map(({ noteId, tag }) => ({
+          ...createTagSuggestion(SOURCE.ai, tag),
           targetNoteId: noteId,
-          proposed: tag,
         }));
         return database.write((transaction) =>
-          storeProposals(transaction, proposals),
+          storeSuggestions(transaction, suggestions),
         );
       },
       [database],

@@ -2,8 +2,14 @@ import { SCHEMA_1 } from "./schema1";
 import { CLOUD_SCHEMA } from "./schema2/cloud";
 import { RECORD_SCHEMA } from "./schema2/records";
 import { REVISION_SCHEMA } from "./schema2/revisions";
+import { SUGGESTION_SCHEMA } from "./schema2/suggestions";
 
-const SCHEMA_2 = [RECORD_SCHEMA, REVISION_SCHEMA, CLOUD_SCHEMA].join("\n");
+const SCHEMA_2 = [
+  RECORD_SCHEMA,
+  REVISION_SCHEMA,
+  CLOUD_SCHEMA,
+  SUGGESTION_SCHEMA,
+].join("\n");
 
 /** SQL scripts in order. Running index `n` sets `user_version` to `n + 1`. */
 export const MIGRATIONS = [SCHEMA_1, SCHEMA_2];

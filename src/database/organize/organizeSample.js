@@ -8,12 +8,12 @@ const MAX_SCANNED_COUNT = 2000;
 const SAMPLE_BODY_LENGTH = 400;
 const MAX_HASHTAG_TEXT_LENGTH = 20000;
 
-const SAMPLE_PROPERTIES = `'id', id, 'updatedAt', updatedAt, 'tags', json(tags),
+const SAMPLE_PROPERTIES = `'id', id, 'createdAt', createdAt, 'updatedAt', updatedAt, 'tags', json(tags),
   'body', substr(body, 1, ${SAMPLE_BODY_LENGTH})`;
 
 const SUGGESTIONS = `(
   SELECT json_group_array(json_object(
-    'id', id, 'kind', kind, 'status', status, 'proposed', proposed, 'reason', reason))
+    'id', id, 'status', status, 'proposed', proposed, 'source', source))
   FROM suggestions WHERE targetNoteId = note.id AND kind != 'cleanup')`;
 
 // Hashtags often end a note, so they are read from a longer prefix than `body`.

@@ -1,20 +1,23 @@
 import { MIN_GROUP_SIZE } from "../../domain/organize/groups";
-import { groupByKey } from "../../utils/groupByKey";
+import { SOURCE } from "../../domain/organize/sources";
 import { addNoteTag, getNote, removeNoteTag } from "../notes/noteRepository";
-import { setSuggestionStatus } from "./suggestionRepository";
+import { createRejections, deleteRejections } from "./rejectionRepository";
+import { setSuggestionStatus, setSuggestionsTag } from "./suggestionRepository";
 
-const MAX_GROUP_SIZE = 8;
-const MAX_ROW_COUNT = 300;
+const MAX_SCANNED_COUNT = 300;
 const PREVIEW_LENGTH = 300;
 
-/** Pending tag suggestions whose note is live and still lacks the tag, best first. */
+// Pending tag suggestions whose note is live and still lacks the tag.
+const OPEN_SUGGESTIONS = `suggestions CROSS JOIN notes ON notes.id = targetNoteId
+  WHERE status = 'pending' AND kind != 'cleanup' AND deletedAt IS NULL
+    AND proposed NOT IN (SELECT value FROM json_each(notes.tags))`;
+
 function listOpenSuggestions(transaction, condition, parameters) {
   return transaction.getAll(
-    `SELECT suggestions.id, targetNoteId, proposed, reason, substr(body, 1, ${PREVIEW_LENGTH}) AS noteText
-     FROM suggestions CROSS JOIN notes ON notes.id = targetNoteId
-     WHERE status = 'pending' AND kind != 'cleanup' AND deletedAt IS NULL
-       AND proposed NOT IN (SELECT value FROM json_each(tags)) AND ${condition}
-     ORDER BY score DESC, suggestions.rowid DESC LIMIT ${MAX_ROW_COUNT}`,
+    `SELECT suggestions.id, targetNoteId, proposed, suggestions.source, reason,
+       substr(body, 1, ${PREVIEW_LENGTH}) AS noteText
+     FROM ${OPEN_SUGGESTIONS} AND ${condition}
+     ORDER BY score DESC, sortKey DESC`,
     parameters,
   );
 }
@@ -22,64 +25,72 @@ function listOpenSuggestions(transaction, condition, parameters) {
 export async function getBestNoteSuggestion(transaction, noteId) {
   const [suggestion] = await listOpenSuggestions(
     transaction,
-    "targetNoteId = ?",
+    "suggestions.id IN (SELECT id FROM suggestions WHERE targetNoteId = ?)",
     [noteId],
   );
   return suggestion ?? null;
 }
 
-function createProposal(key, suggestions) {
-  const [{ proposed: tag, reason: bestReason }] = suggestions;
-  const hasOneReason = suggestions.every(
-    (suggestion) => suggestion.reason === bestReason,
-  );
-  const reason = hasOneReason ? bestReason : "These seem to belong together";
-  return { key, tag, reason, suggestions, isGroup: suggestions.length > 1 };
-}
-
 /**
- * The best `limit` proposals, as `{ key, tag, reason, suggestions, isGroup }`.
- * Three or more notes with the same tag are offered as one group, of at most
- * MAX_GROUP_SIZE notes at a time.
+ * The best `limit` tags, each as `{ tag, suggestions }` with all its notes. A tag
+ * that is new and only inferred is omitted until it has MIN_GROUP_SIZE notes.
  */
-export async function listProposals(transaction, limit) {
-  const suggestionsByTag = groupByKey(
-    await listOpenSuggestions(transaction, "TRUE", []),
-    (suggestion) => suggestion.proposed,
+export async function listSuggestionGroups(transaction, limit) {
+  const rows = await transaction.getAll(
+    `SELECT proposed AS tag FROM ${OPEN_SUGGESTIONS}
+     GROUP BY proposed
+     HAVING count(*) >= ${MIN_GROUP_SIZE} OR max(suggestions.source IN (?, ?))
+       OR proposed IN (SELECT name FROM tags)
+     ORDER BY max(score) DESC, count(*) DESC, proposed LIMIT ?`,
+    [SOURCE.hashtag, SOURCE.ai, limit],
   );
-  return [...suggestionsByTag]
-    .flatMap(([tag, suggestions]) =>
-      suggestions.length >= MIN_GROUP_SIZE
-        ? [createProposal(tag, suggestions.slice(0, MAX_GROUP_SIZE))]
-        : suggestions.map((suggestion) =>
-            createProposal(suggestion.id, [suggestion]),
-          ),
-    )
-    .slice(0, limit);
+  const groups = [];
+  for (const { tag } of rows) {
+    const suggestions = await listOpenSuggestions(transaction, "proposed = ?", [
+      tag,
+    ]);
+    groups.push({ tag, suggestions });
+  }
+  return groups;
+}
+
+/** Applies one decision of `reviewSuggestions`, and returns `undo(transaction)`. */
+async function applyDecision(transaction, { suggestion, tag, isAccepted }) {
+  const { id, targetNoteId, proposed } = suggestion;
+  const note = await getNote(transaction, targetNoteId);
+  const addsTag = isAccepted && !note.tags.includes(tag);
+  if (addsTag) await addNoteTag(transaction, targetNoteId, tag);
+  await setSuggestionStatus(
+    transaction,
+    id,
+    isAccepted ? "accepted" : "rejected",
+  );
+  await setSuggestionsTag(transaction, [id], tag);
+  // Choosing another name rejects the suggested one.
+  const rejectionIds =
+    tag === proposed
+      ? []
+      : await createRejections(transaction, [targetNoteId], proposed);
+
+  return async function undoDecision(undoTransaction) {
+    if (addsTag) await removeNoteTag(undoTransaction, targetNoteId, tag);
+    await setSuggestionStatus(undoTransaction, id, "pending");
+    await setSuggestionsTag(undoTransaction, [id], proposed);
+    await deleteRejections(undoTransaction, rejectionIds);
+  };
 }
 
 /**
- * Applies `decisions`, each `{ suggestion, tag }`, where a null `tag` rejects the
- * suggestion. Returns `undo(transaction)`.
+ * Applies `decisions`, each `{ suggestion, tag, isAccepted }`, where `tag` is the
+ * suggested name or the user's replacement for it. Returns `undo(transaction)`.
  */
 export async function reviewSuggestions(transaction, decisions) {
-  const additions = [];
-  for (const { suggestion, tag } of decisions) {
-    await setSuggestionStatus(
-      transaction,
-      suggestion.id,
-      tag === null ? "rejected" : "accepted",
-    );
-    if (tag === null) continue;
-    const note = await getNote(transaction, suggestion.targetNoteId);
-    await addNoteTag(transaction, suggestion.targetNoteId, tag);
-    if (!note.tags.includes(tag)) additions.push({ noteId: note.id, tag });
-  }
+  const undoFunctions = [];
+  for (const decision of decisions)
+    undoFunctions.push(await applyDecision(transaction, decision));
   return async function undoReview(undoTransaction) {
-    for (const { noteId, tag } of additions)
-      await removeNoteTag(undoTransaction, noteId, tag);
-    for (const { suggestion } of decisions)
-      await setSuggestionStatus(undoTransaction, suggestion.id, "pending");
+    for (const undoDecision of undoFunctions)
+      await undoDecision(undoTransaction);
   };
 }
 
@@ -87,7 +98,7 @@ export async function reviewSuggestions(transaction, decisions) {
 export function listUnsuggestedNotes(transaction, limit) {
   return transaction.getAll(
     `SELECT id, substr(body, 1, ${PREVIEW_LENGTH}) AS body
-     FROM (SELECT * FROM notes ORDER BY sortKey DESC LIMIT ${MAX_ROW_COUNT}) AS notes
+     FROM (SELECT * FROM notes ORDER BY sortKey DESC LIMIT ${MAX_SCANNED_COUNT}) AS notes
      WHERE tags = '[]' AND deletedAt IS NULL
        AND NOT EXISTS (SELECT 1 FROM suggestions WHERE targetNoteId = notes.id AND kind != 'cleanup')
      LIMIT ?`,

@@ -1,5 +1,5 @@
 import { getTagError, MAX_TAGS_PER_NOTE, normalizeTag } from "../note/tags";
-import { SCORES } from "./scores";
+import { createTagSuggestion, SOURCE } from "./sources";
 
 // Requiring a delimiter before "#" excludes URL fragments, "C#" and "&#39;".
 const HASHTAG =
@@ -27,11 +27,8 @@ export function extractHashtags(text) {
     .slice(0, MAX_TAGS_PER_NOTE);
 }
 
-/** Returns a candidate for each distinct hashtag in `text`. */
-export function findHashtagCandidates(text) {
-  return extractHashtags(text).map((tag) => ({
-    tag,
-    reason: `You wrote #${tag}`,
-    score: SCORES.hashtag,
-  }));
+export function findHashtagSuggestions(text) {
+  return extractHashtags(text).map((tag) =>
+    createTagSuggestion(SOURCE.hashtag, tag),
+  );
 }

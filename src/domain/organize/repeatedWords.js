@@ -1,5 +1,5 @@
 import { getTagError, normalizeTag } from "../note/tags";
-import { SCORES } from "./scores";
+import { createTagSuggestion, SOURCE } from "./sources";
 import { getTopicTag, listWordTopics } from "./topics";
 
 const MIN_NOTE_COUNT = 3;
@@ -16,30 +16,29 @@ export function countSubjects(wordCounts, subjects) {
 }
 
 /**
- * Returns a candidate for each of the note's words that recurs as a noun, most
+ * Returns a suggestion for each of the note's words that recurs as a noun, most
  * frequent first. A vocabulary word takes its topic's tag: "milk" is shopping.
  */
-export function findRepeatedWordCandidates(
-  { subjects, topic },
-  { wordCounts, userTags },
-) {
+export function findRepeatedWordSuggestions({ subjects, topic }, model) {
   return [...subjects.keys()]
-    .map((key) => ({ key, ...wordCounts.get(key) }))
+    .map((key) => ({ key, ...model.wordCounts.get(key) }))
     .filter((word) => word.noteCount >= MIN_NOTE_COUNT)
     .sort((left, right) => right.noteCount - left.noteCount)
-    .map((word) => ({
-      tag: getWordTag(word, topic, userTags),
-      word: word.text,
-      reason: `Mentions ${word.text}`,
-      score: SCORES.repeatedWord,
-    }))
-    .filter(({ tag }) => tag !== null && !getTagError(tag));
+    .map((word) => createWordSuggestion(word, topic, model))
+    .filter((suggestion) => suggestion && !getTagError(suggestion.proposed));
 }
 
-function getWordTag({ key, text, noteCount, nounCount }, topic, userTags) {
+function createWordSuggestion(
+  { key, text, noteCount, nounCount },
+  topic,
+  model,
+) {
   const wordTopics = listWordTopics(key);
-  if (wordTopics.length > 0) {
-    return wordTopics.includes(topic) ? getTopicTag(topic, userTags) : null;
+  if (wordTopics.includes(topic)) {
+    const tag = getTopicTag(topic, model);
+    return createTagSuggestion(SOURCE.repeatedWord, tag, topic.id);
   }
-  return nounCount * MIN_NOTE_COUNT >= noteCount ? normalizeTag(text) : null;
+  const isNoun = nounCount * MIN_NOTE_COUNT >= noteCount;
+  if (wordTopics.length > 0 || !isNoun) return null;
+  return createTagSuggestion(SOURCE.repeatedWord, normalizeTag(text));
 }

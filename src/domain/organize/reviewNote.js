@@ -1,69 +1,73 @@
 import { getPhraseKey } from "./analyzeText";
-import { findHashtagCandidates } from "./hashtags";
-import { findRepeatedWordCandidates } from "./repeatedWords";
-import { SCORES } from "./scores";
-import { detectTopic, findTopicCandidates } from "./topics";
-import { findUserTagCandidates } from "./userTags";
-
-export const AI_REASON = "Suggested by on-device AI";
-
-const MAX_TAG_COUNT_FOR_TOPICS = 20;
+import { findHashtagSuggestions } from "./hashtags";
+import { findProjectSuggestions, isUnrelatedProjectTag } from "./projects";
+import { findRepeatedWordSuggestions } from "./repeatedWords";
+import { SOURCE } from "./sources";
+import { findTopicSuggestions } from "./topics";
+import { findUserTagSuggestions } from "./userTags";
 
 /**
  * Combines the sources for one analyzed note with its stored `suggestions`.
- * Returns the new `selections` for `groupSelections`, best first, and the
- * `staleIds` of the pending suggestions that the note no longer supports.
+ * Returns the `newSuggestions`, best first, and the `staleIds` of the pending
+ * suggestions that the note no longer supports.
  */
 export function reviewNote(note, model) {
-  const hashtags = findHashtagCandidates(note.hashtagText).filter(
-    ({ tag }) => !note.tags.includes(tag),
-  );
-  const inferred = note.tags.length === 0 ? inferCandidates(note, model) : [];
+  const isAllowed = (suggestion) =>
+    !model.isRejected(suggestion, note.suggestions);
+  const hashtags = findHashtagSuggestions(note.hashtagText)
+    .filter(({ proposed }) => !note.tags.includes(proposed))
+    .filter(isAllowed);
+  const inferred =
+    note.tags.length === 0 ? inferSuggestions(note, model, isAllowed) : [];
   const stale = note.suggestions.filter(
     (suggestion) =>
       suggestion.status === "pending" &&
-      !isSupported(suggestion, note, [...hashtags, ...inferred]),
+      !(
+        isAllowed(suggestion) &&
+        isSupported(suggestion, note, [...hashtags, ...inferred])
+      ),
   );
   const retained = note.suggestions.filter((each) => !stale.includes(each));
-  const isNew = ({ tag }) => retained.every(({ proposed }) => proposed !== tag);
+  const isNew = (suggestion) =>
+    retained.every(({ proposed }) => proposed !== suggestion.proposed);
 
-  const candidates = hashtags.filter(isNew);
+  const newSuggestions = hashtags.filter(isNew);
   const hasPending = retained.some(({ status }) => status === "pending");
-  if (candidates.length === 0 && !hasPending) {
-    const hasFewTags = model.userTags.length <= MAX_TAG_COUNT_FOR_TOPICS;
-    // The sources that form groups get no second attempt at a grouped note.
-    const wasGrouped = retained.some(({ kind }) => kind === "group");
-    const best = inferred
-      .filter(({ score }) => hasFewTags || score !== SCORES.topic)
-      .filter(({ score }) => !wasGrouped || score > SCORES.repeatedWord)
-      .find(isNew);
-    if (best) candidates.push(best);
+  if (newSuggestions.length === 0 && !hasPending) {
+    const best = inferred.find(isNew);
+    if (best) newSuggestions.push(best);
   }
 
   return {
-    selections: candidates.map((candidate) => ({
-      note,
-      candidate,
-      isGroupable: candidate.score <= SCORES.repeatedWord,
+    newSuggestions: newSuggestions.map((suggestion) => ({
+      ...suggestion,
+      targetNoteId: note.id,
     })),
     staleIds: stale.map(({ id }) => id),
   };
 }
 
-function inferCandidates(note, model) {
-  const topic = detectTopic(note.keys);
+// A project excludes the other sources, which would scatter its notes over several tags.
+function inferSuggestions(note, model, isAllowed) {
+  const projects = findProjectSuggestions(note, model).filter(isAllowed);
+  if (projects.length > 0) return projects;
   return [
-    ...findUserTagCandidates({ ...note, topic }, model),
-    ...findRepeatedWordCandidates({ ...note, topic }, model),
-    ...findTopicCandidates(topic, model.userTags),
-  ];
+    ...findUserTagSuggestions(note, model).filter(
+      ({ proposed }) => !isUnrelatedProjectTag(proposed, note, model),
+    ),
+    ...findRepeatedWordSuggestions(note, model),
+    ...findTopicSuggestions(note.topic, model),
+  ].filter(isAllowed);
 }
 
-// A shared word remains supported when the other notes with it leave the sample.
-function isSupported({ proposed, reason }, note, candidates) {
+function isSupported({ proposed, source }, note, currentSuggestions) {
+  if (source === SOURCE.ai) return true;
+  if (currentSuggestions.some((current) => current.proposed === proposed))
+    return true;
+  // A shared word remains supported when the other notes with it leave the sample.
   return (
-    reason === AI_REASON ||
-    candidates.some(({ tag }) => tag === proposed) ||
-    (note.tags.length === 0 && note.subjects.has(getPhraseKey(proposed)))
+    note.tags.length === 0 &&
+    currentSuggestions.every((current) => current.source !== SOURCE.project) &&
+    note.subjects.has(getPhraseKey(proposed))
   );
 }

@@ -1,7 +1,7 @@
 import { getPhraseKey, isGenericWord } from "./analyzeText";
-import { SCORES } from "./scores";
+import { createTagSuggestion, SOURCE } from "./sources";
 
-/** Adds to each of `tags` what `findUserTagCandidates` matches it by. */
+/** Adds to each of `tags` what `findUserTagSuggestions` matches it by. */
 export function indexUserTags(tags) {
   return tags.map(({ name }) => ({
     name,
@@ -14,23 +14,18 @@ export function indexUserTags(tags) {
  * Returns the classifier's prediction, and then the tags that the text names.
  * An ambiguous name such as "work" counts only if the note's topic agrees.
  */
-export function findUserTagCandidates(
+export function findUserTagSuggestions(
   { body, keys, topic },
   { classifier, userTags },
 ) {
   const text = ` ${keys.join(" ")} `;
-  const candidates = userTags
+  const suggestions = userTags
     .filter(({ phrase }) => phrase.trim() !== "" && text.includes(phrase))
     .filter(
       ({ name, isAmbiguous }) => !isAmbiguous || topic?.tags.includes(name),
     )
-    .map(({ name }) => ({
-      tag: name,
-      reason: `Mentions ${name}, one of your tags`,
-      score: SCORES.tagName,
-    }));
+    .map(({ name }) => createTagSuggestion(SOURCE.tagName, name));
   const tag = classifier.predictTag(body);
-  if (tag === null) return candidates;
-  const reason = `Like your other ${tag} notes`;
-  return [{ tag, reason, score: SCORES.classifier }, ...candidates];
+  if (tag === null) return suggestions;
+  return [createTagSuggestion(SOURCE.classifier, tag), ...suggestions];
 }

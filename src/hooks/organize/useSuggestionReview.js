@@ -4,9 +4,12 @@ import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useSingleFlight } from "../useSingleFlight";
 
 function describeDecisions(decisions) {
-  const tags = decisions.map(({ tag }) => tag).filter(Boolean);
+  const tags = decisions
+    .filter(({ isAccepted }) => isAccepted)
+    .map(({ tag }) => tag);
   if (tags.length === 0) return "It won’t be suggested again";
-  if (new Set(tags).size > 1) return `Added ${formatCount(tags.length, "tag")}`;
+  const tagCount = new Set(tags).size;
+  if (tagCount > 1) return `Added ${formatCount(tagCount, "tag")}`;
   return tags.length === 1
     ? `Added #${tags[0]}`
     : `Added #${tags[0]} to ${formatCount(tags.length, "note")}`;

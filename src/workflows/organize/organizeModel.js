@@ -3,10 +3,17 @@ import {
   readTaggedSample,
   readUntaggedSample,
 } from "../../database/organize/organizeSample";
+import { readRejectionCheck } from "../../database/organize/rejectionRepository";
+import { readTagsByTopicId } from "../../database/organize/suggestionRepository";
 import { analyzeText } from "../../domain/organize/analyzeText";
+import { indexProjects } from "../../domain/organize/projects";
 import { countSubjects } from "../../domain/organize/repeatedWords";
 import { createTagClassifier } from "../../domain/organize/tagClassifier";
+import { detectTopic } from "../../domain/organize/topics";
+import { TOPICS } from "../../domain/organize/topicVocabulary";
 import { indexUserTags } from "../../domain/organize/userTags";
+
+const TOPIC_IDS = TOPICS.map(({ id }) => id);
 
 const cachesByDatabase = new WeakMap();
 
@@ -29,6 +36,7 @@ async function loadTagModel(database, untaggedNotes, yieldIfDue) {
   const { tags, notes } = await database.read(readTaggedSample);
   await yieldIfDue();
   const tagModel = {
+    taggedNotes: notes,
     userTags: indexUserTags(tags),
     classifier: await createTagClassifier(
       [...notes, ...untaggedNotes],
@@ -37,6 +45,18 @@ async function loadTagModel(database, untaggedNotes, yieldIfDue) {
   };
   if (cache.tagVersion === tagVersion) cache.tagModel = tagModel;
   return tagModel;
+}
+
+function analyzeBody(body) {
+  const analysis = analyzeText(body);
+  return { ...analysis, topic: detectTopic(analysis.keys) };
+}
+
+async function readPastDecisions(transaction) {
+  return {
+    isRejected: await readRejectionCheck(transaction),
+    tagsByTopicId: await readTagsByTopicId(transaction, TOPIC_IDS),
+  };
 }
 
 /**
@@ -55,13 +75,23 @@ export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
   );
   const analyses = new Map();
   const wordCounts = new Map();
-  for (const { body, tags } of notesById.values()) {
+  const analyzedNotes = [];
+  for (const note of notesById.values()) {
+    const { body, tags } = note;
     if (tags.length > 0) continue;
     await yieldIfDue();
-    const analysis = cache.analyses.get(body) ?? analyzeText(body);
+    const analysis = cache.analyses.get(body) ?? analyzeBody(body);
     analyses.set(body, analysis);
+    analyzedNotes.push({ ...note, ...analysis });
     countSubjects(wordCounts, analysis.subjects);
   }
   cache.analyses = analyses;
-  return { ...tagModel, wordCounts, analyses };
+  const model = {
+    ...tagModel,
+    ...(await database.read(readPastDecisions)),
+    wordCounts,
+    analyses,
+  };
+  const sampleNotes = [...tagModel.taggedNotes, ...analyzedNotes];
+  return { ...model, projects: indexProjects(sampleNotes, model) };
 }

@@ -1,13 +1,10 @@
 import fc from "fast-check";
 import { getTagError, normalizeTag } from "../../note/tags";
 import { analyzeText, getWordKey } from "../analyzeText";
-import { groupSelections } from "../groups";
-import { findHashtagCandidates } from "../hashtags";
-import { SCORES } from "../scores";
+import { assignKinds } from "../groups";
+import { extractHashtags } from "../hashtags";
 import { detectTopic } from "../topics";
 
-const listHashtags = (text) =>
-  findHashtagCandidates(text).map(({ tag }) => tag);
 const detectTopicTag = (text) =>
   detectTopic(analyzeText(text).keys)?.tags[0] ?? null;
 
@@ -19,13 +16,13 @@ test.each([
   ["paint it #fff or #1a2b3c", []],
   [`#${"x".repeat(41)}`, []],
 ])("the hashtags of %j are %j", (text, expected) => {
-  expect(listHashtags(text)).toEqual(expected);
+  expect(extractHashtags(text)).toEqual(expected);
 });
 
 test("every hashtag is a valid, normalized tag", () => {
   fc.assert(
     fc.property(fc.string({ unit: "grapheme" }), (text) =>
-      listHashtags(`#${text}`).every(
+      extractHashtags(`#${text}`).every(
         (tag) => tag === normalizeTag(tag) && !getTagError(tag),
       ),
     ),
@@ -61,14 +58,13 @@ test.each([
 test.each([
   [2, "tag"],
   [3, "group"],
-])("%d notes with one tag get proposals of the kind %s", (noteCount, kind) => {
-  const selections = Array.from({ length: noteCount }, (_, index) => ({
-    note: { id: `note-${index}` },
-    candidate: { tag: "work", reason: "Looks like work", score: SCORES.topic },
-    isGroupable: true,
-  }));
+])(
+  "%d notes with one tag get suggestions of the kind %s",
+  (noteCount, kind) => {
+    const suggestions = Array(noteCount).fill({ proposed: "work" });
 
-  expect(groupSelections(selections)).toMatchObject(
-    Array(noteCount).fill({ kind, proposed: "work" }),
-  );
-});
+    expect(assignKinds(suggestions)).toEqual(
+      Array(noteCount).fill({ kind, proposed: "work" }),
+    );
+  },
+);

@@ -1,18 +1,18 @@
 import { useEffect, useState } from "react";
-import { proposeTags } from "../../workflows/organize/proposeTags";
+import { suggestTags } from "../../workflows/organize/suggestTags";
 import { useServices } from "../useServices";
 
 /**
- * Proposes tags for the newest batch of notes, and for the next older batch on
+ * Suggests tags for the newest batch of notes, and for the next older batch on
  * each `searchOlderNotes`. `status` is "searching", "failed" or "done".
  */
-export function useProposalSearch() {
+export function useSuggestionSearch() {
   const { database } = useServices();
   const [request, setRequest] = useState({ beforeSortKey: null });
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    proposeTags(database, request).then(
+    suggestTags(database, request).then(
       ({ nextSortKey }) => setResult({ request, status: "done", nextSortKey }),
       (error) => setResult({ request, status: "failed", error }),
     );

@@ -3,6 +3,7 @@ import {
   readNoteStates,
   readSingleNoteBatch,
 } from "../../database/organize/organizeSample";
+import { readRejectionCheck } from "../../database/organize/rejectionRepository";
 import {
   createSuggestion,
   deletePendingSuggestions,
@@ -12,7 +13,7 @@ import {
   getTagError,
   normalizeTag,
 } from "../../domain/note/tags";
-import { groupSelections } from "../../domain/organize/groups";
+import { assignKinds } from "../../domain/organize/groups";
 import { reviewNote } from "../../domain/organize/reviewNote";
 import { createYielder } from "../../utils/createYielder";
 import { isEqualData } from "../../utils/isEqualData";
@@ -22,12 +23,17 @@ import { loadOrganizeModel } from "./organizeModel";
  * Stores pending suggestions for the batch of notes before `beforeSortKey`.
  * Returns `{ createdCount, nextSortKey }`; `nextSortKey` is null after the last batch.
  */
-export async function proposeTags(database, { beforeSortKey = null } = {}) {
+export async function suggestTags(database, { beforeSortKey = null } = {}) {
   const { notes, nextSortKey } = await database.read((transaction) =>
     readNoteBatch(transaction, beforeSortKey),
   );
-  const { proposals, staleIds } = await reviewNotes(database, notes);
-  const createdCount = await commitReview(database, notes, proposals, staleIds);
+  const { newSuggestions, staleIds } = await reviewNotes(database, notes);
+  const createdCount = await commitReview(
+    database,
+    notes,
+    newSuggestions,
+    staleIds,
+  );
   return { createdCount, nextSortKey };
 }
 
@@ -35,36 +41,36 @@ export async function proposeTags(database, { beforeSortKey = null } = {}) {
  * Stores the note's best new "tag" suggestion. A note with a pending suggestion
  * of either kind gains only a hashtag. Returns `{ createdCount }`.
  */
-export async function proposeNoteTag(database, noteId) {
+export async function suggestNoteTag(database, noteId) {
   const notes = await database.read((transaction) =>
     readSingleNoteBatch(transaction, noteId),
   );
-  const { proposals, staleIds } = await reviewNotes(database, notes);
-  const best = proposals.slice(0, 1);
+  const { newSuggestions, staleIds } = await reviewNotes(database, notes);
+  const best = newSuggestions.slice(0, 1);
   return { createdCount: await commitReview(database, notes, best, staleIds) };
 }
 
 /**
- * Stores each of `proposals` whose tag is valid, whose note is live and lacks
- * the tag, and whose (note, tag) pair has no suggestion. Returns their count.
+ * Stores each of `newSuggestions` whose tag is valid and not rejected, whose note
+ * is live and lacks the tag, and whose (note, tag) pair is new. Returns their count.
  */
-export async function storeProposals(transaction, proposals) {
-  const noteIds = proposals.map(({ targetNoteId }) => targetNoteId);
+export async function storeSuggestions(transaction, newSuggestions) {
+  const noteIds = newSuggestions.map(({ targetNoteId }) => targetNoteId);
   const states = await readNoteStates(transaction, noteIds);
+  const isRejected = await readRejectionCheck(transaction);
   let createdCount = 0;
-  for (const proposal of proposals) {
-    const proposed = normalizeTag(proposal.proposed);
-    const state = states.get(proposal.targetNoteId);
-    if (!state || !canProposeTag(state, proposed)) continue;
-    state.suggestions.push(
-      await createSuggestion(transaction, { ...proposal, proposed }),
-    );
+  for (const fields of assignKinds(newSuggestions)) {
+    const suggestion = { ...fields, proposed: normalizeTag(fields.proposed) };
+    const state = states.get(suggestion.targetNoteId);
+    if (!state || !canSuggestTag(state, suggestion.proposed)) continue;
+    if (isRejected(suggestion, state.suggestions)) continue;
+    state.suggestions.push(await createSuggestion(transaction, suggestion));
     createdCount += 1;
   }
   return createdCount;
 }
 
-function canProposeTag({ tags, suggestions }, tag) {
+function canSuggestTag({ tags, suggestions }, tag) {
   return (
     !getTagError(tag) &&
     !getTagCountError([...tags, tag]) &&
@@ -74,7 +80,7 @@ function canProposeTag({ tags, suggestions }, tag) {
 }
 
 async function reviewNotes(database, notes) {
-  if (notes.length === 0) return { proposals: [], staleIds: [] };
+  if (notes.length === 0) return { newSuggestions: [], staleIds: [] };
   const yieldIfDue = createYielder();
   const model = await loadOrganizeModel(database, notes, yieldIfDue);
   const reviews = [];
@@ -84,24 +90,26 @@ async function reviewNotes(database, notes) {
     await yieldIfDue();
   }
   return {
-    proposals: groupSelections(reviews.flatMap((review) => review.selections)),
+    newSuggestions: reviews.flatMap((review) => review.newSuggestions),
     staleIds: reviews.flatMap((review) => review.staleIds),
   };
 }
 
-async function commitReview(database, notes, proposals, staleIds) {
-  if (proposals.length + staleIds.length === 0) return 0;
+async function commitReview(database, notes, newSuggestions, staleIds) {
+  if (newSuggestions.length + staleIds.length === 0) return 0;
   return database.write(async (transaction) => {
     const unchangedIds = await findUnchangedNoteIds(transaction, notes);
     await deletePendingSuggestions(transaction, staleIds);
-    return storeProposals(
+    return storeSuggestions(
       transaction,
-      proposals.filter(({ targetNoteId }) => unchangedIds.has(targetNoteId)),
+      newSuggestions.filter(({ targetNoteId }) =>
+        unchangedIds.has(targetNoteId),
+      ),
     );
   });
 }
 
-// An edit or a concurrent review since the read invalidates a note's proposals.
+// An edit or a concurrent review since the read invalidates a note's new suggestions.
 async function findUnchangedNoteIds(transaction, notes) {
   const states = await readNoteStates(
     transaction,

@@ -9,8 +9,8 @@ import {
   BATCH_SIZE,
   readTaggedSample,
 } from "../../../database/organize/organizeSample";
-import { AI_REASON } from "../../../domain/organize/reviewNote";
-import { proposeNoteTag, proposeTags, storeProposals } from "../proposeTags";
+import { SOURCE } from "../../../domain/organize/sources";
+import { suggestNoteTag, suggestTags, storeSuggestions } from "../suggestTags";
 
 const WEDDING_NOTES = [
   "shoes for the wedding",
@@ -55,13 +55,12 @@ const editNote = (noteId, body) =>
 
 const storeAiTags = (targetNoteId, tags) =>
   database.write((transaction) =>
-    storeProposals(
+    storeSuggestions(
       transaction,
       tags.map((proposed) => ({
-        kind: "tag",
         targetNoteId,
         proposed,
-        reason: AI_REASON,
+        source: SOURCE.ai,
       })),
     ),
   );
@@ -71,7 +70,7 @@ describe("sources", () => {
     await createNotes(["scales"], ["violin"]);
     await createNotes(["buy oat milk", "violin strings", "beans #allotment"]);
     await createNotes(WEDDING_NOTES);
-    await proposeTags(database);
+    await suggestTags(database);
     expect([...new Set(await listPendingTags())]).toEqual([
       "allotment",
       "violin",
@@ -82,20 +81,20 @@ describe("sources", () => {
 
   test("a tagged note gets only its missing hashtags", async () => {
     await createNotes(["buy milk #urgent #errand"], ["errand"]);
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPendingTags()).toEqual(["urgent"]);
   });
 
   test("a hashtag at the end of a long note is found", async () => {
     await createNotes([`${"word ".repeat(500)}#journal`]);
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPendingTags()).toEqual(["journal"]);
   });
 
   test("a topic takes the user's own synonym", async () => {
     await createNotes(["leeks"], ["groceries"]);
     await createNotes(["buy oat milk"]);
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPendingTags()).toEqual(["groceries"]);
   });
 
@@ -103,7 +102,7 @@ describe("sources", () => {
     const tags = Array.from({ length: 21 }, (_, index) => `tag${index}`);
     await createNotes(["leeks"], tags);
     await createNotes(["buy oat milk"]);
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPending()).toEqual([]);
   });
 
@@ -118,12 +117,12 @@ describe("sources", () => {
 describe("groups", () => {
   test("three notes with a shared word form a group", async () => {
     await createNotes(WEDDING_NOTES);
-    await proposeTags(database);
+    await suggestTags(database);
     const rows = await listPending();
     const { score } = rows[0];
-    const reason = "Mentions wedding";
+    const source = SOURCE.repeatedWord;
     expect(rows).toMatchObject(
-      Array(3).fill({ kind: "group", proposed: "wedding", reason, score }),
+      Array(3).fill({ kind: "group", proposed: "wedding", source, score }),
     );
   });
 
@@ -131,15 +130,15 @@ describe("groups", () => {
     await createNotes(
       ["Al", "Bo", "Cy"].map((name) => `call ${name} today or on Monday`),
     );
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPending()).toEqual([]);
   });
 
   test("a rejected group does not return under another name", async () => {
     await createNotes(WEDDING_NOTES.map((body) => `${body} with Priya`));
-    await proposeTags(database);
+    await suggestTags(database);
     await rejectAll();
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPending()).toEqual([]);
   });
 });
@@ -147,36 +146,36 @@ describe("groups", () => {
 describe("repeated runs", () => {
   test("a second run creates nothing", async () => {
     await createNotes([...WEDDING_NOTES, "wedding hotel", "milk #one #two"]);
-    expect((await proposeTags(database)).createdCount).toBe(6);
-    expect((await proposeTags(database)).createdCount).toBe(0);
+    expect((await suggestTags(database)).createdCount).toBe(6);
+    expect((await suggestTags(database)).createdCount).toBe(0);
   });
 
   test("a rejected tag never returns", async () => {
     await createNotes(["buy oat milk"]);
-    await proposeTags(database);
+    await suggestTags(database);
     await rejectAll();
-    expect((await proposeTags(database)).createdCount).toBe(0);
+    expect((await suggestTags(database)).createdCount).toBe(0);
   });
 
   test("an edit replaces the suggestion that it invalidates", async () => {
     const [noteId] = await createNotes(["buy oat milk"]);
-    await proposeTags(database);
+    await suggestTags(database);
     await editNote(noteId, "dentist at nine");
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPendingTags()).toEqual(["health"]);
   });
 
   test("the AI's suggestions are retained", async () => {
     const [noteId] = await createNotes(["hmm"]);
     await storeAiTags(noteId, ["musings"]);
-    await proposeTags(database);
+    await suggestTags(database);
     expect(await listPendingTags()).toEqual(["musings"]);
   });
 
   test("the cursor reaches the notes after the first batch", async () => {
     await createNotes(["buy oat milk", ...Array(BATCH_SIZE).fill("hmm")]);
-    const { nextSortKey: beforeSortKey } = await proposeTags(database);
-    expect(await proposeTags(database, { beforeSortKey })).toEqual({
+    const { nextSortKey: beforeSortKey } = await suggestTags(database);
+    expect(await suggestTags(database, { beforeSortKey })).toEqual({
       createdCount: 1,
       nextSortKey: null,
     });
@@ -185,17 +184,17 @@ describe("repeated runs", () => {
   test("a note deleted during a run gets no suggestion", async () => {
     const [noteId] = await createNotes(["buy oat milk"]);
     await Promise.all([
-      proposeTags(database),
+      suggestTags(database),
       database.write((transaction) => softDeleteNote(transaction, noteId)),
     ]);
     expect(await listPending()).toEqual([]);
   });
 });
 
-describe("proposeNoteTag", () => {
+describe("suggestNoteTag", () => {
   test("stores one tag suggestion, for that note only", async () => {
     const [targetNoteId] = await createNotes(WEDDING_NOTES);
-    await proposeNoteTag(database, targetNoteId);
+    await suggestNoteTag(database, targetNoteId);
     expect(await listPending()).toMatchObject([
       { kind: "tag", targetNoteId, proposed: "wedding" },
     ]);
@@ -203,16 +202,16 @@ describe("proposeNoteTag", () => {
 
   test("learns a tag that was added after its first call", async () => {
     const [noteId, otherId] = await createNotes(["violin strings", "scales"]);
-    await proposeNoteTag(database, noteId);
+    await suggestNoteTag(database, noteId);
     await database.write((transaction) =>
       addNoteTag(transaction, otherId, "violin"),
     );
-    await proposeNoteTag(database, noteId);
+    await suggestNoteTag(database, noteId);
     expect(await listPendingTags()).toEqual(["violin"]);
   });
 });
 
-test("storeProposals skips invalid, duplicate and present tags", async () => {
+test("storeSuggestions skips invalid, duplicate and present tags", async () => {
   const [noteId] = await createNotes(["hmm"], ["present"]);
   await storeAiTags(noteId, ["#", "x".repeat(41), "Present", "A b", "#a-b"]);
   expect(await listPendingTags()).toEqual(["a-b"]);

@@ -1,0 +1,294 @@
+import { findIntent, isStatement } from "./intent";
+import { parseLeadIns } from "./leadIns";
+import { listLines } from "./lines";
+import {
+  hasNoun,
+  hasWord,
+  isActionVerb,
+  isDateWord,
+  isPastForm,
+  isStatementWord,
+  joinWords,
+  takeUntil,
+  tokenizeText,
+} from "./tokens";
+import {
+  DETERMINERS,
+  FILLERS,
+  INCOMPLETE_WORDS,
+  NEGATIONS,
+  PARTICLES,
+  PREPOSITIONS,
+  STRONG_CONNECTORS,
+  SUBJECTS,
+  SUBORDINATORS,
+  WEAK_CONNECTORS,
+} from "./wordLists/grammar";
+import { APPOINTMENT_NOUNS, PERSON_NOUNS } from "./wordLists/nouns";
+import {
+  ACTION_VERBS,
+  AUXILIARY_VERBS,
+  MESSAGE_VERBS,
+  SHOPPING_VERBS,
+  TENSELESS_VERBS,
+  UNAMBIGUOUS_VERBS,
+} from "./wordLists/verbs";
+
+const SENTENCE_END = /(?<=[.!?;…]["')]?)\s+/;
+const ABBREVIATION =
+  /(?:^|[\s.])(?:dr|mr|mrs|ms|prof|st|vs|appt|approx|dept|jan|feb|aug|sept?|oct|nov|dec|e\.g|i\.e)\.$|(?:^|\s)[a-z]\.$/i;
+const OBLIGATION_WORD =
+  /^(?:don't|gotta|have|must|need|ought|remember|remind|should)$/;
+const REPORTING_WORD =
+  /^(?:asked|do|did|glad|hope|promised|said|says|sure|told|wish|should|can|could|would)$/;
+// The rules read this many words on each side of a boundary, which keeps splitting linear.
+const CONTEXT_WORD_COUNT = 20;
+
+const isConnector = (word) =>
+  WEAK_CONNECTORS.has(word) || STRONG_CONNECTORS.has(word);
+
+function splitSentences(line) {
+  const sentences = [];
+  let isOpen = false;
+  for (const part of line.split(SENTENCE_END)) {
+    sentences.push(isOpen ? `${sentences.pop()} ${part}` : part);
+    isOpen = ABBREVIATION.test(part.slice(-10));
+  }
+  return sentences;
+}
+
+/** "the rhubarb is", "Tom wants": a short subject and its verb. */
+function startsWithSubject(next) {
+  const subject = takeUntil(
+    next.slice(0, 5),
+    ({ word }, index) =>
+      isStatementWord(word) ||
+      (index > 0 && /^(?:said|asked|told)$/.test(word)),
+  );
+  return (
+    subject.length < Math.min(5, next.length) &&
+    !SUBJECTS.has(next[subject.length].word) &&
+    subject.every(
+      ({ word, isAfterPause }, index) =>
+        !isConnector(word) &&
+        !SUBORDINATORS.has(word) &&
+        !PREPOSITIONS.has(word) &&
+        (index === 0 || (!isAfterPause && !DETERMINERS.has(word))),
+    )
+  );
+}
+
+/** "if I have to", "she said I should", "I don't think I need to", "tell Sam I am late" */
+function expectsEmbeddedClause({ previous, body }) {
+  const lastWords = joinWords(previous.slice(-3));
+  if (/\b(?:remembered|reali[sz]ed) that$/.test(lastWords)) return false;
+  const { word } = previous.at(-1);
+  return (
+    SUBORDINATORS.has(word) ||
+    REPORTING_WORD.test(word) ||
+    /\b(?:told \S+|(?:n't|not) (?:think|like|mean)|feel like)$/.test(
+      lastWords,
+    ) ||
+    (MESSAGE_VERBS.has(body[0].word) &&
+      ((body.length === 2 && /^(?:tell|text|remind)$/.test(body[0].word)) ||
+        word === "know"))
+  );
+}
+
+/** Whether the verb at the start of `next` begins a to-do of its own. */
+function startsAction({ previous, body, next, isJoined, isAfterPause }) {
+  const [verb, object] = next;
+  if (!isActionVerb(verb.word)) return false;
+  const isAfterAction = findIntent(previous)?.type === "action";
+  if (!object)
+    return (
+      isAfterAction &&
+      (isJoined || isAfterPause) &&
+      body.length > 1 &&
+      !SHOPPING_VERBS.has(body[0].word) &&
+      /^(?:vacuum|hoover|mop|shower|study|pack|stretch)$/.test(verb.word)
+    );
+  // "wash and dry the sheets", "find the form and send it"
+  if (isAfterAction && (body.length === 1 || /^(?:it|them)$/.test(object.word)))
+    return false;
+  const isClearVerb =
+    UNAMBIGUOUS_VERBS.has(verb.word) ||
+    DETERMINERS.has(object.word) ||
+    PERSON_NOUNS.has(object.word) ||
+    (PARTICLES.has(object.word) && !PREPOSITIONS.has(object.word));
+  if (isJoined || isAfterPause) {
+    if (isAfterAction)
+      return (
+        isClearVerb ||
+        !SHOPPING_VERBS.has(body[0].word) ||
+        /^(?:book|call|email|order|return|ring|text|check|clean)$/.test(
+          verb.word,
+        )
+      );
+    // The verb continues "I like to sit and read" or "don't stop and chat".
+    const sharesSubject = previous.some(({ word }) =>
+      /^(?:to|i|we|you|they|can|could|would|will|don't|never)$/.test(word),
+    );
+    return (
+      (isAfterPause && !isJoined
+        ? !hasWord(previous, new Set(["to", "don't"]))
+        : !sharesSubject) && !TENSELESS_VERBS.has(verb.word)
+    );
+  }
+  const { word: lastWord } = previous.at(-1);
+  const hasObject = body.slice(1).some(({ word }) => !PARTICLES.has(word));
+  const isCommonVerb =
+    /^(?:book|call|email|text|ring|order|clean|return|print|wash)$/.test(
+      verb.word,
+    ) &&
+    !PREPOSITIONS.has(object.word) &&
+    !isDateWord(object.word) &&
+    !isConnector(object.word) &&
+    !DETERMINERS.has(previous.at(-2)?.word);
+  return (
+    isAfterAction &&
+    hasObject &&
+    (isClearVerb || isCommonVerb) &&
+    !DETERMINERS.has(lastWord) &&
+    !SUBJECTS.has(lastWord) &&
+    !AUXILIARY_VERBS.has(lastWord) &&
+    !lastWord.endsWith("'s") &&
+    !/^(?:help|let|make)$/.test(body[0].word) &&
+    !hasWord(body, SUBORDINATORS)
+  );
+}
+
+/** "so tired need to sleep", but not "the kids need to sleep" or "I don't need to". */
+function startsObligation({ previous, body, next, isJoined, isAfterPause }) {
+  if (!OBLIGATION_WORD.test(next[0].word)) return false;
+  if (parseLeadIns(next).types.size === 0 && next[0].word !== "need")
+    return false;
+  if (isJoined || isAfterPause || /^(?:don't|remind)$/.test(next[0].word))
+    return true;
+  const { word } = previous.findLast((token) => !FILLERS.has(token.word));
+  const hasSubject =
+    SUBJECTS.has(word) ||
+    NEGATIONS.has(word) ||
+    AUXILIARY_VERBS.has(word) ||
+    SUBORDINATORS.has(word) ||
+    /^(?:you|people|someone|even|longer)$/.test(word);
+  return (
+    !hasSubject &&
+    (isStatement(body) || ACTION_VERBS.has(body[0].word) || isDateWord(word))
+  );
+}
+
+/** "call mum, dentist on Friday", "vet at 3 and yoga at 6" */
+function startsAppointment({ body, next, isJoined, isAfterPause }) {
+  const phrase = takeUntil(next.slice(0, 6), ({ word }) => isConnector(word));
+  const hasDate = (tokens) => tokens.some(({ word }) => isDateWord(word));
+  return (
+    (isJoined || isAfterPause) &&
+    !isDateWord(next[0].word) &&
+    hasNoun(phrase.slice(0, 2), APPOINTMENT_NOUNS) &&
+    hasDate(phrase) &&
+    (!isJoined || hasDate(body) || isStatement(body))
+  );
+}
+
+function startsStatement(boundary) {
+  const { previous, body, next, isJoined, isAfterPause } = boundary;
+  const { word } = next[0];
+  if (isJoined || isAfterPause)
+    return (
+      SUBJECTS.has(word) ||
+      /^(?:it|out|no|running)$/.test(word) ||
+      (isPastForm(word) && isStatement(body)) ||
+      startsWithSubject(next)
+    );
+  const hasSubject =
+    SUBJECTS.has(word) ||
+    (/^(?:the|my|our|it)$/.test(word) &&
+      body.length > 1 &&
+      !PARTICLES.has(previous.at(-1).word) &&
+      startsWithSubject(next));
+  return hasSubject && !expectsEmbeddedClause(boundary);
+}
+
+/** Whether a new clause starts at `next`, which follows `clause` and its trailing connectors. */
+function isBoundary(clause, connectors, next) {
+  const previous = clause.slice(-CONTEXT_WORD_COUNT);
+  const { types, body } = parseLeadIns(clause.slice(0, CONTEXT_WORD_COUNT));
+  const isJoined = connectors.some(({ word }) => isConnector(word));
+  if (body.length === 0) return types.has("reminder") && isJoined;
+  if (connectors.some(({ word }) => STRONG_CONNECTORS.has(word))) return true;
+  const isAfterPause = (connectors[0] ?? next[0]).isAfterPause;
+  if (
+    !isJoined &&
+    INCOMPLETE_WORDS.has(previous.at(-1).word) &&
+    !previous.at(-1).text.endsWith(",")
+  )
+    return false;
+  const boundary = {
+    previous: [...previous, ...(isJoined ? [] : connectors)],
+    body,
+    next,
+    isJoined,
+    isAfterPause,
+  };
+  return [
+    startsObligation,
+    startsAction,
+    startsStatement,
+    startsAppointment,
+  ].some((startsClause) => startsClause(boundary));
+}
+
+/** A cheap test that every boundary passes. */
+function canStartClause({ word, isAfterPause }) {
+  return (
+    isAfterPause ||
+    SUBJECTS.has(word) ||
+    ACTION_VERBS.has(word) ||
+    OBLIGATION_WORD.test(word) ||
+    /^(?:the|my|our|it)$/.test(word)
+  );
+}
+
+function splitSentence(tokens) {
+  const clauses = [[]];
+  let connectors = [];
+  for (const [index, token] of tokens.entries()) {
+    const clause = clauses.at(-1);
+    if (FILLERS.has(token.word)) {
+      connectors.push(token);
+      continue;
+    }
+    const isCandidate =
+      clause.length > 0 && (connectors.length > 0 || canStartClause(token));
+    if (
+      isCandidate &&
+      isBoundary(
+        clause,
+        connectors,
+        tokens.slice(index, index + CONTEXT_WORD_COUNT),
+      )
+    )
+      clauses.push([token]);
+    else clause.push(...connectors, token);
+    connectors = [];
+  }
+  clauses.at(-1).push(...connectors);
+  return clauses.filter((clause) => clause.length > 0);
+}
+
+/**
+ * Splits typed or dictated `text` into `{ tokens, line, isQuestion }`, where `line`
+ * is the clause's entry of `listLines`.
+ */
+export function splitClauses(text) {
+  return listLines(text).flatMap((line) =>
+    splitSentences(line.text).flatMap((sentence) =>
+      splitSentence(tokenizeText(sentence)).map((tokens) => ({
+        tokens,
+        line,
+        isQuestion: tokens.at(-1).text.endsWith("?"),
+      })),
+    ),
+  );
+}

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
@@ -24,6 +25,27 @@ async function planOneTask(page) {
   await captureNote(page, "Buy stamps");
   await tapButtons(page, "Make task", "Save");
   await openPlanner(page);
+}
+
+async function saveTodoNotes(page) {
+  for (const body of [
+    "need to pay the council tax",
+    "Pick up the prescription",
+    "I need to email the landlord about the leak. Call the dentist on Friday.",
+  ]) {
+    await page.getByLabel("New note").fill(body);
+    await tapButton(page, "Save");
+    await expect(page.getByLabel("New note")).toHaveValue("");
+  }
+  await openPlanner(page);
+}
+
+const expandSuggestions = (page) =>
+  tapListButton(page, /like (a to-do|to-dos)$/);
+
+async function typeNewTask(page, text) {
+  await tapListButton(page, "Add a task");
+  await page.getByLabel("New task").fill(text);
 }
 
 const skipTasks = (page, count) =>
@@ -93,8 +115,32 @@ export const PLANNER_SCENES = [
         prepare: (page) => tapButton(page, "Start fresh"),
       },
     ]),
+    {
+      name: "planner-add-task",
+      prepare: (page) =>
+        typeNewTask(page, "remind me to call the vet tomorrow at 3pm"),
+    },
+    {
+      name: "planner-add-task-duplicate",
+      async prepare(page) {
+        await typeNewTask(page, "buy stamps");
+        await waitForText(page, "Add it again");
+      },
+    },
     { name: "focus", prepare: (page) => skipTasks(page, 4) },
     { name: "focus-all-skipped", prepare: (page) => skipTasks(page, 5) },
+  ]),
+  ...prependStep(saveTodoNotes, [
+    { name: "planner-suggestions-folded", fakeStates: { seed: "none" } },
+    {
+      name: "planner-suggestions",
+      fakeStates: { seed: "none" },
+      async prepare(page) {
+        await expandSuggestions(page);
+        await tapListButton(page, /^Add: Email/);
+        await waitForText(page, "Added to your planner");
+      },
+    },
   ]),
   ...prependStep(planOneTask, [
     {

@@ -2,6 +2,7 @@ import { sortByPlannedDate } from "../domain/planner/agenda";
 import { describeCountdown, describeDayHeading } from "./agendaText";
 import { formatCount } from "./formatCount";
 import { createGroupRows, createLabelRow } from "./listRows";
+import { describeSuggestionCount } from "./newTaskText";
 
 const MIN_OVERDUE_COUNT_FOR_RESCHEDULING = 3;
 
@@ -12,18 +13,21 @@ const createTodayTaskRow = (item) => ({
   key: item.id,
   item,
 });
-
-function buildHiddenRows(
-  { visibleTasks, hiddenTasks, hiddenDueCount },
+const createToggleRow = (section, title, isExpanded) => ({
+  type: "sectionToggle",
+  key: section,
+  section,
+  title,
   isExpanded,
-) {
+});
+
+function buildHiddenRows({ hiddenTasks, hiddenDueCount }, isExpanded) {
   if (hiddenTasks.length === 0) return [];
   const dueNotice =
     hiddenDueCount > 0
       ? `${formatCount(hiddenDueCount, "hidden task is", "hidden tasks are")} due today or earlier.`
       : null;
   return [
-    ...(visibleTasks.length === 0 ? [createRow("allHidden")] : []),
     createRow("hiddenToggle", {
       count: hiddenTasks.length,
       dueNotice,
@@ -33,18 +37,53 @@ function buildHiddenRows(
   ];
 }
 
-function buildTodayRows(agenda, { expanded, today }) {
+/** `taskSuggestions` is the result of `loadTaskSuggestions`, or undefined while loading. */
+function buildSuggestionRows(taskSuggestions, isExpanded) {
+  if (!taskSuggestions?.noteCount) return [];
+  const { suggestions, noteCount, remainingCount } = taskSuggestions;
+  const toggleRow = {
+    ...createToggleRow(
+      "suggestions",
+      describeSuggestionCount(noteCount),
+      isExpanded,
+    ),
+    icon: "inbox",
+  };
+  if (!isExpanded) return [toggleRow];
+  return [
+    toggleRow,
+    ...createGroupRows(suggestions, (suggestion) => ({
+      type: "suggestion",
+      key: `suggestion-${suggestion.id}`,
+      suggestion,
+    })),
+    createRow("suggestionFooter", { suggestions, remainingCount }),
+  ];
+}
+
+function buildTodayRows(agenda, { expanded, today, taskSuggestions }) {
   const { visibleTasks, hiddenTasks, overdueTasks, upcomingDays, laterItems } =
     agenda;
+  // They precede an empty state, whose illustration would push them off a small screen.
+  const suggestionRows = buildSuggestionRows(
+    taskSuggestions,
+    expanded.suggestions,
+  );
+  const taskRows = createGroupRows([
+    ...visibleTasks.map(createTodayTaskRow),
+    createRow("addTask"),
+  ]);
   if (visibleTasks.length + hiddenTasks.length === 0) {
     const hasEventToday = upcomingDays[0]?.dateKey === today;
     if (agenda.hasCompletedToday && !hasEventToday)
-      return [createRow("allDone")];
+      return [...suggestionRows, createRow("allDone")];
     if (upcomingDays.length + laterItems.length === 0)
-      return [createRow("empty")];
+      return [...suggestionRows, createRow("empty")];
     return [
       createLabelRow("today", "Today"),
       createRow("noTasks", { hasCompletedToday: agenda.hasCompletedToday }),
+      ...taskRows,
+      ...suggestionRows,
     ];
   }
   const canReschedule =
@@ -53,11 +92,12 @@ function buildTodayRows(agenda, { expanded, today }) {
     ...(canReschedule
       ? [createRow("overdueOffer", { tasks: overdueTasks })]
       : []),
-    visibleTasks.length > 0
-      ? createRow("todayLabel")
-      : createLabelRow("today", "Today"),
-    ...createGroupRows(visibleTasks, createTodayTaskRow),
+    ...(visibleTasks.length > 0
+      ? [createRow("todayLabel")]
+      : [createLabelRow("today", "Today"), createRow("allHidden")]),
+    ...taskRows,
     ...buildHiddenRows(agenda, expanded.hidden),
+    ...suggestionRows,
   ];
 }
 
@@ -97,13 +137,7 @@ function buildUpcomingRows(
 }
 
 function buildCollapsibleRows(section, title, isExpanded, getItems) {
-  const toggleRow = {
-    type: "sectionToggle",
-    key: section,
-    section,
-    title,
-    isExpanded,
-  };
+  const toggleRow = createToggleRow(section, title, isExpanded);
   return isExpanded
     ? [toggleRow, ...createGroupRows(getItems(), createItemRow)]
     : [toggleRow];

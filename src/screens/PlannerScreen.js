@@ -1,24 +1,34 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { useCallback, useMemo, useRef } from "react";
+import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
+import { useCallback, useMemo, useRef, useState } from "react";
+import ReminderPermissionRequest from "../components/capture/ReminderPermissionRequest";
 import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import PlannerRow from "../components/planner/PlannerRow";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
+import { hasReminder } from "../domain/reminders/reminders";
 import { useAgenda } from "../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../hooks/planner/usePlannerRows";
+import { useTaskSuggestions } from "../hooks/planner/useTaskSuggestions";
 import { useSettingsStore } from "../stores/settingsStore";
 
 function PlannerList() {
   const energyLevel = useSettingsStore((settings) => settings.energyLevel);
   const { events, status, retry } = useCalendarEvents();
   const { agenda, query } = useAgenda(events, energyLevel);
+  const suggestionQuery = useTaskSuggestions();
   const {
     rows: agendaRows,
     toggleSection,
     loadMore,
     query: finishedQuery,
-  } = usePlannerRows(agenda, energyLevel);
+  } = usePlannerRows(agenda, suggestionQuery.data, energyLevel);
+  const [hasAddedReminder, setHasAddedReminder] = useState(false);
+  const handleAdded = useCallback(
+    (items) => setHasAddedReminder(items.some(hasReminder)),
+    [],
+  );
+  useFocusEffect(useCallback(() => () => setHasAddedReminder(false), []));
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const failedWriteCount = agenda?.failedItemIds.length;
@@ -37,14 +47,16 @@ function PlannerList() {
         row={row}
         onToggleSection={toggleSection}
         onReloadCalendar={retry}
+        onAdded={handleAdded}
       />
     ),
-    [toggleSection, retry],
+    [toggleSection, retry, handleAdded],
   );
 
   return (
     <>
-      <QueryErrorBanner queries={[query, finishedQuery]} />
+      <QueryErrorBanner queries={[query, finishedQuery, suggestionQuery]} />
+      {hasAddedReminder && <ReminderPermissionRequest />}
       <ScreenList
         ref={listRef}
         rows={rows}

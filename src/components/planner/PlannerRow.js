@@ -10,6 +10,8 @@ import SectionLabel from "../common/SectionLabel";
 import Banner from "../feedback/Banner";
 import EmptyState from "../feedback/EmptyState";
 import ItemRow from "../item/ItemRow";
+import AddTaskRow from "./AddTaskRow";
+import AddTaskSheet from "./AddTaskSheet";
 import CalendarBanner from "./CalendarBanner";
 import EnergySlider from "./EnergySlider";
 import OccurrenceRow from "./OccurrenceRow";
@@ -17,9 +19,16 @@ import { createStyles } from "./PlannerRow.styles";
 import RescheduleSheet from "./RescheduleSheet";
 import SectionToggle from "./SectionToggle";
 import SnoozeSwipeRow from "./SnoozeSwipeRow";
+import SuggestionFooter from "./SuggestionFooter";
+import SuggestionRow from "./SuggestionRow";
 
-/** Renders one row of `PlannerList`. */
-export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
+/** Renders one row of `PlannerList`. `onAdded` receives the items that a row creates. */
+export default function PlannerRow({
+  row,
+  onToggleSection,
+  onReloadCalendar,
+  onAdded,
+}) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const wrapInGroup = (content) => (
@@ -27,6 +36,7 @@ export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
       {content}
     </GroupRow>
   );
+  const openAddTask = () => openSheet(AddTaskSheet, { onAdded });
 
   switch (row.type) {
     case "header":
@@ -64,6 +74,24 @@ export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
       );
     case "todayTask":
       return wrapInGroup(<SnoozeSwipeRow task={row.item} />);
+    case "addTask":
+      return (
+        <View style={row.isFirst && styles.separateGroup}>
+          {wrapInGroup(<AddTaskRow onPress={openAddTask} />)}
+        </View>
+      );
+    case "suggestion":
+      return wrapInGroup(
+        <SuggestionRow suggestion={row.suggestion} onAdded={onAdded} />,
+      );
+    case "suggestionFooter":
+      return (
+        <SuggestionFooter
+          suggestions={row.suggestions}
+          remainingCount={row.remainingCount}
+          onAdded={onAdded}
+        />
+      );
     case "item":
       return wrapInGroup(<ItemRow item={row.item} />);
     case "occurrence":
@@ -76,7 +104,7 @@ export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
       );
     case "hiddenToggle":
       return (
-        <View style={styles.hiddenToggle}>
+        <View style={styles.groupFooter}>
           <Button
             label={row.isExpanded ? "Hide again" : `Show hidden (${row.count})`}
             variant="link"
@@ -97,6 +125,7 @@ export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
       return (
         <SectionToggle
           title={row.title}
+          icon={row.icon}
           isExpanded={row.isExpanded}
           onPress={() => onToggleSection(row.section)}
         />
@@ -139,14 +168,26 @@ export default function PlannerRow({ row, onToggleSection, onReloadCalendar }) {
         <EmptyState
           title="That’s all for today."
           message="Nothing else is waiting for you."
-        />
+        >
+          <Button
+            label="Add a task"
+            icon="plus"
+            variant="link"
+            onPress={openAddTask}
+          />
+        </EmptyState>
       );
     case "empty":
       return (
         <EmptyState
           title="Nothing planned."
           message="Turn a note into a task from its page."
-        />
+        >
+          <Button label="Add a task" icon="plus" onPress={openAddTask} />
+          <AppText variant="caption" color="textSubtle" style={styles.caption}>
+            Lower your energy, and Today shows fewer tasks.
+          </AppText>
+        </EmptyState>
       );
   }
 }

@@ -3,7 +3,9 @@ export function createStyles({ space }) {
     banner: { marginTop: space.md },
     day: { marginTop: space.lg, marginBottom: space.sm },
     firstDay: { marginTop: 0 },
-    hiddenToggle: { marginTop: space.xs },
+    groupFooter: { marginTop: space.xs },
+    caption: { textAlign: "center" },
+    separateGroup: { marginTop: space.md },
     dueNotice: {
       marginTop: -space.sm,
       marginBottom: space.md,

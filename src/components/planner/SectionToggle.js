@@ -4,7 +4,7 @@ import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import { createStyles } from "./SectionToggle.styles";
 
-export default function SectionToggle({ title, isExpanded, onPress }) {
+export default function SectionToggle({ title, icon, isExpanded, onPress }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -13,7 +13,8 @@ export default function SectionToggle({ title, isExpanded, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <AppText variant="button" color="textSubtle">
+      {icon && <Icon name={icon} size={18} color="textSubtle" />}
+      <AppText variant="button" color="textSubtle" style={styles.title}>
         {title}
       </AppText>
       <Icon

@@ -3,9 +3,10 @@ export function createStyles({ space, targetSize }) {
     row: {
       flexDirection: "row",
       alignItems: "center",
-      justifyContent: "space-between",
+      gap: space.sm,
       minHeight: targetSize,
       marginTop: space.md,
     },
+    title: { flex: 1 },
   };
 }

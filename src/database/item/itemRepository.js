@@ -9,6 +9,7 @@ import {
 import { ITEM } from "../entities";
 import { retainReferencedNote } from "../notes/noteRepository";
 import { IS_UNFINISHED_TASK } from "../planner/plannerRepository";
+import { dismissDeletedItem } from "../planner/suggestionResolution";
 import {
   deleteRecord,
   getRecord,
@@ -45,14 +46,19 @@ async function getManualOrderBound(transaction, aggregate) {
   return bound ?? 0;
 }
 
-/** Creates a task or an event, ordered after the existing tasks. */
-export async function createItem(transaction, fields) {
+/** Creates a task or an event, ordered after the existing tasks. `options` are those of `insertRecord`. */
+export async function createItem(transaction, fields, options) {
   assertValid(getItemError(fields));
-  const item = await insertRecord(transaction, ITEM, {
-    manualOrder: (await getManualOrderBound(transaction, "max")) + 1,
-    ...fields,
-    title: fields.title.trim(),
-  });
+  const item = await insertRecord(
+    transaction,
+    ITEM,
+    {
+      manualOrder: (await getManualOrderBound(transaction, "max")) + 1,
+      ...fields,
+      title: fields.title.trim(),
+    },
+    options,
+  );
   await retainReferencedNote(transaction, item.noteId);
   if (item.kind === "event")
     await requestDefaultCalendarWrite(transaction, item.id);
@@ -138,6 +144,7 @@ export async function deleteItem(
   if (shouldRemoveFromCalendar)
     await requestCalendarRemoval(transaction, itemId);
   const item = await deleteRecord(transaction, ITEM, itemId);
+  await dismissDeletedItem(transaction, item);
   await eraseDeletedText(transaction);
   return item;
 }

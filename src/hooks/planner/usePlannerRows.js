@@ -7,13 +7,14 @@ import { usePagedQuery } from "../data/usePagedQuery";
 
 const TABLES = [TABLE.items];
 
-/** The Planner's rows for `agenda`, and the state of its collapsible sections. */
-export function usePlannerRows(agenda, energyLevel) {
+/** The Planner's rows for `agenda` and `taskSuggestions`, and the state of its collapsible sections. */
+export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
   const now = useNow();
   const today = useToday();
   const dateFormat = useDateFormat();
   const [expanded, setExpanded] = useState({
     hidden: false,
+    suggestions: false,
     later: false,
     done: false,
   });
@@ -40,13 +41,14 @@ export function usePlannerRows(agenda, energyLevel) {
       agenda && finishedItems
         ? buildPlannerRows(agenda, {
             finishedItems,
+            taskSuggestions,
             expanded,
             now,
             today,
             dateFormat,
           })
         : [],
-    [agenda, finishedItems, expanded, now, today, dateFormat],
+    [agenda, finishedItems, taskSuggestions, expanded, now, today, dateFormat],
   );
 
   return {

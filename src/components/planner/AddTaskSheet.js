@@ -1,0 +1,82 @@
+import { toSingleLine } from "../../domain/text";
+import { useAddTaskForm } from "../../hooks/planner/useAddTaskForm";
+import { describeRecurrence } from "../../presentation/itemText";
+import {
+  describeDraftTitle,
+  describeOpenTask,
+  describeReminderTime,
+} from "../../presentation/newTaskText";
+import { useDateFormat, useToday } from "../../stores/clockStore";
+import Button from "../common/Button";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
+import TextField from "../common/TextField";
+import Banner from "../feedback/Banner";
+import FieldMessage from "../feedback/FieldMessage";
+import TaskFields from "../item/TaskFields";
+import SheetContent from "../sheet/SheetContent";
+
+export default function AddTaskSheet({ onAdded }) {
+  const today = useToday();
+  const dateFormat = useDateFormat();
+  const form = useAddTaskForm(onAdded);
+  const { text, task, openTask, overrideFields } = form;
+
+  return (
+    <SheetContent title="Add a task">
+      <TextField
+        label="New task"
+        placeholder="Call the dentist on Friday"
+        autoFocus
+        multiline
+        scrollEnabled={false}
+        value={text}
+        error={form.error}
+        onChangeText={(nextText) => form.changeText(toSingleLine(nextText))}
+        // With an open duplicate, Return only hides the keyboard, so that the notice is read.
+        onSubmitEditing={openTask ? undefined : form.saveTask}
+      />
+      <FieldMessage
+        isError={false}
+        message={describeDraftTitle(task.title, text)}
+      />
+      {openTask && (
+        <Banner
+          tone="neutral"
+          icon="check-circle"
+          message={describeOpenTask(openTask, today, dateFormat)}
+        />
+      )}
+      {(task.reminderTime || task.recurrence) && (
+        <ChipRow>
+          {task.reminderTime && (
+            <Chip
+              label={describeReminderTime(task, dateFormat)}
+              accessibilityHint="Removes the reminder"
+              icon="bell"
+              trailingIcon="x"
+              tone="accent"
+              onPress={() => overrideFields({ reminderTime: null })}
+            />
+          )}
+          {task.recurrence && (
+            <Chip
+              label={describeRecurrence(task.recurrence, dateFormat)}
+              accessibilityHint="Removes the repeat"
+              icon="repeat"
+              trailingIcon="x"
+              tone="accent"
+              onPress={() => overrideFields({ recurrence: null })}
+            />
+          )}
+        </ChipRow>
+      )}
+      <TaskFields task={task} onChange={overrideFields} />
+      <Button
+        label={openTask ? "Add it again" : "Add task"}
+        isDisabled={!form.canSave}
+        onPress={form.saveTask}
+      />
+    </SheetContent>
+  );
+}

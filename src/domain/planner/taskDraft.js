@@ -1,0 +1,20 @@
+import { describeAsItem } from "../extraction/itemExtraction";
+import { isBlank } from "../text";
+
+const BLANK_TASK = {
+  kind: "task",
+  title: "",
+  dueDate: null,
+  recurrence: null,
+  reminderTime: null,
+  energyCost: "low",
+};
+
+/** The task that `text` describes, with the user's `overrides`. A reminder needs a `dueDate`. */
+export function buildTaskDraft({ text, overrides }, now, locale) {
+  const task = {
+    ...(isBlank(text) ? BLANK_TASK : describeAsItem(text, "task", now, locale)),
+    ...overrides,
+  };
+  return task.dueDate === null ? { ...task, reminderTime: null } : task;
+}

@@ -1,0 +1,95 @@
+import { useCallback } from "react";
+import { TABLE } from "../../database/events";
+import { createItem, updateItem } from "../../database/item/itemRepository";
+import { applyLearnedCosts } from "../../database/item/learnedCost";
+import { listOpenTasksByTitle } from "../../database/item/openTaskSearch";
+import { countHiddenTasks } from "../../database/planner/plannerRepository";
+import { getTitleError } from "../../domain/item/itemRules";
+import { buildTaskDraft } from "../../domain/planner/taskDraft";
+import { isBlank } from "../../domain/text";
+import { describeAddedItems } from "../../presentation/itemText";
+import { showToast } from "../../presentation/toast";
+import { useClockStore } from "../../stores/clockStore";
+import { closeSheet, useSheetStore } from "../../stores/sheetStore";
+import { useQuery } from "../data/useQuery";
+import { useWrite } from "../data/useWrite";
+import { useHaptics } from "../useHaptics";
+import { useRetainedForm } from "../useRetainedForm";
+import { useSingleFlight } from "../useSingleFlight";
+
+const TABLES = [TABLE.items];
+
+/** The learned `energyCost` for `title`, and the open task with that title, if any. */
+async function readTitleMatches(transaction, title) {
+  const [{ energyCost }] = await applyLearnedCosts(transaction, [
+    { kind: "task", title },
+  ]);
+  const [openTask] = await listOpenTasksByTitle(transaction, title);
+  return { energyCost, openTask };
+}
+
+/** `chosenCost` is stored as an edit, so that later tasks learn a choice of "low" too. */
+async function createTask(transaction, draft, chosenCost) {
+  const [fields] = await applyLearnedCosts(transaction, [draft]);
+  const { id, energyCost } = await createItem(transaction, fields);
+  const task = await updateItem(transaction, id, {
+    energyCost: chosenCost ?? energyCost,
+  });
+  return { task, hiddenCount: await countHiddenTasks(transaction, [task]) };
+}
+
+/** The form of Add a task, which keeps its text until saved. `onAdded` receives the created items. */
+export function useAddTaskForm(onAdded) {
+  const runWrite = useWrite();
+  const playHaptic = useHaptics();
+  const { now, locale } = useClockStore();
+  const { values, updateValues, clearEdits } = useRetainedForm(
+    "addTask",
+    () => ({ text: "", overrides: {} }),
+  );
+  const { text, overrides } = values;
+  const { energyCost: chosenCost, ...scheduleOverrides } = overrides;
+  // No note keeps this text, so one that exceeds a title's limit is refused, not shortened.
+  const error = isBlank(text) ? null : getTitleError(text);
+  const draft = buildTaskDraft(
+    { text: error ? "" : text, overrides: scheduleOverrides },
+    now,
+    locale,
+  );
+  const { title } = draft;
+  const { data: matches } = useQuery(
+    useCallback((transaction) => readTitleMatches(transaction, title), [title]),
+    TABLES,
+  );
+  const isOpen = useSheetStore((sheet) => sheet.isOpen);
+  const canSave = !isBlank(title);
+
+  const saveTask = useSingleFlight(async () => {
+    if (!canSave || !useSheetStore.getState().isOpen) return;
+    const { isSaved, result } = await runWrite((transaction) =>
+      createTask(transaction, draft, chosenCost),
+    );
+    if (!isSaved) return;
+    clearEdits();
+    closeSheet();
+    playHaptic();
+    showToast(describeAddedItems([result.task], result.hiddenCount));
+    onAdded([result.task]);
+  });
+
+  return {
+    text,
+    error,
+    canSave,
+    task: {
+      ...draft,
+      energyCost: chosenCost ?? matches?.energyCost ?? draft.energyCost,
+    },
+    // While the sheet closes, the match is the task that it has just saved.
+    openTask: isOpen ? matches?.openTask : undefined,
+    changeText: (nextText) => updateValues({ text: nextText }),
+    overrideFields: (changes) =>
+      updateValues({ overrides: { ...overrides, ...changes } }),
+    saveTask,
+  };
+}

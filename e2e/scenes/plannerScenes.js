@@ -3,6 +3,7 @@ import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
   captureNote,
+  fillField,
   openTab,
   scrollUntilVisible,
   setEnergyLevel,
@@ -33,7 +34,7 @@ async function saveTodoNotes(page) {
     "Pick up the prescription",
     "I need to email the landlord about the leak. Call the dentist on Friday.",
   ]) {
-    await page.getByLabel("New note").fill(body);
+    await fillField(page, "New note", body);
     await tapButton(page, "Save");
     await expect(page.getByLabel("New note")).toHaveValue("");
   }
@@ -45,7 +46,7 @@ const expandSuggestions = (page) =>
 
 async function typeNewTask(page, text) {
   await tapListButton(page, "Add a task");
-  await page.getByLabel("New task").fill(text);
+  await fillField(page, "New task", text);
 }
 
 const skipTasks = (page, count) =>

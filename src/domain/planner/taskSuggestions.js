@@ -20,7 +20,9 @@ export function extractSuggestions(note, now, locale) {
   const writtenAt = getBodyWrittenAt(note);
   const items = extractStoredItems(note.body, { writtenAt, now, locale });
   const countsByTitleKey = new Map();
+  // Repeats are counted from the end, because an earlier event drops out once it is past.
   return items
+    .reverse()
     .map((item) => {
       const titleKey = getTitleKey(item.title);
       const repeatIndex = countsByTitleKey.get(titleKey) ?? 0;
@@ -28,6 +30,7 @@ export function extractSuggestions(note, now, locale) {
       const id = getSuggestionId(note.id, item.title, repeatIndex);
       return { id, noteId: note.id, notedAt: note.createdAt, item };
     })
+    .reverse()
     .filter(({ id }) => !note.resolvedSuggestionIds.includes(id));
 }
 

@@ -19,6 +19,12 @@ test.each([
   ["tea in an hour and a half", "10:30"],
   ["tea in two and a half hours", "11:30"],
   ["dentist moved from 2pm to 4pm", "16:00"],
+  ["meeting pushed back from 2 to 4", "16:00"],
+  ["dentist Tuesday at 3 moved to Friday at 4", "16:00"],
+  ["taxi Friday night at 1", "01:00"],
+  ["call Al at ten oh five", "10:05"],
+  ["stir in 1h30", "10:30"],
+  ["call Al tomorrow after 5", "17:00"],
   ["call Al half 3", "15:30"],
   ["call Al at 1530", "15:30"],
   ["vet Friday 4p", "16:00"],
@@ -47,6 +53,11 @@ test.each([
   ["report early next week", "2027-01-18"],
   ["rent eom", "2027-01-31"],
   ["call Al this arvo", "2027-01-11"],
+  ["vet on the 3rd of next month", "2027-02-03"],
+  ["vet Friday week", "2027-01-22"],
+  ["rent due 15th", "2027-01-15"],
+  ["report eod Friday", "2027-01-15"],
+  ["report by end of day tomorrow", "2027-01-12"],
   ["gym weds", "2027-01-13"],
 ])("reads the day in %j", (clause, date) => {
   expect(findSchedule(clause, NOW).date).toBe(date);
@@ -56,12 +67,16 @@ test("reads a numeric date in the order of the locale", () => {
   expect(findSchedule("bday 4/2", NOW, "en-GB").date).toBe("2027-02-04");
 });
 
-test.each(["mood 7/10", "tank is 3/4", "watch episode 2/6", "visit flat 2a"])(
-  "returns null for %j",
-  (clause) => {
-    expect(findSchedule(clause, NOW)).toBeNull();
-  },
-);
+test.each([
+  "mood 7/10",
+  "cut it in half 2 times",
+  "I had a lovely time with the boys during the long basketball game today",
+  "tank is 3/4",
+  "watch episode 2/6",
+  "visit flat 2a",
+])("returns null for %j", (clause) => {
+  expect(findSchedule(clause, NOW)).toBeNull();
+});
 
 test.each([
   [
@@ -80,6 +95,10 @@ test.each([
   ["pay rent on the 1st of every month", "pay rent"],
   ["choir on Thursdays at 7", "choir"],
   ["call Al first thing tomorrow", "call Al"],
+  ["call Al later today", "call Al"],
+  ["be there for half 7", "be there"],
+  ["call Al at 9 on Friday morning", "call Al"],
+  ["prepare for tomorrow's meeting", "prepare for meeting"],
   ["Tomorrow at 3pm", ""],
 ])("removes the schedule from %j", (clause, remainder) => {
   expect(findSchedule(clause, NOW).remainder).toBe(remainder);

@@ -1,12 +1,15 @@
 import { normalizeText } from "../datePhrases/normalize";
 import { REWRITE_RULES } from "../datePhrases/rewriteRules";
 
-test.each(REWRITE_RULES.map(({ example }) => example))(
-  "rewrites %j to %j",
-  (source, expected) => {
-    expect(normalizeText(source).text).toBe(expected);
-  },
-);
+test.each(
+  REWRITE_RULES.map(({ example: [source, expected, textBefore = ""] }) => [
+    source,
+    expected,
+    textBefore,
+  ]),
+)("rewrites %j to %j", (source, expected, textBefore) => {
+  expect(normalizeText(source, textBefore).text).toBe(expected);
+});
 
 test("maps a span back to the source across several rewrites", () => {
   const source = "tmrw half past ten until noon";

@@ -39,6 +39,13 @@ function resolveDayOfMonth(today, weekdayName, dayText) {
   return null;
 }
 
+/** "the 3rd of next month" */
+function resolveDayOfNextMonth(today, dayText) {
+  const day = Number(dayText);
+  const date = new Date(today.getFullYear(), today.getMonth() + 1, day);
+  return date.getDate() === day ? date : null;
+}
+
 /** "a week on Friday", "2 weeks from tomorrow" */
 function resolveWeeksAfterDay(today, weekCount, dayName) {
   const dayOffset = ["today", "tomorrow"].indexOf(dayName);
@@ -97,7 +104,11 @@ function createDayParser(source, resolveDay) {
 /** Parsers for the days that chrono-node misses or misreads. */
 export const DAY_PARSERS = [
   createDayParser(
-    `(?:(${WEEKDAY}),? (?:the )?|the |(?=\\w+,? (?:at \\d|\\d\\d?(?::|[ap]m))))(\\d\\d?)(?:st|nd|rd|th)(?! (?:of )?${MONTH}\\b)`,
+    "(?:the )?(\\d\\d?)(?:st|nd|rd|th) (?:of )?next month",
+    resolveDayOfNextMonth,
+  ),
+  createDayParser(
+    `(?:(${WEEKDAY}),? (?:the )?|the |(?=\\w+,? (?:at \\d|\\d\\d?(?::|[ap]m))))(\\d\\d?)(?:st|nd|rd|th)(?! (?:of )?(?:${MONTH}|next month)\\b)`,
     resolveDayOfMonth,
   ),
   createDayParser(

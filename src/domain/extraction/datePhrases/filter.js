@@ -119,7 +119,15 @@ function isNegated({ before }) {
   );
 }
 
+/** "Tuesday" in "dentist Tuesday moved to Friday" */
+function isSuperseded({ after }) {
+  return /^,? ?(?:(?:is|was|has|been|got) )*(?:moved|rescheduled|changed|postponed|pushed)(?: back)? to\b/i.test(
+    after,
+  );
+}
+
 const REJECTION_RULES = [
+  isSuperseded,
   isNegated,
   isDurationOrPresent,
   isPast,

@@ -9,15 +9,17 @@ function revertEdit(index, edit, edge) {
 }
 
 /**
- * Applies REWRITE_RULES to `source` in order. Returns the new `text`, and
+ * Applies REWRITE_RULES in order to `source`, which follows `textBefore` in its
+ * sentence. Returns the new `text`, and
  * `getSourceIndex(index, edge)`, which maps the "start" or "end" of a span of
  * `text` back to `source`.
  */
-export function normalizeText(source) {
+export function normalizeText(source, textBefore = "") {
   const edits = [];
   let text = source;
-  for (const { pattern, rewrite } of REWRITE_RULES) {
+  for (const { pattern, context, rewrite } of REWRITE_RULES) {
     if (text.search(pattern) === -1) continue;
+    if (context && !context.test(textBefore)) continue;
     // Last match first, so that the indexes of the other matches stay valid.
     for (const match of [...text.matchAll(pattern)].reverse()) {
       const { index } = match;

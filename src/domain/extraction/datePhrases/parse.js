@@ -19,10 +19,11 @@ function swapDayAndMonth(text) {
 const straightenQuotes = (text) => text.replace(/’/g, "'");
 
 function parseWindow(sentence, { startIndex, endIndex }, now, locale) {
+  const prefix = getTextBefore(sentence, startIndex);
   const { text, getSourceIndex } = normalizeText(
     sentence.slice(startIndex, endIndex),
+    prefix,
   );
-  const prefix = getTextBefore(sentence, startIndex);
   const suffix = getTextAfter(sentence, endIndex);
   const results = parser.parse(
     isDayFirst(locale) ? swapDayAndMonth(text) : text,

@@ -11,3 +11,6 @@ export const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 
 /** A word or number that names a day, or starts its name. */
 export const DAY = `\\b(?:on )?(?:(?:the|this|next) )?(?:today|tomorrow|${WEEKDAY}|${ORDINAL}|\\d\\d?/\\d\\d?|(?:\\d\\d? )?${MONTH})\\b`;
+
+export const CHANGE_VERB =
+  "\\b(?:mov|reschedul|chang|postpon|switch|push|bump)ed?";

@@ -13,9 +13,9 @@ const PREPARATION = /\b(?:book|buy|order|plan|cancel|test|check|fix)\b/i;
 // "To" and "about" start the purpose of a time: "at 4 to test the alarm".
 const CLAUSE_SEPARATOR = /,|\b(?:then|but|and|to|about|that)\b/i;
 
-/** "tonight at 1" is on the next calendar day. */
-function isAfterMidnight({ text }) {
-  return /^tonight at (?:12|[1-4])(?::\d\d)?(?:am)?$/i.test(text);
+/** "tonight at 1" and "Friday night at 1" are on the next calendar day. */
+function isAfterMidnight({ text, hasDay }) {
+  return hasDay && /night at (?:12|[1-4])(?::\d\d)?(?:am)?$/i.test(text);
 }
 
 /** Returns the hours that `phrase` can mean, the most likely first. */
@@ -59,20 +59,22 @@ function listDates({ components, hasDay, text }, today) {
 
 /**
  * Returns the first { date, time } that is not before `now`, taking the day
- * from `dayPhrase` and the time from the optional `timePhrase`, or null.
+ * from `dayPhrase` and the time from `timePhrase`, or null. `dayPart` is the
+ * result of `getDayPart`.
  */
-export function resolvePhrase(dayPhrase, timePhrase, now) {
+export function resolvePhrase(dayPhrase, timePhrase, dayPart, now) {
   const today = toDateKey(now);
   if (isAfterMidnight(dayPhrase)) {
     const time = toTimeKey(
       dayPhrase.components.get("hour") % 12,
       dayPhrase.components.get("minute"),
     );
-    return { date: addDaysToKey(today, 1), time };
+    const date = listDates(dayPhrase, today).find((key) => key >= today);
+    return date ? { date: addDaysToKey(date, 1), time } : null;
   }
   const currentTime = toTimeKey(now.getHours(), now.getMinutes());
-  const times = timePhrase?.hasTime
-    ? listHours(timePhrase, getDayPart([dayPhrase, timePhrase])).map((hour) =>
+  const times = timePhrase.hasTime
+    ? listHours(timePhrase, dayPart).map((hour) =>
         toTimeKey(hour, timePhrase.components.get("minute")),
       )
     : [null];

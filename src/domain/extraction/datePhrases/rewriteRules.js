@@ -1,5 +1,5 @@
 import { convertToDigits, SPELLED_NUMBER } from "./numberWords";
-import { DAY, MONTH, WEEKDAY } from "./patterns";
+import { DAY, MONTH, WEEKDAY, WEEKDAY_NAME } from "./patterns";
 import { SPELLINGS } from "./spellings";
 
 const MINUTES_BY_WORD = { half: 30, quarter: 15 };
@@ -24,7 +24,9 @@ function formatSpokenTime(_match, amount, direction, hour) {
  * Rewrites of dictated and abbreviated forms into forms that chrono-node parses.
  * `rewrite` receives the match and its groups. `example` is an input and the
  * result of all rules, and is checked by the tests. A rule sees the output of
- * the rules above it: words come first, then durations, then clock times.
+ * the rules above it: words come first, then durations, then clock times. A rule
+ * with a `context` applies only if the text before the window matches it, and the
+ * third element of its `example` is such a text.
  */
 export const REWRITE_RULES = [
   { example: ["at  3", "at 3"], pattern: /\s\s+|[^\S ]/g, rewrite: () => " " },
@@ -39,9 +41,25 @@ export const REWRITE_RULES = [
     rewrite: convertToDigits,
   },
   {
-    example: ["end of the day", "today"],
-    pattern: /\b(?:the )?end of (?:the )?day\b/gi,
-    rewrite: () => "today",
+    example: ["end of day Friday", "Friday"],
+    pattern: createPattern(`\\b(?:the )?end of (?:the )?day(?: (${DAY}))?\\b`),
+    rewrite: (_match, day) => day ?? "today",
+  },
+  {
+    example: ["later today", "today"],
+    pattern: /\blater (?:on )?(today|tonight)\b/gi,
+    rewrite: (_match, day) => day,
+  },
+  {
+    example: ["15th", "the 15th", "rent due "],
+    pattern: /^\d\d?(?:st|nd|rd|th)$/gi,
+    context: /\bdue $/i,
+    rewrite: (ordinal) => `the ${ordinal}`,
+  },
+  {
+    example: ["Friday week", "a week on Friday"],
+    pattern: createPattern(`\\b(${WEEKDAY_NAME}) week$`),
+    rewrite: (_match, weekday) => `a week on ${weekday}`,
   },
   {
     example: ["this coming Friday", "on Friday"],
@@ -79,6 +97,12 @@ export const REWRITE_RULES = [
       /\b(an|\d+) (?:hours? and a (half|quarter)|and a (half|quarter) hours?)\b/gi,
     rewrite: (_match, hourCount, suffix, infix) =>
       `${(Number(hourCount) || 1) * MINUTES_PER_HOUR + MINUTES_BY_WORD[(suffix ?? infix).toLowerCase()]} minutes`,
+  },
+  {
+    example: ["in 1h30", "in 1 hours 30 minutes"],
+    pattern: /\bin (\d\d?)h ?(\d\d)m?\b/gi,
+    rewrite: (_match, hourCount, minuteCount) =>
+      `in ${hourCount} hours ${minuteCount} minutes`,
   },
   {
     example: ["in a quarter of an hour", "in 15 minutes"],
@@ -141,7 +165,7 @@ export const REWRITE_RULES = [
   },
   {
     example: ["half 3", "at 3:30"],
-    pattern: createPattern(`\\b(?:at )?half (${BARE_HOUR})`),
+    pattern: createPattern(`\\b(?:at )?(?<!\\b(?:in|a) )half (${BARE_HOUR})`),
     rewrite: (_match, hour) => `at ${hour}:30`,
   },
   {
@@ -158,6 +182,23 @@ export const REWRITE_RULES = [
     ),
     rewrite: (_match, startHour, endHour) =>
       `from ${startHour}:00 to ${endHour}:00`,
+  },
+  {
+    example: ["at 10 oh 5", "at 10:05"],
+    pattern: /\b(\d\d?) oh (\d)\b/gi,
+    rewrite: (_match, hour, minute) => formatTime(hour, minute),
+  },
+  {
+    example: ["Friday after 5", "Friday at 5"],
+    pattern: createPattern(`(${DAY}) after (?=${BARE_HOUR})`),
+    rewrite: (_match, day) => `${day} at `,
+  },
+  {
+    // windows.js has removed the old value of "moved from 2 to 4".
+    example: ["4", "at 4", "moved from 2 to "],
+    pattern: createPattern(`^${BARE_HOUR}`),
+    context: /\bfrom \d\d?(?::\d\d)?(?:[ap]m)? to $/i,
+    rewrite: (hour) => `at ${hour}`,
   },
   // chrono-node reads a bare number as a time only after "at".
   {

@@ -1,11 +1,20 @@
 import { hasUnparsedDay, isScheduledPhrase } from "./filter";
-import { resolveEnd, resolvePhrase } from "./resolve";
+import { getDayPart, resolveEnd, resolvePhrase } from "./resolve";
 
 /** "the 3pm meeting" and "my 4:30" name a thing by its time. */
 const isTimeModifier = ({ before, hasDay, text }) =>
   !hasDay &&
   /^\d/.test(text) &&
   /\b(?:the|my|our|an?|his|her|their)$/i.test(before);
+
+/** Returns the parts of the day, such as "morning", that directly follow `phrase` but were parsed apart from it. */
+function listAttachedDayParts(phrase, phrases) {
+  return phrases.filter(
+    ({ startIndex, text }) =>
+      startIndex === phrase.endIndex + 1 &&
+      /^(?:morning|afternoon|evening|night)$/i.test(text),
+  );
+}
 
 /**
  * Returns the first `{ date, time, end, spans }` in the `phrases` of one sentence
@@ -29,12 +38,22 @@ export function selectDate(phrases, reference, minDate = "") {
       phrase.hasTime || dayPhrases.length > 1
         ? phrase
         : (mainTimePhrase ?? phrase);
-    const start = resolvePhrase(phrase, timePhrase, reference);
+    const spans = [
+      phrase,
+      timePhrase,
+      ...listAttachedDayParts(phrase, phrases),
+    ];
+    const start = resolvePhrase(
+      phrase,
+      timePhrase,
+      getDayPart(spans),
+      reference,
+    );
     if (start && start.date >= minDate)
       return {
         ...start,
         end: resolveEnd(timePhrase, start),
-        spans: [phrase, timePhrase],
+        spans,
       };
   }
   return null;

@@ -2,8 +2,7 @@
 export const SPELLINGS = {
   "2day": "today",
   tdy: "today",
-  eod: "today",
-  cob: "today",
+  eod: "end of day",
   tonite: "tonight",
   "2nite": "tonight",
   tmr: "tomorrow",

@@ -1,5 +1,5 @@
 import { NUMBER_WORD } from "./numberWords";
-import { MONTH, WEEKDAY } from "./patterns";
+import { CHANGE_VERB, MONTH, WEEKDAY } from "./patterns";
 import { SPELLINGS } from "./spellings";
 
 // A URL is one token, so that its digits are not read as a date.
@@ -11,7 +11,7 @@ const NUMBER = new RegExp(`^(?:\\d|${NUMBER_WORD}$)`);
 const LINK_WORDS = new Set(
   `@ a about after ago am an and around at before beginning between by clock
   coming couple early end few for from half in ish last late later m mid middle
-  next now o oclock of on p past pm quarter start the this through till to
+  next now o oclock of oh on p past pm quarter start the this through till to
   until upcoming within thing`.split(/\s+/),
 );
 
@@ -20,8 +20,7 @@ const IGNORED_PREFIXES = [
   {
     // The old value in "moved from 2pm to 4pm".
     prefix: /^from .+? to /i,
-    context:
-      /\b(?:mov|reschedul|chang|postpon|switch|push|bump)ed?(?: \w+){0,3}? $/i,
+    context: new RegExp(`${CHANGE_VERB}(?: \\w+){0,3}? $`, "i"),
   },
   {
     // The birthday in "Ali's 21st at 8".
@@ -35,7 +34,7 @@ const IGNORED_PREFIXES = [
 const MAX_WINDOW_LENGTH = 120;
 const MAX_WINDOW_COUNT = 20;
 // Rules read at most this many characters on each side of a window.
-const CONTEXT_LENGTH = 60;
+const CONTEXT_LENGTH = 200;
 
 export const getTextBefore = (text, index) =>
   text.slice(Math.max(0, index - CONTEXT_LENGTH), index);

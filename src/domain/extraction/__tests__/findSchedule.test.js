@@ -128,3 +128,41 @@ test.each([
 test("ignores a run of date words that is too long to be a phrase", () => {
   expect(detectDate("Friday ".repeat(100), NOW)).toBeNull();
 });
+
+describe("repeats", () => {
+  test.each([
+    ["take pills every day at 9", "daily", "2027-01-11"],
+    ["water the plants every day", "daily", "2027-01-11"],
+    ["stretch every day starting tomorrow", "daily", "2027-01-12"],
+    ["pack lunch every weekday", "weekdays", "2027-01-11"],
+    ["bins every Tuesday", "weekly", "2027-01-12"],
+    ["choir on Thursdays at 7", "weekly", "2027-01-14"],
+    ["check the meter every month", "monthly", "2027-01-11"],
+    ["rent on the 1st of every month", "monthly", "2027-02-01"],
+  ])("reads the repeat in %j", (text, frequency, date) => {
+    expect(findSchedule(text, NOW)).toMatchObject({
+      date,
+      recurrence: { frequency },
+    });
+  });
+
+  test.each([
+    "bins every other Tuesday",
+    "gym every Tuesday and Thursday",
+    "filter every 2 weeks from Friday",
+    "drops twice a day at 9",
+    "renew every year on 4 March",
+    "pills every day until Friday",
+    "club first Monday of every month",
+    "we walked every day",
+    "buy the daily paper",
+  ])("returns null for %j", (text) => {
+    expect(findSchedule(text, NOW)).toBeNull();
+  });
+
+  test("ignores a repeat that is not part of the date phrase", () => {
+    expect(
+      findSchedule("ask tomorrow about the pills I take every day", NOW),
+    ).toMatchObject({ date: "2027-01-12", recurrence: null });
+  });
+});

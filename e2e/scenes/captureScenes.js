@@ -6,6 +6,14 @@ import {
   waitForText,
 } from "./steps";
 
+const LONG_DRAFT =
+  "ok so my head is full. I need to email the landlord about the leak. I have to send the wedding photos ugh. work is fine I guess. I have to call the bank by Friday. I need to cancel the gym";
+
+async function openReview(page) {
+  await fillField(page, "New note", LONG_DRAFT);
+  await tapButton(page, /to-dos in here$/);
+}
+
 export const CAPTURE_SCENES = [
   { name: "capture-first-run", fakeStates: { seed: "none" } },
   { name: "capture" },
@@ -50,6 +58,35 @@ export const CAPTURE_SCENES = [
     async prepare(page) {
       await fillField(page, "New note", "Lunch on Friday at 1");
       await tapControl(page, "checkbox", /^Also an event/);
+    },
+  },
+  {
+    name: "todo-offer-several",
+    async prepare(page) {
+      await fillField(page, "New note", LONG_DRAFT);
+      await waitForText(page, /to-dos in here$/);
+    },
+  },
+  {
+    name: "todo-offer-full-field",
+    async prepare(page) {
+      await fillField(page, "New note", `${LONG_DRAFT}.\n`.repeat(5));
+      await waitForText(page, /to-dos in here$/);
+    },
+  },
+  { name: "todo-review", prepare: openReview },
+  {
+    name: "todo-review-editing",
+    async prepare(page) {
+      await openReview(page);
+      await tapButton(page, /^Edit Call the bank/);
+    },
+  },
+  {
+    name: "todo-make-task-reminder",
+    async prepare(page) {
+      await captureNote(page, "remind me to call the dentist tomorrow at 3pm");
+      await tapButton(page, "Make task");
     },
   },
   {

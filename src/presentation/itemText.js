@@ -1,4 +1,4 @@
-import { parseDateKey, toDateKey, toLocalInstant } from "../domain/dates";
+import { parseDateKey, toDateKey } from "../domain/dates";
 import {
   getLatestPlannedDate,
   isOverdue,
@@ -70,28 +70,6 @@ export function describeEvent({ start, end }, today, dateFormat) {
     ? dateFormat.formatTime(end)
     : dateFormat.formatDayAndTime(end, today);
   return `${dateFormat.formatDayAndTime(start, today)} – ${endText}`;
-}
-
-function describeNewReminder(
-  { dueDate, reminderTime, recurrence },
-  today,
-  dateFormat,
-) {
-  const fireAt = toLocalInstant(dueDate, reminderTime);
-  return recurrence
-    ? `${describeRecurrence(recurrence, dateFormat)}, ${dateFormat.formatTime(fireAt)}`
-    : dateFormat.formatDayAndTime(fireAt, today);
-}
-
-/** "Also a task for tomorrow", "Also an event Friday, 15:00", "Remind me today, 10:00". */
-export function describeItemOffer(item, today, dateFormat) {
-  if (item.reminderTime)
-    return `Remind me ${toMidSentence(describeNewReminder(item, today, dateFormat))}`;
-  if (item.recurrence)
-    return `Also a task, ${toMidSentence(describeRecurrence(item.recurrence, dateFormat))}`;
-  return item.kind === "task"
-    ? `Also a task for ${toMidSentence(dateFormat.formatDay(item.dueDate, today))}`
-    : `Also an event ${toMidSentence(dateFormat.formatDayAndTime(item.start, today))}`;
 }
 
 /** The confirmation for new `items`. `hiddenCount` is the result of `countHiddenTasks`. */

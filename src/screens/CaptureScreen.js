@@ -1,15 +1,21 @@
+import { View } from "react-native";
 import Composer from "../components/capture/Composer";
 import RecentNotes from "../components/capture/RecentNotes";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
+import { useVisibleHeight } from "../hooks/capture/useVisibleHeight";
+import { styles } from "./CaptureScreen.styles";
 
 export default function CaptureScreen() {
+  const { viewportProps, visibleHeight } = useVisibleHeight();
   return (
     <Screen title="Capture" isTab>
-      <ScreenScrollView>
-        <Composer />
-        <RecentNotes />
-      </ScreenScrollView>
+      <View style={styles.viewport} {...viewportProps}>
+        <ScreenScrollView>
+          <Composer maxHeight={visibleHeight} />
+          <RecentNotes />
+        </ScreenScrollView>
+      </View>
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { hasReminder } from "../../domain/reminders/reminders";
 import { useCaptureDraft } from "../../hooks/capture/useCaptureDraft";
 import { useCaptureRequests } from "../../hooks/capture/useCaptureRequests";
 import { useDictation } from "../../hooks/capture/useDictation";
+import { useItemOffer } from "../../hooks/capture/useItemOffer";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { describeAddedItems } from "../../presentation/itemText";
 import { showToast } from "../../presentation/toast";
 import { useReloadBlocker } from "../../stores/reloadStore";
 import { openSheet } from "../../stores/sheetStore";
@@ -17,38 +20,42 @@ import Button from "../common/Button";
 import ChipRow from "../common/ChipRow";
 import FieldMessage from "../feedback/FieldMessage";
 import MakeTaskSheet from "../item/MakeTaskSheet";
+import PastEventWarning from "../item/PastEventWarning";
 import { createStyles } from "./Composer.styles";
-import DateOfferChip from "./DateOfferChip";
 import DictationNotice from "./DictationNotice";
+import ItemOfferChip from "./ItemOfferChip";
 import ListeningStatus from "./ListeningStatus";
 import LiveTranscript from "./LiveTranscript";
 import MicrophoneButton from "./MicrophoneButton";
+import OfferReviewSheet from "./OfferReviewSheet";
 import ReminderPermissionRequest from "./ReminderPermissionRequest";
 
-// A fixed share of the window keeps Save still, and above the keyboard.
-const FIELD_HEIGHT_RATIO = 0.155;
 const MIN_HEIGHT_FOR_INNER_CHIPS = 700;
 
-export default function Composer() {
+/** The field grows with the draft until the card and its chips fill `maxHeight`. */
+export default function Composer({ maxHeight }) {
   const styles = useStyles(createStyles);
-  const { textScale } = useTheme();
+  const { textScale, space, targetSize } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   const { openItem } = useRecordNavigation();
   const playHaptic = useHaptics();
   const inputRef = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const dictation = useDictation();
   const { isListening } = dictation;
   useReloadBlocker(isListening);
   useCaptureRequests({ inputRef, startRecording: dictation.startRecording });
 
-  function confirmSave({ note, item }) {
+  function confirmSave({ note, items, hiddenCount }) {
     playHaptic();
     dictation.clearOutcome();
-    if (item)
-      showToast("Saved, and added to your planner", {
-        label: "Edit",
-        onPress: () => openItem(item.id),
-      });
+    if (items.length > 0)
+      showToast(
+        `Saved. ${describeAddedItems(items, hiddenCount)}`,
+        items.length === 1
+          ? { label: "Edit", onPress: () => openItem(items[0].id) }
+          : undefined,
+      );
     else
       showToast("Saved", {
         label: "Make task",
@@ -57,8 +64,17 @@ export default function Composer() {
   }
 
   const draft = useCaptureDraft({ onSaved: confirmSave });
-  const dateChip = !isListening && draft.dateOffer.itemFields && (
-    <DateOfferChip offer={draft.dateOffer} />
+  const itemOffer = useItemOffer();
+  const { acceptedItems } = itemOffer;
+
+  function openReview() {
+    const offer = itemOffer.buildDraftOffer();
+    if (offer.entries.length > 0)
+      openSheet(OfferReviewSheet, { offer, saveNote: draft.saveNote });
+  }
+
+  const offerChip = !isListening && itemOffer.offer && (
+    <ItemOfferChip itemOffer={itemOffer} onReview={openReview} />
   );
   const cleanupChip = !isListening && draft.isDictated && (
     <CleanupChip text={draft.body} target={DRAFT_TARGET} />
@@ -66,13 +82,16 @@ export default function Composer() {
   // The chips have reserved room inside the card, or else go below it, so that
   // they never cover the text or move Save.
   const hasInnerChips = windowHeight / textScale >= MIN_HEIGHT_FOR_INNER_CHIPS;
+  const outerChipsHeight = hasInnerChips ? 0 : targetSize + space.md;
+  const maxFieldHeight = Math.max(
+    styles.field.minHeight,
+    maxHeight - footerHeight - outerChipsHeight - space.lg,
+  );
 
   return (
     <View style={styles.container}>
       <View style={styles.composer}>
-        <View
-          style={[styles.field, { height: windowHeight * FIELD_HEIGHT_RATIO }]}
-        >
+        <View style={[styles.field, { maxHeight: maxFieldHeight }]}>
           {isListening && (
             <LiveTranscript
               body={draft.body}
@@ -92,37 +111,50 @@ export default function Composer() {
             style={[styles.input, isListening && styles.hidden]}
           />
         </View>
-        {hasInnerChips && <ChipRow style={styles.dateSlot}>{dateChip}</ChipRow>}
-        <View style={styles.controls}>
-          {dictation.availability === "available" && (
-            <MicrophoneButton
-              isListening={isListening}
-              onPress={
-                isListening ? dictation.stopRecording : dictation.startRecording
-              }
-            />
+        <View
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+        >
+          {hasInnerChips && (
+            <ChipRow style={styles.offerSlot}>{offerChip}</ChipRow>
           )}
-          {hasInnerChips && cleanupChip}
-          {isListening ? (
-            <ListeningStatus />
-          ) : (
-            <Button
-              label="Save"
-              isDisabled={!draft.canSave}
-              onPress={draft.saveNote}
-              style={styles.saveButton}
-            />
-          )}
+          <View style={styles.controls}>
+            {dictation.availability === "available" && (
+              <MicrophoneButton
+                isListening={isListening}
+                onPress={
+                  isListening
+                    ? dictation.stopRecording
+                    : dictation.startRecording
+                }
+              />
+            )}
+            {hasInnerChips && cleanupChip}
+            {isListening ? (
+              <ListeningStatus />
+            ) : (
+              <Button
+                label="Save"
+                isDisabled={!draft.canSave}
+                onPress={draft.saveNote}
+                style={styles.saveButton}
+              />
+            )}
+          </View>
         </View>
       </View>
       <FieldMessage message={draft.errorMessage} />
-      {!hasInnerChips && (dateChip || cleanupChip) && (
+      {!hasInnerChips && (offerChip || cleanupChip) && (
         <ChipRow>
-          {dateChip}
+          {offerChip}
           {cleanupChip}
         </ChipRow>
       )}
-      {draft.dateOffer.isReminderAccepted && <ReminderPermissionRequest />}
+      {acceptedItems.length === 1 && (
+        <PastEventWarning item={acceptedItems[0]} />
+      )}
+      {acceptedItems.some(hasReminder) && <ReminderPermissionRequest />}
       <DictationNotice dictation={dictation} />
     </View>
   );

@@ -11,13 +11,14 @@ export function createStyles({
     composer: { ...surface, borderRadius: radius.composer },
     field: { minHeight: space.lg + 2 * typography.editor.lineHeight },
     input: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       marginTop: space.lg,
       paddingHorizontal: space.screen,
       paddingVertical: 0,
     },
     hidden: { display: "none" },
-    dateSlot: { minHeight: targetSize, paddingHorizontal: space.lg },
+    offerSlot: { minHeight: targetSize, paddingHorizontal: space.lg },
     controls: {
       flexDirection: "row",
       alignItems: "center",

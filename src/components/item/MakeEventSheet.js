@@ -1,28 +1,36 @@
 import { createItem } from "../../database/item/itemRepository";
-import { getDefaultTimeRange, getItemError } from "../../domain/item/itemRules";
+import { describeStoredItem } from "../../domain/extraction/storedItem";
+import { getItemError } from "../../domain/item/itemRules";
 import { useNewItemForm } from "../../hooks/item/useNewItemForm";
 import Button from "../common/Button";
 import SheetContent from "../sheet/SheetContent";
 import EventFields from "./EventFields";
+import NewItemDetails from "./NewItemDetails";
 import TitleField from "./TitleField";
 
 export default function MakeEventSheet({ note }) {
-  const { values, updateValues, saveForm } = useNewItemForm(note, "event", {
-    getDefaultValues: (detectInNote, now) =>
-      getDefaultTimeRange(now, detectInNote(note.body)),
-    createItems: createItem,
-  });
+  const { defaults, edits, updateValues, saveItems } = useNewItemForm(
+    note,
+    "event",
+    (context) => describeStoredItem(note.body, "event", context),
+  );
+  const event = { ...defaults, ...edits, noteId: note.id };
   return (
     <SheetContent title="Make an event">
       <TitleField
-        title={values.title}
+        title={event.title}
         onChange={(title) => updateValues({ title })}
       />
-      <EventFields event={values} onChange={updateValues} />
+      <EventFields event={event} onChange={updateValues} />
+      <NewItemDetails item={event} onChange={updateValues} />
       <Button
         label="Save"
-        isDisabled={Boolean(getItemError(values))}
-        onPress={saveForm}
+        isDisabled={Boolean(getItemError(event))}
+        onPress={() =>
+          saveItems(async (transaction) => [
+            await createItem(transaction, event),
+          ])
+        }
       />
     </SheetContent>
   );

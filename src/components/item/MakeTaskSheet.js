@@ -1,23 +1,23 @@
+import { useMemo } from "react";
 import { createItem } from "../../database/item/itemRepository";
 import { createSubtask } from "../../database/item/subtaskRepository";
 import {
   applyLineChoice,
   applySplitMode,
-  createSplitValues,
+  createSplitDefaults,
+  resolveSplitValues,
   isTaskPlanValid,
   listSelectedIndexes,
   planTasks,
 } from "../../domain/extraction/taskSplit";
+import { useLearnedCosts } from "../../hooks/item/useLearnedCosts";
 import { useNewItemForm } from "../../hooks/item/useNewItemForm";
-import { describeRecurrence } from "../../presentation/itemText";
-import { useDateFormat } from "../../stores/clockStore";
 import Button from "../common/Button";
-import Chip from "../common/Chip";
-import ChipRow from "../common/ChipRow";
 import SegmentedControl from "../common/SegmentedControl";
 import FieldMessage from "../feedback/FieldMessage";
 import SheetContent from "../sheet/SheetContent";
 import LineChecklist from "./LineChecklist";
+import NewItemDetails from "./NewItemDetails";
 import TaskFields from "./TaskFields";
 import TitleField from "./TitleField";
 
@@ -27,32 +27,34 @@ const SPLIT_MODES = {
   tasks: "Several",
 };
 
-async function createTasks(transaction, values) {
-  const { kind, noteId, energyCost } = values;
+async function createTasks(transaction, values, noteId) {
+  const { kind, energyCost } = values;
+  const tasks = [];
   for (const { subtaskTitles, ...fields } of planTasks(values)) {
     const subtasks = subtaskTitles.map((subtaskTitle) =>
       createSubtask(transaction, subtaskTitle),
     );
-    await createItem(transaction, {
+    const task = await createItem(transaction, {
       ...fields,
       kind,
       noteId,
       energyCost,
       subtasks,
     });
+    tasks.push(task);
   }
+  return tasks;
 }
 
 export default function MakeTaskSheet({ note }) {
-  const dateFormat = useDateFormat();
-  const { values, updateValues, saveForm } = useNewItemForm(note, "task", {
-    getDefaultValues: (detectInNote) => ({
-      ...createSplitValues(note.body, detectInNote),
-      energyCost: "low",
-    }),
-    createItems: createTasks,
-  });
-  const { lines, lineDates, splitMode, recurrence } = values;
+  const { defaults, edits, updateValues, saveItems } = useNewItemForm(
+    note,
+    "task",
+    (context) => createSplitDefaults(note.body, context),
+  );
+  const [energyCost] = useLearnedCosts(useMemo(() => [defaults], [defaults]));
+  const values = resolveSplitValues({ ...defaults, energyCost }, edits);
+  const { lines, lineTasks, isParagraph, splitMode } = values;
   const plannedTasks = planTasks(values);
   const selectedIndexes = listSelectedIndexes(values);
 
@@ -60,10 +62,10 @@ export default function MakeTaskSheet({ note }) {
     <SheetContent title="Make a task" isFullHeight={lines.length > 1}>
       {lines.length > 1 && (
         <SegmentedControl
-          label={`This note has ${lines.length} lines`}
+          label={`This note has ${lines.length} ${isParagraph ? "to-dos" : "lines"}`}
           options={SPLIT_MODES}
           value={splitMode}
-          onChange={(mode) => updateValues(applySplitMode(values, mode))}
+          onChange={(mode) => updateValues(applySplitMode(mode))}
         />
       )}
       {splitMode !== "tasks" && (
@@ -82,31 +84,22 @@ export default function MakeTaskSheet({ note }) {
         />
       )}
       {splitMode === "tasks" &&
-        selectedIndexes.some((index) => lineDates[index]) && (
+        selectedIndexes.some((index) => lineTasks[index].dueDate) && (
           <FieldMessage
             isError={false}
             message="A line that names a day keeps that day."
           />
         )}
-      {recurrence && splitMode !== "tasks" && (
-        <ChipRow>
-          <Chip
-            label={describeRecurrence(recurrence, dateFormat)}
-            accessibilityHint="Removes the repeat"
-            icon="repeat"
-            trailingIcon="x"
-            tone="accent"
-            onPress={() => updateValues({ recurrence: null })}
-          />
-        </ChipRow>
-      )}
       <TaskFields task={values} onChange={updateValues} />
+      <NewItemDetails item={values} onChange={updateValues} />
       <Button
         label={
           plannedTasks.length > 1 ? `Save ${plannedTasks.length} tasks` : "Save"
         }
         isDisabled={!isTaskPlanValid(plannedTasks)}
-        onPress={saveForm}
+        onPress={() =>
+          saveItems((transaction) => createTasks(transaction, values, note.id))
+        }
       />
     </SheetContent>
   );

@@ -1,5 +1,6 @@
 import { SCHEMA_1 } from "./schema1";
 import { CLOUD_SCHEMA } from "./schema2/cloud";
+import { DRAFT_SCHEMA } from "./schema2/draft";
 import { RECORD_SCHEMA } from "./schema2/records";
 import { REVISION_SCHEMA } from "./schema2/revisions";
 import { SUGGESTION_SCHEMA } from "./schema2/suggestions";
@@ -9,6 +10,7 @@ const SCHEMA_2 = [
   REVISION_SCHEMA,
   CLOUD_SCHEMA,
   SUGGESTION_SCHEMA,
+  DRAFT_SCHEMA,
 ].join("\n");
 
 /** SQL scripts in order. Running index `n` sets `user_version` to `n + 1`. */

@@ -3,21 +3,28 @@ import { createNote } from "./noteRepository";
 
 const MAX_SUCCESSOR_COUNT = 100;
 
-/** Returns `{ noteId, body, source }`, or null when the field is empty. */
-export function getDraft(transaction) {
-  return transaction.getFirst("SELECT noteId, body, source FROM draft");
+/** Returns `{ noteId, body, source, acceptedOffer }`, or null when the field is empty. */
+export async function getDraft(transaction) {
+  const row = await transaction.getFirst(
+    "SELECT noteId, body, source, acceptedOffer FROM draft",
+  );
+  return row && { ...row, acceptedOffer: JSON.parse(row.acceptedOffer) };
 }
 
 /** Stores the Capture field at any length. The first call allocates `noteId`. */
-export async function saveDraft(transaction, { body, source }) {
+export async function saveDraft(
+  transaction,
+  { body, source, acceptedOffer = null },
+) {
   if (body === "") {
     await transaction.run("DELETE FROM draft");
     return;
   }
   await transaction.run(
-    `INSERT INTO draft (id, noteId, body, source) VALUES (1, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET body = excluded.body, source = excluded.source`,
-    [transaction.createId(), body, source],
+    `INSERT INTO draft (id, noteId, body, source, acceptedOffer) VALUES (1, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET body = excluded.body, source = excluded.source,
+       acceptedOffer = excluded.acceptedOffer`,
+    [transaction.createId(), body, source, JSON.stringify(acceptedOffer)],
   );
 }
 
@@ -33,13 +40,17 @@ export async function getUnusedDraftId(transaction) {
 }
 
 /** Creates the note, tagged with its hashtags, and clears the draft. */
-export async function saveDraftAsNote(transaction, { body, source }) {
+export async function saveDraftAsNote(
+  transaction,
+  { body, source, taskSuggestionDismissedAt = null },
+) {
   const id = (await getUnusedDraftId(transaction)) ?? transaction.createId();
   const note = await createNote(transaction, {
     id,
     body: body.trim(),
     source,
     tags: extractHashtags(body),
+    taskSuggestionDismissedAt,
   });
   // After the insertion, because deleting a draft without a note deletes its revisions.
   await transaction.run("DELETE FROM draft");

@@ -4,6 +4,8 @@ import {
   listLineTitles,
   MAX_SUBTASK_COUNT,
 } from "../item/itemRules";
+import { extractStoredItems } from "./itemExtraction";
+import { describeStoredItem } from "./storedItem";
 
 // How the lines of a note become tasks. `splitMode` is "none" (one task),
 // "subtasks" (one task with a checklist) or "tasks" (a task for each line).
@@ -11,39 +13,69 @@ import {
 // A choice applies only while the same text is at the same index of the note.
 const getChoiceKey = (line, index) => `${index}/${line}`;
 
-/** The form's first values. `detectSchedule(text)` returns `{ date, recurrence }` or null. */
-export function createSplitValues(noteBody, detectSchedule) {
+const NO_SCHEDULE = { dueDate: null, recurrence: null, reminderTime: null };
+
+function getSchedule({ dueDate, recurrence, reminderTime }) {
+  return { dueDate, recurrence, reminderTime };
+}
+
+/** Returns `{ lines, lineTasks, isParagraph }`. A single line with several tasks is split into those. */
+function splitNote(noteBody, context) {
   const lines = listLineTitles(noteBody);
-  const { date = null, recurrence = null } = detectSchedule(noteBody) ?? {};
+  const tasks =
+    lines.length === 1
+      ? extractStoredItems(noteBody, context).filter(
+          ({ kind }) => kind === "task",
+        )
+      : [];
+  if (tasks.length > 1)
+    return {
+      lines: tasks.map(({ title }) => title),
+      lineTasks: tasks,
+      isParagraph: true,
+    };
   return {
-    splitMode: "none",
-    dueDate: date,
-    recurrence,
-    noteDate: date,
     lines,
-    lineDates: lines
+    lineTasks: lines
       .slice(0, MAX_SUBTASK_COUNT)
-      .map((line) => detectSchedule(line)?.date ?? null),
-    hasHeading: hasHeadingLine(noteBody),
-    lineChoices: {},
+      .map((line) => describeStoredItem(line, "task", context)),
+    isParagraph: false,
   };
 }
 
-/** With a task for each line, only a date in the heading applies to all of them. */
-function getDefaultDate({ noteDate, lineDates, hasHeading }, splitMode) {
-  if (splitMode !== "tasks") return noteDate;
-  return hasHeading ? lineDates[0] : null;
-}
-
-/** The form's changes for a new `splitMode`. A date that the user chose stays. */
-export function applySplitMode(values, splitMode) {
-  const isDateEdited =
-    values.dueDate !== getDefaultDate(values, values.splitMode);
+/** The form's values before any edit. `context` is that of `describeStoredItem`. */
+export function createSplitDefaults(noteBody, context) {
   return {
-    splitMode,
-    dueDate: isDateEdited ? values.dueDate : getDefaultDate(values, splitMode),
+    ...describeStoredItem(noteBody, "task", context),
+    ...splitNote(noteBody, context),
+    hasHeading: hasHeadingLine(noteBody),
+    splitMode: "none",
     lineChoices: {},
   };
+}
+
+/** With a task for each line, only the schedule of a heading applies to all of them. */
+function getModeDefaults({ lineTasks, hasHeading }, splitMode) {
+  if (splitMode === "tasks")
+    return hasHeading ? getSchedule(lineTasks[0]) : NO_SCHEDULE;
+  return splitMode === "subtasks" ? { title: lineTasks[0].title } : {};
+}
+
+/** Applies `edits`, which can predate a change of the note, to `defaults`. */
+export function resolveSplitValues(defaults, edits) {
+  const splitMode =
+    defaults.lines.length > 1 ? (edits.splitMode ?? "none") : "none";
+  return {
+    ...defaults,
+    ...getModeDefaults(defaults, splitMode),
+    ...edits,
+    splitMode,
+  };
+}
+
+/** The form's changes for a new `splitMode`. */
+export function applySplitMode(splitMode) {
+  return { splitMode, lineChoices: {} };
 }
 
 /** The form's changes that select or deselect the line at `index`. */
@@ -74,23 +106,23 @@ export function listSelectedIndexes({
     );
 }
 
-/** Returns `{ title, subtaskTitles, dueDate, recurrence }` for each task that the form describes. */
+/** Returns `{ title, subtaskTitles, dueDate, recurrence, reminderTime }` for each task that the form describes. */
 export function planTasks(values) {
-  const { title, splitMode, lines, lineDates, dueDate, recurrence } = values;
+  const { title, splitMode, lines, lineTasks } = values;
   const indexes = listSelectedIndexes(values);
   if (splitMode === "tasks")
-    return indexes.map((index) => ({
-      title: lines[index],
-      subtaskTitles: [],
-      dueDate: lineDates[index] ?? dueDate,
-      recurrence: null,
-    }));
+    return indexes
+      .map((index) => lineTasks[index])
+      .map((task) => ({
+        title: task.title,
+        subtaskTitles: [],
+        ...getSchedule(task.dueDate ? task : values),
+      }));
   return [
     {
       title,
       subtaskTitles: indexes.map((index) => lines[index]),
-      dueDate,
-      recurrence,
+      ...getSchedule(values),
     },
   ];
 }

@@ -7,15 +7,20 @@ export function setDraftBody(body) {
   useDraftStore.setState(body === "" ? EMPTY_DRAFT : { body });
 }
 
+export function setAcceptedOffer(acceptedOffer) {
+  useDraftStore.setState({ acceptedOffer });
+}
+
 /** Adds `text` to the field as a paragraph. */
 export function appendDraftText(text) {
   const { body } = useDraftStore.getState();
   setDraftBody(body ? `${body}\n\n${text}` : text);
 }
 
-/** Clears `savedBody` from the field, keeping what was typed during the write. */
+/** Clears `savedBody` and its offer from the field, keeping what was typed during the write. */
 export function removeSavedText(savedBody) {
   const { body } = useDraftStore.getState();
+  setAcceptedOffer(null);
   if (body.startsWith(savedBody)) setDraftBody(body.slice(savedBody.length));
 }
 

@@ -1,31 +1,47 @@
 import { useEffect, useState } from "react";
 import { createItem } from "../../database/item/itemRepository";
+import { applyLearnedCosts } from "../../database/item/learnedCost";
 import {
   saveDraft,
   saveDraftAsNote,
 } from "../../database/notes/draftRepository";
+import { countHiddenTasks } from "../../database/planner/plannerRepository";
+import {
+  buildOffer,
+  isOfferDeclined,
+  listSelectedItems,
+} from "../../domain/extraction/itemOffer";
 import { isBlank } from "../../domain/text";
+import { useClockStore } from "../../stores/clockStore";
 import { useDraftStore } from "../../stores/draftStore";
 import { useAutosave } from "../editor/useAutosave";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
 import { getDraftStatus, removeSavedText, setDraftBody } from "./draftText";
-import { useDateOffer } from "./useDateOffer";
 
-/** Resolves to `{ note, item }`. `item` is null unless `itemFields` is given. */
-async function saveCapture(transaction, draft, itemFields) {
-  const note = await saveDraftAsNote(transaction, draft);
-  const item =
-    itemFields &&
-    (await createItem(transaction, { ...itemFields, noteId: note.id }));
-  return { note, item };
+/** Saves `draft` with the selected items of `offer`, which can be null. Resolves to `{ note, items, hiddenCount }`. */
+async function saveCapture(transaction, draft, offer) {
+  const note = await saveDraftAsNote(transaction, {
+    ...draft,
+    taskSuggestionDismissedAt: isOfferDeclined(offer) ? transaction.now : null,
+  });
+  const items = [];
+  for (const fields of await applyLearnedCosts(
+    transaction,
+    listSelectedItems(offer),
+  ))
+    items.push(await createItem(transaction, { ...fields, noteId: note.id }));
+  return {
+    note,
+    items,
+    hiddenCount: await countHiddenTasks(transaction, items),
+  };
 }
 
 /** The Capture field: persists each change, and saves the draft as a note. */
 export function useCaptureDraft({ onSaved }) {
   const { database } = useServices();
   const { body, source } = useDraftStore();
-  const dateOffer = useDateOffer(body);
   const [saveError, setSaveError] = useState(null);
   const {
     scheduleSave,
@@ -40,9 +56,11 @@ export function useCaptureDraft({ onSaved }) {
     // Queued first, so that no earlier draft is written after the note.
     flush();
     try {
-      const itemFields = dateOffer.getAcceptedFields(draft.body);
+      const offer =
+        draft.acceptedOffer &&
+        buildOffer(draft.body, draft.acceptedOffer, useClockStore.getState());
       const saved = await database.write((transaction) =>
-        saveCapture(transaction, draft, itemFields),
+        saveCapture(transaction, draft, offer),
       );
       removeSavedText(draft.body);
       setSaveError(null);
@@ -61,7 +79,6 @@ export function useCaptureDraft({ onSaved }) {
     body,
     changeBody,
     saveNote,
-    dateOffer,
     isDictated: source === "dictated",
     ...getDraftStatus(body, saveError ?? draftError),
   };

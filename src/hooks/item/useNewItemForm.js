@@ -1,6 +1,8 @@
-import { detectStoredSchedule } from "../../domain/extraction/dateDetection";
-import { deriveTitle } from "../../domain/item/itemRules";
+import { useState } from "react";
+import { countHiddenTasks } from "../../database/planner/plannerRepository";
 import { getBodyWrittenAt } from "../../domain/note/noteRules";
+import { hasReminder } from "../../domain/reminders/reminders";
+import { describeAddedItems } from "../../presentation/itemText";
 import { showToast } from "../../presentation/toast";
 import { useClockStore } from "../../stores/clockStore";
 import { closeSheet } from "../../stores/sheetStore";
@@ -8,42 +10,58 @@ import { useWrite } from "../data/useWrite";
 import { useHaptics } from "../useHaptics";
 import { useRetainedForm } from "../useRetainedForm";
 import { useSingleFlight } from "../useSingleFlight";
+import { useNotificationPermission } from "./useNotificationPermission";
+
+const SCHEDULE_FIELDS = [
+  "dueDate",
+  "recurrence",
+  "reminderTime",
+  "start",
+  "end",
+  "reminderLeadMinutes",
+];
 
 /**
- * The form that makes an item of `kind` from `note`. Its first values come from
- * `getDefaultValues(detectInNote, now)`, which can detect dates in its text. `saveForm`
- * stores them through `createItems(transaction, values)`.
+ * The form that makes items of `kind` from `note`. `defaults` is the result of
+ * `getDefaults({ writtenAt, now, locale })`, and `edits` are the user's changes.
+ * `saveItems(createItems)` runs `createItems(transaction)`, which resolves to the new items.
  */
-export function useNewItemForm(note, kind, { getDefaultValues, createItems }) {
+export function useNewItemForm(note, kind, getDefaults) {
   const runWrite = useWrite();
   const playHaptic = useHaptics();
-  const { now, locale } = useClockStore();
-  const detectInNote = (text) =>
-    detectStoredSchedule(text, {
-      writtenAt: getBodyWrittenAt(note),
-      now,
-      locale,
-    });
-  const { values, updateValues, clearEdits } = useRetainedForm(
-    `${kind}-${note.id}`,
-    () => ({
-      kind,
-      noteId: note.id,
-      title: deriveTitle(note.body),
-      ...getDefaultValues(detectInNote, now),
-    }),
+  const { requestPermission } = useNotificationPermission();
+  const { now, today, locale } = useClockStore();
+  const writtenAt = getBodyWrittenAt(note);
+  const [defaults] = useState(() => getDefaults({ writtenAt, now, locale }));
+  const formKey = `${kind}-${note.id}`;
+  const contentForm = useRetainedForm(formKey, () => ({}));
+  // Schedule edits are retained only for the same day and the same text of the note.
+  const scheduleForm = useRetainedForm(
+    `${formKey}-${today}-${writtenAt}`,
+    () => ({}),
   );
 
-  const saveForm = useSingleFlight(async () => {
-    const { isSaved } = await runWrite((transaction) =>
-      createItems(transaction, values),
-    );
+  function updateValues(changes) {
+    for (const [field, value] of Object.entries(changes)) {
+      const form = SCHEDULE_FIELDS.includes(field) ? scheduleForm : contentForm;
+      form.updateValues({ [field]: value });
+    }
+  }
+
+  const saveItems = useSingleFlight(async (createItems) => {
+    const { isSaved, result } = await runWrite(async (transaction) => {
+      const items = await createItems(transaction);
+      return { items, hiddenCount: await countHiddenTasks(transaction, items) };
+    });
     if (!isSaved) return;
-    clearEdits();
+    contentForm.clearEdits();
+    scheduleForm.clearEdits();
     closeSheet();
     playHaptic();
-    showToast("Added to your planner");
+    showToast(describeAddedItems(result.items, result.hiddenCount));
+    if (result.items.some(hasReminder)) await requestPermission();
   });
 
-  return { values, updateValues, saveForm };
+  const edits = { ...contentForm.values, ...scheduleForm.values };
+  return { defaults, edits, updateValues, saveItems };
 }

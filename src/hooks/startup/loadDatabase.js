@@ -46,8 +46,9 @@ export async function loadDatabase(storage, { isReportSeen }) {
     if (journalContent)
       await transferJournal(storage, database, journalContent);
     useSettingsStore.setState(await database.read(getSettings));
-    const { body, source } = (await database.read(getDraft)) ?? EMPTY_DRAFT;
-    useDraftStore.setState({ body, source });
+    const { body, source, acceptedOffer } =
+      (await database.read(getDraft)) ?? EMPTY_DRAFT;
+    useDraftStore.setState({ body, source, acceptedOffer });
     refreshClock();
     scheduleSetAsideDeletion(storage.databaseFiles, database);
     return { database };

@@ -1,25 +1,73 @@
-import { detectItemFields } from "../itemOffer";
+import { buildOffer, listSelectedItems, updateOfferEntry } from "../itemOffer";
 
-// Monday 11 January 2027, 10:20 local time.
-const NOW = new Date(2027, 0, 11, 10, 20).getTime();
+const BEFORE_MIDNIGHT = {
+  now: new Date(2027, 0, 11, 23, 59).getTime(),
+  locale: "en-GB",
+};
+const AFTER_MIDNIGHT = {
+  now: new Date(2027, 0, 12, 0, 1).getTime(),
+  locale: "en-GB",
+};
+
+const acceptText = (body) => buildOffer(body, null, BEFORE_MIDNIGHT);
+
+function editFirstItem(offer, changes) {
+  return updateOfferEntry(offer, 0, {
+    item: { ...offer.entries[0].item, ...changes },
+  });
+}
 
 test.each([
-  ["remind me to call at 4", "16:00"],
-  ["tomorrow at 4 remind me to call", "16:00"],
-  ["remind me every day at 8 to take pills", "08:00"],
-  ["remind me every morning to stretch", "09:00"],
-  ["remind me tonight to lock up", "19:00"],
-  ["remind me to call tomorrow", "09:00"],
-  ["remind me to call today", "11:00"],
-])("%j offers a reminder at %s", (body, reminderTime) => {
-  expect(detectItemFields(body, NOW, "en-GB")).toMatchObject({
-    kind: "task",
-    reminderTime,
-  });
+  ["is unchanged", "call the vet tomorrow", "2027-01-12"],
+  ["changes elsewhere", "call the dentist tomorrow", "2027-01-12"],
+  ["names another day", "call the vet on Friday", "2027-01-15"],
+])(
+  "after midnight, an accepted text that %s has the expected day",
+  (_description, body, dueDate) => {
+    const offer = buildOffer(
+      body,
+      acceptText("call the vet tomorrow"),
+      AFTER_MIDNIGHT,
+    );
+
+    expect(listSelectedItems(offer)).toMatchObject([{ dueDate }]);
+  },
+);
+
+test("a deselection follows its item when a line is inserted before it", () => {
+  const acceptedOffer = updateOfferEntry(
+    acceptText("buy stamps\ncall the vet"),
+    0,
+    { isSelected: false },
+  );
+
+  const offer = buildOffer(
+    "pay the rent\nbuy stamps\ncall the vet",
+    acceptedOffer,
+    BEFORE_MIDNIGHT,
+  );
+
+  expect(offer.entries.map((entry) => entry.isSelected)).toEqual([
+    true,
+    false,
+    true,
+  ]);
 });
 
-test("a task has no reminder unless the text asks for one", () => {
-  expect(
-    detectItemFields("take pills every day at 8", NOW, "en-GB"),
-  ).not.toHaveProperty("reminderTime");
+test("an edited date is kept when the text of the title changes", () => {
+  const acceptedOffer = editFirstItem(acceptText("buy stamps"), {
+    dueDate: "2027-02-01",
+  });
+
+  const offer = buildOffer("buy envelopes", acceptedOffer, BEFORE_MIDNIGHT);
+
+  expect(listSelectedItems(offer)).toMatchObject([
+    { title: "Buy envelopes", dueDate: "2027-02-01" },
+  ]);
+});
+
+test("a blank title falls back to the extracted title", () => {
+  const offer = editFirstItem(acceptText("buy stamps"), { title: " " });
+
+  expect(listSelectedItems(offer)).toMatchObject([{ title: "Buy stamps" }]);
 });

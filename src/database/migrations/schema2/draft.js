@@ -1,0 +1,3 @@
+export const DRAFT_SCHEMA = `
+  ALTER TABLE draft ADD COLUMN acceptedOffer TEXT NOT NULL DEFAULT 'null';
+`;

@@ -80,7 +80,7 @@ test("only the ticked lines below the heading become tasks", async () => {
   await pressByRole("checkbox", "wash the car");
   await submitSheet("Save");
 
-  expect(await listItems()).toMatchObject([{ title: "fix the gate" }]);
+  expect(await listItems()).toMatchObject([{ title: "Fix the gate" }]);
 });
 
 test.each([

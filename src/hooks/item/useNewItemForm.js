@@ -37,7 +37,7 @@ export function useNewItemForm(note, kind, getDefaults) {
   const contentForm = useRetainedForm(formKey, () => ({}));
   // Schedule edits are retained only for the same day and the same text of the note.
   const scheduleForm = useRetainedForm(
-    `${formKey}-${today}-${writtenAt}`,
+    `${formKey}-${today}-${note.body}`,
     () => ({}),
   );
 

@@ -32,7 +32,7 @@ async function makeEvent() {
   await openNote("dentist");
   await pressButton("Make event");
   await submitSheet("Save");
-  await pressButton(/^dentist, Today/);
+  await pressButton(/^Dentist, Today/);
 }
 
 async function renameEvent(title) {
@@ -46,7 +46,7 @@ test("acceptance 7: a new event is written, and deleting it asks about the calen
   const calendar = await renderConnectedApp();
 
   await makeEvent();
-  expect(listTitles(calendar)).toEqual(["dentist"]);
+  expect(listTitles(calendar)).toEqual(["Dentist"]);
   await pressButton("Delete");
 
   expect(
@@ -56,7 +56,7 @@ test("acceptance 7: a new event is written, and deleting it asks about the calen
 
 test.each([
   ["Remove from both", []],
-  ["Keep it in my calendar", ["dentist"]],
+  ["Keep it in my calendar", ["Dentist"]],
 ])("%s leaves %j in the calendar", async (choice, expected) => {
   const calendar = await renderConnectedApp();
   await makeEvent();
@@ -75,7 +75,7 @@ test("Undo puts a removed event back into the calendar", async () => {
 
   await pressButton("Undo");
 
-  expect(listTitles(calendar)).toEqual(["dentist"]);
+  expect(listTitles(calendar)).toEqual(["Dentist"]);
 });
 
 test("editing the item updates its calendar event", async () => {
@@ -101,7 +101,7 @@ test.each([
 
   await runTrigger();
 
-  expect(listTitles(calendar)).toEqual(["dentist"]);
+  expect(listTitles(calendar)).toEqual(["Dentist"]);
 });
 
 test("a write that succeeded but reported failure makes no duplicate", async () => {
@@ -116,7 +116,7 @@ test("a write that succeeded but reported failure makes no duplicate", async () 
 
   await advanceTime(60000);
 
-  expect(listTitles(calendar)).toEqual(["dentist"]);
+  expect(listTitles(calendar)).toEqual(["Dentist"]);
 });
 
 test("an event that the user removed in their calendar does not come back", async () => {

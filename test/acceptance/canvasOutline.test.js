@@ -179,7 +179,7 @@ test("a text node becomes a note, and then a task", async () => {
   await pressButtons(/^Idea A, /, /^Make it a note/, "Make task", "Save");
 
   expect(await listRows(database, "items")).toMatchObject([
-    { title: "stay in the flat" },
+    { title: "Stay in the flat" },
   ]);
 });
 

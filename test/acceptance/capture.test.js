@@ -130,6 +130,6 @@ test("the confirmation's Make task links a task to the saved note", async () => 
 
   const [note] = await listRows(database, "notes");
   expect(await listRows(database, "items")).toMatchObject([
-    { title: "buy stamps", noteId: note.id },
+    { title: "Buy stamps", noteId: note.id },
   ]);
 });

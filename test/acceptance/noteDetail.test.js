@@ -37,7 +37,7 @@ test("acceptance 4: a task made from a note appears in Today, linked to it", asy
   await pressButton("Back");
   await openTab("Planner");
 
-  expect(screen.getByLabelText("buy stamps, Low · Today")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Buy stamps, Low · Today")).toBeOnTheScreen();
   const [task] = await listRows(database, "items");
   expect(task.noteId).toBe((await getStoredNote()).id);
 });

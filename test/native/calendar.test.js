@@ -46,7 +46,7 @@ async function makeEvent() {
 
 /** Renames the event from its note's screen. */
 async function renameEvent(title) {
-  await pressButton(/^dentist, Today/);
+  await pressButton(/^Dentist, Today/);
   await typeText("Title", title);
   await advanceTime(500);
 }
@@ -56,7 +56,7 @@ test("an event is written once across a restart", async () => {
 
   await restartApp();
 
-  expect(listTitles()).toEqual(["dentist"]);
+  expect(listTitles()).toEqual(["Dentist"]);
 });
 
 test("a kill before the event's id is stored makes no duplicate", async () => {
@@ -70,7 +70,7 @@ test("a kill before the event's id is stored makes no duplicate", async () => {
 
   await restartApp();
 
-  expect(listTitles()).toEqual(["dentist"]);
+  expect(listTitles()).toEqual(["Dentist"]);
 });
 
 test("a remount during a slow write makes no duplicate", async () => {
@@ -85,7 +85,7 @@ test("a remount during a slow write makes no duplicate", async () => {
   await remountApp();
   await advanceTime(3000);
 
-  expect(listTitles()).toEqual(["dentist"]);
+  expect(listTitles()).toEqual(["Dentist"]);
 });
 
 test("a restart does not overwrite an outside edit", async () => {
@@ -124,7 +124,7 @@ test("an event that was removed outside is not written again", async () => {
 
 test("Remove from both deletes the calendar's event", async () => {
   await makeEvent();
-  await pressButton(/^dentist, Today/);
+  await pressButton(/^Dentist, Today/);
   await pressButton("Delete");
 
   await submitSheet("Remove from both");
@@ -154,5 +154,5 @@ test("an event made without access is written when access returns", async () => 
   device.calendar.permission = "granted";
   await setAppState("active");
 
-  expect(listTitles()).toEqual(["dentist"]);
+  expect(listTitles()).toEqual(["Dentist"]);
 });

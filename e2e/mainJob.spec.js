@@ -26,7 +26,7 @@ test("a captured note becomes a task in Today and survives a reload", async ({
 
   await openTab(page, "Planner");
   await expect(
-    page.getByRole("checkbox", { name: "buy stamps" }),
+    page.getByRole("checkbox", { name: "Buy stamps" }),
   ).toBeVisible();
   await searchLibrary(page, "stamps");
   await expect(page.getByText("1 note")).toBeVisible();

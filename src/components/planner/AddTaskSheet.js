@@ -7,12 +7,12 @@ import {
   describeReminderTime,
 } from "../../presentation/newTaskText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
+import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import TextField from "../common/TextField";
 import Banner from "../feedback/Banner";
-import FieldMessage from "../feedback/FieldMessage";
 import TaskFields from "../item/TaskFields";
 import SheetContent from "../sheet/SheetContent";
 
@@ -21,6 +21,7 @@ export default function AddTaskSheet({ onAdded }) {
   const dateFormat = useDateFormat();
   const form = useAddTaskForm(onAdded);
   const { text, task, openTask, overrideFields } = form;
+  const titleNotice = describeDraftTitle(task.title, text);
 
   return (
     <SheetContent title="Add a task">
@@ -36,10 +37,11 @@ export default function AddTaskSheet({ onAdded }) {
         // With an open duplicate, Return only hides the keyboard, so that the notice is read.
         onSubmitEditing={openTask ? undefined : form.saveTask}
       />
-      <FieldMessage
-        isError={false}
-        message={describeDraftTitle(task.title, text)}
-      />
+      {titleNotice && (
+        <AppText variant="caption" color="textSubtle">
+          {titleNotice}
+        </AppText>
+      )}
       {openTask && (
         <Banner
           tone="neutral"

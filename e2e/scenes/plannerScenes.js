@@ -140,6 +140,7 @@ export const PLANNER_SCENES = [
         await expandSuggestions(page);
         await tapListButton(page, /^Add: Email/);
         await waitForText(page, "Added to your planner");
+        await scrollUntilVisible(page, page.getByLabel(/^Add: Pay/));
       },
     },
   ]),

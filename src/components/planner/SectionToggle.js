@@ -14,7 +14,11 @@ export default function SectionToggle({ title, icon, isExpanded, onPress }) {
       style={styles.row}
     >
       {icon && <Icon name={icon} size={18} color="textSubtle" />}
-      <AppText variant="button" color="textSubtle" style={styles.title}>
+      <AppText
+        variant={icon ? "captionStrong" : "button"}
+        color="textSubtle"
+        style={styles.title}
+      >
         {title}
       </AppText>
       <Icon

@@ -120,6 +120,9 @@ test.each([
   ["essay due Friday at noon", true],
   ["collect the prescription today before 5", true],
   ["stop by Friday at 3", false],
+  ["Sam is coming by tomorrow at 3", false],
+  ["due diligence meeting Friday at 3", false],
+  ["haircut before holiday, Friday at 3pm", false],
   ["lunch by the river tomorrow at 1", false],
 ])("%j has isDeadline %s", (clause, isDeadline) => {
   expect(findSchedule(clause, NOW).isDeadline).toBe(isDeadline);

@@ -12,12 +12,13 @@ const OPEN_SUGGESTIONS = `suggestions CROSS JOIN notes ON notes.id = targetNoteI
   WHERE status = 'pending' AND kind != 'cleanup' AND deletedAt IS NULL
     AND proposed NOT IN (SELECT value FROM json_each(notes.tags))`;
 
+// The unary "+" stops SQLite from preferring the score index to the one for `condition`.
 function listOpenSuggestions(transaction, condition, parameters) {
   return transaction.getAll(
     `SELECT suggestions.id, targetNoteId, proposed, suggestions.source, reason,
        substr(body, 1, ${PREVIEW_LENGTH}) AS noteText
      FROM ${OPEN_SUGGESTIONS} AND ${condition}
-     ORDER BY score DESC, sortKey DESC`,
+     ORDER BY +score DESC, sortKey DESC`,
     parameters,
   );
 }
@@ -25,7 +26,7 @@ function listOpenSuggestions(transaction, condition, parameters) {
 export async function getBestNoteSuggestion(transaction, noteId) {
   const [suggestion] = await listOpenSuggestions(
     transaction,
-    "suggestions.id IN (SELECT id FROM suggestions WHERE targetNoteId = ?)",
+    "targetNoteId = ?",
     [noteId],
   );
   return suggestion ?? null;

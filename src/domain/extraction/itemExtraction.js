@@ -1,3 +1,4 @@
+import {toDateKey} from "../dates";
 import { deriveTitle, listLineTitles } from "../item/itemRules";
 import { getReminderInstant } from "../reminders/reminders";
 import { getFirstLine } from "../text";
@@ -19,18 +20,18 @@ function completeCandidate(candidate, now, locale) {
   return { ...candidate, schedule, title: buildTitle(titleTokens) };
 }
 
-function isConfirmed({ requirement, schedule, title }) {
+function isConfirmed({ requirement, schedule, title }, now) {
   if (title === "") return false;
   if (requirement === null) return true;
-  return (
-    schedule !== null && (requirement === "date" || schedule.time !== null)
-  );
+  if (schedule === null) return false;
+if (requirement === "date" || schedule.time !== null) return true;
+return requirement === "laterDate" && (schedule.date > toDateKey(now) || schedule.dayPart === "evening");
 }
 
 function listTodos(text, now, locale) {
   return listCandidates(splitClauses(text))
     .map((candidate) => completeCandidate(candidate, now, locale))
-    .filter(isConfirmed);
+    .filter((todo) => isConfirmed(todo, now));
 }
 
 /** An appointment at a time is an event, unless it repeats or is a deadline. */

@@ -1,3 +1,4 @@
+import {createWordSet} from "./wordLists/createWordSet";
 import { findIntent, isStatement } from "./intent";
 import { parseLeadIns } from "./leadIns";
 import { listLines } from "./lines";
@@ -25,20 +26,13 @@ import {
   WEAK_CONNECTORS,
 } from "./wordLists/grammar";
 import { APPOINTMENT_NOUNS, PERSON_NOUNS } from "./wordLists/nouns";
-import {
-  ACTION_VERBS,
-  AUXILIARY_VERBS,
-  MESSAGE_VERBS,
-  SHOPPING_VERBS,
-  TENSELESS_VERBS,
-  UNAMBIGUOUS_VERBS,
-} from "./wordLists/verbs";
+import {ACTION_VERBS, AUXILIARY_VERBS, MESSAGE_VERBS, PRODUCT_VERBS, SHOPPING_VERBS, TENSELESS_VERBS, UNAMBIGUOUS_VERBS} from "./wordLists/verbs";
 
 const SENTENCE_END = /(?<=[.!?;…]["')]?)\s+/;
 const ABBREVIATION =
   /(?:^|[\s.])(?:dr|mr|mrs|ms|prof|st|vs|appt|approx|dept|jan|feb|aug|sept?|oct|nov|dec|e\.g|i\.e)\.$|(?:^|\s)[a-z]\.$/i;
-const OBLIGATION_WORD =
-  /^(?:don't|gotta|have|must|need|ought|remember|remind|should)$/;
+const OBLIGATION_WORDS = createWordSet("don't gotta have must need ought remember remind should");
+const SUBJECT_STARTS = createWordSet("it my our the");
 const REPORTING_WORD =
   /^(?:asked|do|did|glad|hope|promised|said|says|sure|told|wish|should|can|could|would)$/;
 // The rules read this many words on each side of a boundary, which keeps splitting linear.
@@ -63,7 +57,7 @@ function startsWithSubject(next) {
     next.slice(0, 5),
     ({ word }, index) =>
       isStatementWord(word) ||
-      (index > 0 && /^(?:said|asked|told)$/.test(word)),
+      (index > 0 && /^(?:said|asked|told|need|want)$/.test(word)),
   );
   return (
     subject.length < Math.min(5, next.length) &&
@@ -86,7 +80,7 @@ function expectsEmbeddedClause({ previous, body }) {
   return (
     SUBORDINATORS.has(word) ||
     REPORTING_WORD.test(word) ||
-    /\b(?:told \S+|(?:n't|not) (?:think|like|mean)|feel like)$/.test(
+    /(?:(?:told|promised) \S+|(?:n't|not) (?:think|like|mean)|feel like)$/.test(
       lastWords,
     ) ||
     (MESSAGE_VERBS.has(body[0].word) &&
@@ -96,10 +90,10 @@ function expectsEmbeddedClause({ previous, body }) {
 }
 
 /** Whether the verb at the start of `next` begins a to-do of its own. */
-function startsAction({ previous, body, next, isJoined, isAfterPause }) {
+function startsAction({ previous, parts, body, next, isJoined, isAfterPause }) {
   const [verb, object] = next;
   if (!isActionVerb(verb.word)) return false;
-  const isAfterAction = findIntent(previous)?.type === "action";
+  const isAfterAction = findIntent(parts)?.type === "action";
   if (!object)
     return (
       isAfterAction &&
@@ -109,7 +103,7 @@ function startsAction({ previous, body, next, isJoined, isAfterPause }) {
       /^(?:vacuum|hoover|mop|shower|study|pack|stretch)$/.test(verb.word)
     );
   // "wash and dry the sheets", "find the form and send it"
-  if (isAfterAction && (body.length === 1 || /^(?:it|them)$/.test(object.word)))
+  if (isAfterAction && (body.length === 1 || /^(?:it|them|him)$/.test(object.word)))
     return false;
   const isClearVerb =
     UNAMBIGUOUS_VERBS.has(verb.word) ||
@@ -121,9 +115,7 @@ function startsAction({ previous, body, next, isJoined, isAfterPause }) {
       return (
         isClearVerb ||
         !SHOPPING_VERBS.has(body[0].word) ||
-        /^(?:book|call|email|order|return|ring|text|check|clean)$/.test(
-          verb.word,
-        )
+        !PRODUCT_VERBS.has(verb.word)
       );
     // The verb continues "I like to sit and read" or "don't stop and chat".
     const sharesSubject = previous.some(({ word }) =>
@@ -131,7 +123,7 @@ function startsAction({ previous, body, next, isJoined, isAfterPause }) {
     );
     return (
       (isAfterPause && !isJoined
-        ? !hasWord(previous, new Set(["to", "don't"]))
+        ? !previous.some(({ word }) => word === "to" || word === "don't")
         : !sharesSubject) && !TENSELESS_VERBS.has(verb.word)
     );
   }
@@ -160,7 +152,7 @@ function startsAction({ previous, body, next, isJoined, isAfterPause }) {
 
 /** "so tired need to sleep", but not "the kids need to sleep" or "I don't need to". */
 function startsObligation({ previous, body, next, isJoined, isAfterPause }) {
-  if (!OBLIGATION_WORD.test(next[0].word)) return false;
+  if (!OBLIGATION_WORDS.has(next[0].word)) return false;
   if (parseLeadIns(next).types.size === 0 && next[0].word !== "need")
     return false;
   if (isJoined || isAfterPause || /^(?:don't|remind)$/.test(next[0].word))
@@ -203,7 +195,7 @@ function startsStatement(boundary) {
     );
   const hasSubject =
     SUBJECTS.has(word) ||
-    (/^(?:the|my|our|it)$/.test(word) &&
+    (SUBJECT_STARTS.has(word) &&
       body.length > 1 &&
       !PARTICLES.has(previous.at(-1).word) &&
       startsWithSubject(next));
@@ -213,20 +205,15 @@ function startsStatement(boundary) {
 /** Whether a new clause starts at `next`, which follows `clause` and its trailing connectors. */
 function isBoundary(clause, connectors, next) {
   const previous = clause.slice(-CONTEXT_WORD_COUNT);
-  const { types, body } = parseLeadIns(clause.slice(0, CONTEXT_WORD_COUNT));
+  const parts = parseLeadIns(clause.slice(0, CONTEXT_WORD_COUNT));
+const { types, body } = parts;
   const isJoined = connectors.some(({ word }) => isConnector(word));
   if (body.length === 0) return types.has("reminder") && isJoined;
   if (connectors.some(({ word }) => STRONG_CONNECTORS.has(word))) return true;
   const isAfterPause = (connectors[0] ?? next[0]).isAfterPause;
-  if (
-    !isJoined &&
-    INCOMPLETE_WORDS.has(previous.at(-1).word) &&
-    !previous.at(-1).text.endsWith(",")
-  )
-    return false;
+  
   const boundary = {
-    previous: [...previous, ...(isJoined ? [] : connectors)],
-    body,
+    previous: [...previous, ...(isJoined ? [] : connectors)], parts, body,
     next,
     isJoined,
     isAfterPause,
@@ -240,14 +227,14 @@ function isBoundary(clause, connectors, next) {
 }
 
 /** A cheap test that every boundary passes. */
-function canStartClause({ word, isAfterPause }) {
-  return (
-    isAfterPause ||
-    SUBJECTS.has(word) ||
-    ACTION_VERBS.has(word) ||
-    OBLIGATION_WORD.test(word) ||
-    /^(?:the|my|our|it)$/.test(word)
-  );
+function canStartClause(tokens, index, connectors) {
+  if (connectors.some(({ word }) => isConnector(word))) return true;
+  const { word, isAfterPause } = tokens[index];
+  const last = tokens[index - connectors.length - 1];
+  if (INCOMPLETE_WORDS.has(last.word) && !last.text.endsWith(",")) return false;
+  if (isAfterPause || connectors.length > 0 || SUBJECTS.has(word) || OBLIGATION_WORDS.has(word)) return true;
+  if (ACTION_VERBS.has(word)) return !SUBJECTS.has(last.word) && !ACTION_VERBS.has(tokens[index + 1]?.word) || UNAMBIGUOUS_VERBS.has(word);
+  return SUBJECT_STARTS.has(word) && startsWithSubject(tokens.slice(index, index + 5));
 }
 
 function splitSentence(tokens) {
@@ -260,7 +247,7 @@ function splitSentence(tokens) {
       continue;
     }
     const isCandidate =
-      clause.length > 0 && (connectors.length > 0 || canStartClause(token));
+      clause.length > 0 && canStartClause(tokens, index, connectors);
     if (
       isCandidate &&
       isBoundary(
@@ -278,15 +265,13 @@ function splitSentence(tokens) {
 }
 
 /**
- * Splits typed or dictated `text` into `{ tokens, line, isQuestion }`, where `line`
- * is the clause's entry of `listLines`.
+ * Splits typed or dictated `text` into `{ tokens, parts, line, isSentenceStart,
+ * isQuestion }`. `parts` is its `parseLeadIns` result, and `line` its entry of `listLines`.
  */
 export function splitClauses(text) {
   return listLines(text).flatMap((line) =>
     splitSentences(line.text).flatMap((sentence) =>
-      splitSentence(tokenizeText(sentence)).map((tokens) => ({
-        tokens,
-        line,
+      splitSentence(tokenizeText(sentence)).map((tokens, index) => ({ tokens, parts: parseLeadIns(tokens), line, isSentenceStart: index === 0,
         isQuestion: tokens.at(-1).text.endsWith("?"),
       })),
     ),

@@ -5,6 +5,8 @@ const TASK_HEADING =
   /^(?:\S+ ){0,3}?(?:to[- ]?dos?|to (?:buy|get|pack|order)|tasks?|jobs|chores|errands|shopping|grocer(?:y|ies)|admin|reminders|actions?|action items|next steps|buy|get|pack|packing|need|don'?t forget)(?: list)?(?: (?:for|from|at|before)(?: \S+){1,3}| today| tomorrow| this week)?$/i;
 const OTHER_HEADING =
   /\b(?:ideas?|done|did|finished|wins|grateful|gratitude|recipe|method|ingredients|quotes?|lyrics|poem|dreams?|someday|bucket list|affirmations?|rules|tips|advice|how to|pros|cons|favou?rites?|thoughts?)\b/i;
+const QUOTATION = /^["“][^"”]*["”](?: *[-–—~].*)?$/;
+const PURCHASE_LABEL = /^(?:buy|get|pack|need|grocer|shopping)/i;
 const LABEL = /^([^:]{2,40}):(?:\s+|$)/;
 const MAX_HEADING_WORD_COUNT = 5;
 
@@ -48,10 +50,10 @@ export function listLines(text) {
     const hasCheckbox = /[\]☐□⬜]/.test(marker);
     lines.push({
       text:
-        labelSection === "tasks" && !/^(?:buy|get|pack|need)/i.test(content)
+        labelSection === "tasks" && !PURCHASE_LABEL.test(content)
           ? content.slice(label[0].length)
           : content,
-      section: hasCheckbox ? "tasks" : (labelSection ?? section),
+      section: hasCheckbox ? "tasks" : QUOTATION.test(content) ? "other" : (labelSection ?? section),
       isListEntry,
     });
   }

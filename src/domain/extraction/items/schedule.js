@@ -14,10 +14,10 @@ function splitReminderTime(body) {
   return hasTwoTimes ? [body.slice(0, index), ending] : [body, []];
 }
 
-/** Combines the day of one schedule with the time of another. */
-function mergeSchedules(own, inherited, hasOwnDay) {
+/** Combines the day of `inherited` with the time of `own`. Either can be null. */
+function mergeSchedules(own, inherited) {
   if (!own || !inherited) return own ?? inherited;
-  return hasOwnDay ? own : { ...own, date: inherited.date };
+  return { ...own, date: inherited.date };
 }
 
 /**
@@ -57,7 +57,7 @@ export function readSchedule(candidate, now, locale) {
         );
   const unscheduledTokens = type === "action" ? body : tokens;
   return {
-    schedule: mergeSchedules(own, inherited, hasOwnDay),
+    schedule: mergeSchedules(own, inherited),
     titleTokens: own ? tokenizeText(own.remainder) : unscheduledTokens,
   };
 }

@@ -17,7 +17,10 @@ const PLAIN_WORD = /^[a-z]+$/;
 const OUTER_PUNCTUATION = /^[^\p{L}\p{N}&+]+|[^\p{L}\p{N}&+]+$/gu;
 const PAUSE = /[,:–—]$|^-+$/;
 const DATE_NUMBER = /^\d[\d:./-]*(?:[ap]\.?m|st|nd|rd|th|ish)?$/;
+const SPOKEN_TIME = /^(?:at|by) (?!an?\b|the|this|first|one thing)\w/;
+const VERB_PREFIX = /^(?:(?:re|un|de)(?=\w{4})|(?:re|pre|double)-)/;
 const MIN_MISSPELLED_LENGTH = 5;
+const MIN_SHORTENED_LENGTH = 7;
 // Longer tokens are addresses or noise, and no word list holds one.
 const MAX_WORD_LENGTH = 40;
 
@@ -72,7 +75,7 @@ export function isNounIn(nouns, word) {
   if (nouns.has(word)) return true;
   return (
     word.endsWith("s") &&
-    [word.slice(0, -1), word.slice(0, -2), `${word.slice(0, -3)}y`].some(
+    [word.slice(0, -1), word.replace(/es$/, ""), word.replace(/ies$/, "y")].some(
       (singular) => nouns.has(singular),
     )
   );
@@ -96,7 +99,7 @@ export function takeDatePhrase(tokens) {
     tokens,
     ({ word }) => !isDateWord(word) && !DATE_LINK_WORDS.has(word),
   );
-  return phrase.some(({ word }) => isDateWord(word) || word === "at")
+  return phrase.some(({ word }) => isDateWord(word)) || SPOKEN_TIME.test(joinWords(phrase))
     ? phrase
     : [];
 }
@@ -128,21 +131,25 @@ export function findBaseForm(word) {
   return candidates.find((candidate) => ACTION_VERBS.has(candidate)) ?? null;
 }
 
-/** Returns whether `word` is an action verb, also with two letters swapped or one doubled. */
+/** Returns whether `word` is `verb` with two letters swapped, one doubled or one left out. */
+function isMisspelling(word, verb) {
+  if (Math.abs(word.length - verb.length) > 1) return false;
+  let index = 0;
+  while (index < word.length && word[index] === verb[index]) index += 1;
+  if (word.length < verb.length) return verb.length >= MIN_SHORTENED_LENGTH && word.slice(index) === verb.slice(index + 1);
+  if (word.length > verb.length) return word[index] === word[index - 1] && word.slice(index + 1) === verb.slice(index);
+  return word[index] === verb[index + 1] && word[index + 1] === verb[index] && word.slice(index + 2) === verb.slice(index + 2);
+}
+
+const verbsByPrefix = new Map();
+for (const verb of ACTION_VERBS) {
+  const prefix = verb.slice(0, 2);
+  verbsByPrefix.set(prefix, [...(verbsByPrefix.get(prefix) ?? []), verb]);
+}
+
+/** Returns whether `word` is an action verb, also with a prefix or a typing error after its second letter. */
 export function isActionVerb(word) {
-  if (
-    ACTION_VERBS.has(word) ||
-    ACTION_VERBS.has(word.replace(/^(?:re|pre|double)-/, ""))
-  )
-    return true;
+  if (ACTION_VERBS.has(word) || ACTION_VERBS.has(word.replace(VERB_PREFIX, ""))) return true;
   if (word.length < MIN_MISSPELLED_LENGTH || isPastForm(word)) return false;
-  for (let index = 2; index < word.length; index += 1) {
-    const [head, tail] = [word.slice(0, index - 1), word.slice(index + 1)];
-    const middle =
-      word[index] === word[index - 1]
-        ? word[index]
-        : word[index] + word[index - 1];
-    if (ACTION_VERBS.has(head + middle + tail)) return true;
-  }
-  return false;
+  return (verbsByPrefix.get(word.slice(0, 2)) ?? []).some((verb) => isMisspelling(word, verb));
 }

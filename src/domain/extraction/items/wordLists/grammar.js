@@ -34,7 +34,7 @@ these this those your`;
 
 export const DETERMINERS = createWordSet(DETERMINER);
 
-const PREPOSITION = `about after at before behind between by during for from in inside into
+const PREPOSITION = `about across after along around at before behind between by during for from in inside into
 near of on onto over per re through til till to under until via with without`;
 
 export const PREPOSITIONS = createWordSet(PREPOSITION);
@@ -54,6 +54,12 @@ export const INCOMPLETE_WORDS = createWordSet(
   "a an and as every go gotta help if let me must my not or our should the their your",
 );
 
+/** Other words that precede "the" without being an action. */
+export const NON_ACTION_WORDS = createWordSet(`above against almost among apparently beat
+behold below beside beyond blame bloody consider despite embrace except forget half hear
+hello hit ignore imagine lose meanwhile nearly notice only outside past quite remember
+screw sometimes such throughout toward twice upon welcome within yet`);
+
 export const NEGATIONS =
   createWordSet(`can't cannot couldn't didn't doesn't don't isn't
 never no nobody not nothing shouldn't wasn't won't wouldn't`);
@@ -61,9 +67,9 @@ never no nobody not nothing shouldn't wasn't won't wouldn't`);
 /** Words that make a phrase a feeling, an opinion, a record or the weather. */
 export const REMARK_WORDS =
   createWordSet(`again alone already always amazing angry annoying
-anxiety anxious awesome awful bad beautiful best better bleh bless boring brilliant brutal
+anxiety anxious awesome awful bad beautiful best better big bleh bless boring brilliant brutal
 busy calm chaos cold combo cool crazy cute delicious depressed done drained dreading
-dream early enjoying ever everything excited exhausted exhausting fantastic favorite
+dream early easy energy enjoying ever everything excited exhausted exhausting fantastic favorite
 favourite feel feeling finally fine fog forecast frost fun funny glad good gorgeous grand
 grateful great grumpy happiness happy hard hate headache hope hopefully hoping horrible
 hot hungry idea joy knackered lazy life lonely long love lovely loving meh mess migraine
@@ -71,7 +77,7 @@ miserable miss missing mood much nervous nice nightmare overwhelmed pain panic p
 peaceful perfect pin pleasant poor productive proud pw quiet rain raining rainy relaxing
 rough sad scared shattered sick sleepy slow snow sore storm stress stressful struggling
 such sunny sunrise sunset sunshine surprise tasty terrible thankful thanks thinking tired
-too tough unexpected useless very weather weird wish woo wonderful worried worse worst
+too tough unexpected useless very weather weight weird wish woo wonderful worried worse worst
 yay yesterday yummy`);
 
 /** Words that name or count days and times. */

@@ -2,22 +2,13 @@ import { createWordSet } from "./createWordSet";
 
 // Nouns are singular: `hasNoun` also matches a plural.
 
-export const APPOINTMENT_NOUNS =
-  createWordSet(`1:1 accountant agm anniversary appointment
-appt assembly audition ballet baptism barbecue barber bbq bday birthday blood bloodwork
-booking breakfast briefing brunch call catchup ceremony checkup check-up chiro
-chiropodist chiropractor choir christening church class clinic club coffee concert
-conference consult consultation counseling counselling counsellor counselor court date
-delivery demo dental dentist derm dermatologist dinner doc doctor dr drink electrician
-engineer exam ferry fitting flight funeral game gig gp graduation groomer gym haircut
-hairdresser hearing hospital hygienist induction inspection interview jab lab lecture
-lesson lunch massage match meeting meetup midterm midwife mot movie mri mtg nurse op
-optician optometrist orientation ortho orthodontist osteopath party pediatrician physical
-physio pickup pilates playdate plumber podiatrist practice presentation psych
-psychiatrist quiz recital rehearsal reservation retro review scan screening seminar
-service session shift show solicitor specialist standup surgery swimming sync test
-therapist therapy tour tournament train training tutorial tutoring ultrasound vaccination
-vaccine vet viewing visit webinar wedding workshop x-ray xray yoga zoom`);
+const LEISURE = `breakfast brunch call church coffee date dinner drink game gym lunch match
+movie party show swimming train visit yoga`;
+
+/** Appointments that a diary also reports: "lunch with my son today". */
+export const LEISURE_NOUNS = createWordSet(LEISURE);
+
+export const APPOINTMENT_NOUNS = createWordSet(LEISURE, `1:1 accountant agm anniversary appointment appt assembly audition ballet baptism barbecue barber bbq bday birthday blood bloodwork booking briefing catchup ceremony checkup check-up chiro chiropodist chiropractor choir christening class clinic club concert conference consult consultation counseling counselling counsellor counselor court delivery demo dental dentist derm dermatologist doc doctor dr electrician engineer exam ferry fitting flight funeral gig gp graduation groomer haircut hairdresser hearing hospital hygienist induction inspection interview jab lab lecture lesson massage meeting meetup midterm midwife mot mri mtg nurse op optician optometrist orientation ortho orthodontist osteopath pediatrician physical physio pickup pilates playdate plumber podiatrist practice presentation psych psychiatrist quiz recital rehearsal reservation retro review scan screening seminar service session shift solicitor specialist standup surgery sync test therapist therapy tour tournament training tutorial tutoring ultrasound vaccination vaccine vet viewing webinar wedding workshop x-ray xray zoom`);
 
 const PAPERWORK = `application benefit bill claim contract council dmv dvla expense fafsa
 form hmrc insurance invoice irs lease licence license loan mortgage paperwork passport
@@ -38,7 +29,7 @@ checklist cheque chore cleaning coursework deadline deposit dish draft email err
 estimate fee followup gift grocery haircut homework hoovering hw inspection ironing
 laundry letter med medication mot order package packing parcel payment prep prescription
 present presentation proposal quote receipt recycling refill rent repair report return
-revision rsvp rubbish rx shopping slide subscription ticket transfer trash tuition update
+review revision rsvp rubbish rx shopping slide subscription ticket transfer trash tuition update
 vacuuming washing worksheet`,
 );
 
@@ -60,6 +51,10 @@ help holiday hope hour house hug idea it life lie love luck me mind minute mirac
 motivation nap nothing nowhere office option order patience peace people place practice
 quiet reach rest shape shower sight silence sleep someone something sort space spoon
 steam stock that thing this time touch town vacation validation way weekend word work you`);
+
+/** Nouns that make a compound with a verb before them: "order number". */
+export const COMPOUND_HEADS = createWordSet(`club code id idea ideas no number password pin
+quality rec recommendation recs ref reference size`);
 
 export const PERSON_NOUNS =
   createWordSet(`auntie aunt boss brother dad daughter gran

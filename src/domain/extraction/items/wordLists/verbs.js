@@ -20,7 +20,7 @@ validate verify volunteer withdraw write`;
 
 const NOUN_LIKE = `address air answer archive audit back backup balance bill bin bleach
 bleed block boil book box brief brush budget bump call cash catch caulk change charge
-chase check chop chuck claim clean clear clip close comb contact cook copy correct count
+chase check chop chuck circle claim clean clear clip close comb contact cook copy correct count
 cover cut debug defer deploy deposit design dig dispute dm do download draft drain draw
 drill drive drop dry dump dust email e-mail empty escalate estimate exchange exercise
 export facetime fax feed fertilise fertilize figure file film fit flag flip floss flush
@@ -62,6 +62,11 @@ export const MESSAGE_VERBS = createWordSet(
   "ask check confirm email ensure let make message msg remind tell text txt",
 );
 
+/** Verbs that also name goods: "buy bread and paint brushes". */
+export const PRODUCT_VERBS = createWordSet(`air bin bleach brush chop cook cut drill dry
+dust file glue hand iron light mix mop oil paint phone plant polish salt shampoo spray
+tape water wax wipe wrap`);
+
 export const SHOPPING_VERBS = createWordSet(
   "bring buy get grab need order pack pick",
 );
@@ -71,7 +76,7 @@ export const STATE_VERBS =
   createWordSet(`accept admit agree appreciate be believe
 breathe calm chill confess cope cry die enjoy face feel forgive have hope know laugh lie
 like live love mean never not realise realize relax rest say scream seem sleep stay stop
-suffer survive think trust understand vent wait win wonder worry`);
+suffer survive pee think trust understand vent wait win wonder worry`);
 
 export const AUXILIARY_VERBS =
   createWordSet(`ain't am are aren't can can't cannot could
@@ -92,7 +97,7 @@ export const BASE_FORM_BY_PAST = new Map(
 brought:bring built:build came:come caught:catch chose:choose chosen:choose dealt:deal
 did:do done:do drank:drink drew:draw drove:drive dug:dig eaten:eat fed:feed fell:fall
 felt:feel flew:fly forgot:forget found:find gave:give given:give gone:go got:get
-gotten:get grew:grow had:have heard:hear held:hold hung:hang kept:keep knew:know
+gotten:get grew:grow had:have heard:hear held:hold hid:hide hung:hang stuck:stick kept:keep knew:know
 learnt:learn left:leave lent:lend lost:lose made:make met:meet paid:pay ran:run rang:ring
 rode:ride rung:ring said:say sang:sing saw:see seen:see sent:send slept:sleep sold:sell
 spent:spend spoke:speak spoken:speak stood:stand swam:swim swept:sweep taken:take

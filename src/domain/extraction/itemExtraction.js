@@ -1,4 +1,4 @@
-import {toDateKey} from "../dates";
+import { toDateKey } from "../dates";
 import { deriveTitle, listLineTitles } from "../item/itemRules";
 import { getReminderInstant } from "../reminders/reminders";
 import { getFirstLine } from "../text";
@@ -24,8 +24,11 @@ function isConfirmed({ requirement, schedule, title }, now) {
   if (title === "") return false;
   if (requirement === null) return true;
   if (schedule === null) return false;
-if (requirement === "date" || schedule.time !== null) return true;
-return requirement === "laterDate" && (schedule.date > toDateKey(now) || schedule.dayPart === "evening");
+  if (requirement === "date" || schedule.time !== null) return true;
+  return (
+    requirement === "laterDate" &&
+    (schedule.date > toDateKey(now) || schedule.dayPart === "evening")
+  );
 }
 
 function listTodos(text, now, locale) {

@@ -1,8 +1,13 @@
 import fc from "fast-check";
 import { getItemError } from "../../item/itemRules";
-import { describeAsItem, extractItems, extractStoredItems } from "../itemExtraction";
+import {
+  describeAsItem,
+  extractItems,
+  extractStoredItems,
+} from "../itemExtraction";
 
-const getInstant = (day, hour, minute = 0) => new Date(2027, 0, day, hour, minute).getTime();
+const getInstant = (day, hour, minute = 0) =>
+  new Date(2027, 0, day, hour, minute).getTime();
 // Monday 11 January 2027, 10:20 local time.
 const NOW = getInstant(11, 10, 20);
 
@@ -48,7 +53,10 @@ test.each([
 });
 
 test.each([
-  ["ok so my head is full I need to call the vet and buy milk also pay the gas bill", ["Call the vet", "Buy milk", "Pay the gas bill"]],
+  [
+    "ok so my head is full I need to call the vet and buy milk also pay the gas bill",
+    ["Call the vet", "Buy milk", "Pay the gas bill"],
+  ],
   ["buy milk call mum send invoice", ["Buy milk", "Call mum", "Send invoice"]],
   ["Shopping:\n- quinoa\n- halloumi", ["Quinoa", "Halloumi"]],
   ["[x] pay rent\n[ ] cancel gym", ["Cancel gym"]],
@@ -59,7 +67,9 @@ test.each([
 
 test("a to-do in the middle of 20,000 characters is found", () => {
   const diary = "It was a quiet day. ".repeat(500);
-  expect(listTitles(`${diary}Renew the passport. ${diary}`)).toEqual(["Renew the passport"]);
+  expect(listTitles(`${diary}Renew the passport. ${diary}`)).toEqual([
+    "Renew the passport",
+  ]);
 });
 
 test.each([
@@ -77,13 +87,24 @@ test.each([
   ["remind me to call today", "2027-01-11", "11:00"],
   ["apply for funding, deadline is January 20", "2027-01-20", null],
   ["remind me to buy stamps", null, null],
-])("%j is a task due %s with a reminder at %s", (text, dueDate, reminderTime) => {
-  expect(extractFrom(text)).toMatchObject([{ kind: "task", dueDate, reminderTime }]);
-});
+])(
+  "%j is a task due %s with a reminder at %s",
+  (text, dueDate, reminderTime) => {
+    expect(extractFrom(text)).toMatchObject([
+      { kind: "task", dueDate, reminderTime },
+    ]);
+  },
+);
 
 test("a day at the start of a sentence dates each of its to-dos", () => {
-  const items = extractFrom("Tomorrow I must post the form and ring Sam. Buy milk.");
-  expect(items.map(({ dueDate }) => dueDate)).toEqual(["2027-01-12", "2027-01-12", null]);
+  const items = extractFrom(
+    "Tomorrow I must post the form and ring Sam. Buy milk.",
+  );
+  expect(items.map(({ dueDate }) => dueDate)).toEqual([
+    "2027-01-12",
+    "2027-01-12",
+    null,
+  ]);
 });
 
 test.each([
@@ -92,9 +113,20 @@ test.each([
   ["dentist Friday at 3pm, remind me", 30],
   ["dentist Friday at 3pm, remind me at 2pm", 60],
   ["dentist Friday at 3pm remind me the day before", 1440],
-])("%j is an event with a reminder lead of %s minutes", (text, reminderLeadMinutes) => {
-  expect(extractFrom(text)).toEqual([{ kind: "event", title: "Dentist", start: getInstant(15, 15), end: getInstant(15, 16), reminderLeadMinutes }]);
-});
+])(
+  "%j is an event with a reminder lead of %s minutes",
+  (text, reminderLeadMinutes) => {
+    expect(extractFrom(text)).toEqual([
+      {
+        kind: "event",
+        title: "Dentist",
+        start: getInstant(15, 15),
+        end: getInstant(15, 16),
+        reminderLeadMinutes,
+      },
+    ]);
+  },
+);
 
 test.each([
   ["ring the bank", "medium"],
@@ -108,15 +140,27 @@ describe("describeAsItem", () => {
   test.each([
     ["the blue thing", { title: "The blue thing", dueDate: null }],
     ["call Sam and book a table", { title: "Call Sam and book a table" }],
-    ["Awful day. Must call the bank tomorrow.", { title: "Call the bank", dueDate: "2027-01-12" }],
-    ["Tomorrow at 3pm\nthe blue thing", { title: "The blue thing", reminderTime: "15:00" }],
+    [
+      "Awful day. Must call the bank tomorrow.",
+      { title: "Call the bank", dueDate: "2027-01-12" },
+    ],
+    [
+      "Tomorrow at 3pm\nthe blue thing",
+      { title: "The blue thing", reminderTime: "15:00" },
+    ],
     ["🎉", { title: "🎉" }],
   ])("%j as a task has %j", (text, fields) => {
     expect(describeAsItem(text, "task", NOW, "en-US")).toMatchObject(fields);
   });
 
   test("an action can be an event", () => {
-    expect(describeAsItem("call Sam Friday at 3", "event", NOW, "en-US")).toMatchObject({ kind: "event", title: "Call Sam", start: getInstant(15, 15) });
+    expect(
+      describeAsItem("call Sam Friday at 3", "event", NOW, "en-US"),
+    ).toMatchObject({
+      kind: "event",
+      title: "Call Sam",
+      start: getInstant(15, 15),
+    });
   });
 });
 
@@ -124,11 +168,15 @@ describe("extractStoredItems", () => {
   const options = { writtenAt: NOW, now: getInstant(14, 9), locale: "en-US" };
 
   test("a task keeps its past date without the reminder", () => {
-    expect(extractStoredItems("call Sam tomorrow at 3", options)).toMatchObject([{ dueDate: "2027-01-12", reminderTime: null }]);
+    expect(extractStoredItems("call Sam tomorrow at 3", options)).toMatchObject(
+      [{ dueDate: "2027-01-12", reminderTime: null }],
+    );
   });
 
   test("a task keeps an upcoming reminder", () => {
-    expect(extractStoredItems("call Sam Friday at 3", options)).toMatchObject([{ reminderTime: "15:00" }]);
+    expect(extractStoredItems("call Sam Friday at 3", options)).toMatchObject([
+      { reminderTime: "15:00" },
+    ]);
   });
 
   test("a past event is dropped", () => {
@@ -138,16 +186,30 @@ describe("extractStoredItems", () => {
 
 describe("for arbitrary text", () => {
   const fragment = fc.oneof(
-    { weight: 6, arbitrary: fc.constantFrom(..."remind me|I need to|call|buy|send|it|that|the|and|so|um|dentist|milk|tomorrow|at 3|Friday|every day|due|is|out of|needs|don't|about|to|,|.|:|?|\n|- |[ ]|🎉".split("|")) },
+    {
+      weight: 6,
+      arbitrary: fc.constantFrom(
+        ..."remind me|I need to|call|buy|send|it|that|the|and|so|um|dentist|milk|tomorrow|at 3|Friday|every day|due|is|out of|needs|don't|about|to|,|.|:|?|\n|- |[ ]|🎉".split(
+          "|",
+        ),
+      ),
+    },
     { weight: 1, arbitrary: fc.string({ unit: "grapheme", maxLength: 6 }) },
   );
-  const text = fc.array(fragment, { maxLength: 14 }).map((fragments) => fragments.join(" "));
+  const text = fc
+    .array(fragment, { maxLength: 14 })
+    .map((fragments) => fragments.join(" "));
   const options = { seed: 16, numRuns: 500 };
 
   test("every item is valid", () => {
     fc.assert(
       fc.property(text, (body) => {
-        const items = [...extractFrom(body), ...["task", "event"].map((kind) => describeAsItem(`${body} x`, kind, NOW, "en-US"))];
+        const items = [
+          ...extractFrom(body),
+          ...["task", "event"].map((kind) =>
+            describeAsItem(`${body} x`, kind, NOW, "en-US"),
+          ),
+        ];
         expect(items.map(getItemError).filter(Boolean)).toEqual([]);
       }),
       options,
@@ -157,8 +219,14 @@ describe("for arbitrary text", () => {
   test("a title consists of words of the text", () => {
     fc.assert(
       fc.property(text, (body) => {
-        const words = listTitles(body).join(" ").toLowerCase().match(/[a-z]+/g) ?? [];
-        expect(words.filter((word) => !body.toLowerCase().includes(word))).toEqual([]);
+        const words =
+          listTitles(body)
+            .join(" ")
+            .toLowerCase()
+            .match(/[a-z]+/g) ?? [];
+        expect(
+          words.filter((word) => !body.toLowerCase().includes(word)),
+        ).toEqual([]);
       }),
       options,
     );

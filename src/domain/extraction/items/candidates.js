@@ -8,24 +8,49 @@ import {
   joinWords,
   takeUntil,
 } from "./tokens";
-import {DETERMINERS, OBJECT_PRONOUNS, PARTICLES, PREPOSITIONS} from "./wordLists/grammar";
+import {
+  DETERMINERS,
+  OBJECT_PRONOUNS,
+  PARTICLES,
+  PREPOSITIONS,
+} from "./wordLists/grammar";
 import { TENSELESS_VERBS } from "./wordLists/verbs";
 
 const MAX_TOPIC_WORD_COUNT = 5;
 const TIME_OF_DAY = /\b(?:at|in)\b|\d(?:[ap]m|:)/;
-const FOLLOW_UP = /^(?:do (?:it|that)|(?:has|needs) to be|(?:the )?deadline|(?:it's|it is|they're|they are|that's|is)? ?due|it (?:expires|closes|ends|runs out|(?:has|needs) to be)|(?:i told \S+ )?(?:he|she|they)(?:'d)? (?:needs?|wants?|have) (?:it|them))\b/;
+const FOLLOW_UP =
+  /^(?:do (?:it|that)|(?:has|needs) to be|(?:the )?deadline|(?:it's|it is|they're|they are|that's|is)? ?due|it (?:expires|closes|ends|runs out|(?:has|needs) to be)|(?:i told \S+ )?(?:he|she|they)(?:'d)? (?:needs?|wants?|have) (?:it|them))\b/;
 
 /** Returns what `clause` is about: "the smoke alarm" in "the smoke alarm is chirping". */
 function getTopic({ tokens }) {
   const words = dropFillers(tokens);
-  const endsTopic = ({ word }) => isStatementWord(word) || isPastForm(word) || isDateWord(word) || /^(?:due|never|and)$/.test(word);
+  const endsTopic = ({ word }) =>
+    isStatementWord(word) ||
+    isPastForm(word) ||
+    isDateWord(word) ||
+    /^(?:due|never|and)$/.test(word);
   const subject = takeUntil(words, endsTopic);
-  const objectIndex = words.findLastIndex(({ word }, index) => /^(?:the|my|our)$/.test(word) || (word === "a" && words[index - 1]?.word === "for"));
-  const isSubjectTopic = objectIndex === -1 || /^(?:the|my|our)$/.test(words[0].word);
-  const topic = isSubjectTopic ? subject : takeUntil(words.slice(objectIndex), endsTopic);
-  if (topic.length === 0 || topic.length > MAX_TOPIC_WORD_COUNT || OBJECT_PRONOUNS.has(topic.at(-1).word)) return [];
+  const objectIndex = words.findLastIndex(
+    ({ word }, index) =>
+      /^(?:the|my|our)$/.test(word) ||
+      (word === "a" && words[index - 1]?.word === "for"),
+  );
+  const isSubjectTopic =
+    objectIndex === -1 || /^(?:the|my|our)$/.test(words[0].word);
+  const topic = isSubjectTopic
+    ? subject
+    : takeUntil(words.slice(objectIndex), endsTopic);
+  if (
+    topic.length === 0 ||
+    topic.length > MAX_TOPIC_WORD_COUNT ||
+    OBJECT_PRONOUNS.has(topic.at(-1).word)
+  )
+    return [];
   const [first, ...rest] = topic;
-  return [DETERMINERS.has(first.word) ? { ...first, text: first.word } : first, ...rest];
+  return [
+    DETERMINERS.has(first.word) ? { ...first, text: first.word } : first,
+    ...rest,
+  ];
 }
 
 /** Returns the index of the pronoun in "file that" or "it needs a battery", or -1. */
@@ -34,7 +59,12 @@ function findPronounIndex({ type, body }) {
   const index = /^(?:for|at|into|up|with)$/.test(body[1]?.word) ? 2 : 1;
   if (type !== "action" || !OBJECT_PRONOUNS.has(body[index]?.word)) return -1;
   const next = body[index + 1]?.word;
-  const isDeterminer = !/^(?:it|them)$/.test(body[index].word) && next !== undefined && !PARTICLES.has(next) && !PREPOSITIONS.has(next) && !isDateWord(next);
+  const isDeterminer =
+    !/^(?:it|them)$/.test(body[index].word) &&
+    next !== undefined &&
+    !PARTICLES.has(next) &&
+    !PREPOSITIONS.has(next) &&
+    !isDateWord(next);
   return isDeterminer ? -1 : index;
 }
 
@@ -77,7 +107,8 @@ function isTaskList(clauses, intents) {
 }
 
 function listIntents(clauses) {
-  const intents = clauses.map(({ parts, line }) => findIntent(parts, line.section === "tasks"),
+  const intents = clauses.map(({ parts, line }) =>
+    findIntent(parts, line.section === "tasks"),
   );
   const isList = isTaskList(clauses, intents);
   return clauses.map((clause, index) => {
@@ -86,7 +117,10 @@ function listIntents(clauses) {
       clauses[index - 1]?.line !== clause.line &&
       (index > 0 || clause.line.isListEntry) &&
       !clause.line.text.endsWith(":");
-    const intent = isEntry && intents[index]?.requirement !== null ? findIntent(clause.parts, true) : intents[index];
+    const intent =
+      isEntry && intents[index]?.requirement !== null
+        ? findIntent(clause.parts, true)
+        : intents[index];
     if (!intent) return null;
     if (clause.line.section === "other")
       return clause.parts.types.size > 0 ? intent : null;
@@ -107,26 +141,37 @@ function listIntents(clauses) {
 function findFollowUpDate({ body, datePhrase }) {
   const text = joinWords(body);
   if (!FOLLOW_UP.test(text)) return null;
-  const index = body.findIndex(({ word }) => isDateWord(word) || PREPOSITIONS.has(word));
+  const index = body.findIndex(
+    ({ word }) => isDateWord(word) || PREPOSITIONS.has(word),
+  );
   return index === -1 ? datePhrase : body.slice(index);
 }
 
 /** Adds `intent` to `state.candidates`, with its pronoun resolved and the date that it inherits. */
 function addCandidate(state, intent, clause, previousClause) {
   const { previous, heading, candidates } = state;
-  const canResolve = previousClause?.line === clause.line && previous?.type !== "action";
+  const canResolve =
+    previousClause?.line === clause.line && previous?.type !== "action";
   const resolved = canResolve ? resolvePronoun(intent, previousClause) : null;
   // "The form is due Friday, so send it" is one to-do.
   const isRestatement = resolved !== null && previous !== null;
   if (isRestatement) candidates.pop();
   // "Tomorrow I must post the form and ring Sam" dates both.
-  const sharedDay = previous && !clause.isSentenceStart ? previous.leadingDay : [];
-  const hasLeadingDay = intent.datePhrase.length > 0 && !TIME_OF_DAY.test(joinWords(intent.datePhrase));
+  const sharedDay =
+    previous && !clause.isSentenceStart ? previous.leadingDay : [];
+  const hasLeadingDay =
+    intent.datePhrase.length > 0 &&
+    !TIME_OF_DAY.test(joinWords(intent.datePhrase));
   state.previous = {
     ...(resolved ?? intent),
-    isReminderRequested: intent.isReminderRequested || heading?.isReminderRequested === true,
+    isReminderRequested:
+      intent.isReminderRequested || heading?.isReminderRequested === true,
     leadingDay: hasLeadingDay ? intent.datePhrase : sharedDay,
-    dateSources: [isRestatement ? previousClause.tokens : [], sharedDay, heading?.datePhrase ?? []],
+    dateSources: [
+      isRestatement ? previousClause.tokens : [],
+      sharedDay,
+      heading?.datePhrase ?? [],
+    ],
     reminderPhrase: [],
   };
   candidates.push(state.previous);
@@ -146,22 +191,43 @@ export function listCandidates(clauses) {
     const { datePhrase } = parts;
     const isReminderRequested = parts.types.has("reminder");
     const isSameLine = clauses[index - 1]?.line === clause.line;
-    const isScheduleOnly = (datePhrase.length > 0 || isReminderRequested) && parts.body.every(({ word }) => OBJECT_PRONOUNS.has(word));
-    const followUpDate = previous && isSameLine ? findFollowUpDate(parts) : null;
+    const isScheduleOnly =
+      (datePhrase.length > 0 || isReminderRequested) &&
+      parts.body.every(({ word }) => OBJECT_PRONOUNS.has(word));
+    const followUpDate =
+      previous && isSameLine ? findFollowUpDate(parts) : null;
 
     if (isScheduleOnly && previous && isReminderRequested) {
-      Object.assign(previous, { isReminderRequested, reminderPhrase: datePhrase });
-    } else if (isScheduleOnly && previous && (isSameLine || index === clauses.length - 1)) {
+      Object.assign(previous, {
+        isReminderRequested,
+        reminderPhrase: datePhrase,
+      });
+    } else if (
+      isScheduleOnly &&
+      previous &&
+      (isSameLine || index === clauses.length - 1)
+    ) {
       previous.dateSources.push(datePhrase);
     } else if (isScheduleOnly && isReminderRequested && clauses.length === 1) {
-      addCandidate(state, { type: "phrase", body: clause.tokens, datePhrase: [], requirement: "date", isReminderRequested }, clause);
+      addCandidate(
+        state,
+        {
+          type: "phrase",
+          body: clause.tokens,
+          datePhrase: [],
+          requirement: "date",
+          isReminderRequested,
+        },
+        clause,
+      );
     } else if (isScheduleOnly) {
       state.heading = { datePhrase, isReminderRequested, line: clause.line };
       state.previous = null;
     } else if (followUpDate) {
       previous.dateSources.push(followUpDate);
     } else {
-      if (intents[index]) addCandidate(state, intents[index], clause, clauses[index - 1]);
+      if (intents[index])
+        addCandidate(state, intents[index], clause, clauses[index - 1]);
       else state.previous = null;
       // Only a date on a line of its own applies to more than the next clause.
       if (state.heading?.line === clause.line) state.heading = null;

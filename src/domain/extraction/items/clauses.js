@@ -1,4 +1,3 @@
-import {createWordSet} from "./wordLists/createWordSet";
 import { findIntent, isStatement } from "./intent";
 import { parseLeadIns } from "./leadIns";
 import { listLines } from "./lines";
@@ -13,6 +12,7 @@ import {
   takeUntil,
   tokenizeText,
 } from "./tokens";
+import { createWordSet } from "./wordLists/createWordSet";
 import {
   DETERMINERS,
   FILLERS,
@@ -26,12 +26,22 @@ import {
   WEAK_CONNECTORS,
 } from "./wordLists/grammar";
 import { APPOINTMENT_NOUNS, PERSON_NOUNS } from "./wordLists/nouns";
-import {ACTION_VERBS, AUXILIARY_VERBS, MESSAGE_VERBS, PRODUCT_VERBS, SHOPPING_VERBS, TENSELESS_VERBS, UNAMBIGUOUS_VERBS} from "./wordLists/verbs";
+import {
+  ACTION_VERBS,
+  AUXILIARY_VERBS,
+  MESSAGE_VERBS,
+  PRODUCT_VERBS,
+  SHOPPING_VERBS,
+  TENSELESS_VERBS,
+  UNAMBIGUOUS_VERBS,
+} from "./wordLists/verbs";
 
 const SENTENCE_END = /(?<=[.!?;…]["')]?)\s+/;
 const ABBREVIATION =
   /(?:^|[\s.])(?:dr|mr|mrs|ms|prof|st|vs|appt|approx|dept|jan|feb|aug|sept?|oct|nov|dec|e\.g|i\.e)\.$|(?:^|\s)[a-z]\.$/i;
-const OBLIGATION_WORDS = createWordSet("don't gotta have must need ought remember remind should");
+const OBLIGATION_WORDS = createWordSet(
+  "don't gotta have must need ought remember remind should",
+);
 const SUBJECT_STARTS = createWordSet("it my our the");
 const REPORTING_WORD =
   /^(?:asked|do|did|glad|hope|promised|said|says|sure|told|wish|should|can|could|would)$/;
@@ -103,7 +113,10 @@ function startsAction({ previous, parts, body, next, isJoined, isAfterPause }) {
       /^(?:vacuum|hoover|mop|shower|study|pack|stretch)$/.test(verb.word)
     );
   // "wash and dry the sheets", "find the form and send it"
-  if (isAfterAction && (body.length === 1 || /^(?:it|them|him)$/.test(object.word)))
+  if (
+    isAfterAction &&
+    (body.length === 1 || /^(?:it|them|him)$/.test(object.word))
+  )
     return false;
   const isClearVerb =
     UNAMBIGUOUS_VERBS.has(verb.word) ||
@@ -206,14 +219,16 @@ function startsStatement(boundary) {
 function isBoundary(clause, connectors, next) {
   const previous = clause.slice(-CONTEXT_WORD_COUNT);
   const parts = parseLeadIns(clause.slice(0, CONTEXT_WORD_COUNT));
-const { types, body } = parts;
+  const { types, body } = parts;
   const isJoined = connectors.some(({ word }) => isConnector(word));
   if (body.length === 0) return types.has("reminder") && isJoined;
   if (connectors.some(({ word }) => STRONG_CONNECTORS.has(word))) return true;
   const isAfterPause = (connectors[0] ?? next[0]).isAfterPause;
-  
+
   const boundary = {
-    previous: [...previous, ...(isJoined ? [] : connectors)], parts, body,
+    previous: [...previous, ...(isJoined ? [] : connectors)],
+    parts,
+    body,
     next,
     isJoined,
     isAfterPause,
@@ -232,9 +247,23 @@ function canStartClause(tokens, index, connectors) {
   const { word, isAfterPause } = tokens[index];
   const last = tokens[index - connectors.length - 1];
   if (INCOMPLETE_WORDS.has(last.word) && !last.text.endsWith(",")) return false;
-  if (isAfterPause || connectors.length > 0 || SUBJECTS.has(word) || OBLIGATION_WORDS.has(word)) return true;
-  if (ACTION_VERBS.has(word)) return !SUBJECTS.has(last.word) && !ACTION_VERBS.has(tokens[index + 1]?.word) || UNAMBIGUOUS_VERBS.has(word);
-  return SUBJECT_STARTS.has(word) && startsWithSubject(tokens.slice(index, index + 5));
+  if (
+    isAfterPause ||
+    connectors.length > 0 ||
+    SUBJECTS.has(word) ||
+    OBLIGATION_WORDS.has(word)
+  )
+    return true;
+  if (ACTION_VERBS.has(word))
+    return (
+      (!SUBJECTS.has(last.word) &&
+        !ACTION_VERBS.has(tokens[index + 1]?.word)) ||
+      UNAMBIGUOUS_VERBS.has(word)
+    );
+  return (
+    SUBJECT_STARTS.has(word) &&
+    startsWithSubject(tokens.slice(index, index + 5))
+  );
 }
 
 function splitSentence(tokens) {
@@ -271,7 +300,11 @@ function splitSentence(tokens) {
 export function splitClauses(text) {
   return listLines(text).flatMap((line) =>
     splitSentences(line.text).flatMap((sentence) =>
-      splitSentence(tokenizeText(sentence)).map((tokens, index) => ({ tokens, parts: parseLeadIns(tokens), line, isSentenceStart: index === 0,
+      splitSentence(tokenizeText(sentence)).map((tokens, index) => ({
+        tokens,
+        parts: parseLeadIns(tokens),
+        line,
+        isSentenceStart: index === 0,
         isQuestion: tokens.at(-1).text.endsWith("?"),
       })),
     ),

@@ -1,4 +1,3 @@
-
 import {
   findBaseForm,
   hasNoun,
@@ -12,9 +11,35 @@ import {
   takeDatePhrase,
   takeUntil,
 } from "./tokens";
-import {DETERMINERS, FILLERS, INCOMPLETE_WORDS, NEGATIONS, NON_ACTION_WORDS, PARTICLES, PREPOSITIONS, REMARK_WORDS, SUBJECTS, SUBORDINATORS} from "./wordLists/grammar";
-import {ABSTRACT_NOUNS, APPOINTMENT_NOUNS, CHORE_NOUNS, COMPOUND_HEADS, LEISURE_NOUNS, SUPPLY_NOUNS} from "./wordLists/nouns";
-import {ACTION_VERBS, AUXILIARY_VERBS, MESSAGE_VERBS, PRESENT_VERBS, STATE_VERBS, TENSELESS_VERBS, UNAMBIGUOUS_VERBS} from "./wordLists/verbs";
+import {
+  DETERMINERS,
+  FILLERS,
+  INCOMPLETE_WORDS,
+  NEGATIONS,
+  NON_ACTION_WORDS,
+  PARTICLES,
+  PREPOSITIONS,
+  REMARK_WORDS,
+  SUBJECTS,
+  SUBORDINATORS,
+} from "./wordLists/grammar";
+import {
+  ABSTRACT_NOUNS,
+  APPOINTMENT_NOUNS,
+  CHORE_NOUNS,
+  COMPOUND_HEADS,
+  LEISURE_NOUNS,
+  SUPPLY_NOUNS,
+} from "./wordLists/nouns";
+import {
+  ACTION_VERBS,
+  AUXILIARY_VERBS,
+  MESSAGE_VERBS,
+  PRESENT_VERBS,
+  STATE_VERBS,
+  TENSELESS_VERBS,
+  UNAMBIGUOUS_VERBS,
+} from "./wordLists/verbs";
 
 // An intent is decided by the first words of a clause.
 const MAX_INSPECTED_WORD_COUNT = 20;
@@ -23,22 +48,36 @@ const MAX_CONDITION_WORD_COUNT = 7;
 
 const SHORTAGE =
   /^(?:(?:i|we)(?:'m|'re|'ve| am| are| have)? )?((?:(?:almost|nearly|all|totally|completely|running|run|ran) )*(?:out of|low on)|no more|need(?: more| some| new| an?)?) /;
-const SHORTAGE_REMARK = /\b(?:running (?:low|out)|(?:almost|nearly) (?:out|empty|gone))$|^(?:\S+ ){0,2}\S*(?:'s|is|are) out of (?!the |my |this )|\bno \S+(?: \S+)? left$|^(?:i |we )?(?:still )?owe /;
+const SHORTAGE_REMARK =
+  /\b(?:running (?:low|out)|(?:almost|nearly) (?:out|empty|gone))$|^(?:\S+ ){0,2}\S*(?:'s|is|are) out of (?!the |my |this )|\bno \S+(?: \S+)? left$|^(?:i |we )?(?:still )?owe /;
 const LOCATION_RECORD =
   /^put (?:the|my|our|\S+'s) .*\b(?:in|on|under|behind|inside) (?:the|my|our) (?!oven|dryer|wash|post|mail|bin|calendar|diary|car\b)/;
-const PAST_REPORT = /^(?:read an? (?:great|good|\w+ing|really)|(?:cut|shut|split) my (?!hair|nails))/;
+const PAST_REPORT =
+  /^(?:read an? (?:great|good|\w+ing|really)|(?:cut|shut|split) my (?!hair|nails))/;
 const IDIOM =
   /^(?:thank (?:god|goodness|you(?! card| note| letter| gift| email))|go (?:me|figure|away|team)|take (?:it easy|care$|a breath|a deep|it one|one day)|get (?:a grip|a life|it together|over|well)|do (?:i|you|we|they|not|people)|give (?:me|up)|make (?:it stop|sense)|look at (?:me|that|this)|see (?:you|ya)|help(?: me)?$|send help|leave me|bring it on|roll on|mind|long)\b/;
-const STATE_VERB_ACTION = /^(?:stop (?:by|at|off|the)|be (?:at|in|there|home|ready)|have (?:the|my|our) .*ed|have a (?:look|word|chat|shower))\b/;
+const STATE_VERB_ACTION =
+  /^(?:stop (?:by|at|off|the)|be (?:at|in|there|home|ready)|have (?:the|my|our) .*ed|have a (?:look|word|chat|shower))\b/;
 const UPKEEP =
   /\b(?:needs?|could do with|wants?) (?:\w+ing|\w+ed|to be \w+|to go|an?|new|more|her|his|its|their|some|the)\b|\bto be (?:paid|sent|done|\w+ed)\b|\b(?:overdue|due (?:an?|for))\b/;
-const CHORE_PHRASE = /\b(?:buy|cancel|renew)$|^new .* for |^\S+ (?:about|re) (?:the|my) /;
+const CHORE_PHRASE =
+  /\b(?:buy|cancel|renew)$|^new .* for |^\S+ (?:about|re) (?:the|my) /;
 const DEADLINE =
   /\b(?:due|deadline|expires?|expiring|renews|runs out|(?:trial|offer|sale|warranty|lease|contract|subscription|registration|applications?|entries) (?:ends?|closes?))\b|\b(?:wants?|needs?|expects?)\b.* by\b|\bneeds? (?:the|my|an?)\b|\bwants? (?:the|my)\b/;
 const OWN_APPOINTMENT =
   /^(?:(?:i|we)(?:'ve| have)(?: got)?|(?:i|we) got|have|got|there's|(?:i|we)(?:'m|'re| am| are)(?= \w+ing| at)|it's(?= \S+'s))(?: an?| the| my| that)? /;
 
-const NON_VERB_LISTS = [DETERMINERS, FILLERS, INCOMPLETE_WORDS, NEGATIONS, PARTICLES, REMARK_WORDS, STATE_VERBS, SUBORDINATORS, NON_ACTION_WORDS];
+const NON_VERB_LISTS = [
+  DETERMINERS,
+  FILLERS,
+  INCOMPLETE_WORDS,
+  NEGATIONS,
+  PARTICLES,
+  REMARK_WORDS,
+  STATE_VERBS,
+  SUBORDINATORS,
+  NON_ACTION_WORDS,
+];
 
 const createIntent = (type, body, requirement = null) => ({
   type,
@@ -86,11 +125,22 @@ function isUnlistedVerb([{ word }, object, ...rest]) {
 
 /** Whether the words after a command's verb have a verb of their own: "(pick) up was chaos". */
 function hasPredicate(tokens) {
-  const words = takeUntil(tokens, ({ word, isAfterPause }) => isAfterPause || SUBORDINATORS.has(word) || SUBJECTS.has(word));
+  const words = takeUntil(
+    tokens,
+    ({ word, isAfterPause }) =>
+      isAfterPause || SUBORDINATORS.has(word) || SUBJECTS.has(word),
+  );
   return words.some(({ word }, index) => {
-    if (/^(?:to|the|an?|my)$/.test(words[index - 1]?.word) || /^(?:may|can|will|am)$/.test(word)) return false;
+    if (
+      /^(?:to|the|an?|my)$/.test(words[index - 1]?.word) ||
+      /^(?:may|can|will|am)$/.test(word)
+    )
+      return false;
     const next = words[index + 1]?.word;
-    const isPastVerb = /^(?:went|came|got|took|felt)$/.test(word) || (isPastForm(word) && (!next || PREPOSITIONS.has(next) || DETERMINERS.has(next)));
+    const isPastVerb =
+      /^(?:went|came|got|took|felt)$/.test(word) ||
+      (isPastForm(word) &&
+        (!next || PREPOSITIONS.has(next) || DETERMINERS.has(next)));
     return isStatementWord(word) || isPastVerb;
   });
 }
@@ -100,12 +150,17 @@ function isCommand(body, text) {
   if (IDIOM.test(text)) return false;
   if (!isActionVerb(verb.word)) return isUnlistedVerb(body);
   if (!object || DETERMINERS.has(object.word)) return true;
-  if (UNAMBIGUOUS_VERBS.has(verb.word)) return !isStatementWord(body[PARTICLES.has(object.word) ? 2 : 1]?.word);
-  if (MESSAGE_VERBS.has(verb.word) && /^(?:if|whether)$/.test(object.word)) return true;
+  if (UNAMBIGUOUS_VERBS.has(verb.word))
+    return !isStatementWord(body[PARTICLES.has(object.word) ? 2 : 1]?.word);
+  if (MESSAGE_VERBS.has(verb.word) && /^(?:if|whether)$/.test(object.word))
+    return true;
   // The rest could be a noun phrase: "print quality was poor", "call with Sam".
   if (object.word === "of" || COMPOUND_HEADS.has(object.word)) return false;
-  if (object.word === "with" && isNounIn(APPOINTMENT_NOUNS, verb.word)) return false;
-  const lastWord = takeMainPart(body).findLast(({ word }) => !isDateWord(word))?.word;
+  if (object.word === "with" && isNounIn(APPOINTMENT_NOUNS, verb.word))
+    return false;
+  const lastWord = takeMainPart(body).findLast(
+    ({ word }) => !isDateWord(word),
+  )?.word;
   return !hasPredicate(body.slice(1)) && !REMARK_WORDS.has(lastWord);
 }
 
@@ -117,8 +172,7 @@ function matchLeadIn({ types, body, text }) {
       ? null
       : createIntent("action", body);
   if (types.has("obligation") && !types.has("omission")) {
-    const isAction =
-      !STATE_VERBS.has(word) || STATE_VERB_ACTION.test(text);
+    const isAction = !STATE_VERBS.has(word) || STATE_VERB_ACTION.test(text);
     return isAction && !IDIOM.test(text) && !/^(?:i|you|it|how)\b/.test(text)
       ? createIntent("action", body)
       : null;
@@ -137,14 +191,19 @@ function matchLeadIn({ types, body, text }) {
   }
   if (!isActionVerb(word) || IDIOM.test(text) || STATE_VERBS.has(word))
     return null;
-  return createIntent("action", body, types.has("plan") && types.size === 1 ? "date" : null);
+  return createIntent(
+    "action",
+    body,
+    types.has("plan") && types.size === 1 ? "date" : null,
+  );
 }
 
 /** "book the dentist" */
 function matchCommand({ body, text }) {
   if (!isCommand(body, text)) return null;
   const isAmbiguous =
-    LOCATION_RECORD.test(text) || PAST_REPORT.test(text) ||
+    LOCATION_RECORD.test(text) ||
+    PAST_REPORT.test(text) ||
     (body.length === 1 &&
       !hasNoun(body, CHORE_NOUNS) &&
       !/^(?:vacuum|hoover|mop|study|pack|exercise|meditate|shower|tidy|clean)$/.test(
@@ -155,20 +214,35 @@ function matchCommand({ body, text }) {
 
 /** "when I get home water the plants" */
 function matchConditionalCommand({ body, text }) {
-  if (!/^(?:when|if|once|after|before) /.test(text) || body.some(({ word }) => isPastForm(word) || word === "would")) return null;
-  const hasCommand = body.slice(0, MAX_CONDITION_WORD_COUNT).some(({ word }, index) => {
-    if (index < 3 || !ACTION_VERBS.has(word)) return false;
-    const before = body[index - 1].word;
-    const isInCondition = isStatementWord(before) && !PRESENT_VERBS.has(before) || /^(?:to|you|and)$/.test(before) || DETERMINERS.has(before);
-    return !isInCondition && (UNAMBIGUOUS_VERBS.has(word) || DETERMINERS.has(body[index + 1]?.word));
-  });
+  if (
+    !/^(?:when|if|once|after|before) /.test(text) ||
+    body.some(({ word }) => isPastForm(word) || word === "would")
+  )
+    return null;
+  const hasCommand = body
+    .slice(0, MAX_CONDITION_WORD_COUNT)
+    .some(({ word }, index) => {
+      if (index < 3 || !ACTION_VERBS.has(word)) return false;
+      const before = body[index - 1].word;
+      const isInCondition =
+        (isStatementWord(before) && !PRESENT_VERBS.has(before)) ||
+        /^(?:to|you|and)$/.test(before) ||
+        DETERMINERS.has(before);
+      return (
+        !isInCondition &&
+        (UNAMBIGUOUS_VERBS.has(word) || DETERMINERS.has(body[index + 1]?.word))
+      );
+    });
   return hasCommand ? createIntent("action", body) : null;
 }
 
 /** "we're out of milk", "need new tyres" */
 function matchShortage({ body, text }) {
   const match = SHORTAGE.exec(text);
-  if (!match) return SHORTAGE_REMARK.test(text) && !hasNoun(body, ABSTRACT_NOUNS) ? createIntent("shortage", body) : null;
+  if (!match)
+    return SHORTAGE_REMARK.test(text) && !hasNoun(body, ABSTRACT_NOUNS)
+      ? createIntent("shortage", body)
+      : null;
   const supply = takeMainPart(dropMatch(body, match[0]));
   const isSupply =
     supply.length > 0 &&
@@ -208,7 +282,8 @@ function matchDemand({ body, text }) {
     : null;
 }
 
-const getAppointmentRequirement = (body) => hasNoun(body, LEISURE_NOUNS) ? "laterDate" : "date";
+const getAppointmentRequirement = (body) =>
+  hasNoun(body, LEISURE_NOUNS) ? "laterDate" : "date";
 
 /** "I have the dentist on Friday", "the meeting is at 3" */
 function matchAppointment({ body, text }) {
@@ -251,33 +326,66 @@ function matchAppointment({ body, text }) {
   );
 }
 
-const countContentWords = (tokens) => tokens.filter(({ word }) => !isDateWord(word)).length;
+const countContentWords = (tokens) =>
+  tokens.filter(({ word }) => !isDateWord(word)).length;
 
 /** "student loan payment", "milk", "new tyres for the van", but not "order number 88123". */
 function isChore(body, text) {
   const wordCount = countContentWords(body);
   const isRecord = /\d{3}/.test(text) || hasWord(body, COMPOUND_HEADS);
-  const isActivity = body[0].word.endsWith("ing") && !hasNoun(body.slice(0, 1), CHORE_NOUNS) && !hasNoun(body.slice(0, 1), APPOINTMENT_NOUNS);
-  if (wordCount > MAX_PHRASE_WORD_COUNT || isRecord || isActivity || DETERMINERS.has(body[0].word)) return false;
-  return hasNoun(body, CHORE_NOUNS) || CHORE_PHRASE.test(text) || (wordCount <= 4 && hasNoun(body.slice(-1), SUPPLY_NOUNS));
+  const isActivity =
+    body[0].word.endsWith("ing") &&
+    !hasNoun(body.slice(0, 1), CHORE_NOUNS) &&
+    !hasNoun(body.slice(0, 1), APPOINTMENT_NOUNS);
+  if (
+    wordCount > MAX_PHRASE_WORD_COUNT ||
+    isRecord ||
+    isActivity ||
+    DETERMINERS.has(body[0].word)
+  )
+    return false;
+  return (
+    hasNoun(body, CHORE_NOUNS) ||
+    CHORE_PHRASE.test(text) ||
+    (wordCount <= 4 && hasNoun(body.slice(-1), SUPPLY_NOUNS))
+  );
 }
 
 /** "dentist Friday 3pm", "student loan payment", "milk" */
 function matchNounPhrase({ body, text, datePhrase, isTaskList }) {
   const { word: firstWord } = body[0];
-  if (isStatement(body) || hasWord(body, NEGATIONS) || SUBORDINATORS.has(firstWord) || /^(?:https?|www)\b/.test(text)) return null;
+  if (
+    isStatement(body) ||
+    hasWord(body, NEGATIONS) ||
+    SUBORDINATORS.has(firstWord) ||
+    /^(?:https?|www)\b/.test(text)
+  )
+    return null;
   const isNamed = hasNoun(body, APPOINTMENT_NOUNS);
-  if (hasWord(body, REMARK_WORDS)) return isNamed ? createIntent("appointment", body, "time") : null;
-  if (isTaskList || isChore(body, text)) return createIntent(isNamed ? "appointment" : "phrase", body);
+  if (hasWord(body, REMARK_WORDS))
+    return isNamed ? createIntent("appointment", body, "time") : null;
+  if (isTaskList || isChore(body, text))
+    return createIntent(isNamed ? "appointment" : "phrase", body);
   if (PREPOSITIONS.has(firstWord)) return null;
-  if (isNamed) return createIntent("appointment", body, getAppointmentRequirement(body));
-  if (firstWord.endsWith("ing")) return /\wday\b|tomorrow/.test(text.replace("today", "")) ? createIntent("appointment", body, "time") : null;
-  const hasDate = datePhrase.length > 0 || body.some(({ word }) => isDateWord(word));
+  if (isNamed)
+    return createIntent("appointment", body, getAppointmentRequirement(body));
+  if (firstWord.endsWith("ing"))
+    return /\wday\b|tomorrow/.test(text.replace("today", ""))
+      ? createIntent("appointment", body, "time")
+      : null;
+  const hasDate =
+    datePhrase.length > 0 || body.some(({ word }) => isDateWord(word));
   if (!hasDate || countContentWords(body) > MAX_PHRASE_WORD_COUNT) return null;
-  return createIntent("appointment", body, DETERMINERS.has(firstWord) ? "time" : "laterDate");
+  return createIntent(
+    "appointment",
+    body,
+    DETERMINERS.has(firstWord) ? "time" : "laterDate",
+  );
 }
 
-const RULES = [matchCommand, matchConditionalCommand,
+const RULES = [
+  matchCommand,
+  matchConditionalCommand,
   matchShortage,
   matchDemand,
   matchAppointment,
@@ -290,11 +398,14 @@ const RULES = [matchCommand, matchConditionalCommand,
  * have for that: "date", "time", "laterDate" (a time, or a day after today) or null. In a list of tasks
  * (`isTaskList`), any noun phrase is a to-do.
  */
-export function findIntent({ types: allTypes, datePhrase, body }, isTaskList = false) {
+export function findIntent(
+  { types: allTypes, datePhrase, body },
+  isTaskList = false,
+) {
   if (body.length === 0) return null;
   const text = joinWords(body.slice(0, MAX_INSPECTED_WORD_COUNT));
   const types = new Set(allTypes);
-const hasLabel = types.delete("label");
+  const hasLabel = types.delete("label");
   const clause = {
     types,
     body,

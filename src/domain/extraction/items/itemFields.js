@@ -58,7 +58,10 @@ export function buildTask(
   now,
   locale,
 ) {
-  const request = reminderPhrase.length > 0 ? findSchedule(joinText(reminderPhrase), now, locale) : null;
+  const request =
+    reminderPhrase.length > 0
+      ? findSchedule(joinText(reminderPhrase), now, locale)
+      : null;
   const {
     date = null,
     recurrence = null,

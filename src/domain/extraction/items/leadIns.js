@@ -27,22 +27,25 @@ const PATTERN_BY_TYPE = Object.entries({
     `${SELF}(?:gotta|hafta|needa|must|have gotta)(?! not)`,
     `${SELF}(?:don't|do not|mustn't|must not|can't|not)(?: let me)? forget(?: to| about| that)?`,
     "(?:remember|be sure|make sure) (?:to|2)",
-"(?:i|we)'ve to",
-"(?:the )?(?:next steps?|first thing|priority) (?:is|are) to",
+    "(?:i|we)'ve to",
+    "(?:the )?(?:next steps?|first thing|priority) (?:is|are) to",
     "make sure (?:i|we|you)",
   ),
   commitment: createPattern(
     `${SELF}(?:should|(?:had )?better|best)`,
     `${SELF}(?:promised|agreed|offered|said|told)(?: \\S+){0,2}? (?:to|(?:i|we)(?:'d|'ll| would| will))`,
-"(?:someone|somebody|one of us) (?:has|needs) to",
-"(?:it would|it'd) be (?:good|wise|a good idea) to",
+    "(?:someone|somebody|one of us) (?:has|needs) to",
+    "(?:it would|it'd) be (?:good|wise|a good idea) to",
     "(?:it's )?my turn to|got to",
   ),
   request: createPattern(
     `${OTHER}(?:(?:asked|asks|asking|wants?|needs?|told|reminded|would like|expects) (?:me|us) to|(?:asked|asks|asking) (?:me )?if (?:i|we) (?:could|can|would)|(?:said|says) (?:to|(?:i|we) (?:need to|have to|am to|should|must)))`,
   ),
   omission: createPattern(
-    `${SELF}(?:haven't|have ${ADVERBS}not|never(?: got a?round to)?)(?: even| yet)?`, "not yet|not(?= \\w+ed (?:the|my))", `${SELF}(?:(?:have )?been|keep) (?:putting off|avoiding)`, "get a?round to",
+    `${SELF}(?:haven't|have ${ADVERBS}not|never(?: got a?round to)?)(?: even| yet)?`,
+    "not yet|not(?= \\w+ed (?:the|my))",
+    `${SELF}(?:(?:have )?been|keep) (?:putting off|avoiding)`,
+    "get a?round to",
   ),
   plan: createPattern(
     `(?:(?:i|we)(?:'m|'re| am| are)? )?${ADVERBS}(?:going to|gonna|planning to|plan to|want to|wanna)`,
@@ -54,7 +57,8 @@ function findLeadIn(tokens) {
   const text = `${joinWords(tokens.slice(0, MAX_LEAD_IN_WORD_COUNT))} `;
   for (const [type, pattern] of PATTERN_BY_TYPE) {
     const match = pattern.exec(text);
-    if (match && !(type === "request" && NEGATION.test(match[0]))) return { type, length: match[0].split(" ").length - 1 };
+    if (match && !(type === "request" && NEGATION.test(match[0])))
+      return { type, length: match[0].split(" ").length - 1 };
   }
   return null;
 }
@@ -78,9 +82,9 @@ export function parseLeadIns(tokens) {
     if (leadIn) types.add(leadIn.type);
     datePhrase.push(...dateTokens);
     const isTopicNext = isLink && /^(?:about|of|re)$/.test(body[0].word);
-body = dropFillers(body.slice(length));
-// The date in "about the 3pm meeting" is part of the topic.
-if (isTopicNext) break;
+    body = dropFillers(body.slice(length));
+    // The date in "about the 3pm meeting" is part of the topic.
+    if (isTopicNext) break;
   }
   return { types, datePhrase, body };
 }

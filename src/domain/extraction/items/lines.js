@@ -53,7 +53,11 @@ export function listLines(text) {
         labelSection === "tasks" && !PURCHASE_LABEL.test(content)
           ? content.slice(label[0].length)
           : content,
-      section: hasCheckbox ? "tasks" : QUOTATION.test(content) ? "other" : (labelSection ?? section),
+      section: hasCheckbox
+        ? "tasks"
+        : QUOTATION.test(content)
+          ? "other"
+          : (labelSection ?? section),
       isListEntry,
     });
   }

@@ -22,7 +22,12 @@ function startsAside(tokens, index) {
   if (ASIDE.test(`${token.word} ${next?.word ?? ""}`.trim())) return true;
   return (
     token.isAfterPause &&
-    tokens.slice(index, index + 4).some(({ word }) => word !== "needs" && (isStatementWord(word) || word === "only"))
+    tokens
+      .slice(index, index + 4)
+      .some(
+        ({ word }) =>
+          word !== "needs" && (isStatementWord(word) || word === "only"),
+      )
   );
 }
 

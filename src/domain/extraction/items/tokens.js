@@ -75,9 +75,11 @@ export function isNounIn(nouns, word) {
   if (nouns.has(word)) return true;
   return (
     word.endsWith("s") &&
-    [word.slice(0, -1), word.replace(/es$/, ""), word.replace(/ies$/, "y")].some(
-      (singular) => nouns.has(singular),
-    )
+    [
+      word.slice(0, -1),
+      word.replace(/es$/, ""),
+      word.replace(/ies$/, "y"),
+    ].some((singular) => nouns.has(singular))
   );
 }
 
@@ -99,7 +101,8 @@ export function takeDatePhrase(tokens) {
     tokens,
     ({ word }) => !isDateWord(word) && !DATE_LINK_WORDS.has(word),
   );
-  return phrase.some(({ word }) => isDateWord(word)) || SPOKEN_TIME.test(joinWords(phrase))
+  return phrase.some(({ word }) => isDateWord(word)) ||
+    SPOKEN_TIME.test(joinWords(phrase))
     ? phrase
     : [];
 }
@@ -136,9 +139,21 @@ function isMisspelling(word, verb) {
   if (Math.abs(word.length - verb.length) > 1) return false;
   let index = 0;
   while (index < word.length && word[index] === verb[index]) index += 1;
-  if (word.length < verb.length) return verb.length >= MIN_SHORTENED_LENGTH && word.slice(index) === verb.slice(index + 1);
-  if (word.length > verb.length) return word[index] === word[index - 1] && word.slice(index + 1) === verb.slice(index);
-  return word[index] === verb[index + 1] && word[index + 1] === verb[index] && word.slice(index + 2) === verb.slice(index + 2);
+  if (word.length < verb.length)
+    return (
+      verb.length >= MIN_SHORTENED_LENGTH &&
+      word.slice(index) === verb.slice(index + 1)
+    );
+  if (word.length > verb.length)
+    return (
+      word[index] === word[index - 1] &&
+      word.slice(index + 1) === verb.slice(index)
+    );
+  return (
+    word[index] === verb[index + 1] &&
+    word[index + 1] === verb[index] &&
+    word.slice(index + 2) === verb.slice(index + 2)
+  );
 }
 
 const verbsByPrefix = new Map();
@@ -149,7 +164,10 @@ for (const verb of ACTION_VERBS) {
 
 /** Returns whether `word` is an action verb, also with a prefix or a typing error after its second letter. */
 export function isActionVerb(word) {
-  if (ACTION_VERBS.has(word) || ACTION_VERBS.has(word.replace(VERB_PREFIX, ""))) return true;
+  if (ACTION_VERBS.has(word) || ACTION_VERBS.has(word.replace(VERB_PREFIX, "")))
+    return true;
   if (word.length < MIN_MISSPELLED_LENGTH || isPastForm(word)) return false;
-  return (verbsByPrefix.get(word.slice(0, 2)) ?? []).some((verb) => isMisspelling(word, verb));
+  return (verbsByPrefix.get(word.slice(0, 2)) ?? []).some((verb) =>
+    isMisspelling(word, verb),
+  );
 }

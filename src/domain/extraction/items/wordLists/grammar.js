@@ -55,7 +55,8 @@ export const INCOMPLETE_WORDS = createWordSet(
 );
 
 /** Other words that precede "the" without being an action. */
-export const NON_ACTION_WORDS = createWordSet(`above against almost among apparently beat
+export const NON_ACTION_WORDS =
+  createWordSet(`above against almost among apparently beat
 behold below beside beyond blame bloody consider despite embrace except forget half hear
 hello hit ignore imagine lose meanwhile nearly notice only outside past quite remember
 screw sometimes such throughout toward twice upon welcome within yet`);

@@ -8,7 +8,10 @@ movie party show swimming train visit yoga`;
 /** Appointments that a diary also reports: "lunch with my son today". */
 export const LEISURE_NOUNS = createWordSet(LEISURE);
 
-export const APPOINTMENT_NOUNS = createWordSet(LEISURE, `1:1 accountant agm anniversary appointment appt assembly audition ballet baptism barbecue barber bbq bday birthday blood bloodwork booking briefing catchup ceremony checkup check-up chiro chiropodist chiropractor choir christening class clinic club concert conference consult consultation counseling counselling counsellor counselor court delivery demo dental dentist derm dermatologist doc doctor dr electrician engineer exam ferry fitting flight funeral gig gp graduation groomer haircut hairdresser hearing hospital hygienist induction inspection interview jab lab lecture lesson massage meeting meetup midterm midwife mot mri mtg nurse op optician optometrist orientation ortho orthodontist osteopath pediatrician physical physio pickup pilates playdate plumber podiatrist practice presentation psych psychiatrist quiz recital rehearsal reservation retro review scan screening seminar service session shift solicitor specialist standup surgery sync test therapist therapy tour tournament training tutorial tutoring ultrasound vaccination vaccine vet viewing webinar wedding workshop x-ray xray zoom`);
+export const APPOINTMENT_NOUNS = createWordSet(
+  LEISURE,
+  `1:1 accountant agm anniversary appointment appt assembly audition ballet baptism barbecue barber bbq bday birthday blood bloodwork booking briefing catchup ceremony checkup check-up chiro chiropodist chiropractor choir christening class clinic club concert conference consult consultation counseling counselling counsellor counselor court delivery demo dental dentist derm dermatologist doc doctor dr electrician engineer exam ferry fitting flight funeral gig gp graduation groomer haircut hairdresser hearing hospital hygienist induction inspection interview jab lab lecture lesson massage meeting meetup midterm midwife mot mri mtg nurse op optician optometrist orientation ortho orthodontist osteopath pediatrician physical physio pickup pilates playdate plumber podiatrist practice presentation psych psychiatrist quiz recital rehearsal reservation retro review scan screening seminar service session shift solicitor specialist standup surgery sync test therapist therapy tour tournament training tutorial tutoring ultrasound vaccination vaccine vet viewing webinar wedding workshop x-ray xray zoom`,
+);
 
 const PAPERWORK = `application benefit bill claim contract council dmv dvla expense fafsa
 form hmrc insurance invoice irs lease licence license loan mortgage paperwork passport
@@ -53,7 +56,8 @@ quiet reach rest shape shower sight silence sleep someone something sort space s
 steam stock that thing this time touch town vacation validation way weekend word work you`);
 
 /** Nouns that make a compound with a verb before them: "order number". */
-export const COMPOUND_HEADS = createWordSet(`club code id idea ideas no number password pin
+export const COMPOUND_HEADS =
+  createWordSet(`club code id idea ideas no number password pin
 quality rec recommendation recs ref reference size`);
 
 export const PERSON_NOUNS =

@@ -63,7 +63,8 @@ export const MESSAGE_VERBS = createWordSet(
 );
 
 /** Verbs that also name goods: "buy bread and paint brushes". */
-export const PRODUCT_VERBS = createWordSet(`air bin bleach brush chop cook cut drill dry
+export const PRODUCT_VERBS =
+  createWordSet(`air bin bleach brush chop cook cut drill dry
 dust file glue hand iron light mix mop oil paint phone plant polish salt shampoo spray
 tape water wax wipe wrap`);
 

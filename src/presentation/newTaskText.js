@@ -17,7 +17,7 @@ export function describeSuggestionCount(noteCount) {
   );
 }
 
-export function describeReminderTime({ dueDate, reminderTime }, dateFormat) {
+function describeReminderTime({ dueDate, reminderTime }, dateFormat) {
   return `Reminder at ${dateFormat.formatTime(toLocalInstant(dueDate, reminderTime))}`;
 }
 

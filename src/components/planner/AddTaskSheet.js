@@ -1,18 +1,15 @@
 import { toSingleLine } from "../../domain/text";
 import { useAddTaskForm } from "../../hooks/planner/useAddTaskForm";
-import { describeRecurrence } from "../../presentation/itemText";
 import {
   describeDraftTitle,
   describeOpenTask,
-  describeReminderTime,
 } from "../../presentation/newTaskText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import Chip from "../common/Chip";
-import ChipRow from "../common/ChipRow";
 import TextField from "../common/TextField";
 import Banner from "../feedback/Banner";
+import NewItemDetails from "../item/NewItemDetails";
 import TaskFields from "../item/TaskFields";
 import SheetContent from "../sheet/SheetContent";
 
@@ -49,31 +46,8 @@ export default function AddTaskSheet({ onAdded }) {
           message={describeOpenTask(openTask, today, dateFormat)}
         />
       )}
-      {(task.reminderTime || task.recurrence) && (
-        <ChipRow>
-          {task.reminderTime && (
-            <Chip
-              label={describeReminderTime(task, dateFormat)}
-              accessibilityHint="Removes the reminder"
-              icon="bell"
-              trailingIcon="x"
-              tone="accent"
-              onPress={() => overrideFields({ reminderTime: null })}
-            />
-          )}
-          {task.recurrence && (
-            <Chip
-              label={describeRecurrence(task.recurrence, dateFormat)}
-              accessibilityHint="Removes the repeat"
-              icon="repeat"
-              trailingIcon="x"
-              tone="accent"
-              onPress={() => overrideFields({ recurrence: null })}
-            />
-          )}
-        </ChipRow>
-      )}
       <TaskFields task={task} onChange={overrideFields} />
+      <NewItemDetails item={task} onChange={overrideFields} />
       <Button
         label={openTask ? "Add it again" : "Add task"}
         isDisabled={!form.canSave}

@@ -22,6 +22,7 @@ test.each([
   ["I still haven't paid the nursery", "Pay the nursery"],
   ["we're out of milk", "Out of milk"],
   ["the gate needs oiling", "The gate needs oiling"],
+  ["first thing ring the supplier", "Ring the supplier"],
   ["student loan payment", "Student loan payment"],
   ["torque the wheel nuts", "Torque the wheel nuts"],
   ["emial the landlord", "Emial the landlord"],

@@ -1,4 +1,5 @@
-import { findIntent, isStatement } from "./intent";
+import { findIntent } from "./intent";
+import { isStatement } from "./intentRules/syntax";
 import { parseLeadIns } from "./leadIns";
 import { listLines } from "./lines";
 import {

@@ -19,7 +19,7 @@ const PATTERN_BY_TYPE = Object.entries({
     `(?:(?:can|could) you |${SELF}need )?(?:set|add|make|create|put)?(?: me| up)? ?(?:an? )?reminder(?: for me)?`,
   ),
   label: createPattern(
-    "(?:note to (?:self|myself)|mental note|nts|todo|to-do|task|action(?: item)?|before i forget|(?:one more|another|other|last) thing|while i remember|if i (?:get|have) (?:time|a chance)|at some point|after (?:work|school|that|lunch|dinner)|on (?:the|my) way (?:home|back)(?! to))",
+    "(?:note to (?:self|myself)|mental note|nts|todo|to-do|task|action(?: item)?|first thing(?! is| tomorrow| in| on)|before i forget|(?:one more|another|other|last) thing|while i remember|if i (?:get|have) (?:time|a chance)|at some point|after (?:work|school|that|lunch|dinner)|on (?:the|my) way (?:home|back)(?! to))",
     "to do",
   ),
   obligation: createPattern(

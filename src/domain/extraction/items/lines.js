@@ -2,7 +2,7 @@ const LIST_MARKER = /^\s*(?:[-*•–·>]\s*|\d{1,2}[.)]\s+)?(?:\[ ?\]|[☐□�
 const FINISHED =
   /^\s*(?:[-*•–]\s*|\d{1,2}[.)]\s+)?(?:\[[xX]\]|~~|[✅✔✓☑])|(?:[✅✔✓☑]\uFE0F?|[-–(:] ?done\)?|\bDONE)\s*$/;
 const TASK_HEADING =
-  /^(?:\S+ ){0,3}?(?:to[- ]?dos?|to (?:buy|get|pack|order)|tasks?|jobs|chores|errands|shopping|grocer(?:y|ies)|admin|reminders|actions?|action items|next steps|buy|get|pack|packing|need|don'?t forget)(?: list)?(?: (?:for|from|at|before)(?: \S+){1,3}| today| tomorrow| this week)?$/i;
+  /^(?:\S+ ){0,3}?(?:to[- ]?dos?|to (?:buy|get|pack|order)|tasks?|(?:stuff|things)(?= for)|jobs|chores|errands|shopping|grocer(?:y|ies)|admin|reminders|actions?|action items|next steps|buy|get|pack|packing|need|don'?t forget)(?: list)?(?: (?:for|from|at|before)(?: \S+){1,3}| today| tomorrow| this week)?$/i;
 const OTHER_HEADING =
   /\b(?:ideas?|done|did|finished|wins|grateful|gratitude|recipe|method|ingredients|quotes?|lyrics|poem|dreams?|someday|bucket list|affirmations?|rules|tips|advice|how to|pros|cons|favou?rites?|thoughts?)\b/i;
 const QUOTATION = /^["“][^"”]*["”](?: *[-–—~].*)?$/;

@@ -23,6 +23,7 @@ test.each([
   ["we're out of milk", "Out of milk"],
   ["the gate needs oiling", "The gate needs oiling"],
   ["first thing ring the supplier", "Ring the supplier"],
+  ["first aid class Friday at 3", "First aid class"],
   ["student loan payment", "Student loan payment"],
   ["torque the wheel nuts", "Torque the wheel nuts"],
   ["emial the landlord", "Emial the landlord"],

@@ -65,8 +65,14 @@ export function takeUntil(tokens, predicate) {
 
 /** Returns the tokens from the first one that is not a filler. */
 export function dropFillers(tokens) {
+  // "First" is a filler in "first call Sam", but not in "first aid course".
+  const isFiller = ({ word }, next) =>
+    FILLERS.has(word) ||
+    (word === "first" &&
+      (SUBJECTS.has(next?.word) || ACTION_VERBS.has(next?.word)));
   return tokens.slice(
-    takeUntil(tokens, ({ word }) => !FILLERS.has(word)).length,
+    takeUntil(tokens, (token, index) => !isFiller(token, tokens[index + 1]))
+      .length,
   );
 }
 

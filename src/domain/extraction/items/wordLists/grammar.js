@@ -17,7 +17,7 @@ export const WEAK_CONNECTORS = createWordSet("and then");
 export const FILLERS = createWordSet(
   STRONG_CONNECTOR,
   `absolutely actually again alright and argh asap aye basically btw crap damn def
-definitely desperately eventually finally first fuck gah god haha hey honestly important
+definitely desperately eventually finally fuck gah god haha hey honestly important
 just kindly lastly like literally lmao lol maybe now oi omg oof ooh oops please pls plz
 prob probably prolly quickly really right secondly seriously shit shoot sigh still tbh
 then totally ugh urgent urgently well ya yeah yep yes yo`,

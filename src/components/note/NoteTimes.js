@@ -1,4 +1,5 @@
 import { toDateKey } from "../../domain/dates";
+import { getBodyWrittenAt } from "../../domain/note/noteRules";
 import { toMidSentence } from "../../presentation/dateFormat";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
@@ -6,7 +7,9 @@ import { useTheme } from "../../theme/useTheme";
 import AppText from "../common/AppText";
 import { createStyles } from "./NoteTimes.styles";
 
-export default function NoteTimes({ note: { createdAt, updatedAt } }) {
+export default function NoteTimes({ note }) {
+  const { createdAt } = note;
+  const updatedAt = Math.max(createdAt, getBodyWrittenAt(note));
   const styles = useStyles(createStyles);
   const separator = useTheme().shouldStack ? "\n" : " · ";
   const today = useToday();

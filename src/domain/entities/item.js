@@ -72,6 +72,7 @@ export const ITEM_DEFINITION = defineEntity({
     start: defineNullableField(instantSchema, { group: "timeRange" }),
     end: defineNullableField(instantSchema, { group: "timeRange" }),
 
+    dueTime: defineNullableField(timeKeySchema, { group: "reminder" }),
     reminderTime: defineNullableField(timeKeySchema, { group: "reminder" }),
     reminderLeadMinutes: defineNullableField(
       z.number().int().min(0).max(MAX_LEAD_MINUTES),

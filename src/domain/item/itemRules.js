@@ -85,3 +85,8 @@ export function moveRangeStart(range, start) {
   const duration = range.end - range.start;
   return { start, end: duration > 0 ? start + duration : range.end };
 }
+
+/** The "HH:mm" at which `task` happens, or null. A reminder alone also gives it a time. */
+export function getTaskTime({ dueTime, reminderTime }) {
+  return dueTime ?? reminderTime ?? null;
+}

@@ -3,6 +3,7 @@
 // refuses: its file is now unreadable, so the corrected row is uploaded to replace it.
 export const RECORD_SCHEMA = `
   ALTER TABLE canvasLinks ADD COLUMN fieldVersions TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE items ADD COLUMN dueTime TEXT;
   ALTER TABLE notes ADD COLUMN taskSuggestionDismissedAt INTEGER;
   ALTER TABLE notes ADD COLUMN resolvedSuggestionIds TEXT NOT NULL DEFAULT '[]';
 

@@ -12,6 +12,7 @@ export const TABLE = {
   suggestions: "suggestions",
   calendarWrites: "calendarWrites",
   cloudFiles: "cloudFiles",
+  focusTimer: "focusTimer",
 };
 
 /** `transaction.markChanged` emits one of these on commit, and `database.emit` at once. */

@@ -1,6 +1,7 @@
 import { SCHEMA_1 } from "./schema1";
 import { CLOUD_SCHEMA } from "./schema2/cloud";
 import { DRAFT_SCHEMA } from "./schema2/draft";
+import { FOCUS_TIMER_SCHEMA } from "./schema2/focusTimer";
 import { RECORD_SCHEMA } from "./schema2/records";
 import { REVISION_SCHEMA } from "./schema2/revisions";
 import { SUGGESTION_SCHEMA } from "./schema2/suggestions";
@@ -11,6 +12,7 @@ const SCHEMA_2 = [
   CLOUD_SCHEMA,
   SUGGESTION_SCHEMA,
   DRAFT_SCHEMA,
+  FOCUS_TIMER_SCHEMA,
 ].join("\n");
 
 /** SQL scripts in order. Running index `n` sets `user_version` to `n + 1`. */

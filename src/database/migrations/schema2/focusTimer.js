@@ -1,0 +1,21 @@
+// The one timer of this device. It is not synced. A running timer has `endsAt`,
+// and a paused one `pausedRemainingMs`. Triggers delete it when its task is
+// completed, snoozed or deleted, on any screen or by sync.
+export const FOCUS_TIMER_SCHEMA = `
+  CREATE TABLE focusTimer (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    taskId TEXT NOT NULL,
+    durationMs INTEGER NOT NULL,
+    endsAt INTEGER,
+    pausedRemainingMs INTEGER
+  );
+
+  CREATE TRIGGER deleteTimerOfDeletedTask AFTER DELETE ON items BEGIN
+    DELETE FROM focusTimer WHERE taskId = old.id;
+  END;
+  CREATE TRIGGER deleteTimerOfInactiveTask AFTER UPDATE OF status, snoozedUntil ON items
+  WHEN new.status = 'done'
+    OR (new.status = 'snoozed' AND new.snoozedUntil IS NOT old.snoozedUntil) BEGIN
+    DELETE FROM focusTimer WHERE taskId = new.id;
+  END;
+`;

@@ -16,6 +16,8 @@ const TASK_SUMMARY = selectColumns(ITEM, [
   "kind",
   "title",
   "dueDate",
+  "dueTime",
+  "reminderTime",
   "energyCost",
   "status",
   "snoozedUntil",
@@ -54,13 +56,6 @@ export async function countHiddenTasks(transaction, items) {
 
 /** Reads what `buildAgenda` needs. */
 export async function getPlannerItems(transaction) {
-  const { hasCompletedToday } = await transaction.getFirst(
-    `SELECT EXISTS (SELECT 1 FROM items WHERE ${IS_DONE_TASK} AND completedAt BETWEEN ? AND ?) AS hasCompletedToday`,
-    [
-      startOfDay(transaction.now).getTime(),
-      endOfDay(transaction.now).getTime(),
-    ],
-  );
   return {
     tasks: await listUnfinishedTasks(transaction),
     events: await listRecords(
@@ -69,7 +64,15 @@ export async function getPlannerItems(transaction) {
       `WHERE ${IS_EVENT} AND "end" > ?`,
       [transaction.now],
     ),
-    hasCompletedToday: hasCompletedToday === 1,
+    doneTasks: await listRecords(
+      transaction,
+      TASK_SUMMARY,
+      `WHERE ${IS_DONE_TASK} AND completedAt BETWEEN ? AND ?`,
+      [
+        startOfDay(transaction.now).getTime(),
+        endOfDay(transaction.now).getTime(),
+      ],
+    ),
   };
 }
 

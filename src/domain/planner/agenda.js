@@ -2,6 +2,7 @@ import { addDaysToKey, parseDateKey, toDateKey } from "../dates";
 import {
   applyEnergyRule,
   compareTasks,
+  getDayProgress,
   isOverdue,
   isSnoozed,
   isTodayCandidate,
@@ -68,6 +69,7 @@ function mergeEvents(ownEvents, calendarEvents, now) {
  */
 export function buildAgenda({
   tasks,
+  doneTasks,
   events,
   calendarEvents,
   energyLevel,
@@ -104,6 +106,7 @@ export function buildAgenda({
     .filter((day) => day.occurrences.length + day.tasks.length > 0);
 
   return {
+    ...getDayProgress(doneTasks, energyLevel, today),
     visibleTasks,
     hiddenTasks,
     upcomingDays,

@@ -1,3 +1,5 @@
+import { getTaskTime } from "../item/itemRules";
+
 export const MIN_ENERGY_LEVEL = 1;
 export const MAX_ENERGY_LEVEL = 5;
 
@@ -16,7 +18,7 @@ export function isSnoozed(task, today) {
 
 /** The day for which a dated task was last planned: its due date, or a later snooze's end. */
 export function getLatestPlannedDate({ status, dueDate, snoozedUntil }) {
-  return dueDate !== null && status === "snoozed" && snoozedUntil > dueDate
+  return dueDate !== null && status !== "open" && snoozedUntil > dueDate
     ? snoozedUntil
     : dueDate;
 }
@@ -28,6 +30,11 @@ export function isOverdue(task, today) {
     task.dueDate !== null &&
     getLatestPlannedDate(task) < today
   );
+}
+
+/** Whether `task` is outside the energy rule. An overdue task's time no longer applies. */
+export function isTimedTask(task, today) {
+  return getTaskTime(task) !== null && !isOverdue(task, today);
 }
 
 export function isTodayCandidate(task, today) {
@@ -66,4 +73,19 @@ export function applyEnergyRule(tasks, energyLevel, today) {
     (isVisible ? visibleTasks : hiddenTasks).push(task);
   }
   return { visibleTasks, hiddenTasks };
+}
+
+/**
+ * Compares `doneTasks`, which were completed `today`, with the cap of `energyLevel`.
+ * A timed task takes no slot, so it does not count: a morning pill must not end the day.
+ */
+export function getDayProgress(doneTasks, energyLevel, today) {
+  const doneTodayCount = doneTasks.filter(
+    (task) => !isTimedTask(task, today),
+  ).length;
+  return {
+    hasCompletedToday: doneTasks.length > 0,
+    doneTodayCount,
+    isEnoughForToday: doneTodayCount >= RULE_BY_LEVEL[energyLevel].maxTaskCount,
+  };
 }

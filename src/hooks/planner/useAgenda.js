@@ -23,10 +23,9 @@ export function useAgenda(calendarEvents, energyLevel) {
 
   const agenda = useMemo(() => {
     if (!query.data) return undefined;
-    const { tasks, events, hasCompletedToday, failedItemIds } = query.data;
+    const { failedItemIds, ...items } = query.data;
     return {
-      ...buildAgenda({ tasks, events, calendarEvents, energyLevel, now }),
-      hasCompletedToday,
+      ...buildAgenda({ ...items, calendarEvents, energyLevel, now }),
       failedItemIds,
     };
   }, [query.data, calendarEvents, energyLevel, now]);

@@ -5,6 +5,7 @@ const getInstant = (day, hour = 0) => new Date(2027, 0, day, hour).getTime();
 function createAgenda(fields) {
   return buildAgenda({
     tasks: [],
+    doneTasks: [],
     events: [],
     calendarEvents: [],
     energyLevel: 3,
@@ -119,4 +120,40 @@ test("a missed repeat has no priority over a task that is due today", () => {
     "today",
     "missed",
   ]);
+});
+
+describe("enough for today", () => {
+  const doneTask = { status: "done", dueDate: "2027-01-11" };
+
+  test.each([
+    [1, 0, false],
+    [1, 1, true],
+    [3, 3, false],
+    [3, 4, true],
+    [5, 50, false],
+  ])(
+    "at level %d with %d done tasks is %s",
+    (energyLevel, doneTodayCount, isEnoughForToday) => {
+      const doneTasks = Array(doneTodayCount).fill(doneTask);
+
+      expect(createAgenda({ doneTasks, energyLevel })).toMatchObject({
+        doneTodayCount,
+        isEnoughForToday,
+      });
+    },
+  );
+
+  test.each([
+    ["due today", {}, 0],
+    [
+      "snoozed until today",
+      { dueDate: "2027-01-10", snoozedUntil: "2027-01-11" },
+      0,
+    ],
+    ["overdue, and so took a slot", { dueDate: "2027-01-10" }, 1],
+  ])("a done timed task that was %s", (_name, fields, expectedCount) => {
+    const doneTasks = [{ ...doneTask, dueTime: "08:00", ...fields }];
+
+    expect(createAgenda({ doneTasks }).doneTodayCount).toBe(expectedCount);
+  });
 });

@@ -92,7 +92,9 @@ function ItemDetail({ item, note, calendarWrite }) {
             />
           )}
         </Group>
-        {calendarWrite && <CalendarWriteBanner calendarWrite={calendarWrite} />}
+        {!isTask && (
+          <CalendarWriteBanner itemId={item.id} calendarWrite={calendarWrite} />
+        )}
         <Button
           label="Delete"
           icon="trash-2"

@@ -96,15 +96,20 @@ export function createCalendar({ api, legacyApi, platform }) {
     async updateEvent(eventId, fields) {
       // An update erases what it omits. `timeZone` is left out, because iOS
       // reports an abbreviation that it does not accept back.
-      const { notes, location, alarms, availability } =
-        await legacyApi.getEventAsync(eventId);
+      const nativeEvent = await legacyApi.getEventAsync(eventId);
+      const { notes, location, alarms, availability, startDate, endDate } =
+        nativeEvent;
+      const { isAllDay, start, end } = toEvent(nativeEvent, platform);
+      const staysAllDay =
+        isAllDay && start === fields.start && end === fields.end;
       await legacyApi.updateEventAsync(eventId, {
         notes,
         location: location ?? "",
         alarms: alarms ?? [],
         availability,
-        allDay: false,
+        allDay: staysAllDay,
         ...toNativeFields(fields),
+        ...(staysAllDay && { startDate, endDate }),
       });
     },
 

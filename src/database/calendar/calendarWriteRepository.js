@@ -1,4 +1,5 @@
 import { EVENT, TABLE } from "../events";
+import { countRows } from "../records";
 
 // A row of `calendarWrites` says that this device maintains a calendar event for
 // an item. Rows never sync, because calendar ids are local to a device.
@@ -78,6 +79,24 @@ export function listOutdatedCalendarWrites(transaction) {
          OR (title, "start", "end") != (writtenTitle, writtenStart, writtenEnd)
        )
      )`,
+  );
+}
+
+/** The rows of the written events that end after `instant`, with their item's fields. */
+export function listWrittenEvents(transaction, instant) {
+  return transaction.getAll(
+    `SELECT calendarWrites.*, title, "start", "end"
+     FROM calendarWrites JOIN items ON items.id = itemId
+     WHERE intent = 'write' AND calendarEventId IS NOT NULL AND writtenEnd > ?`,
+    [instant],
+  );
+}
+
+export function countFailedRemovals(transaction) {
+  return countRows(
+    transaction,
+    [TABLE.calendarWrites],
+    "intent = 'remove' AND hasFailed",
   );
 }
 

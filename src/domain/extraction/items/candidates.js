@@ -122,8 +122,11 @@ function listIntents(clauses) {
         ? findIntent(clause.parts, true)
         : intents[index];
     if (!intent) return null;
-    if (clause.line.section === "other")
-      return clause.parts.types.size > 0 ? intent : null;
+    // Under a heading such as "Ideas", a bare action counts only with a date.
+    if (clause.line.section === "other" && clause.parts.types.size === 0)
+      return intent.type === "action"
+        ? { ...intent, requirement: "date" }
+        : null;
     if (
       clause.isQuestion &&
       intent.type !== "action" &&

@@ -8,6 +8,8 @@ const OTHER_HEADING =
 const QUOTATION = /^["“][^"”]*["”](?: *[-–—~].*)?$/;
 const PURCHASE_LABEL = /^(?:buy|get|pack|need|grocer|shopping)/i;
 const LABEL = /^([^:]{2,40}):(?:\s+|$)/;
+const HEADING_DAY =
+  /\b(?:today|tonight|tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\b/i;
 const MAX_HEADING_WORD_COUNT = 5;
 
 /** Returns "tasks" or "other" for a heading that says what follows it, else null. */
@@ -44,7 +46,12 @@ export function listLines(text) {
     const isHeading = content.endsWith(":") || isFirstOfMany;
     if (isHeading) section = classifyHeading(content);
     isSectionEmpty = isHeading;
-    if (isHeading && section === "tasks") continue;
+    if (isHeading && section === "tasks") {
+      // The heading's day stays, as a line that dates those below it.
+      const day = HEADING_DAY.exec(content)?.[0];
+      if (day) lines.push({ text: day, section: null, isListEntry: false });
+      continue;
+    }
     const label = LABEL.exec(content);
     const labelSection = label && classifyHeading(label[1]);
     const hasCheckbox = /[\]☐□⬜]/.test(marker);

@@ -1,4 +1,4 @@
-import { parseDateKey, toDateKey } from "../domain/dates";
+import { toDateKey } from "../domain/dates";
 import {
   getLatestPlannedDate,
   isOverdue,
@@ -6,32 +6,13 @@ import {
 } from "../domain/planner/energyRule";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
+import { describeRecurrence } from "./recurrenceText";
 
 export const ENERGY_COST_LABELS = {
   low: "Low",
   medium: "Medium",
   high: "High",
 };
-
-const ORDINAL_SUFFIXES = {
-  1: "st",
-  2: "nd",
-  3: "rd",
-  21: "st",
-  22: "nd",
-  23: "rd",
-  31: "st",
-};
-
-/** "Every Monday", "Monthly on the 31st". */
-export function describeRecurrence({ frequency, anchorDate }, dateFormat) {
-  const anchor = parseDateKey(anchorDate);
-  if (frequency === "weekly")
-    return `Every ${dateFormat.formatWeekday(anchor)}`;
-  if (frequency === "monthly")
-    return `Monthly on the ${anchor.getDate()}${ORDINAL_SUFFIXES[anchor.getDate()] ?? "th"}`;
-  return frequency === "daily" ? "Every day" : "Every weekday";
-}
 
 function describeDueDate(task, today, dateFormat) {
   if (task.status === "done")

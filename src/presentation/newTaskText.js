@@ -1,11 +1,8 @@
 import { toDateKey, toLocalInstant } from "../domain/dates";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
-import {
-  describeEvent,
-  describeRecurrence,
-  ENERGY_COST_LABELS,
-} from "./itemText";
+import { describeEvent, ENERGY_COST_LABELS } from "./itemText";
+import { describeRecurrence } from "./recurrenceText";
 
 // The wording of tasks that are not yet saved: suggestions, and Add a task.
 

@@ -1,7 +1,8 @@
 import { toLocalInstant } from "../domain/dates";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
-import { describeEvent, describeRecurrence } from "./itemText";
+import { describeEvent } from "./itemText";
+import { describeRecurrence } from "./recurrenceText";
 
 function describeTaskSchedule(task, today, dateFormat) {
   const { dueDate, reminderTime, recurrence } = task;

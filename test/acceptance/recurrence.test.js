@@ -16,7 +16,7 @@ test("a task can be set to repeat", async () => {
   await pressButton(/^haircut/);
   await pressButton("Repeat");
 
-  await pressOption("Every Monday");
+  await pressButton("Save");
   await pressButton("Back");
 
   expect(screen.getByText("Low · Every Monday")).toBeOnTheScreen();

@@ -18,7 +18,7 @@ export function createStyles({
     segment: {
       flexGrow: 1,
       flexBasis: shouldStack ? "auto" : 0,
-      minWidth: "30%",
+      minWidth: "22%",
       minHeight: targetSize,
       alignItems: "center",
       justifyContent: "center",

@@ -1,5 +1,5 @@
 import { hasReminder } from "../../domain/reminders/reminders";
-import { describeRecurrence } from "../../presentation/itemText";
+import { describeRecurrence } from "../../presentation/recurrenceText";
 import { useDateFormat } from "../../stores/clockStore";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";

@@ -1,6 +1,10 @@
 import { z } from "zod/v3";
 import { getItemError } from "../item/itemRules";
-import { FREQUENCIES } from "../planner/recurrence";
+import {
+  FREQUENCIES,
+  LAST_POSITION,
+  MAX_INTERVAL,
+} from "../planner/recurrence";
 import { defineEntity } from "./defineEntity";
 import {
   dateKeySchema,
@@ -14,9 +18,15 @@ const MAX_LEAD_MINUTES = 366 * 24 * 60;
 const MAX_MANUAL_ORDER = 1e12;
 
 const timeKeySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const createPositionSchema = (maximum) =>
+  z.number().int().min(1).max(maximum).or(z.literal(LAST_POSITION));
 const recurrenceSchema = z.object({
   frequency: z.enum(FREQUENCIES),
   anchorDate: dateKeySchema,
+  interval: z.number().int().min(1).max(MAX_INTERVAL).optional(),
+  weekdays: z.array(z.number().int().min(0).max(6)).min(1).max(7).optional(),
+  dayOfMonth: createPositionSchema(31).optional(),
+  weekOfMonth: createPositionSchema(4).optional(),
 });
 
 function hasConsistentSchedule({

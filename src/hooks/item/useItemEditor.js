@@ -6,7 +6,7 @@ import {
 } from "../../database/item/itemRepository";
 import { getTimeRangeError } from "../../domain/item/itemRules";
 import { toMidSentence } from "../../presentation/dateFormat";
-import { describeRecurrence } from "../../presentation/itemText";
+import { describeRecurrence } from "../../presentation/recurrenceText";
 import { useDateFormat } from "../../stores/clockStore";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useWrite } from "../data/useWrite";

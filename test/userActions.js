@@ -21,6 +21,12 @@ export async function submitSheet(name) {
   await advanceTime(SHEET_TRANSITION_MS);
 }
 
+/** Presses the row `name` of the current screen's More options menu. */
+export async function pressMenuItem(name) {
+  await pressButton("More options");
+  await submitSheet(name);
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime();

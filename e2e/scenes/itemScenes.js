@@ -5,6 +5,7 @@ import {
   openItem,
   tapButton,
   tapButtons,
+  tapControl,
   tapOption,
   waitForText,
 } from "./steps";
@@ -42,12 +43,24 @@ export const ITEM_SCENES = [
     (page) => openItem(page, /^Water the tomatoes/),
     [
       { name: "task" },
-      { name: "task-done", prepare: (page) => tapButton(page, "Mark done") },
+      {
+        name: "task-done",
+        prepare: (page) => tapControl(page, "checkbox", "Task done"),
+      },
       { name: "task-emptied", prepare: (page) => fillField(page, "Title", "") },
+      {
+        name: "task-cost",
+        prepare: (page) => tapButton(page, /^Energy it takes/),
+      },
       { name: "task-repeat", prepare: (page) => tapButton(page, "Repeat") },
       {
         name: "reminder-passed",
-        prepare: (page) => showReminder(page, "Change time"),
+        async prepare(page) {
+          await tapButton(page, /^Time/);
+          await tapControl(page, "switch", /^Remind me/);
+          await tapOption(page, /^0?9:00/);
+          await waitForText(page, "already passed");
+        },
       },
     ],
   ),
@@ -56,7 +69,10 @@ export const ITEM_SCENES = [
     [
       { name: "event" },
       { name: "event-write-failed", fakeStates: { calendar: "failing" } },
-      { name: "event-delete", prepare: (page) => tapButton(page, "Delete") },
+      {
+        name: "event-delete",
+        prepare: (page) => tapButtons(page, "More options", "Delete"),
+      },
       { name: "reminder-event", prepare: showReminder },
       {
         name: "reminder-inexact",
@@ -81,13 +97,14 @@ export const ITEM_SCENES = [
     name: "task-repeating",
     async prepare(page) {
       await openItem(page, /^Sort the recycling/);
-      await page.getByText("Skip this one").scrollIntoViewIfNeeded();
+      await tapButton(page, "More options");
     },
   },
   {
     name: "task-series-moved",
     async prepare(page) {
       await openItem(page, /^Sort the recycling/);
+      await tapButton(page, /^Date/);
       await tapOption(page, "Tomorrow");
       await waitForText(page, "Now repeats");
     },

@@ -102,7 +102,7 @@ export const PLANNER_SCENES = [
       name: "planner-later-and-done",
       async prepare(page) {
         await tapListButton(page, /^Later/);
-        await tapListButton(page, /^Done$/);
+        await tapListButton(page, /^Done and past$/);
         await scrollUntilVisible(
           page,
           page.getByText("Return the library books"),

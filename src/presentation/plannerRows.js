@@ -168,7 +168,7 @@ export function buildPlannerRows(agenda, context) {
     rows.push(
       ...buildCollapsibleRows(
         "done",
-        "Done",
+        "Done and past",
         expanded.done,
         listOnlyFinishedItems,
       ),

@@ -1,17 +1,14 @@
 import { useCallback } from "react";
-import Button from "../components/common/Button";
-import Group from "../components/common/Group";
-import ListRow from "../components/common/ListRow";
+import { View } from "react-native";
+import IconButton from "../components/common/IconButton";
 import CalendarRemovalSheet from "../components/item/CalendarRemovalSheet";
 import CalendarWriteBanner from "../components/item/CalendarWriteBanner";
-import EventFields from "../components/item/EventFields";
-import RecurrenceField from "../components/item/RecurrenceField";
-import ReminderField from "../components/item/ReminderField";
-import SkipOccurrenceRow from "../components/item/SkipOccurrenceRow";
-import SubtaskList from "../components/item/SubtaskList";
-import TaskFields from "../components/item/TaskFields";
-import TaskStatusActions from "../components/item/TaskStatusActions";
-import TitleEditorField from "../components/item/TitleEditorField";
+import EventDetails from "../components/item/EventDetails";
+import ItemHeading from "../components/item/ItemHeading";
+import ItemOptionsSheet from "../components/item/ItemOptionsSheet";
+import SourceNote from "../components/item/SourceNote";
+import TaskActionBar from "../components/item/TaskActionBar";
+import TaskDetails from "../components/item/TaskDetails";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
@@ -20,17 +17,14 @@ import { getCalendarWrite } from "../database/calendar/calendarWriteRepository";
 import { TABLE } from "../database/events";
 import { getItem } from "../database/item/itemRepository";
 import { getNote } from "../database/notes/noteRepository";
-import { abbreviateText, getFirstLine } from "../domain/text";
 import { useQuery } from "../hooks/data/useQuery";
 import { useItemDeletion } from "../hooks/item/useItemDeletion";
 import { useItemEditor } from "../hooks/item/useItemEditor";
-import { useRecordNavigation } from "../hooks/useRecordNavigation";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./ItemScreen.styles";
 
 const TABLES = [TABLE.items, TABLE.notes, TABLE.calendarWrites];
-const NOTE_PREVIEW_LENGTH = 70;
 
 async function getItemDetail(transaction, itemId) {
   const item = await getItem(transaction, itemId);
@@ -43,65 +37,52 @@ async function getItemDetail(transaction, itemId) {
 
 function ItemDetail({ item, note, calendarWrite }) {
   const styles = useStyles(createStyles);
-  const { openNote } = useRecordNavigation();
-  const { values, updateFields, titleEditor } = useItemEditor(item);
+  const { values, updateFields, discardInvalidRange, titleEditor } =
+    useItemEditor(item);
   const { isInCalendar, runDeletion } = useItemDeletion(
     item,
     calendarWrite,
     titleEditor,
   );
   const isTask = item.kind === "task";
-  const isDone = item.status === "done";
 
   function requestDeletion() {
+    discardInvalidRange();
     if (isInCalendar)
       openSheet(CalendarRemovalSheet, { onChoose: runDeletion });
     else runDeletion();
   }
 
   return (
-    <Screen title={isTask ? "Task" : "Event"}>
+    <Screen
+      title={isTask ? "Task" : "Event"}
+      headerActions={
+        <IconButton
+          label="More options"
+          icon="more-horizontal"
+          onPress={() =>
+            openSheet(ItemOptionsSheet, { item, onDelete: requestDeletion })
+          }
+        />
+      }
+    >
       <UnsavedTextGuard editor={titleEditor} />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <TitleEditorField
-          editor={titleEditor}
-          onBlur={titleEditor.finishEditing}
-          variant="heading"
-          style={[styles.title, isDone && styles.doneTitle]}
-        />
-        {isTask && <TaskStatusActions task={item} />}
-        {isTask && <SubtaskList task={item} />}
+        <ItemHeading item={item} titleEditor={titleEditor} />
         {isTask ? (
-          <TaskFields task={values} onChange={updateFields} />
+          <TaskDetails task={item} onChange={updateFields} />
         ) : (
-          <EventFields event={values} onChange={updateFields} />
+          <EventDetails event={values} onChange={updateFields} />
         )}
-        <Group>
-          {isTask && <RecurrenceField task={item} onChange={updateFields} />}
-          {item.recurrence && !isDone && <SkipOccurrenceRow task={item} />}
-          {!isDone && <ReminderField item={item} onChange={updateFields} />}
-          {note && (
-            <ListRow
-              icon="file-text"
-              title="Open its note"
-              subtitle={abbreviateText(
-                getFirstLine(note.body),
-                NOTE_PREVIEW_LENGTH,
-              )}
-              onPress={() => openNote(note.id)}
-            />
-          )}
-        </Group>
         {!isTask && (
           <CalendarWriteBanner itemId={item.id} calendarWrite={calendarWrite} />
         )}
-        <Button
-          label="Delete"
-          icon="trash-2"
-          variant="dangerLink"
-          onPress={requestDeletion}
-          style={styles.deleteButton}
-        />
+        {note && <SourceNote note={note} style={styles.note} />}
+        {isTask && item.status !== "done" && (
+          <View style={styles.actions}>
+            <TaskActionBar task={item} />
+          </View>
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,17 +1,7 @@
-export function createStyles({ colors, space, targetSize }) {
+export function createStyles({ space }) {
   return {
-    content: { gap: space.screen },
-    title: {
-      minHeight: targetSize,
-      marginBottom: -space.sm,
-      paddingHorizontal: 0,
-      paddingVertical: space.sm,
-    },
-    doneTitle: { color: colors.textSubtle, textDecorationLine: "line-through" },
-    deleteButton: {
-      alignSelf: "center",
-      marginTop: "auto",
-      paddingHorizontal: space.xl,
-    },
+    content: { gap: space.md },
+    note: { marginTop: space.md },
+    actions: { marginTop: "auto", paddingTop: space.md },
   };
 }

@@ -11,6 +11,7 @@ import {
   openNote,
   openTab,
   pressButton,
+  pressMenuItem,
   pressOption,
   submitSheet,
   typeText,
@@ -47,7 +48,7 @@ test("acceptance 7: a new event is written, and deleting it asks about the calen
 
   await makeEvent();
   expect(listTitles(calendar)).toEqual(["Dentist"]);
-  await pressButton("Delete");
+  await pressMenuItem("Delete");
 
   expect(
     screen.getByText("Remove it from your calendar too?"),
@@ -60,7 +61,7 @@ test.each([
 ])("%s leaves %j in the calendar", async (choice, expected) => {
   const calendar = await renderConnectedApp();
   await makeEvent();
-  await pressButton("Delete");
+  await pressMenuItem("Delete");
 
   await submitSheet(choice);
 
@@ -70,7 +71,7 @@ test.each([
 test("Undo puts a removed event back into the calendar", async () => {
   const calendar = await renderConnectedApp();
   await makeEvent();
-  await pressButton("Delete");
+  await pressMenuItem("Delete");
   await submitSheet("Remove from both");
 
   await pressButton("Undo");

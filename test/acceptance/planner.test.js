@@ -9,6 +9,7 @@ import {
   pickDateTime,
   pressButton,
   pressByRole,
+  pressMenuItem,
   pressOption,
   runAccessibilityAction,
   submitSheet,
@@ -97,7 +98,7 @@ describe("sections", () => {
 
   test("a task can be reopened from Done", async () => {
     await renderPlanner(seedTask({ status: "done", completedAt: 1 }));
-    await pressButton("Done");
+    await pressButton("Done and past");
 
     await pressByRole("checkbox", "bins");
 
@@ -161,7 +162,9 @@ describe("item detail", () => {
     await pressButton("bins, Low");
 
     await typeText("Title", "recycling");
+    await pressButton("Date");
     await pressOption("Tomorrow");
+    await pressButton("Energy it takes, Low");
     await pressOption("High");
     await pressButton("Back");
 
@@ -186,7 +189,7 @@ describe("item detail", () => {
     await renderPlanner(seedOverdueTasks);
     await pressButton(/^post/);
 
-    await pressButton("Move to top");
+    await pressMenuItem("Move to top");
     await pressButton("Back");
 
     expect(getCheckboxLabels()).toEqual(["post", "bins", "bank"]);
@@ -199,7 +202,7 @@ describe("item detail", () => {
     });
     await pressButton("bins, Low");
 
-    await pressButton(/Open its note/);
+    await pressButton(/bins go out at 7/);
 
     expect(screen.getByLabelText("Note text")).toHaveDisplayValue(
       "bins go out at 7",
@@ -209,7 +212,7 @@ describe("item detail", () => {
   test("Undo restores a deleted task", async () => {
     await renderPlanner(seedTask());
     await pressButton("bins, Low");
-    await pressButton("Delete");
+    await pressMenuItem("Delete");
     expect(getCheckboxLabels()).toEqual([]);
 
     await pressButton("Undo");

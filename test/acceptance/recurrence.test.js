@@ -2,7 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { createTask } from "../fixtures";
 import { TODAY } from "../renderApp";
 import { renderPlanner } from "../renderItems";
-import { pressButton, pressByRole, pressOption } from "../userActions";
+import {
+  pressButton,
+  pressByRole,
+  pressMenuItem,
+  pressOption,
+} from "../userActions";
 
 const seedTask = (fields) => (transaction) =>
   createTask(transaction, "haircut", fields);
@@ -48,7 +53,7 @@ test("Skip moves it to its next day without completing it", async () => {
   const { listItems } = await renderPlanner(seedTask(WEEKLY));
   await pressButton(/^haircut/);
 
-  await pressButton(/^Skip this one/);
+  await pressMenuItem(/^Skip this one/);
 
   expect(await listItems()).toMatchObject([
     { status: "open", dueDate: "2027-01-18" },
@@ -59,6 +64,7 @@ test("a date that moves the series says so", async () => {
   await renderPlanner(seedTask(WEEKLY));
   await pressButton(/^haircut/);
 
+  await pressButton(/^Date/);
   await pressOption("Tomorrow");
 
   expect(screen.getByText("Now repeats every Tuesday")).toBeOnTheScreen();
@@ -67,6 +73,7 @@ test("a date that moves the series says so", async () => {
 test("Undo returns a moved series to its day", async () => {
   const { listItems } = await renderPlanner(seedTask(WEEKLY));
   await pressButton(/^haircut/);
+  await pressButton(/^Date/);
   await pressOption("Tomorrow");
 
   await pressButton("Undo");

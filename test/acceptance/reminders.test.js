@@ -11,7 +11,7 @@ import {
 import { addDaysToKey } from "../../src/domain/dates";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";
-import { pressButton, pressOption } from "../userActions";
+import { pressButton, pressByRole, pressOption } from "../userActions";
 
 const TOMORROW = addDaysToKey(TODAY, 1);
 const getInstant = (day, hour, minute = 0) =>
@@ -55,16 +55,21 @@ async function renderItem(seed, options) {
   return app;
 }
 
+async function addTaskReminder() {
+  await pressButton(/^Time/);
+  await pressByRole("switch", "Remind me");
+}
+
 test("permission is requested at first use, not before", async () => {
   const { scheduler } = await renderItem(seedTask({ dueDate: TOMORROW }));
   expect(await scheduler.getPermission()).toBe("requestable");
-  await pressButton("Remind me");
+  await addTaskReminder();
   expect(await scheduler.getPermission()).toBe("granted");
 });
 
 test("a task's reminder starts from 9:00 on its day", async () => {
   const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
-  await pressButton("Remind me");
+  await addTaskReminder();
   expect(await listFireTimes()).toEqual([getInstant(12, 9)]);
 });
 
@@ -85,11 +90,11 @@ test("the user picks an event's lead time", async () => {
 
 test("the user picks a task's time", async () => {
   const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
-  await pressButton("Remind me");
-  await pressButton("Change time");
+  await addTaskReminder();
+  await pressOption("Pick");
 
   fireEvent(
-    screen.getByLabelText("Reminder time"),
+    screen.getByLabelText("Due time"),
     "change",
     new Date(getInstant(12, 18, 5)),
   );
@@ -100,7 +105,7 @@ test("the user picks a task's time", async () => {
 
 test("an undated task gets a date with its reminder", async () => {
   const { database } = await renderItem(seedTask());
-  await pressButton("Remind me");
+  await addTaskReminder();
   expect(await listRows(database, "items")).toMatchObject([
     { dueDate: TODAY, reminderTime: "10:00" },
   ]);
@@ -110,7 +115,7 @@ test("a reminder starts from the time in the task's title", async () => {
   const { listFireTimes } = await renderItem((transaction) =>
     createTask(transaction, "Call the dentist at 4pm", { dueDate: TOMORROW }),
   );
-  await pressButton("Remind me");
+  await addTaskReminder();
   expect(await listFireTimes()).toEqual([getInstant(12, 16)]);
 });
 
@@ -125,15 +130,15 @@ test("a time that has passed is explained and not scheduled", async () => {
 
 test("removing a reminder cancels it", async () => {
   const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
-  await pressButton("Remind me");
-  await pressButton("Remove reminder");
+  await addTaskReminder();
+  await pressByRole("switch", /^Remind me/);
   expect(await listFireTimes()).toEqual([]);
 });
 
 test("a denied permission links to the system settings", async () => {
   setFakeState("notifications", "denied");
   await renderItem(seedTask({ dueDate: TOMORROW }));
-  await pressButton("Remind me");
+  await addTaskReminder();
   expect(
     screen.getByRole("button", { name: "Open settings" }),
   ).toBeOnTheScreen();
@@ -142,7 +147,7 @@ test("a denied permission links to the system settings", async () => {
 test("a denied reminder is scheduled on return from settings with permission", async () => {
   setFakeState("notifications", "denied");
   const { listFireTimes } = await renderItem(seedTask({ dueDate: TOMORROW }));
-  await pressButton("Remind me");
+  await addTaskReminder();
 
   setFakeState("notifications", "available");
   await setAppState("active");
@@ -198,6 +203,7 @@ describe("a daily task that was not completed yesterday", () => {
 
   test("shows its next reminder", async () => {
     await renderItem(seedMissedTask("08:00"));
+    await pressButton(/^Time/);
     expect(screen.getByText(/^Tomorrow, 0?8:00/)).toBeOnTheScreen();
   });
 

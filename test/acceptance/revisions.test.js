@@ -12,6 +12,7 @@ import {
   openNote,
   openTab,
   pressButton,
+  pressMenuItem,
   submitSheet,
   typeText,
 } from "../userActions";
@@ -209,7 +210,7 @@ describe("a task", () => {
   test("keeps the Undo of its deletion after its title was overwritten", async () => {
     await typeText("Title", "x");
 
-    await pressButton("Delete");
+    await pressMenuItem("Delete");
 
     expect(screen.getByText("Task deleted")).toBeOnTheScreen();
   });

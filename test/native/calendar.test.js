@@ -7,6 +7,7 @@ import {
   openNote,
   openTab,
   pressButton,
+  pressMenuItem,
   submitSheet,
   typeText,
 } from "../userActions";
@@ -125,7 +126,7 @@ test("an event that was removed outside is not written again", async () => {
 test("Remove from both deletes the calendar's event", async () => {
   await makeEvent();
   await pressButton(/^Dentist, Today/);
-  await pressButton("Delete");
+  await pressMenuItem("Delete");
 
   await submitSheet("Remove from both");
 

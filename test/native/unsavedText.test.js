@@ -9,6 +9,7 @@ import {
   openNote,
   openTab,
   pressButton,
+  pressMenuItem,
   typeText,
 } from "../userActions";
 import { launchApp, restartApp, seedDatabase } from "./appProcess";
@@ -70,7 +71,7 @@ test.each([
 test("Undo of a task's deletion keeps a step that was not submitted", async () => {
   await openTask();
   await typeText("Add a small step", "find the number");
-  await pressButton("Delete");
+  await pressMenuItem("Delete");
 
   await pressButton("Undo");
 

@@ -17,6 +17,7 @@ const LABEL_COLORS = {
 export default function Chip({
   label,
   icon,
+  badge,
   trailingIcon,
   tone = "neutral",
   isSelected,
@@ -34,6 +35,7 @@ export default function Chip({
       {...props}
     >
       <View style={[styles.pill, styles[appearance]]}>
+        {badge}
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="captionStrong" color={color} style={styles.label}>
           {label}

@@ -1,56 +1,12 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { addDaysToKey, parseDateKey, toDateKey } from "../../domain/dates";
-import { useDateFormat, useToday } from "../../stores/clockStore";
-import Chip from "../common/Chip";
-import ChipRow from "../common/ChipRow";
 import SectionLabel from "../common/SectionLabel";
-import ThemedDateTimePicker from "../common/ThemedDateTimePicker";
+import DueDateOptions from "./DueDateOptions";
 
 export default function DueDateField({ dueDate, onChange }) {
-  const today = useToday();
-  const { formatShortDate } = useDateFormat();
-  const [isPicking, setIsPicking] = useState(false);
-  const presets = [
-    { label: "No date", dateKey: null },
-    { label: "Today", dateKey: today },
-    { label: "Tomorrow", dateKey: addDaysToKey(today, 1) },
-  ];
-  const isCustomDate = presets.every(({ dateKey }) => dateKey !== dueDate);
-
-  function selectDate(dateKey) {
-    setIsPicking(false);
-    onChange(dateKey);
-  }
-
   return (
     <View>
       <SectionLabel title="When" isCompact />
-      <ChipRow role="radiogroup" aria-label="When">
-        {presets.map(({ label, dateKey }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={dateKey === dueDate}
-            onPress={() => selectDate(dateKey)}
-          />
-        ))}
-        <Chip
-          label={isCustomDate ? formatShortDate(parseDateKey(dueDate)) : "Pick"}
-          icon="calendar"
-          isSelected={isCustomDate}
-          onPress={() => setIsPicking(!isPicking)}
-        />
-      </ChipRow>
-      {isPicking && (
-        <ThemedDateTimePicker
-          mode="date"
-          label="Due date"
-          value={parseDateKey(dueDate ?? today)}
-          onChange={(date) => onChange(toDateKey(date))}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      <DueDateOptions dueDate={dueDate} onChange={onChange} />
     </View>
   );
 }

@@ -1,39 +1,23 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { toLocalInstant } from "../../domain/dates";
-import { detectDate } from "../../domain/extraction/dateDetection";
 import {
-  getDefaultReminder,
   getReminderChanges,
   getReminderInstant,
   hasReminder,
   NO_REMINDER,
 } from "../../domain/reminders/reminders";
-import { useNotificationPermission } from "../../hooks/item/useNotificationPermission";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import {
-  useClockStore,
-  useDateFormat,
-  useNow,
-  useToday,
-} from "../../stores/clockStore";
+import { useDefaultReminder } from "../../hooks/item/useDefaultReminder";
+import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import ThemedDateTimePicker from "../common/ThemedDateTimePicker";
-import FieldMessage from "../feedback/FieldMessage";
-import NotificationPermissionBanner from "./NotificationPermissionBanner";
 import { createStyles } from "./ReminderField.styles";
 import ReminderLeadOptions from "./ReminderLeadOptions";
-
-function describeInactiveReminder(fireAt, now) {
-  if (fireAt === null) return "This reminder needs a day. Choose one above.";
-  if (fireAt <= now)
-    return "That time has already passed. Pick a later time or day to be reminded.";
-  return null;
-}
+import ReminderNotice from "./ReminderNotice";
 
 /** A row of a `Group` that expands into the reminder's options. */
 export default function ReminderField({ item, onChange }) {
@@ -41,16 +25,11 @@ export default function ReminderField({ item, onChange }) {
   const now = useNow();
   const today = useToday();
   const { formatDayAndTime, formatTime } = useDateFormat();
-  const { permission, requestPermission } = useNotificationPermission();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
 
-  const addReminder = useSingleFlight(async () => {
-    await requestPermission();
-    const { locale } = useClockStore.getState();
-    const statedTime =
-      detectDate(item.title, item.createdAt, locale)?.time ?? null;
-    onChange(getDefaultReminder(item, now, statedTime));
+  const addReminder = useDefaultReminder(item, (changes) => {
+    onChange(changes);
     setIsExpanded(true);
   });
 
@@ -69,11 +48,10 @@ export default function ReminderField({ item, onChange }) {
 
   const fireAt = getReminderInstant(item, now);
   const pickerInstant = fireAt ?? toLocalInstant(today, item.reminderTime);
-  const inactiveMessage = describeInactiveReminder(fireAt, now);
   return (
     <>
       <ListRow
-        icon={permission === "denied" ? "bell-off" : "bell"}
+        icon="bell"
         title="Reminder"
         subtitle={
           fireAt === null
@@ -125,16 +103,7 @@ export default function ReminderField({ item, onChange }) {
           )}
         </View>
       )}
-      {inactiveMessage && (
-        <View style={styles.section}>
-          <FieldMessage message={inactiveMessage} isError={false} />
-        </View>
-      )}
-      <NotificationPermissionBanner
-        permission={permission}
-        onRequest={requestPermission}
-        style={styles.banner}
-      />
+      <ReminderNotice item={item} style={styles.banner} />
     </>
   );
 }

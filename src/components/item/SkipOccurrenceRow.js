@@ -6,9 +6,10 @@ import { getNextDueDate } from "../../domain/planner/recurrence";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { toMidSentence } from "../../presentation/dateFormat";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
+import { withSheetClosed } from "../../stores/sheetStore";
 import ListRow from "../common/ListRow";
 
-/** A row of a `Group` that moves a recurring `task` to its next occurrence. */
+/** A row of `ItemOptionsSheet` that moves a recurring `task` to its next occurrence. */
 export default function SkipOccurrenceRow({ task }) {
   const now = useNow();
   const today = useToday();
@@ -30,7 +31,7 @@ export default function SkipOccurrenceRow({ task }) {
       title="Skip this one"
       subtitle={`Next is ${dayText}`}
       accessory={null}
-      onPress={skipOccurrence}
+      onPress={withSheetClosed(skipOccurrence)}
     />
   );
 }

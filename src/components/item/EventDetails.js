@@ -1,0 +1,16 @@
+import Group from "../common/Group";
+import EventFields from "./EventFields";
+import InvalidRangeGuard from "./InvalidRangeGuard";
+import ReminderField from "./ReminderField";
+
+export default function EventDetails({ event, onChange }) {
+  return (
+    <>
+      <InvalidRangeGuard event={event} />
+      <EventFields event={event} onChange={onChange} />
+      <Group>
+        <ReminderField item={event} onChange={onChange} />
+      </Group>
+    </>
+  );
+}

@@ -112,12 +112,12 @@ test("the offered item's title is the line that holds the date", async () => {
   expect(await listItems()).toMatchObject([{ title: "Call vet" }]);
 });
 
-test("Make task keeps the note's first line as the title", async () => {
+test("Make task takes its title from the note's one to-do", async () => {
   await renderNote(WALK_TEXT);
 
   await pressButton("Make task");
 
-  expect(screen.getByDisplayValue("Thoughts from the walk")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Call vet")).toBeOnTheScreen();
 });
 
 test("a repeat offers a recurring task, due on its first occurrence", async () => {

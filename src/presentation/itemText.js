@@ -6,7 +6,7 @@ import {
 } from "../domain/planner/energyRule";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
-import { describeRecurrence } from "./recurrenceText";
+import { describeLateCompletion, describeOccurrence } from "./recurrenceText";
 
 export const ENERGY_COST_LABELS = {
   low: "Low",
@@ -16,12 +16,15 @@ export const ENERGY_COST_LABELS = {
 
 function describeDueDate(task, today, dateFormat) {
   if (task.status === "done")
-    return `Done ${toMidSentence(dateFormat.formatDay(toDateKey(task.completedAt), today))}`;
+    return (
+      describeLateCompletion(task, task.completedAt, dateFormat) ??
+      `Done ${toMidSentence(dateFormat.formatDay(toDateKey(task.completedAt), today))}`
+    );
   if (isSnoozed(task, today)) return "Snoozed";
 
   const isCurrent = task.dueDate === null || task.dueDate <= today;
   if (task.recurrence && isCurrent)
-    return describeRecurrence(task.recurrence, dateFormat);
+    return describeOccurrence(task, today, dateFormat);
   if (task.dueDate === null) return null;
   const dayText = dateFormat.formatDay(getLatestPlannedDate(task), today);
   if (task.recurrence) return `${dayText}, repeats`;

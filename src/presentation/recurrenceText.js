@@ -1,4 +1,4 @@
-import { parseDateKey } from "../domain/dates";
+import { parseDateKey, toDateKey } from "../domain/dates";
 import {
   getCompletedDay,
   getDayOfMonth,
@@ -89,4 +89,15 @@ export function describeLateCompletion(task, completedAt, dateFormat) {
   if (!task.recurrence || !isBeforeDayStart(completedAt)) return null;
   const day = parseDateKey(getCompletedDay(task, completedAt));
   return `Done for ${dateFormat.formatWeekday(day)}`;
+}
+
+/**
+ * The wording of a recurring `task` that is due. It names the day if the task was
+ * created shortly after midnight, when its row replaces that of the previous day.
+ */
+export function describeOccurrence(task, today, dateFormat) {
+  const description = describeRecurrence(task.recurrence, dateFormat);
+  return isBeforeDayStart(task.createdAt) && toDateKey(task.createdAt) === today
+    ? `For ${dateFormat.formatWeekday(parseDateKey(today))} · ${description}`
+    : description;
 }

@@ -82,3 +82,26 @@ test("Undo returns a moved series to its day", async () => {
     { dueDate: WEEKLY.dueDate, recurrence: JSON.stringify(WEEKLY.recurrence) },
   ]);
 });
+
+test("Repeat on February's task of a series on the 31st shows the 31st", async () => {
+  const recurrence = { frequency: "monthly", anchorDate: "2026-01-31" };
+  await renderPlanner(seedTask({ dueDate: "2026-02-28", recurrence }));
+  await pressButton(/^haircut/);
+
+  await pressButton(/^Repeat/);
+
+  expect(screen.getByRole("radio", { name: "On the 31st" })).toBeChecked();
+});
+
+test("a task can repeat on two weekdays of every other week", async () => {
+  await renderPlanner(seedTask({ dueDate: TODAY }));
+  await pressButton(/^haircut/);
+  await pressButton(/^Repeat/);
+
+  await pressButton("Less often");
+  await pressByRole("checkbox", "Thursday");
+
+  expect(
+    screen.getByText(/^Next: January 11 · January 14 · January 25/),
+  ).toBeOnTheScreen();
+});

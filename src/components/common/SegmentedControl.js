@@ -5,8 +5,14 @@ import SectionLabel from "./SectionLabel";
 import { createStyles } from "./SegmentedControl.styles";
 import Touchable from "./Touchable";
 
-/** `options` maps each value to its label. */
-export default function SegmentedControl({ label, options, value, onChange }) {
+/** `options` maps each value to its label. A line holds three, or four if `isNarrow`. */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  isNarrow = false,
+  onChange,
+}) {
   const styles = useStyles(createStyles);
   return (
     <View>
@@ -18,7 +24,11 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={option === value}
             onPress={() => onChange(option)}
-            style={[styles.segment, option === value && styles.selected]}
+            style={[
+              styles.segment,
+              isNarrow && styles.narrow,
+              option === value && styles.selected,
+            ]}
           >
             <AppText
               variant="captionStrong"

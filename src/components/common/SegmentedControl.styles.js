@@ -18,13 +18,14 @@ export function createStyles({
     segment: {
       flexGrow: 1,
       flexBasis: shouldStack ? "auto" : 0,
-      minWidth: "22%",
+      minWidth: "30%",
       minHeight: targetSize,
       alignItems: "center",
       justifyContent: "center",
       paddingHorizontal: shouldStack ? space.sm : 0,
       borderRadius: radius.card - space.xs,
     },
+    narrow: { minWidth: "25%" },
     selected: { backgroundColor: colors.primary },
   };
 }

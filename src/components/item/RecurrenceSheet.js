@@ -46,6 +46,7 @@ export default function RecurrenceSheet({ task, onChange }) {
     <SheetContent title="Repeat">
       <SegmentedControl
         label="Count in"
+        isNarrow
         options={FREQUENCY_LABELS}
         value={values.frequency}
         onChange={(frequency) => updateValues({ frequency })}

@@ -1,6 +1,6 @@
 import {
-  restoreTaskSchedule,
-  updateItem,
+  restoreSkippedTask,
+  skipOccurrence,
 } from "../../database/item/itemRepository";
 import { getNextDueDate } from "../../domain/planner/recurrence";
 import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
@@ -18,11 +18,11 @@ export default function SkipOccurrenceRow({ task }) {
   const dueDate = getNextDueDate(task, now);
   const dayText = toMidSentence(formatDay(dueDate, today));
 
-  const skipOccurrence = () =>
+  const skipTask = () =>
     runUndoableWrite({
       message: `Skipped. Next is ${dayText}`,
-      write: (transaction) => updateItem(transaction, task.id, { dueDate }),
-      undo: (transaction) => restoreTaskSchedule(transaction, task),
+      write: (transaction) => skipOccurrence(transaction, task.id),
+      undo: (transaction) => restoreSkippedTask(transaction, task),
     });
 
   return (

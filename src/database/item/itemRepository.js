@@ -1,6 +1,8 @@
 import { addDaysToKey, toDateKey } from "../../domain/dates";
 import { getItemError } from "../../domain/item/itemRules";
+import { getNextDueDate } from "../../domain/planner/recurrence";
 import { assertValid } from "../../domain/ValidationError";
+import { isEqualData } from "../../utils/isEqualData";
 import {
   requestCalendarRemoval,
   requestCalendarWrite,
@@ -20,7 +22,12 @@ import {
 } from "../records";
 import { eraseDeletedText } from "../search/searchIndex";
 import { saveEditedText } from "../sync/saveEditedText";
-import { addNextOccurrence, removeNextOccurrence } from "./nextOccurrence";
+import {
+  addNextOccurrence,
+  removeNextOccurrence,
+  resetSubtasks,
+  updateSeries,
+} from "./nextOccurrence";
 
 const NO_SNOOZE = { status: "open", snoozedUntil: null };
 
@@ -70,10 +77,16 @@ export async function updateItem(transaction, itemId, changes) {
   const item = await requireRecord(transaction, ITEM, itemId);
   assertValid(getItemError({ ...item, ...changes }));
   const shouldEndSnooze = item.status === "snoozed" && "dueDate" in changes;
-  return updateRecord(transaction, ITEM, itemId, {
+  const updatedItem = await updateRecord(transaction, ITEM, itemId, {
     ...(shouldEndSnooze && NO_SNOOZE),
     ...changes,
   });
+  if (
+    item.status === "done" &&
+    !isEqualData(item.recurrence, updatedItem.recurrence)
+  )
+    await updateSeries(transaction, updatedItem);
+  return updatedItem;
 }
 
 export function saveEditedTitle(transaction, itemId, title, baseTitle) {
@@ -122,6 +135,28 @@ export function restoreTaskSchedule(transaction, task) {
     snoozedUntil,
     completedAt,
     dueDate,
+  });
+}
+
+/** Moves a recurring task to its next occurrence, with its subtasks reset. */
+export async function skipOccurrence(transaction, taskId) {
+  const task = await requireRecord(transaction, ITEM, taskId);
+  return updateItem(transaction, taskId, {
+    dueDate: getNextDueDate(task, transaction.now),
+    subtasks: resetSubtasks(task.subtasks),
+  });
+}
+
+/** Reverses `skipOccurrence`, given the `task` before it. Later subtask edits are kept. */
+export async function restoreSkippedTask(transaction, task) {
+  const { subtasks } = await restoreTaskSchedule(transaction, task);
+  const doneIds = task.subtasks
+    .filter(({ isDone }) => isDone)
+    .map(({ id }) => id);
+  return updateRecord(transaction, ITEM, task.id, {
+    subtasks: subtasks.map((subtask) =>
+      doneIds.includes(subtask.id) ? { ...subtask, isDone: true } : subtask,
+    ),
   });
 }
 

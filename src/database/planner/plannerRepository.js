@@ -23,6 +23,7 @@ const TASK_SUMMARY = selectColumns(ITEM, [
   "snoozedUntil",
   "manualOrder",
   "recurrence",
+  "createdAt",
   "subtasks",
 ]);
 const EVENT_SUMMARY = selectColumns(ITEM, [

@@ -5,6 +5,8 @@ import {
   snoozeTask,
 } from "../../database/item/itemRepository";
 import { abbreviateText } from "../../domain/text";
+import { describeLateCompletion } from "../../presentation/recurrenceText";
+import { useDateFormat } from "../../stores/clockStore";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useHaptics } from "../useHaptics";
 
@@ -14,6 +16,7 @@ const TOAST_TITLE_LENGTH = 60;
 export function useTaskActions() {
   const runUndoableWrite = useUndoableWrite();
   const playHaptic = useHaptics();
+  const dateFormat = useDateFormat();
 
   function changeStatus(task, applyChange, messagePrefix) {
     playHaptic();
@@ -27,7 +30,11 @@ export function useTaskActions() {
   return {
     setTaskDone: (task, isDone) =>
       isDone
-        ? changeStatus(task, completeTask, "Done")
+        ? changeStatus(
+            task,
+            completeTask,
+            describeLateCompletion(task, Date.now(), dateFormat) ?? "Done",
+          )
         : changeStatus(task, reopenTask, "Reopened"),
     snoozeUntilTomorrow: (task) => changeStatus(task, snoozeTask, "Tomorrow"),
     endSnooze: (task) => changeStatus(task, reopenTask, "Back in Today"),

@@ -41,7 +41,11 @@ test("Undo puts a removed step back in its position", async () => {
 
   await pressButton("Undo");
 
-  expect(getCheckboxLabels()).toEqual(["find the number", "call them"]);
+  expect(getCheckboxLabels()).toEqual([
+    "Task done",
+    "find the number",
+    "call them",
+  ]);
 });
 
 test("search finds a task by a step, and shows that step", async () => {

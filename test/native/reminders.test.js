@@ -10,7 +10,7 @@ import { describeOnAndroid } from "./platformTests";
 const REMINDER_TIME = new Date(2027, 0, 11, 15);
 const DATE_DETECTION_DELAY_MS = 1000;
 const queryItemScreen = () =>
-  screen.queryByRole("button", { name: /^Reminder,/ });
+  screen.queryByRole("button", { name: /^Time and reminder,/ });
 
 async function launchAndAcceptReminder() {
   await launchApp();

@@ -65,7 +65,7 @@ test.each([
   await restartApp();
 
   await openTask();
-  expect(getCheckboxLabels()).toEqual(["find the number"]);
+  expect(getCheckboxLabels()).toEqual(["Task done", "find the number"]);
 });
 
 test("Undo of a task's deletion keeps a step that was not submitted", async () => {

@@ -1,7 +1,8 @@
 import { toLocalInstant } from "../../domain/dates";
 import { getTaskTime } from "../../domain/item/itemRules";
-import { isSnoozed } from "../../domain/planner/energyRule";
+import { isOverdue, isSnoozed } from "../../domain/planner/energyRule";
 import { hasReminder } from "../../domain/reminders/reminders";
+import { toMidSentence } from "../../presentation/dateFormat";
 import { ENERGY_COST_LABELS } from "../../presentation/itemText";
 import { describeRecurrence } from "../../presentation/recurrenceText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
@@ -13,6 +14,13 @@ import EnergyCostSheet from "./EnergyCostSheet";
 import RecurrenceSheet from "./RecurrenceSheet";
 import TaskDateSheet from "./TaskDateSheet";
 import TaskTimeSheet from "./TaskTimeSheet";
+
+function describeDate(task, today, dateFormat) {
+  if (isSnoozed(task, today)) return "Snoozed";
+  if (task.dueDate === null) return null;
+  const dayText = dateFormat.formatDay(task.dueDate, today);
+  return isOverdue(task, today) ? `From ${toMidSentence(dayText)}` : dayText;
+}
 
 /** Shows `valueText`, or `fieldName` while `valueText` is null. */
 function FieldChip({ fieldName, valueText, ...props }) {
@@ -31,13 +39,12 @@ export default function TaskChips({ task, onChange }) {
   const today = useToday();
   const dateFormat = useDateFormat();
   const time = getTaskTime(task);
-  const dueDateText = task.dueDate && dateFormat.formatDay(task.dueDate, today);
 
   return (
     <ChipRow>
       <FieldChip
         fieldName="Date"
-        valueText={isSnoozed(task, today) ? "Snoozed" : dueDateText}
+        valueText={describeDate(task, today, dateFormat)}
         icon="calendar"
         onPress={() => openSheet(TaskDateSheet, { initialTask: task })}
       />

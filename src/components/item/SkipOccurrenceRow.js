@@ -31,7 +31,7 @@ export default function SkipOccurrenceRow({ task }) {
       title="Skip this one"
       subtitle={`Next is ${dayText}`}
       accessory={null}
-      onPress={withSheetClosed(skipOccurrence)}
+      onPress={withSheetClosed(skipTask)}
     />
   );
 }

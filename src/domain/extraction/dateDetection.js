@@ -6,6 +6,7 @@ import { removeSpans } from "./datePhrases/remainder";
 import {
   findRepeat,
   isPartOfRepeat,
+  maskRepeat,
   resolveRepeat,
 } from "./datePhrases/repeat";
 import { getDayPart } from "./datePhrases/resolve";
@@ -35,9 +36,7 @@ function resolveSeries(repeat, clause, phrases, reference) {
   // "Every day at 8" is the morning, also when it is written after 8:00.
   const match = selectDate(phrases, startOfDay(reference));
   const today = toDateKey(reference);
-  const startPhrase = match?.spans.find(({ hasDay }) => hasDay);
-  // chrono-node reads "weekday" as the next one after today.
-  const hasStartDate = startPhrase && !/weekday/i.test(startPhrase.text);
+  const hasStartDate = match?.spans.some(({ hasDay }) => hasDay);
   const series = resolveRepeat(
     repeat,
     clause,
@@ -53,6 +52,15 @@ function resolveSeries(repeat, clause, phrases, reference) {
   );
 }
 
+/** Returns the series of `repeat`, unless `clause` has a date that is unrelated to it. */
+function resolveRepeatingClause(repeat, clause, reference, locale) {
+  const phrases = parsePhrases(maskRepeat(clause, repeat), reference, locale);
+  const match = selectDate(phrases, reference);
+  return !match || isPartOfRepeat(match.spans[0], repeat, clause)
+    ? resolveSeries(repeat, clause, phrases, reference)
+    : match;
+}
+
 /**
  * Returns `{ date, time, end, recurrence, dayPart, isDeadline, remainder }` for
  * one `clause`, or null if it has no upcoming date or has a repeat that no
@@ -62,14 +70,10 @@ function resolveSeries(repeat, clause, phrases, reference) {
  */
 export function findSchedule(clause, now, locale = "en-US") {
   const reference = new Date(now);
-  const phrases = parsePhrases(clause, reference, locale);
-  const match = selectDate(phrases, reference);
   const repeat = findRepeat(clause);
-  const isSeries =
-    repeat && (!match || isPartOfRepeat(match.spans[0], repeat, clause));
-  const schedule = isSeries
-    ? resolveSeries(repeat, clause, phrases, reference)
-    : match;
+  const schedule = repeat
+    ? resolveRepeatingClause(repeat, clause, reference, locale)
+    : selectDate(parsePhrases(clause, reference, locale), reference);
   if (!schedule) return null;
   const { date, time, end, recurrence = null, spans } = schedule;
   return {

@@ -9,6 +9,7 @@ import { extractItems } from "./itemExtraction";
 const FIELD_GROUPS = [
   ["title"],
   ["dueDate", "recurrence"],
+  ["dueTime"],
   ["reminderTime"],
   ["start", "end"],
   ["reminderLeadMinutes"],

@@ -17,7 +17,7 @@ function describeStoredTask(text, { writtenAt, now, locale }) {
   if (task.recurrence) return describeAsItem(text, "task", now, locale);
   if (task.dueDate === null) return task;
   if (task.dueDate < toDateKey(now))
-    return { ...task, ...NO_REMINDER, dueDate: null };
+    return { ...task, ...NO_REMINDER, dueDate: null, dueTime: null };
   const hasElapsedReminder =
     task.reminderTime && toLocalInstant(task.dueDate, task.reminderTime) <= now;
   return hasElapsedReminder ? { ...task, ...NO_REMINDER } : task;

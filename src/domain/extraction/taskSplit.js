@@ -13,10 +13,15 @@ import { describeStoredItem } from "./storedItem";
 // A choice applies only while the same text is at the same index of the note.
 const getChoiceKey = (line, index) => `${index}/${line}`;
 
-const NO_SCHEDULE = { dueDate: null, recurrence: null, reminderTime: null };
+const NO_SCHEDULE = {
+  dueDate: null,
+  dueTime: null,
+  recurrence: null,
+  reminderTime: null,
+};
 
-function getSchedule({ dueDate, recurrence, reminderTime }) {
-  return { dueDate, recurrence, reminderTime };
+function getSchedule({ dueDate, dueTime, recurrence, reminderTime }) {
+  return { dueDate, dueTime, recurrence, reminderTime };
 }
 
 /** Returns `{ lines, lineTasks, isParagraph }`. A single line with several tasks is split into those. */
@@ -106,7 +111,7 @@ export function listSelectedIndexes({
     );
 }
 
-/** Returns `{ title, subtaskTitles, dueDate, recurrence, reminderTime }` for each task that the form describes. */
+/** Returns `{ title, subtaskTitles, dueDate, dueTime, recurrence, reminderTime }` for each task that the form describes. */
 export function planTasks(values) {
   const { title, splitMode, lines, lineTasks } = values;
   const indexes = listSelectedIndexes(values);

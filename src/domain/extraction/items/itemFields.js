@@ -72,6 +72,7 @@ export function buildTask(
     kind: "task",
     title,
     dueDate: date,
+    dueTime: time,
     recurrence,
     reminderTime: null,
     energyCost: getEnergyCost(title),

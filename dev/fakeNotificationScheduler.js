@@ -3,9 +3,16 @@ import { getFakeState, setFakeState } from "./fakeStates";
 /** In-memory notifications that follow the `notifications` fake state. None is displayed. */
 export function createFakeNotificationScheduler() {
   const notificationsById = new Map();
-  const queuedTaps = [];
-  let tapListener = null;
+  const queuedResponses = [];
+  let responseListener = null;
   let hasAnsweredPrompt = false;
+
+  /** Without a subscriber, this is the response that launches the app. */
+  function emitResponse(actionId, notification) {
+    const response = { actionId, notification, acknowledge() {} };
+    if (responseListener) responseListener(response);
+    else queuedResponses.push(response);
+  }
 
   return {
     get hasExactAlarmSetting() {
@@ -30,17 +37,14 @@ export function createFakeNotificationScheduler() {
     async cancelNotification(id) {
       notificationsById.delete(id);
     },
-    subscribeToTaps(listener) {
-      tapListener = listener;
-      for (const itemId of queuedTaps.splice(0)) listener(itemId);
+    subscribeToResponses(listener) {
+      responseListener = listener;
+      for (const response of queuedResponses.splice(0)) listener(response);
       return () => {
-        tapListener = null;
+        responseListener = null;
       };
     },
-    /** Without a subscriber, this is the tap that launches the app. */
-    emitTap(itemId) {
-      if (tapListener) tapListener(itemId);
-      else queuedTaps.push(itemId);
-    },
+    emitResponse,
+    emitTap: (itemId) => emitResponse("open", { itemId }),
   };
 }

@@ -8,6 +8,7 @@ const BOOLEAN_FIELDS = [
   "syncEnabled",
   "addItemsToCalendar",
   "aiEnabled",
+  "morningSummary",
 ];
 
 export async function getSettings(transaction) {
@@ -28,6 +29,8 @@ export async function updateSettings(transaction, changes) {
   // A full listing finds out what happened to the store while sync was off.
   if (changes.syncEnabled)
     await transaction.run("UPDATE syncProgress SET cursor = NULL");
+  if ("morningSummary" in changes || "energyLevel" in changes)
+    transaction.markChanged(EVENT.reminderRequests);
   if ("calendarId" in changes || "addItemsToCalendar" in changes)
     transaction.markChanged(EVENT.calendarRequests);
 }

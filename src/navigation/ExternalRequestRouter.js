@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { parseAppLink } from "../domain/capture/appLinks";
 import { useDraftAppender } from "../hooks/capture/useDraftAppender";
+import { useReminderAction } from "../hooks/reminders/useReminderAction";
 import { useServices } from "../hooks/useServices";
 import { showErrorToast } from "../presentation/toast";
 import { closeSheet, useSheetStore } from "../stores/sheetStore";
@@ -12,7 +13,7 @@ const RECORD_ROUTES = {
   canvas: { name: "CanvasEditor", idParameter: "canvasId" },
 };
 
-/** Routes shares, quick actions, links and reminder taps. It renders nothing. */
+/** Routes shares, quick actions, links and notification responses. It renders nothing. */
 export default function ExternalRequestRouter() {
   const { incomingShares, notificationScheduler } = useServices();
   const navigation = useNavigation();
@@ -59,7 +60,21 @@ export default function ExternalRequestRouter() {
         return openLink(request.url);
     }
   });
-  const handleTap = useEffectEvent((itemId) => openRecord("item", itemId));
+
+  function openNotification({ kind, itemId }) {
+    if (kind === "focus") openRoute("Focus", { taskId: itemId });
+    else if (itemId) openRecord("item", itemId);
+    else openRoute("Tabs", { screen: "Planner" });
+  }
+
+  const applyReminderAction = useReminderAction((itemId) =>
+    openRecord("item", itemId),
+  );
+  const handleResponse = useEffectEvent((response) => {
+    if (response.actionId !== "open") return applyReminderAction(response);
+    response.acknowledge();
+    return openNotification(response.notification);
+  });
 
   useEffect(
     () =>
@@ -67,7 +82,10 @@ export default function ExternalRequestRouter() {
     [incomingShares],
   );
   useEffect(
-    () => notificationScheduler.subscribeToTaps((itemId) => handleTap(itemId)),
+    () =>
+      notificationScheduler.subscribeToResponses((response) =>
+        handleResponse(response),
+      ),
     [notificationScheduler],
   );
   return null;

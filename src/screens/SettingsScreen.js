@@ -5,20 +5,20 @@ import ToggleRow from "../components/common/ToggleRow";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
 import CalendarSettings from "../components/settings/CalendarSettings";
+import ReminderSettings from "../components/settings/ReminderSettings";
 import SyncSettings from "../components/settings/SyncSettings";
 import { useAi } from "../hooks/ai/useAi";
 import { useUpdateSettings } from "../hooks/data/useUpdateSettings";
-import { useExactAlarmSetting } from "../hooks/item/useExactAlarmSetting";
 
 export default function SettingsScreen({ navigation }) {
   const ai = useAi();
-  const exactAlarms = useExactAlarmSetting();
   const updateSettings = useUpdateSettings();
   return (
     <Screen title="Settings">
       <ScreenScrollView>
         <SyncSettings />
         <CalendarSettings />
+        <ReminderSettings />
         <SectionLabel title="On this phone" />
         <Group>
           {ai.isSupported && (
@@ -28,14 +28,6 @@ export default function SettingsScreen({ navigation }) {
               subtitle="You review everything first"
               isOn={ai.isEnabled}
               onChange={(aiEnabled) => updateSettings({ aiEnabled })}
-            />
-          )}
-          {exactAlarms.isSupported && (
-            <ListRow
-              title="On-time reminders"
-              subtitle="Allow “Alarms & reminders”"
-              icon="bell"
-              onPress={exactAlarms.openSetting}
             />
           )}
           <ListRow

@@ -1,9 +1,38 @@
+import { SNOOZE_MINUTES } from "../domain/reminders/reminderActions";
+
 const CHANNEL_ID = "reminders";
 const MIN_EXACT_ALARM_SETTING_API_LEVEL = 31;
 
+// Each button opens the app: a background response is lost if the process is not running.
+const BUTTON_OPTIONS = { opensAppToForeground: true };
+const DONE_BUTTON = {
+  identifier: "done",
+  buttonTitle: "Done",
+  options: BUTTON_OPTIONS,
+};
+const SNOOZE_BUTTON = {
+  identifier: "snooze",
+  buttonTitle: `In ${SNOOZE_MINUTES} minutes`,
+  options: BUTTON_OPTIONS,
+};
+const BUTTONS_BY_KIND = {
+  task: [DONE_BUTTON, SNOOZE_BUTTON],
+  event: [SNOOZE_BUTTON],
+};
+
+// A returned trigger's shape differs by platform, so `data` carries `fireAt`.
+function parseRequest({ identifier, content }) {
+  return {
+    ...content.data,
+    id: identifier,
+    title: content.title,
+    body: content.body ?? "",
+  };
+}
+
 /**
  * Local notifications through `api` (expo-notifications). A notification is
- * `{ id, itemId, fireAt, title, body }`. A recurring task has several.
+ * `{ id, kind, itemId, reminderAt, fireAt, title, body }`. Its `kind` selects its buttons.
  */
 export function createNotificationScheduler({
   api,
@@ -12,7 +41,10 @@ export function createNotificationScheduler({
   platform,
 }) {
   const isAndroid = platform.OS === "android";
+  const queuedResponses = [];
+  let responseListener = null;
   let lastTapKey = null;
+  let hasCategories = false;
 
   api.setNotificationHandler({
     handleNotification: async () => ({
@@ -31,6 +63,44 @@ export function createNotificationScheduler({
       showBadge: false,
     });
   }
+
+  async function ensureCategories() {
+    if (hasCategories) return;
+    for (const [kind, buttons] of Object.entries(BUTTONS_BY_KIND))
+      await api.setNotificationCategoryAsync(kind, buttons);
+    hasCategories = true;
+  }
+
+  function acknowledgeResponse(notificationId) {
+    api.clearLastNotificationResponse();
+    // Android leaves a notification displayed after a button press. A failure only leaves it there.
+    api.dismissNotificationAsync(notificationId).catch(() => {});
+  }
+
+  function handleResponse({
+    actionIdentifier,
+    notification: { request, date },
+  }) {
+    const isTap = actionIdentifier === api.DEFAULT_ACTION_IDENTIFIER;
+    // A button press is deduplicated in the database, so that a failed one can be repeated.
+    if (isTap) {
+      const tapKey = `${request.identifier} ${date}`;
+      if (tapKey === lastTapKey) return;
+      lastTapKey = tapKey;
+    }
+    const response = {
+      actionId: isTap ? "open" : actionIdentifier,
+      notification: parseRequest(request),
+      acknowledge: () => acknowledgeResponse(request.identifier),
+    };
+    if (responseListener) responseListener(response);
+    else queuedResponses.push(response);
+  }
+
+  // The library retains only the last response, so listening starts before the database opens.
+  api.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = api.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
 
   async function isChannelBlocked() {
     if (!isAndroid) return false;
@@ -70,30 +140,27 @@ export function createNotificationScheduler({
 
     async listNotifications() {
       const requests = await api.getAllScheduledNotificationsAsync();
-      // A returned trigger's shape differs by platform, so `data` carries `fireAt`.
-      return requests.map(({ identifier, content }) => ({
-        id: identifier,
-        itemId: content.data?.itemId,
-        fireAt: content.data?.fireAt,
-        title: content.title,
-        body: content.body ?? "",
-      }));
+      return requests.map(parseRequest);
     },
 
     /** Replaces any pending notification with the same `id`. */
-    async scheduleNotification({ id, itemId, fireAt, title, body }) {
+    async scheduleNotification({ id, title, body, ...data }) {
       await ensureChannel();
+      await ensureCategories();
       await api.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           ...(body && { body }),
           sound: true,
-          data: { itemId, fireAt },
+          ...(data.kind in BUTTONS_BY_KIND && {
+            categoryIdentifier: data.kind,
+          }),
+          data,
         },
         trigger: {
           type: api.SchedulableTriggerInputTypes.DATE,
-          date: fireAt,
+          date: data.fireAt,
           channelId: CHANNEL_ID,
         },
       });
@@ -101,21 +168,16 @@ export function createNotificationScheduler({
 
     cancelNotification: (id) => api.cancelScheduledNotificationAsync(id),
 
-    /** Calls `listener(itemId)` once per tap, including the one that launched the app. */
-    subscribeToTaps(listener) {
-      function handleResponse({ notification: { request, date } }) {
-        api.clearLastNotificationResponse();
-        const tapKey = `${request.identifier} ${date}`;
-        if (tapKey === lastTapKey) return;
-        lastTapKey = tapKey;
-        listener(request.content.data.itemId);
-      }
-
-      const subscription =
-        api.addNotificationResponseReceivedListener(handleResponse);
-      const launchResponse = api.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
-      return () => subscription.remove();
+    /**
+     * Calls `listener({ actionId, notification, acknowledge })` for each response, including
+     * earlier ones. `actionId` is "open", "done" or "snooze". Call `acknowledge` once it is applied.
+     */
+    subscribeToResponses(listener) {
+      responseListener = listener;
+      for (const response of queuedResponses.splice(0)) listener(response);
+      return () => {
+        responseListener = null;
+      };
     },
   };
 }

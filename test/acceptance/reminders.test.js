@@ -16,6 +16,8 @@ import { pressButton, pressByRole, pressOption } from "../userActions";
 const TOMORROW = addDaysToKey(TODAY, 1);
 const getInstant = (day, hour, minute = 0) =>
   new Date(2027, 0, day, hour, minute).getTime();
+const listDailyInstants = (firstDay) =>
+  Array.from({ length: 64 }, (_, index) => getInstant(firstDay + index, 15));
 const seedTask = (fields) => (transaction) =>
   createTask(transaction, "Call the dentist", fields);
 const seedRemindedTask = seedTask({ dueDate: TODAY, reminderTime: "15:00" });
@@ -192,12 +194,19 @@ describe("a daily task that was not completed yesterday", () => {
       reminderTime,
     });
 
-  test("has a reminder scheduled on each of the next seven days", async () => {
+  test("fills all 64 slots, one a day", async () => {
     const { listFireTimes } = await renderReminders(seedMissedTask("15:00"), {
       isPermitted: true,
     });
-    expect(await listFireTimes()).toEqual(
-      [11, 12, 13, 14, 15, 16, 17].map((day) => getInstant(day, 15)),
+    expect(await listFireTimes()).toEqual(listDailyInstants(11));
+  });
+
+  test("uses the last slot to say that the app needs opening", async () => {
+    const { scheduler } = await renderReminders(seedMissedTask("15:00"), {
+      isPermitted: true,
+    });
+    expect((await scheduler.listNotifications()).at(-1).title).toMatch(
+      /^Open Lowtide/,
     );
   });
 
@@ -213,9 +222,7 @@ describe("a daily task that was not completed yesterday", () => {
       { isPermitted: true },
     );
     await writeItem(completeTask);
-    expect(await listFireTimes()).toEqual(
-      [12, 13, 14, 15, 16, 17, 18].map((day) => getInstant(day, 15)),
-    );
+    expect(await listFireTimes()).toEqual(listDailyInstants(12));
   });
 });
 
@@ -266,9 +273,7 @@ test("only the nearest 64 of 70 reminders are scheduled", async () => {
   const { listFireTimes } = await renderReminders(seedTasks, {
     isPermitted: true,
   });
-  expect(await listFireTimes()).toEqual(
-    Array.from({ length: 64 }, (_, index) => getInstant(11 + index, 15)),
-  );
+  expect(await listFireTimes()).toEqual(listDailyInstants(11));
 });
 
 test("the tap that launches the app opens the item", async () => {

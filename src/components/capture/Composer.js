@@ -5,6 +5,7 @@ import { useCaptureDraft } from "../../hooks/capture/useCaptureDraft";
 import { useCaptureRequests } from "../../hooks/capture/useCaptureRequests";
 import { useDictation } from "../../hooks/capture/useDictation";
 import { useItemOffer } from "../../hooks/capture/useItemOffer";
+import { useReminderQuestion } from "../../hooks/reminders/useReminderQuestion";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { describeAddedItems } from "../../presentation/itemText";
@@ -29,6 +30,7 @@ import LiveTranscript from "./LiveTranscript";
 import MicrophoneButton from "./MicrophoneButton";
 import OfferReviewSheet from "./OfferReviewSheet";
 import ReminderPermissionRequest from "./ReminderPermissionRequest";
+import ReminderQuestion from "./ReminderQuestion";
 
 const MIN_HEIGHT_FOR_INNER_CHIPS = 700;
 
@@ -42,6 +44,7 @@ export default function Composer({ maxHeight }) {
   const inputRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const dictation = useDictation();
+  const reminderQuestion = useReminderQuestion();
   const { isListening } = dictation;
   useReloadBlocker(isListening);
   useCaptureRequests({ inputRef, startRecording: dictation.startRecording });
@@ -49,6 +52,7 @@ export default function Composer({ maxHeight }) {
   function confirmSave({ note, items, hiddenCount }) {
     playHaptic();
     dictation.clearOutcome();
+    reminderQuestion.askAbout(items);
     if (items.length > 0)
       showToast(
         `Saved. ${describeAddedItems(items, hiddenCount)}`,
@@ -154,7 +158,15 @@ export default function Composer({ maxHeight }) {
       {acceptedItems.length === 1 && (
         <PastEventWarning item={acceptedItems[0]} />
       )}
-      {acceptedItems.some(hasReminder) && <ReminderPermissionRequest />}
+      {reminderQuestion.isOpen && (
+        <ReminderQuestion
+          onAccept={reminderQuestion.acceptReminders}
+          onDecline={reminderQuestion.declineReminders}
+        />
+      )}
+      {(acceptedItems.some(hasReminder) || reminderQuestion.isAccepted) && (
+        <ReminderPermissionRequest />
+      )}
       <DictationNotice dictation={dictation} />
     </View>
   );

@@ -3,6 +3,7 @@ import { CLOUD_SCHEMA } from "./schema2/cloud";
 import { DRAFT_SCHEMA } from "./schema2/draft";
 import { FOCUS_TIMER_SCHEMA } from "./schema2/focusTimer";
 import { RECORD_SCHEMA } from "./schema2/records";
+import { REMINDER_SCHEMA } from "./schema2/reminders";
 import { REVISION_SCHEMA } from "./schema2/revisions";
 import { SUGGESTION_SCHEMA } from "./schema2/suggestions";
 
@@ -13,6 +14,7 @@ const SCHEMA_2 = [
   SUGGESTION_SCHEMA,
   DRAFT_SCHEMA,
   FOCUS_TIMER_SCHEMA,
+  REMINDER_SCHEMA,
 ].join("\n");
 
 /** SQL scripts in order. Running index `n` sets `user_version` to `n + 1`. */

@@ -1,4 +1,6 @@
 import { toDateKey } from "../../domain/dates";
+import { getMissingReminder } from "../../domain/reminders/reminderDefault";
+import { getItem, updateItem } from "../item/itemRepository";
 
 /** Returns the unfinished items whose reminder can be after `now`. */
 export async function listReminderItems(transaction, now) {
@@ -17,4 +19,13 @@ export async function listReminderItems(transaction, now) {
     ...row,
     recurrence: JSON.parse(row.recurrence),
   }));
+}
+
+/** Gives each timed item of `itemIds` that has no reminder the default one. */
+export async function addMissingReminders(transaction, itemIds) {
+  for (const itemId of itemIds) {
+    const item = await getItem(transaction, itemId);
+    const changes = item && getMissingReminder(item, transaction.now);
+    if (changes) await updateItem(transaction, itemId, changes);
+  }
 }

@@ -9,12 +9,6 @@ import {
 } from "../dates";
 import { findOccurrenceFrom } from "../planner/recurrence";
 
-/** iOS keeps at most this many pending notifications. */
-export const MAX_REMINDER_COUNT = 64;
-
-/** Occurrences scheduled ahead for a recurring task, so that it reminds while the app is closed. */
-const SCHEDULED_OCCURRENCE_COUNT = 7;
-
 const DEFAULT_REMINDER_HOUR = 9;
 const DEFAULT_LEAD_MINUTES = [30, 10];
 
@@ -33,46 +27,58 @@ function getTaskDay(task, today) {
   return isSnoozeCurrent ? task.snoozedUntil : task.dueDate;
 }
 
-/** Returns the task's day. For a recurring task, returns its next days from `today`. */
-function listTaskDays(task, today) {
-  const { recurrence } = task;
-  const taskDay = getTaskDay(task, today);
-  if (taskDay === null) return [];
-  if (!recurrence) return [taskDay];
-  const days = [
-    taskDay >= today ? taskDay : findOccurrenceFrom(recurrence, today),
-  ];
-  while (days.length < SCHEDULED_OCCURRENCE_COUNT)
-    days.push(findOccurrenceFrom(recurrence, addDaysToKey(days.at(-1), 1)));
-  return days;
+/** Returns the first reminder of `item` on or after the day `dateKey`, else its elapsed one, or null. */
+function findReminderFrom(item, dateKey) {
+  if (!hasReminder(item)) return null;
+  if (item.kind === "event")
+    return item.start - item.reminderLeadMinutes * MINUTE_MS;
+  const taskDay = getTaskDay(item, dateKey);
+  if (taskDay === null) return null;
+  const day =
+    item.recurrence && taskDay < dateKey
+      ? findOccurrenceFrom(item.recurrence, dateKey)
+      : taskDay;
+  return toLocalInstant(day, item.reminderTime);
 }
 
-/** Returns when the reminder of `item` fires, in ascending order. Instants can be in the past. */
-export function listReminderInstants(item, today) {
-  if (!hasReminder(item)) return [];
-  if (item.kind === "event")
-    return [item.start - item.reminderLeadMinutes * MINUTE_MS];
-  return listTaskDays(item, today).map((day) =>
-    toLocalInstant(day, item.reminderTime),
-  );
+export function hasReminderAt(item, instant) {
+  return findReminderFrom(item, toDateKey(instant)) === instant;
 }
 
 /** Returns the next instant after `now`, else the elapsed one, or null without a reminder or a day. */
-export function getReminderInstant(item, now) {
-  const instants = listReminderInstants(item, toDateKey(now));
-  return instants.find((instant) => instant > now) ?? instants[0] ?? null;
+export function getReminderInstant(item, now, today = toDateKey(now)) {
+  const instant = findReminderFrom(item, today);
+  return item.recurrence && instant !== null && instant <= now
+    ? findReminderFrom(item, addDaysToKey(today, 1))
+    : instant;
 }
 
-/** Returns the nearest reminders after `now`, as `{ item, fireAt }`. */
-export function listUpcomingReminders(items, now) {
+const compareFireTimes = (left, right) => left.fireAt - right.fireAt;
+
+/**
+ * Returns the nearest `limit` reminders after `now`, as `{ item, fireAt }`. The queue
+ * holds one entry per item, and a series advances only when its entry is taken.
+ */
+export function listUpcomingReminders(items, now, limit) {
   const today = toDateKey(now);
-  return items
-    .flatMap((item) =>
-      listReminderInstants(item, today).map((fireAt) => ({ item, fireAt })),
-    )
+  const queue = items
+    .map((item) => ({ item, fireAt: getReminderInstant(item, now, today) }))
     .filter(({ fireAt }) => fireAt > now)
-    .sort((left, right) => left.fireAt - right.fireAt)
-    .slice(0, MAX_REMINDER_COUNT);
+    .sort(compareFireTimes)
+    .slice(0, limit);
+  const reminders = [];
+  while (queue.length > 0 && reminders.length < limit) {
+    const { item, fireAt } = queue.shift();
+    reminders.push({ item, fireAt });
+    const nextFireAt = getReminderInstant(item, fireAt);
+    if (nextFireAt <= fireAt) continue;
+    const index = queue.findIndex((entry) => entry.fireAt > nextFireAt);
+    queue.splice(index === -1 ? queue.length : index, 0, {
+      item,
+      fireAt: nextFireAt,
+    });
+  }
+  return reminders;
 }
 
 /** 9:00, or the next full hour once that has passed on `dateKey`. */
@@ -86,7 +92,8 @@ function getDefaultReminderTime(dateKey, now) {
 
 /**
  * Returns the changes that add a reminder, after `now` where possible. A task
- * prefers `statedTime`, which can be null, and an undated one becomes due today.
+ * prefers `statedTime`, which can be null, and then its `dueTime`. An undated or
+ * overdue one becomes due today.
  */
 export function getDefaultReminder(item, now, statedTime) {
   if (item.kind === "event") {
@@ -95,15 +102,15 @@ export function getDefaultReminder(item, now, statedTime) {
   }
   const today = toDateKey(now);
   const taskDay = getTaskDay(item, today);
-  // A recurring task whose time has passed today still reminds on its next day.
-  const day = item.recurrence ? addDaysToKey(today, 1) : (taskDay ?? today);
-  const isStatedTimeUpcoming =
-    statedTime !== null && toLocalInstant(day, statedTime) > now;
+  const needsNewDate = taskDay === null || taskDay < today;
+  const day = needsNewDate ? today : taskDay;
+  const time = statedTime ?? item.dueTime ?? null;
+  // A series keeps its own time even if that has passed today, because every later occurrence uses it.
+  const isTimeUsable =
+    time !== null && (item.recurrence || toLocalInstant(day, time) > now);
   return {
-    reminderTime: isStatedTimeUpcoming
-      ? statedTime
-      : getDefaultReminderTime(day, now),
-    ...(taskDay === null && { dueDate: today }),
+    reminderTime: isTimeUsable ? time : getDefaultReminderTime(day, now),
+    ...(needsNewDate && { dueDate: today }),
   };
 }
 

@@ -1,45 +1,27 @@
 import { getItem } from "../../database/item/itemRepository";
-import { listReminderItems } from "../../database/reminders/reminderRepository";
-import { toDateKey } from "../../domain/dates";
-import {
-  listReminderInstants,
-  listUpcomingReminders,
-} from "../../domain/reminders/reminders";
-
-function createNotification({ item, fireAt }, dateFormat) {
-  const body =
-    item.kind === "event"
-      ? dateFormat.formatDayAndTime(item.start, toDateKey(fireAt))
-      : "";
-  return {
-    id: `${item.id}:${fireAt}`,
-    itemId: item.id,
-    fireAt,
-    title: item.title,
-    body,
-  };
-}
+import { hasReminderAt } from "../../domain/reminders/reminders";
+import { listExpectedNotifications } from "./listExpectedNotifications";
 
 function isSameNotification(left, right) {
-  return ["id", "fireAt", "title", "body"].every(
+  return ["id", "kind", "fireAt", "title", "body"].every(
     (field) => left[field] === right[field],
   );
 }
 
 /** Android's inexact alarms fire late, so a past `fireAt` can still be pending. */
-async function isAwaitingDelivery(database, { itemId, fireAt }, now) {
+async function isAwaitingDelivery(database, notification, now) {
+  const { kind, itemId, fireAt, reminderAt = fireAt } = notification;
   if (fireAt > now) return false;
+  // Once the app is open, a late summary or renewal notice has no purpose.
+  if (kind === "summary" || kind === "renewal") return false;
   const item = await database.read((transaction) =>
     getItem(transaction, itemId),
   );
-  return (
-    Boolean(item) &&
-    listReminderInstants(item, toDateKey(fireAt)).includes(fireAt)
-  );
+  return Boolean(item) && hasReminderAt(item, reminderAt);
 }
 
 /**
- * Makes the notifications pending in `scheduler` equal the nearest reminders.
+ * Makes the notifications pending in `scheduler` equal the expected ones.
  * `shouldRescheduleAll` also schedules those that are already listed as pending.
  */
 export async function reconcileReminders(
@@ -47,11 +29,10 @@ export async function reconcileReminders(
   scheduler,
   { now, dateFormat, shouldRescheduleAll = false },
 ) {
-  const items = await database.read((transaction) =>
-    listReminderItems(transaction, now),
-  );
-  const expectedNotifications = listUpcomingReminders(items, now).map(
-    (reminder) => createNotification(reminder, dateFormat),
+  const expectedNotifications = await listExpectedNotifications(
+    database,
+    now,
+    dateFormat,
   );
   const pendingNotifications = await scheduler.listNotifications();
 

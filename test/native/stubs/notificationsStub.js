@@ -1,6 +1,7 @@
 import { createEventEmitter } from "./createEventEmitter";
 
 const INEXACT_ALARM_DELAY_MS = 60 * 60 * 1000;
+const DEFAULT_ACTION_IDENTIFIER = "expo.modules.notifications.actions.DEFAULT";
 
 /**
  * expo-notifications on `platform`. The permission, the channels and the requests
@@ -12,6 +13,8 @@ export function createNotificationsStub(platform) {
   const requestById = new Map();
   const alarmTimeById = new Map();
   const channelById = new Map();
+  const buttonsByCategory = new Map();
+  const displayedIds = new Set();
   const responseEvents = createEventEmitter();
   let lastResponse = null;
 
@@ -24,11 +27,17 @@ export function createNotificationsStub(platform) {
     alarmTimeById.delete(identifier);
   }
 
+  function emitResponse(notification, actionIdentifier) {
+    lastResponse = { notification, actionIdentifier };
+    responseEvents.emitEvent(lastResponse);
+  }
+
   const stub = {
     isGranted: false,
     // Android 14 denies exact alarms by default.
     canScheduleExactAlarms: !isAndroid,
 
+    DEFAULT_ACTION_IDENTIFIER,
     AndroidImportance: { NONE: 2, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: "date" },
     setNotificationHandler: jest.fn(),
@@ -37,6 +46,12 @@ export function createNotificationsStub(platform) {
     },
     getNotificationChannelAsync: async (channelId) =>
       channelById.get(channelId) ?? null,
+    async setNotificationCategoryAsync(categoryId, buttons) {
+      buttonsByCategory.set(categoryId, buttons);
+    },
+    async dismissNotificationAsync(identifier) {
+      displayedIds.delete(identifier);
+    },
     getPermissionsAsync: async () => ({
       granted: stub.isGranted,
       canAskAgain: true,
@@ -63,19 +78,25 @@ export function createNotificationsStub(platform) {
       const dueRequests = [...requestById.values()].filter(
         ({ identifier }) => alarmTimeById.get(identifier) <= now,
       );
-      for (const { identifier } of dueRequests) removeRequest(identifier);
+      for (const { identifier } of dueRequests) {
+        removeRequest(identifier);
+        displayedIds.add(identifier);
+      }
       // iOS reports the delivery time in seconds.
       const date = isAndroid ? now : now / 1000;
       return dueRequests.map((request) => ({ request, date }));
     },
     /** Taps `notification`, whether or not the app is running. */
-    tapNotification(notification) {
-      lastResponse = {
-        notification,
-        actionIdentifier: "expo.modules.notifications.actions.DEFAULT",
-      };
-      responseEvents.emitEvent(lastResponse);
+    tapNotification: (notification) =>
+      emitResponse(notification, DEFAULT_ACTION_IDENTIFIER),
+    /** Presses a button. One that does not open the app is lost, as it is without a running process. */
+    pressButton(notification, title) {
+      const { identifier, options } = buttonsByCategory
+        .get(notification.request.content.categoryIdentifier)
+        .find(({ buttonTitle }) => buttonTitle === title);
+      if (options?.opensAppToForeground) emitResponse(notification, identifier);
     },
+    isDisplayed: ({ request }) => displayedIds.has(request.identifier),
     /** Android's force stop cancels the alarms, and leaves the requests listed. */
     cancelAlarms: () => alarmTimeById.clear(),
     endProcess() {

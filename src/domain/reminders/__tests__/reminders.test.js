@@ -4,9 +4,9 @@ import {
   getReminderChanges,
   getReminderInstant,
   listUpcomingReminders,
-  MAX_REMINDER_COUNT,
 } from "../reminders";
 
+const LIMIT = 64;
 const TODAY = "2027-01-11";
 const getInstant = (day, hour) => new Date(2027, 0, day, hour).getTime();
 const TASK = {
@@ -88,10 +88,12 @@ test("the upcoming reminders are the nearest future ones, up to the limit", () =
       const expectedOffsets = offsets
         .filter((offset) => offset > 0)
         .sort((left, right) => left - right)
-        .slice(0, MAX_REMINDER_COUNT);
+        .slice(0, LIMIT);
 
       expect(
-        listUpcomingReminders(events, now).map(({ fireAt }) => fireAt - now),
+        listUpcomingReminders(events, now, LIMIT).map(
+          ({ fireAt }) => fireAt - now,
+        ),
       ).toEqual(expectedOffsets);
     }),
     { seed: 1 },
@@ -112,3 +114,51 @@ test.each([
     });
   },
 );
+
+test("several series are merged in order of time", () => {
+  const createSeries = (frequency, reminderTime) => ({
+    ...TASK,
+    dueDate: TODAY,
+    reminderTime,
+    recurrence: { frequency, anchorDate: TODAY },
+  });
+  const tasks = [
+    createSeries("weekly", "20:00"),
+    createSeries("daily", "09:00"),
+  ];
+
+  expect(
+    listUpcomingReminders(tasks, getInstant(11, 8), 4).map(
+      ({ fireAt }) => fireAt,
+    ),
+  ).toEqual([
+    getInstant(11, 9),
+    getInstant(11, 20),
+    getInstant(12, 9),
+    getInstant(13, 9),
+  ]);
+});
+
+test.each([
+  ["an overdue task", { dueDate: "2027-01-10" }],
+  [
+    "a repeat due today",
+    { dueDate: TODAY, recurrence: { frequency: "weekly", anchorDate: TODAY } },
+  ],
+  [
+    "a missed repeat",
+    {
+      dueDate: "2027-01-09",
+      recurrence: { frequency: "weekly", anchorDate: "2027-01-09" },
+    },
+  ],
+])("the default reminder of %s is later today", (_description, fields) => {
+  const now = getInstant(11, 14);
+  const task = { ...TASK, ...fields, reminderTime: null };
+
+  const changes = getDefaultReminder(task, now, null);
+
+  expect(getReminderInstant({ ...task, ...changes }, now)).toBe(
+    getInstant(11, 15),
+  );
+});

@@ -1,0 +1,3 @@
+export const createStyles = ({ space }) => ({
+  question: { gap: space.sm },
+});

@@ -90,6 +90,15 @@ export const CAPTURE_SCENES = [
     },
   },
   {
+    name: "reminder-question",
+    async prepare(page) {
+      await fillField(page, "New note", "Dentist appointment tomorrow at 3pm");
+      await tapControl(page, "checkbox", /^Also an event/);
+      await tapButton(page, "Save");
+      await page.getByText(/^Want a reminder/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "reminder-offer-denied",
     fakeStates: { notifications: "denied" },
     async prepare(page) {

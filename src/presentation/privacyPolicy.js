@@ -44,7 +44,7 @@ export const PRIVACY_SECTIONS = [
         icon: "bell",
         title: "Reminders show their title",
         detail:
-          "That includes the lock screen and a paired watch, unless you hide previews in your phone’s settings.",
+          "So does the morning summary, if you turn it on. That includes the lock screen and a paired watch, unless you hide previews in your phone’s settings.",
       },
       {
         icon: "share",

@@ -33,3 +33,51 @@ test("Capture says when an accepted reminder cannot be shown", async () => {
 
   expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
 });
+
+describe("the question after the first timed item", () => {
+  async function saveDraft(text) {
+    await typeText("New note", text);
+    await advanceTime(200);
+    await pressByRole("checkbox", /^(Also a|Remind me)/);
+    await pressButton("Save");
+  }
+
+  async function answerQuestion(answer) {
+    const scheduler = await typeDraft("");
+    await saveDraft("Dentist appointment tomorrow at 3pm");
+    await pressButton(answer);
+    return async () =>
+      (await scheduler.listNotifications()).map(({ kind }) => kind);
+  }
+
+  test("Yes gives the saved appointment its reminder", async () => {
+    const listKinds = await answerQuestion("Yes, always");
+
+    expect(await listKinds()).toEqual(["event"]);
+  });
+
+  test("after Yes, an appointment reminds with two taps", async () => {
+    const listKinds = await answerQuestion("Yes, always");
+
+    await saveDraft("Doctor appointment on Friday at 10am");
+
+    expect(await listKinds()).toEqual(["event", "event"]);
+  });
+
+  test("is not asked again", async () => {
+    await answerQuestion("Only when I ask");
+
+    await saveDraft("Doctor appointment on Friday at 10am");
+
+    expect(screen.queryByText(/^Want a reminder/)).not.toBeOnTheScreen();
+  });
+
+  test("after No, only an explicit request reminds", async () => {
+    const listKinds = await answerQuestion("Only when I ask");
+
+    await saveDraft("call the vet tomorrow at 4pm");
+    await saveDraft("remind me to call the bank tomorrow at 5pm");
+
+    expect(await listKinds()).toEqual(["task"]);
+  });
+});

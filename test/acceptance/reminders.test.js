@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeNotificationScheduler } from "../../dev/fakeNotificationScheduler";
 import { setFakeState } from "../../dev/fakeStates";
+import { saveFocusTimer } from "../../src/database/focus/focusTimerRepository";
 import {
   completeTask,
   createItem,
@@ -8,6 +9,7 @@ import {
   snoozeTask,
   updateItem,
 } from "../../src/database/item/itemRepository";
+import { updateSettings } from "../../src/database/settingsRepository";
 import { addDaysToKey } from "../../src/domain/dates";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";
@@ -284,4 +286,59 @@ test("the tap that launches the app opens the item", async () => {
     services: { notificationScheduler },
   });
   expect(await screen.findByDisplayValue("Call the dentist")).toBeOnTheScreen();
+});
+
+test("the morning summary names the first appointment and the first task", async () => {
+  async function seedDay(transaction) {
+    await updateSettings(transaction, { morningSummary: true });
+    await seedEvent(transaction);
+    await createTask(transaction, "Water the plants");
+  }
+  const { scheduler } = await renderReminders(seedDay, { isPermitted: true });
+  expect((await scheduler.listNotifications())[0]).toMatchObject({
+    fireAt: getInstant(12, 8),
+    body: "Dentist at 15:00\nFirst task: Water the plants",
+  });
+});
+
+describe("a running focus timer", () => {
+  async function seedTimer(transaction) {
+    const task = await seedTask({
+      dueDate: TODAY,
+      reminderTime: "15:00",
+      recurrence: { frequency: "daily", anchorDate: TODAY },
+    })(transaction);
+    await saveFocusTimer(transaction, {
+      taskId: task.id,
+      durationMs: 1500000,
+      endsAt: getInstant(11, 10),
+      pausedRemainingMs: null,
+    });
+    return task;
+  }
+
+  test("takes one of the 64 slots", async () => {
+    const { listFireTimes } = await renderReminders(seedTimer, {
+      isPermitted: true,
+    });
+    expect(await listFireTimes()).toEqual([
+      getInstant(11, 10),
+      ...listDailyInstants(11).slice(0, 63),
+    ]);
+  });
+
+  test("has no notification once it is paused", async () => {
+    const { listFireTimes, writeItem } = await renderReminders(seedTimer, {
+      isPermitted: true,
+    });
+    await writeItem((transaction, taskId) =>
+      saveFocusTimer(transaction, {
+        taskId,
+        durationMs: 1500000,
+        endsAt: null,
+        pausedRemainingMs: 60000,
+      }),
+    );
+    expect(await listFireTimes()).toEqual(listDailyInstants(11));
+  });
 });

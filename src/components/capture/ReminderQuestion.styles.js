@@ -1,3 +1,3 @@
-export const createStyles = ({ space }) => ({
-  question: { gap: space.sm },
-});
+export function createStyles({ space }) {
+  return { question: { gap: space.sm } };
+}

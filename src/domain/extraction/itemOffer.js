@@ -1,5 +1,6 @@
 import { isEqualData } from "../../utils/isEqualData";
 import { getItemError, getTitleError } from "../item/itemRules";
+import { applyReminderDefault } from "../reminders/reminderDefault";
 import { extractItems } from "./itemExtraction";
 
 // An offer is `{ body, extractedAt, entries }`. Each entry is `{ extractedItem, item,
@@ -42,23 +43,30 @@ function mergeItem(acceptedItem, baseItem, item) {
   };
 }
 
-/** The items of `offer.body` at `now`, so that a difference from them is due to the text, not the clock. */
-function extractBaseItems(offer, now, locale) {
+function extractOfferItems(body, context) {
+  return extractItems(body, context.now, context.locale).map((item) =>
+    applyReminderDefault(item, context),
+  );
+}
+
+/** The items of `offer.body` at `context.now`, so that a difference from them is due to the text, not the clock. */
+function extractBaseItems(offer, context) {
   const storedItems = offer.entries.map((entry) => entry.extractedItem);
-  if (offer.extractedAt === now) return storedItems;
-  const items = extractItems(offer.body, now, locale);
+  if (offer.extractedAt === context.now) return storedItems;
+  const items = extractOfferItems(offer.body, context);
   return items.length === storedItems.length ? items : storedItems;
 }
 
 /**
  * The offer for the draft `body`. It keeps the selection, edits and resolved dates
  * of `acceptedOffer`, which can be null, except where the text for them has changed.
+ * `context` is `{ now, locale, timedReminders }`.
  */
-export function buildOffer(body, acceptedOffer, { now, locale }) {
+export function buildOffer(body, acceptedOffer, context) {
   if (acceptedOffer?.body === body) return acceptedOffer;
-  const items = extractItems(body, now, locale);
+  const items = extractOfferItems(body, context);
   const baseItems = acceptedOffer
-    ? extractBaseItems(acceptedOffer, now, locale)
+    ? extractBaseItems(acceptedOffer, context)
     : [];
   const entries = items.map((item, index) => {
     const baseIndex = findBaseIndex(baseItems, items, index);
@@ -71,7 +79,7 @@ export function buildOffer(body, acceptedOffer, { now, locale }) {
       isSelected: entry.isSelected,
     };
   });
-  return { body, extractedAt: now, entries };
+  return { body, extractedAt: context.now, entries };
 }
 
 export function updateOfferEntry(offer, index, changes) {

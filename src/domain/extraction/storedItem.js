@@ -1,5 +1,6 @@
 import { toDateKey, toLocalInstant } from "../dates";
 import { getDefaultTimeRange } from "../item/itemRules";
+import { applyReminderDefault } from "../reminders/reminderDefault";
 import { NO_REMINDER } from "../reminders/reminders";
 import { describeAsItem } from "./itemExtraction";
 
@@ -24,11 +25,13 @@ function describeStoredTask(text, { writtenAt, now, locale }) {
 }
 
 /**
- * `describeAsItem` for the text of a note. `context` is `{ writtenAt, now, locale }`:
+ * `describeAsItem` for the text of a note. `context` is `{ writtenAt, now, locale, timedReminders }`:
  * "tomorrow" counts from `writtenAt`, and a day before `now` is left out.
  */
 export function describeStoredItem(text, kind, context) {
-  return kind === "task"
-    ? describeStoredTask(text, context)
-    : describeStoredEvent(text, context);
+  const item =
+    kind === "task"
+      ? describeStoredTask(text, context)
+      : describeStoredEvent(text, context);
+  return applyReminderDefault(item, context);
 }

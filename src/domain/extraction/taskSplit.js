@@ -4,6 +4,7 @@ import {
   listLineTitles,
   MAX_SUBTASK_COUNT,
 } from "../item/itemRules";
+import { applyReminderDefault } from "../reminders/reminderDefault";
 import { extractStoredItems } from "./itemExtraction";
 import { describeStoredItem } from "./storedItem";
 
@@ -36,7 +37,7 @@ function splitNote(noteBody, context) {
   if (tasks.length > 1)
     return {
       lines: tasks.map(({ title }) => title),
-      lineTasks: tasks,
+      lineTasks: tasks.map((task) => applyReminderDefault(task, context)),
       isParagraph: true,
     };
   return {

@@ -1,4 +1,5 @@
 import { describeAsItem } from "../extraction/itemExtraction";
+import { applyReminderDefault } from "../reminders/reminderDefault";
 import { isBlank } from "../text";
 
 const BLANK_TASK = {
@@ -12,9 +13,18 @@ const BLANK_TASK = {
 };
 
 /** The task that `text` describes, with the user's `overrides`. A time or a reminder needs a `dueDate`. */
-export function buildTaskDraft({ text, overrides }, now, locale) {
+export function buildTaskDraft(
+  { text, overrides, timedReminders },
+  now,
+  locale,
+) {
   const task = {
-    ...(isBlank(text) ? BLANK_TASK : describeAsItem(text, "task", now, locale)),
+    ...(isBlank(text)
+      ? BLANK_TASK
+      : applyReminderDefault(describeAsItem(text, "task", now, locale), {
+          timedReminders,
+          now,
+        })),
     ...overrides,
   };
   return task.dueDate === null

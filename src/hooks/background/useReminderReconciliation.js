@@ -7,7 +7,7 @@ import { useAppStateChange } from "../useAppStateChange";
 import { useServices } from "../useServices";
 import { useReconciliation } from "./useReconciliation";
 
-const TABLES = [TABLE.items, EVENT.reminderRequests];
+const TABLES = [TABLE.items, TABLE.focusTimer, EVENT.reminderRequests];
 
 export function useReminderReconciliation() {
   const { database, notificationScheduler } = useServices();

@@ -12,9 +12,9 @@ import {
   listSelectedItems,
 } from "../../domain/extraction/itemOffer";
 import { isBlank } from "../../domain/text";
-import { useClockStore } from "../../stores/clockStore";
 import { useDraftStore } from "../../stores/draftStore";
 import { useAutosave } from "../editor/useAutosave";
+import { getExtractionContext } from "../reminders/getExtractionContext";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
 import { getDraftStatus, removeSavedText, setDraftBody } from "./draftText";
@@ -58,7 +58,7 @@ export function useCaptureDraft({ onSaved }) {
     try {
       const offer =
         draft.acceptedOffer &&
-        buildOffer(draft.body, draft.acceptedOffer, useClockStore.getState());
+        buildOffer(draft.body, draft.acceptedOffer, getExtractionContext());
       const saved = await database.write((transaction) =>
         saveCapture(transaction, draft, offer),
       );

@@ -6,8 +6,9 @@ import {
 } from "../../domain/extraction/itemOffer";
 import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { getLengthError } from "../../domain/text";
-import { useClockStore, useNow } from "../../stores/clockStore";
+import { useNow } from "../../stores/clockStore";
 import { useDraftStore } from "../../stores/draftStore";
+import { getExtractionContext } from "../reminders/getExtractionContext";
 import { setAcceptedOffer } from "./draftText";
 
 // Extraction runs in a pause of typing. A long draft takes longer, so it needs a longer pause.
@@ -17,7 +18,7 @@ const LONG_DRAFT_LENGTH = 1000;
 
 function buildDraftOffer() {
   const { body, acceptedOffer } = useDraftStore.getState();
-  return buildOffer(body, acceptedOffer, useClockStore.getState());
+  return buildOffer(body, acceptedOffer, getExtractionContext());
 }
 
 /**

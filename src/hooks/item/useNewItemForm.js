@@ -7,6 +7,7 @@ import { showToast } from "../../presentation/toast";
 import { useClockStore } from "../../stores/clockStore";
 import { closeSheet } from "../../stores/sheetStore";
 import { useWrite } from "../data/useWrite";
+import { getExtractionContext } from "../reminders/getExtractionContext";
 import { useHaptics } from "../useHaptics";
 import { useRetainedForm } from "../useRetainedForm";
 import { useSingleFlight } from "../useSingleFlight";
@@ -23,16 +24,18 @@ const SCHEDULE_FIELDS = [
 
 /**
  * The form that makes items of `kind` from `note`. `defaults` is the result of
- * `getDefaults({ writtenAt, now, locale })`, and `edits` are the user's changes.
+ * `getDefaults({ writtenAt, now, locale, timedReminders })`, and `edits` are the user's changes.
  * `saveItems(createItems)` runs `createItems(transaction)`, which resolves to the new items.
  */
 export function useNewItemForm(note, kind, getDefaults) {
   const runWrite = useWrite();
   const playHaptic = useHaptics();
   const { requestPermission } = useNotificationPermission();
-  const { now, today, locale } = useClockStore();
+  const { today } = useClockStore();
   const writtenAt = getBodyWrittenAt(note);
-  const [defaults] = useState(() => getDefaults({ writtenAt, now, locale }));
+  const [defaults] = useState(() =>
+    getDefaults({ writtenAt, ...getExtractionContext() }),
+  );
   const formKey = `${kind}-${note.id}`;
   const contentForm = useRetainedForm(formKey, () => ({}));
   // Schedule edits are retained only for the same day and the same text of the note.

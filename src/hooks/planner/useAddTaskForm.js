@@ -10,6 +10,7 @@ import { isBlank } from "../../domain/text";
 import { describeAddedItems } from "../../presentation/itemText";
 import { showToast } from "../../presentation/toast";
 import { useClockStore } from "../../stores/clockStore";
+import { useSettingsStore } from "../../stores/settingsStore";
 import { closeSheet, useSheetStore } from "../../stores/sheetStore";
 import { useQuery } from "../data/useQuery";
 import { useWrite } from "../data/useWrite";
@@ -47,12 +48,13 @@ export function useAddTaskForm(onAdded) {
     "addTask",
     () => ({ text: "", overrides: {} }),
   );
+  const timedReminders = useSettingsStore((state) => state.timedReminders);
   const { text, overrides } = values;
   const { energyCost: chosenCost, ...scheduleOverrides } = overrides;
   // No note keeps this text, so one that exceeds a title's limit is refused, not shortened.
   const error = isBlank(text) ? null : getTitleError(text);
   const draft = buildTaskDraft(
-    { text: error ? "" : text, overrides: scheduleOverrides },
+    { text: error ? "" : text, overrides: scheduleOverrides, timedReminders },
     now,
     locale,
   );

@@ -3,6 +3,7 @@ import { TABLE } from "../../database/events";
 import { listCandidateNotes } from "../../database/planner/taskSuggestionRepository";
 import { useClockStore, useNow } from "../../stores/clockStore";
 import { logError } from "../../stores/errorLogStore";
+import { useSettingsStore } from "../../stores/settingsStore";
 import { loadTaskSuggestions } from "../../workflows/planner/loadTaskSuggestions";
 import { useQuery } from "../data/useQuery";
 import { useServices } from "../useServices";
@@ -13,6 +14,7 @@ const TABLES = [TABLE.notes, TABLE.items];
 export function useTaskSuggestions() {
   const { database } = useServices();
   const query = useQuery(listCandidateNotes, TABLES, useNow());
+  const timedReminders = useSettingsStore((state) => state.timedReminders);
   const [cache] = useState(() => new Map());
   const [result, setResult] = useState({ data: undefined, error: null });
 
@@ -20,7 +22,12 @@ export function useTaskSuggestions() {
     if (!query.data) return undefined;
     let isLatest = true;
     const { now, locale } = useClockStore.getState();
-    loadTaskSuggestions(database, query.data, { cache, now, locale }).then(
+    loadTaskSuggestions(database, query.data, {
+      cache,
+      now,
+      locale,
+      timedReminders,
+    }).then(
       (data) => isLatest && setResult({ data, error: null }),
       (error) => {
         logError("planner.suggestions", error);
@@ -30,7 +37,7 @@ export function useTaskSuggestions() {
     return () => {
       isLatest = false;
     };
-  }, [database, cache, query.data]);
+  }, [database, cache, query.data, timedReminders]);
 
   return { ...query, data: result.data, error: query.error ?? result.error };
 }

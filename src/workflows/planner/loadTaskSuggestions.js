@@ -6,6 +6,7 @@ import {
   selectBatch,
 } from "../../domain/planner/taskSuggestions";
 import { getTitleKey } from "../../domain/planner/titleSimilarity";
+import { applyReminderDefault } from "../../domain/reminders/reminderDefault";
 import { createYielder } from "../../utils/createYielder";
 
 async function getCachedSuggestions(database, { id, updatedAt }, context) {
@@ -33,7 +34,7 @@ function omitExistingItems(suggestions, { itemTitles }) {
 /**
  * Resolves to `{ suggestions, noteCount, remainingCount }` for `notes`, the result of
  * `listCandidateNotes`: one batch, the number of notes with a to-do, and the number of
- * to-dos after the batch. `context` is `{ cache, now, locale }`, where `cache` is a Map
+ * to-dos after the batch. `context` is `{ cache, now, locale, timedReminders }`, where `cache` is a Map
  * that the caller keeps between calls. Extraction runs outside transactions, in time slices.
  */
 export async function loadTaskSuggestions(database, notes, context) {
@@ -55,7 +56,9 @@ export async function loadTaskSuggestions(database, notes, context) {
   for (const suggestion of selectBatch(suggestionsByNote)) {
     await yieldIfDue();
     const [item] = await database.read((transaction) =>
-      applyLearnedCosts(transaction, [suggestion.item]),
+      applyLearnedCosts(transaction, [
+        applyReminderDefault(suggestion.item, context),
+      ]),
     );
     suggestions.push({ ...suggestion, item });
   }

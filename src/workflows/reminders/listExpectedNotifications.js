@@ -1,3 +1,4 @@
+import { getFocusTimer } from "../../database/focus/focusTimerRepository";
 import { getPlannerItems } from "../../database/planner/plannerRepository";
 import { listSnoozedReminders } from "../../database/reminders/reminderActionRepository";
 import { listReminderItems } from "../../database/reminders/reminderRepository";
@@ -5,6 +6,7 @@ import { getSettings } from "../../database/settingsRepository";
 import { listMorningSummaries } from "../../domain/reminders/morningSummary";
 import { listUpcomingReminders } from "../../domain/reminders/reminders";
 import {
+  createFocusNotification,
   createItemNotification,
   createRenewalNotification,
   createSummaryNotification,
@@ -17,6 +19,7 @@ async function readSources(transaction, now) {
   const { morningSummary, energyLevel } = await getSettings(transaction);
   return {
     items: await listReminderItems(transaction, now),
+    focusTimer: await getFocusTimer(transaction),
     snoozes: await listSnoozedReminders(transaction, now),
     plannerItems: morningSummary
       ? { ...(await getPlannerItems(transaction)), energyLevel }
@@ -39,8 +42,8 @@ function limitNotifications(notifications, slotCount) {
 
 /** Resolves to the notifications that should be pending at `now`. */
 export async function listExpectedNotifications(database, now, dateFormat) {
-  const { items, snoozes, plannerItems } = await database.read((transaction) =>
-    readSources(transaction, now),
+  const { items, snoozes, focusTimer, plannerItems } = await database.read(
+    (transaction) => readSources(transaction, now),
   );
   // One more than fits shows whether the renewal notice is needed.
   const reminders = listUpcomingReminders(items, now, SLOT_COUNT + 1);
@@ -53,5 +56,13 @@ export async function listExpectedNotifications(database, now, dateFormat) {
       createSummaryNotification(summary, dateFormat),
     ),
   ];
-  return limitNotifications(notifications, SLOT_COUNT);
+  const focusNotifications =
+    focusTimer?.endsAt > now ? [createFocusNotification(focusTimer)] : [];
+  return [
+    ...focusNotifications,
+    ...limitNotifications(
+      notifications,
+      SLOT_COUNT - focusNotifications.length,
+    ),
+  ];
 }

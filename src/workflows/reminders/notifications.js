@@ -39,7 +39,18 @@ export function createSummaryNotification(
   };
 }
 
-/** Takes the place of the first notification that exceeds the system's limit, at its `fireAt`. */
+export function createFocusNotification({ taskId, endsAt }) {
+  return {
+    id: `focus:${endsAt}`,
+    kind: "focus",
+    itemId: taskId,
+    fireAt: endsAt,
+    title: "Time’s up",
+    body: "Stop here, or keep going.",
+  };
+}
+
+/** Replaces the first notification that exceeds the system's limit, at its `fireAt`. */
 export function createRenewalNotification({ fireAt }) {
   return {
     id: `renewal:${fireAt}`,

@@ -1,3 +1,4 @@
+import { getFocusTimer } from "../../database/focus/focusTimerRepository";
 import { getItem } from "../../database/item/itemRepository";
 import { hasReminderAt } from "../../domain/reminders/reminders";
 import { listExpectedNotifications } from "./listExpectedNotifications";
@@ -14,6 +15,8 @@ async function isAwaitingDelivery(database, notification, now) {
   if (fireAt > now) return false;
   // Once the app is open, a late summary or renewal notice has no purpose.
   if (kind === "summary" || kind === "renewal") return false;
+  if (kind === "focus")
+    return (await database.read(getFocusTimer))?.endsAt === fireAt;
   const item = await database.read((transaction) =>
     getItem(transaction, itemId),
   );

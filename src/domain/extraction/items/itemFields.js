@@ -84,7 +84,11 @@ export function buildTask(
     time ??
     TIME_BY_DAY_PART[request?.dayPart ?? dayPart] ??
     null;
-  return { ...task, ...getDefaultReminder(task, now, statedTime) };
+  return {
+    ...task,
+    ...getDefaultReminder(task, now, statedTime),
+    ...(isReminderRequested && { isReminderRequested }),
+  };
 }
 
 function getEventReminder(event, reminderPhrase, now, locale) {

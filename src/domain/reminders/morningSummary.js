@@ -1,8 +1,26 @@
 import { addDaysToKey, toDateKey, toLocalInstant } from "../dates";
-import { applyEnergyRule } from "../planner/energyRule";
+import { getTaskTime } from "../item/itemRules";
+import {
+  applyEnergyRule,
+  isTimedTask,
+  isTodayCandidate,
+} from "../planner/energyRule";
 
 export const SUMMARY_TIME = "08:00";
 const SUMMARY_DAY_COUNT = 14;
+
+/** Returns the first task that the energy rule shows on `day`, else its earliest timed task. */
+function findFirstTask(tasks, energyLevel, day) {
+  const [visibleTask] = applyEnergyRule(tasks, energyLevel, day).visibleTasks;
+  return (
+    visibleTask ??
+    tasks
+      .filter((task) => isTodayCandidate(task, day) && isTimedTask(task, day))
+      .sort((left, right) =>
+        getTaskTime(left).localeCompare(getTaskTime(right)),
+      )[0]
+  );
+}
 
 /**
  * Returns `{ fireAt, event, task, isLast }` for each coming morning that has an event or
@@ -22,7 +40,7 @@ export function listMorningSummaries({ tasks, events, energyLevel }, now) {
     return {
       fireAt,
       event: isSameDay ? nextEvent : undefined,
-      task: applyEnergyRule(tasks, energyLevel, day).visibleTasks[0],
+      task: findFirstTask(tasks, energyLevel, day),
       isLast: dayIndex === SUMMARY_DAY_COUNT - 1,
     };
   }).filter(({ event, task }) => event || task);

@@ -4,6 +4,7 @@ import { CANVAS_SCENES } from "./canvasScenes";
 import { CAPTURE_SCENES } from "./captureScenes";
 import { DICTATION_SCENES } from "./dictationScenes";
 import { EXTREME_SCENES } from "./extremeScenes";
+import { FOCUS_SCENES } from "./focusScenes";
 import { ITEM_SCENES } from "./itemScenes";
 import { LIBRARY_SCENES } from "./libraryScenes";
 import { NOTE_SCENES } from "./noteScenes";
@@ -24,6 +25,7 @@ export const SCENES = [
   ...ASK_SCENES,
   ...NOTE_SCENES,
   ...PLANNER_SCENES,
+  ...FOCUS_SCENES,
   ...ITEM_SCENES,
   ...CANVAS_SCENES,
   ...SETTINGS_SCENES,

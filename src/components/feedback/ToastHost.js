@@ -7,7 +7,7 @@ const TOAST_TYPES = {
     isVisible && <ToastMessage message={text1} onHide={hide} {...props} />,
 };
 
-/** Shows the toasts of `utils/toast.js`. */
+/** Shows the toasts of `presentation/toast.js`. */
 export default function ToastHost() {
   const { motionDurationMs } = useTheme();
   return (

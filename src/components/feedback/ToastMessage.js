@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFooterStore } from "../../stores/footerStore";
 import { useSheetStore } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
@@ -16,7 +17,12 @@ export default function ToastMessage({ message, action, isError, onHide }) {
   const keyboardHeight = useKeyboardState((state) =>
     state.isVisible ? state.height : 0,
   );
-  const marginBottom = Math.max(keyboardHeight, bottom + TAB_BAR_CLEARANCE);
+  const footerHeight = useFooterStore((state) => state.height);
+  const marginBottom = Math.max(
+    keyboardHeight,
+    footerHeight,
+    bottom + TAB_BAR_CLEARANCE,
+  );
 
   const isSheetOpen = useSheetStore((state) => state.isOpen);
   // A confirmation would overlap the sheet's buttons.

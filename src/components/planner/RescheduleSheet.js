@@ -1,53 +1,78 @@
-import {
-  rescheduleOverdueTasks,
-  restoreTaskSchedule,
-} from "../../database/item/itemRepository";
-import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
-import { useToday } from "../../stores/clockStore";
-import { withSheetClosed } from "../../stores/sheetStore";
-import Group from "../common/Group";
-import ListRow from "../common/ListRow";
+import { abbreviateText } from "../../domain/text";
+import { useOverdueReview } from "../../hooks/planner/useOverdueReview";
+import { closeSheet, withSheetClosed } from "../../stores/sheetStore";
+import Button from "../common/Button";
+import ButtonRow from "../common/ButtonRow";
+import Banner from "../feedback/Banner";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import SheetContent from "../sheet/SheetContent";
+import OverdueTaskCard from "./OverdueTaskCard";
 
-/** Moves every overdue task in one undoable step. */
+const CONFIRMATION_TITLE_LENGTH = 40;
+const CONFIRMATIONS = {
+  today: "Moved to today",
+  noDate: "Date cleared",
+  done: "Done",
+  delete: "Deleted",
+};
+
+function describeEntry({ decision, task }) {
+  return `${CONFIRMATIONS[decision]}: ${abbreviateText(task.title, CONFIRMATION_TITLE_LENGTH)}`;
+}
+
+/** Resolves the overdue `tasks` one at a time, or all in one undoable step. */
 export default function RescheduleSheet({ tasks }) {
-  const today = useToday();
-  const runUndoableWrite = useUndoableWrite();
-
-  function rescheduleTasks(dueDate, message) {
-    runUndoableWrite({
-      message,
-      write: (transaction) =>
-        rescheduleOverdueTasks(transaction, tasks, dueDate),
-      async undo(transaction) {
-        for (const task of tasks) await restoreTaskSchedule(transaction, task);
-      },
-    });
-  }
+  const review = useOverdueReview(tasks);
+  const { remainingTasks, lastEntry, decideRemainingTasks } = review;
+  const isFinished = remainingTasks.length === 0;
 
   return (
     <SheetContent
       title="Start fresh"
-      subtitle={`Days get away from everyone. All ${tasks.length} tasks are kept, whichever you choose.`}
+      subtitle={
+        isFinished
+          ? "All sorted. Nothing is left from earlier days."
+          : "Days get away from everyone. Take them one at a time, or all at once."
+      }
     >
-      <Group>
-        <ListRow
-          icon="sun"
-          title="Move them to today"
-          subtitle="Your energy sets how many show"
-          onPress={withSheetClosed(() =>
-            rescheduleTasks(today, "Moved to today"),
-          )}
+      <QueryErrorBanner queries={[review.query]} />
+      {/* Above the card: the sheet grows upwards, so the buttons keep their position. */}
+      {lastEntry && (
+        <Banner
+          tone="neutral"
+          icon="check"
+          message={describeEntry(lastEntry)}
+          action={{ label: "Undo", onPress: review.undoLastDecision }}
         />
-        <ListRow
-          icon="wind"
-          title="Clear their dates"
-          subtitle="They wait until there is room"
-          onPress={withSheetClosed(() =>
-            rescheduleTasks(null, "Dates cleared"),
-          )}
-        />
-      </Group>
+      )}
+      {isFinished ? (
+        <Button label="Back to Planner" onPress={closeSheet} />
+      ) : (
+        <>
+          <OverdueTaskCard
+            task={remainingTasks[0]}
+            taskNumber={tasks.length - remainingTasks.length + 1}
+            taskCount={tasks.length}
+            onDecide={review.decideFirstTask}
+          />
+          <ButtonRow>
+            <Button
+              label="Clear all dates"
+              variant="secondary"
+              onPress={withSheetClosed(() =>
+                decideRemainingTasks("noDate", "Dates cleared"),
+              )}
+            />
+            <Button
+              label="All to today"
+              variant="secondary"
+              onPress={withSheetClosed(() =>
+                decideRemainingTasks("today", "Moved to today"),
+              )}
+            />
+          </ButtonRow>
+        </>
+      )}
     </SheetContent>
   );
 }

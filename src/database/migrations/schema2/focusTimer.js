@@ -13,9 +13,11 @@ export const FOCUS_TIMER_SCHEMA = `
   CREATE TRIGGER deleteTimerOfDeletedTask AFTER DELETE ON items BEGIN
     DELETE FROM focusTimer WHERE taskId = old.id;
   END;
-  CREATE TRIGGER deleteTimerOfInactiveTask AFTER UPDATE OF status, snoozedUntil ON items
-  WHEN new.status = 'done'
-    OR (new.status = 'snoozed' AND new.snoozedUntil IS NOT old.snoozedUntil) BEGIN
+  -- Items are updated with REPLACE, which fires only INSERT triggers.
+  CREATE TRIGGER deleteTimerOfInactiveTask BEFORE INSERT ON items
+  WHEN new.status = 'done' OR (new.status = 'snoozed' AND NOT EXISTS (
+    SELECT 1 FROM items WHERE id = new.id AND snoozedUntil = new.snoozedUntil
+  )) BEGIN
     DELETE FROM focusTimer WHERE taskId = new.id;
   END;
 `;

@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { footer: { gap: space.sm, paddingTop: space.sm } };
+}

@@ -113,7 +113,7 @@ export const PLANNER_SCENES = [
       { name: "planner-overdue" },
       {
         name: "planner-start-fresh",
-        prepare: (page) => tapButton(page, "Start fresh"),
+        prepare: (page) => tapButtons(page, "Start fresh", "No date"),
       },
     ]),
     {

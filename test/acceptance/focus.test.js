@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createTask } from "../fixtures";
 import { renderPlanner } from "../renderItems";
-import { pressButton } from "../userActions";
+import { pressButton, setEnergyLevel } from "../userActions";
 
 async function openFocus() {
   const app = await renderPlanner(async (transaction) => {
@@ -35,3 +35,126 @@ test.each([
     expect(screen.getByRole("heading", { name: "post" })).toBeOnTheScreen();
   },
 );
+
+const getHeading = (name) => screen.getByRole("heading", { name });
+
+async function openFocusWithTasks(taskCount, energyLevel) {
+  await renderPlanner(async (transaction) => {
+    for (let number = 1; number <= taskCount; number += 1)
+      await createTask(transaction, `task ${number}`);
+  });
+  await setEnergyLevel(energyLevel);
+  await pressButton("Just one thing");
+}
+
+test("a toast appears above the buttons", async () => {
+  await openFocus();
+  fireEvent(screen.getByTestId("screen-footer"), "layout", {
+    nativeEvent: { layout: { height: 200 } },
+  });
+
+  await pressButton("Done");
+
+  expect(screen.getByTestId("toast").parent.parent).toHaveStyle({
+    marginBottom: 200,
+  });
+});
+
+describe("subtasks", () => {
+  beforeEach(async () => {
+    const subtasks = ["find number", "call"].map((title, index) => ({
+      id: `subtask-${index}`,
+      title,
+      isDone: false,
+    }));
+    await renderPlanner((transaction) =>
+      createTask(transaction, "haircut", { subtasks }),
+    );
+    await pressButton("Just one thing");
+  });
+
+  test("only the first unfinished one is shown", () => {
+    expect(getHeading("find number")).toBeOnTheScreen();
+    expect(screen.queryByText("call")).toBeNull();
+  });
+
+  test("Step done shows the next", async () => {
+    await pressButton("Step done");
+
+    expect(screen.getByText("haircut · step 2 of 2")).toBeOnTheScreen();
+  });
+
+  test("Undo returns to the previous one", async () => {
+    await pressButton("Step done");
+
+    await pressButton("Undo");
+
+    expect(getHeading("find number")).toBeOnTheScreen();
+  });
+
+  test("the task is shown after the last", async () => {
+    await pressButton("Step done");
+    await pressButton("Step done");
+
+    expect(getHeading("haircut")).toBeOnTheScreen();
+  });
+});
+
+describe("stopping", () => {
+  test("stops at the energy level's task count", async () => {
+    await openFocusWithTasks(3, 1);
+
+    await pressButton("Done");
+
+    expect(getHeading("That’s enough for today.")).toBeOnTheScreen();
+  });
+
+  test("One more shows one task, and then stops again", async () => {
+    await openFocusWithTasks(3, 1);
+    await pressButton("Done");
+
+    await pressButton("One more");
+    expect(getHeading("task 2")).toBeOnTheScreen();
+    await pressButton("Done");
+
+    expect(getHeading("That’s enough for today.")).toBeOnTheScreen();
+  });
+
+  test("skipping every task shows “None of those, then.”", async () => {
+    await openFocusWithTasks(1, 5);
+
+    await pressButton("Not this one");
+
+    expect(getHeading("None of those, then.")).toBeOnTheScreen();
+  });
+
+  test("finishing five tasks after one skip shows “That’s enough for now.”", async () => {
+    await openFocusWithTasks(6, 5);
+    await pressButton("Not this one");
+
+    for (let count = 0; count < 5; count += 1) await pressButton("Done");
+
+    expect(getHeading("That’s enough for now.")).toBeOnTheScreen();
+  });
+});
+
+describe("Start on a task's page", () => {
+  beforeEach(async () => {
+    await renderPlanner(async (transaction) => {
+      for (const title of ["bins", "post"])
+        await createTask(transaction, title);
+    });
+    await pressButton(/^post/);
+    await pressButton("Start");
+  });
+
+  test("shows that task", () => {
+    expect(getHeading("post")).toBeOnTheScreen();
+  });
+
+  test("Tomorrow then shows the first task", async () => {
+    await pressButton("Tomorrow");
+
+    expect(getHeading("bins")).toBeOnTheScreen();
+  });
+});

@@ -134,8 +134,8 @@ describe("rescheduling overdue tasks", () => {
     (await app.listItems()).map((item) => item.dueDate);
 
   test.each([
-    [/Move them to today/, TODAY],
-    [/Clear their dates/, null],
+    ["All to today", TODAY],
+    ["Clear all dates", null],
   ])("%s sets every due date to %s", async (option, expected) => {
     const app = await renderPlanner(seedOverdueTasks);
     await pressButton("Start fresh");
@@ -148,7 +148,7 @@ describe("rescheduling overdue tasks", () => {
   test("is undone in one step", async () => {
     const app = await renderPlanner(seedOverdueTasks);
     await pressButton("Start fresh");
-    await submitSheet(/Clear their dates/);
+    await submitSheet("Clear all dates");
 
     await pressButton("Undo");
 

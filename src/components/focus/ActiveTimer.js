@@ -10,7 +10,7 @@ import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import WakeLock from "../WakeLock";
-import { createStyles } from "./FocusedTask.styles";
+import { createStyles } from "./focusStyles";
 import TimerDial from "./TimerDial";
 
 /** `actions` is the result of `useTimerActions`. */

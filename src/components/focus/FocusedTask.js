@@ -13,7 +13,7 @@ import ButtonRow from "../common/ButtonRow";
 import ScreenFooter from "../screen/ScreenFooter";
 import ScreenScrollView from "../screen/ScreenScrollView";
 import ActiveTimer from "./ActiveTimer";
-import { createStyles } from "./FocusedTask.styles";
+import { createStyles } from "./focusStyles";
 import TimerOptions from "./TimerOptions";
 
 /** Shows the next unfinished subtask of `task`, or else the task. `timer` may be null. */

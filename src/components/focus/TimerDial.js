@@ -26,9 +26,9 @@ export default function TimerDial({ timer, now }) {
       accessible
       role="timer"
       aria-label={`${title}, ${caption}`}
-      style={styles.dial}
+      style={styles.container}
     >
-      <View aria-hidden style={styles.fill}>
+      <View aria-hidden style={styles.dial}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path
             d={createWavePath(
@@ -40,12 +40,14 @@ export default function TimerDial({ timer, now }) {
           />
         </Svg>
       </View>
-      <AppText variant="title" style={styles.text}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="textSubtle" style={styles.text}>
-        {caption}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant="title" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSubtle" style={styles.text}>
+          {caption}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -1,16 +1,35 @@
-export function createStyles({ surface, space, shouldStack }) {
-  const diameter = shouldStack ? 180 : 240;
+export function createStyles({
+  colors,
+  surface,
+  space,
+  radius,
+  shouldStack,
+  isHighContrast,
+}) {
+  // With large text the label is beside a small dial, and otherwise on top of a large one.
+  const diameter = shouldStack ? 72 : 240;
   return {
+    container: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: space.xs,
+    },
     dial: {
       ...surface,
       width: diameter,
       height: diameter,
       borderRadius: diameter / 2,
-      alignItems: "center",
-      justifyContent: "center",
       overflow: "hidden",
     },
-    fill: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-    text: { textAlign: "center", paddingHorizontal: space.sm },
+    label: {
+      position: shouldStack ? "relative" : "absolute",
+      flexShrink: 1,
+      paddingHorizontal: space.sm,
+      borderRadius: radius.card,
+      // Hides the wave's outline behind the text.
+      backgroundColor: isHighContrast ? colors.surface : "transparent",
+    },
+    text: { textAlign: "center" },
   };
 }

@@ -4,7 +4,7 @@ import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import { createStyles } from "./FocusedTask.styles";
+import { createStyles } from "./focusStyles";
 
 export default function TimerOptions({ onStart }) {
   const styles = useStyles(createStyles);

@@ -5,12 +5,12 @@ export function createStyles({ space, shouldStack }) {
   return {
     content: {
       justifyContent: "center",
-      gap: shouldStack ? space.md : space.xl,
+      gap: shouldStack ? space.sm : space.xl,
       paddingBottom: TOAST_CLEARANCE,
     },
     heading: { gap: space.xs },
     text: { textAlign: "center" },
-    timer: { alignItems: "center", gap: space.sm },
+    timer: { alignItems: "center", gap: shouldStack ? 0 : space.sm },
     chips: { justifyContent: "center" },
     doneButton: { minHeight: 56 },
   };

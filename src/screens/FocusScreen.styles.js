@@ -1,0 +1,3 @@
+export function createStyles({ space }) {
+  return { errorBanner: { paddingHorizontal: space.screen } };
+}

@@ -1,0 +1,69 @@
+import { screen } from "@testing-library/react-native";
+import { MINUTE_MS } from "../../src/domain/dates";
+import { createTask } from "../fixtures";
+import { advanceTime } from "../renderApp";
+import { openTab, pressButton } from "../userActions";
+import { launchApp, restartApp, seedDatabase } from "./appProcess";
+import { device } from "./device";
+
+async function openFocus() {
+  await openTab("Planner");
+  await pressButton("Just one thing");
+}
+
+async function advanceClock(minutes) {
+  jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+  await advanceTime(1000);
+}
+
+beforeEach(async () => {
+  await seedDatabase(async (transaction) => {
+    for (const title of ["bins", "post"]) await createTask(transaction, title);
+  });
+  await launchApp();
+  await openFocus();
+  await pressButton("Not this one");
+  await pressButton("Start a 10 minute timer");
+});
+
+test("the timer and its task survive a restart", async () => {
+  await advanceClock(4);
+
+  await restartApp();
+  await openFocus();
+
+  expect(screen.getByRole("heading", { name: "post" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("6 min, left of 10")).toBeOnTheScreen();
+});
+
+test("paused time is not counted", async () => {
+  await pressButton("Pause");
+  await advanceClock(30);
+
+  await pressButton("Resume");
+
+  expect(screen.getByLabelText("10 min, left of 10")).toBeOnTheScreen();
+});
+
+test("five minutes can be added", async () => {
+  await pressButton("Add 5 minutes");
+
+  expect(screen.getByLabelText("15 min, left of 15")).toBeOnTheScreen();
+});
+
+test("the screen stays on until the timer ends", async () => {
+  expect(device.keepAwake.activeTags).toContain("focusTimer");
+
+  await advanceClock(10);
+
+  expect(screen.getByText("Time’s up")).toBeOnTheScreen();
+  expect(device.keepAwake.activeTags).not.toContain("focusTimer");
+});
+
+test("Not this one removes the timer", async () => {
+  await pressButton("Not this one");
+
+  await pressButton("Look again");
+
+  expect(screen.getByRole("heading", { name: "bins" })).toBeOnTheScreen();
+});

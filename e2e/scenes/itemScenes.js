@@ -54,6 +54,13 @@ export const ITEM_SCENES = [
       },
       { name: "task-repeat", prepare: (page) => tapButton(page, "Repeat") },
       {
+        name: "task-repeat-monthly",
+        prepare: async (page) => {
+          await tapButton(page, "Repeat");
+          await tapOption(page, "Months");
+        },
+      },
+      {
         name: "reminder-passed",
         async prepare(page) {
           await tapButton(page, /^Time/);

@@ -132,7 +132,7 @@ test("a repeat offers a recurring task, due on its first occurrence", async () =
 });
 
 test("an unsupported repeat offers a task without a date", async () => {
-  await typeDraft("bins every other Tuesday");
+  await typeDraft("bins every few weeks");
 
   expect(
     screen.getByRole("checkbox", { name: "Also a task" }),

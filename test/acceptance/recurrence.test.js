@@ -102,6 +102,6 @@ test("a task can repeat on two weekdays of every other week", async () => {
   await pressByRole("checkbox", "Thursday");
 
   expect(
-    screen.getByText(/^Next: January 11 · January 14 · January 25/),
+    screen.getByText(/^Next: 11 January · 14 January · 25 January/),
   ).toBeOnTheScreen();
 });

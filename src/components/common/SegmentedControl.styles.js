@@ -25,7 +25,7 @@ export function createStyles({
       paddingHorizontal: shouldStack ? space.sm : 0,
       borderRadius: radius.card - space.xs,
     },
-    narrow: { minWidth: "25%" },
+    narrow: { minWidth: shouldStack ? "50%" : "25%" },
     selected: { backgroundColor: colors.primary },
   };
 }

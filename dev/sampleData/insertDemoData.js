@@ -9,6 +9,7 @@ import {
 import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { toDateKey } from "../../src/domain/dates";
+import { getDefaultTimeRange } from "../../src/domain/item/itemRules";
 import { DEMO_NOTES } from "./demoNotes";
 import { insertDemoCanvases } from "./insertCanvases";
 
@@ -49,6 +50,21 @@ function insertEvent(transaction, note, now, { title, dayOffset, hour }) {
   });
 }
 
+/** An event at the next full hour, and a task for this evening. */
+async function insertTimedItems(transaction) {
+  await createItem(transaction, {
+    kind: "event",
+    title: "Physio",
+    ...getDefaultTimeRange(transaction.now),
+  });
+  await createItem(transaction, {
+    kind: "task",
+    title: "Feed the cat",
+    dueDate: toDateKey(transaction.now),
+    dueTime: "20:00",
+  });
+}
+
 export async function insertDemoData(transaction) {
   const noteIds = [];
   for (const {
@@ -70,5 +86,6 @@ export async function insertDemoData(transaction) {
         note.id,
       );
   }
+  await insertTimedItems(transaction);
   await insertDemoCanvases(transaction, noteIds[1]);
 }

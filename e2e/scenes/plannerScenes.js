@@ -11,6 +11,7 @@ import {
   tapButtons,
   tapControl,
   tapListButton,
+  waitForSheetRemoval,
   waitForText,
 } from "./steps";
 
@@ -87,15 +88,33 @@ export const PLANNER_SCENES = [
       prepare: (page) => completeTask(page, "Water the tomatoes"),
     },
     {
-      name: "planner-all-hidden",
+      name: "planner-enough",
       async prepare(page) {
         await setEnergyLevel(page, 1);
-        for (const title of [
-          "Water the tomatoes",
-          "Buy stamps",
-          "Book a haircut",
-        ])
-          await completeTask(page, title);
+        await completeTask(page, "Water the tomatoes");
+        await waitForText(page, "You did one thing.");
+      },
+    },
+    {
+      name: "planner-all-hidden",
+      fakeStates: { seed: "none" },
+      async prepare(page) {
+        await setEnergyLevel(page, 1);
+        await typeNewTask(page, "Call the bank");
+        await tapButton(page, "Add task");
+        await waitForText(page, /fine to rest/);
+      },
+    },
+    {
+      name: "planner-many-timed",
+      fakeStates: { seed: "none" },
+      async prepare(page) {
+        await setEnergyLevel(page, 2);
+        for (const hour of [1, 3, 5, 7]) {
+          await typeNewTask(page, `Take the eye drops today at ${hour}pm`);
+          await tapButton(page, "Add task");
+          await waitForSheetRemoval(page);
+        }
       },
     },
     {

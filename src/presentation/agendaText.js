@@ -1,5 +1,7 @@
 import { MINUTE_MS, parseDateKey } from "../domain/dates";
 
+import { toMidSentence } from "./dateFormat";
+
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
 
 /** "Tomorrow, 12 January". */
@@ -13,10 +15,11 @@ export function describeDayHeading(dateKey, today, dateFormat) {
   return `${dayName}, ${dateText}`;
 }
 
-/** "Now" during a timed event, and "in 40 min" when `isNext` and it is near. */
-export function describeCountdown(event, isNext, now) {
-  if (event.start <= now) return event.isAllDay ? null : "Now";
-  const totalMinutes = Math.ceil((event.start - now) / MINUTE_MS);
+/** "Now" during a timed occurrence, and "in 40 min" when `isNext` and it is near. */
+export function describeCountdown({ start, end, isAllDay }, isNext, now) {
+  if (isAllDay || end <= now) return null;
+  if (start <= now) return "Now";
+  const totalMinutes = Math.ceil((start - now) / MINUTE_MS);
   if (!isNext || totalMinutes > MAX_COUNTDOWN_MINUTES) return null;
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
@@ -26,11 +29,27 @@ export function describeCountdown(event, isNext, now) {
 }
 
 export function describeOccurrenceTime(
-  { event, isAllDay, isContinuation },
+  { start, end, isAllDay, isContinuation },
   dateFormat,
 ) {
   if (isAllDay) return "All day";
   return isContinuation
-    ? `Until ${dateFormat.formatTime(event.end)}`
-    : dateFormat.formatTime(event.start);
+    ? `Until ${dateFormat.formatTime(end)}`
+    : dateFormat.formatTime(start);
+}
+
+/** A calendar's event can have an empty title. */
+export function getOccurrenceTitle({ item }) {
+  return item.title || "Untitled event";
+}
+
+/** "Set yesterday", or null unless `energySetDate` is before `today`. */
+export function describeEnergyAge(energySetDate, today, dateFormat) {
+  if (!energySetDate || energySetDate >= today) return null;
+  return `Set ${toMidSentence(dateFormat.formatDay(energySetDate, today))}`;
+}
+
+/** "You did one thing.", "You did 4 things." */
+export function describeDoneCount(doneTodayCount) {
+  return `You did ${doneTodayCount === 1 ? "one thing" : `${doneTodayCount} things`}.`;
 }

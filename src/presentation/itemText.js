@@ -1,4 +1,6 @@
-import { toDateKey } from "../domain/dates";
+import { toDateKey, toLocalInstant } from "../domain/dates";
+import { getTaskTime } from "../domain/item/itemRules";
+import { getPlannedDate } from "../domain/planner/agenda";
 import {
   getLatestPlannedDate,
   isOverdue,
@@ -6,7 +8,11 @@ import {
 } from "../domain/planner/energyRule";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
-import { describeLateCompletion, describeOccurrence } from "./recurrenceText";
+import {
+  describeLateCompletion,
+  describeOccurrence,
+  describeOccurrenceDay,
+} from "./recurrenceText";
 
 export const ENERGY_COST_LABELS = {
   low: "Low",
@@ -36,15 +42,57 @@ function describeProgress(subtasks) {
   return `${subtasks.filter((subtask) => subtask.isDone).length} of ${formatCount(subtasks.length, "step")}`;
 }
 
-/** "Low · From Saturday · 1 of 3 steps". */
+function describeTime(task, today, dateFormat) {
+  const time = getTaskTime(task);
+  if (time === null || task.status === "done") return null;
+  return dateFormat.formatTime(toLocalInstant(today, time));
+}
+
+const joinDetails = (details) => details.filter(Boolean).join(" · ");
+
+/** "Low · From Saturday · 15:00 · 1 of 3 steps". */
 export function describeTask(task, today, dateFormat) {
-  return [
+  return joinDetails([
     ENERGY_COST_LABELS[task.energyCost],
     describeDueDate(task, today, dateFormat),
+    describeTime(task, today, dateFormat),
     describeProgress(task.subtasks),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
+}
+
+function describeNotableCost({ energyCost }) {
+  return energyCost === "low" ? null : ENERGY_COST_LABELS[energyCost];
+}
+
+/** `describeDueDate` for a task under the heading of its planned day, which it does not repeat. */
+function describeDueDateUnderHeading(task, today, dateFormat) {
+  const isOnPlannedDay =
+    !isSnoozed(task, today) &&
+    getLatestPlannedDate(task) === getPlannedDate(task, today);
+  if (!isOnPlannedDay) return describeDueDate(task, today, dateFormat);
+  return task.recurrence && describeOccurrence(task, today, dateFormat);
+}
+
+/** `describeTask` without "Low", and without the day if `hasDayHeading`. It can be empty. */
+export function summarizeTask(task, today, dateFormat, hasDayHeading) {
+  const describeDay = hasDayHeading
+    ? describeDueDateUnderHeading
+    : describeDueDate;
+  return joinDetails([
+    describeNotableCost(task),
+    describeDay(task, today, dateFormat),
+    describeTime(task, today, dateFormat),
+    describeProgress(task.subtasks),
+  ]);
+}
+
+/** The details of a task in a row that shows its time, under its day's heading. It can be empty. */
+export function summarizeTimedTask(task, today, dateFormat) {
+  return joinDetails([
+    describeNotableCost(task),
+    describeOccurrenceDay(task, today, dateFormat),
+    describeProgress(task.subtasks),
+  ]);
 }
 
 /** "Saturday, 14:00 – 15:00", naming the last day too when it differs. */

@@ -1,10 +1,20 @@
-import { sortByPlannedDate } from "../domain/planner/agenda";
+import {
+  selectNextTimedItems,
+  sortByPlannedDate,
+} from "../domain/planner/agenda";
 import { describeCountdown, describeDayHeading } from "./agendaText";
 import { formatCount } from "./formatCount";
 import { createGroupRows, createLabelRow } from "./listRows";
 import { describeSuggestionCount } from "./newTaskText";
 
 const MIN_OVERDUE_COUNT_FOR_RESCHEDULING = 3;
+const MAX_LEVEL_WITH_COLLAPSED_UPCOMING = 2;
+const SECTION_ICONS = {
+  suggestions: "inbox",
+  upcoming: "calendar",
+  later: "fast-forward",
+  done: "check",
+};
 
 const createRow = (type, fields) => ({ type, key: type, ...fields });
 const createItemRow = (item) => ({ type: "item", key: item.id, item });
@@ -18,20 +28,74 @@ const createToggleRow = (section, title, isExpanded) => ({
   key: section,
   section,
   title,
+  icon: SECTION_ICONS[section],
   isExpanded,
 });
 
-function buildHiddenRows({ hiddenTasks, hiddenDueCount }, isExpanded) {
+function createOccurrenceRow(
+  occurrence,
+  { nextOccurrence, failedItemIds },
+  now,
+) {
+  return {
+    type: occurrence.item.kind === "task" ? "timedTask" : "event",
+    key: occurrence.key,
+    occurrence,
+    countdown: occurrence.isContinuation
+      ? null
+      : describeCountdown(occurrence, occurrence === nextOccurrence, now),
+    hasFailedWrite: failedItemIds.includes(occurrence.item.id),
+  };
+}
+
+function createTimedToggleRow(collapsedItems, isExpanded, now) {
+  const missedCount = collapsedItems.filter(({ end }) => end <= now).length;
+  return createRow("linkToggle", {
+    key: "timed",
+    section: "timed",
+    label: isExpanded ? "Show fewer" : `Show ${collapsedItems.length} more`,
+    notice:
+      missedCount > 0 && !isExpanded
+        ? `${formatCount(missedCount, "task is", "tasks are")} from earlier today.`
+        : null,
+  });
+}
+
+function buildTimedRows(agenda, { expanded, now, dateFormat }) {
+  const { timedItems } = agenda;
+  if (timedItems.length === 0) return [];
+  const nextItems = selectNextTimedItems(timedItems, now);
+  const collapsedItems = timedItems.filter((item) => !nextItems.includes(item));
+  return [
+    createLabelRow("timed", `At a time · ${dateFormat.formatShortDate(now)}`),
+    ...createGroupRows(
+      expanded.timed ? timedItems : nextItems,
+      (occurrence) => ({
+        ...createOccurrenceRow(occurrence, agenda, now),
+        isToday: true,
+      }),
+    ),
+    ...(collapsedItems.length > 0
+      ? [createTimedToggleRow(collapsedItems, expanded.timed, now)]
+      : []),
+  ];
+}
+
+function buildHiddenRows(
+  { hiddenTasks, hiddenDueCount, isEnoughForToday },
+  isExpanded,
+) {
   if (hiddenTasks.length === 0) return [];
   const dueNotice =
     hiddenDueCount > 0
       ? `${formatCount(hiddenDueCount, "hidden task is", "hidden tasks are")} due today or earlier.`
       : null;
   return [
-    createRow("hiddenToggle", {
-      count: hiddenTasks.length,
-      dueNotice,
-      isExpanded,
+    createRow("linkToggle", {
+      key: "hidden",
+      section: "hidden",
+      label: isExpanded ? "Hide again" : `Show hidden (${hiddenTasks.length})`,
+      notice: isEnoughForToday ? null : dueNotice,
     }),
     ...(isExpanded ? createGroupRows(hiddenTasks, createTodayTaskRow) : []),
   ];
@@ -41,14 +105,11 @@ function buildHiddenRows({ hiddenTasks, hiddenDueCount }, isExpanded) {
 function buildSuggestionRows(taskSuggestions, isExpanded) {
   if (!taskSuggestions?.noteCount) return [];
   const { suggestions, noteCount, remainingCount } = taskSuggestions;
-  const toggleRow = {
-    ...createToggleRow(
-      "suggestions",
-      describeSuggestionCount(noteCount),
-      isExpanded,
-    ),
-    icon: "inbox",
-  };
+  const toggleRow = createToggleRow(
+    "suggestions",
+    describeSuggestionCount(noteCount),
+    isExpanded,
+  );
   if (!isExpanded) return [toggleRow];
   return [
     toggleRow,
@@ -61,30 +122,41 @@ function buildSuggestionRows(taskSuggestions, isExpanded) {
   ];
 }
 
-function buildTodayRows(agenda, { expanded, today, taskSuggestions }) {
-  const { visibleTasks, hiddenTasks, overdueTasks, upcomingDays, laterItems } =
-    agenda;
+/** The message below the Today label, as a list of at most one row. */
+function buildTodayMessageRows(agenda) {
+  const {
+    timedItems,
+    visibleTasks,
+    hiddenTasks,
+    doneTodayCount,
+    hasCompletedToday,
+  } = agenda;
+  if (agenda.isEnoughForToday) return [createRow("enough", { doneTodayCount })];
+  if (visibleTasks.length > 0) return [];
+  if (hiddenTasks.length > 0) return [createRow("allHidden")];
+  if (timedItems.some(({ item }) => item.kind === "task")) return [];
+  return [createRow("noTasks", { hasCompletedToday })];
+}
+
+function buildTodayRows(agenda, { expanded, taskSuggestions }) {
+  const {
+    timedItems,
+    visibleTasks,
+    hiddenTasks,
+    overdueTasks,
+    upcomingDays,
+    laterItems,
+  } = agenda;
   // They precede an empty state, whose illustration would push them off a small screen.
   const suggestionRows = buildSuggestionRows(
     taskSuggestions,
     expanded.suggestions,
   );
-  const taskRows = createGroupRows([
-    ...visibleTasks.map(createTodayTaskRow),
-    createRow("addTask"),
-  ]);
-  if (visibleTasks.length + hiddenTasks.length === 0) {
-    const hasEventToday = upcomingDays[0]?.dateKey === today;
-    if (agenda.hasCompletedToday && !hasEventToday)
+  if (timedItems.length + visibleTasks.length + hiddenTasks.length === 0) {
+    if (agenda.hasCompletedToday)
       return [...suggestionRows, createRow("allDone")];
     if (upcomingDays.length + laterItems.length === 0)
       return [...suggestionRows, createRow("empty")];
-    return [
-      createLabelRow("today", "Today"),
-      createRow("noTasks", { hasCompletedToday: agenda.hasCompletedToday }),
-      ...taskRows,
-      ...suggestionRows,
-    ];
   }
   const canReschedule =
     overdueTasks.length >= MIN_OVERDUE_COUNT_FOR_RESCHEDULING;
@@ -92,35 +164,32 @@ function buildTodayRows(agenda, { expanded, today, taskSuggestions }) {
     ...(canReschedule
       ? [createRow("overdueOffer", { tasks: overdueTasks })]
       : []),
-    ...(visibleTasks.length > 0
-      ? [createRow("todayLabel")]
-      : [createLabelRow("today", "Today"), createRow("allHidden")]),
-    ...taskRows,
+    visibleTasks.length > 0
+      ? createRow("todayLabel")
+      : createLabelRow("today", "Today"),
+    ...buildTodayMessageRows(agenda),
+    ...createGroupRows([
+      ...visibleTasks.map(createTodayTaskRow),
+      createRow("addTask"),
+    ]),
     ...buildHiddenRows(agenda, expanded.hidden),
     ...suggestionRows,
   ];
 }
 
 function buildUpcomingRows(
-  { upcomingDays, nextEvent, failedItemIds },
-  { now, today, dateFormat },
+  agenda,
+  { energyLevel, expanded, now, today, dateFormat },
 ) {
+  const { upcomingDays } = agenda;
   if (upcomingDays.length === 0) return [];
-  const createOccurrenceRow = (occurrence) => ({
-    type: "occurrence",
-    key: occurrence.key,
-    occurrence,
-    countdown: occurrence.isContinuation
-      ? null
-      : describeCountdown(
-          occurrence.event,
-          occurrence.event === nextEvent,
-          now,
-        ),
-    hasFailedWrite: failedItemIds.includes(occurrence.event.id),
-  });
+  const isCollapsible = energyLevel <= MAX_LEVEL_WITH_COLLAPSED_UPCOMING;
+  const headingRow = isCollapsible
+    ? createToggleRow("upcoming", "Upcoming", expanded.upcoming)
+    : createLabelRow("upcoming", "Upcoming");
+  if (isCollapsible && !expanded.upcoming) return [headingRow];
   return [
-    createLabelRow("upcoming", "Upcoming"),
+    headingRow,
     ...upcomingDays.flatMap(({ dateKey, occurrences, tasks }, index) => [
       {
         type: "day",
@@ -129,8 +198,13 @@ function buildUpcomingRows(
         isFirst: index === 0,
       },
       ...createGroupRows([
-        ...occurrences.map(createOccurrenceRow),
-        ...tasks.map(createItemRow),
+        ...occurrences.map((occurrence) =>
+          createOccurrenceRow(occurrence, agenda, now),
+        ),
+        ...tasks.map((task) => ({
+          ...createItemRow(task),
+          hasDayHeading: true,
+        })),
       ]),
     ]),
   ];
@@ -148,6 +222,7 @@ export function buildPlannerRows(agenda, context) {
   const { finishedItems, expanded, today } = context;
   const { laterItems } = agenda;
   const rows = [
+    ...buildTimedRows(agenda, context),
     ...buildTodayRows(agenda, context),
     ...buildUpcomingRows(agenda, context),
   ];

@@ -92,12 +92,26 @@ export function describeLateCompletion(task, completedAt, dateFormat) {
 }
 
 /**
- * The wording of a recurring `task` that is due. It names the day if the task was
- * created shortly after midnight, when its row replaces that of the previous day.
+ * "For Tuesday" if a recurring `task` that is due was created shortly after midnight,
+ * when its row replaces that of the previous day. Otherwise null.
  */
+export function describeOccurrenceDay(task, today, dateFormat) {
+  const isReplacement =
+    task.recurrence &&
+    task.dueDate <= today &&
+    isBeforeDayStart(task.createdAt) &&
+    toDateKey(task.createdAt) === today;
+  return isReplacement
+    ? `For ${dateFormat.formatWeekday(parseDateKey(today))}`
+    : null;
+}
+
+/** The wording of a recurring `task`, after its `describeOccurrenceDay`. */
 export function describeOccurrence(task, today, dateFormat) {
-  const description = describeRecurrence(task.recurrence, dateFormat);
-  return isBeforeDayStart(task.createdAt) && toDateKey(task.createdAt) === today
-    ? `For ${dateFormat.formatWeekday(parseDateKey(today))} · ${description}`
-    : description;
+  return [
+    describeOccurrenceDay(task, today, dateFormat),
+    describeRecurrence(task.recurrence, dateFormat),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Composer from "../components/capture/Composer";
+import NextItemLine from "../components/capture/NextItemLine";
 import RecentNotes from "../components/capture/RecentNotes";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
@@ -10,6 +11,7 @@ export default function CaptureScreen() {
   const { viewportProps, visibleHeight } = useVisibleHeight();
   return (
     <Screen title="Capture" isTab>
+      <NextItemLine />
       <View style={styles.viewport} {...viewportProps}>
         <ScreenScrollView>
           <Composer maxHeight={visibleHeight} />

@@ -10,8 +10,8 @@ const TEXT_VARIANTS = {
   heading: { font: "serif", size: 24, lineHeight: 30, maxScale: 1.6 },
   singleLineHeading: {
     font: "serif",
-    size: 24,
-    lineHeight: 30,
+    size: 20,
+    lineHeight: 26,
     maxScale: 1.15,
   },
   editor: { font: "regular", size: 20, lineHeight: 28 },

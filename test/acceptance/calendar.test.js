@@ -141,7 +141,7 @@ test("an unrelated event with the stored id is never changed", async () => {
   expect(listTitles(calendar)).toEqual(["payroll"]);
 });
 
-test("calendar events appear in Upcoming and cannot be opened", async () => {
+test("calendar events appear in Planner and cannot be opened", async () => {
   await renderConnectedApp(
     createFakeCalendar(createSampleCalendarEvents(START_TIME)),
   );

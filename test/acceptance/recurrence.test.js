@@ -24,7 +24,7 @@ test("a task can be set to repeat", async () => {
   await pressButton("Save");
   await pressButton("Back");
 
-  expect(screen.getByText("Low · Every Monday")).toBeOnTheScreen();
+  expect(screen.getByText("Every Monday")).toBeOnTheScreen();
 });
 
 test("completing it after four missed weeks makes one next occurrence", async () => {

@@ -31,7 +31,7 @@ test("a row shows the progress of its steps", async () => {
   await pressByRole("checkbox", "find the number");
   await pressButton("Back");
 
-  expect(screen.getByText("Low · 1 of 3 steps")).toBeOnTheScreen();
+  expect(screen.getByText("1 of 3 steps")).toBeOnTheScreen();
 });
 
 test("Undo puts a removed step back in its position", async () => {

@@ -5,7 +5,12 @@ import Icon from "../common/Icon";
 import { createStyles } from "./Banner.styles";
 import InlineAction from "./InlineAction";
 
-const TEXT_COLORS = { warning: "warning", danger: "danger", neutral: "text" };
+const TEXT_COLORS = {
+  warning: "warning",
+  danger: "danger",
+  success: "success",
+  neutral: "text",
+};
 
 /** A notice in the content. `action` is an optional `{ label, onPress }`. */
 export default function Banner({

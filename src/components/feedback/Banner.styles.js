@@ -22,6 +22,7 @@ export function createStyles({
     },
     warning: { backgroundColor: colors.warningContainer },
     danger: { backgroundColor: colors.dangerContainer },
+    success: { backgroundColor: colors.successContainer },
     neutral: { backgroundColor: colors.surfaceMuted },
     content: {
       flexGrow: 1,

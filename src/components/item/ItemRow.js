@@ -2,17 +2,20 @@ import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
 import { useTaskActions } from "../../hooks/planner/useTaskActions";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
-import { describeEvent, describeTask } from "../../presentation/itemText";
+import {
+  describeEvent,
+  describeTask,
+  summarizeTask,
+} from "../../presentation/itemText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import Checkbox from "../common/Checkbox";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
+import { getSnoozeActionProps } from "./getSnoozeActionProps";
 import ItemDescription from "./ItemDescription";
 import { createStyles } from "./ItemRow.styles";
-
-const SNOOZE_ACTIONS = [{ name: "snooze", label: "Snooze until tomorrow" }];
 
 /** The segments of the first subtask that `query` matches. */
 function findMatchingSubtask({ subtasks }, query) {
@@ -23,18 +26,20 @@ function findMatchingSubtask({ subtasks }, query) {
 
 /**
  * A task with its checkbox, or an event. `query` highlights the title, and
- * `onSnooze` adds a screen-reader action.
+ * `onSnooze` adds a screen-reader action. The label keeps the details that the row omits.
  */
-export default function ItemRow({ item, query = "", onSnooze }) {
+export default function ItemRow({
+  item,
+  query = "",
+  hasDayHeading = false,
+  onSnooze,
+}) {
   const styles = useStyles(createStyles);
   const { openItem } = useRecordNavigation();
   const today = useToday();
   const dateFormat = useDateFormat();
   const { setTaskDone } = useTaskActions();
-  const actionProps = onSnooze && {
-    accessibilityActions: SNOOZE_ACTIONS,
-    onAccessibilityAction: onSnooze,
-  };
+  const actionProps = getSnoozeActionProps(onSnooze);
   const isTask = item.kind === "task";
   const matchingSubtask =
     query === "" ? null : findMatchingSubtask(item, query);
@@ -44,6 +49,9 @@ export default function ItemRow({ item, query = "", onSnooze }) {
     today,
     dateFormat,
   );
+  const summary = isTask
+    ? summarizeTask(item, today, dateFormat, hasDayHeading)
+    : description;
 
   return (
     <View style={styles.row}>
@@ -77,7 +85,7 @@ export default function ItemRow({ item, query = "", onSnooze }) {
         {matchingSubtask && (
           <HighlightedText segments={matchingSubtask} variant="caption" />
         )}
-        <ItemDescription item={item} description={description} />
+        <ItemDescription item={item} description={summary} />
       </Touchable>
     </View>
   );

@@ -6,7 +6,13 @@ export function createStyles({ colors, space }) {
       backgroundColor: colors.surface,
     },
     eventIcon: { marginLeft: 18, marginRight: 14 },
-    content: { flex: 1, paddingVertical: space.md, paddingRight: space.lg },
+    content: {
+      flex: 1,
+      minHeight: 52,
+      justifyContent: "center",
+      paddingVertical: space.md,
+      paddingRight: space.lg,
+    },
     doneTitle: { textDecorationLine: "line-through" },
   };
 }

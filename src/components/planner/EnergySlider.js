@@ -7,6 +7,8 @@ import {
 } from "../../domain/planner/energyRule";
 import { useUpdateSettings } from "../../hooks/data/useUpdateSettings";
 import { useHaptics } from "../../hooks/useHaptics";
+import { describeEnergyAge } from "../../presentation/agendaText";
+import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
@@ -19,12 +21,15 @@ const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 const getStepOffset = (step) => `${(step / STEP_COUNT) * 100}%`;
 
-/** Sets `energyLevel` by tap, by drag or by a screen reader's adjust gesture. */
+/** Sets `energyLevel` by tap, by drag or by a screen reader's adjust gesture. A tap on the current level confirms it for today. */
 export default function EnergySlider({ level }) {
   const styles = useStyles(createStyles);
   const updateSettings = useUpdateSettings();
   const playHaptic = useHaptics();
   const [width, setWidth] = useState(0);
+  const today = useToday();
+  const energySetDate = useSettingsStore((settings) => settings.energySetDate);
+  const ageText = describeEnergyAge(energySetDate, today, useDateFormat());
   const currentStep = level - MIN_ENERGY_LEVEL;
 
   function selectLevel(requestedLevel) {
@@ -32,9 +37,14 @@ export default function EnergySlider({ level }) {
       MAX_ENERGY_LEVEL,
       Math.max(MIN_ENERGY_LEVEL, requestedLevel),
     );
-    if (energyLevel === useSettingsStore.getState().energyLevel) return;
+    const settings = useSettingsStore.getState();
+    if (
+      energyLevel === settings.energyLevel &&
+      today === settings.energySetDate
+    )
+      return;
     playHaptic();
-    updateSettings({ energyLevel });
+    updateSettings({ energyLevel, energySetDate: today });
   }
 
   function selectLevelAt({ x }) {
@@ -53,9 +63,14 @@ export default function EnergySlider({ level }) {
 
   return (
     <View style={styles.card}>
-      <View aria-hidden>
-        <AppText variant="caption" color="textSubtle">
-          {LABEL}
+      <View aria-hidden style={styles.heading}>
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          style={styles.caption}
+          color={ageText ? "accent" : "textSubtle"}
+        >
+          {ageText ?? "My energy"}
         </AppText>
         <AppText variant="singleLineHeading" numberOfLines={1}>
           {LEVEL_NAMES[currentStep]}
@@ -66,6 +81,7 @@ export default function EnergySlider({ level }) {
           accessible
           accessibilityRole="adjustable"
           aria-label={LABEL}
+          accessibilityHint={ageText ?? undefined}
           aria-valuemin={MIN_ENERGY_LEVEL}
           aria-valuemax={MAX_ENERGY_LEVEL}
           aria-valuenow={level}

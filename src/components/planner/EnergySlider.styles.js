@@ -1,5 +1,5 @@
-export const THUMB_SIZE = 40;
-const TRACK_HEIGHT = 32;
+export const THUMB_SIZE = 36;
+const TRACK_HEIGHT = 28;
 const DOT_SIZE = 6;
 
 export function createStyles({
@@ -9,6 +9,7 @@ export function createStyles({
   surface,
   controlOutline,
   targetSize,
+  shouldStack,
 }) {
   const trackLayer = { position: "absolute", height: TRACK_HEIGHT };
   const createCircle = (size) => ({
@@ -21,12 +22,21 @@ export function createStyles({
   return {
     card: {
       ...surface,
-      gap: space.xs,
-      paddingHorizontal: 18,
-      paddingTop: space.lg,
-      paddingBottom: space.md,
+      paddingHorizontal: space.lg,
+      paddingTop: space.md,
+      paddingBottom: space.xs,
       borderRadius: radius.composer,
     },
+    // The direction does not depend on the text, so the slider stays in position during a drag.
+    heading: shouldStack
+      ? {}
+      : {
+          flexDirection: "row",
+          alignItems: "baseline",
+          justifyContent: "space-between",
+          gap: space.sm,
+        },
+    caption: { flexShrink: 1 },
     slider: { height: targetSize, justifyContent: "center" },
     track: {
       ...trackLayer,

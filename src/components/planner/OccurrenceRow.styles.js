@@ -4,10 +4,19 @@ export function createStyles({ colors, space, textScale, shouldStack }) {
       flexDirection: "row",
       alignItems: "center",
       gap: space.sm,
-      minHeight: 56,
+      minHeight: 52,
       paddingHorizontal: space.lg,
       paddingVertical: space.md,
     },
+    taskRow: { flexDirection: "row", backgroundColor: colors.surface },
+    taskButton: { flex: 1, paddingRight: 0 },
+    titleLine: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "baseline",
+      columnGap: space.sm,
+    },
+    title: { flexShrink: 1 },
     calendarRow: { backgroundColor: colors.surfaceMuted },
     content: shouldStack
       ? { flex: 1 }

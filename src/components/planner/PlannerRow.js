@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { describeDoneCount } from "../../presentation/agendaText";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
@@ -14,13 +15,14 @@ import AddTaskRow from "./AddTaskRow";
 import AddTaskSheet from "./AddTaskSheet";
 import CalendarBanner from "./CalendarBanner";
 import EnergySlider from "./EnergySlider";
-import OccurrenceRow from "./OccurrenceRow";
+import EventRow from "./EventRow";
 import { createStyles } from "./PlannerRow.styles";
 import RescheduleSheet from "./RescheduleSheet";
 import SectionToggle from "./SectionToggle";
 import SnoozeSwipeRow from "./SnoozeSwipeRow";
 import SuggestionFooter from "./SuggestionFooter";
 import SuggestionRow from "./SuggestionRow";
+import TimedTaskRow from "./TimedTaskRow";
 
 /** Renders one row of `PlannerList`. `onAdded` receives the items that a row creates. */
 export default function PlannerRow({
@@ -32,9 +34,11 @@ export default function PlannerRow({
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const wrapInGroup = (content) => (
-    <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
-      {content}
-    </GroupRow>
+    <View style={row.isFirst && styles.firstGroupRow}>
+      <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
+        {content}
+      </GroupRow>
+    </View>
   );
   const openAddTask = () => openSheet(AddTaskSheet, { onAdded });
 
@@ -73,13 +77,30 @@ export default function PlannerRow({
         </AppText>
       );
     case "todayTask":
-      return wrapInGroup(<SnoozeSwipeRow task={row.item} />);
-    case "addTask":
-      return (
-        <View style={row.isFirst && styles.separateGroup}>
-          {wrapInGroup(<AddTaskRow onPress={openAddTask} />)}
-        </View>
+      return wrapInGroup(
+        <SnoozeSwipeRow
+          task={row.item}
+          RowComponent={ItemRow}
+          item={row.item}
+          hasDayHeading
+        />,
       );
+    case "timedTask": {
+      const rowProps = { occurrence: row.occurrence, countdown: row.countdown };
+      return wrapInGroup(
+        row.isToday ? (
+          <SnoozeSwipeRow
+            task={row.occurrence.item}
+            RowComponent={TimedTaskRow}
+            {...rowProps}
+          />
+        ) : (
+          <TimedTaskRow {...rowProps} />
+        ),
+      );
+    }
+    case "addTask":
+      return wrapInGroup(<AddTaskRow onPress={openAddTask} />);
     case "suggestion":
       return wrapInGroup(
         <SuggestionRow suggestion={row.suggestion} onAdded={onAdded} />,
@@ -93,30 +114,28 @@ export default function PlannerRow({
         />
       );
     case "item":
-      return wrapInGroup(<ItemRow item={row.item} />);
-    case "occurrence":
       return wrapInGroup(
-        <OccurrenceRow
+        <ItemRow item={row.item} hasDayHeading={row.hasDayHeading} />,
+      );
+    case "event":
+      return wrapInGroup(
+        <EventRow
           occurrence={row.occurrence}
           countdown={row.countdown}
           hasFailedWrite={row.hasFailedWrite}
         />,
       );
-    case "hiddenToggle":
+    case "linkToggle":
       return (
         <View style={styles.groupFooter}>
           <Button
-            label={row.isExpanded ? "Hide again" : `Show hidden (${row.count})`}
+            label={row.label}
             variant="link"
-            onPress={() => onToggleSection("hidden")}
+            onPress={() => onToggleSection(row.section)}
           />
-          {row.dueNotice && (
-            <AppText
-              variant="caption"
-              color="textSubtle"
-              style={styles.dueNotice}
-            >
-              {row.dueNotice}
+          {row.notice && (
+            <AppText variant="caption" color="textSubtle" style={styles.notice}>
+              {row.notice}
             </AppText>
           )}
         </View>
@@ -143,11 +162,28 @@ export default function PlannerRow({
           style={styles.banner}
         />
       );
+    case "enough":
+      return (
+        <Banner
+          tone="success"
+          icon="sunset"
+          message={
+            <AppText color="success">
+              <AppText variant="bodyStrong" color="success">
+                {describeDoneCount(row.doneTodayCount)}
+              </AppText>{" "}
+              That’s enough for today.
+            </AppText>
+          }
+          style={styles.message}
+        />
+      );
     case "allHidden":
       return (
         <Banner
           tone="neutral"
           icon="moon"
+          style={styles.message}
           message="Every task takes more energy than you have right now. It’s fine to rest."
         />
       );
@@ -156,6 +192,7 @@ export default function PlannerRow({
         <Banner
           tone="neutral"
           icon="coffee"
+          style={styles.message}
           message={
             row.hasCompletedToday
               ? "Today’s tasks are done."

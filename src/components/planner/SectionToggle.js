@@ -13,12 +13,8 @@ export default function SectionToggle({ title, icon, isExpanded, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      {icon && <Icon name={icon} size={18} color="textSubtle" />}
-      <AppText
-        variant={icon ? "captionStrong" : "button"}
-        color="textSubtle"
-        style={styles.title}
-      >
+      <Icon name={icon} size={18} color="textSubtle" />
+      <AppText variant="captionStrong" color="textSubtle" style={styles.title}>
         {title}
       </AppText>
       <Icon

@@ -5,7 +5,7 @@ export function createStyles({ space, targetSize }) {
       alignItems: "center",
       gap: space.sm,
       minHeight: targetSize,
-      marginTop: space.md,
+      marginTop: space.xs,
     },
     title: { flex: 1 },
   };

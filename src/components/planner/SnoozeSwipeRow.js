@@ -12,7 +12,6 @@ import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
-import ItemRow from "../item/ItemRow";
 import { createStyles } from "./SnoozeSwipeRow.styles";
 
 const ACTIVATION_DISTANCE = 12;
@@ -34,8 +33,11 @@ function SnoozeHint({ offset }) {
   );
 }
 
-/** A task in Today, inside a `GroupRow`. Swiping it to either side snoozes it until tomorrow. */
-function SnoozeSwipeRow({ task }) {
+/**
+ * Renders `RowComponent` with `rowProps` and `onSnooze`, inside a `GroupRow`.
+ * Swiping it to either side snoozes `task` until tomorrow.
+ */
+function SnoozeSwipeRow({ task, RowComponent, ...rowProps }) {
   const [hasSwiped, setHasSwiped] = useState(false);
   const { motionDurationMs } = useTheme();
   const { snoozeUntilTomorrow } = useTaskActions();
@@ -65,7 +67,7 @@ function SnoozeSwipeRow({ task }) {
       {hasSwiped && <SnoozeHint offset={offset} />}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={rowStyle}>
-          <ItemRow item={task} onSnooze={snoozeTask} />
+          <RowComponent {...rowProps} onSnooze={snoozeTask} />
         </Animated.View>
       </GestureDetector>
     </>

@@ -2,6 +2,7 @@ import { SCHEMA_1 } from "./schema1";
 import { CLOUD_SCHEMA } from "./schema2/cloud";
 import { DRAFT_SCHEMA } from "./schema2/draft";
 import { FOCUS_TIMER_SCHEMA } from "./schema2/focusTimer";
+import { PLANNER_SCHEMA } from "./schema2/planner";
 import { RECORD_SCHEMA } from "./schema2/records";
 import { REMINDER_SCHEMA } from "./schema2/reminders";
 import { REVISION_SCHEMA } from "./schema2/revisions";
@@ -12,6 +13,7 @@ const SCHEMA_2 = [
   REVISION_SCHEMA,
   CLOUD_SCHEMA,
   SUGGESTION_SCHEMA,
+  PLANNER_SCHEMA,
   DRAFT_SCHEMA,
   FOCUS_TIMER_SCHEMA,
   REMINDER_SCHEMA,

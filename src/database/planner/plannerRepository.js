@@ -1,3 +1,4 @@
+import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { toDateKey } from "../../domain/dates";
@@ -32,6 +33,7 @@ const EVENT_SUMMARY = selectColumns(ITEM, [
   "title",
   "start",
   "end",
+  "reminderLeadMinutes",
 ]);
 
 export function listUnfinishedTasks(transaction) {
@@ -73,6 +75,26 @@ export async function getPlannerItems(transaction) {
         startOfDay(transaction.now).getTime(),
         endOfDay(transaction.now).getTime(),
       ],
+    ),
+  };
+}
+
+/** Reads what `findImminentOccurrence` needs today: the items up to the end of tomorrow. */
+export async function getImminentItems(transaction) {
+  const windowEnd = endOfDay(addDays(transaction.now, 1)).getTime();
+  return {
+    tasks: await listRecords(
+      transaction,
+      TASK_SUMMARY,
+      `INDEXED BY timedTasks WHERE ${IS_UNFINISHED_TASK} AND coalesce(dueTime, reminderTime) IS NOT NULL
+         AND (dueDate IS NULL OR min(dueDate, coalesce(snoozedUntil, dueDate)) <= ?)`,
+      [toDateKey(windowEnd)],
+    ),
+    events: await listRecords(
+      transaction,
+      EVENT_SUMMARY,
+      `WHERE ${IS_EVENT} AND "end" > ? AND "start" <= ?`,
+      [transaction.now, windowEnd],
     ),
   };
 }

@@ -1,18 +1,32 @@
-import { addDaysToKey, parseDateKey, toDateKey } from "../dates";
+import {
+  addDaysToKey,
+  MINUTE_MS,
+  parseDateKey,
+  toDateKey,
+  toLocalInstant,
+} from "../dates";
+import { getTaskTime } from "../item/itemRules";
 import {
   applyEnergyRule,
   compareTasks,
   getDayProgress,
   isOverdue,
   isSnoozed,
+  isTimedTask,
   isTodayCandidate,
 } from "./energyRule";
 
 export const UPCOMING_DAY_COUNT = 14;
 
+const NEXT_ITEM_WINDOW_MS = 3 * 60 * MINUTE_MS;
+const JUST_STARTED_MS = 5 * MINUTE_MS;
+const COLLAPSED_TIMED_ITEM_COUNT = 3;
+// A task has no end, so it counts as in progress for this long after its time.
+const TIMED_TASK_DURATION_MS = 60 * MINUTE_MS;
+
 /** Today and each upcoming day, as `{ dateKey, start, end }` in local time. */
-export function listAgendaDays(today) {
-  return Array.from({ length: UPCOMING_DAY_COUNT + 1 }, (_, dayOffset) => {
+export function listAgendaDays(today, upcomingDayCount = UPCOMING_DAY_COUNT) {
+  return Array.from({ length: upcomingDayCount + 1 }, (_, dayOffset) => {
     const dateKey = addDaysToKey(today, dayOffset);
     return {
       dateKey,
@@ -22,50 +36,76 @@ export function listAgendaDays(today) {
   });
 }
 
-/** The day on which a task that is not in Today is planned. */
-function getPlannedDate(task, today) {
+/** The day under which the Planner lists `task`. */
+export function getPlannedDate(task, today) {
+  if (isTodayCandidate(task, today)) return today;
   return isSnoozed(task, today) ? task.snoozedUntil : task.dueDate;
 }
 
 /** `event` as it appears on `day`. A multi-day event has one occurrence a day. */
-function createOccurrence(event, day) {
+function createEventOccurrence(event, day) {
   const isAllDay =
     event.isAllDay || (event.start <= day.start && event.end >= day.end);
   return {
     key: `${event.id}/${event.start}/${day.dateKey}`,
-    event,
+    item: event,
+    start: event.start,
+    end: event.end,
     isAllDay,
     isContinuation: event.start < day.start,
   };
 }
 
-function listOccurrences(sortedEvents, day) {
-  const occurrences = sortedEvents
-    .filter(
-      ({ start, end }) =>
-        start < day.end && (end > day.start || start === day.start),
-    )
-    .map((event) => createOccurrence(event, day));
+function createTaskOccurrence(task, day) {
+  const start = toLocalInstant(day.dateKey, getTaskTime(task));
+  return {
+    key: task.id,
+    item: task,
+    start,
+    end: start + TIMED_TASK_DURATION_MS,
+    isAllDay: false,
+    isContinuation: false,
+  };
+}
+
+/** The occurrences of `events` and `timedTasks` on `day`: all-day ones, then by start. */
+function listOccurrences({ events, timedTasks }, day, today) {
+  const occurrences = [
+    ...events
+      .filter(
+        ({ start, end }) =>
+          start < day.end && (end > day.start || start === day.start),
+      )
+      .map((event) => createEventOccurrence(event, day)),
+    ...timedTasks
+      .filter((task) => getPlannedDate(task, today) === day.dateKey)
+      .map((task) => createTaskOccurrence(task, day)),
+  ].sort((left, right) => left.start - right.start);
   return [
     ...occurrences.filter((occurrence) => occurrence.isAllDay),
     ...occurrences.filter((occurrence) => !occurrence.isAllDay),
   ];
 }
 
+function findFirstAfter(occurrences, instant) {
+  return (
+    occurrences.find(({ isAllDay, start }) => !isAllDay && start > instant) ??
+    null
+  );
+}
+
 /** Drops the calendar's copies of the app's own events, and ended events. */
 function mergeEvents(ownEvents, calendarEvents, now) {
   const ownIds = new Set(ownEvents.map((event) => event.id));
   const otherEvents = calendarEvents
-    .filter((event) => event.end > now && !ownIds.has(event.itemId))
+    .filter((event) => !ownIds.has(event.itemId))
     .map((event) => ({ ...event, isFromCalendar: true }));
-  return [...ownEvents, ...otherEvents].sort(
-    (left, right) => left.start - right.start,
-  );
+  return [...ownEvents, ...otherEvents].filter((event) => event.end > now);
 }
 
 /**
  * Places each of `tasks` (not done) and `events` (not ended) in exactly one of:
- * visible today, hidden by the energy rule, `upcomingDays` and `laterItems`.
+ * `timedItems` (today's occurrences), visible today, hidden by the energy rule, `upcomingDays` and `laterItems`.
  */
 export function buildAgenda({
   tasks,
@@ -85,20 +125,25 @@ export function buildAgenda({
   );
 
   const tasksByDate = new Map(days.map(({ dateKey }) => [dateKey, []]));
+  const timedTasks = [];
   const laterTasks = [];
   for (const task of tasks) {
-    if (isTodayCandidate(task, today)) continue;
-    (tasksByDate.get(getPlannedDate(task, today)) ?? laterTasks).push(task);
+    const dayTasks = tasksByDate.get(getPlannedDate(task, today));
+    if (!dayTasks) laterTasks.push(task);
+    else (isTimedTask(task, today) ? timedTasks : dayTasks).push(task);
   }
 
-  const currentEvents = events.filter((event) => event.end > now);
-  const windowEvents = mergeEvents(currentEvents, calendarEvents, now).filter(
+  const windowEvents = mergeEvents(events, calendarEvents, now).filter(
     (event) => event.start < windowEnd,
   );
+  const listDayOccurrences = (day) =>
+    listOccurrences({ events: windowEvents, timedTasks }, day, today);
+  const timedItems = listDayOccurrences(days[0]);
   const upcomingDays = days
+    .slice(1)
     .map((day) => ({
       dateKey: day.dateKey,
-      occurrences: listOccurrences(windowEvents, day),
+      occurrences: listDayOccurrences(day),
       tasks: tasksByDate
         .get(day.dateKey)
         .sort((left, right) => compareTasks(left, right, today)),
@@ -107,16 +152,18 @@ export function buildAgenda({
 
   return {
     ...getDayProgress(doneTasks, energyLevel, today),
+    timedItems,
     visibleTasks,
     hiddenTasks,
     upcomingDays,
     laterItems: [
       ...laterTasks,
-      ...currentEvents.filter((event) => event.start >= windowEnd),
+      ...events.filter((event) => event.start >= windowEnd),
     ],
-    nextEvent:
-      windowEvents.find((event) => !event.isAllDay && event.start > now) ??
-      null,
+    nextOccurrence: findFirstAfter(
+      [...timedItems, ...upcomingDays.flatMap((day) => day.occurrences)],
+      now,
+    ),
     hiddenDueCount: hiddenTasks.filter(
       (task) => task.dueDate !== null && task.dueDate <= today,
     ).length,
@@ -124,6 +171,42 @@ export function buildAgenda({
       isOverdue(task, today),
     ),
   };
+}
+
+/** The occurrence that has just started or starts first within `NEXT_ITEM_WINDOW_MS`, or null. */
+export function findImminentOccurrence({ tasks, events, calendarEvents, now }) {
+  const today = toDateKey(now);
+  const items = {
+    events: mergeEvents(events, calendarEvents, now),
+    timedTasks: tasks.filter((task) => isTimedTask(task, today)),
+  };
+  const occurrence = findFirstAfter(
+    listAgendaDays(today, 1).flatMap((day) =>
+      listOccurrences(items, day, today),
+    ),
+    now - JUST_STARTED_MS,
+  );
+  return occurrence && occurrence.start <= now + NEXT_ITEM_WINDOW_MS
+    ? occurrence
+    : null;
+}
+
+/**
+ * The part of `timedItems` that shows while they are collapsed. It starts at the first
+ * one in progress, always includes the next to start, and is filled with earlier ones.
+ */
+export function selectNextTimedItems(timedItems, now) {
+  const findIndexAfterNow = (field) => {
+    const index = timedItems.findIndex(
+      (occurrence) => !occurrence.isAllDay && occurrence[field] > now,
+    );
+    return index === -1 ? timedItems.length : index;
+  };
+  const endIndex = Math.max(
+    findIndexAfterNow("end") + COLLAPSED_TIMED_ITEM_COUNT,
+    findIndexAfterNow("start") + 1,
+  );
+  return timedItems.slice(0, endIndex).slice(-COLLAPSED_TIMED_ITEM_COUNT);
 }
 
 /** Orders tasks and events together, soonest first. */

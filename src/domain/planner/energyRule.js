@@ -1,4 +1,5 @@
 import { getTaskTime } from "../item/itemRules";
+import { findOccurrenceFrom } from "./recurrence";
 
 export const MIN_ENERGY_LEVEL = 1;
 export const MAX_ENERGY_LEVEL = 5;
@@ -32,9 +33,18 @@ export function isOverdue(task, today) {
   );
 }
 
-/** Whether `task` is outside the energy rule. An overdue task's time no longer applies. */
+/**
+ * Whether `task` has a time that still applies, which exempts it from the energy rule.
+ * The time of a missed task applies only if its recurrence also falls on `today`.
+ */
 export function isTimedTask(task, today) {
-  return getTaskTime(task) !== null && !isOverdue(task, today);
+  if (getTaskTime(task) === null) return false;
+  const isMissed = task.dueDate !== null && getLatestPlannedDate(task) < today;
+  if (!isMissed) return true;
+  return (
+    Boolean(task.recurrence) &&
+    findOccurrenceFrom(task.recurrence, today) === today
+  );
 }
 
 export function isTodayCandidate(task, today) {
@@ -44,11 +54,12 @@ export function isTodayCandidate(task, today) {
 }
 
 /** A missed occurrence of a recurring task sorts as today's. */
-function getSortDate({ dueDate, recurrence }, today) {
-  return recurrence && dueDate !== null && dueDate < today ? today : dueDate;
+function getSortDate(task, today) {
+  const date = getLatestPlannedDate(task);
+  return task.recurrence && date !== null && date < today ? today : date;
 }
 
-/** Orders by due date, which puts overdue tasks first and undated ones last. */
+/** Orders by planned date, which puts overdue tasks first and undated ones last. */
 export function compareTasks(left, right, today) {
   const leftDate = getSortDate(left, today);
   const rightDate = getSortDate(right, today);
@@ -58,11 +69,13 @@ export function compareTasks(left, right, today) {
   return leftDate < rightDate ? -1 : 1;
 }
 
-/** Splits today's candidates among `tasks` into the visible and the hidden. */
+/** Splits today's untimed candidates among `tasks` into the visible and the hidden. */
 export function applyEnergyRule(tasks, energyLevel, today) {
   const { maxTaskCount, allowedCosts } = RULE_BY_LEVEL[energyLevel];
   const candidates = tasks
-    .filter((task) => isTodayCandidate(task, today))
+    .filter(
+      (task) => isTodayCandidate(task, today) && !isTimedTask(task, today),
+    )
     .sort((left, right) => compareTasks(left, right, today));
   const visibleTasks = [];
   const hiddenTasks = [];

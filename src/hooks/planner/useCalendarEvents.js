@@ -9,8 +9,8 @@ import { useCalendarAccess } from "./useCalendarAccess";
 const TABLES = [TABLE.calendarWrites];
 const NO_EVENTS = [];
 
-/** The chosen calendar's upcoming events, and its access `status` or "failed". */
-export function useCalendarEvents() {
+/** The chosen calendar's events on the days of `listAgendaDays`, and its access `status` or "failed". */
+export function useCalendarEvents(upcomingDayCount) {
   const { database, calendar: calendarService } = useServices();
   const checkAccess = useCalendarAccess();
   const today = useToday();
@@ -20,13 +20,13 @@ export function useCalendarEvents() {
     useCallback(async () => {
       const { status, calendar } = await checkAccess();
       if (status !== "ready") return { status };
-      const days = listAgendaDays(today);
+      const days = listAgendaDays(today, upcomingDayCount);
       const events = await calendarService.listEvents(calendar.id, {
         start: days[0].start,
         end: days.at(-1).end,
       });
       return { status, events, timeZone };
-    }, [calendarService, checkAccess, today, timeZone]),
+    }, [calendarService, checkAccess, today, timeZone, upcomingDayCount]),
   );
   useEffect(() => database.subscribe(TABLES, retry), [database, retry]);
 

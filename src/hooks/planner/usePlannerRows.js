@@ -13,17 +13,19 @@ export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
   const today = useToday();
   const dateFormat = useDateFormat();
   const [expanded, setExpanded] = useState({
+    timed: false,
     hidden: false,
+    upcoming: false,
     suggestions: false,
     later: false,
     done: false,
   });
-  // The hidden section collapses when `today` or `energyLevel` changes.
+  // These sections collapse when `today` or `energyLevel` changes.
   const resetKey = `${today}/${energyLevel}`;
   const [previousResetKey, setPreviousResetKey] = useState(resetKey);
   if (resetKey !== previousResetKey) {
     setPreviousResetKey(resetKey);
-    setExpanded({ ...expanded, hidden: false });
+    setExpanded({ ...expanded, timed: false, hidden: false, upcoming: false });
   }
   const finished = usePagedQuery(listFinishedItems, TABLES, now);
 
@@ -43,12 +45,22 @@ export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
             finishedItems,
             taskSuggestions,
             expanded,
+            energyLevel,
             now,
             today,
             dateFormat,
           })
         : [],
-    [agenda, finishedItems, taskSuggestions, expanded, now, today, dateFormat],
+    [
+      agenda,
+      finishedItems,
+      taskSuggestions,
+      expanded,
+      energyLevel,
+      now,
+      today,
+      dateFormat,
+    ],
   );
 
   return {

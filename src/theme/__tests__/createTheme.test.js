@@ -43,6 +43,7 @@ const TEXT_PAIRS = [
   ["accent", "accentContainer"],
   ["danger", "dangerContainer"],
   ["warning", "warningContainer"],
+  ["success", "successContainer"],
   ["onPrimary", "primary"],
 ];
 

@@ -28,6 +28,7 @@ const itemArbitrary = fc.record({
   status: fc.constantFrom("open", "open", "snoozed", "done"),
   energyCost: fc.constantFrom("low", "medium", "high"),
   dueOffset: fc.option(fc.integer({ min: -3, max: 17 }), { freq: 3 }),
+  dueTime: fc.constantFrom(null, null, "02:30", "20:00"),
   snoozeOffset: fc.integer({ min: -1, max: 2 }),
   startHour: fc.integer({ min: -72, max: 400 }),
   hourCount: fc.integer({ min: 1, max: 60 }),
@@ -35,7 +36,7 @@ const itemArbitrary = fc.record({
 });
 
 function toItemFields(
-  { kind, status, energyCost, manualOrder, ...offsets },
+  { kind, status, energyCost, manualOrder, dueTime, ...offsets },
   now,
 ) {
   const start = now + offsets.startHour * HOUR_MS;
@@ -53,6 +54,7 @@ function toItemFields(
     status,
     energyCost,
     manualOrder,
+    dueTime,
     dueDate: offsets.dueOffset === null ? null : getDate(offsets.dueOffset),
     snoozedUntil: status === "snoozed" ? getDate(offsets.snoozeOffset) : null,
     completedAt: status === "done" ? start : null,
@@ -110,18 +112,19 @@ function assertPlannerProperty(checkPlanner) {
 
 const listIds = (items) => items.map((item) => item.id);
 
-test("every item is in exactly one of Today, hidden, Upcoming, Later and Done", () =>
+test("every item is in exactly one of At a time, Today, hidden, Upcoming, Later and Done", () =>
   assertPlannerProperty(({ items, agenda, finishedItems }) => {
-    const upcomingEvents = new Set(
-      agenda.upcomingDays.flatMap((day) =>
-        day.occurrences.map(({ event }) => event),
-      ),
+    const timedItems = new Set(
+      [
+        ...agenda.timedItems,
+        ...agenda.upcomingDays.flatMap((day) => day.occurrences),
+      ].map(({ item }) => item),
     );
     const shownItems = [
       ...agenda.visibleTasks,
       ...agenda.hiddenTasks,
       ...agenda.upcomingDays.flatMap((day) => day.tasks),
-      ...upcomingEvents,
+      ...timedItems,
       ...agenda.laterItems,
       ...finishedItems,
     ];
@@ -131,14 +134,17 @@ test("every item is in exactly one of Today, hidden, Upcoming, Later and Done", 
 
 test("Today follows the specified candidates, cost filter, order and limit", () =>
   assertPlannerProperty(({ items, agenda, rule, today }) => {
+    const getPlannedDate = ({ dueDate, snoozedUntil }) =>
+      dueDate === null ? "9999" : [dueDate, snoozedUntil ?? ""].sort().at(-1);
     const getSortKey = (task) =>
-      `${task.dueDate ?? "9999"} ${task.manualOrder + 500}`;
+      `${getPlannedDate(task)} ${task.manualOrder + 500}`;
     const expectedTasks = items
       .filter(({ kind, status, dueDate, snoozedUntil }) =>
         status === "snoozed"
           ? snoozedUntil <= today
           : kind === "task" && status === "open" && (dueDate ?? today) <= today,
       )
+      .filter((task) => task.dueTime === null || getPlannedDate(task) < today)
       .filter((task) => COST_RANKS[task.energyCost] <= rule.maxCostRank)
       .sort((left, right) => getSortKey(left).localeCompare(getSortKey(right)))
       .slice(0, rule.maxTaskCount);

@@ -1,4 +1,8 @@
-import { buildAgenda } from "../agenda";
+import {
+  buildAgenda,
+  findImminentOccurrence,
+  selectNextTimedItems,
+} from "../agenda";
 
 const getInstant = (day, hour = 0) => new Date(2027, 0, day, hour).getTime();
 
@@ -23,16 +27,16 @@ const listOccurrences = (agenda) =>
   agenda.upcomingDays.flatMap((day) => day.occurrences);
 
 test.each([
-  [10, ["2027-01-11"]],
-  [11, []],
+  [10, 1],
+  [11, 0],
 ])(
-  "at %d:00, an event from 9:00 to 11:00 is listed on %j",
-  (hour, expectedDateKeys) => {
+  "at %d:00, an event from 9:00 to 11:00 has %d timed items",
+  (hour, expectedCount) => {
     const events = [createEvent(getInstant(11, 9), getInstant(11, 11))];
 
     const agenda = createAgenda({ events, now: getInstant(11, hour) });
 
-    expect(listDateKeys(agenda)).toEqual(expectedDateKeys);
+    expect(agenda.timedItems).toHaveLength(expectedCount);
   },
 );
 
@@ -74,7 +78,7 @@ test("an event that is also in the calendar appears once", () => {
     createAgenda({ events: [event], calendarEvents }),
   );
 
-  expect(occurrences.map((occurrence) => occurrence.event)).toEqual([event]);
+  expect(occurrences.map((occurrence) => occurrence.item)).toEqual([event]);
 });
 
 test("day 14 is upcoming and day 15 is later", () => {
@@ -157,3 +161,113 @@ describe("enough for today", () => {
     expect(createAgenda({ doneTasks }).doneTodayCount).toBe(expectedCount);
   });
 });
+
+test("a task that was moved to the top precedes one whose snooze ended", () => {
+  const tasks = [
+    {
+      id: "snoozed",
+      status: "snoozed",
+      dueDate: "2027-01-09",
+      snoozedUntil: "2027-01-11",
+      manualOrder: 1,
+    },
+    { id: "moved", status: "open", dueDate: "2027-01-11", manualOrder: 0 },
+  ].map((task) => ({ ...task, energyCost: "low" }));
+
+  expect(createAgenda({ tasks }).visibleTasks[0].id).toBe("moved");
+});
+
+const listItemIds = (occurrences) => occurrences.map(({ item }) => item.id);
+
+function createTimedTask(dueTime, fields) {
+  return {
+    id: dueTime,
+    kind: "task",
+    status: "open",
+    energyCost: "low",
+    dueDate: "2027-01-11",
+    dueTime,
+    ...fields,
+  };
+}
+
+describe("timed items", () => {
+  test("list all-day events, then events and tasks by start", () => {
+    const agenda = createAgenda({
+      tasks: [createTimedTask("20:00"), createTimedTask("08:00")],
+      events: [createEvent(getInstant(11, 15), getInstant(11, 16))],
+      calendarEvents: [
+        createEvent(getInstant(11), getInstant(12), {
+          id: "holiday",
+          isAllDay: true,
+        }),
+      ],
+    });
+
+    expect(listItemIds(agenda.timedItems)).toEqual([
+      "holiday",
+      "08:00",
+      "event",
+      "20:00",
+    ]);
+  });
+
+  test.each([
+    ["an overdue task", null, []],
+    [
+      "a missed daily task",
+      { frequency: "daily", anchorDate: "2027-01-07" },
+      ["19:00"],
+    ],
+    [
+      "Thursday's missed weekly task",
+      { frequency: "weekly", anchorDate: "2027-01-07" },
+      [],
+    ],
+  ])("on Monday, %s with %j gives %j", (_name, recurrence, expectedIds) => {
+    const tasks = [
+      createTimedTask("19:00", { dueDate: "2027-01-07", recurrence }),
+    ];
+
+    expect(listItemIds(createAgenda({ tasks }).timedItems)).toEqual(
+      expectedIds,
+    );
+  });
+
+  test.each([
+    [6, ["07:00", "08:00", "12:00"]],
+    [10, ["12:00", "15:00", "18:00"]],
+    [23, ["15:00", "18:00", "21:00"]],
+  ])("at %d:00 collapse to %j", (hour, expectedIds) => {
+    const now = getInstant(11, hour);
+    const tasks = ["07:00", "08:00", "12:00", "15:00", "18:00", "21:00"].map(
+      (time) => createTimedTask(time),
+    );
+
+    const { timedItems } = createAgenda({ tasks, now });
+
+    expect(listItemIds(selectNextTimedItems(timedItems, now))).toEqual(
+      expectedIds,
+    );
+  });
+});
+
+test.each([
+  [10, "2027-01-11", "13:00", true],
+  [10, "2027-01-11", "13:01", false],
+  [10, "2027-01-11", "09:58", true],
+  [10, "2027-01-11", "09:30", false],
+  [23, "2027-01-12", "00:30", true],
+])(
+  "at %d:00, a task on %s at %s is imminent: %s",
+  (hour, dueDate, dueTime, isExpected) => {
+    const occurrence = findImminentOccurrence({
+      tasks: [createTimedTask(dueTime, { dueDate })],
+      events: [],
+      calendarEvents: [],
+      now: getInstant(11, hour),
+    });
+
+    expect(occurrence !== null).toBe(isExpected);
+  },
+);

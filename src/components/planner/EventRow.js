@@ -1,30 +1,32 @@
 import { View } from "react-native";
+import { hasReminder } from "../../domain/reminders/reminders";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
-import { describeOccurrenceTime } from "../../presentation/agendaText";
+import {
+  describeOccurrenceTime,
+  getOccurrenceTitle,
+} from "../../presentation/agendaText";
 import { useDateFormat } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
+import OccurrenceContent from "./OccurrenceContent";
 import { createStyles } from "./OccurrenceRow.styles";
 
 const FAILED_WRITE_TEXT = "Not in your calendar yet";
 
 /** An event on one day. A calendar's event is grey and read-only. */
-export default function OccurrenceRow({
-  occurrence,
-  countdown,
-  hasFailedWrite,
-}) {
+export default function EventRow({ occurrence, countdown, hasFailedWrite }) {
   const styles = useStyles(createStyles);
   const { openItem } = useRecordNavigation();
-  const { event } = occurrence;
+  const event = occurrence.item;
+  const isReminderOn = !event.isFromCalendar && hasReminder(event);
   const timeText = describeOccurrenceTime(occurrence, useDateFormat());
-  const title = event.title || "Untitled event";
   const label = [
-    title,
+    getOccurrenceTitle(occurrence),
     timeText,
     countdown,
+    isReminderOn && "reminder on",
     hasFailedWrite && FAILED_WRITE_TEXT,
     event.isFromCalendar && "from your calendar",
   ]
@@ -32,26 +34,13 @@ export default function OccurrenceRow({
     .join(", ");
 
   const content = (
-    <View style={styles.content}>
-      <AppText variant="captionStrong" color="textSubtle" style={styles.time}>
-        {timeText}
-      </AppText>
-      <View style={styles.text}>
-        <AppText color={event.isFromCalendar ? "textSubtle" : "text"}>
-          {title}
+    <OccurrenceContent occurrence={occurrence} countdown={countdown}>
+      {hasFailedWrite && (
+        <AppText variant="caption" color="warning">
+          {FAILED_WRITE_TEXT}
         </AppText>
-        {countdown && (
-          <AppText variant="captionStrong" color="accent">
-            {countdown}
-          </AppText>
-        )}
-        {hasFailedWrite && (
-          <AppText variant="caption" color="warning">
-            {FAILED_WRITE_TEXT}
-          </AppText>
-        )}
-      </View>
-    </View>
+      )}
+    </OccurrenceContent>
   );
 
   if (event.isFromCalendar) {
@@ -74,6 +63,7 @@ export default function OccurrenceRow({
       style={styles.row}
     >
       {content}
+      {isReminderOn && <Icon name="bell" size={16} color="textSubtle" />}
     </Touchable>
   );
 }

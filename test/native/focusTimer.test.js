@@ -67,3 +67,17 @@ test("Not this one removes the timer", async () => {
 
   expect(screen.getByRole("heading", { name: "bins" })).toBeOnTheScreen();
 });
+
+test("one notification is delivered at the end", () => {
+  jest.setSystemTime(Date.now() + 75 * MINUTE_MS);
+
+  expect(device.notifications.deliverDueNotifications()).toHaveLength(1);
+});
+
+test("no notification is delivered while paused", async () => {
+  await pressButton("Pause");
+
+  jest.setSystemTime(Date.now() + 75 * MINUTE_MS);
+
+  expect(device.notifications.deliverDueNotifications()).toEqual([]);
+});

@@ -10,7 +10,7 @@ export function createStyles({ space, shouldStack }) {
     },
     heading: { gap: space.xs },
     text: { textAlign: "center" },
-    timer: { alignItems: "center", gap: shouldStack ? 0 : space.sm },
+    timer: { alignItems: "center", gap: space.sm },
     chips: { justifyContent: "center" },
     doneButton: { minHeight: 56 },
   };

@@ -1,5 +1,5 @@
-import { abbreviateText } from "../../domain/text";
 import { useOverdueReview } from "../../hooks/planner/useOverdueReview";
+import { describeDecision } from "../../presentation/overdueReviewText";
 import { closeSheet, withSheetClosed } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
@@ -7,18 +7,6 @@ import Banner from "../feedback/Banner";
 import QueryErrorBanner from "../feedback/QueryErrorBanner";
 import SheetContent from "../sheet/SheetContent";
 import OverdueTaskCard from "./OverdueTaskCard";
-
-const CONFIRMATION_TITLE_LENGTH = 40;
-const CONFIRMATIONS = {
-  today: "Moved to today",
-  noDate: "Date cleared",
-  done: "Done",
-  delete: "Deleted",
-};
-
-function describeEntry({ decision, task }) {
-  return `${CONFIRMATIONS[decision]}: ${abbreviateText(task.title, CONFIRMATION_TITLE_LENGTH)}`;
-}
 
 /** Resolves the overdue `tasks` one at a time, or all in one undoable step. */
 export default function RescheduleSheet({ tasks }) {
@@ -41,7 +29,7 @@ export default function RescheduleSheet({ tasks }) {
         <Banner
           tone="neutral"
           icon="check"
-          message={describeEntry(lastEntry)}
+          message={describeDecision(lastEntry)}
           action={{ label: "Undo", onPress: review.undoLastDecision }}
         />
       )}

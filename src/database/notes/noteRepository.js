@@ -1,3 +1,4 @@
+import { setLineChecked } from "../../domain/note/checklistLines";
 import { getBodyError } from "../../domain/note/noteRules";
 import {
   getTagCountError,
@@ -34,6 +35,21 @@ export function saveEditedBody(transaction, noteId, body, baseBody) {
     { entity: NOTE, id: noteId, text: body, baseText: baseBody },
     () => updateNoteBody(transaction, noteId, body),
   );
+}
+
+export async function setNoteLineChecked(transaction, noteId, key, isChecked) {
+  const { body } = await requireRecord(transaction, NOTE, noteId);
+  return updateNoteBody(
+    transaction,
+    noteId,
+    setLineChecked(body, key, isChecked),
+  );
+}
+
+export function setNotePinned(transaction, noteId, isPinned) {
+  return updateRecord(transaction, NOTE, noteId, {
+    pinnedAt: isPinned ? transaction.now : null,
+  });
 }
 
 export function clearConflictMark(transaction, noteId) {

@@ -28,6 +28,7 @@ export const NOTE_DEFINITION = defineEntity({
       },
     },
     deletedAt: defineNullableField(instantSchema),
+    pinnedAt: defineNullableField(instantSchema),
     conflictOfId: defineNullableField(idSchema),
     // Set when no to-do of the note is to be suggested again.
     taskSuggestionDismissedAt: defineNullableField(instantSchema),

@@ -4,6 +4,7 @@
 export const RECORD_SCHEMA = `
   ALTER TABLE canvasLinks ADD COLUMN fieldVersions TEXT NOT NULL DEFAULT '{}';
   ALTER TABLE items ADD COLUMN dueTime TEXT;
+  ALTER TABLE notes ADD COLUMN pinnedAt INTEGER;
   ALTER TABLE notes ADD COLUMN taskSuggestionDismissedAt INTEGER;
   ALTER TABLE notes ADD COLUMN resolvedSuggestionIds TEXT NOT NULL DEFAULT '[]';
 
@@ -43,6 +44,7 @@ export const RECORD_SCHEMA = `
   SET manualOrder = 0, syncState = iif(syncState = 'synced', 'pending', syncState)
   WHERE abs(manualOrder) > 1e12;
 
+  CREATE INDEX pinnedNotes ON notes (pinnedAt) WHERE pinnedAt IS NOT NULL;
   CREATE INDEX conflictCopies ON notes (conflictOfId) WHERE conflictOfId IS NOT NULL;
 
   CREATE TABLE retentions (

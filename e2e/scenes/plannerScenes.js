@@ -110,8 +110,13 @@ export const PLANNER_SCENES = [
       fakeStates: { seed: "none" },
       async prepare(page) {
         await setEnergyLevel(page, 2);
-        for (const hour of [1, 3, 5, 7]) {
-          await typeNewTask(page, `Take the eye drops today at ${hour}pm`);
+        for (const text of [
+          "Eye drops today at 1pm",
+          "Put the washing out today at 3pm",
+          "Start dinner today at 5pm",
+          "Feed the cat today at 7pm",
+        ]) {
+          await typeNewTask(page, text);
           await tapButton(page, "Add task");
           await waitForSheetRemoval(page);
         }

@@ -2,16 +2,14 @@ import { useCallback, useMemo, useState } from "react";
 import { TABLE } from "../../database/events";
 import { listFinishedItems } from "../../database/planner/plannerRepository";
 import { buildPlannerRows } from "../../presentation/plannerRows";
-import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
+import { useClockStore } from "../../stores/clockStore";
 import { usePagedQuery } from "../data/usePagedQuery";
 
 const TABLES = [TABLE.items];
 
 /** The Planner's rows for `agenda` and `taskSuggestions`, and the state of its collapsible sections. */
 export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
-  const now = useNow();
-  const today = useToday();
-  const dateFormat = useDateFormat();
+  const clock = useClockStore();
   const [expanded, setExpanded] = useState({
     timed: false,
     hidden: false,
@@ -21,13 +19,13 @@ export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
     done: false,
   });
   // These sections collapse when `today` or `energyLevel` changes.
-  const resetKey = `${today}/${energyLevel}`;
+  const resetKey = `${clock.today}/${energyLevel}`;
   const [previousResetKey, setPreviousResetKey] = useState(resetKey);
   if (resetKey !== previousResetKey) {
     setPreviousResetKey(resetKey);
     setExpanded({ ...expanded, timed: false, hidden: false, upcoming: false });
   }
-  const finished = usePagedQuery(listFinishedItems, TABLES, now);
+  const finished = usePagedQuery(listFinishedItems, TABLES, clock.now);
 
   const toggleSection = useCallback(
     (section) =>
@@ -46,21 +44,10 @@ export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
             taskSuggestions,
             expanded,
             energyLevel,
-            now,
-            today,
-            dateFormat,
+            ...clock,
           })
         : [],
-    [
-      agenda,
-      finishedItems,
-      taskSuggestions,
-      expanded,
-      energyLevel,
-      now,
-      today,
-      dateFormat,
-    ],
+    [agenda, finishedItems, taskSuggestions, expanded, energyLevel, clock],
   );
 
   return {

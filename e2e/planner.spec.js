@@ -1,4 +1,4 @@
-import { openTab } from "./scenes/steps";
+import { openTab, scrollUntilVisible } from "./scenes/steps";
 import { dragTouch, expect, getCenter, openApp, test } from "./support";
 
 async function swipeTask(page, distance) {
@@ -11,7 +11,9 @@ async function swipeTask(page, distance) {
 test("swiping a task snoozes it", async ({ page }) => {
   await swipeTask(page, -160);
 
-  await expect(page.getByLabel("Buy stamps, Low · Snoozed")).toBeAttached();
+  const snoozedTask = page.getByLabel("Buy stamps, Low · Snoozed");
+  await scrollUntilVisible(page, snoozedTask);
+  await expect(snoozedTask).toBeVisible();
 });
 
 test("a short swipe changes nothing", async ({ page }) => {

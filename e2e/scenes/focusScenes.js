@@ -1,9 +1,9 @@
 import { prependStep } from "./prependStep";
-import { openTab, tapButtons, waitForText } from "./steps";
+import { openTab, tapListButton, tapButtons, waitForText } from "./steps";
 
 async function openFocus(page) {
   await openTab(page, "Planner");
-  await tapButtons(page, "Just one thing");
+  await tapListButton(page, "Just one thing");
 }
 
 export const FOCUS_SCENES = prependStep(openFocus, [

@@ -16,7 +16,11 @@ import {
 } from "./steps";
 
 const openPlanner = (page) => openTab(page, "Planner");
-const completeTask = (page, title) => tapControl(page, "checkbox", title);
+
+async function completeTask(page, title) {
+  await scrollUntilVisible(page, page.getByRole("checkbox", { name: title }));
+  await tapControl(page, "checkbox", title);
+}
 
 async function returnAfterTenDays(page) {
   await page.clock.fastForward(10 * 24 * 3600000);
@@ -65,7 +69,7 @@ export const PLANNER_SCENES = [
       name: "planner-hidden",
       async prepare(page) {
         await setEnergyLevel(page, 1);
-        await tapButton(page, /^Show hidden/);
+        await tapListButton(page, /^Show hidden/);
       },
     },
     {
@@ -73,7 +77,7 @@ export const PLANNER_SCENES = [
       isMidSwipe: true,
       async prepare(page) {
         const task = page.getByLabel(/^Water the tomatoes, /);
-        await task.scrollIntoViewIfNeeded();
+        await scrollUntilVisible(page, task);
         const from = await getCenter(task);
         await dragTouch(
           page,

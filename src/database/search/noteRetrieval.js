@@ -10,7 +10,7 @@ import {
   NOTE_COLUMNS,
   NOTE_PREVIEW_COLUMNS,
   toNoteCard,
-} from "./searchRepository";
+} from "../notes/noteCards";
 import { findSpellingCorrection } from "./spellingRepository";
 
 // Every lookup has a row limit, so the cost does not grow with the library.

@@ -1,7 +1,7 @@
 import { extractKeywords, stemWord } from "../../domain/search/keywords";
+import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "../notes/noteCards";
 import { getNote } from "../notes/noteRepository";
 import { rankNotesByTerms } from "./noteRetrieval";
-import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "./searchRepository";
 
 const RELATED_NOTE_COUNT = 3;
 const CANDIDATE_COUNT = 12;

@@ -10,6 +10,7 @@ import CanvasEditorScreen from "../screens/CanvasEditorScreen";
 import DeletedNotesScreen from "../screens/DeletedNotesScreen";
 import ErrorLogScreen from "../screens/ErrorLogScreen";
 import FocusScreen from "../screens/FocusScreen";
+import ImportScreen from "../screens/ImportScreen";
 import ItemScreen from "../screens/ItemScreen";
 import NoteScreen from "../screens/NoteScreen";
 import OrganizeScreen from "../screens/OrganizeScreen";
@@ -71,6 +72,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />

@@ -2,7 +2,7 @@ import {
   getVersionsAfterDeletion,
   getVersionsAfterInsertion,
   getVersionsAfterUpdate,
-  omitTagVersions,
+  selectTombstoneVersions,
 } from "../domain/sync/fieldVersions";
 import { isEqualData } from "../utils/isEqualData";
 import {
@@ -138,7 +138,7 @@ export async function deleteRecord(
 ) {
   const previous = await requireRecord(transaction, entity, id);
   const { updatedAt, syncState } = await getChangeFields(transaction, previous);
-  const keptVersions = omitTagVersions(previous.fieldVersions);
+  const keptVersions = selectTombstoneVersions(previous.fieldVersions);
   const fieldVersions = isAutomatic
     ? keptVersions
     : getVersionsAfterDeletion(entity.type, keptVersions, [

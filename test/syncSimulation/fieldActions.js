@@ -4,6 +4,7 @@ import {
   reverseLink,
   setLinkRelation,
 } from "../../src/database/canvas/canvasEdits";
+import { NOTE } from "../../src/database/entities";
 import {
   createItem,
   moveTaskToTop,
@@ -13,7 +14,9 @@ import {
 import {
   clearConflictMark,
   removeNoteTag,
+  setNotePinned,
 } from "../../src/database/notes/noteRepository";
+import { updateRecord } from "../../src/database/records";
 import { replaceTag } from "../../src/database/tags/tagEdits";
 import { createRecordAction, selectValue } from "./editActions";
 
@@ -52,6 +55,32 @@ export function insertEvent(transaction) {
 }
 
 export const NOTE_FIELD_ACTIONS = {
+  togglePin: [
+    1,
+    createRecordAction("note", (transaction, note) =>
+      setNotePinned(transaction, note.id, note.data.pinnedAt === null),
+    ),
+  ],
+  dismissSuggestion: [
+    1,
+    createRecordAction(
+      "note",
+      (transaction, { id, data }, _simulation, choice) =>
+        updateRecord(
+          transaction,
+          NOTE,
+          id,
+          choice % 2
+            ? { taskSuggestionDismissedAt: transaction.now }
+            : {
+                resolvedSuggestionIds: [
+                  ...data.resolvedSuggestionIds,
+                  transaction.createId(),
+                ],
+              },
+        ),
+    ),
+  ],
   untagNote: [
     2,
     createRecordAction("note", (transaction, note) =>
@@ -97,6 +126,12 @@ export const ITEM_FIELD_ACTIONS = {
     1,
     createItemAction("task", (choice) => ({
       reminderTime: selectValue([null, "09:00", "18:30"], choice),
+    })),
+  ],
+  setDueTime: [
+    1,
+    createItemAction("task", (choice) => ({
+      dueTime: selectValue([null, "08:00", "20:00"], choice),
     })),
   ],
   setReminderLead: [

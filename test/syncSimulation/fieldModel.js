@@ -6,12 +6,18 @@ const FIELD_SETS = [
   ["start", "end"],
   ["noteId", "deletedNoteId", "text"],
   ["x", "y"],
-  ["reminderTime", "reminderLeadMinutes"],
+  ["dueTime", "reminderTime", "reminderLeadMinutes"],
   ["fromNodeId", "toNodeId"],
 ];
 
 function listRecordValues({ data }) {
-  const { fieldVersions, tags = [], subtasks = [], ...fields } = data;
+  const {
+    fieldVersions,
+    tags = [],
+    resolvedSuggestionIds = [],
+    subtasks = [],
+    ...fields
+  } = data;
   const fieldValues = Object.keys(fields).map((field) => {
     const names = FIELD_SETS.find((set) => set.includes(field)) ?? [field];
     return [names.join(), names.map((name) => fields[name])];
@@ -19,6 +25,7 @@ function listRecordValues({ data }) {
   return [
     ...fieldValues,
     ...tags.map((tag) => [`tag ${tag}`, true]),
+    ...resolvedSuggestionIds.map((id) => [`suggestion ${id}`, true]),
     ...subtasks.map(({ id, title }) => [`subtask ${id}`, title]),
   ];
 }

@@ -1,4 +1,5 @@
 import { setLineChecked } from "../../domain/note/checklistLines";
+import { mergeStoredMarks } from "../../domain/note/checklistMarks";
 import { getBodyError } from "../../domain/note/noteRules";
 import {
   getTagCountError,
@@ -33,7 +34,12 @@ export function saveEditedBody(transaction, noteId, body, baseBody) {
   return saveEditedText(
     transaction,
     { entity: NOTE, id: noteId, text: body, baseText: baseBody },
-    () => updateNoteBody(transaction, noteId, body),
+    (note) =>
+      updateNoteBody(
+        transaction,
+        noteId,
+        mergeStoredMarks(body, baseBody, note.body),
+      ),
   );
 }
 

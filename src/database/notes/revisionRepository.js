@@ -1,3 +1,4 @@
+import { clearMarks } from "../../domain/note/checklistMarks";
 import { isInsertion, isMajorRemoval } from "../../domain/note/revisionDiff";
 import { coversRemoval } from "../../domain/note/revisionRules";
 import { TABLE } from "../events";
@@ -26,10 +27,11 @@ export function keepRevision(transaction, noteId, body) {
 
 /**
  * Keeps the text that a stored change of a note removes. `previous` is null for a
- * new note, and `next` is null for a purged one. An insertion runs no statement.
+ * new note, and `next` is null for a purged one. An insertion or a tick runs no statement.
  */
 export async function updateRevisions(transaction, previous, next) {
-  if (!previous || !next || isInsertion(previous.body, next.body)) return;
+  if (!previous || !next) return;
+  if (isInsertion(clearMarks(previous.body), clearMarks(next.body))) return;
   const latest = await transaction.getFirst(
     "SELECT body, isListed FROM revisions WHERE noteId = ? ORDER BY id DESC LIMIT 1",
     [next.id],

@@ -1,6 +1,6 @@
 import { getBodyError } from "../../domain/note/noteRules";
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
-import { getTexts } from "../../domain/sync/mergeGroups";
+import { getGroupValue, getTexts } from "../../domain/sync/mergeGroups";
 import { isBlank } from "../../domain/text";
 import { assertValid } from "../../domain/ValidationError";
 import { NOTE } from "../entities";
@@ -23,7 +23,7 @@ async function saveAsCopy(transaction, conflictOfId, text, baseText) {
 
 /**
  * Saves `text` from an editor that last saw `baseText` in `group`, and resolves to
- * the result of `writeText()`. Text that arrived through sync since then becomes a
+ * the result of `writeText(row)`. Text that arrived through sync since then becomes a
  * conflict copy. If its record or step was deleted, `text` does, and the result is null.
  */
 export async function saveEditedText(
@@ -39,11 +39,13 @@ export async function saveEditedText(
   }
   // A canvas title is stored without the white space that its editor shows.
   const isKnownText = [baseText, text].some(
-    (editorText) => editorText.trim() === texts.get(group)?.trim(),
+    (editorText) =>
+      getGroupValue(entity.fields[group], editorText).trim() ===
+      texts.get(group)?.trim(),
   );
   const conflictCopy =
     !isKnownText && createConflictCopy(toSyncRecord(entity, row), [group]);
-  const result = await writeText();
+  const result = await writeText(row);
   if (conflictCopy) await mergeIncomingRecord(transaction, conflictCopy);
   return result;
 }

@@ -12,6 +12,8 @@ import { instantSchema } from "./fieldSchemas";
  * - `collection`: for a list whose elements merge one by one. `split(list)` returns
  *   `[key, value]` entries, `join(entries)` reverses it, and the optional
  *   `listTexts(list)` returns the entries that hold a user's words.
+ * - `marks`: for a text with parts that merge one by one. `clear(text)` returns it
+ *   without them, `list(text)` returns their entries, and `apply(text, entries)` joins the two.
  *
  * `textField` holds the user's words, and `isValid(data)` checks across fields.
  */

@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { applyMarks, clearMarks, listMarks } from "../note/checklistMarks";
 import { getBodyError } from "../note/noteRules";
 import { getTagCountError, getTagError, MAX_TAGS_PER_NOTE } from "../note/tags";
 import { defineEntity } from "./defineEntity";
@@ -15,7 +16,10 @@ export const NOTE_DEFINITION = defineEntity({
   type: "note",
   textField: "body",
   fields: {
-    body: { schema: applyValidator(z.string(), getBodyError) },
+    body: {
+      schema: applyValidator(z.string(), getBodyError),
+      marks: { clear: clearMarks, list: listMarks, apply: applyMarks },
+    },
     source: { schema: z.enum(["typed", "dictated"]), defaultValue: "typed" },
     tags: {
       schema: applyValidator(z.array(tagSchema), getTagCountError),

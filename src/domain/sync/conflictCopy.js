@@ -26,7 +26,7 @@ export function createConflictCopy(record, groups, { isVariant = false } = {}) {
   const version = latestVersions.at(-1) ?? ["unknown", record.updatedAt];
   const [, writtenAt] = version;
   const variantParts = isVariant ? [JSON.stringify(body)] : [];
-  const { source, tags } = record.data;
+  const { body: markedBody, source, tags } = record.data;
   return {
     format: RECORD_FORMAT,
     type: "note",
@@ -35,9 +35,9 @@ export function createConflictCopy(record, groups, { isVariant = false } = {}) {
     deleted: false,
     data: {
       ...NOTE_DEFINITION.defaults,
-      ...(record.type === "note" && { source, tags }),
       createdAt: writtenAt,
       body,
+      ...(record.type === "note" && { body: markedBody, source, tags }),
       conflictOfId: record.id,
       fieldVersions: { body: [version] },
     },

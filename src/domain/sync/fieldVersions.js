@@ -92,11 +92,11 @@ export function getVersionsAfterUpdate(type, previous, next, version) {
   );
 }
 
-/** A tombstone holds none of the user's words, and a tag's group has the tag in its name. */
-export function omitTagVersions(fieldVersions) {
+/** A tombstone holds none of the user's words, and the group of a tag or a tick is named after them. */
+export function selectTombstoneVersions(fieldVersions) {
   return Object.fromEntries(
     Object.entries(fieldVersions).filter(
-      ([group]) => !group.startsWith("tags/"),
+      ([group]) => !/^(tags|body)\//.test(group),
     ),
   );
 }

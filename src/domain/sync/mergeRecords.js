@@ -6,7 +6,7 @@ import {
   compareVersions,
   getVersions,
   hasSeenText,
-  omitTagVersions,
+  selectTombstoneVersions,
   pruneFieldVersions,
 } from "./fieldVersions";
 import { getTexts, joinGroups, splitIntoGroups } from "./mergeGroups";
@@ -68,9 +68,11 @@ function mergeData(newer, older) {
   };
 }
 
-/** When `record` was last edited, apart from its tags, or -Infinity if never. */
+/** When `record` was last edited, apart from its tags and ticks, or -Infinity if never. */
 function getLastEditTime({ data }) {
-  const versionLists = Object.values(omitTagVersions(data.fieldVersions));
+  const versionLists = Object.values(
+    selectTombstoneVersions(data.fieldVersions),
+  );
   return Math.max(...versionLists.map((versions) => versions.at(-1)[1]));
 }
 

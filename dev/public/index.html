@@ -32,6 +32,15 @@
         overflow: clip;
       }
 
+      /*
+       * The web navigator hides a covered screen with display: none, which resets
+       * its scroll offset and gives its rows no height. A phone keeps the layout.
+       */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* A phone draws no focus outline around a text field. */
       input:focus,
       textarea:focus {

@@ -113,4 +113,13 @@ export const DEMO_NOTES = [
     deletedHoursAgo: 48,
   },
   { hoursAgo: 700, body: "Parcel pick-up code 4471", deletedHoursAgo: 650 },
+  { hoursAgo: 240, body: "Passport is in the blue shoebox", isPinned: true },
+  {
+    hoursAgo: 2.5,
+    body: "Shopping\n- [ ] Oat milk\n- [ ] Eggs\n- [x] Bread\n- [ ] Bin bags\n- [x] Apples\n- [ ] Cat litter",
+  },
+  {
+    hoursAgo: 3,
+    body: "2 bed, allows cats, near the park\nhttps://example.com/flats/12",
+  },
 ];

@@ -74,9 +74,14 @@ export async function insertDemoData(transaction) {
     task,
     event,
     deletedHoursAgo,
+    isPinned,
   } of DEMO_NOTES) {
     const pastTransaction = backdateTransaction(transaction, hoursAgo);
-    const note = await createNote(pastTransaction, { body, tags });
+    const note = await createNote(pastTransaction, {
+      body,
+      tags,
+      pinnedAt: isPinned ? pastTransaction.now : null,
+    });
     noteIds.push(note.id);
     if (task) await insertTask(pastTransaction, note, transaction.now, task);
     if (event) await insertEvent(pastTransaction, note, transaction.now, event);

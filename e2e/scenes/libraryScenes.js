@@ -30,6 +30,24 @@ export const LIBRARY_SCENES = prependStep(
   (page) => openTab(page, "Library"),
   [
     { name: "library" },
+    {
+      name: "library-options",
+      fakeStates: { ai: "unavailable" },
+      prepare: (page) => tapButton(page, "Library options"),
+    },
+    {
+      name: "library-card-menu",
+      async prepare(page) {
+        await page
+          .getByRole("button", { name: "Passport" })
+          .click({ delay: 700 });
+        await waitForText(page, "Unpin");
+      },
+    },
+    {
+      name: "library-checklist-match",
+      prepare: (page) => enterQuery(page, "eggs"),
+    },
     { name: "library-empty", fakeStates: { seed: "none" } },
     { name: "library-search", prepare: (page) => enterQuery(page, "gard") },
     {

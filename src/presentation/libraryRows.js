@@ -20,6 +20,17 @@ function buildDateGroupRows(notes, { today, dateFormat }) {
   });
 }
 
+function buildPinnedRows(notes, { today, dateFormat }) {
+  return [
+    createLabelRow("pinned", "Pinned"),
+    ...notes.map((note) =>
+      createNoteRow(note, {
+        timeText: dateFormat.formatDay(toDateKey(note.createdAt), today),
+      }),
+    ),
+  ];
+}
+
 function buildNoteRows(notes, context) {
   const { query, hasMore, today, dateFormat } = context;
   if (isBlank(query)) return buildDateGroupRows(notes, context);
@@ -57,6 +68,7 @@ function buildCanvasRows(title, matches) {
 }
 
 const SECTIONS = {
+  pinned: { buildRows: buildPinnedRows },
   notes: { buildRows: buildNoteRows, moreLabel: "Show more notes" },
   items: { buildRows: buildItemRows, moreLabel: "Show more from your planner" },
   canvases: {
@@ -68,7 +80,7 @@ const SECTIONS = {
   },
 };
 
-/** Flattens a `searchLibrary` page into rows. `context` is `{ today, dateFormat }`. */
+/** Flattens a `readLibraryPage` page into rows. `context` is `{ today, dateFormat }`. */
 export function buildLibraryRows(
   { results, nextCursor, truncatedSections, filter, approximation },
   context,
@@ -94,6 +106,8 @@ export function buildLibraryRows(
         : sectionRows;
     },
   );
+  if (isBlank(filter.query) && rows.length > 0 && nextCursor === null)
+    return [...rows, { type: "deletedNotes", key: "deletedNotes" }];
   if (approximation === null) return rows;
   const message = approximation.isPartial
     ? "No exact match. These notes have some of your words."

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import AppText from "../components/common/AppText";
 import Button from "../components/common/Button";
 import EmptyState from "../components/feedback/EmptyState";
@@ -47,13 +48,20 @@ export default function DeletedNotesScreen() {
           <>
             <QueryErrorBanner queries={[query]} />
             {notes.length > 0 && (
-              <AppText
-                variant="caption"
-                color="textSubtle"
-                style={styles.introduction}
-              >
-                {RETENTION_MESSAGE}
-              </AppText>
+              <View style={styles.introduction}>
+                <AppText variant="caption" color="textSubtle">
+                  {RETENTION_MESSAGE}
+                </AppText>
+                {notes.length > 1 && (
+                  <Button
+                    label="Delete all for good"
+                    icon="trash-2"
+                    variant="dangerLink"
+                    onPress={() => confirmPurge(notes)}
+                    style={styles.purgeButton}
+                  />
+                )}
+              </View>
             )}
           </>
         }
@@ -61,15 +69,6 @@ export default function DeletedNotesScreen() {
           query.data && (
             <EmptyState title="Nothing here." message={RETENTION_MESSAGE} />
           )
-        }
-        ListFooterComponent={
-          notes.length > 1 ? (
-            <Button
-              label="Delete all for good"
-              variant="dangerLink"
-              onPress={() => confirmPurge(notes)}
-            />
-          ) : null
         }
       />
     </Screen>

@@ -1,3 +1,6 @@
 export function createStyles({ space }) {
-  return { introduction: { marginBottom: space.lg } };
+  return {
+    introduction: { marginBottom: space.md },
+    purgeButton: { alignSelf: "flex-start" },
+  };
 }

@@ -59,11 +59,12 @@ test("notes are grouped by day", async () => {
   expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
 });
 
-test("the sort button lists the oldest note first", async () => {
+test("the sort option lists the oldest note first", async () => {
   await renderApp({ seed: seedNotes });
   await openTab("Library");
 
-  await pressButton("Newest first");
+  await pressButton("Library options");
+  await pressOption("Oldest first");
 
   expect(getNoteTexts()).toEqual(["water the beans", "water bill"]);
 });
@@ -103,7 +104,8 @@ test("a search without results does not offer sorting", async () => {
   await renderApp({ seed: seedNotes });
 
   await searchLibrary("xylophone");
+  await pressButton("Library options");
 
-  expect(screen.getByText("Nothing found.")).toBeOnTheScreen();
+  expect(screen.getByText("Import")).toBeOnTheScreen();
   expect(screen.queryByText("Newest first")).toBeNull();
 });

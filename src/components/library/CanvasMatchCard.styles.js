@@ -1,8 +1,9 @@
 import { createStyles as createNoteCardStyles } from "../note/NoteCard.styles";
 
 export function createStyles(theme) {
+  const { frame, content } = createNoteCardStyles(theme);
   return {
-    card: createNoteCardStyles(theme).card,
+    card: { ...frame, ...content },
     details: {
       flexDirection: "row",
       alignItems: "center",

@@ -43,6 +43,12 @@ export default function LibraryEmptyState({ filter, onClearTag }) {
         icon="edit-3"
         onPress={() => navigation.navigate("Capture")}
       />
+      <Button
+        label="Import notes"
+        icon="download"
+        variant="link"
+        onPress={() => navigation.navigate("Import")}
+      />
     </EmptyState>
   );
 }

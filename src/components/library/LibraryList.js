@@ -6,10 +6,10 @@ import { buildLibraryRows } from "../../presentation/libraryRows";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import ScreenList from "../screen/ScreenList";
 import LibraryEmptyState from "./LibraryEmptyState";
+import LibraryListHeader from "./LibraryListHeader";
 import LibraryRow from "./LibraryRow";
-import LibraryToolbar from "./LibraryToolbar";
 
-/** Shows a `searchLibrary` page. A keystroke renders it only once its results have arrived. */
+/** Shows a `readLibraryPage` page. A keystroke renders it only once its results have arrived. */
 function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
   const { filter } = page;
   const today = useToday();
@@ -31,14 +31,7 @@ function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
       onEndReachedThreshold={0.5}
       ListHeaderComponent={
         <View testID={`results-for-${filter.query}`}>
-          <LibraryToolbar
-            isSearching={filter.query !== ""}
-            hasResults={rows.length > 0}
-            isRanked={Boolean(page.approximation?.isPartial)}
-            tag={filter.tag}
-            sortOrder={filter.sortOrder}
-            onChangeFilter={onChangeFilter}
-          />
+          <LibraryListHeader canAsk={filter.query === "" && rows.length > 0} />
         </View>
       }
       ListEmptyComponent={

@@ -1,3 +1,4 @@
+import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import Button from "../common/Button";
 import GroupRow from "../common/GroupRow";
@@ -7,6 +8,10 @@ import ItemRow from "../item/ItemRow";
 import NoteCard from "../note/NoteCard";
 import CanvasMatchCard from "./CanvasMatchCard";
 import { createStyles } from "./LibraryRow.styles";
+import NoteCardMenuSheet from "./NoteCardMenuSheet";
+import RecentlyDeletedRow from "./RecentlyDeletedRow";
+
+const openNoteMenu = (card) => openSheet(NoteCardMenuSheet, { card });
 
 /** Renders one row of `buildLibraryRows`. */
 export default function LibraryRow({ row, onExpandSection }) {
@@ -16,8 +21,16 @@ export default function LibraryRow({ row, onExpandSection }) {
       return <SectionLabel title={row.title} />;
     case "note":
       return (
-        <NoteCard note={row.note} timeText={row.timeText} query={row.query} />
+        <NoteCard
+          note={row.note}
+          timeText={row.timeText}
+          query={row.query}
+          isCheckable
+          onOpenMenu={openNoteMenu}
+        />
       );
+    case "deletedNotes":
+      return <RecentlyDeletedRow style={styles.deletedNotes} />;
     case "item":
       return (
         <GroupRow isFirst={row.isFirst} isLast={row.isLast}>

@@ -1,5 +1,6 @@
 export function createStyles({ space }) {
   return {
+    deletedNotes: { marginTop: space.md },
     notice: { marginTop: space.md },
   };
 }

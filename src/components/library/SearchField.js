@@ -6,15 +6,10 @@ import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import { createStyles } from "./SearchField.styles";
 
-function SearchField({
-  value,
-  onChange,
-  placeholder,
-  hasScreenMargin = false,
-}) {
+function SearchField({ value, onChange, placeholder, style }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={[styles.field, hasScreenMargin && styles.screenMargin]}>
+    <View style={[styles.field, style]}>
       <Icon name="search" />
       <AppTextInput
         role="searchbox"

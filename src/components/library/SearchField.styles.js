@@ -9,7 +9,6 @@ export function createStyles({ colors, space, radius, surface }) {
       borderColor: colors.borderStrong,
       borderRadius: radius.full,
     },
-    screenMargin: { marginHorizontal: space.screen, marginBottom: space.xs },
     input: {
       flex: 1,
       minWidth: 0,

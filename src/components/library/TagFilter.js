@@ -1,29 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
+import { useScrollReset } from "../../hooks/useScrollReset";
+import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import Chip from "../common/Chip";
+import EditTagSheet from "./EditTagSheet";
 import { createStyles } from "./TagFilter.styles";
 
-/** `selectedTag` is null for "All". Pressing the selected tag clears it. */
-function TagFilter({ tags, selectedTag, onChangeFilter }) {
+/** Null stands for "All". `selectedTag` follows it, so that its chip is on screen. */
+function orderTags(tags, selectedTag) {
+  return tags.length === 0 ? [] : [...new Set([null, selectedTag, ...tags])];
+}
+
+/** The Library's row of chips. Pressing the selected tag clears it. */
+function TagFilter({ tags, selectedTag, canOrganize, onChangeFilter }) {
   const styles = useStyles(createStyles);
-  if (tags.length === 0) return null;
-  return (
-    <FlatList
-      horizontal
-      role="radiogroup"
-      aria-label="Filter by tag"
-      data={[null, ...tags]}
-      keyExtractor={(tag) => `#${tag ?? ""}`}
-      renderItem={({ item: tag }) => (
+  const navigation = useNavigation();
+  const listRef = useScrollReset(selectedTag);
+  if (tags.length === 0 && !canOrganize) return null;
+
+  const selectTag = (tag) => onChangeFilter({ tag });
+  const renderTag = ({ item: tag }) => (
+    <View style={styles.chips}>
+      <Chip
+        label={tag === null ? "All" : `#${tag}`}
+        isSelected={tag === selectedTag}
+        onPress={() => selectTag(tag === selectedTag ? null : tag)}
+      />
+      {tag !== null && tag === selectedTag && (
         <Chip
-          label={tag === null ? "All" : `#${tag}`}
-          isSelected={tag === selectedTag}
+          label="Edit tag"
+          icon="edit-2"
+          tone="accent"
           onPress={() =>
-            onChangeFilter({ tag: tag === selectedTag ? null : tag })
+            openSheet(EditTagSheet, { tag, onReplaced: selectTag })
           }
         />
       )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Filter by tag"
+      data={orderTags(tags, selectedTag)}
+      keyExtractor={(tag) => `#${tag ?? ""}`}
+      renderItem={renderTag}
+      ListHeaderComponent={
+        canOrganize && selectedTag === null ? (
+          <Chip
+            label="Organize"
+            icon="layers"
+            tone="accent"
+            onPress={() => navigation.navigate("Organize")}
+          />
+        ) : null
+      }
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       windowSize={3}

@@ -1,12 +1,15 @@
+import { View } from "react-native";
 import { highlightText } from "../../domain/search/highlight";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
-import { useTheme } from "../../theme/useTheme";
-import HighlightedText from "../common/HighlightedText";
 import { memoByData } from "../common/memoByData";
 import Touchable from "../common/Touchable";
+import MatchingChecklistLines from "./MatchingChecklistLines";
 import { createStyles } from "./NoteCard.styles";
 import NoteCardDetails from "./NoteCardDetails";
+import NoteCardText from "./NoteCardText";
+
+const MENU_ACTIONS = [{ name: "longpress", label: "Pin, make task or delete" }];
 
 /** Returns the segments of each tag, those that match `query` first. */
 function highlightTags(tags, query) {
@@ -16,28 +19,50 @@ function highlightTags(tags, query) {
     .sort((left, right) => hasMatch(right) - hasMatch(left));
 }
 
-/** `note` is a card of `searchRepository`. By default, pressing it opens the note. */
-function NoteCard({ note, timeText, query = "", onPress }) {
+/**
+ * `note` is a result of `toNoteCard`. By default, pressing it opens the note. A long press
+ * calls `onOpenMenu(note)`. With `isCheckable`, matching checklist lines are checkboxes.
+ */
+function NoteCard({
+  note,
+  timeText,
+  query = "",
+  isCheckable = false,
+  onPress,
+  onOpenMenu,
+}) {
   const styles = useStyles(createStyles);
-  const { shouldStack } = useTheme();
   const { openNote } = useRecordNavigation();
+  const matchingLines = (isCheckable && note.checklist?.matchingLines) || [];
+  const hasCheckboxes = matchingLines.length > 0;
+  const menuProps = onOpenMenu && {
+    onLongPress: () => onOpenMenu(note),
+    accessibilityActions: MENU_ACTIONS,
+    onAccessibilityAction: () => onOpenMenu(note),
+  };
 
   return (
-    <Touchable
-      onPress={onPress ?? (() => openNote(note.id))}
-      style={styles.card}
-    >
-      <HighlightedText
-        segments={note.snippet}
-        numberOfLines={shouldStack ? 4 : 3}
-      />
-      <NoteCardDetails
-        itemKind={note.itemKind}
-        timeText={timeText}
-        isConflictCopy={note.isConflictCopy}
-        tags={highlightTags(note.tags, query)}
-      />
-    </Touchable>
+    <View style={styles.frame}>
+      <Touchable
+        onPress={onPress ?? (() => openNote(note.id))}
+        style={styles.content}
+        {...menuProps}
+      >
+        <NoteCardText
+          title={note.title}
+          snippet={hasCheckboxes && note.title ? [] : note.snippet}
+          isSubdued={note.isDone}
+        />
+        <NoteCardDetails
+          note={note}
+          timeText={timeText}
+          tags={highlightTags(note.tags, query)}
+        />
+      </Touchable>
+      {hasCheckboxes && (
+        <MatchingChecklistLines noteId={note.id} lines={matchingLines} />
+      )}
+    </View>
   );
 }
 

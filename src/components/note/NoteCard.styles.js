@@ -1,11 +1,10 @@
-export function createStyles({ space, surface }) {
+export function createStyles({ colors, space, surface, borderWidth }) {
   return {
-    card: {
-      ...surface,
-      gap: 6,
-      marginBottom: space.md,
+    frame: { ...surface, marginBottom: space.md },
+    content: {
+      gap: space.xs,
       paddingHorizontal: space.lg,
-      paddingVertical: 14,
+      paddingVertical: space.md,
     },
     details: {
       flexDirection: "row",
@@ -13,7 +12,17 @@ export function createStyles({ space, surface }) {
       alignItems: "center",
       columnGap: space.sm,
     },
-    badge: { flexDirection: "row", alignItems: "center", gap: space.xs },
-    tag: { flexShrink: 1 },
+    badge: {
+      maxWidth: "100%",
+      flexDirection: "row",
+      alignItems: "center",
+      gap: space.xs,
+    },
+    shrinkingText: { flexShrink: 1 },
+    checklistLine: {
+      borderTopWidth: borderWidth,
+      borderTopColor: colors.border,
+    },
+    checkedText: { textDecorationLine: "line-through" },
   };
 }

@@ -1,23 +1,39 @@
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
-import { memoByData } from "../common/memoByData";
 import AppText from "../common/AppText";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
+import { memoByData } from "../common/memoByData";
 import { createStyles } from "./NoteCard.styles";
 
 const ITEM_BADGES = {
   task: { icon: "check-circle", label: "Task" },
   event: { icon: "calendar", label: "Event" },
 };
+const DONE_BADGE = { icon: "check", label: "Done" };
 const MAX_VISIBLE_TAGS = 4;
 
+/** Low stimulation omits the badge that only names the kind of the linked item. */
+function listBadges(
+  { checklist, siteName, isDone, itemKind },
+  isLowStimulation,
+) {
+  const itemBadge = isLowStimulation ? null : ITEM_BADGES[itemKind];
+  return [
+    isDone ? DONE_BADGE : itemBadge,
+    checklist && {
+      icon: "check-square",
+      label: `${checklist.checkedCount} of ${checklist.lineCount}`,
+    },
+    siteName && { icon: "link", label: siteName },
+  ].filter(Boolean);
+}
+
 /** The line below a note card's text. `tags` holds the segments of each tag. */
-function NoteCardDetails({ itemKind, timeText, isConflictCopy, tags }) {
+function NoteCardDetails({ note, timeText, tags }) {
   const styles = useStyles(createStyles);
   const { isLowStimulation } = useTheme();
-  const badge = isLowStimulation ? null : ITEM_BADGES[itemKind];
   const overflowTagCount = tags.length - MAX_VISIBLE_TAGS;
 
   return (
@@ -25,15 +41,19 @@ function NoteCardDetails({ itemKind, timeText, isConflictCopy, tags }) {
       <AppText variant="caption" color="textSubtle">
         {timeText}
       </AppText>
-      {badge && (
-        <View testID="badge" style={styles.badge}>
-          <Icon name={badge.icon} size={14} color="textSubtle" />
-          <AppText variant="caption" color="textSubtle">
-            {badge.label}
+      {listBadges(note, isLowStimulation).map(({ icon, label }) => (
+        <View key={icon} testID="badge" style={styles.badge}>
+          <Icon name={icon} size={14} color="textSubtle" />
+          <AppText
+            variant="caption"
+            color="textSubtle"
+            style={styles.shrinkingText}
+          >
+            {label}
           </AppText>
         </View>
-      )}
-      {isConflictCopy && (
+      ))}
+      {note.isConflictCopy && (
         <AppText variant="captionStrong" color="warning">
           Second version
         </AppText>
@@ -43,8 +63,8 @@ function NoteCardDetails({ itemKind, timeText, isConflictCopy, tags }) {
           key={index}
           segments={segments}
           variant="captionStrong"
-          color="accent"
-          style={styles.tag}
+          color={note.isDone ? "textSubtle" : "accent"}
+          style={styles.shrinkingText}
         />
       ))}
       {overflowTagCount > 0 && (

@@ -1,27 +1,50 @@
-import { createSnippet } from "../../domain/search/highlight";
+import { listLinks } from "../../domain/note/links";
+import { createNotePreview } from "../../domain/note/notePreview";
 
-const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags, notes.conflictOfId,
+const PREVIEW_LENGTH = 600;
+
+const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags,
+  notes.conflictOfId, notes.pinnedAt,
   (SELECT kind FROM items WHERE items.noteId = notes.id
-   ORDER BY items.sortKey DESC LIMIT 1) AS itemKind`;
+   ORDER BY items.sortKey DESC LIMIT 1) AS itemKind,
+  EXISTS (SELECT 1 FROM items
+          WHERE items.noteId = notes.id AND +items.status != 'done') AS hasOpenItem`;
 
 /** The columns of `notes` that `toNoteCard` needs to highlight a query. */
 export const NOTE_COLUMNS = `${CARD_COLUMNS}, notes.body`;
 
 /**
  * The columns of `notes` that `toNoteCard` needs when there is no query. The
- * body is cut to leave a full snippet after whitespace is collapsed.
+ * body is cut, unless it can hold checklist lines, which are all counted.
  */
 export const NOTE_PREVIEW_COLUMNS = `${CARD_COLUMNS},
-  substr(ltrim(notes.body, char(9, 10, 13, 32)), 1, 600) AS body`;
+  CASE WHEN instr(notes.body, ']') THEN notes.body
+  ELSE substr(ltrim(notes.body, char(9, 10, 13, 32)), 1, ${PREVIEW_LENGTH}) END AS body`;
 
-/** `itemKind` is the kind of the note's newest linked item, or null. */
+/** The host of the first web link within `PREVIEW_LENGTH` characters of `body`, or null. */
+function findSiteName(body) {
+  // A host that the cut has shortened would name another site.
+  const text =
+    body.length < PREVIEW_LENGTH
+      ? body
+      : body.slice(0, PREVIEW_LENGTH).replace(/[\w.-]+$/, "");
+  return listLinks(text).find((link) => link.kind === "web")?.label ?? null;
+}
+
+/**
+ * `itemKind` is the kind of the note's newest linked item, or null. `isDone`
+ * means that it has linked items and all of them are done.
+ */
 export function toNoteCard(row, query = "") {
   return {
     id: row.id,
     createdAt: row.createdAt,
     tags: JSON.parse(row.tags),
-    snippet: createSnippet(row.body, query),
+    ...createNotePreview(row.body, query),
+    siteName: findSiteName(row.body),
     itemKind: row.itemKind,
+    isDone: row.itemKind !== null && !row.hasOpenItem,
+    isPinned: row.pinnedAt !== null,
     isConflictCopy: row.conflictOfId !== null,
   };
 }

@@ -1,9 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
 import { TABLE } from "../../database/events";
-import {
-  PREVIEW_LIMIT,
-  searchLibrary,
-} from "../../database/search/librarySearch";
+import { readLibraryPage } from "../../database/notes/libraryPage";
+import { PREVIEW_LIMIT } from "../../database/search/librarySearch";
 import { PAGE_SIZE, usePagedQuery } from "../data/usePagedQuery";
 import { useTags } from "./useTags";
 
@@ -29,7 +27,7 @@ export function useLibrarySearch() {
   const search = usePagedQuery(
     useCallback(
       (transaction, range) =>
-        searchLibrary(transaction, filter, { previewLimits, ...range }),
+        readLibraryPage(transaction, filter, { previewLimits, ...range }),
       [filter, previewLimits],
     ),
     TABLES,

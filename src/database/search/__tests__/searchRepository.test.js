@@ -54,7 +54,12 @@ describe("searchNotes", () => {
         createdAt: 5,
         tags: ["home"],
         snippet: [{ text: "Water ferns", isMatch: false }],
+        title: null,
+        checklist: null,
+        siteName: null,
         itemKind: "task",
+        isDone: false,
+        isPinned: false,
         isConflictCopy: false,
       },
     ]);

@@ -1,0 +1,6 @@
+export function createStyles({ space }) {
+  return {
+    header: { marginBottom: -space.sm },
+    askField: { marginTop: space.xs },
+  };
+}

@@ -1,0 +1,24 @@
+import {
+  restoreNote,
+  softDeleteNote,
+} from "../../database/notes/deletedNoteRepository";
+import { setNotePinned } from "../../database/notes/noteRepository";
+import { useUndoableWrite } from "../data/useUndoableWrite";
+
+export function useNoteCardActions({ id, isPinned }) {
+  const runUndoableWrite = useUndoableWrite();
+  return {
+    togglePin: () =>
+      runUndoableWrite({
+        message: isPinned ? "Unpinned" : "Pinned to the top",
+        write: (transaction) => setNotePinned(transaction, id, !isPinned),
+        undo: (transaction) => setNotePinned(transaction, id, isPinned),
+      }),
+    deleteNote: () =>
+      runUndoableWrite({
+        message: "Moved to Recently deleted",
+        write: (transaction) => softDeleteNote(transaction, id),
+        undo: (transaction) => restoreNote(transaction, id),
+      }),
+  };
+}

@@ -8,7 +8,7 @@ const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags,
   (SELECT kind FROM items WHERE items.noteId = notes.id
    ORDER BY items.sortKey DESC LIMIT 1) AS itemKind,
   EXISTS (SELECT 1 FROM items
-          WHERE items.noteId = notes.id AND +items.status != 'done') AS hasOpenItem`;
+          WHERE items.noteId = notes.id AND items.status != 'done') AS hasOpenItem`;
 
 /** The columns of `notes` that `toNoteCard` needs to highlight a query. */
 export const NOTE_COLUMNS = `${CARD_COLUMNS}, notes.body`;

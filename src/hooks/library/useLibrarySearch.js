@@ -11,14 +11,20 @@ const NO_LIMITS = {};
 /** The Library's `{ query, tag, sortOrder }` filter, and the pages that match it. */
 export function useLibrarySearch() {
   const tags = useTags();
-  const [{ query, tag: selectedTag, sortOrder }, setChoices] = useState({
+  const [{ query, tag, sortOrder }, setChoices] = useState({
     query: "",
     tag: null,
     sortOrder: "newest",
   });
   const [previewLimits, setPreviewLimits] = useState(NO_LIMITS);
-  // A tag that its last note has lost no longer filters.
-  const tag = tags.includes(selectedTag) ? selectedTag : null;
+  const [previousTags, setPreviousTags] = useState(tags);
+  // A tag that no note has any more is deselected. This waits for a change of
+  // `tags`, because a renamed tag is selected before `tags` includes it.
+  if (tags !== previousTags) {
+    setPreviousTags(tags);
+    if (tag !== null && !tags.includes(tag))
+      setChoices({ query, tag: null, sortOrder });
+  }
   const filter = useMemo(
     () => ({ query, tag, sortOrder }),
     [query, tag, sortOrder],

@@ -18,20 +18,23 @@ export function createBrowserFileTransfer() {
       };
     },
 
-    pickFile() {
+    pickFiles() {
       return new Promise((resolve) => {
         const input = document.createElement("input");
         input.type = "file";
-        input.addEventListener("cancel", () => resolve(null));
+        input.multiple = true;
+        input.addEventListener("cancel", () => resolve([]));
         input.addEventListener("change", () => {
-          const [file] = input.files;
-          resolve({
-            name: file.name,
-            size: file.size,
-            openReader: async () =>
-              createBytesReader(new Uint8Array(await file.arrayBuffer())),
-            discard() {},
-          });
+          resolve(
+            [...input.files].map((file) => ({
+              name: file.name,
+              size: file.size,
+              modifiedAt: file.lastModified,
+              openReader: async () =>
+                createBytesReader(new Uint8Array(await file.arrayBuffer())),
+              discard() {},
+            })),
+          );
         });
         input.click();
       });

@@ -1,6 +1,6 @@
 import { createBytesReader } from "./sqlite/createBytesReader";
 
-/** Returns what `pickFile` resolves to for a file that contains `bytes`, or `text` in UTF-8. */
+/** Returns a result of `pickFiles`: a file that contains `bytes`, or `text` in UTF-8. */
 export function createPickedFile({
   name = "backup.json",
   text,
@@ -9,6 +9,7 @@ export function createPickedFile({
   return {
     name,
     size: bytes.length,
+    modifiedAt: null,
     openReader: async () => createBytesReader(bytes),
     discard() {},
   };
@@ -33,8 +34,8 @@ export function createFakeFileTransfer(files = []) {
         discard() {},
       };
     },
-    async pickFile() {
-      return files.length > 0 ? createPickedFile(files.at(-1)) : null;
+    async pickFiles() {
+      return files.slice(-1).map(createPickedFile);
     },
     async deleteTemporaryFiles() {},
   };

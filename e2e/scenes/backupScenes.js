@@ -1,4 +1,5 @@
 import fs from "node:fs/promises";
+import { createKeepNote, createZip } from "../../test/importFiles";
 import { prependStep } from "./prependStep";
 import { tapButton, tapButtons, waitForText } from "./steps";
 
@@ -33,14 +34,15 @@ function serializeBackup(records, version = 1) {
   return JSON.stringify({ format, version, exportedAt: EXPORTED_AT, records });
 }
 
-async function chooseFile(page, content) {
+async function chooseFile(page, content, name = "lowtide-backup.json") {
+  await tapButton(page, /^Import notes or a backup/);
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    tapButton(page, /^Import a backup/),
+    tapButton(page, "Choose a file"),
   ]);
   await chooser.setFiles({
-    name: "lowtide-backup.json",
-    mimeType: "application/json",
+    name,
+    mimeType: "application/octet-stream",
     buffer: Buffer.from(content),
   });
 }
@@ -84,6 +86,22 @@ async function startImport(page, noteCount) {
   await tapButton(page, "Import");
 }
 
+async function previewKeepArchive(page) {
+  const notes = [
+    { listContent: [{ text: "Books", isChecked: true }], isPinned: true },
+    { labels: [{ name: "Home" }, { name: "Garden" }] },
+    { attachments: [{ filePath: "shed.jpg" }] },
+    { isTrashed: true },
+    { createdTimestampUsec: EXPORTED_AT * 1000 },
+  ];
+  const entries = notes.map((fields, index) => [
+    `Keep/${index}.json`,
+    createKeepNote({ title: `Note ${index}`, ...fields }),
+  ]);
+  await chooseFile(page, createZip(Object.fromEntries(entries)), "takeout.zip");
+  await waitForText(page, "notes from Google Keep");
+}
+
 export const BACKUP_SCENES = prependStep(openBackup, [
   { name: "backup" },
   {
@@ -95,6 +113,7 @@ export const BACKUP_SCENES = prependStep(openBackup, [
     },
   },
   { name: "backup-shared", prepare: downloadBackup },
+  { name: "import-keep-preview", prepare: previewKeepArchive },
   { name: "backup-preview", prepare: previewMixedBackup },
   {
     name: "backup-importing",
@@ -127,7 +146,7 @@ export const BACKUP_SCENES = prependStep(openBackup, [
       await waitForText(page, "The import stopped");
     },
   },
-  createRefusalScene("backup-wrong-file", "Milk, eggs", "isn’t a Lowtide"),
+  createRefusalScene("backup-wrong-file", "{}", "found no notes"),
   createRefusalScene(
     "backup-truncated",
     serializeBackup(createNoteRecords(2)).slice(0, -20),

@@ -89,7 +89,6 @@ export function listSummaryRows(summary, isFinished) {
     .map(([action, { icon, planned, finished, reason }]) => {
       const counts = describeCounts(summary[action]);
       return {
-        action,
         icon,
         title: isFinished ? finished : planned,
         detail: reason ? `${counts} ${reason}` : counts,
@@ -97,11 +96,13 @@ export function listSummaryRows(summary, isFinished) {
     });
 }
 
-export function describeImportResult(summary) {
+export function describeImportResult(summary, { overview }) {
   if (hasChanges(summary)) {
     return {
-      title: "Backup imported.",
-      message: "Here is what changed.",
+      title: overview ? "Notes imported." : "Backup imported.",
+      message: overview
+        ? "Find them in Library, under their own dates."
+        : "Here is what changed.",
     };
   }
   if (hasSkippedRecords(summary)) {
@@ -112,7 +113,9 @@ export function describeImportResult(summary) {
   }
   return {
     title: "Nothing new.",
-    message: "This phone already has all of it.",
+    message: overview
+      ? "These notes are here already, or were imported before."
+      : "This phone already has all of it.",
   };
 }
 

@@ -1,41 +1,44 @@
 import BackupProgress from "../components/backup/BackupProgress";
-import ImportPreview from "../components/backup/ImportPreview";
-import ImportResult from "../components/backup/ImportResult";
-import Button from "../components/common/Button";
-import Banner from "../components/feedback/Banner";
+import ImportPreview from "../components/import/ImportPreview";
+import ImportResult from "../components/import/ImportResult";
+import ImportStart from "../components/import/ImportStart";
 import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
-import { useBackup } from "../hooks/backup/useBackup";
+import { useImport } from "../hooks/import/useImport";
 
-export default function ImportScreen() {
-  const { state, percent, ...actions } = useBackup();
+export default function ImportScreen({ navigation }) {
+  const { state, percent, pickFiles, confirmImport, cancelImport } =
+    useImport();
   return (
     <Screen title="Import">
-      <ScreenScrollView key={state.notice?.message ?? state.step}>
-        {state.notice && <Banner {...state.notice} />}
-        {state.step === "menu" && (
-          <Button label="Choose a file" onPress={actions.pickBackup} />
-        )}
-        {state.step === "working" && (
+      {state.step === "start" && (
+        <ImportStart notice={state.notice} onPick={pickFiles} />
+      )}
+      {state.step === "working" && (
+        <ScreenScrollView>
           <BackupProgress
             operation={state.operation}
             percent={percent}
-            onCancel={actions.showMenu}
+            onCancel={cancelImport}
           />
-        )}
-        {state.step === "preview" && (
-          <ImportPreview
-            exportedAt={state.backup.exportedAt}
-            summary={state.summary}
-            errorMessage={state.errorMessage}
-            onConfirm={actions.confirmImport}
-            onCancel={actions.showMenu}
-          />
-        )}
-        {state.step === "result" && (
-          <ImportResult summary={state.summary} onDone={actions.showMenu} />
-        )}
-      </ScreenScrollView>
+        </ScreenScrollView>
+      )}
+      {state.step === "preview" && (
+        <ImportPreview
+          source={state.source}
+          summary={state.summary}
+          errorMessage={state.errorMessage}
+          onConfirm={confirmImport}
+          onCancel={cancelImport}
+        />
+      )}
+      {state.step === "result" && (
+        <ImportResult
+          source={state.source}
+          summary={state.summary}
+          onDone={() => navigation.goBack()}
+        />
+      )}
     </Screen>
   );
 }

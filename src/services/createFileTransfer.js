@@ -41,7 +41,7 @@ export function createFileTransfer({
     };
   }
 
-  async function createPickedFile({ name, size, uri }) {
+  async function createPickedFile({ name, size, uri, lastModified }) {
     const { file, discard } = createTemporaryFile("picked");
     // iOS returns a copy that the app owns. Android returns the user's original
     // as a content:// URI, whose handle the garbage collector can close.
@@ -51,6 +51,7 @@ export function createFileTransfer({
     return {
       name,
       size: size ?? null,
+      modifiedAt: lastModified ?? null,
       async openReader() {
         if (!isCopy) await new File(uri).copy(file);
         reader = openFileReader(file, fileSystem);
@@ -94,18 +95,19 @@ export function createFileTransfer({
     },
 
     /**
-     * Resolves to `{ name, size, openReader, discard }`, or null when the user
-     * cancels. `size` is null when the file's provider does not report it.
+     * Resolves to a `{ name, size, modifiedAt, openReader, discard }` for each file,
+     * and to none when the user cancels. `size` and `modifiedAt` can be null.
      * `discard` closes the reader and deletes the app's copy.
      */
-    async pickFile() {
+    async pickFiles() {
       const { canceled, assets } = await documentPicker.getDocumentAsync({
-        // Android providers report JSON files under several MIME types.
+        // Android providers report JSON, Markdown and zip files under several MIME types.
         type: "*/*",
+        multiple: true,
         // Android would copy on its main thread, before the size is checked.
         copyToCacheDirectory: false,
       });
-      return canceled ? null : createPickedFile(assets[0]);
+      return canceled ? [] : Promise.all(assets.map(createPickedFile));
     },
 
     /** Deletes the files that are not in use and are at least `minAgeMs` old. */

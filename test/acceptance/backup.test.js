@@ -32,9 +32,10 @@ async function renderBackupScreen({ seed, files, overrides } = {}) {
 }
 
 const pressExport = () => pressButton(/^Export a backup/);
-const pressImport = () => pressButton(/^Import a backup/);
-const getExportButton = () =>
-  screen.getByRole("button", { name: /^Export a backup/ });
+async function pressImport() {
+  await pressButton(/^Import notes or a backup/);
+  await pressButton("Choose a file");
+}
 
 test("a note imported from another phone is found by search", async () => {
   await renderBackupScreen({ files: [await exportFromOtherDevice()] });
@@ -42,6 +43,7 @@ test("a note imported from another phone is found by search", async () => {
   await pressImport();
   await pressButton("Import");
   expect(await screen.findByLabelText("Added: 1 note, 1 task")).toBeVisible();
+  await pressButton("Done");
   await pressButton("Back");
   await pressButton("Back");
   await searchLibrary("spare");
@@ -155,13 +157,13 @@ test("a file that finishes loading after Cancel shows no preview", async () => {
   const file = createPickedFile(await exportFromOtherDevice());
   const openReader = () =>
     new Promise((resolve) => setTimeout(resolve, 5000, file.openReader()));
-  const overrides = { pickFile: async () => ({ ...file, openReader }) };
+  const overrides = { pickFiles: async () => [{ ...file, openReader }] };
   await renderBackupScreen({ overrides });
   await pressImport();
 
   await pressButton("Cancel");
   await advanceTime(5000);
 
-  expect(getExportButton()).toBeVisible();
+  expect(screen.getByRole("button", { name: "Choose a file" })).toBeVisible();
   expect(screen.queryByText(/Couldn’t/)).toBeNull();
 });

@@ -29,7 +29,8 @@ async function pickBackup(overrides) {
   await database.write(seedNote);
   const { name, text } = await exportToMemory(database);
   device.documentPicker.selection = { name, content: text, ...overrides };
-  await pressButton(/^Import a backup/);
+  await pressButton(/^Import notes or a backup/);
+  await pressButton("Choose a file");
 }
 
 describe("export", () => {
@@ -141,7 +142,7 @@ describe("import", () => {
 
   test.each([
     ["larger than 500 MB", { size: MAX_FILE_BYTE_COUNT + 1 }],
-    ["isn’t a Lowtide backup", { content: "milk, eggs" }],
+    ["found no notes", { name: "list.pdf", content: "milk, eggs" }],
   ])("a file refused as %j leaves no copy", async (message, overrides) => {
     await openBackupScreen();
 

@@ -39,8 +39,8 @@ export default function BackupMenu({
       <SectionLabel title="Import" />
       <Group>
         <ListRow
-          title="Import a backup"
-          subtitle="See what will change first"
+          title="Import notes or a backup"
+          subtitle="Google Keep, Simplenote, text files or Lowtide"
           icon="download"
           onPress={onImport}
         />

@@ -9,24 +9,21 @@ const OPERATIONS = {
   export: {
     title: "Preparing your file",
     message: "Next, you’ll choose where to keep it.",
-    isCancellable: true,
   },
   preview: {
-    title: "Reading the backup",
+    title: "Reading your file",
     message: "Nothing changes until you say so.",
-    isCancellable: true,
   },
   import: {
     title: "Importing",
     message: "You can keep using Lowtide.",
-    isCancellable: false,
   },
 };
 
 /** `operation` is a key of `OPERATIONS`. */
 export default function BackupProgress({ operation, percent, onCancel }) {
   const styles = useStyles(createStyles);
-  const { title, message, isCancellable } = OPERATIONS[operation];
+  const { title, message } = OPERATIONS[operation];
   return (
     <View style={styles.stack}>
       <EmptyState title={title} message={message} />
@@ -46,9 +43,7 @@ export default function BackupProgress({ operation, percent, onCancel }) {
           {percent}%
         </AppText>
       </View>
-      {isCancellable && (
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
-      )}
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
     </View>
   );
 }

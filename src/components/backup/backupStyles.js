@@ -2,7 +2,6 @@ export function createStyles({ colors, space, radius, controlOutline }) {
   return {
     stack: { gap: space.lg, paddingTop: space.sm },
     textBlock: { gap: space.xs },
-    actions: { gap: space.sm },
     notice: { marginTop: space.sm },
     hint: { marginTop: space.sm },
     track: {

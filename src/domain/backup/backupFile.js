@@ -2,7 +2,7 @@ import { toDateKey } from "../dates";
 import { isBlank } from "../text";
 import { ValidationError } from "../ValidationError";
 
-const FORMAT = "lowtide-backup";
+export const BACKUP_FORMAT = "lowtide-backup";
 const VERSION = 2;
 // Version 1 differs only in the format of its records, which validation upgrades.
 const READABLE_VERSIONS = [1, VERSION];
@@ -14,7 +14,7 @@ export const MAX_RANGE_BYTE_COUNT = 8e6;
 // How much of each end of an invalid file is searched for the format's name.
 const SAMPLE_BYTE_COUNT = 65536;
 
-const FORMAT_PROPERTY = new RegExp(`"format"\\s*:\\s*"${FORMAT}"`);
+const FORMAT_PROPERTY = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
 
 const MESSAGES = {
   empty:
@@ -27,16 +27,16 @@ const MESSAGES = {
     "That backup is cut short or damaged. Download or export it again, then choose the new copy.",
   newerFormat:
     "That backup was made by a newer version of Lowtide. Update the app, then choose it again.",
-  tooLargeToImport: `That file is larger than ${MAX_MEGABYTE_COUNT} MB, which is the most a Lowtide backup can be. Check that it’s the right file.`,
+  tooLargeToImport: `That file is larger than ${MAX_MEGABYTE_COUNT} MB, which is the most Lowtide can import unless it’s a zip. Check that it’s the right file.`,
   tooLargeToExport: `This backup would be larger than ${MAX_MEGABYTE_COUNT} MB, which is more than Lowtide can import. You can still export your notes as text.`,
 };
 
 /** Describes a backup file for `writeExportFile`. It has one record to a line. */
 export function createBackupFormat(exportedAt) {
   return {
-    name: `${FORMAT}-${toDateKey(exportedAt)}.json`,
+    name: `${BACKUP_FORMAT}-${toDateKey(exportedAt)}.json`,
     mimeType: "application/json",
-    header: `{"format":"${FORMAT}","version":${VERSION},"exportedAt":${exportedAt},"records":[`,
+    header: `{"format":"${BACKUP_FORMAT}","version":${VERSION},"exportedAt":${exportedAt},"records":[`,
     formatEntry: (record) => `\n${JSON.stringify(record)}`,
     separator: ",",
     footer: "\n]}\n",
@@ -64,17 +64,24 @@ function decodeUtf8(bytes, options) {
 const readRange = (reader, { start, end }) =>
   reader.readBytes(start, end - start);
 
+const readSample = (reader, offset) =>
+  new TextDecoder().decode(
+    reader.readBytes(Math.max(0, offset), SAMPLE_BYTE_COUNT),
+  );
+
+/** Whether the file is a JSON object that names the format near either end. It can still be damaged. */
+export function isBackupFile(reader) {
+  const head = readSample(reader, 0);
+  const tail = readSample(reader, reader.size - SAMPLE_BYTE_COUNT);
+  return /^\s*\{/.test(head) && FORMAT_PROPERTY.test(head + tail);
+}
+
 /** Throws the ValidationError that names why the file in `reader` is not valid JSON. */
 export function refuseInvalidJson(reader) {
   const head = decodeUtf8(reader.readBytes(0, SAMPLE_BYTE_COUNT), {
     stream: true,
   });
-  const tail = new TextDecoder().decode(
-    reader.readBytes(
-      Math.max(0, reader.size - SAMPLE_BYTE_COUNT),
-      SAMPLE_BYTE_COUNT,
-    ),
-  );
+  const tail = readSample(reader, reader.size - SAMPLE_BYTE_COUNT);
   if (isBlank(head + tail)) throw new ValidationError(MESSAGES.empty);
   const isBackup = FORMAT_PROPERTY.test(head + tail);
   throw new ValidationError(isBackup ? MESSAGES.damaged : MESSAGES.wrongFile);
@@ -112,7 +119,7 @@ export function readEnvelope(reader, outline) {
   if (!outline) refuseInvalidJson(reader);
   const { format, version, exportedAt, records } =
     parseEnvelope(reader, outline.envelopeRanges) ?? {};
-  if (format !== FORMAT) throw new ValidationError(MESSAGES.wrongFile);
+  if (format !== BACKUP_FORMAT) throw new ValidationError(MESSAGES.wrongFile);
   if (version > VERSION) throw new ValidationError(MESSAGES.newerFormat);
   if (
     !READABLE_VERSIONS.includes(version) ||

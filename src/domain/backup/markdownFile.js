@@ -3,33 +3,71 @@ import { toDateKey } from "../dates";
 
 // An underscore inside a word and an ampersand outside an entity are not markup.
 const INLINE_MARKUP = /[\\`*[<~]|&(?=#?\w+;)|(?<![A-Za-z\d])_|_(?![A-Za-z\d])/g;
-// A hyphen before a word is left alone: it reads as a list item either way.
-const BLOCK_MARKUP = /^(?:[>+=|:]|#(?=#*(?:\s|$))|-(?! \p{L}))/u;
+const BLOCK_MARKUP = /^(?:[-+>=|:]|#(?=#*(?:\s|$)))/;
+// A bulleted line or a checklist line: its indent, bullet, mark and text.
+const LIST_ITEM =
+  /^([ \t]*)(?:(?:([-*+]) +|• +|\d{1,3}[.)] +)?\[([ xX]?)\](?: +|$)|- +(?=\S))(.*)$/;
+// An item that is indented further than this below its parent renders as code.
+const MAX_INDENT_STEP = 4;
 const LIST_NUMBER = /^(\d+)([.)])(?=\s|$)/;
 const LINE_BREAK = /\r\n|[\r\n]/;
 const HARD_LINE_BREAK = "  \n";
 const NO_BREAK_SPACE = "\u00A0";
 
+export const HEADING_DATE_FORMAT = "EEEE d MMMM yyyy, HH:mm";
+export const PINNED_SUFFIX = " (pinned)";
+
 function escapeLine(line) {
   return line
-    .trimEnd()
     .replace(INLINE_MARKUP, "\\$&")
     .replace(BLOCK_MARKUP, "\\$&")
     .replace(LIST_NUMBER, "$1\\$2")
+    .replace(/^Tags:/, "Tags\\:")
     .replace(/^[ \t]+/, (indent) => NO_BREAK_SPACE.repeat(indent.length));
 }
 
-/** Returns Markdown that renders as `text`, line breaks included. */
-export function escapeMarkdown(text) {
-  return text.split(LINE_BREAK).map(escapeLine).join(HARD_LINE_BREAK);
+/** Returns `{ markdown, indent }`, or null unless `line` is a list item. `previousItem` can be null. */
+function formatListItem(line, previousItem) {
+  const match = line.match(LIST_ITEM);
+  if (!match) return null;
+  const [, indentText, bullet = "-", mark, text] = match;
+  const maxIndent = previousItem ? previousItem.indent + MAX_INDENT_STEP : 0;
+  const indent = Math.min(indentText.replaceAll("\t", "  ").length, maxIndent);
+  const checkbox = mark === undefined ? "" : `[${mark || " "}] `;
+  const markdown = `${" ".repeat(indent)}${bullet} ${checkbox}${escapeLine(text)}`;
+  return { markdown: markdown.trimEnd(), indent };
 }
 
-function formatNote({ createdAt, body, tags }) {
+/** Returns Markdown that renders as `text`, line breaks, lists and checklists included. */
+export function escapeMarkdown(text) {
+  let previousItem = null;
+  const parts = text.split(LINE_BREAK).map((rawLine, index) => {
+    const line = rawLine.trimEnd();
+    const item = formatListItem(line, previousItem);
+    // Without an empty line, the text after a list would continue its last item.
+    const endsList = previousItem && !item && line !== "";
+    const separator = endsList ? "\n\n" : HARD_LINE_BREAK;
+    previousItem = item;
+    return (index > 0 ? separator : "") + (item?.markdown ?? escapeLine(line));
+  });
+  return parts.join("");
+}
+
+/** Reverses `escapeMarkdown`, for text with LF line endings. */
+export function unescapeMarkdown(markdown) {
+  return markdown
+    .replace(/^( *[-*+] .*\S)\n\n/gm, "$1\n")
+    .replace(/ +$/gm, "")
+    .replace(/^\u00A0+/gm, (indent) => " ".repeat(indent.length))
+    .replace(/\\([!-/:-@[-`{-~])/g, "$1");
+}
+
+function formatNote({ createdAt, body, tags, pinnedAt }) {
   const blocks = [
-    `## ${format(createdAt, "EEEE d MMMM yyyy, HH:mm")}`,
+    `## ${format(createdAt, HEADING_DATE_FORMAT)}${pinnedAt ? PINNED_SUFFIX : ""}`,
     escapeMarkdown(body),
   ];
-  if (tags.length > 0) blocks.push(escapeMarkdown(`Tags: ${tags.join(", ")}`));
+  if (tags.length > 0) blocks.push(`Tags: ${escapeLine(tags.join(", "))}`);
   return `\n${blocks.join("\n\n")}\n`;
 }
 

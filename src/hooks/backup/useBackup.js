@@ -1,19 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { hasChanges } from "../../domain/import/importSummary";
 import { describeBackupError } from "../../presentation/backupText";
-import { showErrorToast, showToast } from "../../presentation/toast";
 import { useDraftStore } from "../../stores/draftStore";
 import { logError } from "../../stores/errorLogStore";
 import {
   exportBackup,
   exportMarkdown,
 } from "../../workflows/backup/exportBackup";
-import {
-  importBackup,
-  previewImport,
-} from "../../workflows/import/importBackup";
-import { readBackup } from "../../workflows/import/readBackup";
 import { useServices } from "../useServices";
 import { useSingleFlight } from "../useSingleFlight";
 import { keepScreenAwake } from "./keepScreenAwake";
@@ -29,43 +22,23 @@ const createInfoNotice = (message) => ({
   icon: "info",
 });
 
-/** Reads `file` in the first half of the progress, and previews it in the second. */
-async function previewFile(database, file, { signal, onProgress }) {
-  const backup = await readBackup(file, {
-    signal,
-    onProgress: (fraction) => onProgress(fraction / 2),
-  });
-  const summary = await previewImport(database, backup, {
-    signal,
-    onProgress: (fraction) => onProgress((1 + fraction) / 2),
-  });
-  return { backup, summary };
-}
-
-/**
- * The export and import flow. `state.step` is "menu", "working", "preview" or
- * "result". Leaving the screen cancels an export or a preview, but not an import.
- */
+/** The export flow. `state.step` is "menu" or "working". Leaving the screen cancels an export. */
 export function useBackup() {
   const { database, fileTransfer } = useServices();
   const [state, setState] = useState(MENU_STATE);
   const [percent, setPercent] = useState(0);
   const abortController = useRef(null);
-  // The picked file while it waits for confirmation. A running operation owns it otherwise.
-  const previewedFile = useRef(null);
 
-  function cancelOperation() {
+  function cancelExport() {
     abortController.current?.abort();
-    previewedFile.current?.discard();
-    previewedFile.current = null;
   }
 
-  useEffect(() => cancelOperation, []);
+  useEffect(() => cancelExport, []);
 
-  function startOperation(operation) {
+  function startExport() {
     abortController.current = new AbortController();
     setPercent(0);
-    setState({ step: "working", operation });
+    setState({ step: "working" });
     return {
       signal: abortController.current.signal,
       onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
@@ -73,7 +46,7 @@ export function useBackup() {
   }
 
   function showMenu() {
-    cancelOperation();
+    cancelExport();
     setState(MENU_STATE);
   }
 
@@ -83,7 +56,7 @@ export function useBackup() {
   }
 
   const shareExport = useSingleFlight(async (exportFile, emptyMessage) => {
-    const options = startOperation("export");
+    const options = startExport();
     try {
       const draft = useDraftStore.getState();
       const file = await keepScreenAwake(() =>
@@ -102,56 +75,6 @@ export function useBackup() {
     }
   });
 
-  const pickBackup = useSingleFlight(async () => {
-    let file;
-    let options;
-    try {
-      file = await fileTransfer.pickFile();
-      if (!file) return;
-      options = startOperation("preview");
-      const { backup, summary } = await keepScreenAwake(() =>
-        previewFile(database, file, options),
-      );
-      if (options.signal.aborted) return;
-      if (hasChanges(summary)) {
-        previewedFile.current = file;
-        setState({ step: "preview", backup, summary });
-      } else setState({ step: "result", summary });
-    } catch (error) {
-      if (options?.signal.aborted) return;
-      logError("import.preview", error);
-      showNotice({ message: describeBackupError("preview", error) });
-    } finally {
-      if (previewedFile.current !== file) file?.discard();
-    }
-  });
-
-  const confirmImport = useSingleFlight(async () => {
-    const file = previewedFile.current;
-    previewedFile.current = null;
-    // Here `signal` only reports that the user has left the screen.
-    const { signal, onProgress } = startOperation("import");
-    try {
-      const summary = await keepScreenAwake(() =>
-        importBackup(database, state.backup, { onProgress }),
-      );
-      setState({ step: "result", summary });
-      if (signal.aborted) showToast("Backup imported");
-      else AccessibilityInfo.announceForAccessibility("Backup imported");
-    } catch (error) {
-      logError("import", error);
-      const errorMessage = describeBackupError("import", error);
-      setState({ ...state, errorMessage });
-      if (signal.aborted) showErrorToast(errorMessage);
-      else {
-        previewedFile.current = file;
-        AccessibilityInfo.announceForAccessibility(errorMessage);
-      }
-    } finally {
-      if (previewedFile.current !== file) file.discard();
-    }
-  });
-
   return {
     state,
     percent,
@@ -165,8 +88,6 @@ export function useBackup() {
         exportMarkdown,
         "There are no notes to export yet. Save one first.",
       ),
-    pickBackup,
-    confirmImport,
     showMenu,
   };
 }

@@ -14,10 +14,13 @@ import {
 import { countPlan } from "../../domain/import/importSummary";
 import { isLive, isSoftDeleted } from "../../domain/sync/mergeRecords";
 import { createYielder } from "../../utils/createYielder";
+import { planAddition } from "./planAddition";
 import { planImport } from "./planImport";
 
 // Each batch is one transaction, and a Save waits for at most one of them.
 const BATCH_SIZE = 50;
+
+const getPlanner = ({ isAddOnly }) => (isAddOnly ? planAddition : planImport);
 
 /** Reverses the deletion of `local` as a new local write, which sync then uploads. */
 async function restoreRecord(transaction, local, record) {
@@ -92,17 +95,17 @@ export function previewImport(database, backup, options = {}) {
     plannedRecords: new Map(),
   };
   const planRecord = (transaction, value) =>
-    planImport(transaction, value, context);
+    getPlanner(backup)(transaction, value, context);
   return summarizeInBatches(backup, database.read, planRecord, options);
 }
 
 /**
- * Merges a result of `readBackup` and resolves to its summary. After a failure the
+ * Merges a result of `readImport` and resolves to its summary. After a failure the
  * committed batches stay, and a second call imports the remainder.
  */
 export function importBackup(database, backup, options = {}) {
   async function importRecord(transaction, value) {
-    const plan = await planImport(transaction, value, backup);
+    const plan = await getPlanner(backup)(transaction, value, backup);
     await applyPlan(transaction, plan);
     return plan;
   }

@@ -22,6 +22,9 @@ test.each([
   ["&amp; C:\\", "\\&amp; C:\\\\"],
   ["  # indented", "\u00A0\u00A0# indented"],
   ["one\r\ntwo\nthree", "one  \ntwo  \nthree"],
+  ["- milk\n- 2 eggs\nThen go home", "- milk  \n- 2 eggs\n\nThen go home"],
+  ["[ ] books\n- [x] *boxes", "- [ ] books  \n- [x] \\*boxes"],
+  ["- # one", "- \\# one"],
 ])("escapes %j", (text, expectedMarkdown) => {
   expect(escapeMarkdown(text)).toBe(expectedMarkdown);
 });

@@ -1,0 +1,78 @@
+import { deriveId } from "../deriveId";
+import { MAX_BODY_LENGTH } from "../note/noteRules";
+import { getTagError, MAX_TAGS_PER_NOTE, normalizeTag } from "../note/tags";
+import { RECORD_FORMAT } from "../sync/upgradeRecord";
+import { countCharacters, isBlank, truncateText } from "../text";
+
+/** The writer of an imported note's first version. */
+export const getImportWriterId = (source) => `import-${source}`;
+
+/** The start of `text` that fits in a note. It ends at a line or a word, if its second half has one. */
+function takeFirstPart(text) {
+  // The slice bounds the work: a character is at most two code units.
+  const start = text.slice(0, 2 * MAX_BODY_LENGTH + 2);
+  if (countCharacters(start) <= MAX_BODY_LENGTH) return text;
+  // A single grapheme can exceed the limit.
+  const part =
+    truncateText(start, MAX_BODY_LENGTH) ||
+    [...start].slice(0, MAX_BODY_LENGTH).join("");
+  const index = [part.lastIndexOf("\n"), part.lastIndexOf(" ")].find(
+    (candidate) => candidate > part.length / 2,
+  );
+  return index === undefined ? part : part.slice(0, index + 1);
+}
+
+function splitBody(body) {
+  const parts = [];
+  for (let offset = 0; offset < body.length; offset += parts.at(-1).length)
+    parts.push(takeFirstPart(body.slice(offset)));
+  return parts.filter((part) => !isBlank(part)).map((part) => part.trimEnd());
+}
+
+/** A label that is too long for a tag, or one too many, is in `overflow`. */
+function convertLabels(labels) {
+  const names = [...new Set(labels.map(normalizeTag))].filter(
+    (name) => name !== "",
+  );
+  const tags = names
+    .filter((name) => !getTagError(name))
+    .slice(0, MAX_TAGS_PER_NOTE);
+  return { tags, overflow: names.filter((name) => !tags.includes(name)) };
+}
+
+/**
+ * The sync records of a source note: none if it is blank, and several if it is too
+ * long for one. An id depends on the text, so a note that has changed in the other
+ * app is added beside its earlier import. A missing or future date becomes `now`.
+ */
+export function createNoteRecords(note, now) {
+  const { tags, overflow } = convertLabels(note.labels ?? []);
+  const text = note.body.replace(/\r\n?/g, "\n").replaceAll("\0", "").trim();
+  const body =
+    overflow.length > 0 ? `${text}\nLabels: ${overflow.join(", ")}` : text;
+  const dates = [note.createdAt, note.editedAt].filter(
+    (instant) => instant > 0 && instant <= now,
+  );
+  const createdAt = dates[0] ?? now;
+  const updatedAt = Math.max(createdAt, ...dates);
+  return splitBody(body).map((part, index) => ({
+    format: RECORD_FORMAT,
+    type: "note",
+    id: deriveId(
+      "import",
+      JSON.stringify([note.source, note.key, index, part]),
+    ),
+    updatedAt,
+    deleted: false,
+    data: {
+      // Library lists the newest first, so the parts read in order.
+      createdAt: createdAt - index,
+      body: part,
+      tags,
+      pinnedAt: note.isPinned ? updatedAt : null,
+      // A file without dates would otherwise fill Planner's suggestions.
+      taskSuggestionDismissedAt: updatedAt,
+      fieldVersions: { body: [[getImportWriterId(note.source), updatedAt]] },
+    },
+  }));
+}

@@ -1,0 +1,23 @@
+import { getFirstLine, isBlank } from "../../text";
+
+const getWordsKey = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+
+/** Converts a .txt or .md file to a source note. Its name is the title, unless the text starts with it. */
+export function parseTextFile(text, { path, modifiedAt }) {
+  if (isBlank(text)) return { skipCode: "empty" };
+  const title = path
+    .split("/")
+    .at(-1)
+    .replace(/\.\w+$/, "")
+    .normalize("NFC");
+  const hasTitle = getWordsKey(getFirstLine(text)).startsWith(
+    getWordsKey(title),
+  );
+  return {
+    source: "text",
+    // Copying a file changes its date and its directory, so neither identifies it.
+    key: "",
+    body: hasTitle ? text : `${title}\n${text}`,
+    editedAt: modifiedAt,
+  };
+}

@@ -1,0 +1,45 @@
+import { listBodiesInPeriod } from "../../database/notes/noteBodyLookup";
+import { getSyncRecord } from "../../database/sync/syncRecords";
+import { escapeMarkdown } from "../../domain/backup/markdownFile";
+import { getImportWriterId } from "../../domain/import/noteRecords";
+import { MARKDOWN_EXPORT_SOURCE } from "../../domain/import/sources/markdownExportSource";
+import { getVersions } from "../../domain/sync/fieldVersions";
+import { validateRecord } from "../../domain/sync/recordSchema";
+
+const MINUTE_MS = 60000;
+
+/** A Markdown export has no ids, so its original is the note with the same minute and text. */
+async function hasExportedOriginal(transaction, record) {
+  const [[writerId]] = getVersions(record, "body");
+  if (writerId !== getImportWriterId(MARKDOWN_EXPORT_SOURCE)) return false;
+  const { createdAt, body } = record.data;
+  const lastWord = body.split(/\s/).at(-1);
+  const bodies = await listBodiesInPeriod(
+    transaction,
+    createdAt,
+    createdAt + MINUTE_MS,
+    lastWord,
+  );
+  const markdown = escapeMarkdown(body);
+  return bodies.some((other) => escapeMarkdown(other.trim()) === markdown);
+}
+
+/**
+ * `planImport` for a source other than a backup. A record that the phone has, or
+ * once had, is left alone, so that no edit is reverted and no deletion undone.
+ */
+export async function planAddition(transaction, value, { plannedKeys }) {
+  const { record, problem } = validateRecord(value);
+  if (problem) return { action: problem };
+  const isKnown =
+    plannedKeys?.has(record.id) ||
+    (await getSyncRecord(transaction, record.type, record.id)) ||
+    (await hasExportedOriginal(transaction, record));
+  plannedKeys?.add(record.id);
+  return {
+    action: isKnown ? "unchanged" : "add",
+    record,
+    local: null,
+    merged: record,
+  };
+}

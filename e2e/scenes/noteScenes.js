@@ -1,5 +1,7 @@
 import { prependStep } from "./prependStep";
 import {
+  captureNote,
+  tapControl,
   fillField,
   openNote,
   openTab,
@@ -27,7 +29,28 @@ async function openEditedRevisions(page) {
   await waitForText(page, "Show all");
 }
 
+async function openChecklist(page) {
+  await captureNote(
+    page,
+    `Moving day\n[x] Boxes from the shop\n[ ] Books\nMovers: 555-0142, example.com/quote #${"w".repeat(40)}`,
+  );
+  await openNote(page, "Moving day");
+  await tapButton(page, "Add a line");
+  await page.keyboard.type(
+    "Winter clothes, the spare keys and the kettle\nLamp",
+  );
+  await page.getByRole("checkbox", { name: "Lamp", exact: true }).waitFor();
+}
+
 export const NOTE_SCENES = [
+  { name: "note-checklist", prepare: openChecklist },
+  {
+    name: "capture-checklist-offer",
+    async prepare(page) {
+      await fillField(page, "New note", "buy oat milk, eggs, bin bags");
+      await tapControl(page, "checkbox", "As a checklist");
+    },
+  },
   {
     name: "note-with-conflict-copy",
     fakeStates: { load: "conflict" },

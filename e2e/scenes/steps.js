@@ -87,7 +87,7 @@ export async function openNote(page, text) {
   await page.getByTestId(`results-for-${text}`).waitFor();
   await page.getByRole("button", { name: text }).first().tap();
   lastTapTime = Date.now();
-  await page.getByLabel("Note text").waitFor();
+  await page.getByLabel("Note text").first().waitFor();
 }
 
 export async function openItem(page, name) {

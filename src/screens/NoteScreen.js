@@ -1,14 +1,16 @@
-import { useCallback } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import CleanupChip from "../components/ai/CleanupChip";
 import { createNoteTarget } from "../components/ai/cleanupTargets";
-import AppTextInput from "../components/common/AppTextInput";
 import Group from "../components/common/Group";
 import IconButton from "../components/common/IconButton";
 import SectionLabel from "../components/common/SectionLabel";
 import FieldMessage from "../components/feedback/FieldMessage";
 import ItemRow from "../components/item/ItemRow";
 import NoteActions from "../components/note/NoteActions";
+import NoteBody from "../components/note/NoteBody";
+import NoteLinks from "../components/note/NoteLinks";
 import NoteNotices from "../components/note/NoteNotices";
 import NoteOptionsSheet from "../components/note/NoteOptionsSheet";
 import NoteTags from "../components/note/NoteTags";
@@ -23,6 +25,7 @@ import { TABLE } from "../database/events";
 import { listNoteItems } from "../database/item/itemRepository";
 import { getNote } from "../database/notes/noteRepository";
 import { useQuery } from "../hooks/data/useQuery";
+import { useChecklistActions } from "../hooks/note/useChecklistActions";
 import { useNoteEditor } from "../hooks/note/useNoteEditor";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
@@ -41,16 +44,31 @@ async function getNoteDetail(transaction, noteId) {
 
 function NoteDetail({ note, items }) {
   const styles = useStyles(createStyles);
+  const navigation = useNavigation();
 
   const editor = useNoteEditor(note);
+  const { convertToChecklist, uncheckAll } = useChecklistActions(editor);
   const currentNote = editor.isEmptied ? note : { ...note, body: editor.text };
   const isDeleted = note.deletedAt !== null;
+
+  // An effect, so that `UnsavedTextGuard` has seen the discarded text before the screen closes.
+  const [isClosing, setIsClosing] = useState(false);
+  useEffect(() => {
+    if (isClosing) navigation.goBack();
+  }, [isClosing, navigation]);
+
+  function closeDeletedNote() {
+    editor.discard();
+    setIsClosing(true);
+  }
 
   function openOptions() {
     editor.flush();
     openSheet(NoteOptionsSheet, {
       note: currentNote,
       onRestore: editor.restoreRevision,
+      onMakeChecklist: convertToChecklist,
+      onUncheckAll: uncheckAll,
     });
   }
 
@@ -74,18 +92,8 @@ function NoteDetail({ note, items }) {
       </View>
       <ScreenScrollView>
         <NoteNotices note={note} />
-        <AppTextInput
-          label="Note text"
-          placeholder="Write something new"
-          variant="editor"
-          multiline
-          scrollEnabled={false}
-          readOnly={isDeleted}
-          value={editor.text}
-          onChangeText={editor.changeText}
-          onBlur={editor.flush}
-          style={styles.input}
-        />
+        <NoteBody editor={editor} isReadOnly={isDeleted} />
+        <NoteLinks body={note.body} />
         <NoteTags note={note}>
           {!isDeleted && note.source === "dictated" && (
             <CleanupChip
@@ -107,7 +115,13 @@ function NoteDetail({ note, items }) {
           </View>
         )}
         <RelatedNotes noteId={note.id} />
-        {!isDeleted && <NoteActions note={currentNote} />}
+        {!isDeleted && (
+          <NoteActions
+            note={currentNote}
+            editor={editor}
+            onDeleted={closeDeletedNote}
+          />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { hasReminder } from "../../domain/reminders/reminders";
 import { useCaptureDraft } from "../../hooks/capture/useCaptureDraft";
 import { useCaptureRequests } from "../../hooks/capture/useCaptureRequests";
+import { useChecklistOffer } from "../../hooks/capture/useChecklistOffer";
 import { useDictation } from "../../hooks/capture/useDictation";
 import { useItemOffer } from "../../hooks/capture/useItemOffer";
 import { useReminderQuestion } from "../../hooks/reminders/useReminderQuestion";
@@ -18,6 +19,7 @@ import CleanupChip from "../ai/CleanupChip";
 import { DRAFT_TARGET } from "../ai/cleanupTargets";
 import AppTextInput from "../common/AppTextInput";
 import Button from "../common/Button";
+import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import FieldMessage from "../feedback/FieldMessage";
 import MakeTaskSheet from "../item/MakeTaskSheet";
@@ -67,7 +69,11 @@ export default function Composer({ maxHeight }) {
       });
   }
 
-  const draft = useCaptureDraft({ onSaved: confirmSave });
+  const checklistOffer = useChecklistOffer();
+  const draft = useCaptureDraft({
+    isChecklist: checklistOffer.isAccepted,
+    onSaved: confirmSave,
+  });
   const itemOffer = useItemOffer();
   const { acceptedItems } = itemOffer;
 
@@ -83,9 +89,21 @@ export default function Composer({ maxHeight }) {
   const cleanupChip = !isListening && draft.isDictated && (
     <CleanupChip text={draft.body} target={DRAFT_TARGET} />
   );
+  const checklistChip = !isListening && checklistOffer.isOffered && (
+    <Chip
+      role="checkbox"
+      label="As a checklist"
+      icon={checklistOffer.isAccepted ? "check" : "list"}
+      isSelected={checklistOffer.isAccepted}
+      onPress={checklistOffer.toggleOffer}
+    />
+  );
   // The chips have reserved room inside the card, or else go below it, so that
   // they never cover the text or move Save.
   const hasInnerChips = windowHeight / textScale >= MIN_HEIGHT_FOR_INNER_CHIPS;
+  // One chip fits beside Save, and Clean up has priority.
+  const isChecklistChipInner =
+    hasInnerChips && !draft.isDictated && textScale <= 1;
   const outerChipsHeight = hasInnerChips ? 0 : targetSize + space.md;
   const maxFieldHeight = Math.max(
     styles.field.minHeight,
@@ -135,6 +153,7 @@ export default function Composer({ maxHeight }) {
               />
             )}
             {hasInnerChips && cleanupChip}
+            {isChecklistChipInner && checklistChip}
             {isListening ? (
               <ListeningStatus />
             ) : (
@@ -149,11 +168,15 @@ export default function Composer({ maxHeight }) {
         </View>
       </View>
       <FieldMessage message={draft.errorMessage} />
-      {!hasInnerChips && (offerChip || cleanupChip) && (
+      {!hasInnerChips && (offerChip || cleanupChip || checklistChip) && (
         <ChipRow>
           {offerChip}
           {cleanupChip}
+          {checklistChip}
         </ChipRow>
+      )}
+      {hasInnerChips && !isChecklistChipInner && checklistChip && (
+        <ChipRow>{checklistChip}</ChipRow>
       )}
       {acceptedItems.length === 1 && (
         <PastEventWarning item={acceptedItems[0]} />

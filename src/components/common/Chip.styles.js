@@ -32,6 +32,6 @@ export function createStyles({
       borderColor: colors.accent,
     },
     selected: { backgroundColor: colors.primary },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import {
   restoreNote,
@@ -16,18 +15,18 @@ import MakeEventSheet from "../item/MakeEventSheet";
 import MakeTaskSheet from "../item/MakeTaskSheet";
 import { createStyles } from "./NoteActions.styles";
 
-export default function NoteActions({ note }) {
+export default function NoteActions({ note, editor, onDeleted }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
   const runUndoableWrite = useUndoableWrite();
 
   const deleteNote = useSingleFlight(async () => {
+    await editor.flush();
     const isSaved = await runUndoableWrite({
       message: "Moved to Recently deleted",
       write: (transaction) => softDeleteNote(transaction, note.id),
       undo: (transaction) => restoreNote(transaction, note.id),
     });
-    if (isSaved) navigation.goBack();
+    if (isSaved) onDeleted();
   });
 
   return (

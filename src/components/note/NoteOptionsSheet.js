@@ -1,4 +1,8 @@
+import { setNotePinned } from "../../database/notes/noteRepository";
+import { listChecklistLines } from "../../domain/note/checklistLines";
+import { useWrite } from "../../hooks/data/useWrite";
 import { shareText } from "../../presentation/shareText";
+import { showToast } from "../../presentation/toast";
 import { openSheet, withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
@@ -6,10 +10,52 @@ import SheetContent from "../sheet/SheetContent";
 import RevisionsSheet from "./RevisionsSheet";
 
 /** The menu of `note`. `onRestore` is described in `RevisionsSheet`. */
-export default function NoteOptionsSheet({ note, onRestore }) {
+export default function NoteOptionsSheet({
+  note,
+  onRestore,
+  onMakeChecklist,
+  onUncheckAll,
+}) {
+  const runWrite = useWrite();
+  const lines = listChecklistLines(note.body);
+  const isEditable = note.deletedAt === null;
+  const isPinned = note.pinnedAt !== null;
+
+  async function togglePin() {
+    const { isSaved } = await runWrite((transaction) =>
+      setNotePinned(transaction, note.id, !isPinned),
+    );
+    if (isSaved)
+      showToast(isPinned ? "Unpinned" : "Pinned to the top of Library");
+  }
+
   return (
     <SheetContent title="This note">
       <Group>
+        {isEditable && (
+          <ListRow
+            icon="bookmark"
+            title={isPinned ? "Unpin" : "Pin"}
+            accessory={null}
+            onPress={withSheetClosed(togglePin)}
+          />
+        )}
+        {isEditable && lines.length === 0 && (
+          <ListRow
+            icon="check-square"
+            title="Make a checklist"
+            accessory={null}
+            onPress={withSheetClosed(onMakeChecklist)}
+          />
+        )}
+        {isEditable && lines.some((line) => line.isChecked) && (
+          <ListRow
+            icon="square"
+            title="Untick all"
+            accessory={null}
+            onPress={withSheetClosed(onUncheckAll)}
+          />
+        )}
         <ListRow
           icon="share"
           title="Share"

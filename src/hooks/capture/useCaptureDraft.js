@@ -11,6 +11,7 @@ import {
   isOfferDeclined,
   listSelectedItems,
 } from "../../domain/extraction/itemOffer";
+import { makeChecklist } from "../../domain/note/makeChecklist";
 import { isBlank } from "../../domain/text";
 import { useDraftStore } from "../../stores/draftStore";
 import { useAutosave } from "../editor/useAutosave";
@@ -38,8 +39,8 @@ async function saveCapture(transaction, draft, offer) {
   };
 }
 
-/** The Capture field: persists each change, and saves the draft as a note. */
-export function useCaptureDraft({ onSaved }) {
+/** The Capture field: persists each change, and saves the draft as a note, converted if `isChecklist`. */
+export function useCaptureDraft({ isChecklist, onSaved }) {
   const { database } = useServices();
   const { body, source } = useDraftStore();
   const [saveError, setSaveError] = useState(null);
@@ -59,8 +60,9 @@ export function useCaptureDraft({ onSaved }) {
       const offer =
         draft.acceptedOffer &&
         buildOffer(draft.body, draft.acceptedOffer, getExtractionContext());
+      const noteBody = isChecklist ? makeChecklist(draft.body) : draft.body;
       const saved = await database.write((transaction) =>
-        saveCapture(transaction, draft, offer),
+        saveCapture(transaction, { ...draft, body: noteBody }, offer),
       );
       removeSavedText(draft.body);
       setSaveError(null);

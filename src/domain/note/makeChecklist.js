@@ -1,0 +1,79 @@
+import { isBlank } from "../text";
+import { listChecklistLines } from "./checklistLines";
+import { getBodyError } from "./noteRules";
+
+export const UNCHECKED_PREFIX = "- [ ] ";
+export const BULLET = /^\s*(?:[-*+•]|\d{1,3}[.)]) +/;
+
+const MIN_LIST_LENGTH = 3;
+const MAX_MEAN_WORD_COUNT = 3;
+const MAX_LINE_COUNT_AROUND_COMMA_LIST = 3;
+// Not the comma in "1,200".
+const ITEM_SEPARATOR = /,(?!\d)|, |[，、]/;
+const INLINE_HEADING = /^[^,:]+: /;
+const HEADING = /:$|^(?:shopping|groceries|packing|to[ -]?do)$|\blist$/i;
+const HASHTAG_LINE = /^(?:#\S+\s*)+$/;
+const SENTENCE = /[.!?](?: |$)|\b(?:I|we|he|she|they|you|it|but|is|was)\b/i;
+
+const toChecklistLine = (text) =>
+  UNCHECKED_PREFIX + text.replace(BULLET, "").trim();
+
+/** The lines that replace `line`, or null if it has fewer than `minItemCount` items. */
+function expandCommaList(line, minItemCount) {
+  const heading = line.match(INLINE_HEADING)?.[0] ?? "";
+  const items = line
+    .slice(heading.length)
+    .trim()
+    .replace(/\.$/, "")
+    .split(ITEM_SEPARATOR)
+    .filter((item) => !isBlank(item));
+  if (items.length < minItemCount) return null;
+  const lines = items.map((item) =>
+    toChecklistLine(item.replace(/^ and /, "")),
+  );
+  return heading ? [heading.trim(), ...lines] : lines;
+}
+
+function convertLines(lines) {
+  if (lines.some((line) => BULLET.test(line)))
+    return lines.map((line) =>
+      BULLET.test(line) ? toChecklistLine(line) : line,
+    );
+
+  const lineCount = lines.filter((line) => !isBlank(line)).length;
+  const minItemCount = lineCount === 1 ? 2 : MIN_LIST_LENGTH;
+  if (
+    lineCount <= MAX_LINE_COUNT_AROUND_COMMA_LIST &&
+    lines.some((line) => expandCommaList(line, minItemCount))
+  )
+    return lines.flatMap((line) => expandCommaList(line, minItemCount) ?? line);
+
+  return lines.map((line, index) => {
+    const text = line.trim();
+    const isHeading =
+      index === 0 ? lineCount > 1 && HEADING.test(text) : text.endsWith(":");
+    return text === "" || isHeading || HASHTAG_LINE.test(text)
+      ? line
+      : toChecklistLine(line);
+  });
+}
+
+/** `body` with its bullets, else its comma list, else its lines as checklist lines. Headings, and a checklist, are unchanged. */
+export function makeChecklist(body) {
+  if (listChecklistLines(body).length > 0) return body;
+  return convertLines(body.trim().split(/\r?\n/)).join("\n");
+}
+
+/** Whether `body` is a list of short items that is not a checklist yet, and fits a note as one. */
+export function isPlainList(body) {
+  if (getBodyError(body) || listChecklistLines(body).length > 0) return false;
+  const checklist = makeChecklist(body);
+  const titles = listChecklistLines(checklist).map(({ title }) => title);
+  if (titles.length < MIN_LIST_LENGTH || getBodyError(checklist)) return false;
+  if (body.split("\n").some((line) => BULLET.test(line))) return true;
+  const wordCount = titles.join(" ").split(/\s+/).length;
+  return (
+    wordCount / titles.length <= MAX_MEAN_WORD_COUNT &&
+    !titles.some((title) => SENTENCE.test(title))
+  );
+}

@@ -1,6 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
-import { createNote } from "../../src/database/notes/noteRepository";
+import {
+  createNote,
+  updateNoteBody,
+} from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import { pressButton, pressMenuItem, typeText } from "../userActions";
@@ -48,6 +51,25 @@ test("Add a line saves its text without Return", async () => {
   fireEvent.changeText(getLastLine(), "lamp");
 
   expect((await getSavedNote()).body).toBe(`${CHECKLIST}\n- [ ] lamp`);
+});
+
+test("a field stays on its line when a line arrives above it", async () => {
+  await renderNote(CHECKLIST);
+  const field = getLastLine();
+  const { id } = await getSavedNote();
+
+  await act(() =>
+    database.write((transaction) =>
+      updateNoteBody(
+        transaction,
+        id,
+        "Move\n- [ ] tape\n- [x] boxes\n- [ ] books",
+      ),
+    ),
+  );
+  await screen.findByRole("checkbox", { name: "tape" });
+
+  expect(field).toHaveDisplayValue("books");
 });
 
 test("Backspace removes an empty line", async () => {

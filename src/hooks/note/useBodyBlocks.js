@@ -13,11 +13,29 @@ const PAGE_SIZE = 50;
 
 let lastBlockId = 0;
 
-/** Gives `blocks` the ids of `previousBlocks` by index, so that their fields stay mounted. */
-function assignIds(blocks, previousBlocks) {
+/** Gives the first of `blocks` the id `firstId`, if any, and the others new ids. */
+function assignIds(blocks, firstId) {
   return blocks.map((block, index) => ({
     ...block,
-    id: previousBlocks[index]?.id ?? ++lastBlockId,
+    id: (index === 0 && firstId) || ++lastBlockId,
+  }));
+}
+
+/**
+ * The blocks of a `body` that changed elsewhere. One with unchanged text keeps its id
+ * from `previousBlocks`, so that the focus stays on the same line. So does a sole block.
+ */
+function reconcileBlocks(body, previousBlocks) {
+  const blocks = parseBlocks(body);
+  if (blocks.length === 1) return assignIds(blocks, previousBlocks[0].id);
+  const idsByText = new Map();
+  for (const { text, id } of previousBlocks) {
+    if (!idsByText.has(text)) idsByText.set(text, []);
+    idsByText.get(text).push(id);
+  }
+  return blocks.map((block) => ({
+    ...block,
+    id: idsByText.get(block.text)?.shift() ?? ++lastBlockId,
   }));
 }
 
@@ -29,14 +47,14 @@ function assignIds(blocks, previousBlocks) {
 export function useBodyBlocks(editor) {
   const [state, setState] = useState(() => ({
     body: editor.text,
-    blocks: assignIds(parseBlocks(editor.text), []),
+    blocks: assignIds(parseBlocks(editor.text)),
   }));
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [focusRequestId, setFocusRequestId] = useState(null);
   if (state.body !== editor.text)
     setState({
       body: editor.text,
-      blocks: assignIds(parseBlocks(editor.text), state.blocks),
+      blocks: reconcileBlocks(editor.text, state.blocks),
     });
 
   const latest = useRef(null);
@@ -53,7 +71,7 @@ export function useBodyBlocks(editor) {
       const block = findBlock(id);
       // A removed field can still send a blur event.
       if (!block) return [];
-      const replacements = assignIds(getBlocks(block), [block]);
+      const replacements = assignIds(getBlocks(block), id);
       const blocks = latest.current.blocks.flatMap((other) =>
         other === block ? replacements : other,
       );

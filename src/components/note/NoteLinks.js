@@ -1,5 +1,5 @@
-import { memo, useMemo, useState } from "react";
-import { listDistinctLinks } from "../../domain/note/links";
+import { memo, useState } from "react";
+import { useNoteLinks } from "../../hooks/note/useNoteLinks";
 import { openLink } from "../../presentation/openLink";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
@@ -14,7 +14,7 @@ const APPEARANCES = {
 
 /** A chip for each link in `body`. */
 function NoteLinks({ body }) {
-  const links = useMemo(() => listDistinctLinks(body), [body]);
+  const links = useNoteLinks(body);
   const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   if (links.length === 0) return null;
 

@@ -1,10 +1,11 @@
 import { isBlank } from "../text";
 import { listChecklistLines } from "./checklistLines";
-import { getBodyError } from "./noteRules";
 
 export const UNCHECKED_PREFIX = "- [ ] ";
 export const BULLET = /^\s*(?:[-*+•]|\d{1,3}[.)]) +/;
 
+// `isPlainList` runs on each keystroke. A list of this length also fits a note once converted.
+const MAX_PLAIN_LIST_LENGTH = 3000;
 const MIN_LIST_LENGTH = 3;
 const MAX_MEAN_WORD_COUNT = 3;
 const MAX_LINE_COUNT_AROUND_COMMA_LIST = 3;
@@ -64,12 +65,16 @@ export function makeChecklist(body) {
   return convertLines(body.trim().split(/\r?\n/)).join("\n");
 }
 
-/** Whether `body` is a list of short items that is not a checklist yet, and fits a note as one. */
+/** Whether `body` is a list of short items that is not a checklist yet. */
 export function isPlainList(body) {
-  if (getBodyError(body) || listChecklistLines(body).length > 0) return false;
+  if (
+    body.length > MAX_PLAIN_LIST_LENGTH ||
+    listChecklistLines(body).length > 0
+  )
+    return false;
   const checklist = makeChecklist(body);
   const titles = listChecklistLines(checklist).map(({ title }) => title);
-  if (titles.length < MIN_LIST_LENGTH || getBodyError(checklist)) return false;
+  if (titles.length < MIN_LIST_LENGTH) return false;
   if (body.split("\n").some((line) => BULLET.test(line))) return true;
   const wordCount = titles.join(" ").split(/\s+/).length;
   return (

@@ -106,8 +106,6 @@ export function buildLibraryRows(
         : sectionRows;
     },
   );
-  if (isBlank(filter.query) && rows.length > 0 && nextCursor === null)
-    return [...rows, { type: "deletedNotes", key: "deletedNotes" }];
   if (approximation === null) return rows;
   const message = approximation.isPartial
     ? "No exact match. These notes have some of your words."

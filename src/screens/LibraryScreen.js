@@ -8,11 +8,13 @@ import TagFilter from "../components/library/TagFilter";
 import Screen from "../components/screen/Screen";
 import { useLibrarySearch } from "../hooks/library/useLibrarySearch";
 import { useStyles } from "../theme/useStyles";
+import { useTheme } from "../theme/useTheme";
 import { createStyles } from "./LibraryScreen.styles";
 
 // A component of its own, so that a keystroke does not render the header again.
 function LibraryContent() {
   const styles = useStyles(createStyles);
+  const { shouldStack } = useTheme();
   const { filter, tags, search, changeFilter, expandSection } =
     useLibrarySearch();
   const changeQuery = useCallback(
@@ -28,7 +30,8 @@ function LibraryContent() {
         <SearchField
           value={filter.query}
           onChange={changeQuery}
-          placeholder="Search everything"
+          label="Search everything"
+          placeholder={shouldStack ? "Search" : "Search everything"}
           style={styles.searchField}
         />
         <LibraryOptionsButton

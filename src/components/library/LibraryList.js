@@ -8,6 +8,7 @@ import ScreenList from "../screen/ScreenList";
 import LibraryEmptyState from "./LibraryEmptyState";
 import LibraryListHeader from "./LibraryListHeader";
 import LibraryRow from "./LibraryRow";
+import RecentlyDeletedRow from "./RecentlyDeletedRow";
 
 /** Shows a `readLibraryPage` page. A keystroke renders it only once its results have arrived. */
 function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
@@ -33,6 +34,11 @@ function LibraryList({ page, onLoadMore, onExpandSection, onChangeFilter }) {
         <View testID={`results-for-${filter.query}`}>
           <LibraryListHeader canAsk={filter.query === "" && rows.length > 0} />
         </View>
+      }
+      ListFooterComponent={
+        filter.query === "" && page.nextCursor === null
+          ? RecentlyDeletedRow
+          : null
       }
       ListEmptyComponent={
         <LibraryEmptyState

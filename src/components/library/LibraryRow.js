@@ -9,7 +9,6 @@ import NoteCard from "../note/NoteCard";
 import CanvasMatchCard from "./CanvasMatchCard";
 import { createStyles } from "./LibraryRow.styles";
 import NoteCardMenuSheet from "./NoteCardMenuSheet";
-import RecentlyDeletedRow from "./RecentlyDeletedRow";
 
 const openNoteMenu = (card) => openSheet(NoteCardMenuSheet, { card });
 
@@ -29,8 +28,6 @@ export default function LibraryRow({ row, onExpandSection }) {
           onOpenMenu={openNoteMenu}
         />
       );
-    case "deletedNotes":
-      return <RecentlyDeletedRow style={styles.deletedNotes} />;
     case "item":
       return (
         <GroupRow isFirst={row.isFirst} isLast={row.isLast}>

@@ -1,6 +1,5 @@
 export function createStyles({ space }) {
   return {
-    deletedNotes: { marginTop: space.md },
     notice: { marginTop: space.md },
   };
 }

@@ -6,14 +6,20 @@ import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import { createStyles } from "./SearchField.styles";
 
-function SearchField({ value, onChange, placeholder, style }) {
+function SearchField({
+  value,
+  onChange,
+  placeholder,
+  label = placeholder,
+  style,
+}) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.field, style]}>
       <Icon name="search" />
       <AppTextInput
         role="searchbox"
-        label={placeholder}
+        label={label}
         placeholder={placeholder}
         autoCapitalize="none"
         autoCorrect={false}

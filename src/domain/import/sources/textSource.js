@@ -1,6 +1,11 @@
 import { getFirstLine, isBlank } from "../../text";
 
-const getWordsKey = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+/** The lower-case words of `text`, each followed by a space, without punctuation. */
+const getWordsKey = (text) =>
+  `${text
+    .toLowerCase()
+    .replace(/[\p{P}\s]+/gu, " ")
+    .trim()} `;
 
 /** Converts a .txt or .md file to a source note. Its name is the title, unless the text starts with it. */
 export function parseTextFile(text, { path, modifiedAt }) {

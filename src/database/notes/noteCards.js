@@ -28,7 +28,9 @@ function findSiteName(body) {
     body.length < PREVIEW_LENGTH
       ? body
       : body.slice(0, PREVIEW_LENGTH).replace(/[\w.-]+$/, "");
-  return listLinks(text).find((link) => link.kind === "web")?.label ?? null;
+  return (
+    listLinks(text).find((link) => link.href.startsWith("http"))?.label ?? null
+  );
 }
 
 /**

@@ -10,7 +10,7 @@ export function useNoteCardActions({ id, isPinned }) {
   return {
     togglePin: () =>
       runUndoableWrite({
-        message: isPinned ? "Unpinned" : "Pinned to the top",
+        message: isPinned ? "Unpinned" : "Pinned to the top of Library",
         write: (transaction) => setNotePinned(transaction, id, !isPinned),
         undo: (transaction) => setNotePinned(transaction, id, isPinned),
       }),

@@ -8,6 +8,7 @@ import { simulateFullDisk } from "../dev/sqlite/simulateFullDisk";
 import { useClockStore } from "../src/stores/clockStore";
 import { useDraftStore } from "../src/stores/draftStore";
 import { useFormStore } from "../src/stores/formStore";
+import { useReminderQuestionStore } from "../src/stores/reminderQuestionStore";
 import { useSheetStore } from "../src/stores/sheetStore";
 import { useRepairStore, useStartupStore } from "../src/stores/startupStore";
 import { createTestDatabase } from "./createTestDatabase";
@@ -21,6 +22,7 @@ const RUNTIME_STORES = [
   useStartupStore,
   useDraftStore,
   useFormStore,
+  useReminderQuestionStore,
   useSheetStore,
 ];
 

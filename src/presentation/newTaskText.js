@@ -14,8 +14,12 @@ export function describeSuggestionCount(noteCount) {
   );
 }
 
-function describeReminderTime({ dueDate, reminderTime }, dateFormat) {
-  return `Reminder at ${dateFormat.formatTime(toLocalInstant(dueDate, reminderTime))}`;
+/** "Reminder at 15:00", "15:00" without a reminder, or null without a time. */
+function describeTaskTime({ dueDate, dueTime, reminderTime }, dateFormat) {
+  const time = reminderTime ?? dueTime;
+  if (!time) return null;
+  const timeText = dateFormat.formatTime(toLocalInstant(dueDate, time));
+  return reminderTime ? `Reminder at ${timeText}` : timeText;
 }
 
 function describeTaskDay({ dueDate, recurrence }, today, dateFormat) {
@@ -31,17 +35,34 @@ export function describeSuggestion({ item, notedAt }, today, dateFormat) {
   return [
     describeTaskDay(item, today, dateFormat) ??
       `Noted ${toMidSentence(dateFormat.formatDay(toDateKey(notedAt), today))}`,
-    item.reminderTime && describeReminderTime(item, dateFormat),
+    describeTaskTime(item, dateFormat),
     item.energyCost !== "low" && ENERGY_COST_LABELS[item.energyCost],
   ]
     .filter(Boolean)
     .join(" · ");
 }
 
-/** Names the `title` that `text` is saved under, or returns null if they are the same words. */
-export function describeDraftTitle(title, text) {
+/** Names what `text` is saved as, or returns null if it is the title of the only draft. */
+export function describeDrafts(drafts, text, dateFormat) {
+  const [{ title }] = drafts;
+  if (drafts.length > 1) {
+    const times = drafts.map(({ dueDate, dueTime }) =>
+      dateFormat.formatTime(toLocalInstant(dueDate, dueTime)),
+    );
+    return `Saves as “${title}” at ${times.join(" and at ")}`;
+  }
   const isSame = title.toLowerCase() === text.trim().toLowerCase();
   return title === "" || isSame ? null : `Saves as “${title}”`;
+}
+
+/** "Meds at 20:00", for a task with a `dueTime`. */
+export function describeTitleAndTime({ title, dueDate, dueTime }, dateFormat) {
+  return `${title} at ${dateFormat.formatTime(toLocalInstant(dueDate, dueTime))}`;
+}
+
+export function describeAddAction(drafts, openTask) {
+  if (drafts.length > 1) return `Add ${drafts.length} tasks`;
+  return openTask ? "Add it again" : "Add task";
 }
 
 export function describeOpenTask(task, today, dateFormat) {

@@ -5,13 +5,14 @@ import { describeEvent } from "./itemText";
 import { describeRecurrence } from "./recurrenceText";
 
 function describeTaskSchedule(task, today, dateFormat) {
-  const { dueDate, reminderTime, recurrence } = task;
+  const { dueDate, dueTime, reminderTime, recurrence } = task;
   if (dueDate === null) return null;
   const dayText = recurrence
     ? describeRecurrence(recurrence, dateFormat)
     : dateFormat.formatDay(dueDate, today);
-  return reminderTime
-    ? `${dayText}, ${dateFormat.formatTime(toLocalInstant(dueDate, reminderTime))}`
+  const time = reminderTime ?? dueTime;
+  return time
+    ? `${dayText}, ${dateFormat.formatTime(toLocalInstant(dueDate, time))}`
     : dayText;
 }
 

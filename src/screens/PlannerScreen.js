@@ -1,8 +1,8 @@
 import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
-import ReminderPermissionRequest from "../components/capture/ReminderPermissionRequest";
 import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import PlannerRow from "../components/planner/PlannerRow";
+import ReminderPrompts from "../components/planner/ReminderPrompts";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
 import { hasReminder } from "../domain/reminders/reminders";
@@ -10,6 +10,7 @@ import { useAgenda } from "../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../hooks/planner/usePlannerRows";
 import { useTaskSuggestions } from "../hooks/planner/useTaskSuggestions";
+import { useReminderQuestion } from "../hooks/reminders/useReminderQuestion";
 import { useSettingsStore } from "../stores/settingsStore";
 
 function PlannerList() {
@@ -24,11 +25,17 @@ function PlannerList() {
     query: finishedQuery,
   } = usePlannerRows(agenda, suggestionQuery.data, energyLevel);
   const [hasAddedReminder, setHasAddedReminder] = useState(false);
+  const reminderQuestion = useReminderQuestion();
+  const { askAbout } = reminderQuestion;
   const handleAdded = useCallback(
-    (items) => setHasAddedReminder(items.some(hasReminder)),
-    [],
+    (items) => {
+      setHasAddedReminder(items.some(hasReminder));
+      askAbout(items);
+    },
+    [askAbout],
   );
-  useFocusEffect(useCallback(() => () => setHasAddedReminder(false), []));
+  // On blur, an empty list clears the permission request of the last addition.
+  useFocusEffect(useCallback(() => () => handleAdded([]), [handleAdded]));
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const failedWriteCount = agenda?.failedItemIds.length;
@@ -56,7 +63,10 @@ function PlannerList() {
   return (
     <>
       <QueryErrorBanner queries={[query, finishedQuery, suggestionQuery]} />
-      {hasAddedReminder && <ReminderPermissionRequest />}
+      <ReminderPrompts
+        question={reminderQuestion}
+        hasAddedReminder={hasAddedReminder}
+      />
       <ScreenList
         ref={listRef}
         rows={rows}

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createNote } from "../../src/database/notes/noteRepository";
+import { updateSettings } from "../../src/database/settingsRepository";
 import { DAY_MS, listRows, shiftClock } from "../fixtures";
 import { advanceTime } from "../renderApp";
 import { renderItems } from "../renderItems";
@@ -163,8 +164,13 @@ test("Make task starts from the note's repeat", async () => {
   expect(JSON.parse(task.recurrence).frequency).toBe("monthly");
 });
 
-test("a deadline with a time offers a task with a reminder", async () => {
-  await typeDraft("pay council tax by 5pm tomorrow");
+test("a deadline with a time offers a reminder under Always remind me", async () => {
+  await renderItems((transaction) =>
+    updateSettings(transaction, { timedReminders: "on" }),
+  );
+
+  await typeText("New note", "pay council tax by 5pm tomorrow");
+  await advanceTime(200);
 
   expect(
     screen.getByRole("checkbox", { name: "Remind me tomorrow, 17:00" }),

@@ -158,3 +158,21 @@ describe("Start on a task's page", () => {
     expect(getHeading("bins")).toBeOnTheScreen();
   });
 });
+
+test("Start on a task's page opens that task", async () => {
+  await renderPlanner(async (transaction) => {
+    for (const title of ["bins", "post"]) await createTask(transaction, title);
+  });
+  await pressButton(/^post/);
+
+  await pressButton("Start");
+
+  expect(getHeading("Just one thing")).toBeOnTheScreen();
+  expect(getHeading("post")).toBeOnTheScreen();
+});
+
+test("the default cost is not shown above the title", async () => {
+  await openFocus();
+
+  expect(screen.queryByText("Low")).not.toBeOnTheScreen();
+});

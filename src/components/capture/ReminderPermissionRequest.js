@@ -3,7 +3,7 @@ import { useNotificationPermission } from "../../hooks/item/useNotificationPermi
 import NotificationPermissionBanner from "../item/NotificationPermissionBanner";
 
 /** Requests the notification permission on mount, and explains a refusal. */
-export default function ReminderPermissionRequest() {
+export default function ReminderPermissionRequest({ style }) {
   const { permission, requestPermission } = useNotificationPermission();
   const requestPermissionOnMount = useEffectEvent(requestPermission);
   useEffect(() => void requestPermissionOnMount(), []);
@@ -11,6 +11,7 @@ export default function ReminderPermissionRequest() {
     <NotificationPermissionBanner
       permission={permission}
       onRequest={requestPermission}
+      style={style}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useSubtaskCompletion } from "../../hooks/focus/useSubtaskCompletion";
 import { useTimerActions } from "../../hooks/focus/useTimerActions";
 import { useTaskActions } from "../../hooks/planner/useTaskActions";
 import { describeStep } from "../../presentation/focusText";
-import { describeTask } from "../../presentation/itemText";
+import { summarizeTask } from "../../presentation/itemText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
@@ -22,8 +22,14 @@ export default function FocusedTask({ task, timer, onSkip, onSnoozed }) {
   const { setTaskDone, snoozeUntilTomorrow } = useTaskActions();
   const completeSubtask = useSubtaskCompletion();
   const timerActions = useTimerActions(task.id);
-  const taskDescription = describeTask(task, useToday(), useDateFormat());
+  const taskDescription = summarizeTask(
+    task,
+    useToday(),
+    useDateFormat(),
+    false,
+  );
   const subtask = findNextSubtask(task);
+  const caption = subtask ? describeStep(task, subtask) : taskDescription;
 
   function completeCurrent() {
     if (subtask) completeSubtask(task.id, subtask.id);
@@ -38,9 +44,11 @@ export default function FocusedTask({ task, timer, onSkip, onSnoozed }) {
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <AppText variant="caption" color="textSubtle" style={styles.text}>
-            {subtask ? describeStep(task, subtask) : taskDescription}
-          </AppText>
+          {caption !== "" && (
+            <AppText variant="caption" color="textSubtle" style={styles.text}>
+              {caption}
+            </AppText>
+          )}
           <AppText role="heading" variant="title" style={styles.text}>
             {(subtask ?? task).title}
           </AppText>

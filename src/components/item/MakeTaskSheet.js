@@ -12,6 +12,8 @@ import {
 } from "../../domain/extraction/taskSplit";
 import { useLearnedCosts } from "../../hooks/item/useLearnedCosts";
 import { useNewItemForm } from "../../hooks/item/useNewItemForm";
+import { describeTitleAndTime } from "../../presentation/newTaskText";
+import { useDateFormat } from "../../stores/clockStore";
 import Button from "../common/Button";
 import SegmentedControl from "../common/SegmentedControl";
 import FieldMessage from "../feedback/FieldMessage";
@@ -54,7 +56,11 @@ export default function MakeTaskSheet({ note }) {
   );
   const [energyCost] = useLearnedCosts(useMemo(() => [defaults], [defaults]));
   const values = resolveSplitValues({ ...defaults, energyCost }, edits);
-  const { lines, lineTasks, isParagraph, splitMode } = values;
+  const { lines, lineTasks, isParagraph, isTimeList, splitMode } = values;
+  const dateFormat = useDateFormat();
+  const lineLabels = isTimeList
+    ? lineTasks.map((task) => describeTitleAndTime(task, dateFormat))
+    : lines;
   const plannedTasks = planTasks(values);
   const selectedIndexes = listSelectedIndexes(values);
 
@@ -76,7 +82,7 @@ export default function MakeTaskSheet({ note }) {
       )}
       {splitMode !== "none" && (
         <LineChecklist
-          lines={lines}
+          lines={lineLabels}
           selectedIndexes={selectedIndexes}
           onChange={(index, isSelected) =>
             updateValues(applyLineChoice(values, index, isSelected))

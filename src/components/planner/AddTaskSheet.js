@@ -1,7 +1,8 @@
 import { toSingleLine } from "../../domain/text";
 import { useAddTaskForm } from "../../hooks/planner/useAddTaskForm";
 import {
-  describeDraftTitle,
+  describeAddAction,
+  describeDrafts,
   describeOpenTask,
 } from "../../presentation/newTaskText";
 import { useDateFormat, useToday } from "../../stores/clockStore";
@@ -17,8 +18,8 @@ export default function AddTaskSheet({ onAdded }) {
   const today = useToday();
   const dateFormat = useDateFormat();
   const form = useAddTaskForm(onAdded);
-  const { text, task, openTask, overrideFields } = form;
-  const titleNotice = describeDraftTitle(task.title, text);
+  const { text, drafts, task, openTask, overrideFields } = form;
+  const titleNotice = describeDrafts(drafts, text, dateFormat);
 
   return (
     <SheetContent title="Add a task">
@@ -47,9 +48,13 @@ export default function AddTaskSheet({ onAdded }) {
         />
       )}
       <TaskFields task={task} onChange={overrideFields} />
-      <NewItemDetails item={task} onChange={overrideFields} />
+      <NewItemDetails
+        item={task}
+        hasTimeFields={drafts.length === 1}
+        onChange={overrideFields}
+      />
       <Button
-        label={openTask ? "Add it again" : "Add task"}
+        label={describeAddAction(drafts, openTask)}
         isDisabled={!form.canSave}
         onPress={form.saveTask}
       />

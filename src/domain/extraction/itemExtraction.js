@@ -96,20 +96,27 @@ function readFirstLine(text, now, locale) {
   return { ...todo, title: todo.title || deriveTitle(text) };
 }
 
-/**
- * Returns the fields of one item of `kind` ("task" or "event") for a `text` that the
- * user called one. Its title is "" only if `text` is blank.
- */
-export function describeAsItem(text, kind, now, locale) {
+function readAsTodo(text, now, locale) {
   const todos = listTodos(text, now, locale);
   // A second to-do in one line belongs to the title: "call Sam and book a table".
   const isWholeText =
     todos.length === 1 ||
     (todos.length > 1 && splitClauses(getFirstLine(text)).length > 3);
-  return BUILDER_BY_KIND[kind](
-    isWholeText ? todos[0] : readFirstLine(text, now, locale),
-    now,
-    locale,
+  return isWholeText ? todos[0] : readFirstLine(text, now, locale);
+}
+
+/**
+ * Returns the fields of one item of `kind` ("task" or "event") for a `text` that the
+ * user called one. Its title is "" only if `text` is blank.
+ */
+export function describeAsItem(text, kind, now, locale) {
+  return BUILDER_BY_KIND[kind](readAsTodo(text, now, locale), now, locale);
+}
+
+/** `describeAsItem` for a task, with one result for each time of a repeat. */
+export function describeAsTasks(text, now, locale) {
+  return splitByTime(readAsTodo(text, now, locale), now, locale).map((todo) =>
+    buildTask(todo, now, locale),
   );
 }
 

@@ -1,5 +1,6 @@
 import { isEqualData } from "../../utils/isEqualData";
 import { getItemError, getTitleError } from "../item/itemRules";
+import { omitUndatedTime } from "../item/taskTime";
 import { applyReminderDefault } from "../reminders/reminderDefault";
 import { extractItems } from "./itemExtraction";
 
@@ -94,7 +95,7 @@ export function updateOfferEntry(offer, index, changes) {
 /** An unfinished edit falls back to the extracted value, so that it cannot fail the note's save. */
 function getValidItem({ item, extractedItem }) {
   const { title } = getTitleError(item.title) ? extractedItem : item;
-  const titledItem = { ...item, title };
+  const titledItem = omitUndatedTime({ ...item, title });
   return getItemError(titledItem) ? { ...extractedItem, title } : titledItem;
 }
 

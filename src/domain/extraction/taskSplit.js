@@ -4,6 +4,7 @@ import {
   listLineTitles,
   MAX_SUBTASK_COUNT,
 } from "../item/itemRules";
+import { omitUndatedTime } from "../item/taskTime";
 import { applyReminderDefault } from "../reminders/reminderDefault";
 import { extractStoredItems } from "./itemExtraction";
 import { describeStoredItem } from "./storedItem";
@@ -22,7 +23,7 @@ const NO_SCHEDULE = {
 };
 
 function getSchedule({ dueDate, dueTime, recurrence, reminderTime }) {
-  return { dueDate, dueTime, recurrence, reminderTime };
+  return omitUndatedTime({ dueDate, dueTime, recurrence, reminderTime });
 }
 
 /** Returns `{ lines, lineTasks, isParagraph }`. A single line with several tasks is split into those. */
@@ -51,11 +52,18 @@ function splitNote(noteBody, context) {
 
 /** The form's values before any edit. `context` is that of `describeStoredItem`. */
 export function createSplitDefaults(noteBody, context) {
+  const split = splitNote(noteBody, context);
+  // "8am and 8pm every day" gives one title twice, and a single task would lose a time.
+  const isTimeList =
+    split.isParagraph &&
+    new Set(split.lines).size === 1 &&
+    split.lineTasks.every(({ dueDate, dueTime }) => dueDate && dueTime);
   return {
     ...describeStoredItem(noteBody, "task", context),
-    ...splitNote(noteBody, context),
+    ...split,
+    isTimeList,
     hasHeading: hasHeadingLine(noteBody),
-    splitMode: "none",
+    splitMode: isTimeList ? "tasks" : "none",
     lineChoices: {},
   };
 }
@@ -70,7 +78,9 @@ function getModeDefaults({ lineTasks, hasHeading }, splitMode) {
 /** Applies `edits`, which can predate a change of the note, to `defaults`. */
 export function resolveSplitValues(defaults, edits) {
   const splitMode =
-    defaults.lines.length > 1 ? (edits.splitMode ?? "none") : "none";
+    defaults.lines.length > 1
+      ? (edits.splitMode ?? defaults.splitMode)
+      : "none";
   return {
     ...defaults,
     ...getModeDefaults(defaults, splitMode),

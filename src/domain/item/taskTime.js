@@ -18,3 +18,10 @@ export function applyTaskTime(task, time, today) {
 export function applyReminderRemoval(task) {
   return { ...NO_REMINDER, dueTime: getTaskTime(task) };
 }
+
+/** Returns `item` without its `dueTime` and `reminderTime` if its `dueDate` is null. */
+export function omitUndatedTime(item) {
+  return item.dueDate === null
+    ? { ...item, ...applyTaskTime(item, null) }
+    : item;
+}

@@ -1,4 +1,5 @@
-import { describeAsItem } from "../extraction/itemExtraction";
+import { describeAsTasks } from "../extraction/itemExtraction";
+import { omitUndatedTime } from "../item/taskTime";
 import { applyReminderDefault } from "../reminders/reminderDefault";
 import { isBlank } from "../text";
 
@@ -12,22 +13,26 @@ const BLANK_TASK = {
   energyCost: "low",
 };
 
-/** The task that `text` describes, with the user's `overrides`. A time or a reminder needs a `dueDate`. */
-export function buildTaskDraft(
+/**
+ * The tasks that `text` describes, with the user's `overrides`: one task, or one for
+ * each time of a repeat. Each of several tasks keeps its own time and reminder.
+ */
+export function buildTaskDrafts(
   { text, overrides, timedReminders },
   now,
   locale,
 ) {
-  const task = {
-    ...(isBlank(text)
-      ? BLANK_TASK
-      : applyReminderDefault(describeAsItem(text, "task", now, locale), {
-          timedReminders,
-          now,
-        })),
+  const tasks = isBlank(text)
+    ? [BLANK_TASK]
+    : describeAsTasks(text, now, locale).map((task) =>
+        applyReminderDefault(task, { timedReminders, now }),
+      );
+  if (tasks.length === 1 || overrides.dueDate === null)
+    return [omitUndatedTime({ ...tasks[0], ...overrides })];
+  return tasks.map((task) => ({
+    ...task,
     ...overrides,
-  };
-  return task.dueDate === null
-    ? { ...task, dueTime: null, reminderTime: null }
-    : task;
+    dueTime: task.dueTime,
+    reminderTime: task.reminderTime,
+  }));
 }

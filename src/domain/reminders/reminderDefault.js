@@ -23,13 +23,14 @@ export function getMissingReminder(item, now) {
 
 /**
  * Applies the `timedReminders` setting ("unasked", "on" or "off") to an extracted
- * item. A reminder with `isReminderRequested` is kept under every value.
+ * item. A reminder with `isReminderRequested` is kept under every value, and
+ * any other only under "on".
  */
 export function applyReminderDefault(extractedItem, { timedReminders, now }) {
   const { isReminderRequested, ...item } = extractedItem;
   if (timedReminders === "on")
     return { ...item, ...getMissingReminder(item, now) };
-  if (timedReminders === "off" && item.reminderTime && !isReminderRequested)
+  if (item.reminderTime && !isReminderRequested)
     return { ...item, dueTime: getTaskTime(item), reminderTime: null };
   return item;
 }

@@ -5,6 +5,7 @@ import { hasReminder } from "../../domain/reminders/reminders";
 import { describeAddedItems } from "../../presentation/itemText";
 import { showToast } from "../../presentation/toast";
 import { useClockStore } from "../../stores/clockStore";
+import { queueReminderQuestion } from "../../stores/reminderQuestionStore";
 import { closeSheet } from "../../stores/sheetStore";
 import { useWrite } from "../data/useWrite";
 import { getExtractionContext } from "../reminders/getExtractionContext";
@@ -15,6 +16,7 @@ import { useNotificationPermission } from "./useNotificationPermission";
 
 const SCHEDULE_FIELDS = [
   "dueDate",
+  "dueTime",
   "recurrence",
   "reminderTime",
   "start",
@@ -62,6 +64,7 @@ export function useNewItemForm(note, kind, getDefaults) {
     closeSheet();
     playHaptic();
     showToast(describeAddedItems(result.items, result.hiddenCount));
+    queueReminderQuestion(result.items);
     if (result.items.some(hasReminder)) await requestPermission();
   });
 

@@ -5,7 +5,7 @@ import { applyLearnedCosts } from "../../database/item/learnedCost";
 import { listOpenTasksByTitle } from "../../database/item/openTaskSearch";
 import { countHiddenTasks } from "../../database/planner/plannerRepository";
 import { getTitleError } from "../../domain/item/itemRules";
-import { buildTaskDraft } from "../../domain/planner/taskDraft";
+import { buildTaskDrafts } from "../../domain/planner/taskDraft";
 import { isBlank } from "../../domain/text";
 import { describeAddedItems } from "../../presentation/itemText";
 import { showToast } from "../../presentation/toast";
@@ -33,10 +33,14 @@ async function readTitleMatches(transaction, title) {
 async function createTask(transaction, draft, chosenCost) {
   const [fields] = await applyLearnedCosts(transaction, [draft]);
   const { id, energyCost } = await createItem(transaction, fields);
-  const task = await updateItem(transaction, id, {
-    energyCost: chosenCost ?? energyCost,
-  });
-  return { task, hiddenCount: await countHiddenTasks(transaction, [task]) };
+  return updateItem(transaction, id, { energyCost: chosenCost ?? energyCost });
+}
+
+async function createTasks(transaction, drafts, chosenCost) {
+  const tasks = [];
+  for (const draft of drafts)
+    tasks.push(await createTask(transaction, draft, chosenCost));
+  return { tasks, hiddenCount: await countHiddenTasks(transaction, tasks) };
 }
 
 /** The form of Add a task, which keeps its text until saved. `onAdded` receives the created items. */
@@ -53,11 +57,12 @@ export function useAddTaskForm(onAdded) {
   const { energyCost: chosenCost, ...scheduleOverrides } = overrides;
   // No note keeps this text, so one that exceeds a title's limit is refused, not shortened.
   const error = isBlank(text) ? null : getTitleError(text);
-  const draft = buildTaskDraft(
+  const drafts = buildTaskDrafts(
     { text: error ? "" : text, overrides: scheduleOverrides, timedReminders },
     now,
     locale,
   );
+  const [draft] = drafts;
   const { title } = draft;
   const { data: matches } = useQuery(
     useCallback((transaction) => readTitleMatches(transaction, title), [title]),
@@ -69,20 +74,21 @@ export function useAddTaskForm(onAdded) {
   const saveTask = useSingleFlight(async () => {
     if (!canSave || !useSheetStore.getState().isOpen) return;
     const { isSaved, result } = await runWrite((transaction) =>
-      createTask(transaction, draft, chosenCost),
+      createTasks(transaction, drafts, chosenCost),
     );
     if (!isSaved) return;
     clearEdits();
     closeSheet();
     playHaptic();
-    showToast(describeAddedItems([result.task], result.hiddenCount));
-    onAdded([result.task]);
+    showToast(describeAddedItems(result.tasks, result.hiddenCount));
+    onAdded(result.tasks);
   });
 
   return {
     text,
     error,
     canSave,
+    drafts,
     task: {
       ...draft,
       energyCost: chosenCost ?? matches?.energyCost ?? draft.energyCost,

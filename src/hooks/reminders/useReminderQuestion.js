@@ -1,6 +1,9 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { addMissingReminders } from "../../database/reminders/reminderRepository";
-import { isTimedItem } from "../../domain/reminders/reminderDefault";
+import {
+  queueReminderQuestion,
+  useReminderQuestionStore,
+} from "../../stores/reminderQuestionStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useUpdateSettings } from "../data/useUpdateSettings";
 import { useWrite } from "../data/useWrite";
@@ -13,14 +16,13 @@ export function useReminderQuestion() {
   const timedReminders = useSettingsStore((state) => state.timedReminders);
   const updateSettings = useUpdateSettings();
   const runWrite = useWrite();
-  const [itemIds, setItemIds] = useState([]);
+  const { itemIds } = useReminderQuestionStore();
   const [isAccepted, setIsAccepted] = useState(false);
 
-  function askAbout(items) {
-    const timedIds = items.filter(isTimedItem).map(({ id }) => id);
+  const askAbout = useCallback((items) => {
     setIsAccepted(false);
-    if (timedReminders === "unasked") setItemIds([...itemIds, ...timedIds]);
-  }
+    queueReminderQuestion(items);
+  }, []);
 
   async function acceptReminders() {
     setIsAccepted(true);

@@ -1,0 +1,5 @@
+export function createStyles({ space }) {
+  return {
+    prompt: { marginHorizontal: space.screen, marginBottom: space.md },
+  };
+}

@@ -3,10 +3,11 @@ import { useClockUpdates } from "../hooks/background/useClockUpdates";
 import { useCloudSync } from "../hooks/background/useCloudSync";
 import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
-import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
+import { useSearchReindex } from "../hooks/background/useSearchReindex";
 import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
-import SyncWakeLock from "./SyncWakeLock";
 import { useUncaughtErrorLog } from "../hooks/background/useUncaughtErrorLog";
+import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
+import SyncWakeLock from "./SyncWakeLock";
 
 /** Runs the work that belongs to no screen. It renders nothing. */
 export default function BackgroundTasks() {
@@ -17,6 +18,7 @@ export default function BackgroundTasks() {
   useCalendarReconciliation();
   useReminderReconciliation();
   useCloudSync();
+  useSearchReindex();
   useTemporaryFileCleanup();
   return <SyncWakeLock />;
 }

@@ -2,6 +2,7 @@ import { toDateKey } from "../domain/dates";
 import { isBlank } from "../domain/text";
 import { formatCount } from "./formatCount";
 import { createGroupRows, createLabelRow } from "./listRows";
+import { formatSearchNotice } from "./searchText";
 
 function createNoteRow(note, fields) {
   return { type: "note", key: note.id, note, ...fields };
@@ -41,21 +42,21 @@ function buildNoteRows(notes, context) {
     ),
     ...notes.map((note) =>
       createNoteRow(note, {
-        query,
+        query: context.highlightedQuery,
         timeText: dateFormat.formatDay(toDateKey(note.createdAt), today),
       }),
     ),
   ];
 }
 
-function buildItemRows(items, { query }) {
+function buildItemRows(items, { highlightedQuery }) {
   return [
     createLabelRow("items", "In your planner"),
     ...createGroupRows(items, (item) => ({
       type: "item",
       key: item.id,
       item,
-      query,
+      query: highlightedQuery,
     })),
   ];
 }
@@ -81,10 +82,9 @@ const SECTIONS = {
 };
 
 /** Flattens a `readLibraryPage` page into rows. `context` is `{ today, dateFormat }`. */
-export function buildLibraryRows(
-  { results, nextCursor, truncatedSections, filter, approximation },
-  context,
-) {
+export function buildLibraryRows(page, context) {
+  const { results, nextCursor, truncatedSections, filter, approximation } =
+    page;
   const query = approximation?.query ?? filter.query;
   const rows = Object.entries(SECTIONS).flatMap(
     ([section, { buildRows, moreLabel }]) => {
@@ -96,6 +96,7 @@ export function buildLibraryRows(
       const sectionRows = buildRows(matches, {
         ...context,
         query,
+        highlightedQuery: page.highlightedQuery,
         hasMore: isTruncated || nextCursor?.section === section,
       });
       return isTruncated
@@ -106,9 +107,7 @@ export function buildLibraryRows(
         : sectionRows;
     },
   );
-  if (approximation === null) return rows;
-  const message = approximation.isPartial
-    ? "No exact match. These notes have some of your words."
-    : `No exact match. Showing “${query}”.`;
+  const message = formatSearchNotice(page);
+  if (message === null) return rows;
   return [{ type: "notice", key: "notice", message }, ...rows];
 }

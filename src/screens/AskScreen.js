@@ -1,3 +1,4 @@
+import { useState } from "react";
 import Answer from "../components/ai/Answer";
 import AskField from "../components/ai/AskField";
 import AppText from "../components/common/AppText";
@@ -9,6 +10,13 @@ import { createStyles } from "./AskScreen.styles";
 export default function AskScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const { question } = route.params;
+  const [askCount, setAskCount] = useState(1);
+
+  function askQuestion(nextQuestion) {
+    if (nextQuestion === question) setAskCount(askCount + 1);
+    else navigation.setParams({ question: nextQuestion });
+  }
+
   return (
     <Screen title="Ask">
       <ScreenScrollView contentContainerStyle={styles.content}>
@@ -16,16 +24,11 @@ export default function AskScreen({ navigation, route }) {
           {question}
         </AppText>
         <Answer
-          key={question}
+          key={`${askCount} ${question}`}
           question={question}
           onCancel={() => navigation.goBack()}
         />
-        <AskField
-          placeholder="Ask something else"
-          onAsk={(nextQuestion) =>
-            navigation.setParams({ question: nextQuestion })
-          }
-        />
+        <AskField placeholder="Ask something else" onAsk={askQuestion} />
       </ScreenScrollView>
     </Screen>
   );

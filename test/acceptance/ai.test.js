@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { createFakeAiEngine } from "../../dev/fakeAiEngine";
 import { setFakeState } from "../../dev/fakeStates";
+import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
 import { saveDraft } from "../../src/database/notes/draftRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { useDraftStore } from "../../src/stores/draftStore";
@@ -161,6 +162,38 @@ describe("Ask", () => {
     expect(
       screen.getByText("You wrote: Spare key: blue tin"),
     ).toBeOnTheScreen();
+  });
+
+  test("asking the same question again runs the model again", async () => {
+    const aiEngine = await askQuestion("spare key?");
+
+    await typeText("Ask something else", "spare key?");
+    await pressButton("Ask");
+    await advanceTime(500);
+
+    expect(aiEngine.answerQuestion).toHaveBeenCalledTimes(2);
+  });
+
+  test("the answer goes when its source note is deleted", async () => {
+    const { database } = await renderApp({
+      services: { aiEngine: createFakeAiEngine() },
+      seed: (transaction) =>
+        createNote(transaction, { body: "Spare key: blue tin" }),
+    });
+    await openTab("Library");
+    await typeText("Ask your notes", "spare key?");
+    await pressButton("Ask");
+    await advanceTime(500);
+
+    await act(() =>
+      database.write(async (transaction) => {
+        const { id } = await transaction.getFirst("SELECT id FROM notes");
+        await softDeleteNote(transaction, id);
+      }),
+    );
+    await advanceTime(500);
+
+    expect(screen.getByText("No note about that.")).toBeOnTheScreen();
   });
 
   test("an answer links to its source note", async () => {

@@ -44,6 +44,14 @@ test("a query with one wrong word shows notes with the others, labelled as such"
   expect(screen.getByTestId("search-match")).toHaveTextContent("passport");
 });
 
+test("a synonym match says which word matched", async () => {
+  await renderNotes(["Dr Anand was kind", "paint the door"]);
+
+  await searchLibrary("doctor");
+
+  expect(screen.getByText("Including matches for “Dr”.")).toBeOnTheScreen();
+});
+
 test("a search without results leads to Recently deleted", async () => {
   await renderNotes([
     { body: "parcel code 4471", deletedAt: START_TIME.getTime() },

@@ -1,64 +1,31 @@
-import { useCallback, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
-import { findAnswerSources } from "../../database/search/noteRetrieval";
-import { parseAnswer } from "../../domain/ai/aiText";
-import { useAiRequest } from "../../hooks/ai/useAiRequest";
-import { useServices } from "../../hooks/useServices";
-import { useStyles } from "../../theme/useStyles";
-import AppText from "../common/AppText";
-import EmptyState from "../feedback/EmptyState";
-import NoteSection from "../note/NoteSection";
+import { useAnswerSources } from "../../hooks/ai/useAnswerSources";
 import AiRequestStatus from "./AiRequestStatus";
-import { createStyles } from "./Answer.styles";
+import GeneratedAnswer, { WAITING_MESSAGE } from "./GeneratedAnswer";
 
-/** Answers `question` from the user's notes. It only reads. */
-export default function Answer({ question, onCancel }) {
-  const styles = useStyles(createStyles);
-  const { aiEngine, database } = useServices();
-  const request = useAiRequest(
-    useCallback(async () => {
-      const sources = await database.read((transaction) =>
-        findAnswerSources(transaction, question),
-      );
-      if (sources.length === 0) return { text: null };
-      return {
-        sources,
-        text: parseAnswer(await aiEngine.answerQuestion(question, sources)),
-      };
-    }, [aiEngine, database, question]),
+/** Differs whenever the text that the model receives differs. */
+function createSourcesKey(sources) {
+  return JSON.stringify(
+    sources.map(({ date, plannedFor, body }) => [date, plannedFor, body]),
   );
-  const text = request.result?.text;
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+}
 
-  if (request.status !== "done")
+/** Answers `question` from the user's notes, and again when those notes change. It only reads. */
+export default function Answer({ question, onCancel }) {
+  const { sources, error, retry } = useAnswerSources(question);
+  if (error || !sources)
     return (
       <AiRequestStatus
-        request={request}
-        waitingMessage="Reading your notes…"
+        request={{ status: error ? "failed" : "waiting", retry }}
+        waitingMessage={WAITING_MESSAGE}
         onCancel={onCancel}
       />
     );
-  if (text === null)
-    return (
-      <EmptyState
-        title="No note about that."
-        message="Try asking with words that the note itself might use. For what’s coming up, look in Planner."
-      />
-    );
   return (
-    <View>
-      <View style={styles.card}>
-        <AppText selectable>{text}</AppText>
-        <AppText variant="caption" color="textSubtle">
-          Written by AI on this phone, so check it against your notes.
-        </AppText>
-      </View>
-      <NoteSection
-        title="From these notes"
-        notes={request.result.sources.map((source) => source.card)}
-      />
-    </View>
+    <GeneratedAnswer
+      key={createSourcesKey(sources)}
+      question={question}
+      sources={sources}
+      onCancel={onCancel}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { PLANNER_SCHEMA } from "./schema2/planner";
 import { RECORD_SCHEMA } from "./schema2/records";
 import { REMINDER_SCHEMA } from "./schema2/reminders";
 import { REVISION_SCHEMA } from "./schema2/revisions";
+import { SEARCH_SCHEMA } from "./schema2/search";
 import { SUGGESTION_SCHEMA } from "./schema2/suggestions";
 
 const SCHEMA_2 = [
@@ -17,6 +18,7 @@ const SCHEMA_2 = [
   DRAFT_SCHEMA,
   FOCUS_TIMER_SCHEMA,
   REMINDER_SCHEMA,
+  SEARCH_SCHEMA,
 ].join("\n");
 
 /** SQL scripts in order. Running index `n` sets `user_version` to `n + 1`. */

@@ -1,50 +1,35 @@
 import { removeStopWords } from "../../domain/search/keywords";
+import { listSubstituteWords } from "../../domain/search/matchedWords";
+import { createParsedQuery } from "../../domain/search/parseQuery";
 import {
-  searchCanvasNodes,
-  searchCanvasTitles,
-} from "./canvasSearchRepository";
-import { listPartialMatches } from "./noteRetrieval";
-import { searchItems, searchNotes } from "./searchRepository";
+  listSearchTiers,
+  listTopicTiers,
+} from "../../domain/search/searchTiers";
+import { rankByKeywords } from "./keywordRanking";
+import { listQueryKeywords } from "./queryKeywords";
+import {
+  createSectionCursor,
+  readSectionPage,
+  SECTIONS,
+} from "./searchSections";
 import { findSpellingCorrection } from "./spellingRepository";
 
 export const PREVIEW_LIMIT = 8;
 // A longer query is pasted text, and highlighting each of its words is slow.
 const MAX_APPROXIMATE_QUERY_LENGTH = 200;
-const TWO_WORDS = /^\s*(\S+)\s+(\S+)\s*$/;
 
-const SEARCH_BY_SECTION = {
-  notes: searchNotes,
-  items: searchItems,
-  canvases: searchCanvasTitles,
-  nodes: searchCanvasNodes,
-};
-
-async function searchSection(transaction, section, options) {
-  const { results, nextCursor } = await SEARCH_BY_SECTION[section](
-    transaction,
-    options,
-  );
-  return {
-    results: results.map((match) => ({ section, match })),
-    nextCursor:
-      nextCursor === null
-        ? null
-        : { section, query: options.query, sortKey: nextCursor },
-  };
-}
-
-async function searchAllSections(
-  transaction,
-  filter,
-  { previewLimits, limit },
-) {
+/** `listTiers(section)` returns or resolves to the tiers to search in `section`. */
+async function searchAllSections(transaction, request, listTiers) {
+  const { filter, previewLimits, limit } = request;
   const pages = await Promise.all(
-    Object.keys(SEARCH_BY_SECTION).map(async (section) => {
+    Object.keys(SECTIONS).map(async (section) => {
       const previewLimit = previewLimits[section] ?? PREVIEW_LIMIT;
-      const page = await searchSection(transaction, section, {
-        ...filter,
-        limit: Math.max(limit, previewLimit),
-      });
+      const page = await readSectionPage(
+        transaction,
+        filter,
+        createSectionCursor(section, await listTiers(section)),
+        Math.max(limit, previewLimit),
+      );
       return { ...page, section, previewLimit };
     }),
   );
@@ -63,50 +48,77 @@ async function searchAllSections(
   };
 }
 
-/** `query` without its stop words, so that a question works too, and with its spelling corrected. */
-async function findKeywordQuery(transaction, query) {
-  const keywordQuery = removeStopWords(query) || query;
-  return (
-    (await findSpellingCorrection(transaction, keywordQuery)) ?? keywordQuery
-  );
-}
-
-/** The page for a `filter` that matches nothing, or null if nothing is close either. */
-async function searchApproximately(transaction, filter, options) {
-  if (filter.query.length > MAX_APPROXIMATE_QUERY_LENGTH) return null;
-  const keywordQuery = await findKeywordQuery(transaction, filter.query);
-  // "hair cut" can be a note's "haircut".
-  const joinedQuery = filter.query.replace(TWO_WORDS, "$1$2");
-  for (const query of new Set([joinedQuery, keywordQuery])) {
-    if (query === filter.query) continue;
-    const page = await searchAllSections(
-      transaction,
-      { ...filter, query },
-      options,
-    );
-    if (page.results.length > 0)
-      return { ...page, approximation: { query, isPartial: false } };
-  }
-  // The ranking cannot filter by tag.
-  if (filter.tag) return null;
-  const cards = await listPartialMatches(
-    transaction,
-    keywordQuery,
-    options.limit,
-  );
-  if (cards.length === 0) return null;
+/** `page` labelled with how it differs from what was typed, or null if it is empty. */
+function labelPage(page, { query, highlightedQuery, isPartial }) {
+  if (page.results.length === 0) return null;
+  const substituteWords = listSubstituteWords(page.results, query);
   return {
-    results: cards.map((match) => ({ section: "notes", match })),
-    nextCursor: null,
-    truncatedSections: [],
-    approximation: { query: keywordQuery, isPartial: true },
+    ...page,
+    highlightedQuery,
+    approximation: { query, isPartial, substituteWords },
   };
 }
 
+async function searchTiers(transaction, request, query, tiers) {
+  if (tiers.length === 0) return null;
+  const page = await searchAllSections(transaction, request, () => tiers);
+  return labelPage(page, {
+    query,
+    highlightedQuery: tiers.at(-1).query,
+    isPartial: false,
+  });
+}
+
+/** The records that contain some keywords of `query`, best first, or null. */
+async function searchPartially(transaction, request, query) {
+  const keywords = await listQueryKeywords(transaction, query);
+  if (keywords.length < 2) return null;
+  const highlightedQuery = createParsedQuery(
+    keywords.map(({ looseClause }) => looseClause),
+  );
+  const page = await searchAllSections(
+    transaction,
+    request,
+    async (section) => {
+      const { searchTable } = SECTIONS[section];
+      const matches = await rankByKeywords(transaction, searchTable, keywords);
+      const sortKeys = matches.map(({ sortKey }) => sortKey);
+      return [{ query: highlightedQuery, sortKeys }];
+    },
+  );
+  return labelPage(page, { query, highlightedQuery, isPartial: true });
+}
+
+/** The page for a filter that matches nothing, or null if nothing is close either. */
+async function searchApproximately(transaction, request) {
+  const { query, tag } = request.filter;
+  if (query.length > MAX_APPROXIMATE_QUERY_LENGTH) return null;
+  const keywordQuery = removeStopWords(query) || query;
+  const keywordPage = await searchTiers(transaction, request, keywordQuery, [
+    ...(keywordQuery === query ? [] : listSearchTiers(keywordQuery)),
+    ...listTopicTiers(keywordQuery),
+  ]);
+  if (keywordPage) return keywordPage;
+
+  const correction = await findSpellingCorrection(transaction, keywordQuery);
+  if (correction !== null) {
+    const tiers = listSearchTiers(correction);
+    const page = await searchTiers(transaction, request, correction, tiers);
+    if (page) return page;
+  }
+  // The ranking cannot filter by tag.
+  if (tag) return null;
+  return searchPartially(transaction, request, keywordQuery);
+}
+
 /**
- * A page of `{ section, match }` across notes, items and canvases. Sections
- * before the last are cut to `previewLimits`, so that the later ones stay in
- * reach. When nothing matches, the results are those of `approximation.query`,
+ * A page of `{ section, match, query }` across notes, items and canvases, where
+ * `query` is the parsed query that found the match. Sections before the last are
+ * cut to `previewLimits`, so that the later ones stay in reach.
+ *
+ * `highlightedQuery` covers every result, and `substituteWords` are the synonyms
+ * that results matched by. When nothing matches,
+ * the results are those of `approximation.query`, with its own `substituteWords`,
  * and if `approximation.isPartial`, they have only some of its words.
  */
 export async function searchLibrary(
@@ -114,19 +126,24 @@ export async function searchLibrary(
   filter,
   { previewLimits = {}, cursor = null, limit },
 ) {
-  if (cursor) {
-    return searchSection(transaction, cursor.section, {
-      ...filter,
-      query: cursor.query,
-      cursor: cursor.sortKey,
-      limit,
-    });
-  }
-  const options = { previewLimits, limit };
-  const page = await searchAllSections(transaction, filter, options);
+  if (cursor) return readSectionPage(transaction, filter, cursor, limit);
+  const { query = "" } = filter;
+  const request = { filter, previewLimits, limit };
+  const tiers = listSearchTiers(query);
+  const page = await searchAllSections(transaction, request, () => tiers);
   const approximatePage =
-    page.results.length === 0
-      ? await searchApproximately(transaction, filter, options)
+    page.results.length === 0 && tiers[0].query.clauses.length > 0
+      ? await searchApproximately(transaction, request)
       : null;
-  return { ...page, approximation: null, ...approximatePage, filter };
+  const widenedResults = page.results.filter(
+    (result) => result.query !== tiers[0].query,
+  );
+  return {
+    ...page,
+    highlightedQuery: tiers.at(-1).query,
+    substituteWords: listSubstituteWords(widenedResults, query),
+    approximation: null,
+    ...approximatePage,
+    filter,
+  };
 }

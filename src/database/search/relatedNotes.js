@@ -1,7 +1,9 @@
+import { removeAddresses } from "../../domain/search/addresses";
 import { extractKeywords, stemWord } from "../../domain/search/keywords";
+import { matchesClauses } from "../../domain/search/match";
 import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "../notes/noteCards";
 import { getNote } from "../notes/noteRepository";
-import { rankNotesByTerms } from "./noteRetrieval";
+import { rankByKeywords } from "./keywordRanking";
 
 const RELATED_NOTE_COUNT = 3;
 const CANDIDATE_COUNT = 12;
@@ -14,40 +16,63 @@ const SHARED_TAG_EVIDENCE = 0.7;
 const SHORT_NOTE_LENGTH = 300;
 
 /** Longer words first, since they tend to be rarer and only some are looked up. */
-function listSearchTerms(body) {
-  return extractKeywords(body.slice(0, ANALYZED_TEXT_LENGTH))
+function listKeywords(body) {
+  const terms = extractKeywords(
+    removeAddresses(body.slice(0, ANALYZED_TEXT_LENGTH)),
+  )
     .map(({ term }) => stemWord(term))
     .filter((term) => term.length > 2 && !/^\d+$/.test(term))
     .sort((left, right) => right.length - left.length);
+  return [...new Set(terms)].map((term) => ({
+    clause: [{ terms: term.split(" "), isPrefix: true }],
+  }));
+}
+
+function measureEvidence(note, row, rareKeywordCount) {
+  const hasSharedTag = JSON.parse(row.tags).some((tag) =>
+    note.tags.includes(tag),
+  );
+  const lengthPenalty = Math.sqrt(
+    Math.max(1, row.fullBody.length / SHORT_NOTE_LENGTH),
+  );
+  return (
+    rareKeywordCount / lengthPenalty + (hasSharedTag ? SHARED_TAG_EVIDENCE : 0)
+  );
+}
+
+/** The index holds the parts of addresses too, so this counts the `keywords` found outside them. */
+function countKeywordsInProse(row, keywords) {
+  const prose = removeAddresses(row.fullBody);
+  if (prose === row.fullBody) return keywords.length;
+  const texts = [prose, ...JSON.parse(row.tags)];
+  return keywords.filter(({ clause }) => matchesClauses(texts, [clause]))
+    .length;
 }
 
 /** Up to three cards of the notes that share rare words and tags with a note. */
 export async function listRelatedNotes(transaction, noteId) {
   const note = await getNote(transaction, noteId);
   if (!note) return [];
-  const matches = await rankNotesByTerms(
+  const matches = await rankByKeywords(
     transaction,
-    listSearchTerms(note.body),
+    "noteSearch",
+    listKeywords(note.body),
   );
   const candidates = [];
   for (const match of matches
     .filter(({ sortKey }) => sortKey !== note.sortKey)
     .slice(0, CANDIDATE_COUNT)) {
     const row = await transaction.getFirst(
-      `SELECT ${NOTE_PREVIEW_COLUMNS}, length(notes.body) AS bodyLength FROM notes WHERE sortKey = ?`,
+      `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
       [match.sortKey],
     );
-    const hasSharedTag = JSON.parse(row.tags).some((tag) =>
-      note.tags.includes(tag),
-    );
-    const lengthPenalty = Math.sqrt(
-      Math.max(1, row.bodyLength / SHORT_NOTE_LENGTH),
-    );
+    // Finding addresses is slow, so it is skipped for a note that cannot qualify.
+    if (measureEvidence(note, row, match.rareKeywords.length) < MIN_EVIDENCE)
+      continue;
+    const keywordCount = countKeywordsInProse(row, match.rareKeywords);
     candidates.push({
       row,
-      evidence:
-        match.rareTermCount / lengthPenalty +
-        (hasSharedTag ? SHARED_TAG_EVIDENCE : 0),
+      evidence: measureEvidence(note, row, keywordCount),
     });
   }
   return candidates

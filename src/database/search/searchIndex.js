@@ -22,8 +22,7 @@ export async function updateNoteIndex(transaction, previous, next) {
   if (!haveTagsChanged && indexedNote?.body === note?.body) return;
 
   if (note) {
-    const texts = [note.body, ...tags];
-    await writeEntry(transaction, "noteSearch", note, { texts, tags });
+    await writeNoteEntry(transaction, note);
   } else {
     await deleteEntry(transaction, "noteSearch", indexedNote);
   }
@@ -92,6 +91,21 @@ export async function deferIndexWrites(transaction, callback) {
   for (const { sql, parameters } of deferredStatements)
     await transaction.run(sql, parameters);
   return result;
+}
+
+/** Replaces the entry of a stored `record`, and leaves the tag counts as they are. */
+export async function rewriteEntry(transaction, entity, record) {
+  if (entity.searchTable !== "noteSearch")
+    await entity.updateIndex(transaction, null, record);
+  else if (isSearchable(record)) await writeNoteEntry(transaction, record);
+}
+
+function writeNoteEntry(transaction, note) {
+  const { body, tags } = note;
+  return writeEntry(transaction, "noteSearch", note, {
+    texts: [body, ...tags],
+    tags,
+  });
 }
 
 function isSearchable(note) {

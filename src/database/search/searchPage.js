@@ -17,11 +17,18 @@ const ORDERINGS = {
 /**
  * Returns `{ rows, nextCursor }` for the rows of `source.table` that match
  * `clauses` and `tag`. `source.getTexts(row)` returns a row's indexed texts.
+ * Rows must satisfy the SQL `condition` and not match `excludedQuery`. With
+ * `sortKeys`, the one page holds those rows, in that order, instead of matches.
  */
 export async function readMatchPage(transaction, source, options) {
+  if (options.sortKeys) return readRankedPage(transaction, source, options);
   const { table, searchTable, columns, getTexts } = source;
   const { clauses, tag, sortOrder, limit } = options;
+  const { excludedQuery, condition = "TRUE" } = options;
   const { expression, isExact } = createMatchExpression(clauses, tag);
+  const exclusion = excludedQuery
+    ? ` NOT (${createMatchExpression(excludedQuery.clauses).expression})`
+    : "";
   const rows = [];
   let { cursor } = options;
   do {
@@ -29,8 +36,8 @@ export async function readMatchPage(transaction, source, options) {
     const candidates = await transaction.getAll(
       `SELECT ${columns} FROM ${searchTable}
        CROSS JOIN ${table} ON ${table}.sortKey = ${searchTable}.rowid
-       WHERE ${searchTable} MATCH ? AND ${keyset.sql}`,
-      [expression, keyset.cursor, limit + 1],
+       WHERE ${searchTable} MATCH ? AND ${condition} AND ${keyset.sql}`,
+      [`(${expression})${exclusion}`, keyset.cursor, limit + 1],
     );
     rows.push(
       ...candidates.filter(
@@ -40,6 +47,17 @@ export async function readMatchPage(transaction, source, options) {
     cursor = candidates[limit]?.sortKey ?? null;
   } while (cursor !== null && rows.length <= limit);
   return createPage(rows, limit);
+}
+
+async function readRankedPage(transaction, { table, columns }, options) {
+  const { sortKeys, condition = "TRUE", limit } = options;
+  const rows = await transaction.getAll(
+    `SELECT ${columns} FROM (SELECT key AS rank, value AS rankedKey FROM json_each(?))
+     CROSS JOIN ${table} ON ${table}.sortKey = rankedKey
+     WHERE ${condition} ORDER BY rank LIMIT ?`,
+    [JSON.stringify(sortKeys), limit],
+  );
+  return { rows, nextCursor: null };
 }
 
 /** Returns `{ rows, nextCursor }` for the rows that satisfy SQL `condition`. */

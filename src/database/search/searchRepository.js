@@ -1,5 +1,5 @@
 import { listItemTexts } from "../../domain/item/itemRules";
-import { parseQuery } from "../../domain/search/parseQuery";
+import { toParsedQuery } from "../../domain/search/parseQuery";
 import { ITEM } from "../entities";
 import {
   NOTE_COLUMNS,
@@ -66,7 +66,8 @@ export function createRequest({
   sortOrder = "newest",
   cursor = null,
   limit = 20,
+  ...restrictions
 } = {}) {
-  const { clauses } = parseQuery(query);
-  return { query, clauses, tag, sortOrder, cursor, limit };
+  const { clauses } = toParsedQuery(query);
+  return { ...restrictions, query, clauses, tag, sortOrder, cursor, limit };
 }

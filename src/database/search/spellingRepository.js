@@ -1,9 +1,11 @@
-import { listOtherForms } from "../../domain/search/keywords";
+import { createMatchExpression } from "../../domain/search/matchExpression";
+import { listSearchTiers } from "../../domain/search/searchTiers";
 import {
   findClosestWord,
   getMaxEditCount,
   listFirstLetterVariants,
 } from "../../domain/search/spelling";
+import { listSynonyms, listTopicEntries } from "../../domain/search/synonyms";
 import { tokenizeText } from "../../domain/search/tokenize";
 import { SEARCH_TABLES } from "./searchIndex";
 
@@ -13,14 +15,22 @@ function selectFromEachTable(createSelect) {
   return SEARCH_TABLES.map(createSelect).join(" UNION ALL ");
 }
 
-async function isKnownPrefix(transaction, term) {
+/** Whether `term` is in the synonym or topic tables, or some variant of it is indexed. */
+async function isKnownWord(transaction, term) {
+  if (
+    listSynonyms([term]).length > 0 ||
+    listTopicEntries(term, "strong").length > 0
+  )
+    return true;
+  const { clauses } = listSearchTiers(term).at(-1).query;
+  const { expression } = createMatchExpression(clauses);
   const sql = selectFromEachTable(
     (table) => `SELECT 1 FROM ${table} WHERE ${table} MATCH ?`,
   );
   return (
     (await transaction.getFirst(
       `${sql} LIMIT 1`,
-      SEARCH_TABLES.map(() => `"${term}"*`),
+      SEARCH_TABLES.map(() => expression),
     )) !== null
   );
 }
@@ -53,15 +63,11 @@ function listCandidates(transaction, term) {
   );
 }
 
-/** An indexed word one edit from `term`, else another form of it, else a more distant word, or null. */
-async function findReplacement(transaction, term) {
-  const candidates = await listCandidates(transaction, term);
-  const nearestWord = findClosestWord(term, candidates, 1);
-  if (nearestWord !== null) return nearestWord;
-  for (const form of listOtherForms(term)) {
-    if (await isKnownPrefix(transaction, form)) return form;
-  }
-  return findClosestWord(term, candidates);
+/** The indexed word closest to an unknown `term`, or null if it is known or none is close. */
+export async function findWordCorrection(transaction, term) {
+  if (getMaxEditCount(term) === 0 || (await isKnownWord(transaction, term)))
+    return null;
+  return findClosestWord(term, await listCandidates(transaction, term));
 }
 
 /** `query` with its unknown words replaced by indexed ones, or null if none changes. */
@@ -71,9 +77,7 @@ export async function findSpellingCorrection(transaction, query) {
   let correction = query;
   // From the end, so that a replacement does not move the remaining offsets.
   for (const { term, start, end } of tokens.reverse()) {
-    if (getMaxEditCount(term) === 0 || (await isKnownPrefix(transaction, term)))
-      continue;
-    const word = await findReplacement(transaction, term);
+    const word = await findWordCorrection(transaction, term);
     if (word !== null)
       correction = correction.slice(0, start) + word + correction.slice(end);
   }

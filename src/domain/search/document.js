@@ -1,3 +1,4 @@
+import { tokenizeNumberSuffixes } from "./numbers";
 import {
   areAdjacent,
   findCompounds,
@@ -11,8 +12,8 @@ const BOUNDARY = { term: "\uE000" };
 const TAG_KEY_PREFIX = "\uE001";
 
 /**
- * Returns the tokens of `text` in indexed order: words, then compounds, then
- * punctuation, with a boundary token wherever a phrase must not continue.
+ * Returns the tokens of `text` in indexed order: words, compounds, number
+ * suffixes, then punctuation, with a boundary wherever a phrase must not continue.
  * Highlighting matches against the same sequence as the index.
  */
 export function createTokenSequence(text, { includePunctuation = true } = {}) {
@@ -31,6 +32,7 @@ export function createTokenSequence(text, { includePunctuation = true } = {}) {
   for (const compound of findCompounds(text, tokens)) {
     sequence.push(BOUNDARY, compound);
   }
+  for (const suffix of tokenizeNumberSuffixes(text)) sequence.push(suffix);
   if (!includePunctuation) return sequence;
   previous = null;
   for (const token of tokenizePunctuation(text)) {

@@ -1,7 +1,7 @@
 import { countCharacters, isBlank, truncateText } from "../text";
 import { findFirstMatchRanges } from "./firstMatches";
 import { findMatchRanges } from "./match";
-import { parseQuery } from "./parseQuery";
+import { toParsedQuery } from "./parseQuery";
 
 const SNIPPET_LENGTH = 160;
 // About two lines of a card, in Latin characters.
@@ -16,7 +16,7 @@ const WIDE_CHARACTER = /[\u2E80-\uD7FF]/g;
 
 /** Splits the whole of `text` into `{ text, isMatch }` segments. */
 export function highlightText(text, query) {
-  return createSegments(text, findMatchRanges(text, parseQuery(query)));
+  return createSegments(text, findMatchRanges(text, toParsedQuery(query)));
 }
 
 /**
@@ -24,7 +24,7 @@ export function highlightText(text, query) {
  * its first match, or its start when there is none. "…" marks omitted text.
  */
 export function createSnippet(body, query) {
-  const parsedQuery = parseQuery(query);
+  const parsedQuery = toParsedQuery(query);
   const { passage, hasTextBefore, hasTextAfter } = findPassage(
     body,
     parsedQuery,

@@ -8,13 +8,6 @@ export function stemWord(term) {
   return term.replace(INFLECTION, "");
 }
 
-/** The stem of an inflected `term`, and the plural of one that ends in "y". */
-export function listOtherForms(term) {
-  return [stemWord(term), term.replace(/y$/, "ies")].filter(
-    (form) => form !== term,
-  );
-}
-
 /**
  * The tokens of `text` that can carry its topic, as `{ term, start }`. A script
  * without spaces yields each pair of adjacent characters, as a two-term phrase.

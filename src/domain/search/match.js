@@ -1,5 +1,6 @@
 import { findCandidateStart } from "./candidates";
 import { createIndexText, createTokenSequence, joinTerms } from "./document";
+import { isNumberPhrase } from "./numbers";
 
 // With a space around every term, a phrase match is a substring match.
 function toSubstring({ terms, isPrefix }) {
@@ -18,8 +19,10 @@ export function matchesClauses(texts, clauses) {
 export function findMatchRanges(text, parsedQuery) {
   const { phrases, candidatePattern } = parsedQuery;
   if (phrases.length === 0) return [];
-  // A phrase of several terms can continue beyond its first word.
-  const isWordwise = phrases.every(({ terms }) => terms.length === 1);
+  // A phrase of several terms, or a number, can continue beyond its first word.
+  const isWordwise = phrases.every(
+    (phrase) => phrase.terms.length === 1 && !isNumberPhrase(phrase),
+  );
   const ranges = [];
   let start = findCandidateStart(text, candidatePattern, 0);
   while (start !== -1) {

@@ -27,6 +27,11 @@ export function parseQuery(query) {
   return lastParse.result;
 }
 
+/** Accepts typed text or an already parsed query, such as an expanded one. */
+export function toParsedQuery(query) {
+  return typeof query === "string" ? parseQuery(query) : query;
+}
+
 function parseUncached(query) {
   const tokens = tokenizeText(query);
   const isPunctuation = tokens.length === 0;
@@ -40,7 +45,11 @@ function parseUncached(query) {
     const clause = createClause(query, group);
     clausesByKey.set(JSON.stringify(clause), clause);
   }
-  const clauses = [...clausesByKey.values()];
+  return createParsedQuery([...clausesByKey.values()], isPunctuation);
+}
+
+/** Returns `clauses` with the values that highlighting derives from them. */
+export function createParsedQuery(clauses, isPunctuation = false) {
   const phrases = clauses.flat();
   const candidatePattern = createCandidatePattern(phrases);
   return { clauses, phrases, candidatePattern, isPunctuation };

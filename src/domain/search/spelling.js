@@ -28,11 +28,8 @@ export function listFirstLetterVariants(term) {
  * The nearest of `candidates`, each `{ term, useCount }`, or null. A
  * transposition is one edit, and the more used word wins a tie.
  */
-export function findClosestWord(
-  term,
-  candidates,
-  maxEditCount = getMaxEditCount(term),
-) {
+export function findClosestWord(term, candidates) {
+  const maxEditCount = getMaxEditCount(term);
   const [closest] = candidates
     .map((candidate) => ({
       ...candidate,

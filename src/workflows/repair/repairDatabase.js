@@ -9,7 +9,10 @@ import {
 } from "../../database/repair/repairedRecords";
 import { readJournal, saveReport } from "../../database/repair/repairJournal";
 import { startMissingRetentions } from "../../database/retention";
-import { rebuildSearchIndex } from "../../database/search/rebuildSearchIndex";
+import {
+  finishReindex,
+  requestReindex,
+} from "../../database/search/reindexing";
 import { getBodyError } from "../../domain/note/noteRules";
 import {
   deleteDatabase,
@@ -65,7 +68,8 @@ async function buildDatabase({ databaseFiles, createId }, connection) {
   }
   await database.write(resetSyncProgress);
   await database.write(startMissingRetentions);
-  await rebuildSearchIndex(database);
+  await database.write(requestReindex);
+  await finishReindex(database);
   return database.write(async (transaction) => ({
     counts: await countRecoveredRows(transaction, expectedCounts),
     fragmentCount: await saveFragments(transaction, fragments),

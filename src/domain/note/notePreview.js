@@ -1,7 +1,6 @@
 import { findFirstMatchRanges } from "../search/firstMatches";
 import { createSnippet, highlightText } from "../search/highlight";
-import { parseQuery } from "../search/parseQuery";
-import { isBlank } from "../text";
+import { toParsedQuery } from "../search/parseQuery";
 import { listChecklistLines } from "./checklistLines";
 
 const MAX_TITLE_LENGTH = 80;
@@ -19,7 +18,7 @@ function splitLines(text) {
 
 /** The index of the first match of `query` in `text`, or -1. */
 function findMatchIndex(text, query) {
-  return findFirstMatchRanges(text, parseQuery(query))[0]?.start ?? -1;
+  return findFirstMatchRanges(text, toParsedQuery(query))[0]?.start ?? -1;
 }
 
 /** The first `MAX_LINE_COUNT` of `checklistLines` whose titles match `query`. */
@@ -47,7 +46,8 @@ function listMatchingLines(checklistLines, query) {
 function createChecklistSnippet(text, query) {
   const checklistLines = listChecklistLines(text);
   const omitsChecked =
-    isBlank(query) && checklistLines.some((line) => !line.isChecked);
+    toParsedQuery(query).clauses.length === 0 &&
+    checklistLines.some((line) => !line.isChecked);
   let plainText = "";
   let index = 0;
   for (const { start, end, title, isChecked } of checklistLines) {

@@ -4,11 +4,18 @@ import { highlightText } from "./highlight";
 import { matchesClauses } from "./match";
 import { parseQuery } from "./parseQuery";
 
-function listSegments({ match, query }) {
-  const texts = match.snippet ? (match.tags ?? []) : listItemTexts(match);
+/** Cards of notes and canvases come highlighted, apart from tags. Items do not. */
+function listSegments({ section, match, query }) {
+  const highlightAll = (texts) =>
+    texts.flatMap((text) => highlightText(text, query));
+  if (section === "items") return highlightAll(listItemTexts(match));
+  if (section !== "notes") return match.snippet;
+  const checklistLines = match.checklist?.matchingLines ?? [];
   return [
-    ...(match.snippet ?? []),
-    ...texts.flatMap((text) => highlightText(text, query)),
+    ...(match.title ?? []),
+    ...match.snippet,
+    ...checklistLines.flatMap((line) => line.snippet),
+    ...highlightAll(match.tags),
   ];
 }
 

@@ -26,7 +26,7 @@ export const SYNONYM_TABLE = `
   bin trash_can dustbin garbage_can; vacuum hoover; torch flashlight; wardrobe closet; cupboard cabinet; dresser drawers bureau
   duvet comforter quilt; curtain drapes blinds; rug carpet mat; pillow cushion; cot crib; loft attic; cellar basement
   toilet loo lavatory bathroom restroom wc; bath tub bathtub; sink basin; lounge living_room sitting_room; hall hallway corridor
-  flat apartment apt condo; house home; garden yard backyard; lawn grass; lift elevator; boiler furnace water_heater
+  flat apartment apt condo; garden yard backyard; lawn grass; lift elevator; boiler furnace water_heater
   heating heater radiator; ac aircon air_conditioning; socket outlet; fuse breaker; stopcock shutoff water_valve; lamp light
   washer washing_machine; laundry washing; detergent washing_powder; dish_soap washing_up; toilet_paper toilet_roll loo_roll
   paper_towel kitchen_roll; cling_film plastic_wrap; foil tinfoil; napkin serviette; tissue kleenex; cutlery silverware

@@ -1,5 +1,5 @@
-import { addNode } from "../../src/database/canvas/canvasEdits";
 import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import { addNode } from "../../src/database/canvas/nodePlacement";
 import { createItem } from "../../src/database/item/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { deriveTitle } from "../../src/domain/item/itemRules";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { insertGridCanvas } from "../../dev/sampleData/insertCanvases";
-import { addNode } from "../../src/database/canvas/canvasEdits";
 import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import { addNode } from "../../src/database/canvas/nodePlacement";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { getNodePoint, measureBoard, performGesture } from "../boardActions";
 import { listRows } from "../fixtures";

@@ -1,7 +1,6 @@
 import {
   convertNodeToNote,
   deleteNode,
-  moveNode,
   setNodeText,
 } from "../../src/database/canvas/canvasEdits";
 import {
@@ -10,6 +9,7 @@ import {
   deleteCanvas,
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
+import { moveNode } from "../../src/database/canvas/nodePlacement";
 import {
   completeTask,
   deleteItem,

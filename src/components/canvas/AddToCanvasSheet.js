@@ -1,8 +1,8 @@
-import { ensureNoteNode } from "../../database/canvas/canvasEdits";
 import {
   createCanvas,
   listCanvasSummaries,
 } from "../../database/canvas/canvasRepository";
+import { ensureNoteNode } from "../../database/canvas/nodePlacement";
 import { TABLE } from "../../database/events";
 import { usePagedQuery } from "../../hooks/data/usePagedQuery";
 import { useWrite } from "../../hooks/data/useWrite";

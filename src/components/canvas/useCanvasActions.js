@@ -1,4 +1,5 @@
 import * as edits from "../../database/canvas/canvasEdits";
+import * as placement from "../../database/canvas/nodePlacement";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { showToast } from "../../presentation/toast";
 import { useFlagStore } from "../../stores/flagStore";
@@ -25,7 +26,7 @@ export function useCanvasActions({
 
   async function addNode(options) {
     const edit = await applyEdit((transaction) =>
-      edits.addNode(transaction, canvasId, { view: getView(), ...options }),
+      placement.addNode(transaction, canvasId, { view: getView(), ...options }),
     );
     if (edit)
       onSelect({
@@ -113,7 +114,9 @@ export function useCanvasActions({
     pickNote: () =>
       openSheet(NotePickerSheet, { onSelect: (noteId) => addNode({ noteId }) }),
     moveNode: (nodeId, position) =>
-      applyEdit((transaction) => edits.moveNode(transaction, nodeId, position)),
+      applyEdit((transaction) =>
+        placement.moveNode(transaction, nodeId, position),
+      ),
     chooseRelation,
     openLink,
     openNode,

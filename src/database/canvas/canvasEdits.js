@@ -1,14 +1,10 @@
-import { layOutBoard } from "../../domain/canvas/boardLayout";
-import { MAX_NODE_SIZE } from "../../domain/canvas/nodeLayout";
-import { findFreePosition } from "../../domain/canvas/placement";
-import { toCoordinate } from "../../domain/entities/canvasNode";
 import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
 import { getLengthError } from "../../domain/text";
 import { assertValid } from "../../domain/ValidationError";
 import { isEqualData } from "../../utils/isEqualData";
 import { CANVAS_LINK, CANVAS_NODE } from "../entities";
-import { createNote, retainReferencedNote } from "../notes/noteRepository";
+import { createNote } from "../notes/noteRepository";
 import {
   deleteRecord,
   getRecord,
@@ -21,11 +17,8 @@ import { eraseDeletedText } from "../search/searchIndex";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { saveEditedText } from "../sync/saveEditedText";
 import { toSyncRecord } from "../sync/syncRecords";
-import { createNode, getCanvasContent } from "./canvasRepository";
 
 // Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
-
-const DEFAULT_VIEW = { x: 0, y: 0, width: 350, height: 500 };
 
 /**
  * Precedes an undo that removes a node's text. If another writer has changed that
@@ -49,7 +42,7 @@ async function keepIncomingText(transaction, editedNode) {
 }
 
 /** The result of an edit that inserted the node `record`. */
-function createInsertionResult(record) {
+export function createInsertionResult(record) {
   return {
     record,
     async undo(transaction) {
@@ -59,7 +52,7 @@ function createInsertionResult(record) {
   };
 }
 
-async function updateWithUndo(transaction, entity, id, changes) {
+export async function updateWithUndo(transaction, entity, id, changes) {
   const previous = await requireRecord(transaction, entity, id);
   const previousValues = Object.fromEntries(
     Object.keys(changes).map((field) => [field, previous[field]]),
@@ -72,48 +65,6 @@ async function updateWithUndo(transaction, entity, id, changes) {
       return updateWithUndo(undoTransaction, entity, id, previousValues);
     },
   };
-}
-
-/** Adds a node in free space, near `target` within `view`, both in board units. */
-export async function addNode(
-  transaction,
-  canvasId,
-  { noteId = null, view = DEFAULT_VIEW, target } = {},
-) {
-  const { nodes } = layOutBoard(
-    await getCanvasContent(transaction, canvasId, { linkLimit: 0 }),
-    1,
-  );
-  const position = findFreePosition(
-    nodes.map((node) => node.rect),
-    MAX_NODE_SIZE,
-    view,
-    target,
-  );
-  const record = await createNode(transaction, canvasId, {
-    noteId,
-    ...position,
-  });
-  await retainReferencedNote(transaction, noteId);
-  return createInsertionResult(record);
-}
-
-/** Returns the canvas's node for `noteId`, adding one if there is none. */
-export async function ensureNoteNode(transaction, canvasId, noteId) {
-  const [node] = await listRecords(
-    transaction,
-    CANVAS_NODE,
-    "WHERE canvasId = ? AND noteId = ?",
-    [canvasId, noteId],
-  );
-  return node ?? (await addNode(transaction, canvasId, { noteId })).record;
-}
-
-export function moveNode(transaction, nodeId, { x, y }) {
-  return updateWithUndo(transaction, CANVAS_NODE, nodeId, {
-    x: toCoordinate(x),
-    y: toCoordinate(y),
-  });
 }
 
 export function setNodeText(transaction, nodeId, text) {

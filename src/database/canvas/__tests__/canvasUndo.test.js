@@ -3,14 +3,9 @@ import {
   createTestDevice,
   syncInOrder,
 } from "../../../../test/createTestDevice";
-import {
-  addNode,
-  convertNodeToNote,
-  deleteNode,
-  moveNode,
-  setNodeText,
-} from "../canvasEdits";
+import { convertNodeToNote, deleteNode, setNodeText } from "../canvasEdits";
 import { createCanvas, createNode } from "../canvasRepository";
+import { addNode, moveNode } from "../nodePlacement";
 
 const INCOMING_TEXT = "by train, then the ferry";
 let first;

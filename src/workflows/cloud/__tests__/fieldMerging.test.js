@@ -4,8 +4,8 @@ import {
   syncInOrder,
 } from "../../../../test/createTestDevice";
 import { createTask } from "../../../../test/fixtures";
-import { ensureNoteNode } from "../../../database/canvas/canvasEdits";
 import { createCanvas } from "../../../database/canvas/canvasRepository";
+import { ensureNoteNode } from "../../../database/canvas/nodePlacement";
 import {
   completeTask,
   moveTaskToTop,

@@ -7,7 +7,6 @@ import { createTask } from "../../../../test/fixtures";
 import {
   convertNodeToNote,
   deleteNode,
-  moveNode,
   setNodeText,
 } from "../../../database/canvas/canvasEdits";
 import {
@@ -16,6 +15,7 @@ import {
   deleteCanvas,
   renameCanvas,
 } from "../../../database/canvas/canvasRepository";
+import { moveNode } from "../../../database/canvas/nodePlacement";
 import {
   deleteItem,
   restoreItem,

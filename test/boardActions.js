@@ -5,7 +5,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
-import { getCenter } from "../src/domain/canvas/viewport";
+import { getCenter, toScreenPoint } from "../src/domain/canvas/viewport";
 import { advanceTime } from "./renderApp";
 
 /** Gives the board its size, which Jest does not measure. */
@@ -20,18 +20,20 @@ function getTranslation(element) {
   const style =
     element.props.jestAnimatedStyle?.value ??
     StyleSheet.flatten(element.props.style);
-  const [{ translateX: x }, { translateY: y }] = style.transform;
-  return { x, y, width: style.width, height: style.height };
+  const [{ translateX: x }, { translateY: y }, zoom] = style.transform;
+  return { x, y, scale: zoom?.scale, width: style.width, height: style.height };
 }
 
-/** The screen position of the node that shows `text`, at a zoom of 1. */
+/** The screen position of the node that shows `text`. */
 export function getNodePoint(text) {
   const node = screen
     .getAllByTestId("board-node")
     .find((element) => within(element).queryByText(text));
   const center = getCenter(getTranslation(node));
-  const origin = getTranslation(screen.getByTestId("board-world"));
-  return { x: center.x + origin.x, y: center.y + origin.y };
+  return toScreenPoint(
+    center,
+    getTranslation(screen.getByTestId("board-world")),
+  );
 }
 
 /** Moves one finger through `points` with the gesture "link", "drag" or "tap". */

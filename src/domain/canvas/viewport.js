@@ -4,7 +4,9 @@
 
 const MIN_ZOOM = 0.05;
 const MAX_ZOOM = 2.5;
-const MIN_OPENING_ZOOM = 0.8;
+// Below this zoom, the text of a node is under 11 points.
+const MIN_READABLE_ZOOM = 0.75;
+const ZOOM_TOLERANCE = 0.001;
 
 export function toBoardPoint(point, viewport) {
   "worklet";
@@ -75,8 +77,8 @@ function getRevealShift(start, length, frameStart, frameLength) {
 
 /** Pans as little as possible to show `rect` in `frame`, at a readable scale. */
 export function revealRect(viewport, rect, frame) {
-  if (viewport.scale < MIN_OPENING_ZOOM)
-    return anchorViewport(getCenter(rect), getCenter(frame), MIN_OPENING_ZOOM);
+  if (viewport.scale < MIN_READABLE_ZOOM)
+    return anchorViewport(getCenter(rect), getCenter(frame), MIN_READABLE_ZOOM);
   const { x, y } = toScreenPoint(rect, viewport);
   const { scale } = viewport;
   return {
@@ -88,12 +90,55 @@ export function revealRect(viewport, rect, frame) {
   };
 }
 
-/** Fits `bounds` as far as the text stays readable, with `firstRect` in view. */
-export function getOpeningViewport(bounds, firstRect, frame) {
-  const scale = Math.max(MIN_OPENING_ZOOM, fitViewport(bounds, frame).scale);
-  return revealRect(
-    anchorViewport(getCenter(bounds), getCenter(frame), scale),
-    firstRect,
+/** Shifts `viewport` so that it shows as little as possible outside `bounds`. */
+function clampViewport(viewport, bounds, frame) {
+  const { scale } = viewport;
+  const start = toScreenPoint(bounds, viewport);
+  const getShift = (spanStart, length, frameStart, frameLength) =>
+    length <= frameLength
+      ? frameStart + (frameLength - length) / 2 - spanStart
+      : -getRevealShift(frameStart, frameLength, spanStart, length);
+  return {
+    x:
+      viewport.x +
+      getShift(start.x, bounds.width * scale, frame.x, frame.width),
+    y:
+      viewport.y +
+      getShift(start.y, bounds.height * scale, frame.y, frame.height),
+    scale,
+  };
+}
+
+/** Shows as much of `bounds` as is readable, around `focusRect`. */
+export function getReadableViewport(bounds, focusRect, frame) {
+  const scale = Math.max(MIN_READABLE_ZOOM, fitViewport(bounds, frame).scale);
+  return clampViewport(
+    anchorViewport(getCenter(focusRect), getCenter(frame), scale),
+    bounds,
     frame,
   );
+}
+
+/** The one of `rects`, which must not be empty, that is nearest to `point`. */
+export function findNearestRect(rects, point) {
+  const getDistance = (rect) => {
+    const center = getCenter(rect);
+    return Math.hypot(center.x - point.x, center.y - point.y);
+  };
+  return rects.reduce((nearest, rect) =>
+    getDistance(rect) < getDistance(nearest) ? rect : nearest,
+  );
+}
+
+/**
+ * The result of Fit to screen. If all of `bounds` is too small to read, it is the
+ * readable viewport around `focusRect`, unless `viewport` has that scale already.
+ */
+export function getFittedViewport(viewport, bounds, focusRect, frame) {
+  const overview = fitViewport(bounds, frame);
+  const isAtReadableLimit =
+    Math.abs(viewport.scale - MIN_READABLE_ZOOM) < ZOOM_TOLERANCE;
+  return overview.scale >= MIN_READABLE_ZOOM || isAtReadableLimit
+    ? overview
+    : getReadableViewport(bounds, focusRect, frame);
 }

@@ -10,7 +10,7 @@ import { getBounds, scaleRect } from "../../domain/canvas/rects";
 import {
   fitViewport,
   getCenter,
-  getOpeningViewport,
+  getReadableViewport,
   revealRect,
   toBoardRect,
   zoomViewport,
@@ -49,7 +49,7 @@ export function useBoardViewport(
   const getNodeBounds = () =>
     nodes.length > 0 ? getBounds(nodes.map((node) => node.rect)) : EMPTY_BOUNDS;
   const [openingViewport] = useState(() =>
-    getOpeningViewport(
+    getReadableViewport(
       getNodeBounds(),
       (selectedNode ?? nodes[0])?.rect ?? EMPTY_BOUNDS,
       frame,

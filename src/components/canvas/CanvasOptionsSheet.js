@@ -8,6 +8,7 @@ import {
 import { TABLE } from "../../database/events";
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
+import { useJsonCanvasExport } from "../../hooks/canvas/useJsonCanvasExport";
 import { useQuery } from "../../hooks/data/useQuery";
 import { useWrite } from "../../hooks/data/useWrite";
 import { useSheetDismissalGuard } from "../../hooks/editor/useSheetDismissalGuard";
@@ -28,6 +29,7 @@ const TABLES = [TABLE.canvases];
 /** Renames, shares or deletes `canvas`. */
 export default function CanvasOptionsSheet({ canvas, onDeleted }) {
   const runWrite = useWrite();
+  const shareJsonCanvas = useJsonCanvasExport();
   const { data: content } = useQuery(
     useCallback(
       (transaction) => getCanvasContent(transaction, canvas.id),
@@ -95,6 +97,13 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
               formatCanvasAsText(titleEditor.text, layOutBoard(content, 1)),
             )
           }
+        />
+        <ListRow
+          icon="file"
+          title="Share as a JSON Canvas file"
+          accessory={null}
+          disabled={!content}
+          onPress={() => shareJsonCanvas(titleEditor.text, content)}
         />
         <ListRow
           icon="trash-2"

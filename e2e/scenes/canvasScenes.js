@@ -66,8 +66,15 @@ const EDITOR_SCENES = prependStep(
       prepare: (page) => tapButton(page, /, options$/),
     },
     {
-      name: "canvas-delete",
-      prepare: (page) => tapButtons(page, /, options$/, "Delete canvas"),
+      name: "canvas-deleted",
+      prepare: (page) =>
+        tapButtons(
+          page,
+          /, options$/,
+          "Delete canvas",
+          "Settings",
+          "Recently deleted",
+        ),
     },
     ...OUTLINE_SCENES,
   ],

@@ -1,3 +1,4 @@
+import { getSearchableNodeText } from "../domain/canvas/searchableText";
 import { CANVAS_DEFINITION } from "../domain/entities/canvas";
 import { CANVAS_LINK_DEFINITION } from "../domain/entities/canvasLink";
 import { CANVAS_NODE_DEFINITION } from "../domain/entities/canvasNode";
@@ -7,7 +8,7 @@ import { TABLE } from "./events";
 import { updateRevisions } from "./notes/revisionRepository";
 import { trackDeletion } from "./retention";
 import {
-  createFieldIndexer,
+  createTextIndexer,
   updateItemIndex,
   updateNoteIndex,
 } from "./search/searchIndex";
@@ -34,14 +35,15 @@ export const CANVAS = {
   ...CANVAS_DEFINITION,
   table: TABLE.canvases,
   searchTable: "canvasSearch",
-  updateIndex: createFieldIndexer("canvasSearch", "title"),
+  updateIndex: createTextIndexer("canvasSearch", ({ title }) => title),
+  observers: [trackDeletion],
 };
 
 export const CANVAS_NODE = {
   ...CANVAS_NODE_DEFINITION,
   table: TABLE.canvasNodes,
   searchTable: "nodeSearch",
-  updateIndex: createFieldIndexer("nodeSearch", "text"),
+  updateIndex: createTextIndexer("nodeSearch", getSearchableNodeText),
 };
 
 export const CANVAS_LINK = {

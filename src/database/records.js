@@ -126,6 +126,17 @@ export async function updateRecord(transaction, entity, id, changes) {
   });
 }
 
+/** Gives `previous` a new version and changes no field, so that it wins over an automatic deletion. */
+export async function renewRecord(transaction, entity, previous) {
+  const changeFields = await getChangeFields(transaction, previous);
+  const renewal = [[transaction.writerId, changeFields.updatedAt]];
+  return storeRecord(transaction, entity, previous, {
+    ...previous,
+    ...changeFields,
+    fieldVersions: { ...previous.fieldVersions, renewal },
+  });
+}
+
 /**
  * Replaces a record with a tombstone, which also stores `extraData`, and returns the
  * record. An automatic deletion adds no version, so it loses to any later edit.

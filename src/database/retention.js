@@ -25,11 +25,13 @@ export async function trackDeletion(transaction, previous, next) {
     );
 }
 
-/** Starts a retention period for each deleted note that has none, as after a repair. */
+/** Starts a retention period for each soft-deleted record that has none, as after a repair. */
 export async function startMissingRetentions(transaction) {
   await transaction.run(
     `INSERT OR IGNORE INTO retentions (id, startedAt)
-     SELECT id, ? FROM notes WHERE deletedAt IS NOT NULL`,
+     SELECT id, ? FROM (
+       SELECT id, deletedAt FROM notes UNION ALL SELECT id, deletedAt FROM canvases
+     ) WHERE deletedAt IS NOT NULL`,
     [await getRetentionStart(transaction)],
   );
 }

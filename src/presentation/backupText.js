@@ -16,6 +16,7 @@ const NOUNS = {
   canvasLink: ["link", "links"],
   tag: ["tag", "tags"],
   deletedNote: ["recently deleted note", "recently deleted notes"],
+  deletedCanvas: ["recently deleted canvas", "recently deleted canvases"],
   record: ["entry", "entries"],
 };
 

@@ -3,61 +3,67 @@ import AppText from "../components/common/AppText";
 import Button from "../components/common/Button";
 import EmptyState from "../components/feedback/EmptyState";
 import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
-import DeletedNoteCard from "../components/note/DeletedNoteCard";
+import DeletedRecordCard from "../components/library/DeletedRecordCard";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
 import ConfirmSheet from "../components/sheet/ConfirmSheet";
 import { RETENTION_DAYS } from "../domain/note/noteRules";
-import { useDeletedNotes } from "../hooks/note/useDeletedNotes";
-import { formatCount } from "../presentation/formatCount";
+import { useDeletedRecords } from "../hooks/library/useDeletedRecords";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./DeletedNotesScreen.styles";
 
-const RETENTION_MESSAGE = `Deleted notes wait here for ${RETENTION_DAYS} days, in case you want them back.`;
+const RETENTION_MESSAGE = `Deleted notes and canvases wait here for ${RETENTION_DAYS} days, in case you want them back.`;
 
 export default function DeletedNotesScreen() {
   const styles = useStyles(createStyles);
-  const { query, restoreDeletedNote, purgeDeletedNotes } = useDeletedNotes();
-  const notes = query.data ?? [];
+  const { query, restoreDeletedRecord, purgeDeletedRecords } =
+    useDeletedRecords();
+  const records = query.data ?? [];
 
-  function confirmPurge(notes) {
+  function confirmPurge(records) {
     const subject =
-      notes.length === 1 ? "this note" : formatCount(notes.length, "note");
+      records.length === 1
+        ? `this ${records[0].type}`
+        : `all ${records.length}`;
     openSheet(ConfirmSheet, {
       title: `Delete ${subject} for good?`,
       message: "This can’t be undone.",
       cancelLabel: "Keep",
       confirmLabel: "Delete for good",
-      onConfirm: () => purgeDeletedNotes(notes),
+      onConfirm: () => purgeDeletedRecords(records),
     });
   }
 
   return (
     <Screen title="Recently deleted">
       <ScreenList
-        rows={notes.map((note) => ({ type: "note", key: note.id, note }))}
-        renderRow={({ note }) => (
-          <DeletedNoteCard
-            note={note}
-            onRestore={() => restoreDeletedNote(note)}
-            onPurge={() => confirmPurge([note])}
+        rows={records.map((record) => ({
+          type: record.type,
+          key: record.id,
+          record,
+        }))}
+        renderRow={({ record }) => (
+          <DeletedRecordCard
+            record={record}
+            onRestore={() => restoreDeletedRecord(record)}
+            onPurge={() => confirmPurge([record])}
           />
         )}
         ListHeaderComponent={
           <>
             <QueryErrorBanner queries={[query]} />
-            {notes.length > 0 && (
+            {records.length > 0 && (
               <View style={styles.introduction}>
                 <AppText variant="caption" color="textSubtle">
                   {RETENTION_MESSAGE}
                 </AppText>
-                {notes.length > 1 && (
+                {records.length > 1 && (
                   <Button
                     label="Delete all for good"
                     icon="trash-2"
                     variant="dangerLink"
-                    onPress={() => confirmPurge(notes)}
+                    onPress={() => confirmPurge(records)}
                     style={styles.purgeButton}
                   />
                 )}

@@ -206,16 +206,33 @@ test("a canvas can be renamed", async () => {
   ).toBeOnTheScreen();
 });
 
-test("deleting a canvas removes its nodes and links", async () => {
+test("Undo brings a deleted canvas back", async () => {
+  await renderOutline();
+  await pressButtons(/, options$/, "Delete canvas");
+  expect(screen.queryByText("Compare two ideas")).not.toBeOnTheScreen();
+
+  await pressButtons("Undo");
+
+  expect(screen.getByText("Compare two ideas")).toBeOnTheScreen();
+});
+
+test("deleting a canvas for good removes its nodes and links", async () => {
   const { database } = await renderOutline();
 
-  await pressButtons(/, options$/, "Delete canvas", "Delete for good");
+  await pressButtons(
+    /, options$/,
+    "Delete canvas",
+    "Settings",
+    "Recently deleted",
+    "Delete now",
+    "Delete for good",
+  );
 
   expect(await listRows(database, "canvasNodes")).toEqual([]);
   expect(await listRows(database, "canvasLinks")).toEqual([]);
 });
 
-test.each(["flat", "compare"])(
+test.each(["flat", "compare", "alike"])(
   "searching for %s leads to the canvas",
   async (query) => {
     await renderApp({ seed: seedCanvas });

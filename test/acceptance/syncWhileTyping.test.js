@@ -3,9 +3,9 @@ import { deleteNode, setNodeText } from "../../src/database/canvas/canvasEdits";
 import {
   createCanvas,
   createNode,
-  deleteCanvas,
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
+import { deleteCanvas } from "../../src/database/canvas/deletedCanvasRepository";
 import { deleteItem, updateItem } from "../../src/database/item/itemRepository";
 import {
   removeSubtask,

@@ -6,9 +6,13 @@ import {
 import {
   createCanvas,
   createNode,
-  deleteCanvas,
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
+import {
+  deleteCanvas,
+  restoreCanvas,
+  softDeleteCanvas,
+} from "../../src/database/canvas/deletedCanvasRepository";
 import { moveNode } from "../../src/database/canvas/nodePlacement";
 import {
   completeTask,
@@ -234,14 +238,14 @@ export const ITEM_ACTIONS = {
   ],
 };
 
-async function deleteSelectedCanvas({ device, choice, simulation }) {
+async function deleteSelectedCanvas({ device, choice, simulation }, operation) {
   const canvas = selectValue(await device.listRecordsOfType("canvas"), choice);
   if (!canvas) return;
   const nodes = (await device.listRecordsOfType("canvasNode")).filter(
     (node) => node.data.canvasId === canvas.id,
   );
   dropTexts(simulation, [canvas, ...nodes].flatMap(listTexts));
-  await device.write(deleteCanvas, canvas.id);
+  await device.write(operation, canvas.id);
 }
 
 export const CANVAS_ACTIONS = {
@@ -252,6 +256,7 @@ export const CANVAS_ACTIONS = {
   renameCanvas: [
     3,
     createRecordAction("canvas", (transaction, canvas, simulation) => {
+      if (canvas.data.deletedAt !== null) return null;
       dropTexts(simulation, listTexts(canvas));
       return renameCanvas(
         transaction,
@@ -260,7 +265,16 @@ export const CANVAS_ACTIONS = {
       );
     }),
   ],
-  deleteCanvas: [1, deleteSelectedCanvas],
+  deleteCanvas: [1, (step) => deleteSelectedCanvas(step, deleteCanvas)],
+  softDeleteCanvas: [1, (step) => deleteSelectedCanvas(step, softDeleteCanvas)],
+  restoreCanvas: [
+    1,
+    createRecordAction(
+      "canvas",
+      (transaction, canvas) =>
+        canvas.data.deletedAt !== null && restoreCanvas(transaction, canvas.id),
+    ),
+  ],
   addNode: [3, createRecordAction("canvas", insertNode)],
   editNode: [
     6,

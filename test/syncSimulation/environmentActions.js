@@ -1,4 +1,4 @@
-import { purgeExpiredNotes } from "../../src/database/notes/deletedNoteRepository";
+import { purgeExpiredRecords } from "../../src/database/softDeletion";
 import { SyncStoreError } from "../../src/domain/sync/SyncStoreError";
 import { syncWithCloud } from "../../src/workflows/cloud/syncWithCloud";
 import { DAY_MS } from "../fixtures";
@@ -45,9 +45,9 @@ export const CLOCK_ACTIONS = {
     1,
     async ({ device, simulation }) => {
       simulation.clock.now += 31 * DAY_MS;
-      await device.write(purgeExpiredNotes);
+      await device.write(purgeExpiredRecords);
       simulation.clock.now += 3 * DAY_MS;
-      await device.write(purgeExpiredNotes);
+      await device.write(purgeExpiredRecords);
     },
   ],
   skewClock: [

@@ -6,6 +6,7 @@ const FIELD_SETS = [
   ["start", "end"],
   ["noteId", "deletedNoteId", "text"],
   ["x", "y"],
+  ["deletedAt", "deletedNodeDigests"],
   ["dueTime", "reminderTime", "reminderLeadMinutes"],
   ["fromNodeId", "toNodeId"],
 ];

@@ -1,26 +1,27 @@
 import { useCallback } from "react";
 import { View } from "react-native";
 import {
-  deleteCanvas,
   getCanvasContent,
   saveEditedCanvasTitle,
 } from "../../database/canvas/canvasRepository";
+import {
+  restoreCanvas,
+  softDeleteCanvas,
+} from "../../database/canvas/deletedCanvasRepository";
 import { TABLE } from "../../database/events";
 import { layOutBoard } from "../../domain/canvas/boardLayout";
 import { formatCanvasAsText } from "../../domain/canvas/canvasText";
 import { useJsonCanvasExport } from "../../hooks/canvas/useJsonCanvasExport";
 import { useQuery } from "../../hooks/data/useQuery";
-import { useWrite } from "../../hooks/data/useWrite";
+import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
 import { useSheetDismissalGuard } from "../../hooks/editor/useSheetDismissalGuard";
 import { useTextEditor } from "../../hooks/editor/useTextEditor";
 import { shareText } from "../../presentation/shareText";
-import { showToast } from "../../presentation/toast";
-import { openSheet } from "../../stores/sheetStore";
+import { withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
 import SectionLabel from "../common/SectionLabel";
 import TitleEditorField from "../item/TitleEditorField";
-import ConfirmSheet from "../sheet/ConfirmSheet";
 import SheetContent from "../sheet/SheetContent";
 import UnsavedTextSheet from "../sheet/UnsavedTextSheet";
 
@@ -28,8 +29,8 @@ const TABLES = [TABLE.canvases];
 
 /** Renames, shares or deletes `canvas`. */
 export default function CanvasOptionsSheet({ canvas, onDeleted }) {
-  const runWrite = useWrite();
   const shareJsonCanvas = useJsonCanvasExport();
+  const runUndoableWrite = useUndoableWrite();
   const { data: content } = useQuery(
     useCallback(
       (transaction) => getCanvasContent(transaction, canvas.id),
@@ -49,24 +50,14 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
     Boolean(titleEditor.errorMessage),
   );
 
-  async function runDeletion() {
-    const { isSaved } = await runWrite((transaction) =>
-      deleteCanvas(transaction, canvas.id),
-    );
-    if (!isSaved) return;
-    showToast("Canvas deleted");
-    onDeleted?.();
-  }
-
-  function confirmDeletion() {
-    openSheet(ConfirmSheet, {
-      title: "Delete this canvas?",
-      message:
-        "Its ideas and links are deleted for good. Notes on it stay in your Library.",
-      cancelLabel: "Keep",
-      confirmLabel: "Delete for good",
-      onConfirm: runDeletion,
+  async function moveToRecentlyDeleted() {
+    await titleEditor.flush();
+    const isSaved = await runUndoableWrite({
+      message: "Moved to Recently deleted",
+      write: (transaction) => softDeleteCanvas(transaction, canvas.id),
+      undo: (transaction) => restoreCanvas(transaction, canvas.id),
     });
+    if (isSaved) onDeleted?.();
   }
 
   if (isConfirming)
@@ -110,7 +101,7 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
           title="Delete canvas"
           color="danger"
           accessory={null}
-          onPress={confirmDeletion}
+          onPress={withSheetClosed(moveToRecentlyDeleted)}
         />
       </Group>
     </SheetContent>

@@ -5,11 +5,8 @@ import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { createTask } from "../../../test/fixtures";
 import { deleteNode } from "../canvas/canvasEdits";
-import {
-  createCanvas,
-  createNode,
-  deleteCanvas,
-} from "../canvas/canvasRepository";
+import { createCanvas, createNode } from "../canvas/canvasRepository";
+import { deleteCanvas } from "../canvas/deletedCanvasRepository";
 import { deleteItem } from "../item/itemRepository";
 import { addSubtask, removeSubtask } from "../item/subtaskRepository";
 import { purgeNotes, softDeleteNote } from "../notes/deletedNoteRepository";

@@ -2,11 +2,9 @@ import { createTestDatabase } from "../../../test/createTestDatabase";
 import { createTask, DAY_MS, listRows } from "../../../test/fixtures";
 import { correctFutureSchedules } from "../item/futureSchedules";
 import { completeTask, snoozeTask, updateItem } from "../item/itemRepository";
-import {
-  purgeExpiredNotes,
-  softDeleteNote,
-} from "../notes/deletedNoteRepository";
+import { softDeleteNote } from "../notes/deletedNoteRepository";
 import { createNote, updateNoteBody } from "../notes/noteRepository";
+import { purgeExpiredRecords } from "../softDeletion";
 
 const START_TIME = new Date(2027, 0, 11, 12).getTime();
 const FAR_FUTURE_DAY = 72 * 365;
@@ -20,7 +18,7 @@ const write = (operation, ...parameters) =>
 async function launchOnDays(...days) {
   for (day of days) {
     await write(correctFutureSchedules);
-    await write(purgeExpiredNotes);
+    await write(purgeExpiredRecords);
   }
 }
 

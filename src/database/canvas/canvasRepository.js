@@ -1,16 +1,8 @@
 import { CANVAS_TEMPLATES } from "../../domain/canvas/templates";
 import { getTitleError } from "../../domain/item/itemRules";
-import { listNodeDigests } from "../../domain/sync/nodeDigests";
 import { assertValid } from "../../domain/ValidationError";
 import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
-import {
-  deleteRecord,
-  getRecord,
-  insertRecord,
-  listRecords,
-  updateRecord,
-} from "../records";
-import { eraseDeletedText } from "../search/searchIndex";
+import { insertRecord, listRecords, updateRecord } from "../records";
 import { readTablePage } from "../search/searchPage";
 import { saveEditedText } from "../sync/saveEditedText";
 
@@ -41,7 +33,12 @@ export function saveEditedCanvasTitle(transaction, canvasId, title, baseTitle) {
   );
 }
 
-function listCanvasRecords(transaction, entity, canvasId, limit = NO_LIMIT) {
+export function listCanvasRecords(
+  transaction,
+  entity,
+  canvasId,
+  limit = NO_LIMIT,
+) {
   return listRecords(
     transaction,
     entity,
@@ -50,21 +47,14 @@ function listCanvasRecords(transaction, entity, canvasId, limit = NO_LIMIT) {
   );
 }
 
-/** Deletes a canvas's records of `entity`, and returns them. */
-async function deleteCanvasRecords(transaction, entity, canvasId) {
-  const records = await listCanvasRecords(transaction, entity, canvasId);
-  for (const { id } of records) await deleteRecord(transaction, entity, id);
-  return records;
-}
-
-/** Permanently deletes a canvas with its nodes and links. Its notes remain. */
-export async function deleteCanvas(transaction, canvasId) {
-  await deleteCanvasRecords(transaction, CANVAS_LINK, canvasId);
-  const nodes = await deleteCanvasRecords(transaction, CANVAS_NODE, canvasId);
-  await deleteRecord(transaction, CANVAS, canvasId, {
-    extraData: { nodeDigests: listNodeDigests(nodes) },
-  });
-  await eraseDeletedText(transaction);
+async function getLiveCanvas(transaction, canvasId) {
+  const [canvas = null] = await listRecords(
+    transaction,
+    CANVAS,
+    "WHERE id = ? AND deletedAt IS NULL",
+    [canvasId],
+  );
+  return canvas;
 }
 
 /** Adds `noteText` to each node: its note's body, or null without a live note. */
@@ -80,7 +70,7 @@ async function attachNoteTexts(transaction, nodes) {
   }));
 }
 
-/** `{ canvas, nodes, links }`, where `canvas` is null if it does not exist. */
+/** `{ canvas, nodes, links }`, where `canvas` is null if it is deleted. */
 export async function getCanvasContent(
   transaction,
   canvasId,
@@ -93,7 +83,7 @@ export async function getCanvasContent(
     nodeLimit,
   );
   return {
-    canvas: await getRecord(transaction, CANVAS, canvasId),
+    canvas: await getLiveCanvas(transaction, canvasId),
     nodes: await attachNoteTexts(transaction, nodes),
     links: await listCanvasRecords(
       transaction,
@@ -106,7 +96,7 @@ export async function getCanvasContent(
 
 const SUMMARY_SOURCE = {
   table: "canvases",
-  condition: "TRUE",
+  condition: "deletedAt IS NULL",
   columns: `sortKey, id, title,
     (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id) AS nodeCount,
     max(

@@ -1,8 +1,6 @@
 import { ITEM, NOTE } from "../entities";
 import { deleteRecord, listRecords, updateRecord } from "../records";
-import { listExpiredIds, updateRetentionCutoff } from "../retention";
 import { eraseDeletedText } from "../search/searchIndex";
-import { deleteExpiredRevisions } from "./revisionRepository";
 
 /** Moves a note to Recently deleted and unlinks its items. */
 export async function softDeleteNote(transaction, noteId) {
@@ -35,14 +33,6 @@ export async function restoreNote(transaction, noteId) {
   }
 }
 
-export function listDeletedNotes(transaction) {
-  return listRecords(
-    transaction,
-    NOTE,
-    "WHERE deletedAt IS NOT NULL ORDER BY deletedAt DESC",
-  );
-}
-
 /**
  * Permanently deletes those of `noteIds` that are still soft-deleted, and
  * removes their words from the search index's segments.
@@ -58,12 +48,4 @@ export async function purgeNotes(transaction, noteIds, options) {
   }
   await eraseDeletedText(transaction);
   return notes.length;
-}
-
-/** Purges the deleted notes and the revisions past the retention period. Returns the note count. */
-export async function purgeExpiredNotes(transaction) {
-  const cutoff = await updateRetentionCutoff(transaction);
-  await deleteExpiredRevisions(transaction, cutoff);
-  const noteIds = await listExpiredIds(transaction, cutoff);
-  return purgeNotes(transaction, noteIds, { isAutomatic: true });
 }

@@ -1,3 +1,4 @@
+import { getSearchableNodeText } from "../../domain/canvas/searchableText";
 import { createSnippet } from "../../domain/search/highlight";
 import { readMatchPage } from "./searchPage";
 import { createRequest } from "./searchRepository";
@@ -8,14 +9,17 @@ const TITLE_SOURCE = {
   columns:
     "sortKey, id, id AS canvasId, NULL AS nodeId, NULL AS canvasTitle, title AS text",
   getTexts: (row) => [row.text],
+  condition: "deletedAt IS NULL",
 };
 
 const NODE_SOURCE = {
   table: "canvasNodes",
   searchTable: "nodeSearch",
-  columns: `canvasNodes.sortKey, canvasNodes.id, canvasId, canvasNodes.id AS nodeId, text,
+  columns: `canvasNodes.sortKey, canvasNodes.id, canvasId, canvasNodes.id AS nodeId, label, text,
     (SELECT title FROM canvases WHERE canvases.id = canvasId) AS canvasTitle`,
-  getTexts: (row) => [row.text],
+  getTexts: (row) => [getSearchableNodeText(row)],
+  condition:
+    "NOT EXISTS (SELECT 1 FROM canvases WHERE canvases.id = canvasId AND deletedAt IS NOT NULL)",
 };
 
 // Canvases have no tags, so a tag filter matches none, as does a blank query.
@@ -23,14 +27,13 @@ async function searchSource(transaction, source, options) {
   const request = createRequest(options);
   if (request.clauses.length === 0 || request.tag !== null)
     return { results: [], nextCursor: null };
-  const { rows, nextCursor } = await readMatchPage(
-    transaction,
-    source,
-    request,
-  );
-  const results = rows.map(({ text, ...row }) => ({
+  const { rows, nextCursor } = await readMatchPage(transaction, source, {
+    ...request,
+    condition: source.condition,
+  });
+  const results = rows.map(({ label, text, ...row }) => ({
     ...row,
-    snippet: createSnippet(text, request.query),
+    snippet: createSnippet(source.getTexts({ label, text })[0], request.query),
   }));
   return { results, nextCursor };
 }

@@ -46,11 +46,11 @@ export async function updateItemIndex(transaction, previous, next) {
   await writeItemEntry(transaction, next, tags);
 }
 
-/** Returns the `updateIndex` of an entity whose one searchable `field` may be null. */
-export function createFieldIndexer(table, field) {
+/** Returns the `updateIndex` of an entity whose searchable text, `getText(record)`, may be null. */
+export function createTextIndexer(table, getText) {
   return async (transaction, previous, next) => {
-    const text = next?.[field] ?? null;
-    if ((previous?.[field] ?? null) === text) return;
+    const text = next && getText(next);
+    if ((previous && getText(previous)) === text) return;
     if (text === null) await deleteEntry(transaction, table, previous);
     else
       await writeEntry(transaction, table, next, { texts: [text], tags: [] });

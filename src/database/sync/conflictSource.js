@@ -10,10 +10,10 @@ export function getConflictSource(transaction, conflictOfId) {
        UNION ALL
        SELECT kind, id, title, NULL FROM items
        UNION ALL
-       SELECT 'canvas', id, title, id FROM canvases
+       SELECT 'canvas', id, title, id FROM canvases WHERE deletedAt IS NULL
        UNION ALL
        SELECT 'canvasNode', canvasNodes.id, title, canvasId
-       FROM canvasNodes JOIN canvases ON canvases.id = canvasId
+       FROM canvasNodes JOIN canvases ON canvases.id = canvasId AND deletedAt IS NULL
      ) WHERE id = ?`,
     [conflictOfId],
   );

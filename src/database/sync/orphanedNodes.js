@@ -7,15 +7,16 @@ import { toSyncRecord } from "./syncRecords";
 
 /**
  * The nodes whose canvas was deleted without knowledge of their text. A node that
- * the canvas's tombstone lists waits for its own tombstone instead.
+ * the canvas's tombstone lists waits for its own tombstone instead, unless it has
+ * changed since, because it can then have won over that tombstone.
  */
 async function listOrphanedNodes(transaction) {
   const tombstones = await transaction.getAll(
-    `SELECT id, data FROM tombstones
+    `SELECT id, updatedAt, data FROM tombstones
      WHERE type = 'canvas' AND EXISTS (SELECT 1 FROM canvasNodes WHERE canvasId = tombstones.id)`,
   );
   const orphanedNodes = [];
-  for (const { id, data } of tombstones) {
+  for (const { id, updatedAt, data } of tombstones) {
     const digests = new Set(JSON.parse(data).nodeDigests);
     const nodes = await listRecords(
       transaction,
@@ -24,7 +25,10 @@ async function listOrphanedNodes(transaction) {
       [id],
     );
     orphanedNodes.push(
-      ...nodes.filter((node) => !digests.has(getNodeDigest(node))),
+      ...nodes.filter(
+        (node) =>
+          node.updatedAt > updatedAt || !digests.has(getNodeDigest(node)),
+      ),
     );
   }
   return orphanedNodes;

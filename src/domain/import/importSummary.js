@@ -4,11 +4,13 @@ import { WRITING_ACTIONS } from "./importAction";
 // A summary maps each action that occurs to its counts by category, such as
 // `{ add: { note: 2, task: 1 }, corrupt: { record: 1 } }`.
 
+const DELETED_CATEGORIES = { note: "deletedNote", canvas: "deletedCanvas" };
+
 function getCategory(action, record) {
   if (!record) return "record";
   if (record.type === "item") return record.data.kind;
   const isAlreadyDeleted = isSoftDeleted(record) && action !== "softDelete";
-  return isAlreadyDeleted ? "deletedNote" : record.type;
+  return isAlreadyDeleted ? DELETED_CATEGORIES[record.type] : record.type;
 }
 
 function addCount(summary, action, category, count) {

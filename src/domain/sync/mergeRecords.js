@@ -82,10 +82,12 @@ function isDeletionFinal(tombstone, record) {
   const isUnedited = [tombstone, record].every(
     (side) => getLastEditTime(side) === -Infinity,
   );
-  if (textField === null || isUnedited) return isNewer(tombstone, record);
+  if (isUnedited) return isNewer(tombstone, record);
   // An automatic deletion yields to a later edit, and a user's only to a restore.
-  return tombstone.data.isAutomatic
-    ? getLastEditTime(record) <= getLastEditTime(tombstone)
+  if (tombstone.data.isAutomatic)
+    return getLastEditTime(record) <= getLastEditTime(tombstone);
+  return textField === null
+    ? isNewer(tombstone, record)
     : !hasSeenText(record, tombstone, textField);
 }
 

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { correctFutureSchedules } from "../../database/item/futureSchedules";
-import { purgeExpiredNotes } from "../../database/notes/deletedNoteRepository";
+import { purgeExpiredRecords } from "../../database/softDeletion";
 import { useToday } from "../../stores/clockStore";
 import { useServices } from "../useServices";
 
-const JOBS = [correctFutureSchedules, purgeExpiredNotes];
+const JOBS = [correctFutureSchedules, purgeExpiredRecords];
 
 /** Runs each job at launch and whenever the day changes. */
 export function useDailyMaintenance() {

@@ -1,11 +1,8 @@
 import { getEntity } from "../../database/entities";
 import { removeNextOccurrence } from "../../database/item/nextOccurrence";
-import {
-  restoreNote,
-  softDeleteNote,
-} from "../../database/notes/deletedNoteRepository";
 import { insertRecord, updateRecord } from "../../database/records";
 import { deferIndexWrites } from "../../database/search/searchIndex";
+import { SOFT_DELETIONS } from "../../database/softDeletion";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
 import {
   isReopenedRepeat,
@@ -34,7 +31,7 @@ async function restoreRecord(transaction, local, record) {
     });
   }
   // For a note that was purged, this only links its items again.
-  if (type === "note") await restoreNote(transaction, id);
+  await SOFT_DELETIONS[type]?.restore(transaction, id);
 }
 
 async function applyPlan(
@@ -46,7 +43,7 @@ async function applyPlan(
     await mergeIncomingRecord(transaction, record);
     // A local write, so the note's items are unlinked and sync gets a new deletion.
     if (local && isLive(local) && isSoftDeleted(merged))
-      await softDeleteNote(transaction, record.id);
+      await SOFT_DELETIONS[record.type].softDelete(transaction, record.id);
     if (isReopenedRepeat(local, merged))
       await removeNextOccurrence(transaction, record);
   }

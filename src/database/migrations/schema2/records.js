@@ -4,6 +4,8 @@
 export const RECORD_SCHEMA = `
   ALTER TABLE canvasLinks ADD COLUMN fieldVersions TEXT NOT NULL DEFAULT '{}';
   ALTER TABLE items ADD COLUMN dueTime TEXT;
+  ALTER TABLE canvases ADD COLUMN deletedAt INTEGER;
+  ALTER TABLE canvases ADD COLUMN deletedNodeDigests TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE notes ADD COLUMN pinnedAt INTEGER;
   ALTER TABLE notes ADD COLUMN taskSuggestionDismissedAt INTEGER;
   ALTER TABLE notes ADD COLUMN resolvedSuggestionIds TEXT NOT NULL DEFAULT '[]';

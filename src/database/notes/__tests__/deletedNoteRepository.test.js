@@ -1,7 +1,7 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTask, DAY_MS, listRows } from "../../../../test/fixtures";
+import { purgeExpiredRecords } from "../../softDeletion";
 import {
-  purgeExpiredNotes,
   purgeNotes,
   restoreNote,
   softDeleteNote,
@@ -42,10 +42,10 @@ test.each([
   async (elapsedMs, expectedCount) => {
     const endTime = now + elapsedMs;
     for (; now < endTime; now += DAY_MS)
-      await database.write(purgeExpiredNotes);
+      await database.write(purgeExpiredRecords);
     now = endTime;
 
-    expect(await database.write(purgeExpiredNotes)).toBe(expectedCount);
+    expect(await database.write(purgeExpiredRecords)).toBe(expectedCount);
   },
 );
 

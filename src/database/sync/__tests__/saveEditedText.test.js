@@ -8,10 +8,10 @@ import {
 import {
   createCanvas,
   createNode,
-  deleteCanvas,
   renameCanvas,
   saveEditedCanvasTitle,
 } from "../../canvas/canvasRepository";
+import { deleteCanvas } from "../../canvas/deletedCanvasRepository";
 import { deleteItem, saveEditedTitle } from "../../item/itemRepository";
 import {
   removeSubtask,

@@ -8,10 +8,8 @@ import {
 } from "../../../../test/backupFiles";
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTask, listRows } from "../../../../test/fixtures";
-import {
-  createCanvas,
-  deleteCanvas,
-} from "../../../database/canvas/canvasRepository";
+import { createCanvas } from "../../../database/canvas/canvasRepository";
+import { deleteCanvas } from "../../../database/canvas/deletedCanvasRepository";
 import { updateItem } from "../../../database/item/itemRepository";
 import {
   purgeNotes,

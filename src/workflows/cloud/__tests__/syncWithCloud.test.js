@@ -9,7 +9,6 @@ import {
 } from "../../../../test/createTestDevice";
 import { DAY_MS, listRows } from "../../../../test/fixtures";
 import {
-  purgeExpiredNotes,
   purgeNotes,
   restoreNote,
   softDeleteNote,
@@ -20,6 +19,7 @@ import {
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
 import { searchNotes } from "../../../database/search/searchRepository";
+import { purgeExpiredRecords } from "../../../database/softDeletion";
 import { getSyncSummary } from "../../../database/sync/cloudFileRepository";
 
 let cloud;
@@ -152,7 +152,7 @@ describe("deleting", () => {
   async function passRetentionPeriod(device) {
     for (let day = 0; day < 31; day += 1) {
       clock.now += DAY_MS;
-      await device.write(purgeExpiredNotes);
+      await device.write(purgeExpiredRecords);
     }
   }
 

@@ -12,9 +12,9 @@ import {
 import {
   createCanvas,
   createNode,
-  deleteCanvas,
   renameCanvas,
 } from "../../../database/canvas/canvasRepository";
+import { deleteCanvas } from "../../../database/canvas/deletedCanvasRepository";
 import { moveNode } from "../../../database/canvas/nodePlacement";
 import {
   deleteItem,

@@ -10,10 +10,8 @@ import {
   syncInOrder,
 } from "../../../../test/createTestDevice";
 import { createTask, DAY_MS } from "../../../../test/fixtures";
-import {
-  createCanvas,
-  deleteCanvas,
-} from "../../../database/canvas/canvasRepository";
+import { createCanvas } from "../../../database/canvas/canvasRepository";
+import { deleteCanvas } from "../../../database/canvas/deletedCanvasRepository";
 import {
   completeTask,
   createItem,
@@ -25,7 +23,6 @@ import {
   removeSubtask,
 } from "../../../database/item/subtaskRepository";
 import {
-  purgeExpiredNotes,
   purgeNotes,
   restoreNote,
   softDeleteNote,
@@ -40,6 +37,7 @@ import {
   removeNoteTag,
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
+import { purgeExpiredRecords } from "../../../database/softDeletion";
 import { hasChanges } from "../../../domain/import/importSummary";
 import { MAX_SUBTASK_COUNT } from "../../../domain/item/itemRules";
 import { isLive } from "../../../domain/sync/mergeRecords";
@@ -178,7 +176,7 @@ describe("a deletion from 40 days ago", () => {
     });
 
     test("is not purged at the next launch", async () => {
-      expect(await otherDevice.write(purgeExpiredNotes)).toBe(0);
+      expect(await otherDevice.write(purgeExpiredRecords)).toBe(0);
     });
 
     test("is not dated again by a second import", async () => {

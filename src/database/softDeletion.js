@@ -1,0 +1,44 @@
+import {
+  purgeCanvases,
+  restoreCanvas,
+  softDeleteCanvas,
+} from "./canvas/deletedCanvasRepository";
+import {
+  purgeNotes,
+  restoreNote,
+  softDeleteNote,
+} from "./notes/deletedNoteRepository";
+import { deleteExpiredRevisions } from "./notes/revisionRepository";
+import { listExpiredIds, updateRetentionCutoff } from "./retention";
+
+/** The operations of each entity that goes to Recently deleted, by `type`. */
+export const SOFT_DELETIONS = {
+  note: { softDelete: softDeleteNote, restore: restoreNote },
+  canvas: { softDelete: softDeleteCanvas, restore: restoreCanvas },
+};
+
+/** `{ type, id, deletedAt, text, nodeCount }` for each soft-deleted record, latest first. */
+export function listSoftDeletedRecords(transaction) {
+  return transaction.getAll(
+    `SELECT 'note' AS type, id, deletedAt, body AS text, NULL AS nodeCount
+     FROM notes WHERE deletedAt IS NOT NULL
+     UNION ALL
+     SELECT 'canvas', id, deletedAt, title, (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id)
+     FROM canvases WHERE deletedAt IS NOT NULL
+     ORDER BY deletedAt DESC`,
+  );
+}
+
+/** Permanently deletes the soft-deleted records among `ids`, and returns their count. */
+export async function purgeRecords(transaction, ids, options) {
+  const canvasCount = await purgeCanvases(transaction, ids, options);
+  return canvasCount + (await purgeNotes(transaction, ids, options));
+}
+
+/** Purges the records and the revisions past the retention period. Returns the record count. */
+export async function purgeExpiredRecords(transaction) {
+  const cutoff = await updateRetentionCutoff(transaction);
+  await deleteExpiredRevisions(transaction, cutoff);
+  const ids = await listExpiredIds(transaction, cutoff);
+  return purgeRecords(transaction, ids, { isAutomatic: true });
+}

@@ -1,11 +1,11 @@
 import { findFirstMatchRanges } from "../search/firstMatches";
-import { createSnippet, highlightText } from "../search/highlight";
+import { createSegments, createSnippet } from "../search/highlight";
+import { findMatchRanges } from "../search/match";
 import { toParsedQuery } from "../search/parseQuery";
 import { listChecklistLines } from "./checklistLines";
 
 const MAX_TITLE_LENGTH = 80;
 const MAX_LINE_COUNT = 3;
-const LINE_BREAK = { text: "\n", isMatch: false };
 const HEADING_MARK = /^#{1,6} +/;
 const URL_LINE = /^https?:\/\/\S+$/i;
 
@@ -16,9 +16,12 @@ function splitLines(text) {
     .filter((line) => line !== "");
 }
 
-/** The index of the first match of `query` in `text`, or -1. */
-function findMatchIndex(text, query) {
-  return findFirstMatchRanges(text, toParsedQuery(query))[0]?.start ?? -1;
+/** The index of the line where the first match of `query` starts, or -1. */
+function findLineIndex(lines, query) {
+  // The space lets `findFirstMatchRanges` divide a list of single words into chunks.
+  const text = lines.join(" \n");
+  const [range] = findFirstMatchRanges(text, toParsedQuery(query));
+  return range ? text.slice(0, range.start).split("\n").length - 1 : -1;
 }
 
 /** The first `MAX_LINE_COUNT` of `checklistLines` whose titles match `query`. */
@@ -26,10 +29,9 @@ function listMatchingLines(checklistLines, query) {
   const matchingLines = [];
   let remainingLines = checklistLines;
   while (matchingLines.length < MAX_LINE_COUNT) {
-    const text = remainingLines.map((line) => line.title).join(" \n");
-    const matchIndex = findMatchIndex(text, query);
-    if (matchIndex === -1) break;
-    const lineIndex = text.slice(0, matchIndex).split("\n").length - 1;
+    const titles = remainingLines.map((line) => line.title);
+    const lineIndex = findLineIndex(titles, query);
+    if (lineIndex === -1) break;
     const { key, title, isChecked } = remainingLines[lineIndex];
     matchingLines.push({
       key,
@@ -59,21 +61,33 @@ function createChecklistSnippet(text, query) {
   return createSnippet(splitLines(plainText).join(" · "), query);
 }
 
-/** The first lines of `text`, starting at the one that matches `query`. */
-function createTextSnippet(text, query) {
-  const matchIndex = findMatchIndex(text, query);
-  const start = matchIndex === -1 ? 0 : text.lastIndexOf("\n", matchIndex) + 1;
-  return splitLines(text.slice(start))
-    .slice(0, MAX_LINE_COUNT)
-    .flatMap((line) => [LINE_BREAK, ...createSnippet(line, query)])
-    .slice(1);
+/** The first of `lines`, starting at the one where `query` first matches. */
+function createTextSnippet(lines, query) {
+  const start = lines.length > 1 ? Math.max(0, findLineIndex(lines, query)) : 0;
+  const text = lines.slice(start, start + MAX_LINE_COUNT).join("\n");
+  return createSnippet(text, query, { keepsLineBreaks: true });
+}
+
+/** The segments of the first of `lines`, or null if it is no title or a match continues past it. */
+function createTitle(lines, query) {
+  if (lines.length < 2 || lines[0].length > MAX_TITLE_LENGTH) return null;
+  if (listChecklistLines(lines[0]).length > 0) return null;
+  const title = lines[0].replace(HEADING_MARK, "");
+  const followingText = lines.slice(1, MAX_LINE_COUNT).join(" ");
+  const ranges = findMatchRanges(
+    `${title} ${followingText.slice(0, MAX_TITLE_LENGTH)}`,
+    toParsedQuery(query),
+  ).filter(({ start }) => start < title.length);
+  return ranges.some(({ end }) => end > title.length)
+    ? null
+    : createSegments(title, ranges);
 }
 
 /** Lines that hold only a URL are omitted, unless they match `query` or are all of `body`. */
 function listVisibleLines(body, query) {
   const lines = splitLines(body);
   const visibleLines = lines.filter(
-    (line) => !URL_LINE.test(line) || findMatchIndex(line, query) !== -1,
+    (line) => !URL_LINE.test(line) || findLineIndex([line], query) !== -1,
   );
   return visibleLines.length > 0 ? visibleLines : lines;
 }
@@ -85,22 +99,20 @@ function listVisibleLines(body, query) {
  */
 export function createNotePreview(body, query = "") {
   const lines = listVisibleLines(body, query);
-  const hasTitle =
-    lines.length > 1 &&
-    lines[0].length <= MAX_TITLE_LENGTH &&
-    listChecklistLines(lines[0]).length === 0;
-  const title = hasTitle
-    ? highlightText(lines[0].replace(HEADING_MARK, ""), query)
-    : null;
-  const text = lines.slice(hasTitle ? 1 : 0).join("\n");
+  const title = createTitle(lines, query);
+  const textLines = title ? lines.slice(1) : lines;
   const checklistLines = listChecklistLines(body).filter(
     (line) => line.title !== "",
   );
   if (checklistLines.length === 0)
-    return { title, snippet: createTextSnippet(text, query), checklist: null };
+    return {
+      title,
+      snippet: createTextSnippet(textLines, query),
+      checklist: null,
+    };
   return {
     title,
-    snippet: createChecklistSnippet(text, query),
+    snippet: createChecklistSnippet(textLines.join("\n"), query),
     checklist: {
       checkedCount: checklistLines.filter((line) => line.isChecked).length,
       lineCount: checklistLines.length,

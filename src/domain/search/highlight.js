@@ -12,6 +12,7 @@ const MAX_UNCUT_LENGTH = 1500;
 const ELLIPSIS = "…";
 
 const COLLAPSIBLE_WHITESPACE = /\s{2,}|[^\S ]/g;
+const COLLAPSIBLE_INLINE_WHITESPACE = /\s{2,}|[^\S \n]/g;
 const WIDE_CHARACTER = /[\u2E80-\uD7FF]/g;
 
 /** Splits the whole of `text` into `{ text, isMatch }` segments. */
@@ -22,14 +23,18 @@ export function highlightText(text, query) {
 /**
  * Returns segments for about `SNIPPET_LENGTH` characters of `body` that show
  * its first match, or its start when there is none. "…" marks omitted text.
+ * Each run of whitespace becomes a space, except a lone line break with `keepsLineBreaks`.
  */
-export function createSnippet(body, query) {
+export function createSnippet(body, query, { keepsLineBreaks = false } = {}) {
   const parsedQuery = toParsedQuery(query);
   const { passage, hasTextBefore, hasTextAfter } = findPassage(
     body,
     parsedQuery,
   );
-  const text = passage.replace(COLLAPSIBLE_WHITESPACE, " ").trim();
+  const whitespace = keepsLineBreaks
+    ? COLLAPSIBLE_INLINE_WHITESPACE
+    : COLLAPSIBLE_WHITESPACE;
+  const text = passage.replace(whitespace, " ").trim();
   const ranges = findFirstMatchRanges(text, parsedQuery);
   const start = ranges.length > 0 ? findSnippetStart(text, ranges[0]) : 0;
   const end =

@@ -153,7 +153,8 @@ test("highlights every note that a query finds", async () => {
       const results = await readAllPages(database, searchNotes, { query });
 
       const unmarkedResults = results.filter(
-        ({ snippet }) => !snippet.some((segment) => segment.isMatch),
+        ({ title, snippet }) =>
+          ![...(title ?? []), ...snippet].some((segment) => segment.isMatch),
       );
       expect(unmarkedResults).toEqual([]);
     }),

@@ -37,3 +37,12 @@ test("matching lines are found throughout a long checklist", () => {
     ],
   );
 });
+
+test.each([
+  ["after the title", "Shop\nbin\nbags"],
+  ["from the first line", "bin\nbags\nmilk"],
+])("a phrase that spans a line break %s is highlighted", (_, body) => {
+  const { snippet } = createNotePreview(body, "bin-bags");
+
+  expect(snippet).toContainEqual({ text: "bin\nbags", isMatch: true });
+});

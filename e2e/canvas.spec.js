@@ -169,3 +169,19 @@ test("a double tap adds a node that shows what is typed", async ({ page }) => {
 
   await expect(getNode(page, "Ask about parking")).toBeInViewport({ ratio: 1 });
 });
+
+test("adding in the list view of a long canvas shows the new row", async ({
+  page,
+}) => {
+  await tapButton(page, "Show as a list");
+
+  for (let index = 0; index < 10; index += 1) {
+    await tapButton(page, "Add an idea");
+    await fillField(page, "Idea text", `Box ${index}`);
+    await tapButton(page, "Done");
+  }
+
+  await expect(page.getByRole("button", { name: /^Box 9/ })).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -46,14 +46,14 @@ export async function insertDemoCanvases(transaction, noteId) {
     title: "Should I move?",
     nodes: [
       { label: "Idea A", text: "Stay in the flat one more year", x: 0, y: 0 },
-      { label: "Idea B", text: "Move closer to work", x: 202, y: 180 },
-      { noteId, x: 0, y: 190 },
-      { label: "Alike", x: 0, y: 440 },
+      { label: "Idea B", text: "Move closer to work", x: 202, y: 160 },
+      { noteId, x: 0, y: 300 },
+      { label: "Alike", x: 0, y: 530 },
       {
         label: "Different",
         text: "Rent is £180 more each month",
         x: 202,
-        y: 390,
+        y: 480,
       },
     ],
     links: [

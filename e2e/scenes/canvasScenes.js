@@ -18,6 +18,13 @@ async function startLink(page) {
   await dragTouch(page, from, to, { holdMs: 600, shouldRelease: false });
 }
 
+async function panIntoEmptySpace(page) {
+  await tapButton(page, "Got it");
+  for (let index = 0; index < 3; index += 1)
+    await dragTouch(page, { x: 4, y: 300 }, { x: 300, y: 300 });
+  await page.getByRole("button", { name: "Back to my ideas" }).waitFor();
+}
+
 const OUTLINE_SCENES = prependStep(
   (page) => tapButton(page, "Show as a list"),
   [
@@ -76,6 +83,11 @@ const EDITOR_SCENES = prependStep(
           "Recently deleted",
         ),
     },
+    {
+      name: "canvas-tidied",
+      prepare: (page) => tapButtons(page, "Got it", /, options$/, /^Tidy up/),
+    },
+    { name: "canvas-empty-space", prepare: panIntoEmptySpace },
     ...OUTLINE_SCENES,
   ],
 );

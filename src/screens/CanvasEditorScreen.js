@@ -39,6 +39,7 @@ function CanvasEditor({ content, requestedNodeId = null }) {
     [content, textScale],
   );
   const boardRef = useRef(null);
+  const outlineRef = useRef(null);
   const panelRef = useRef(null);
   const [isOutline, setIsOutline] = useState(false);
   // The node that the board keeps in view, or null. A new node also has `undoAddition`.
@@ -46,7 +47,9 @@ function CanvasEditor({ content, requestedNodeId = null }) {
     nodeId: requestedNodeId,
     isEditing: false,
   });
-  const history = useEditHistory();
+  const revealEdit = (edit) =>
+    (boardRef.current ?? outlineRef.current)?.revealEdit(edit);
+  const history = useEditHistory(revealEdit);
   const actions = useCanvasActions({
     canvasId: canvas.id,
     board,
@@ -61,6 +64,11 @@ function CanvasEditor({ content, requestedNodeId = null }) {
   const isEditing = Boolean(selectedNode && selection.isEditing);
   const clearSelection = () => setSelection(null);
 
+  async function tidyUp() {
+    const edit = await actions.tidyUp();
+    if (edit) revealEdit(edit);
+  }
+
   function closePanel({ isAbandoned }) {
     if (isAbandoned && selection.undoAddition)
       history.revertEdit(selection.undoAddition);
@@ -72,7 +80,11 @@ function CanvasEditor({ content, requestedNodeId = null }) {
       title={canvas.title}
       isFullWidth
       onTitlePress={() =>
-        openSheet(CanvasOptionsSheet, { canvas, onDeleted: navigation.goBack })
+        openSheet(CanvasOptionsSheet, {
+          canvas,
+          onTidyUp: board.nodes.length > 1 ? tidyUp : null,
+          onDeleted: navigation.goBack,
+        })
       }
       headerActions={
         <IconButton
@@ -90,7 +102,12 @@ function CanvasEditor({ content, requestedNodeId = null }) {
         {!isOutline && !isEditing && board.nodes.length > 1 && <LinkHint />}
         <View style={styles.fill}>
           {isOutline ? (
-            <CanvasOutline board={board} actions={actions} />
+            <CanvasOutline
+              ref={outlineRef}
+              selectedNode={selectedNode}
+              board={board}
+              actions={actions}
+            />
           ) : (
             <Board
               ref={boardRef}

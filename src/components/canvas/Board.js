@@ -2,13 +2,16 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import EmptyState from "../feedback/EmptyState";
+import BackToIdeasButton from "./BackToIdeasButton";
 import { createStyles } from "./Board.styles";
 import BoardSurface from "./BoardSurface";
 
 /** Measures the available area, on which the opening viewport depends. */
-export default function Board(props) {
+export default function Board({ ref, ...props }) {
   const styles = useStyles(createStyles);
   const [size, setSize] = useState(null);
+  const [isViewEmpty, setIsViewEmpty] = useState(false);
+  const hasNodes = props.board.nodes.length > 0;
 
   function updateSize({ nativeEvent: { layout } }) {
     // A screen that is covered by another can report an empty layout.
@@ -18,8 +21,16 @@ export default function Board(props) {
 
   return (
     <View testID="board" onLayout={updateSize} style={styles.board}>
-      {size && <BoardSurface {...props} size={size} />}
-      {props.board.nodes.length === 0 && (
+      {size && (
+        <BoardSurface
+          {...props}
+          ref={ref}
+          size={size}
+          onViewEmptyChange={setIsViewEmpty}
+        />
+      )}
+      {hasNodes && isViewEmpty && <BackToIdeasButton boardRef={ref} />}
+      {!hasNodes && (
         <View style={styles.emptyState}>
           <EmptyState
             title="An open space."

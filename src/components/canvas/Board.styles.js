@@ -6,6 +6,13 @@ export function createStyles({ space }) {
       inset: space.screen,
       pointerEvents: "none",
     },
+    centeredOverlay: {
+      position: "absolute",
+      inset: space.screen,
+      alignItems: "center",
+      justifyContent: "center",
+      pointerEvents: "box-none",
+    },
     surface: { flex: 1, userSelect: "none" },
     // It has no size, so it scales about the board's origin and has no edge.
     world: { position: "absolute", width: 0, height: 0, pointerEvents: "none" },

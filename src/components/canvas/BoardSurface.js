@@ -31,6 +31,7 @@ export default function BoardSurface({
   selectedNode,
   isEditing,
   onClearSelection,
+  onViewEmptyChange,
 }) {
   const styles = useStyles(createStyles);
   const { viewport, openingViewport } = useBoardViewport(ref, {
@@ -38,6 +39,7 @@ export default function BoardSurface({
     size,
     selectedNode,
     isEditing,
+    onViewEmptyChange,
   });
   const renderArea = useRenderArea(viewport, openingViewport, size);
   const { draggedNodeId, handlers } = useBoardInteraction({

@@ -28,7 +28,7 @@ import UnsavedTextSheet from "../sheet/UnsavedTextSheet";
 const TABLES = [TABLE.canvases];
 
 /** Renames, shares or deletes `canvas`. */
-export default function CanvasOptionsSheet({ canvas, onDeleted }) {
+export default function CanvasOptionsSheet({ canvas, onTidyUp, onDeleted }) {
   const shareJsonCanvas = useJsonCanvasExport();
   const runUndoableWrite = useUndoableWrite();
   const { data: content } = useQuery(
@@ -78,6 +78,15 @@ export default function CanvasOptionsSheet({ canvas, onDeleted }) {
         />
       </View>
       <Group>
+        {onTidyUp && (
+          <ListRow
+            icon="grid"
+            title="Tidy up"
+            subtitle="Arranges the ideas by their links"
+            accessory={null}
+            onPress={withSheetClosed(onTidyUp)}
+          />
+        )}
         <ListRow
           icon="share"
           title="Share as text"

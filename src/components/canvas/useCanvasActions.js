@@ -115,7 +115,12 @@ export function useCanvasActions({
       openSheet(NotePickerSheet, { onSelect: (noteId) => addNode({ noteId }) }),
     moveNode: (nodeId, position) =>
       applyEdit((transaction) =>
-        placement.moveNode(transaction, nodeId, position),
+        placement.dropNode(transaction, nodeId, position),
+      ),
+    tidyUp: () =>
+      applyEdit(
+        (transaction) => placement.tidyCanvas(transaction, canvasId),
+        "Tidied up",
       ),
     chooseRelation,
     openLink,

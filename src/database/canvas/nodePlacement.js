@@ -1,10 +1,20 @@
 import { layOutBoard } from "../../domain/canvas/boardLayout";
+import { layOutCanvas } from "../../domain/canvas/canvasLayout";
 import { MAX_NODE_SIZE } from "../../domain/canvas/nodeLayout";
-import { findFreePosition } from "../../domain/canvas/placement";
+import {
+  findDropPosition,
+  findFreePosition,
+  layOutReservedRect,
+} from "../../domain/canvas/placement";
 import { toCoordinate } from "../../domain/entities/canvasNode";
 import { CANVAS_NODE } from "../entities";
 import { retainReferencedNote } from "../notes/noteRepository";
-import { listRecords } from "../records";
+import {
+  getRecord,
+  listRecords,
+  requireRecord,
+  updateRecord,
+} from "../records";
 import { createInsertionResult, updateWithUndo } from "./canvasEdits";
 import { createNode, getCanvasContent } from "./canvasRepository";
 
@@ -12,18 +22,23 @@ import { createNode, getCanvasContent } from "./canvasRepository";
 
 const DEFAULT_VIEW = { x: 0, y: 0, width: 350, height: 500 };
 
+/** A canvas's nodes, each with the `rect` that the board shows, in board units. */
+async function listDisplayedNodes(transaction, canvasId) {
+  const content = await getCanvasContent(transaction, canvasId, {
+    linkLimit: 0,
+  });
+  return layOutBoard(content, 1).nodes;
+}
+
 /** Adds a node in free space, near `target` within `view`, both in board units. */
 export async function addNode(
   transaction,
   canvasId,
   { noteId = null, view = DEFAULT_VIEW, target } = {},
 ) {
-  const { nodes } = layOutBoard(
-    await getCanvasContent(transaction, canvasId, { linkLimit: 0 }),
-    1,
-  );
+  const nodes = await listDisplayedNodes(transaction, canvasId);
   const position = findFreePosition(
-    nodes.map((node) => node.rect),
+    nodes.map((node) => layOutReservedRect({ ...node, y: node.rect.y })),
     MAX_NODE_SIZE,
     view,
     target,
@@ -52,4 +67,39 @@ export function moveNode(transaction, nodeId, { x, y }) {
     x: toCoordinate(x),
     y: toCoordinate(y),
   });
+}
+
+/** Moves a node to the position nearest to `{ x, y }` at which it covers no other. */
+export async function dropNode(transaction, nodeId, { x, y }) {
+  const { canvasId } = await requireRecord(transaction, CANVAS_NODE, nodeId);
+  const nodes = await listDisplayedNodes(transaction, canvasId);
+  const rects = nodes.map((node) => node.rect);
+  const position = findDropPosition(
+    rects.filter((rect) => rect.id !== nodeId),
+    { ...rects.find((rect) => rect.id === nodeId), x, y },
+  );
+  return moveNode(transaction, nodeId, position);
+}
+
+/** Applies each `{ id, x, y }` of `positions`, skipping nodes that were deleted. */
+async function moveNodes(transaction, positions) {
+  const movedNodes = [];
+  const previousPositions = [];
+  for (const { id, x, y } of positions) {
+    const node = await getRecord(transaction, CANVAS_NODE, id);
+    if (!node) continue;
+    previousPositions.push({ id, x: node.x, y: node.y });
+    movedNodes.push(await updateRecord(transaction, CANVAS_NODE, id, { x, y }));
+  }
+  return {
+    record: movedNodes[0],
+    movedNodes,
+    undo: (undoTransaction) => moveNodes(undoTransaction, previousPositions),
+  };
+}
+
+/** Arranges a canvas by its links, as one edit. The result also has `movedNodes`. */
+export async function tidyCanvas(transaction, canvasId) {
+  const content = await getCanvasContent(transaction, canvasId);
+  return moveNodes(transaction, layOutCanvas(content));
 }

@@ -4,6 +4,7 @@ import {
   getDistanceToLine,
 } from "./linkGeometry";
 import { layOutNode } from "./nodeLayout";
+import { separateNodes } from "./placement";
 import { containsPoint, doRectsOverlap, expandRect, getBounds } from "./rects";
 
 const LABEL_REACH = { x: 52, y: 14 };
@@ -14,7 +15,10 @@ const LABEL_REACH = { x: 52, y: 14 };
  */
 export function layOutBoard({ nodes, links }, textScale) {
   const nodesById = new Map(
-    nodes.map((node) => [node.id, layOutNode(node, textScale)]),
+    separateNodes(
+      nodes.map((node) => layOutNode(node, textScale)),
+      textScale,
+    ).map((node) => [node.id, node]),
   );
   const completeLinks = links.filter(
     (link) => nodesById.has(link.fromNodeId) && nodesById.has(link.toNodeId),

@@ -1,3 +1,4 @@
+import { layOutNode, MAX_NODE_SIZE } from "./nodeLayout";
 import { doRectsOverlap, expandRect } from "./rects";
 
 /**
@@ -7,6 +8,13 @@ import { doRectsOverlap, expandRect } from "./rects";
 export const LINK_GAP = { x: 164, y: 76 };
 const DROP_GAP = { x: 8, y: 8 };
 const UPWARD_COST_FACTOR = 2;
+
+/** The rectangle of `node` in board units. An empty node reserves room for its text. */
+export function layOutReservedRect(node) {
+  const { rect } = layOutNode(node, 1);
+  const isEmpty = !node.text && node.noteId === null;
+  return isEmpty ? { ...rect, height: MAX_NODE_SIZE.height } : rect;
+}
 
 const doColumnsOverlap = (first, second) =>
   first.x < second.x + second.width && second.x < first.x + first.width;

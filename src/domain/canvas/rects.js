@@ -39,6 +39,7 @@ export function findRectAt(rects, point) {
 }
 
 export function doRectsOverlap(first, second) {
+  "worklet";
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&

@@ -77,7 +77,7 @@ function getRevealShift(start, length, frameStart, frameLength) {
 
 /** Pans as little as possible to show `rect` in `frame`, at a readable scale. */
 export function revealRect(viewport, rect, frame) {
-  if (viewport.scale < MIN_READABLE_ZOOM)
+  if (viewport.scale < MIN_READABLE_ZOOM - ZOOM_TOLERANCE)
     return anchorViewport(getCenter(rect), getCenter(frame), MIN_READABLE_ZOOM);
   const { x, y } = toScreenPoint(rect, viewport);
   const { scale } = viewport;

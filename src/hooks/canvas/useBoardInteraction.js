@@ -53,7 +53,9 @@ export function useBoardInteraction({
     onDragCancel: () => setDraggedNode(null),
     async onDragEnd(rect) {
       const edit = await actions.moveNode(rect.id, toBoardUnits(rect));
-      if (!edit) setDraggedNode(null);
+      // A node that returns to its stored position has no newer version.
+      if (!edit || edit.record.updatedAt === findNode(rect.id)?.updatedAt)
+        setDraggedNode(null);
     },
     onLinkFeedback: playHaptic,
     onLinkEnd(fromNodeId, toNodeId) {

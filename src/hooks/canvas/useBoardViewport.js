@@ -2,13 +2,27 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useMemo,
   useState,
 } from "react";
-import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { getBounds, scaleRect } from "../../domain/canvas/rects";
 import {
-  fitViewport,
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
+import { layOutNode } from "../../domain/canvas/nodeLayout";
+import {
+  doRectsOverlap,
+  getBounds,
+  scaleRect,
+} from "../../domain/canvas/rects";
+import {
+  findNearestRect,
+  getFittedViewport,
+  toBoardPoint,
   getCenter,
   getReadableViewport,
   revealRect,
@@ -32,12 +46,13 @@ function getFrame(size, coveredHeight) {
 }
 
 /**
- * The board's viewport as a shared value. It keeps `selectedNode` in view, and
- * gives `ref` the methods `getView`, `zoomBy` and `fitToScreen`.
+ * The board's viewport as a shared value. It keeps `selectedNode` in view, tells
+ * `onViewEmptyChange` whether every node is out of view, and gives `ref` the methods
+ * `getView`, `zoomBy`, `fitToScreen`, `showNearestNode` and `revealEdit`.
  */
 export function useBoardViewport(
   ref,
-  { nodes, size, selectedNode, isEditing },
+  { nodes, size, selectedNode, isEditing, onViewEmptyChange },
 ) {
   const theme = useTheme();
   const { textScale, motionDurationMs } = theme;
@@ -46,8 +61,9 @@ export function useBoardViewport(
     size,
     isEditing ? 0 : getCanvasToolbarHeight(theme) + bottom,
   );
+  const rects = useMemo(() => nodes.map((node) => node.rect), [nodes]);
   const getNodeBounds = () =>
-    nodes.length > 0 ? getBounds(nodes.map((node) => node.rect)) : EMPTY_BOUNDS;
+    rects.length > 0 ? getBounds(rects) : EMPTY_BOUNDS;
   const [openingViewport] = useState(() =>
     getReadableViewport(
       getNodeBounds(),
@@ -75,11 +91,60 @@ export function useBoardViewport(
     [selectedNode?.id, selectedNode?.rect.height, frame.height, isEditing],
   );
 
+  useAnimatedReaction(
+    () => {
+      const view = toBoardRect(frame, viewport.get());
+      return !rects.some((rect) => doRectsOverlap(rect, view));
+    },
+    (isViewEmpty, wasViewEmpty) => {
+      if (isViewEmpty !== wasViewEmpty)
+        scheduleOnRN(onViewEmptyChange, isViewEmpty);
+    },
+  );
+
+  function getNearestRect() {
+    const center = toBoardPoint(getCenter(frame), viewport.get());
+    return rects.length > 0 ? findNearestRect(rects, center) : EMPTY_BOUNDS;
+  }
+
+  // `nodes` may not include the edit yet, so positions come from its records.
+  function revealEdit({ record, movedNodes }) {
+    const getRect = (node) => layOutNode(node, textScale).rect;
+    const current = viewport.get();
+    if (movedNodes?.length > 0) {
+      const bounds = getBounds(movedNodes.map(getRect));
+      animateViewport(getReadableViewport(bounds, getRect(record), frame));
+    } else if (record?.fromNodeId) {
+      animateViewport(
+        rects
+          .filter(
+            ({ id }) => id === record.fromNodeId || id === record.toNodeId,
+          )
+          .reduce((target, rect) => revealRect(target, rect, frame), current),
+      );
+    } else if (record?.x !== undefined) {
+      animateViewport(revealRect(current, getRect(record), frame));
+    }
+  }
+
   useImperativeHandle(ref, () => ({
     getView: () => scaleRect(toBoardRect(frame, viewport.get()), 1 / textScale),
     zoomBy: (factor) =>
       animateViewport(zoomViewport(viewport.get(), getCenter(frame), factor)),
-    fitToScreen: () => animateViewport(fitViewport(getNodeBounds(), frame)),
+    fitToScreen: () =>
+      animateViewport(
+        getFittedViewport(
+          viewport.get(),
+          getNodeBounds(),
+          getNearestRect(),
+          frame,
+        ),
+      ),
+    showNearestNode: () =>
+      animateViewport(
+        getReadableViewport(getNodeBounds(), getNearestRect(), frame),
+      ),
+    revealEdit,
   }));
 
   return { viewport, openingViewport };

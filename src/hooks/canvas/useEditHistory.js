@@ -10,8 +10,11 @@ function ignoreMissingRecord(error) {
   if (!(error instanceof RecordNotFoundError)) throw error;
 }
 
-/** Runs the edits of `canvasEdits.js`, undoes them in reverse order, and redoes them. */
-export function useEditHistory() {
+/**
+ * Runs the edits of `canvasEdits.js`, undoes them in reverse order, and redoes them.
+ * `onReplay` receives the result of each undo and redo.
+ */
+export function useEditHistory(onReplay) {
   const runWrite = useWrite();
   const [undoStack, setUndoStack] = useState([]);
   const [redoStack, setRedoStack] = useState([]);
@@ -26,6 +29,7 @@ export function useEditHistory() {
       edit(transaction).catch(ignoreMissingRecord),
     );
     if (isSaved) setStack((stack) => stack.filter((entry) => entry !== edit));
+    if (result) onReplay(result);
     return result?.undo;
   }
 

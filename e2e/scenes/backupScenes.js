@@ -102,6 +102,21 @@ async function previewKeepArchive(page) {
   await waitForText(page, "notes from Google Keep");
 }
 
+async function previewJsonCanvas(page) {
+  const nodes = [
+    { id: "a", type: "text", text: "Move to the coast", x: 0, y: 0 },
+    { id: "b", type: "link", url: "https://example.com/flats", x: 0, y: 300 },
+    { id: "c", type: "file", file: "Budget.md", x: 400, y: 300 },
+  ];
+  const edges = [
+    { fromNode: "a", toNode: "b", label: "start here" },
+    { fromNode: "c", toNode: "a", label: "questions" },
+    { fromNode: "c", toNode: "missing" },
+  ];
+  await chooseFile(page, JSON.stringify({ nodes, edges }), "Moving.canvas");
+  await waitForText(page, "1 canvas from JSON Canvas");
+}
+
 export const BACKUP_SCENES = prependStep(openBackup, [
   { name: "backup" },
   {
@@ -114,6 +129,7 @@ export const BACKUP_SCENES = prependStep(openBackup, [
   },
   { name: "backup-shared", prepare: downloadBackup },
   { name: "import-keep-preview", prepare: previewKeepArchive },
+  { name: "import-canvas-preview", prepare: previewJsonCanvas },
   { name: "backup-preview", prepare: previewMixedBackup },
   {
     name: "backup-importing",

@@ -97,7 +97,25 @@ export function listSummaryRows(summary, isFinished) {
     });
 }
 
+function describeCanvasResult(summary) {
+  if (!hasChanges(summary))
+    return {
+      title: "Nothing new.",
+      message: "All of this was imported before.",
+    };
+  const { note, canvas } = summary.add;
+  if (!note)
+    return canvas > 1
+      ? { title: "Canvases imported.", message: "Find them in the Canvas tab." }
+      : { title: "Canvas imported.", message: "Find it in the Canvas tab." };
+  return {
+    title: "Imported.",
+    message: "Find notes in Library, and canvases in the Canvas tab.",
+  };
+}
+
 export function describeImportResult(summary, { overview }) {
+  if (overview?.canvasCount > 0) return describeCanvasResult(summary);
   if (hasChanges(summary)) {
     return {
       title: overview ? "Notes imported." : "Backup imported.",

@@ -6,6 +6,7 @@ const SOURCE_NAMES = {
   simplenote: "Simplenote",
   lowtide: "a Lowtide export",
   text: "text files",
+  jsonCanvas: "JSON Canvas",
 };
 
 // Each skip code's icon, noun and explanation, in the order shown.
@@ -13,6 +14,17 @@ const SKIPPED_ROWS = {
   trashed: ["trash-2", "deleted note", "In the other app’s bin"],
   empty: ["file", "empty note", "Nothing to bring"],
   damaged: ["alert-circle", "damaged note", "Export again to get the rest"],
+  emptyCanvas: ["file", "empty canvas file", "Nothing to bring"],
+  damagedCanvas: [
+    "alert-circle",
+    "damaged canvas file",
+    "Export again to get the rest",
+  ],
+  oversizedCanvas: [
+    "alert-circle",
+    "very large canvas file",
+    "Split into smaller canvases, then import",
+  ],
   damagedZip: [
     "alert-circle",
     "damaged file",
@@ -52,10 +64,34 @@ function createRows(rows) {
     }));
 }
 
-export function describeOverview({ sources, recordCount }) {
+/** "2 notes and 1 canvas". A count of 0 is left out. */
+function describeContent(noteCount, canvasCount) {
+  return [
+    noteCount > 0 && formatCount(noteCount, "note"),
+    canvasCount > 0 && formatCount(canvasCount, "canvas", "canvases"),
+  ]
+    .filter(Boolean)
+    .join(" and ");
+}
+
+export function getImportLabel({ add }) {
+  // Only ideas and links remain after an import that stopped inside a canvas.
+  return `Import ${describeContent(add.note, add.canvas) || "the rest"}`;
+}
+
+/** `formatInstant` formats the dates of the notes. A canvas file has none. */
+export function describeImportScope(overview, formatInstant) {
+  if (overview.noteCount === 0) return "Your own canvases stay as they are.";
+  const dates = new Set(
+    [overview.firstCreatedAt, overview.lastCreatedAt].map(formatInstant),
+  );
+  return `From ${[...dates].join(" to ")}. Your own notes stay as they are.`;
+}
+
+export function describeOverview({ sources, noteCount, canvasCount }) {
   const origin =
     sources.size === 1 ? SOURCE_NAMES[[...sources][0]] : "your files";
-  return `${formatCount(recordCount, "note")} from ${origin}`;
+  return `${describeContent(noteCount, canvasCount)} from ${origin}`;
 }
 
 export function listIncludedRows(overview) {
@@ -69,17 +105,45 @@ export function listIncludedRows(overview) {
       "very long note",
       "Split into parts, with nothing cut",
     ],
+    [
+      overview.ideaCount,
+      "square",
+      "idea",
+      "Placed so that none hides another. Files, web links and groups come as their names",
+    ],
+    [
+      overview.linkCount,
+      "arrow-right",
+      "link",
+      "Any without a Lowtide relation say “leads to”",
+    ],
+    [
+      overview.edgeLabelCount,
+      "type",
+      "link label",
+      "Each becomes an idea between the two that it joined",
+    ],
   ]);
 }
 
 /** `summary` is null where its counts are shown already. */
-export function listExcludedRows({ attachmentCount, skippedCounts }, summary) {
+export function listExcludedRows(
+  { attachmentCount, skippedEdgeCount, skippedCounts },
+  summary,
+) {
   return createRows([
     [
       summary?.unchanged?.note,
       "check",
       "note",
       "Already here, or imported before",
+    ],
+    [summary?.unchanged?.canvas, "check", "canvas file", "Imported before"],
+    [
+      skippedEdgeCount,
+      "slash",
+      "loose link",
+      "Repeated, or not between two ideas",
     ],
     [
       attachmentCount,

@@ -1,8 +1,9 @@
 import { toDateKey } from "../../domain/dates";
 import { listSummaryRows } from "../../presentation/backupText";
-import { formatCount } from "../../presentation/formatCount";
 import {
+  describeImportScope,
   describeOverview,
+  getImportLabel,
   listExcludedRows,
   listIncludedRows,
 } from "../../presentation/importText";
@@ -22,9 +23,7 @@ export default function ImportPreview({
   const { formatDate } = useDateFormat();
   const today = useToday();
   const formatInstant = (instant) => formatDate(toDateKey(instant), today);
-  const importLabel = overview
-    ? `Import ${formatCount(summary.add.note, "note")}`
-    : "Import";
+  const importLabel = overview ? getImportLabel(summary) : "Import";
   const stepProps = {
     notice: errorMessage && { message: errorMessage },
     actions: (
@@ -49,14 +48,11 @@ export default function ImportPreview({
       </ImportStep>
     );
   }
-  const dates = new Set(
-    [overview.firstCreatedAt, overview.lastCreatedAt].map(formatInstant),
-  );
   return (
     <ImportStep
       {...stepProps}
       title={describeOverview(overview)}
-      message={`From ${[...dates].join(" to ")}. Your own notes stay as they are.`}
+      message={describeImportScope(overview, formatInstant)}
     >
       <InfoSection rows={listIncludedRows(overview)} />
       <InfoSection

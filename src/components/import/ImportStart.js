@@ -19,6 +19,11 @@ const SOURCE_ROWS = [
     detail: "One or more .txt or .md files, or a zip of them.",
   },
   {
+    icon: "share-2",
+    title: "JSON Canvas",
+    detail: "A .canvas file, from Obsidian or Lowtide.",
+  },
+  {
     icon: "archive",
     title: "A Lowtide backup",
     detail: "From this phone or another one.",

@@ -1,10 +1,12 @@
 // An entry is a picked file or a file in a zip: `{ path, size, modifiedAt, readBytes() }`.
 // A source note is `{ source, key, body, createdAt?, editedAt?, labels?, isPinned?,
-// attachmentCount? }`, or `{ skipCode }` for something that is not imported.
+// attachmentCount? }`, or `{ skipCode }` for something that is not imported. A canvas
+// takes the same route, in the shape that `parseJsonCanvas` returns.
 
 import { BACKUP_FORMAT } from "../backup/backupFile";
 import { isBlank } from "../text";
 import { ImportError, MAX_ENTRY_MEGABYTE_COUNT } from "./importErrors";
+import { isJsonCanvas, parseJsonCanvas } from "./sources/jsonCanvasSource";
 import { isKeepNote, parseKeepNote } from "./sources/keepSource";
 import {
   isMarkdownExport,
@@ -32,21 +34,26 @@ function readText(entry) {
   }
 }
 
-function parseJson(text) {
+function parseJson(text, errorCode) {
   try {
     return JSON.parse(text);
   } catch {
-    throw new ImportError(isBlank(text) ? "empty" : "damaged");
+    throw new ImportError(isBlank(text) ? "empty" : errorCode);
   }
 }
 
 function readJsonNotes(entry) {
-  const json = parseJson(readText(entry));
+  const json = parseJson(readText(entry), "damaged");
   if (isKeepNote(json)) return [parseKeepNote(json)];
   if (isSimplenoteExport(json)) return parseSimplenoteExport(json);
+  if (isJsonCanvas(json)) return [parseJsonCanvas(json, entry)];
   return [
     { skipCode: json?.format === BACKUP_FORMAT ? "backup" : "otherFile" },
   ];
+}
+
+function readCanvas(entry) {
+  return [parseJsonCanvas(parseJson(readText(entry), "damagedCanvas"), entry)];
 }
 
 function readTextNotes(entry) {
@@ -58,6 +65,7 @@ function readTextNotes(entry) {
 
 const READERS_BY_EXTENSION = new Map([
   ["json", readJsonNotes],
+  ["canvas", readCanvas],
   ["txt", readTextNotes],
   ["md", readTextNotes],
   ["markdown", readTextNotes],

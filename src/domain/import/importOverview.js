@@ -1,11 +1,17 @@
 import { listChecklistLines } from "../note/checklistLines";
 
-/** What a selection of notes holds, whether or not the phone already has it. */
+/** What a selection of notes and canvases holds, whether or not the phone already has it. */
 export function createOverview() {
   return {
     sources: new Set(),
     tags: new Set(),
     recordCount: 0,
+    noteCount: 0,
+    canvasCount: 0,
+    ideaCount: 0,
+    linkCount: 0,
+    edgeLabelCount: 0,
+    skippedEdgeCount: 0,
     checklistCount: 0,
     pinnedCount: 0,
     splitCount: 0,
@@ -14,6 +20,17 @@ export function createOverview() {
     firstCreatedAt: Infinity,
     lastCreatedAt: -Infinity,
   };
+}
+
+/** Counts a result of `parseJsonCanvas` in `overview`. */
+export function countSourceCanvas(overview, canvas) {
+  overview.sources.add(canvas.source);
+  overview.recordCount += 1 + canvas.ideas.length + canvas.links.length;
+  overview.canvasCount += 1;
+  overview.ideaCount += canvas.ideas.length;
+  overview.linkCount += canvas.links.length;
+  overview.edgeLabelCount += canvas.edgeLabelCount;
+  overview.skippedEdgeCount += canvas.skippedEdgeCount;
 }
 
 /** Counts a source note and its `records` in `overview`. */
@@ -27,6 +44,7 @@ export function countSourceNote(overview, note, records) {
   overview.sources.add(note.source);
   for (const tag of tags) overview.tags.add(tag);
   overview.recordCount += records.length;
+  overview.noteCount += records.length;
   overview.attachmentCount += note.attachmentCount ?? 0;
   if (listChecklistLines(note.body).length > 0) overview.checklistCount += 1;
   if (note.isPinned) overview.pinnedCount += 1;

@@ -7,6 +7,11 @@ import { countCharacters, isBlank, truncateText } from "../text";
 /** The writer of an imported note's first version. */
 export const getImportWriterId = (source) => `import-${source}`;
 
+/** Converts line endings to LF and removes NUL characters. */
+export function normalizeText(text) {
+  return text.replace(/\r\n?/g, "\n").replaceAll("\0", "");
+}
+
 /** The start of `text` that fits in a note. It ends at a line or a word, if its second half has one. */
 function takeFirstPart(text) {
   // The slice bounds the work: a character is at most two code units.
@@ -22,7 +27,8 @@ function takeFirstPart(text) {
   return index === undefined ? part : part.slice(0, index + 1);
 }
 
-function splitBody(body) {
+/** Splits `body` into parts of at most `MAX_BODY_LENGTH` characters. */
+export function splitBody(body) {
   const parts = [];
   for (let offset = 0; offset < body.length; offset += parts.at(-1).length)
     parts.push(takeFirstPart(body.slice(offset)));
@@ -47,7 +53,7 @@ function convertLabels(labels) {
  */
 export function createNoteRecords(note, now) {
   const { tags, overflow } = convertLabels(note.labels ?? []);
-  const text = note.body.replace(/\r\n?/g, "\n").replaceAll("\0", "").trim();
+  const text = normalizeText(note.body).trim();
   const body =
     overflow.length > 0 ? `${text}\nLabels: ${overflow.join(", ")}` : text;
   const dates = [note.createdAt, note.editedAt].filter(

@@ -10,6 +10,7 @@ const MINUTE_MS = 60000;
 
 /** A Markdown export has no ids, so its original is the note with the same minute and text. */
 async function hasExportedOriginal(transaction, record) {
+  if (record.type !== "note") return false;
   const [[writerId]] = getVersions(record, "body");
   if (writerId !== getImportWriterId(MARKDOWN_EXPORT_SOURCE)) return false;
   const { createdAt, body } = record.data;
@@ -24,6 +25,20 @@ async function hasExportedOriginal(transaction, record) {
   return bodies.some((other) => escapeMarkdown(other.trim()) === markdown);
 }
 
+/** Whether the canvas or a node that `record` belongs to was deleted after an interrupted import. */
+async function hasDeletedParent(transaction, { data }) {
+  const parents = [
+    ["canvas", data.canvasId],
+    ["canvasNode", data.fromNodeId],
+    ["canvasNode", data.toNodeId],
+  ];
+  for (const [type, id] of parents) {
+    if (id && (await getSyncRecord(transaction, type, id))?.deleted)
+      return true;
+  }
+  return false;
+}
+
 /**
  * `planImport` for a source other than a backup. A record that the phone has, or
  * once had, is left alone, so that no edit is reverted and no deletion undone.
@@ -34,6 +49,7 @@ export async function planAddition(transaction, value, { plannedKeys }) {
   const isKnown =
     plannedKeys?.has(record.id) ||
     (await getSyncRecord(transaction, record.type, record.id)) ||
+    (await hasDeletedParent(transaction, record)) ||
     (await hasExportedOriginal(transaction, record));
   plannedKeys?.add(record.id);
   return {

@@ -2,19 +2,24 @@ import {
   assertImportableSize,
   isBackupFile,
 } from "../../domain/backup/backupFile";
+import { createCanvasRecords } from "../../domain/import/canvasRecords";
 import { readSourceNotes } from "../../domain/import/entryNotes";
 import { createNoNotesError } from "../../domain/import/importErrors";
 import {
+  countSourceCanvas,
   countSourceNote,
   createOverview,
 } from "../../domain/import/importOverview";
 import { createNoteRecords } from "../../domain/import/noteRecords";
+import { JSON_CANVAS_SOURCE } from "../../domain/import/sources/jsonCanvasSource";
 import { isZipArchive, openZipArchive } from "../../domain/import/zipArchive";
 import { createYielder } from "../../utils/createYielder";
 import { readBackup } from "./readBackup";
 
 // `readSourceNotes` visits each entry twice.
 const PASS_COUNT = 2;
+
+const isCanvas = (note) => note?.source === JSON_CANVAS_SOURCE;
 
 async function openFile(file) {
   if (file.size !== null && !/\.zip$/i.test(file.name))
@@ -43,8 +48,12 @@ async function readNotes(groups, { now, onProgress, signal }) {
   function* readAllNotes() {
     for (const { readEntries } of groups) yield* readSourceNotes(readEntries);
   }
-  const createRecords = (note) =>
-    note && !note.skipCode ? createNoteRecords(note, now) : [];
+  function createRecords(note) {
+    if (!note || note.skipCode) return [];
+    return isCanvas(note)
+      ? createCanvasRecords(note, now)
+      : createNoteRecords(note, now);
+  }
 
   const overview = createOverview();
   const entryCount = groups.reduce((sum, group) => sum + group.entryCount, 0);
@@ -52,7 +61,8 @@ async function readNotes(groups, { now, onProgress, signal }) {
   let visitedCount = 0;
   for (const note of readAllNotes()) {
     if (signal?.aborted) throw new Error("Reading the notes was aborted");
-    if (note) countSourceNote(overview, note, createRecords(note));
+    if (isCanvas(note)) countSourceCanvas(overview, note);
+    else if (note) countSourceNote(overview, note, createRecords(note));
     else visitedCount += 1;
     onProgress?.(visitedCount / (PASS_COUNT * entryCount));
     await yieldIfDue();
@@ -63,7 +73,7 @@ async function readNotes(groups, { now, onProgress, signal }) {
   function* readBatches(batchSize) {
     const pending = [];
     for (const note of readAllNotes()) {
-      pending.push(...createRecords(note));
+      for (const record of createRecords(note)) pending.push(record);
       while (pending.length >= batchSize) yield pending.splice(0, batchSize);
     }
     if (pending.length > 0) yield pending;

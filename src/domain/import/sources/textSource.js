@@ -7,14 +7,19 @@ const getWordsKey = (text) =>
     .replace(/[\p{P}\s]+/gu, " ")
     .trim()} `;
 
-/** Converts a .txt or .md file to a source note. Its name is the title, unless the text starts with it. */
-export function parseTextFile(text, { path, modifiedAt }) {
-  if (isBlank(text)) return { skipCode: "empty" };
-  const title = path
+/** The last segment of `path`, without its extension. */
+export function getFileTitle(path) {
+  return path
     .split("/")
     .at(-1)
     .replace(/\.\w+$/, "")
     .normalize("NFC");
+}
+
+/** Converts a .txt or .md file to a source note. Its name is the title, unless the text starts with it. */
+export function parseTextFile(text, { path, modifiedAt }) {
+  if (isBlank(text)) return { skipCode: "empty" };
+  const title = getFileTitle(path);
   const hasTitle = getWordsKey(getFirstLine(text)).startsWith(
     getWordsKey(title),
   );

@@ -115,7 +115,7 @@ export function listIncludedRows(overview) {
       overview.linkCount,
       "arrow-right",
       "link",
-      "Any without a Lowtide relation say “leads to”",
+      "Plain arrows become “leads to”",
     ],
     [
       overview.edgeLabelCount,

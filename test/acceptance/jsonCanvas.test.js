@@ -33,7 +33,7 @@ test("a failed export shows an error", async () => {
 
   await shareCanvasFile(fileTransfer);
 
-  expect(await screen.findByText(/^Couldn’t share the file/)).toBeVisible();
+  expect(await screen.findByText(/^Couldn’t share the file/)).toBeOnTheScreen();
 });
 
 test("an imported canvas is listed in the Canvas tab", async () => {

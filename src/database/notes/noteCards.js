@@ -1,4 +1,4 @@
-import { listLinks } from "../../domain/note/links";
+import { findSiteName } from "../../domain/note/links";
 import { createNotePreview } from "../../domain/note/notePreview";
 
 const PREVIEW_LENGTH = 600;
@@ -21,16 +21,11 @@ export const NOTE_PREVIEW_COLUMNS = `${CARD_COLUMNS},
   CASE WHEN instr(notes.body, ']') THEN notes.body
   ELSE substr(ltrim(notes.body, char(9, 10, 13, 32)), 1, ${PREVIEW_LENGTH}) END AS body`;
 
-/** The host of the first web link within `PREVIEW_LENGTH` characters of `body`, or null. */
-function findSiteName(body) {
-  // A host that the cut has shortened would name another site.
-  const text =
-    body.length < PREVIEW_LENGTH
-      ? body
-      : body.slice(0, PREVIEW_LENGTH).replace(/[\w.-]+$/, "");
-  return (
-    listLinks(text).find((link) => link.href.startsWith("http"))?.label ?? null
-  );
+/** The first `PREVIEW_LENGTH` characters of `body`, without a cut host, which would name another site. */
+function getPreviewText(body) {
+  return body.length < PREVIEW_LENGTH
+    ? body
+    : body.slice(0, PREVIEW_LENGTH).replace(/[\w.-]+$/, "");
 }
 
 /**
@@ -43,7 +38,7 @@ export function toNoteCard(row, query = "") {
     createdAt: row.createdAt,
     tags: JSON.parse(row.tags),
     ...createNotePreview(row.body, query),
-    siteName: findSiteName(row.body),
+    siteName: findSiteName(getPreviewText(row.body)),
     itemKind: row.itemKind,
     isDone: row.itemKind !== null && !row.hasOpenItem,
     isPinned: row.pinnedAt !== null,

@@ -7,6 +7,8 @@ const CHECKLIST_LINE =
  * `key` identifies a line by its title, so it survives edits of the other lines.
  */
 export function listChecklistLines(body) {
+  // Most text has no checklist, and this test is much faster than the pattern.
+  if (!body.includes("]")) return [];
   const countsByTitle = new Map();
   return [...body.matchAll(CHECKLIST_LINE)].map((match) => {
     const [line, opening, mark, text] = match;

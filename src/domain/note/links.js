@@ -2,6 +2,8 @@ import { find } from "linkifyjs";
 
 const WEB_SCHEME = /^https?:\/\//i;
 const MAILTO_SCHEME = /^mailto:/i;
+// Every web address has a dot inside its host, or a scheme.
+const POSSIBLE_WEB_ADDRESS = /\.[^\s.]|:\/\//;
 // A scheme-less "notes.md" or "call mum.it can wait" is a file name or a missing space.
 const AMBIGUOUS_HOST =
   /^[^./]+\.(?:md|zip|mov|py|sh|rs|it|is|in|to|so|no|do|at|as|be|by|my|am|pm|call|buy|new|now|next|book|today)$/i;
@@ -42,6 +44,12 @@ function toAddressLink({ type, value, href, start, end }) {
   };
 }
 
+function listAddressLinks(text) {
+  return find(text, { defaultProtocol: "https" })
+    .map(toAddressLink)
+    .filter(Boolean);
+}
+
 function isPhoneNumber(candidate, textBefore, textAfter) {
   const digitCount = candidate.replace(/\D/g, "").length;
   if (digitCount < MIN_PHONE_DIGITS || digitCount > MAX_PHONE_DIGITS)
@@ -73,9 +81,7 @@ function listPhoneLinks(text) {
  * or tel. The `label` of a web address is its host without "www.".
  */
 export function listLinks(text) {
-  const addresses = find(text, { defaultProtocol: "https" })
-    .map(toAddressLink)
-    .filter(Boolean);
+  const addresses = listAddressLinks(text);
   const phones = listPhoneLinks(text).filter(
     (phone) =>
       !addresses.some(
@@ -90,4 +96,16 @@ export function listDistinctLinks(text) {
   return [
     ...new Map(listLinks(text).map((link) => [link.href, link])).values(),
   ];
+}
+
+/** The `label` of the first web address in `text`, or null. */
+export function findSiteName(text) {
+  if (!POSSIBLE_WEB_ADDRESS.test(text)) return null;
+  // linkifyjs is slow, and this runs for each card, so it reads only the candidate words.
+  const link = text
+    .split(/\s+/)
+    .filter((word) => POSSIBLE_WEB_ADDRESS.test(word))
+    .flatMap(listAddressLinks)
+    .find(({ kind }) => kind === "web");
+  return link?.label ?? null;
 }

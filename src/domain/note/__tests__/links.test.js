@@ -1,4 +1,4 @@
-import { listDistinctLinks, listLinks } from "../links";
+import { findSiteName, listDistinctLinks, listLinks } from "../links";
 
 test("listLinks returns each link with its range, in order", () => {
   expect(listLinks("555-0142, www.Example.com/a. jo@example.org")).toEqual([
@@ -55,4 +55,13 @@ test("a web link is labelled with its host, not its user name", () => {
 
 test("listDistinctLinks returns a repeated link once", () => {
   expect(listDistinctLinks("example.com https://example.com")).toHaveLength(1);
+});
+
+test.each([
+  ["Buy milk. Then tea...", null],
+  ["jo@example.org, notes.md", null],
+  ["jo@example.org\n(see www.Ikea.com/sofas), bbc.co.uk", "ikea.com"],
+  ["http://nas:8080", "nas:8080"],
+])("findSiteName of %j is %j", (text, expected) => {
+  expect(findSiteName(text)).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { TABLE } from "../../database/events";
 import { getNote } from "../../database/notes/noteRepository";
 import { abbreviateText } from "../../domain/text";
 import { useQuery } from "../../hooks/data/useQuery";
-import { useNoteCardActions } from "../../hooks/library/useNoteCardActions";
+import { useNoteActions } from "../../hooks/note/useNoteActions";
 import { openSheet, withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
@@ -16,7 +16,7 @@ const MAX_SUBTITLE_LENGTH = 60;
 
 /** The long-press menu of `card`, a result of `toNoteCard`. */
 export default function NoteCardMenuSheet({ card }) {
-  const { togglePin, deleteNote } = useNoteCardActions(card);
+  const { togglePin, deleteNote } = useNoteActions(card);
   const noteQuery = useQuery(
     useCallback((transaction) => getNote(transaction, card.id), [card.id]),
     TABLES,

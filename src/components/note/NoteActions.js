@@ -1,9 +1,5 @@
 import { View } from "react-native";
-import {
-  restoreNote,
-  softDeleteNote,
-} from "../../database/notes/deletedNoteRepository";
-import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { useNoteActions } from "../../hooks/note/useNoteActions";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
@@ -17,16 +13,11 @@ import { createStyles } from "./NoteActions.styles";
 
 export default function NoteActions({ note, editor, onDeleted }) {
   const styles = useStyles(createStyles);
-  const runUndoableWrite = useUndoableWrite();
+  const { deleteNote } = useNoteActions(note);
 
-  const deleteNote = useSingleFlight(async () => {
+  const flushAndDelete = useSingleFlight(async () => {
     await editor.flush();
-    const isSaved = await runUndoableWrite({
-      message: "Moved to Recently deleted",
-      write: (transaction) => softDeleteNote(transaction, note.id),
-      undo: (transaction) => restoreNote(transaction, note.id),
-    });
-    if (isSaved) onDeleted();
+    if (await deleteNote()) onDeleted();
   });
 
   return (
@@ -52,7 +43,7 @@ export default function NoteActions({ note, editor, onDeleted }) {
         label="Delete"
         icon="trash-2"
         variant="dangerLink"
-        onPress={deleteNote}
+        onPress={flushAndDelete}
         style={styles.deleteButton}
       />
     </View>

@@ -1,8 +1,6 @@
-import { setNotePinned } from "../../database/notes/noteRepository";
 import { listChecklistLines } from "../../domain/note/checklistLines";
-import { useWrite } from "../../hooks/data/useWrite";
+import { useNoteActions } from "../../hooks/note/useNoteActions";
 import { shareText } from "../../presentation/shareText";
-import { showToast } from "../../presentation/toast";
 import { openSheet, withSheetClosed } from "../../stores/sheetStore";
 import Group from "../common/Group";
 import ListRow from "../common/ListRow";
@@ -16,18 +14,10 @@ export default function NoteOptionsSheet({
   onMakeChecklist,
   onUncheckAll,
 }) {
-  const runWrite = useWrite();
   const lines = listChecklistLines(note.body);
   const isEditable = note.deletedAt === null;
   const isPinned = note.pinnedAt !== null;
-
-  async function togglePin() {
-    const { isSaved } = await runWrite((transaction) =>
-      setNotePinned(transaction, note.id, !isPinned),
-    );
-    if (isSaved)
-      showToast(isPinned ? "Unpinned" : "Pinned to the top of Library");
-  }
+  const { togglePin } = useNoteActions({ id: note.id, isPinned });
 
   return (
     <SheetContent title="This note">

@@ -5,7 +5,8 @@ import {
 import { setNotePinned } from "../../database/notes/noteRepository";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 
-export function useNoteCardActions({ id, isPinned }) {
+/** The undoable writes of a note. Each resolves to whether it was saved. */
+export function useNoteActions({ id, isPinned }) {
   const runUndoableWrite = useUndoableWrite();
   return {
     togglePin: () =>

@@ -84,7 +84,7 @@ export async function searchLibrary(page, query) {
 
 export async function openNote(page, text) {
   await searchLibrary(page, text);
-  await page.getByTestId(`results-for-${text}`).waitFor();
+  await page.getByTestId(`results-for-${text}`).waitFor({ state: "attached" });
   await page.getByRole("button", { name: text }).first().tap();
   lastTapTime = Date.now();
   await page.getByLabel("Note text").first().waitFor();

@@ -4,7 +4,15 @@ import { create } from "zustand";
 // Each parameter's values, default first. The dev menu lists every row.
 export const FAKE_STATE_VALUES = {
   seed: ["none", "demo", "10000"],
-  load: ["none", "tasks", "smallCanvas", "largeCanvas", "conflict", "extremes"],
+  load: [
+    "none",
+    "tasks",
+    "smallCanvas",
+    "largeCanvas",
+    "hugeCanvas",
+    "conflict",
+    "extremes",
+  ],
   display: ["standard", "largeContrast", "lowStimulation"],
   database: ["ok", "unopenable", "full", "damaged"],
   repair: ["ok", "slow", "full", "failing"],

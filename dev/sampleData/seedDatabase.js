@@ -15,6 +15,7 @@ const LOADS = {
   tasks: (transaction) => insertUndatedTasks(transaction, 2004),
   smallCanvas: (transaction) => insertGridCanvas(transaction, 20),
   largeCanvas: (transaction) => insertGridCanvas(transaction, 500),
+  hugeCanvas: (transaction) => insertGridCanvas(transaction, 3000),
   extremes: insertExtremeData,
   conflict: insertConflictCopies,
 };

@@ -99,6 +99,11 @@ export const CANVAS_SCENES = [
       { name: "canvas-list" },
       { name: "canvas-list-empty", fakeStates: { seed: "none" } },
       { name: "canvas-new", prepare: (page) => tapButton(page, "New") },
+      {
+        name: "canvas-overview",
+        fakeStates: { load: "largeCanvas" },
+        prepare: (page) => tapButtons(page, /^Grid/, "Fit to screen"),
+      },
       ...EDITOR_SCENES,
     ],
   ),

@@ -2,26 +2,26 @@ import { memo } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { RELATION_LABELS } from "../../domain/canvas/canvasText";
+import { getLabelSize } from "../../domain/canvas/labelSize";
 import { computeLinkLine } from "../../domain/canvas/linkGeometry";
+import { scaleRect } from "../../domain/canvas/rects";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "../common/AppText";
 import { createStyles } from "./BoardLink.styles";
-import { getCurrentRect, getLabelStyle, getLineStyle } from "./boardStyles";
+import { getCurrentRect, getLineStyle, getRectStyle } from "./boardStyles";
 import RelationLine, { RELATION_COLORS } from "./RelationLine";
 
 /** The style that `getStyle(line)` gives while one end of `link` is dragged. */
 function useMovingStyle(link, dragRect, getStyle) {
   const fromRect = link.fromNode.rect;
   const toRect = link.toNode.rect;
-  const { lane } = link;
   return useAnimatedStyle(() => {
     const dragged = dragRect.get();
     return getStyle(
       computeLinkLine(
         getCurrentRect(fromRect, dragged),
         getCurrentRect(toRect, dragged),
-        lane,
       ),
     );
   });
@@ -33,23 +33,22 @@ function RelationPill({ relation }) {
   const color = RELATION_COLORS[relation];
   return (
     <View style={[styles.pill, { borderColor: colors[color] }]}>
-      <AppText variant="label" color={color}>
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.text}
+      >
         {RELATION_LABELS[relation]}
       </AppText>
     </View>
   );
 }
 
-export const LinkLine = memo(function LinkLine({ link }) {
-  const styles = useStyles(createStyles);
-  return (
-    <View style={[styles.line, getLineStyle(link.line)]}>
-      <RelationLine relation={link.relation} maxLength={link.line.length} />
-    </View>
-  );
-});
-
-/** `dragReach` is the farthest that a drag can lengthen the line. */
+/**
+ * A dragged link is straight, and is routed on release.
+ * `dragReach` is the farthest that a drag can lengthen the line.
+ */
 export function MovingLinkLine({ link, dragRect, dragReach }) {
   const styles = useStyles(createStyles);
   const lineStyle = useMovingStyle(link, dragRect, getLineStyle);
@@ -57,26 +56,35 @@ export function MovingLinkLine({ link, dragRect, dragReach }) {
     <Animated.View style={[styles.line, lineStyle]}>
       <RelationLine
         relation={link.relation}
-        maxLength={link.line.length + dragReach}
+        maxLength={
+          computeLinkLine(link.fromNode.rect, link.toNode.rect).length +
+          dragReach
+        }
       />
     </Animated.View>
   );
 }
 
-export const LinkLabel = memo(function LinkLabel({ link }) {
+export const LinkLabel = memo(function LinkLabel({ labelRect, relation }) {
   const styles = useStyles(createStyles);
+  const rect = scaleRect(labelRect, useTheme().textScale);
   return (
-    <View style={[styles.labelBox, getLabelStyle(link.line)]}>
-      <RelationPill relation={link.relation} />
+    <View testID="link-label" style={[styles.positioned, getRectStyle(rect)]}>
+      <RelationPill relation={relation} />
     </View>
   );
 });
 
 export function MovingLinkLabel({ link, dragRect }) {
   const styles = useStyles(createStyles);
-  const labelStyle = useMovingStyle(link, dragRect, getLabelStyle);
+  const { width, height } = getLabelSize(link.relation, useTheme().textScale);
+  const labelStyle = useMovingStyle(link, dragRect, ({ labelCenter }) => {
+    "worklet";
+    const x = labelCenter.x - width / 2;
+    return getRectStyle({ x, y: labelCenter.y - height / 2, width, height });
+  });
   return (
-    <Animated.View style={[styles.labelBox, labelStyle]}>
+    <Animated.View style={[styles.positioned, labelStyle]}>
       <RelationPill relation={link.relation} />
     </Animated.View>
   );

@@ -1,20 +1,21 @@
-import { LABEL_BOX, LINE_STRIP_HEIGHT } from "./boardStyles";
+import { LABEL_METRICS } from "../../domain/canvas/labelSize";
+import { LINE_STRIP_HEIGHT } from "./boardStyles";
 
-export function createStyles({ colors, space, radius, borderWidth }) {
+export function createStyles({ colors, radius, borderWidth, textScale }) {
   return {
+    positioned: { position: "absolute" },
     line: { position: "absolute", height: LINE_STRIP_HEIGHT },
-    labelBox: {
-      ...LABEL_BOX,
-      position: "absolute",
+    pill: {
+      flex: 1,
       alignItems: "center",
       justifyContent: "center",
-    },
-    pill: {
-      paddingHorizontal: space.sm,
-      paddingVertical: 1,
       borderWidth,
       borderRadius: radius.full,
       backgroundColor: colors.background,
+    },
+    text: {
+      fontSize: LABEL_METRICS.fontSize * textScale,
+      lineHeight: LABEL_METRICS.lineHeight * textScale,
     },
   };
 }

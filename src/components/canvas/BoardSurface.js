@@ -1,23 +1,19 @@
-import { useMemo } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { cullBoard } from "../../domain/canvas/boardLayout";
 import { useBoardGestures } from "../../hooks/canvas/useBoardGestures";
 import { useBoardInteraction } from "../../hooks/canvas/useBoardInteraction";
 import { useBoardViewport } from "../../hooks/canvas/useBoardViewport";
 import { useRenderArea } from "../../hooks/canvas/useRenderArea";
+import { useVisibleBoard } from "../../hooks/canvas/useVisibleBoard";
 import { useStyles } from "../../theme/useStyles";
 import { createStyles } from "./Board.styles";
-import {
-  LinkLabel,
-  LinkLine,
-  MovingLinkLabel,
-  MovingLinkLine,
-} from "./BoardLink";
+import { LinkLabel, MovingLinkLabel, MovingLinkLine } from "./BoardLink";
 import { BoardNode, MovingBoardNode } from "./BoardNode";
+import BoardOverview from "./BoardOverview";
 import DotGrid from "./DotGrid";
 import LinkPreview from "./LinkPreview";
+import RouteLine from "./RouteLine";
 
 /**
  * Draws the nodes and links near the viewport. Panning changes one transform.
@@ -42,8 +38,9 @@ export default function BoardSurface({
     onViewEmptyChange,
   });
   const renderArea = useRenderArea(viewport, openingViewport, size);
+  const { nodes, links, isOverview } = useVisibleBoard(board, renderArea);
   const { draggedNodeId, handlers } = useBoardInteraction({
-    board,
+    board: { nodes: board.nodes, links },
     viewport,
     actions,
     isEditing,
@@ -54,13 +51,13 @@ export default function BoardSurface({
     viewport,
     handlers,
   });
-  const { nodes, links } = useMemo(
-    () => cullBoard(board, renderArea),
-    [board, renderArea],
-  );
+  const cards = isOverview
+    ? nodes.filter((node) => node.id === draggedNodeId)
+    : nodes;
   const isMoving = (link) =>
     link.fromNodeId === draggedNodeId || link.toNodeId === draggedNodeId;
-  const dragReach = Math.hypot(renderArea.width, renderArea.height) / 2;
+  const dragReach =
+    Math.hypot(renderArea.area.width, renderArea.area.height) / 2;
 
   const worldStyle = useAnimatedStyle(() => {
     const { x, y, scale } = viewport.get();
@@ -72,6 +69,7 @@ export default function BoardSurface({
       <View collapsable={false} style={styles.surface}>
         <DotGrid viewport={viewport} />
         <Animated.View testID="board-world" style={[styles.world, worldStyle]}>
+          {isOverview && <BoardOverview nodes={nodes} links={board.links} />}
           {links.map((link) =>
             isMoving(link) ? (
               <MovingLinkLine
@@ -81,17 +79,26 @@ export default function BoardSurface({
                 dragReach={dragReach}
               />
             ) : (
-              <LinkLine key={link.id} link={link} />
+              <RouteLine
+                key={link.id}
+                route={link.route}
+                relation={link.relation}
+                area={renderArea.area}
+              />
             ),
           )}
           {links.map((link) =>
             isMoving(link) ? (
               <MovingLinkLabel key={link.id} link={link} dragRect={dragRect} />
             ) : (
-              <LinkLabel key={link.id} link={link} />
+              <LinkLabel
+                key={link.id}
+                labelRect={link.route.labelRect}
+                relation={link.relation}
+              />
             ),
           )}
-          {nodes.map((node) =>
+          {cards.map((node) =>
             node.id === draggedNodeId ? (
               <MovingBoardNode key={node.id} node={node} dragRect={dragRect} />
             ) : (

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import Svg, { Line, Rect } from "react-native-svg";
 import { layOutBoard } from "../../domain/canvas/boardLayout";
+import { computeLinkLine } from "../../domain/canvas/linkGeometry";
 import { expandRect, getBounds } from "../../domain/canvas/rects";
 import { useTheme } from "../../theme/useTheme";
 
@@ -30,16 +31,19 @@ function CanvasThumbnail({ content }) {
       height="100%"
       viewBox={`${view.x} ${view.y} ${view.width} ${view.height}`}
     >
-      {links.map(({ id, line: { start, end } }) => (
-        <Line
-          key={id}
-          x1={start.x}
-          y1={start.y}
-          x2={end.x}
-          y2={end.y}
-          {...stroke}
-        />
-      ))}
+      {links.map(({ id, fromNode, toNode }) => {
+        const { start, end } = computeLinkLine(fromNode.rect, toNode.rect);
+        return (
+          <Line
+            key={id}
+            x1={start.x}
+            y1={start.y}
+            x2={end.x}
+            y2={end.y}
+            {...stroke}
+          />
+        );
+      })}
       {nodes.map(({ rect: { id, ...rect } }, index) => (
         <Rect
           key={id}

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { CENTER_LANE, computeLinkLine } from "../../domain/canvas/linkGeometry";
+import { computeLinkLine } from "../../domain/canvas/linkGeometry";
 import { expandRect } from "../../domain/canvas/rects";
 import { useStyles } from "../../theme/useStyles";
 import { getLineStyle, getRectStyle } from "./boardStyles";
@@ -37,7 +37,7 @@ export default function LinkPreview({ pendingLink }) {
     const toRect = pending.toRect ?? { ...pending.point, width: 0, height: 0 };
     return {
       opacity: 1,
-      ...getLineStyle(computeLinkLine(pending.fromRect, toRect, CENTER_LANE)),
+      ...getLineStyle(computeLinkLine(pending.fromRect, toRect)),
     };
   });
 

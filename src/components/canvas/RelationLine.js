@@ -18,7 +18,9 @@ const TILE_LENGTH = 240;
 const STRAIGHT_PATH = `M0 10h${TILE_LENGTH}`;
 const CIRCLE_PATH = "M1.5 10a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0-9 0";
 
-const SHAPES = {
+export const RELATION_STROKE = { strokeWidth: 2.25, strokeLinejoin: "round" };
+
+export const RELATION_SHAPES = {
   supports: { line: { d: STRAIGHT_PATH }, marker: CIRCLE_PATH },
   leadsTo: {
     line: { d: STRAIGHT_PATH, strokeDasharray: "10 6" },
@@ -36,6 +38,7 @@ const SHAPES = {
   pushesAgainst: {
     line: { d: `M0 10${"l3-4l6 8l3-4".repeat(TILE_LENGTH / 12)}` },
     marker: "M0 10h9M9 2h1.5v16H9z",
+    isZigzag: true,
   },
 };
 
@@ -43,8 +46,8 @@ const SHAPES = {
 export default function RelationLine({ relation, maxLength }) {
   const styles = useStyles(createStyles);
   const color = useTheme().colors[RELATION_COLORS[relation]];
-  const { line, marker, isMarkerHollow } = SHAPES[relation];
-  const stroke = { stroke: color, strokeWidth: 2.25, strokeLinejoin: "round" };
+  const { line, marker, isMarkerHollow } = RELATION_SHAPES[relation];
+  const stroke = { ...RELATION_STROKE, stroke: color };
 
   return (
     <View aria-hidden style={styles.row}>

@@ -1,7 +1,6 @@
 // Styles that position a shape on the board. They run on both threads.
 
 export const LINE_STRIP_HEIGHT = 20;
-export const LABEL_BOX = { width: 400, height: 100 };
 
 export function getRectStyle({ x, y, width, height }) {
   "worklet";
@@ -17,16 +16,6 @@ export function getLineStyle({ start, end, angle, length }) {
       { translateX: (start.x + end.x - length) / 2 },
       { translateY: (start.y + end.y - LINE_STRIP_HEIGHT) / 2 },
       { rotate: `${angle}rad` },
-    ],
-  };
-}
-
-export function getLabelStyle({ labelCenter }) {
-  "worklet";
-  return {
-    transform: [
-      { translateX: labelCenter.x - LABEL_BOX.width / 2 },
-      { translateY: labelCenter.y - LABEL_BOX.height / 2 },
     ],
   };
 }

@@ -1,17 +1,15 @@
-import {
-  assignLanes,
-  computeLinkLine,
-  getDistanceToLine,
-} from "./linkGeometry";
 import { layOutNode } from "./nodeLayout";
 import { separateNodes } from "./placement";
-import { containsPoint, doRectsOverlap, expandRect, getBounds } from "./rects";
+import { containsPoint, doRectsOverlap, expandRect } from "./rects";
+import { getDistance } from "./routing/polyline";
 
-const LABEL_REACH = { x: 52, y: 14 };
+// Added above and below a label, to make its tap target 44 units high.
+const LABEL_TAP_MARGIN = 12;
 
 /**
- * Adds geometry to a canvas's `nodes` and `links`. A link whose nodes have not
- * both arrived through sync is left out.
+ * Adds a `rect` to each of a canvas's `nodes`, and `fromNode` and `toNode` to its
+ * `links`. A link whose nodes have not both arrived through sync is left out.
+ * Routes are computed separately, by `createLinkRouter`.
  */
 export function layOutBoard({ nodes, links }, textScale) {
   const nodesById = new Map(
@@ -20,49 +18,39 @@ export function layOutBoard({ nodes, links }, textScale) {
       textScale,
     ).map((node) => [node.id, node]),
   );
-  const completeLinks = links.filter(
-    (link) => nodesById.has(link.fromNodeId) && nodesById.has(link.toNodeId),
-  );
   return {
     nodes: [...nodesById.values()],
-    links: assignLanes(completeLinks).map((link) => {
-      const fromNode = nodesById.get(link.fromNodeId);
-      const toNode = nodesById.get(link.toNodeId);
-      return {
+    links: links
+      .map((link) => ({
         ...link,
-        fromNode,
-        toNode,
-        line: computeLinkLine(fromNode.rect, toNode.rect, link.lane),
-      };
-    }),
+        fromNode: nodesById.get(link.fromNodeId),
+        toNode: nodesById.get(link.toNodeId),
+      }))
+      .filter(({ fromNode, toNode }) => fromNode && toNode),
   };
 }
 
-/** The nodes and links of `board` that can appear inside `area`. */
-export function cullBoard({ nodes, links }, area) {
-  return {
-    nodes: nodes.filter((node) => doRectsOverlap(node.rect, area)),
-    links: links.filter((link) =>
-      doRectsOverlap(getBounds([link.fromNode.rect, link.toNode.rect]), area),
-    ),
-  };
+export function cullNodes(nodes, area) {
+  return nodes.filter((node) => doRectsOverlap(node.rect, area));
 }
 
-/** The link whose label is at `point`, or else the nearest within `tolerance`. */
+/** Of routed `links`, the one whose label is at `point`, or else the nearest within `tolerance`. */
 export function findLinkAt(links, point, { tolerance, textScale }) {
-  const getLabelRect = ({ line }) =>
-    expandRect(
-      { ...line.labelCenter, width: 0, height: 0 },
-      LABEL_REACH.x * textScale,
-      LABEL_REACH.y * textScale,
+  const target = { x: point.x / textScale, y: point.y / textScale };
+  const findByLabel = (margin) =>
+    links.find(({ route }) =>
+      containsPoint(expandRect(route.labelRect, 0, margin), target),
     );
-  const labelledLink = links.findLast((link) =>
-    containsPoint(getLabelRect(link), point),
-  );
+  const labelledLink = findByLabel(0) ?? findByLabel(LABEL_TAP_MARGIN);
   if (labelledLink) return labelledLink;
   const [nearest] = links
-    .map((link) => ({ link, distance: getDistanceToLine(link.line, point) }))
-    .filter(({ distance }) => distance <= tolerance)
+    .map((link) => ({
+      link,
+      distance: Math.min(
+        ...link.route.samples.map((sample) => getDistance(sample, target)),
+      ),
+    }))
+    .filter(({ distance }) => distance * textScale <= tolerance)
     .sort((left, right) => left.distance - right.distance);
   return nearest?.link ?? null;
 }

@@ -1,5 +1,10 @@
 // Sizes in board units. A label is drawn at exactly this size.
-export const LABEL_METRICS = { height: 20, fontSize: 12, padding: 8 };
+export const LABEL_METRICS = {
+  height: 20,
+  fontSize: 12,
+  lineHeight: 16,
+  padding: 8,
+};
 
 // The widths of RELATION_LABELS in DM Sans at that font size, rounded up.
 const TEXT_WIDTHS = {

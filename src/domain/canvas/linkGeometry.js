@@ -1,9 +1,4 @@
-import { groupByKey } from "../../utils/groupByKey";
 import { getCenter } from "./viewport";
-
-// Lanes stay within this distance of the centre line, which is inside any node.
-const MAX_LANE_OFFSET = 18;
-export const CENTER_LANE = { offset: 0, labelFraction: 0.5 };
 
 /** The distance from `point`, inside `rect`, to its edge along unit `direction`. */
 function getExitDistance(rect, point, direction) {
@@ -27,10 +22,10 @@ function movePoint(point, direction, distance) {
 }
 
 /**
- * The straight line from the edge of `fromRect` to the edge of `toRect`, in
- * `lane`. Its `length` is 0 when the rectangles overlap along the line.
+ * The straight line from the edge of `fromRect` to the edge of `toRect`.
+ * Its `length` is 0 when the rectangles overlap along the line.
  */
-export function computeLinkLine(fromRect, toRect, lane) {
+export function computeLinkLine(fromRect, toRect) {
   "worklet";
   const fromCenter = getCenter(fromRect);
   const toCenter = getCenter(toRect);
@@ -39,11 +34,8 @@ export function computeLinkLine(fromRect, toRect, lane) {
     toCenter.x - fromCenter.x,
   );
   const forward = { x: Math.cos(angle), y: Math.sin(angle) };
-  const sideways = { x: -forward.y, y: forward.x };
-  const fromPoint = movePoint(fromCenter, sideways, lane.offset);
-  const toPoint = movePoint(toCenter, sideways, lane.offset);
-  const startInset = getExitDistance(fromRect, fromPoint, forward);
-  const endInset = getExitDistance(toRect, toPoint, {
+  const startInset = getExitDistance(fromRect, fromCenter, forward);
+  const endInset = getExitDistance(toRect, toCenter, {
     x: -forward.x,
     y: -forward.y,
   });
@@ -52,48 +44,12 @@ export function computeLinkLine(fromRect, toRect, lane) {
     toCenter.y - fromCenter.y,
   );
   const length = Math.max(0, centerDistance - startInset - endInset);
-  const start = movePoint(fromPoint, forward, startInset);
+  const start = movePoint(fromCenter, forward, startInset);
   return {
     start,
     end: movePoint(start, forward, length),
-    labelCenter: movePoint(start, forward, length * lane.labelFraction),
+    labelCenter: movePoint(start, forward, length / 2),
     angle,
     length,
   };
-}
-
-function getLane(link, index, laneCount) {
-  if (laneCount === 1) return CENTER_LANE;
-  // A position from -1 to 1, as seen from the node with the lower id.
-  const position = (2 * index) / (laneCount - 1) - 1;
-  const ownPosition = link.fromNodeId < link.toNodeId ? position : -position;
-  return {
-    offset: ownPosition * MAX_LANE_OFFSET,
-    labelFraction: 0.5 + ownPosition * 0.2,
-  };
-}
-
-/** Gives each link a `lane`, so that links between the same two nodes stay apart. */
-export function assignLanes(links) {
-  const linksByPair = groupByKey(links, (link) =>
-    [link.fromNodeId, link.toNodeId].sort().join(),
-  );
-  return [...linksByPair.values()].flatMap((pairLinks) =>
-    pairLinks.map((link, index) => ({
-      ...link,
-      lane: getLane(link, index, pairLinks.length),
-    })),
-  );
-}
-
-export function getDistanceToLine({ start, angle, length }, point) {
-  const forward = { x: Math.cos(angle), y: Math.sin(angle) };
-  const projection =
-    (point.x - start.x) * forward.x + (point.y - start.y) * forward.y;
-  const nearest = movePoint(
-    start,
-    forward,
-    Math.min(length, Math.max(0, projection)),
-  );
-  return Math.hypot(point.x - nearest.x, point.y - nearest.y);
 }

@@ -8,6 +8,7 @@ import { toBoardRect } from "../../domain/canvas/viewport";
 const RENDER_MARGIN = 0.6;
 const REFRESH_MARGIN = 0.15;
 const SHRINK_MARGIN = 2.5;
+const MIN_DETAIL_ZOOM = 0.45;
 
 function getAreaAround(viewport, size, margin) {
   "worklet";
@@ -18,30 +19,40 @@ function getAreaAround(viewport, size, margin) {
   return expandRect(view, view.width * margin, view.height * margin);
 }
 
+function getRenderArea(viewport, size) {
+  "worklet";
+  return {
+    area: getAreaAround(viewport, size, RENDER_MARGIN),
+    isZoomedOut: viewport.scale < MIN_DETAIL_ZOOM,
+  };
+}
+
 /**
- * The part of the board to render. It changes only when the view nears its edge
- * or has zoomed far into it, so most frames of a pan cause no render.
+ * The `{ area, isZoomedOut }` to render. It changes only when the view nears the
+ * area's edge, zooms far into it or crosses MIN_DETAIL_ZOOM, so most frames of a
+ * pan cause no render.
  */
 export function useRenderArea(viewport, openingViewport, size) {
   const [renderArea, setRenderArea] = useState(() =>
-    getAreaAround(openingViewport, size, RENDER_MARGIN),
+    getRenderArea(openingViewport, size),
   );
   const requestedArea = useSharedValue(renderArea);
 
   useAnimatedReaction(
     () => viewport.get(),
     (current) => {
-      const area = requestedArea.get();
+      const { area, isZoomedOut } = requestedArea.get();
+      const nextArea = getRenderArea(current, size);
       const isCovered = containsRect(
         area,
         getAreaAround(current, size, REFRESH_MARGIN),
       );
       if (
         isCovered &&
+        isZoomedOut === nextArea.isZoomedOut &&
         containsRect(getAreaAround(current, size, SHRINK_MARGIN), area)
       )
         return;
-      const nextArea = getAreaAround(current, size, RENDER_MARGIN);
       requestedArea.set(nextArea);
       scheduleOnRN(setRenderArea, nextArea);
     },

@@ -1,0 +1,87 @@
+import { isEqualData } from "../../../utils/isEqualData";
+import { doRectsOverlap, expandRect, getBounds, scaleRect } from "../rects";
+import { computeRoute } from "./linkRoute";
+import { createObstacles } from "./obstacles";
+import { getDistance } from "./polyline";
+
+// A link is routed once its nodes' bounds come this near to the requested area.
+const ROUTING_MARGIN = 150;
+// Up to this many links are routed at once, so that panning never affects a route.
+const MAX_EAGER_LINK_COUNT = 60;
+
+/** Rounded, so that routes are the same at every text scale. */
+function toBoardUnits(rect, textScale) {
+  const convertLength = (length) => Math.round((length / textScale) * 8) / 8;
+  return {
+    x: convertLength(rect.x),
+    y: convertLength(rect.y),
+    width: convertLength(rect.width),
+    height: convertLength(rect.height),
+  };
+}
+
+const listChangedRects = (rectsById, otherRectsById) =>
+  [...rectsById]
+    .filter(([id, rect]) => !isEqualData(rect, otherRectsById.get(id)))
+    .map(([, rect]) => rect);
+
+/** One entry for each link, shortest first, with the routes of `previous` that still hold. */
+function createState(board, textScale, previous) {
+  const rectsById = new Map(
+    board.nodes.map(({ id, rect }) => [id, toBoardUnits(rect, textScale)]),
+  );
+  const changedRects = [
+    ...listChangedRects(rectsById, previous.rectsById),
+    ...listChangedRects(previous.rectsById, rectsById),
+  ];
+  const previousEntries = new Map(
+    previous.entries.map((entry) => [entry.link.id, entry]),
+  );
+  const obstacles = createObstacles(rectsById.values());
+  const entries = board.links.map((link) => {
+    const fromRect = rectsById.get(link.fromNodeId);
+    const toRect = rectsById.get(link.toNodeId);
+    const request = { fromRect, toRect, relation: link.relation };
+    const cached = previousEntries.get(link.id);
+    const isReusable =
+      cached?.route &&
+      isEqualData(cached.request, request) &&
+      !changedRects.some((rect) => doRectsOverlap(rect, cached.route.bounds));
+    if (isReusable) obstacles.addRoute(cached.route);
+    return {
+      link,
+      request,
+      span: getDistance(fromRect, toRect),
+      nodeBounds: getBounds([fromRect, toRect]),
+      route: isReusable ? cached.route : null,
+    };
+  });
+  entries.sort((left, right) => left.span - right.span);
+  return { board, rectsById, obstacles, entries };
+}
+
+/**
+ * Returns `routeLinks(board, area, textScale)`, which gives the links of a
+ * `layOutBoard` result that can appear in `area`, each with its `route`. A route
+ * is computed on first use, and kept until its link or a node near it changes.
+ */
+export function createLinkRouter() {
+  let state = { board: null, rectsById: new Map(), entries: [] };
+
+  return function routeLinks(board, area, textScale) {
+    if (board !== state.board) state = createState(board, textScale, state);
+    const { entries, obstacles } = state;
+    const visibleArea = scaleRect(area, 1 / textScale);
+    const routingArea = expandRect(visibleArea, ROUTING_MARGIN, ROUTING_MARGIN);
+    const isEager = entries.length <= MAX_EAGER_LINK_COUNT;
+    for (const entry of entries) {
+      if (entry.route) continue;
+      if (!isEager && !doRectsOverlap(entry.nodeBounds, routingArea)) continue;
+      entry.route = computeRoute(entry.request, obstacles);
+      obstacles.addRoute(entry.route);
+    }
+    return entries
+      .filter(({ route }) => route && doRectsOverlap(route.bounds, visibleArea))
+      .map(({ link, route }) => ({ ...link, route }));
+  };
+}

@@ -2,6 +2,7 @@ import { MARKER_ZONE, SAMPLE_SPACING } from "./obstacles";
 import {
   flattenBezier,
   getDistance,
+  getPolylineBounds,
   interpolatePoint,
   samplePolyline,
 } from "./polyline";
@@ -28,6 +29,10 @@ const KEY_STRIDE = 2 ** 22;
 const getPointKey = ({ x, y }) => y * KEY_STRIDE + x;
 const getStateKey = (point, direction) =>
   getPointKey(point) * DIRECTIONS.length + DIRECTIONS.indexOf(direction);
+
+/** The distance from `value` to the interval of `length` at `start`. */
+const getGap = (value, start, length) =>
+  Math.max(0, start - value, value - start - length);
 
 /** The free ports of `rect`, each with the first `gridPoint` beyond its anchor. */
 function listGridPorts(rect, obstacles, pitch) {
@@ -67,6 +72,7 @@ function searchGrid(startPorts, endPorts, obstacles, pitch) {
   const endPortsByKey = new Map(
     endPorts.map((port) => [getPointKey(port.gridPoint), port]),
   );
+  const target = getPolylineBounds(endPorts.map((port) => port.gridPoint));
   const queue = createPriorityQueue();
   const costs = new Map();
 
@@ -76,13 +82,9 @@ function searchGrid(startPorts, endPorts, obstacles, pitch) {
     costs.set(key, baseCost);
     const cost = baseCost + getStepCost(point, direction, obstacles);
     if (cost === Infinity) return;
-    let distance = Infinity;
-    for (const { gridPoint } of endPorts) {
-      distance = Math.min(
-        distance,
-        Math.abs(gridPoint.x - point.x) + Math.abs(gridPoint.y - point.y),
-      );
-    }
+    const distance =
+      getGap(point.x, target.x, target.width) +
+      getGap(point.y, target.y, target.height);
     const priority = cost + (HEURISTIC_WEIGHT * distance) / pitch;
     queue.push({ point, direction, previous, cost, priority });
   }

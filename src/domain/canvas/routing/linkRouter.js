@@ -1,11 +1,18 @@
 import { isEqualData } from "../../../utils/isEqualData";
-import { doRectsOverlap, expandRect, getBounds, scaleRect } from "../rects";
+import {
+  containsPoint,
+  doRectsOverlap,
+  expandRect,
+  getBounds,
+  scaleRect,
+} from "../rects";
 import { computeRoute } from "./linkRoute";
 import { createObstacles } from "./obstacles";
 import { getDistance } from "./polyline";
 
 // A link is routed once its nodes' bounds come this near to the requested area.
 const ROUTING_MARGIN = 150;
+const INFLUENCE_MARGIN = 40;
 // Up to this many links are routed at once, so that panning never affects a route.
 const MAX_EAGER_LINK_COUNT = 60;
 
@@ -24,6 +31,16 @@ const listChangedRects = (rectsById, otherRectsById) =>
   [...rectsById]
     .filter(([id, rect]) => !isEqualData(rect, otherRectsById.get(id)))
     .map(([, rect]) => rect);
+
+/** Whether a node that came to or left `rect` is near enough to change `route`. */
+function doesAffectRoute(rect, { bounds, labelRect, samples }) {
+  const area = expandRect(rect, INFLUENCE_MARGIN, INFLUENCE_MARGIN);
+  return (
+    doRectsOverlap(area, bounds) &&
+    (doRectsOverlap(area, labelRect) ||
+      samples.some((sample) => containsPoint(area, sample)))
+  );
+}
 
 /** One entry for each link, shortest first, with the routes of `previous` that still hold. */
 function createState(board, textScale, previous) {
@@ -46,7 +63,7 @@ function createState(board, textScale, previous) {
     const isReusable =
       cached?.route &&
       isEqualData(cached.request, request) &&
-      !changedRects.some((rect) => doRectsOverlap(rect, cached.route.bounds));
+      !changedRects.some((rect) => doesAffectRoute(rect, cached.route));
     if (isReusable) obstacles.addRoute(cached.route);
     return {
       link,

@@ -27,7 +27,7 @@ import UnsavedTextSheet from "../sheet/UnsavedTextSheet";
 
 const TABLES = [TABLE.canvases];
 
-/** Renames, shares or deletes `canvas`. */
+/** Renames, tidies, shares or deletes `canvas`. */
 export default function CanvasOptionsSheet({ canvas, onTidyUp, onDeleted }) {
   const shareJsonCanvas = useJsonCanvasExport();
   const runUndoableWrite = useUndoableWrite();

@@ -16,8 +16,15 @@ function splitIntoRows(rank, columnCount) {
   );
 }
 
+function getRowWidth(rects) {
+  return rects.reduce(
+    (sum, rect) => sum + rect.width + LINK_GAP.x,
+    -LINK_GAP.x,
+  );
+}
+
 /**
- * Arranges a canvas's `nodes` by its `links`, in centred rows that are `LINK_GAP`
+ * Arranges a canvas's `nodes` by its `links`, in rows that are `LINK_GAP`
  * apart. Returns each node's `{ id, x, y }` in board units, from the top down.
  */
 export function layOutCanvas({ nodes, links }) {
@@ -27,23 +34,21 @@ export function layOutCanvas({ nodes, links }) {
   const completeLinks = links.filter(
     (link) => rectsById.has(link.fromNodeId) && rectsById.has(link.toNodeId),
   );
-  const rows = rankNodes(nodes, completeLinks).flatMap((rank) =>
-    splitIntoRows(rank, getColumnCount(nodes.length)),
-  );
+  const columnCount = getColumnCount(nodes.length);
   const positions = [];
   let y = 0;
-  for (const row of rows) {
-    const rects = row.map((id) => rectsById.get(id));
-    const rowWidth = rects.reduce(
-      (sum, rect) => sum + rect.width + LINK_GAP.x,
-      -LINK_GAP.x,
-    );
-    let x = -Math.round(rowWidth / 2);
-    for (const { id, width } of rects) {
-      positions.push({ id, x, y });
-      x += width + LINK_GAP.x;
+  for (const rank of rankNodes(nodes, completeLinks)) {
+    const rects = rank.map((id) => rectsById.get(id));
+    // A short last row is not centred, which leaves the middle free for links.
+    const startX = -Math.round(getRowWidth(rects.slice(0, columnCount)) / 2);
+    for (const row of splitIntoRows(rects, columnCount)) {
+      let x = startX;
+      for (const { id, width } of row) {
+        positions.push({ id, x, y });
+        x += width + LINK_GAP.x;
+      }
+      y += Math.max(...row.map((rect) => rect.height)) + LINK_GAP.y;
     }
-    y += Math.max(...rects.map((rect) => rect.height)) + LINK_GAP.y;
   }
   return positions;
 }

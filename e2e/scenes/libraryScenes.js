@@ -3,6 +3,7 @@ import {
   captureNote,
   fillField,
   openTab,
+  searchLibrary,
   tapButton,
   tapOption,
   waitForText,
@@ -61,6 +62,19 @@ export const LIBRARY_SCENES = prependStep(
     {
       name: "library-partial-match",
       prepare: (page) => enterQuery(page, "spare house key"),
+    },
+    {
+      name: "library-synonym",
+      fakeStates: { seed: "none" },
+      async prepare(page) {
+        await openTab(page, "Capture");
+        await captureNote(
+          page,
+          "Sofa for the new flat\nThe green one, £1,200\nhttps://showroom.second-hand-furniture-warehouse.example.com/sofas",
+        );
+        await searchLibrary(page, "couch");
+        await waitForText(page, "Including matches for “Sofa”.");
+      },
     },
     { name: "canvas-search", prepare: (page) => enterQuery(page, "move") },
     ...prependStep(

@@ -18,6 +18,6 @@ export function formatSearchNotice({ approximation, substituteWords = [] }) {
   if (!approximation.isPartial)
     return `No exact match. Showing ${words || `“${approximation.query}”`}.`;
   return words
-    ? `No exact match. These have some of your words, or ${words}.`
+    ? `No exact match. These have some of your words, or similar ones: ${words}.`
     : "No exact match. These have some of your words.";
 }

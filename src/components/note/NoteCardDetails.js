@@ -47,6 +47,9 @@ function NoteCardDetails({ note, timeText, tags }) {
           <AppText
             variant="caption"
             color="textSubtle"
+            numberOfLines={1}
+            // The end of a long host is what names the site.
+            ellipsizeMode="head"
             style={styles.shrinkingText}
           >
             {label}

@@ -1,3 +1,4 @@
+import { stem } from "porter2";
 import { listItemTexts } from "../item/itemRules";
 import { addWordVariants } from "./expandQuery";
 import { highlightText } from "./highlight";
@@ -20,19 +21,19 @@ function listSegments({ section, match, query }) {
 }
 
 /**
- * Returns the distinct highlighted words of `results`, as written, that are no
- * variant of a word in `typedText`: "Dr" for "doctor".
+ * Returns the highlighted words of `results`, as first written and one for each
+ * stem, that are no variant of a word in `typedText`: "Dr" for "doctor".
  */
 export function listSubstituteWords(results, typedText) {
   if (results.length === 0) return [];
   const typedPhrases = addWordVariants(parseQuery(typedText)).phrases;
-  const wordsByLowerCase = new Map(
-    results
-      .flatMap(listSegments)
-      .filter(({ isMatch }) => isMatch)
-      .map(({ text }) => [text.toLowerCase(), text]),
-  );
-  return [...wordsByLowerCase.values()].filter(
+  const wordsByStem = new Map();
+  for (const { text, isMatch } of results.flatMap(listSegments)) {
+    if (!isMatch) continue;
+    const wordStem = stem(text.toLowerCase());
+    if (!wordsByStem.has(wordStem)) wordsByStem.set(wordStem, text);
+  }
+  return [...wordsByStem.values()].filter(
     (word) => !matchesClauses([word], [typedPhrases]),
   );
 }

@@ -83,13 +83,16 @@ function createTitle(lines, query) {
     : createSegments(title, ranges);
 }
 
-/** Lines that hold only a URL are omitted, unless they match `query` or are all of `body`. */
+/** Lines that hold only a URL are omitted, unless they are all of `body` or its only match. */
 function listVisibleLines(body, query) {
   const lines = splitLines(body);
-  const visibleLines = lines.filter(
-    (line) => !URL_LINE.test(line) || findLineIndex([line], query) !== -1,
-  );
-  return visibleLines.length > 0 ? visibleLines : lines;
+  const proseLines = lines.filter((line) => !URL_LINE.test(line));
+  if (proseLines.length === 0 || proseLines.length === lines.length)
+    return lines;
+  const matchesOnlyUrl =
+    findLineIndex(proseLines, query) === -1 &&
+    findLineIndex(lines, query) !== -1;
+  return matchesOnlyUrl ? lines : proseLines;
 }
 
 /**

@@ -11,6 +11,8 @@ test.each([
   ["- [x] milk\n- [x] eggs", "", null, "milk · eggs"],
   ["- [x] milk\n- [ ] eggs", "milk", null, "milk · eggs"],
   ["Flat\nhttps://example.com/1", "", null, "Flat"],
+  ["Sofa\ngreen\nhttps://a.com/sofa", "sofa", "Sofa", "green"],
+  ["Flat\nhttps://a.com/sofa", "sofa", "Flat", "https://a.com/sofa"],
   ["https://example.com/1", "", null, "https://example.com/1"],
 ])(
   "%j with query %j has title %j and snippet %j",

@@ -96,6 +96,15 @@ test("a button leads back after a pan into empty space", async () => {
   expectInView("van");
 });
 
+test("Fit to screen shows the ideas again", async () => {
+  await renderBoard();
+  await panAway();
+
+  await pressAndSettle("Fit to screen");
+
+  expectInView("boxes");
+});
+
 test("Undo shows a change that is off screen", async () => {
   await renderBoard();
   const point = getNodePoint("van");

@@ -31,7 +31,7 @@ export default function BoardSurface({
 }) {
   const styles = useStyles(createStyles);
   const { viewport, openingViewport } = useBoardViewport(ref, {
-    nodes: board.nodes,
+    board,
     size,
     selectedNode,
     isEditing,

@@ -13,6 +13,7 @@ import {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
+import { getBoardBounds } from "../../domain/canvas/boardBounds";
 import { layOutNode } from "../../domain/canvas/nodeLayout";
 import {
   doRectsOverlap,
@@ -52,8 +53,9 @@ function getFrame(size, coveredHeight) {
  */
 export function useBoardViewport(
   ref,
-  { nodes, size, selectedNode, isEditing, onViewEmptyChange },
+  { board, size, selectedNode, isEditing, onViewEmptyChange },
 ) {
+  const { nodes } = board;
   const theme = useTheme();
   const { textScale, motionDurationMs } = theme;
   const { bottom } = useSafeAreaInsets();
@@ -135,7 +137,7 @@ export function useBoardViewport(
       animateViewport(
         getFittedViewport(
           viewport.get(),
-          getNodeBounds(),
+          rects.length > 0 ? getBoardBounds(board, textScale) : EMPTY_BOUNDS,
           getNearestRect(),
           frame,
         ),

@@ -106,6 +106,6 @@ export function findSiteName(text) {
     .split(/\s+/)
     .filter((word) => POSSIBLE_WEB_ADDRESS.test(word))
     .flatMap(listAddressLinks)
-    .find(({ kind }) => kind === "web");
+    .find(({ href }) => WEB_SCHEME.test(href));
   return link?.label ?? null;
 }

@@ -135,9 +135,10 @@ test("a link follows its dragged node", async ({ page }) => {
 
   await dragNode(page, "Idea B", { x: 0, y: 100 });
 
-  expect((await getCenter(getBoardText(page, "supports"))).y).toBeGreaterThan(
-    before.y + 30,
-  );
+  // The link is routed again once the move is saved.
+  await expect
+    .poll(async () => (await getCenter(getBoardText(page, "supports"))).y)
+    .toBeGreaterThan(before.y + 30);
 });
 
 test("positions and links survive a restart", async ({ page }) => {

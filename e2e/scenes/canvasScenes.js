@@ -11,6 +11,11 @@ import {
 
 const openNodeMenu = (page) => tapButton(page, /^Idea A, Stay/);
 
+async function writeIdea(page) {
+  await tapButton(page, "Add an idea");
+  await fillField(page, "Idea text", "Book the van on Friday");
+}
+
 async function startLink(page) {
   await startCanvas(page, /^Compare/);
   const from = await getCenter(page.getByTestId("board-node").first());
@@ -53,7 +58,15 @@ const EDITOR_SCENES = prependStep(
     { name: "canvas-editor", prepare: (page) => tapButton(page, "Got it") },
     {
       name: "canvas-edit-text",
-      prepare: (page) => tapButton(page, "Add an idea"),
+      prepare: writeIdea,
+    },
+    {
+      name: "canvas-task",
+      async prepare(page) {
+        await writeIdea(page);
+        await tapButton(page, "Make task");
+        await page.getByText("Friday", { exact: true }).waitFor();
+      },
     },
     {
       name: "canvas-redo",

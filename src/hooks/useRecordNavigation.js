@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { dismissToast } from "../presentation/toast";
 
-export function useRecordNavigation() {
+/**
+ * A note or an item that is opened from the canvas `sourceCanvasId` gets a screen
+ * of its own, so that Back returns to that canvas.
+ */
+export function useRecordNavigation(sourceCanvasId) {
   const navigation = useNavigation();
 
   function openRecord(screenName, params) {
@@ -12,8 +16,8 @@ export function useRecordNavigation() {
   }
 
   return {
-    openNote: (noteId) => openRecord("Note", { noteId }),
-    openItem: (itemId) => openRecord("Item", { itemId }),
+    openNote: (noteId) => openRecord("Note", { noteId, sourceCanvasId }),
+    openItem: (itemId) => openRecord("Item", { itemId, sourceCanvasId }),
     openCanvas: (canvasId, nodeId) =>
       openRecord("CanvasEditor", { canvasId, nodeId }),
   };

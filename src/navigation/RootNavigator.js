@@ -25,6 +25,9 @@ const Stack = createNativeStackNavigator();
 // iOS's swipe back from anywhere on the screen would compete with panning.
 const BOARD_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
+const getRouteId = (recordId, { sourceCanvasId = "" }) =>
+  `${recordId}/${sourceCanvasId}`;
+
 export default function RootNavigator() {
   const { colors, isDark, isMotionReduced } = useTheme();
   const [isReady, setIsReady] = useState(false);
@@ -53,12 +56,12 @@ export default function RootNavigator() {
           <Stack.Screen
             name="Note"
             component={NoteScreen}
-            getId={({ params }) => params.noteId}
+            getId={({ params }) => getRouteId(params.noteId, params)}
           />
           <Stack.Screen
             name="Item"
             component={ItemScreen}
-            getId={({ params }) => params.itemId}
+            getId={({ params }) => getRouteId(params.itemId, params)}
           />
           <Stack.Screen
             name="CanvasEditor"

@@ -27,6 +27,7 @@ const TABLES = [
   TABLE.canvasNodes,
   TABLE.canvasLinks,
   TABLE.notes,
+  TABLE.items,
 ];
 
 function CanvasEditor({ content, requestedNodeId = null }) {
@@ -42,7 +43,7 @@ function CanvasEditor({ content, requestedNodeId = null }) {
   const outlineRef = useRef(null);
   const panelRef = useRef(null);
   const [isOutline, setIsOutline] = useState(false);
-  // The node that the board keeps in view, or null. A new node also has `undoAddition`.
+  // The node that the board keeps in view, or null. A new idea also has `draft` and `draftKey`.
   const [selection, setSelection] = useState({
     nodeId: requestedNodeId,
     isEditing: false,
@@ -61,7 +62,9 @@ function CanvasEditor({ content, requestedNodeId = null }) {
   const selectedNode = board.nodes.find(
     (node) => node.id === selection?.nodeId,
   );
-  const isEditing = Boolean(selectedNode && selection.isEditing);
+  const isEditing = Boolean(
+    selection?.isEditing && (selectedNode || selection.draft),
+  );
   const clearSelection = () => setSelection(null);
 
   async function tidyUp() {
@@ -69,20 +72,23 @@ function CanvasEditor({ content, requestedNodeId = null }) {
     if (edit) revealEdit(edit);
   }
 
-  function closePanel({ isAbandoned }) {
-    if (isAbandoned && selection.undoAddition)
-      history.revertEdit(selection.undoAddition);
-    clearSelection();
-  }
+  const selectDraftNode = useCallback(
+    (draft, nodeId) =>
+      setSelection((current) =>
+        current?.draft === draft ? { ...current, nodeId } : current,
+      ),
+    [],
+  );
 
   return (
     <Screen
-      title={canvas.title}
+      title={canvas.name}
       isFullWidth
       onTitlePress={() =>
         openSheet(CanvasOptionsSheet, {
           canvas,
           onTidyUp: board.nodes.length > 1 ? tidyUp : null,
+          onRenamed: history.recordUndo,
           onDeleted: navigation.goBack,
         })
       }
@@ -130,12 +136,14 @@ function CanvasEditor({ content, requestedNodeId = null }) {
         </View>
         {isEditing && (
           <NodeTextPanel
-            key={selectedNode.id}
+            key={selection.draftKey ?? selectedNode.id}
             ref={panelRef}
             node={selectedNode}
-            onFirstEdit={history.recordUndo}
-            onOpenMenu={actions.openNodeMenu}
-            onClose={closePanel}
+            draft={selection.draft}
+            history={history}
+            actions={actions}
+            onDraftSaved={selectDraftNode}
+            onClose={clearSelection}
           />
         )}
       </KeyboardAvoidingView>

@@ -16,7 +16,12 @@ import { useStyles } from "../theme/useStyles";
 import { useTheme } from "../theme/useTheme";
 import { createStyles } from "./CanvasListScreen.styles";
 
-const TABLES = [TABLE.canvases, TABLE.canvasNodes, TABLE.canvasLinks];
+const TABLES = [
+  TABLE.canvases,
+  TABLE.canvasNodes,
+  TABLE.canvasLinks,
+  TABLE.notes,
+];
 
 function buildGridRows(summaries, columnCount) {
   return Array.from(

@@ -6,6 +6,7 @@ import CalendarWriteBanner from "../components/item/CalendarWriteBanner";
 import EventDetails from "../components/item/EventDetails";
 import ItemHeading from "../components/item/ItemHeading";
 import ItemOptionsSheet from "../components/item/ItemOptionsSheet";
+import SourceCanvas from "../components/item/SourceCanvas";
 import SourceNote from "../components/item/SourceNote";
 import TaskActionBar from "../components/item/TaskActionBar";
 import TaskDetails from "../components/item/TaskDetails";
@@ -14,6 +15,7 @@ import Screen from "../components/screen/Screen";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
 import UnsavedTextGuard from "../components/screen/UnsavedTextGuard";
 import { getCalendarWrite } from "../database/calendar/calendarWriteRepository";
+import { getTaskSource } from "../database/canvas/nodeTasks";
 import { TABLE } from "../database/events";
 import { getItem } from "../database/item/itemRepository";
 import { getNote } from "../database/notes/noteRepository";
@@ -24,18 +26,25 @@ import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { createStyles } from "./ItemScreen.styles";
 
-const TABLES = [TABLE.items, TABLE.notes, TABLE.calendarWrites];
+const TABLES = [
+  TABLE.items,
+  TABLE.notes,
+  TABLE.calendarWrites,
+  TABLE.canvases,
+  TABLE.canvasNodes,
+];
 
 async function getItemDetail(transaction, itemId) {
   const item = await getItem(transaction, itemId);
   return {
     item,
     note: item?.noteId ? await getNote(transaction, item.noteId) : null,
+    canvasSource: item && (await getTaskSource(transaction, item)),
     calendarWrite: await getCalendarWrite(transaction, itemId),
   };
 }
 
-function ItemDetail({ item, note, calendarWrite }) {
+function ItemDetail({ item, note, canvasSource, calendarWrite }) {
   const styles = useStyles(createStyles);
   const { values, updateFields, discardInvalidRange, titleEditor } =
     useItemEditor(item);
@@ -78,6 +87,9 @@ function ItemDetail({ item, note, calendarWrite }) {
           <CalendarWriteBanner itemId={item.id} calendarWrite={calendarWrite} />
         )}
         {note && <SourceNote note={note} style={styles.note} />}
+        {canvasSource && (
+          <SourceCanvas source={canvasSource} style={styles.note} />
+        )}
         {isTask && item.status !== "done" && (
           <View style={styles.actions}>
             <TaskActionBar task={item} />

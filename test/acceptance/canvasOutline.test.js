@@ -37,7 +37,7 @@ async function seedCanvas(transaction) {
 async function renderOutline() {
   const app = await renderApp({ seed: seedCanvas });
   await openTab("Canvas");
-  await pressButton(/^Compare two ideas, 4/);
+  await pressButton(/^stay in the flat, 4/);
   await pressButton("Show as a list");
   return app;
 }
@@ -122,13 +122,13 @@ test("Redo brings back text that Undo removed", async () => {
   expect(screen.getByLabelText("Alike, both near the park")).toBeOnTheScreen();
 });
 
-test("Redo brings back a new idea's text after two steps of Undo", async () => {
+test("Redo brings back a new idea's text", async () => {
   await renderOutline();
   await pressButton("Add an idea");
   await typeText("Idea text", "borrow the van");
-  await pressButtons("Done", "Undo last change", "Undo last change");
+  await pressButtons("Done", "Undo last change");
 
-  await pressButtons("Redo", "Redo");
+  await pressButton("Redo");
 
   expect(screen.getByLabelText("borrow the van")).toBeOnTheScreen();
 });
@@ -190,7 +190,7 @@ test("the canvas is shared as its sentences", async () => {
   await pressButtons(/, options$/, "Share as text");
 
   expect(share.mock.calls[0][0].message).toBe(
-    `Compare two ideas\n\n- Idea A: stay in the flat\n- Idea B\n- Alike\n- Different\n\n- ${SENTENCE}`,
+    `stay in the flat\n\n- Idea A: stay in the flat\n- Idea B\n- Alike\n- Different\n\n- ${SENTENCE}`,
   );
 });
 

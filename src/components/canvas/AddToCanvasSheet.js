@@ -46,11 +46,11 @@ export default function AddToCanvasSheet({ note }) {
           title="New canvas"
           onPress={() => addToCanvas(null)}
         />
-        {query.page?.results.map(({ id, title, nodeCount }) => (
+        {query.page?.results.map(({ id, content, nodeCount }) => (
           <ListRow
             key={id}
             icon="map"
-            title={title}
+            title={content.canvas.name}
             subtitle={formatCount(nodeCount, "idea")}
             onPress={() => addToCanvas(id)}
           />

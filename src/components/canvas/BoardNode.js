@@ -1,19 +1,20 @@
 import { memo } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { getNodeText } from "../../domain/canvas/canvasText";
+import { getCardText } from "../../domain/canvas/canvasText";
 import { isBlank, truncateText } from "../../domain/text";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import { createStyles } from "./BoardNode.styles";
 import { getCurrentRect, getRectStyle } from "./boardStyles";
+import NodeTaskContent from "./NodeTaskContent";
 
 const DRAWN_TEXT_LENGTH = 200;
 
 function NodeCard({ node, isSelected }) {
   const styles = useStyles(createStyles);
-  const text = truncateText(getNodeText(node).trim(), DRAWN_TEXT_LENGTH);
+  const text = truncateText(getCardText(node).trim(), DRAWN_TEXT_LENGTH);
   const isNote = node.noteId !== null;
   const isPlaceholder = isNote ? node.noteText === null : isBlank(text);
   const caption = node.label ?? (isNote ? "Note" : null);
@@ -40,13 +41,17 @@ function NodeCard({ node, isSelected }) {
           </AppText>
         </View>
       )}
-      <AppText
-        color={isPlaceholder ? "textSubtle" : "text"}
-        numberOfLines={node.lineCount}
-        style={styles.text}
-      >
-        {text || "Tap to write"}
-      </AppText>
+      {node.task ? (
+        <NodeTaskContent task={node.task} lineCount={node.lineCount} />
+      ) : (
+        <AppText
+          color={isPlaceholder ? "textSubtle" : "text"}
+          numberOfLines={node.lineCount}
+          style={styles.text}
+        >
+          {text || "Tap to write"}
+        </AppText>
+      )}
     </View>
   );
 }

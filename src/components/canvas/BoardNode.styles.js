@@ -39,6 +39,23 @@ export function createStyles({
       textTransform: "uppercase",
       letterSpacing: 0.4,
     },
+    taskRow: { flexDirection: "row", gap: getSize("checkboxGap") },
+    taskText: { flex: 1 },
+    checkbox: {
+      width: getSize("checkboxSize"),
+      height: getSize("checkboxSize"),
+      alignItems: "center",
+      justifyContent: "center",
+      borderWidth: 2,
+      borderColor: colors.borderStrong,
+      borderRadius: radius.full,
+    },
+    checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+    doneText: { textDecorationLine: "line-through" },
+    date: {
+      fontSize: getSize("captionFontSize"),
+      lineHeight: getSize("lineHeight"),
+    },
     text: { fontSize: getSize("fontSize"), lineHeight: getSize("lineHeight") },
   };
 }

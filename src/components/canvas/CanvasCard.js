@@ -19,13 +19,14 @@ export default function CanvasCard({ summary }) {
     toDateKey(summary.editedAt),
     useToday(),
   );
+  const { canvas } = summary.content;
   const details = `${formatCount(summary.nodeCount, "idea")} · ${dayText}`;
-  const openOptions = () => openSheet(CanvasOptionsSheet, { canvas: summary });
+  const openOptions = () => openSheet(CanvasOptionsSheet, { canvas });
 
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={`${summary.title}, ${details}`}
+        aria-label={`${canvas.name}, ${details}`}
         onPress={() => openCanvas(summary.id)}
         onLongPress={openOptions}
         style={styles.content}
@@ -35,7 +36,7 @@ export default function CanvasCard({ summary }) {
         </View>
         <View style={styles.text}>
           <AppText variant="button" numberOfLines={2}>
-            {summary.title}
+            {canvas.name}
           </AppText>
           <AppText variant="caption" color="textSubtle">
             {details}
@@ -44,7 +45,7 @@ export default function CanvasCard({ summary }) {
       </Touchable>
       <View style={styles.optionsButton}>
         <IconButton
-          label={`Options for ${summary.title}`}
+          label={`Options for ${canvas.name}`}
           icon="more-horizontal"
           variant="plain"
           onPress={openOptions}

@@ -1,9 +1,7 @@
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 import { View } from "react-native";
-import {
-  getCanvasContent,
-  saveEditedCanvasTitle,
-} from "../../database/canvas/canvasRepository";
+import { saveEditedCanvasName } from "../../database/canvas/canvasEdits";
+import { getCanvasContent } from "../../database/canvas/canvasRepository";
 import {
   restoreCanvas,
   softDeleteCanvas,
@@ -27,8 +25,13 @@ import UnsavedTextSheet from "../sheet/UnsavedTextSheet";
 
 const TABLES = [TABLE.canvases];
 
-/** Renames, tidies, shares or deletes `canvas`. */
-export default function CanvasOptionsSheet({ canvas, onTidyUp, onDeleted }) {
+/** Renames, tidies, shares or deletes `canvas`. `onRenamed(undo)` is called on the first change of its name. */
+export default function CanvasOptionsSheet({
+  canvas,
+  onRenamed,
+  onTidyUp,
+  onDeleted,
+}) {
   const shareJsonCanvas = useJsonCanvasExport();
   const runUndoableWrite = useUndoableWrite();
   const { data: content } = useQuery(
@@ -38,12 +41,21 @@ export default function CanvasOptionsSheet({ canvas, onTidyUp, onDeleted }) {
     ),
     TABLES,
   );
+  const hasRenamed = useRef(false);
   const titleEditor = useTextEditor(
-    canvas.title,
+    canvas.name,
     useCallback(
-      (transaction, title, baseTitle) =>
-        saveEditedCanvasTitle(transaction, canvas.id, title, baseTitle),
-      [canvas.id],
+      async (transaction, name, baseName) => {
+        const edit = await saveEditedCanvasName(
+          transaction,
+          canvas.id,
+          name,
+          baseName,
+        );
+        if (edit && !hasRenamed.current) onRenamed?.(edit.undo);
+        hasRenamed.current = true;
+      },
+      [canvas.id, onRenamed],
     ),
   );
   const { isConfirming, cancelDismissal } = useSheetDismissalGuard(

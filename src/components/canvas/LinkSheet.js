@@ -16,9 +16,10 @@ import SheetContent from "../sheet/SheetContent";
 import { createStyles, SAMPLE_LENGTH } from "./LinkSheet.styles";
 import RelationLine from "./RelationLine";
 
-/** Chooses the relation of a new link, or changes an existing one. */
+/** Chooses the relation of a new link, or changes an existing one, which an `oppositeLink` makes irreversible. */
 export default function LinkSheet({
   link,
+  oppositeLink,
   onSelectRelation,
   onReverse,
   onDelete,
@@ -51,14 +52,21 @@ export default function LinkSheet({
           </Touchable>
         ))}
       </Group>
+      {oppositeLink && (
+        <AppText variant="caption" color="textSubtle">
+          The other way: {describeLink(oppositeLink)}
+        </AppText>
+      )}
       {!isNew && (
         <ButtonRow>
-          <Button
-            label="Reverse"
-            icon="repeat"
-            variant="secondary"
-            onPress={withSheetClosed(onReverse)}
-          />
+          {!oppositeLink && (
+            <Button
+              label="Reverse"
+              icon="repeat"
+              variant="secondary"
+              onPress={withSheetClosed(onReverse)}
+            />
+          )}
           <Button
             label="Delete link"
             icon="trash-2"

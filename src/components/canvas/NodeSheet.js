@@ -9,30 +9,63 @@ import SheetContent from "../sheet/SheetContent";
 export default function NodeSheet({
   node,
   onOpen,
+  onEdit,
+  onMakeTask,
+  onAddLinked,
   onLink,
   onConvert,
   onDelete,
 }) {
   const isText = node.noteId === null;
+  const isConvertible = isText && !node.task && !isBlank(node.text ?? "");
   return (
     <SheetContent
       title={isText ? "This idea" : "This note"}
       subtitle={getNodeName(node)}
     >
       <Group>
-        {(isText || node.noteText !== null) && (
+        {node.task && (
           <ListRow
-            icon={isText ? "edit-3" : "file-text"}
-            title={isText ? "Edit text" : "Open note"}
+            icon="check-circle"
+            title="Open task"
             onPress={withSheetClosed(onOpen)}
           />
         )}
+        {!isText && node.noteText !== null && (
+          <ListRow
+            icon="file-text"
+            title="Open note"
+            onPress={withSheetClosed(onOpen)}
+          />
+        )}
+        {isText && (
+          <ListRow
+            icon="edit-3"
+            title="Edit text"
+            subtitle={node.task && "The card shows the task’s name"}
+            onPress={withSheetClosed(onEdit)}
+          />
+        )}
+        {isConvertible && (
+          <ListRow
+            icon="check-circle"
+            title="Make task"
+            accessory={null}
+            onPress={withSheetClosed(onMakeTask)}
+          />
+        )}
+        {(!isText || node.task) && (
+          <ListRow
+            icon="plus"
+            title="Add a linked idea"
+            onPress={onAddLinked}
+          />
+        )}
         {onLink && <ListRow icon="link" title="Link to…" onPress={onLink} />}
-        {isText && !isBlank(node.text ?? "") && (
+        {isConvertible && (
           <ListRow
             icon="file-plus"
             title="Make it a note"
-            subtitle="Then it can become a task too"
             accessory={null}
             onPress={withSheetClosed(onConvert)}
           />

@@ -1,55 +1,52 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useImperativeHandle, useRef } from "react";
+import { useImperativeHandle } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { saveEditedNodeText } from "../../database/canvas/canvasEdits";
-import { useTextEditor } from "../../hooks/editor/useTextEditor";
+import { isBlank } from "../../domain/text";
+import { useNodeEditor } from "../../hooks/canvas/useNodeEditor";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useStyles } from "../../theme/useStyles";
 import AppTextInput from "../common/AppTextInput";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
 import IconButton from "../common/IconButton";
 import FieldMessage from "../feedback/FieldMessage";
 import UnsavedTextGuard from "../screen/UnsavedTextGuard";
 import { createStyles } from "./NodeTextPanel.styles";
 
-/** Edits a text node above the keyboard. The whole edit is one step of Undo. */
+/** Edits a text `node`, or the `draft` of a new one, above the keyboard. */
 export default function NodeTextPanel({
   ref,
   node,
-  onFirstEdit,
-  onOpenMenu,
+  draft,
+  history,
+  actions,
+  onDraftSaved,
   onClose,
 }) {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const hasEdited = useRef(false);
-
-  const saveText = useCallback(
-    async (transaction, text, baseText) => {
-      const edit = await saveEditedNodeText(
-        transaction,
-        node.id,
-        text,
-        baseText,
-      );
-      if (edit && !hasEdited.current) onFirstEdit(edit.undo);
-      hasEdited.current = true;
-    },
-    [node.id, onFirstEdit],
-  );
-  const editor = useTextEditor(node.text ?? "", saveText, { canBeEmpty: true });
+  const { editor, getNode } = useNodeEditor({
+    node,
+    draft,
+    history,
+    onDraftSaved,
+  });
+  const hasText = !isBlank(editor.text);
+  const isStored = hasText || !draft;
 
   async function finishEditing() {
-    if (await editor.flush()) onClose({ isAbandoned: !hasEdited.current });
+    if (await editor.flush()) onClose();
   }
 
-  async function openMenu() {
+  const closeAndRun = useSingleFlight(async (action) => {
     if (!(await editor.flush())) return;
-    onClose({ isAbandoned: false });
-    onOpenMenu({ ...node, text: editor.text });
-  }
+    onClose();
+    await action(getNode());
+  });
 
   useImperativeHandle(ref, () => ({ finishEditing }));
   useHardwareBack(useIsFocused() && !editor.errorMessage, finishEditing);
@@ -61,10 +58,27 @@ export default function NodeTextPanel({
       <UnsavedTextGuard editor={editor} />
       <View style={styles.content}>
         <FieldMessage message={editor.errorMessage} />
+        {isStored && (
+          <ChipRow>
+            {hasText && !node?.task && (
+              <Chip
+                label="Make task"
+                icon="check-circle"
+                onPress={() => closeAndRun(actions.makeTask)}
+              />
+            )}
+            <Chip
+              label="Linked idea"
+              aria-label="Add a linked idea"
+              icon="plus"
+              onPress={() => closeAndRun(actions.addLinkedNode)}
+            />
+          </ChipRow>
+        )}
         <View style={styles.row}>
           <AppTextInput
             label="Idea text"
-            placeholder={node.label ?? "Write an idea"}
+            placeholder={node?.label ?? "Write an idea"}
             autoFocus
             multiline
             value={editor.text}
@@ -75,7 +89,8 @@ export default function NodeTextPanel({
             label="More for this idea"
             icon="more-horizontal"
             variant="muted"
-            onPress={openMenu}
+            isDisabled={!isStored}
+            onPress={() => closeAndRun(actions.openNodeMenu)}
           />
           <IconButton
             label="Done"

@@ -1,5 +1,7 @@
+import { useRef } from "react";
 import * as edits from "../../database/canvas/canvasEdits";
 import * as placement from "../../database/canvas/nodePlacement";
+import { MAX_NODE_SIZE } from "../../domain/canvas/nodeLayout";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { showToast } from "../../presentation/toast";
 import { useFlagStore } from "../../stores/flagStore";
@@ -9,6 +11,7 @@ import LinkSheet from "./LinkSheet";
 import LinkTargetSheet from "./LinkTargetSheet";
 import NodeSheet from "./NodeSheet";
 import NotePickerSheet from "./NotePickerSheet";
+import { useNodeTaskActions } from "./useNodeTaskActions";
 
 /**
  * What the user can do on a canvas, from the board and from the list view.
@@ -22,21 +25,53 @@ export function useCanvasActions({
   getView,
   onSelect,
 }) {
-  const { openNote } = useRecordNavigation();
+  const { openNote, openItem } = useRecordNavigation(canvasId);
+  const { makeTask, toggleTask } = useNodeTaskActions(applyEdit);
+  const draftCount = useRef(0);
 
-  async function addNode(options) {
-    const edit = await applyEdit((transaction) =>
-      placement.addNode(transaction, canvasId, { view: getView(), ...options }),
+  const findLink = (fromNode, toNode) =>
+    board.links.find(
+      (link) => link.fromNodeId === fromNode.id && link.toNodeId === toNode.id,
     );
-    if (edit)
-      onSelect({
-        nodeId: edit.record.id,
-        isEditing: edit.record.noteId === null,
-        undoAddition: edit.undo,
-      });
+
+  /** Opens the editor on a new idea. `options` are the `target` and `link` of `saveNodeDraft`. */
+  function startDraft(options) {
+    draftCount.current += 1;
+    onSelect({
+      nodeId: null,
+      isEditing: true,
+      draftKey: draftCount.current,
+      draft: { canvasId, view: getView(), ...options },
+    });
+  }
+
+  function addLinkedNode(fromNode) {
+    const target = {
+      x: fromNode.x + fromNode.width / 2,
+      y: fromNode.y + 1.5 * MAX_NODE_SIZE.height,
+    };
+    openSheet(LinkSheet, {
+      link: { fromNode, toNode: { label: "your new idea" } },
+      onSelectRelation: (relation) =>
+        startDraft({ target, link: { fromNodeId: fromNode.id, relation } }),
+    });
+  }
+
+  async function addNoteNode(noteId) {
+    let node = board.nodes.find((candidate) => candidate.noteId === noteId);
+    if (!node) {
+      const edit = await applyEdit((transaction) =>
+        placement.addNode(transaction, canvasId, { view: getView(), noteId }),
+      );
+      node = edit?.record;
+    }
+    if (node) onSelect({ nodeId: node.id, isEditing: false });
   }
 
   function chooseRelation(fromNode, toNode) {
+    const existingLink = findLink(fromNode, toNode);
+    if (existingLink) return openLink(existingLink);
+
     async function createLink(relation) {
       const fields = {
         canvasId,
@@ -47,7 +82,7 @@ export function useCanvasActions({
       await applyEdit((transaction) => edits.linkNodes(transaction, fields));
       useFlagStore.setState({ isLinkHintDismissed: true });
     }
-    openSheet(LinkSheet, {
+    return openSheet(LinkSheet, {
       link: { fromNode, toNode },
       onSelectRelation: createLink,
     });
@@ -56,6 +91,7 @@ export function useCanvasActions({
   function openLink(link) {
     openSheet(LinkSheet, {
       link,
+      oppositeLink: findLink(link.toNode, link.fromNode),
       onSelectRelation: (relation) =>
         applyEdit((transaction) =>
           edits.setLinkRelation(transaction, link.id, relation),
@@ -93,6 +129,9 @@ export function useCanvasActions({
     openSheet(NodeSheet, {
       node,
       onOpen: () => openNode(node),
+      onEdit: () => editNode(node),
+      onMakeTask: () => makeTask(node),
+      onAddLinked: () => addLinkedNode(node),
       onLink: targets.length > 0 ? chooseTarget : null,
       onConvert: () => convertToNote(node),
       onDelete: () =>
@@ -103,16 +142,21 @@ export function useCanvasActions({
     });
   }
 
+  function editNode(node) {
+    onSelect({ nodeId: node.id, isEditing: true });
+  }
+
   function openNode(node) {
-    if (node.noteId === null) onSelect({ nodeId: node.id, isEditing: true });
+    if (node.task) openItem(node.task.id);
+    else if (node.noteId === null) editNode(node);
     else if (node.noteText === null) openNodeMenu(node);
     else openNote(node.noteId);
   }
 
   return {
-    addTextNode: (target) => addNode({ target }),
+    addTextNode: (target) => startDraft({ target }),
     pickNote: () =>
-      openSheet(NotePickerSheet, { onSelect: (noteId) => addNode({ noteId }) }),
+      openSheet(NotePickerSheet, { nodes: board.nodes, onSelect: addNoteNode }),
     moveNode: (nodeId, position) =>
       applyEdit((transaction) =>
         placement.dropNode(transaction, nodeId, position),
@@ -122,6 +166,9 @@ export function useCanvasActions({
         (transaction) => placement.tidyCanvas(transaction, canvasId),
         "Tidied up",
       ),
+    addLinkedNode,
+    makeTask,
+    toggleTask,
     chooseRelation,
     openLink,
     openNode,

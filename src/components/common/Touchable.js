@@ -1,3 +1,4 @@
+import { useId } from "react";
 import { Pressable } from "react-native";
 import { isDoubleTap } from "../../utils/isDoubleTap";
 
@@ -9,7 +10,7 @@ let lastTap = null;
 
 /**
  * The base of every control: a button role and a pressed state. The second tap
- * of a double tap is ignored, unless the control `isRepeatable`.
+ * of a double tap is ignored, unless both taps are on one control that `isRepeatable`.
  */
 export default function Touchable({
   style,
@@ -17,13 +18,17 @@ export default function Touchable({
   isRepeatable = false,
   ...props
 }) {
+  const controlId = useId();
+
   function handlePress(event) {
     const tap = {
       x: event?.nativeEvent.pageX,
       y: event?.nativeEvent.pageY,
       time: Date.now(),
+      controlId,
     };
-    if (!isRepeatable && isDoubleTap(lastTap, tap)) return;
+    const isRepeat = isRepeatable && lastTap?.controlId === controlId;
+    if (!isRepeat && isDoubleTap(lastTap, tap)) return;
     lastTap = tap;
     onPress();
   }

@@ -1,9 +1,11 @@
+import { hasDefaultTitle } from "../../domain/canvas/canvasText";
+import { deriveId } from "../../domain/deriveId";
 import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
 import { getLengthError } from "../../domain/text";
-import { assertValid } from "../../domain/ValidationError";
+import { assertValid, ValidationError } from "../../domain/ValidationError";
 import { isEqualData } from "../../utils/isEqualData";
-import { CANVAS_LINK, CANVAS_NODE } from "../entities";
+import { CANVAS, CANVAS_LINK, CANVAS_NODE, NOTE } from "../entities";
 import { createNote } from "../notes/noteRepository";
 import {
   deleteRecord,
@@ -17,26 +19,31 @@ import { eraseDeletedText } from "../search/searchIndex";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { saveEditedText } from "../sync/saveEditedText";
 import { toSyncRecord } from "../sync/syncRecords";
+import { saveEditedCanvasTitle } from "./canvasRepository";
 
 // Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
 
 /**
- * Precedes an undo that removes a node's text. If another writer has changed that
- * text since the node was `editedNode`, keeps it as a conflict copy.
+ * Precedes an undo that removes a record's text. If another writer has changed that
+ * text since the record was `editedRecord`, keeps it as a conflict copy.
  */
-async function keepIncomingText(transaction, editedNode) {
-  const node = await requireRecord(transaction, CANVAS_NODE, editedNode.id);
+async function keepIncomingText(transaction, entity, editedRecord) {
+  const { textField } = entity;
+  const record = await requireRecord(transaction, entity, editedRecord.id);
   const listIncomingVersions = ({ fieldVersions }) =>
-    (fieldVersions.text ?? []).filter(
+    (fieldVersions[textField] ?? []).filter(
       ([writerId]) => writerId !== transaction.writerId,
     );
   if (
-    node.text === editedNode.text ||
-    isEqualData(listIncomingVersions(node), listIncomingVersions(editedNode))
+    record[textField] === editedRecord[textField] ||
+    isEqualData(
+      listIncomingVersions(record),
+      listIncomingVersions(editedRecord),
+    )
   )
     return;
-  const conflictCopy = createConflictCopy(toSyncRecord(CANVAS_NODE, node), [
-    "text",
+  const conflictCopy = createConflictCopy(toSyncRecord(entity, record), [
+    textField,
   ]);
   if (conflictCopy) await mergeIncomingRecord(transaction, conflictCopy);
 }
@@ -46,7 +53,7 @@ export function createInsertionResult(record) {
   return {
     record,
     async undo(transaction) {
-      await keepIncomingText(transaction, record);
+      await keepIncomingText(transaction, CANVAS_NODE, record);
       return deleteNode(transaction, record.id);
     },
   };
@@ -61,7 +68,8 @@ export async function updateWithUndo(transaction, entity, id, changes) {
   return {
     record,
     async undo(undoTransaction) {
-      if ("text" in changes) await keepIncomingText(undoTransaction, record);
+      if (entity.textField in changes)
+        await keepIncomingText(undoTransaction, entity, record);
       return updateWithUndo(undoTransaction, entity, id, previousValues);
     },
   };
@@ -85,12 +93,49 @@ export function saveEditedNodeText(transaction, nodeId, text, baseText) {
   );
 }
 
-/** Moves a node's text into a new note. Undo restores the text and keeps the note. */
+/** Saves a canvas's name from an editor that last saw `baseName`. Resolves to null if the canvas was deleted. */
+export async function saveEditedCanvasName(
+  transaction,
+  canvasId,
+  name,
+  baseName,
+) {
+  const previous = await getRecord(transaction, CANVAS, canvasId);
+  // A derived name is not stored, so it cannot be the base of the stored title.
+  const baseTitle =
+    previous && hasDefaultTitle(previous) ? previous.title : baseName;
+  const record = await saveEditedCanvasTitle(
+    transaction,
+    canvasId,
+    name,
+    baseTitle,
+  );
+  if (!record) return null;
+  return {
+    record,
+    async undo(undoTransaction) {
+      await keepIncomingText(undoTransaction, CANVAS, record);
+      return updateWithUndo(undoTransaction, CANVAS, canvasId, {
+        title: previous.title,
+      });
+    },
+  };
+}
+
+/** The note with `node`'s text. The derived id finds the note of an undone conversion. */
+async function ensureConvertedNote(transaction, node) {
+  const body = (node.text ?? "").trim();
+  const id = deriveId(node.id, "note", body);
+  const note = await getRecord(transaction, NOTE, id);
+  if (!note) return createNote(transaction, { id, body });
+  const isReusable = note.body === body && note.deletedAt === null;
+  return isReusable ? note : createNote(transaction, { body });
+}
+
+/** Moves a node's text into a note. Undo restores the text and keeps the note, which a repeat reuses. */
 export async function convertNodeToNote(transaction, nodeId) {
   const node = await requireRecord(transaction, CANVAS_NODE, nodeId);
-  const note = await createNote(transaction, {
-    body: (node.text ?? "").trim(),
-  });
+  const note = await ensureConvertedNote(transaction, node);
   const { undo } = await updateWithUndo(transaction, CANVAS_NODE, nodeId, {
     noteId: note.id,
     text: null,
@@ -121,19 +166,27 @@ export async function deleteNode(transaction, nodeId) {
   return { record, undo: restoreNode };
 }
 
-/** Links two nodes. If they are linked in that direction, changes the relation. */
-export async function linkNodes(
-  transaction,
-  { canvasId, fromNodeId, toNodeId, relation },
-) {
-  const [existingLink] = await listRecords(
+async function findLink(transaction, { canvasId, fromNodeId, toNodeId }) {
+  const [link] = await listRecords(
     transaction,
     CANVAS_LINK,
     "WHERE canvasId = ? AND fromNodeId = ? AND toNodeId = ?",
     [canvasId, fromNodeId, toNodeId],
   );
-  if (existingLink)
-    return setLinkRelation(transaction, existingLink.id, relation);
+  return link ?? null;
+}
+
+/** Two nodes have at most one link in each direction. */
+async function assertUnlinked(transaction, direction) {
+  if (await findLink(transaction, direction))
+    throw new ValidationError("These ideas are already linked that way.");
+}
+
+export async function linkNodes(
+  transaction,
+  { canvasId, fromNodeId, toNodeId, relation },
+) {
+  await assertUnlinked(transaction, { canvasId, fromNodeId, toNodeId });
   return insertLink(transaction, { canvasId, fromNodeId, toNodeId, relation });
 }
 
@@ -150,21 +203,21 @@ export function setLinkRelation(transaction, linkId, relation) {
 }
 
 export async function reverseLink(transaction, linkId) {
-  const { fromNodeId, toNodeId } = await requireRecord(
-    transaction,
-    CANVAS_LINK,
-    linkId,
-  );
-  return updateWithUndo(transaction, CANVAS_LINK, linkId, {
-    fromNodeId: toNodeId,
-    toNodeId: fromNodeId,
-  });
+  const link = await requireRecord(transaction, CANVAS_LINK, linkId);
+  const direction = { fromNodeId: link.toNodeId, toNodeId: link.fromNodeId };
+  await assertUnlinked(transaction, { ...link, ...direction });
+  return updateWithUndo(transaction, CANVAS_LINK, linkId, direction);
 }
 
 export async function deleteLink(transaction, linkId) {
   const record = await deleteRecord(transaction, CANVAS_LINK, linkId);
   return {
     record,
-    undo: (undoTransaction) => insertLink(undoTransaction, record),
+    async undo(undoTransaction) {
+      const newerLink = await findLink(undoTransaction, record);
+      return newerLink
+        ? setLinkRelation(undoTransaction, newerLink.id, record.relation)
+        : insertLink(undoTransaction, record);
+    },
   };
 }

@@ -5,6 +5,8 @@ import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
 import { insertRecord, listRecords, updateRecord } from "../records";
 import { readTablePage } from "../search/searchPage";
 import { saveEditedText } from "../sync/saveEditedText";
+import { getCanvasName } from "./canvasName";
+import { attachTasks } from "./nodeTasks";
 
 const THUMBNAIL_NODE_COUNT = 24;
 const NO_LIMIT = -1;
@@ -82,9 +84,16 @@ export async function getCanvasContent(
     canvasId,
     nodeLimit,
   );
+  const canvas = await getLiveCanvas(transaction, canvasId);
   return {
-    canvas: await getLiveCanvas(transaction, canvasId),
-    nodes: await attachNoteTexts(transaction, nodes),
+    canvas: canvas && {
+      ...canvas,
+      name: await getCanvasName(transaction, canvas),
+    },
+    nodes: await attachTasks(
+      transaction,
+      await attachNoteTexts(transaction, nodes),
+    ),
     links: await listCanvasRecords(
       transaction,
       CANVAS_LINK,
@@ -97,7 +106,7 @@ export async function getCanvasContent(
 const SUMMARY_SOURCE = {
   table: "canvases",
   condition: "deletedAt IS NULL",
-  columns: `sortKey, id, title,
+  columns: `sortKey, id,
     (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id) AS nodeCount,
     max(
       updatedAt,

@@ -49,10 +49,8 @@ function countKeywordsInProse(row, keywords) {
     .length;
 }
 
-/** Up to three cards of the notes that share rare words and tags with a note. */
-export async function listRelatedNotes(transaction, noteId) {
-  const note = await getNote(transaction, noteId);
-  if (!note) return [];
+/** Up to three cards of the notes that share rare words and tags with `note`, outside `excludedSortKeys`. */
+async function findRelatedNotes(transaction, note, excludedSortKeys) {
   const matches = await rankByKeywords(
     transaction,
     "noteSearch",
@@ -60,7 +58,7 @@ export async function listRelatedNotes(transaction, noteId) {
   );
   const candidates = [];
   for (const match of matches
-    .filter(({ sortKey }) => sortKey !== note.sortKey)
+    .filter(({ sortKey }) => !excludedSortKeys.includes(sortKey))
     .slice(0, CANDIDATE_COUNT)) {
     const row = await transaction.getFirst(
       `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
@@ -80,4 +78,23 @@ export async function listRelatedNotes(transaction, noteId) {
     .sort((left, right) => right.evidence - left.evidence)
     .slice(0, RELATED_NOTE_COUNT)
     .map(({ row }) => toNoteCard(row));
+}
+
+export async function listRelatedNotes(transaction, noteId) {
+  const note = await getNote(transaction, noteId);
+  return note ? findRelatedNotes(transaction, note, [note.sortKey]) : [];
+}
+
+/** The notes that are related to the text of a canvas's `nodes`, and are not among them. */
+export async function listCanvasRelatedNotes(transaction, nodes) {
+  const addedNotes = await transaction.getAll(
+    "SELECT sortKey FROM notes WHERE id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(nodes.map((node) => node.noteId).filter(Boolean))],
+  );
+  const body = nodes.map((node) => node.noteText ?? node.text ?? "").join("\n");
+  return findRelatedNotes(
+    transaction,
+    { body, tags: [] },
+    addedNotes.map(({ sortKey }) => sortKey),
+  );
 }

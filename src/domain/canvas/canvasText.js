@@ -1,4 +1,5 @@
 import { abbreviateText, getFirstLine } from "../text";
+import { CANVAS_TEMPLATES } from "./templates";
 
 export const RELATION_LABELS = {
   supports: "supports",
@@ -15,11 +16,27 @@ export function getNodeText(node) {
   return node.noteText ?? "Note deleted";
 }
 
+/** The text that a node's card shows, which follows the title of its task. */
+export function getCardText(node) {
+  return node.task?.title ?? getNodeText(node);
+}
+
+export function hasDefaultTitle({ title, template }) {
+  return title === CANVAS_TEMPLATES[template].title;
+}
+
+/** The name of an unnamed `canvas` whose first idea is `nodeText`. */
+export function deriveCanvasName(canvas, nodeText) {
+  return (
+    abbreviateText(getFirstLine(nodeText), NODE_NAME_LENGTH) || canvas.title
+  );
+}
+
 /** A short name for a sentence: the label, or else the start of the text. */
 export function getNodeName(node) {
   return (
     node.label ??
-    (abbreviateText(getFirstLine(getNodeText(node)), NODE_NAME_LENGTH) ||
+    (abbreviateText(getFirstLine(getCardText(node)), NODE_NAME_LENGTH) ||
       "Empty idea")
   );
 }

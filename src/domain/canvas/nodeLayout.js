@@ -10,6 +10,8 @@ export const NODE_METRICS = {
   lineHeight: 20,
   fontSize: 15,
   maxLineCount: 5,
+  checkboxSize: 20,
+  checkboxGap: 6,
 };
 
 const { width, padding, captionHeight, lineHeight, fontSize, maxLineCount } =
@@ -18,6 +20,10 @@ export const MAX_NODE_SIZE = {
   width,
   height: 2 * padding + captionHeight + maxLineCount * lineHeight,
 };
+
+const CHECKBOX_COLUMN_WIDTH =
+  NODE_METRICS.checkboxSize + NODE_METRICS.checkboxGap;
+const CHECKBOX_TARGET_WIDTH = 44;
 
 // Glyph widths of DM Sans in em, rounded up. The first matching class applies.
 const GLYPH_WIDTHS = [
@@ -61,26 +67,45 @@ function countWrappedLines(paragraph, lineWidth) {
   return lineCount;
 }
 
+/** The day that an unfinished `task` is due or returns from a snooze, or null. */
+export function getTaskDay(task) {
+  if (!task || task.status === "done") return null;
+  return task.status === "snoozed" ? task.snoozedUntil : task.dueDate;
+}
+
+/** Whether `point` is in the column of a laid-out node that holds its task's checkbox. */
+export function isOnCheckbox(node, point, textScale) {
+  return (
+    Boolean(node.task) &&
+    point.x <= node.rect.x + CHECKBOX_TARGET_WIDTH * textScale
+  );
+}
+
 /** Estimated, not measured, so that geometry is known before anything renders. */
 function estimateLineCount(text, nodeWidth) {
   const paragraphs = text.slice(0, MEASURED_TEXT_LENGTH).trim().split("\n");
-  const lineCount = paragraphs.reduce(
+  return paragraphs.reduce(
     (sum, paragraph) =>
       sum + countWrappedLines(paragraph, nodeWidth - 2 * padding),
     0,
   );
-  return Math.min(maxLineCount, lineCount);
 }
 
 /** Returns `node` with its `rect` at `textScale`, and its `lineCount`. */
 export function layOutNode(node, textScale) {
-  const lineCount = estimateLineCount(
-    node.noteText ?? node.text ?? "",
-    node.width,
+  const dateLineCount = getTaskDay(node.task) ? 1 : 0;
+  const lineCount = Math.min(
+    maxLineCount - dateLineCount,
+    estimateLineCount(
+      node.task?.title ?? node.noteText ?? node.text ?? "",
+      node.width - (node.task ? CHECKBOX_COLUMN_WIDTH : 0),
+    ),
   );
   const hasCaption = node.label !== null || node.noteId !== null;
   const height =
-    2 * padding + (hasCaption ? captionHeight : 0) + lineCount * lineHeight;
+    2 * padding +
+    (hasCaption ? captionHeight : 0) +
+    (lineCount + dateLineCount) * lineHeight;
   return {
     ...node,
     lineCount,

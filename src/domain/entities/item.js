@@ -65,6 +65,8 @@ export const ITEM_DEFINITION = defineEntity({
     noteId: defineNullableField(idSchema, { group: "note" }),
     deletedNoteId: defineNullableField(idSchema, { group: "note" }),
 
+    canvasNodeId: defineNullableField(idSchema),
+
     status: {
       schema: z.enum(["open", "done", "snoozed"]),
       defaultValue: "open",

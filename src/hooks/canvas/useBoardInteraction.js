@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { findLinkAt } from "../../domain/canvas/boardLayout";
+import { isOnCheckbox } from "../../domain/canvas/nodeLayout";
 import { findRectAt } from "../../domain/canvas/rects";
 import { toBoardPoint } from "../../domain/canvas/viewport";
 import { useTheme } from "../../theme/useTheme";
@@ -22,6 +23,7 @@ export function useBoardInteraction({
   // until a newer version is read, so that it does not jump back on release.
   const [draggedNode, setDraggedNode] = useState(null);
   const lastEmptyTap = useRef(null);
+  const lastNodeTap = useRef(null);
   const findNode = (nodeId) => board.nodes.find((node) => node.id === nodeId);
   const toBoardUnits = ({ x, y }) => ({ x: x / textScale, y: y / textScale });
 
@@ -33,6 +35,16 @@ export function useBoardInteraction({
     else onClearSelection();
   }
 
+  function tapNode(node, screenPoint, boardPoint) {
+    const tap = { ...screenPoint, time: Date.now() };
+    // The second tap would reopen the task, or complete its next occurrence.
+    if (isDoubleTap(lastNodeTap.current, tap) && node.task) return;
+    lastNodeTap.current = tap;
+    if (isOnCheckbox(node, boardPoint, textScale))
+      actions.toggleTask(node.task);
+    else actions.openNode(node);
+  }
+
   const handlers = {
     onTap(screenPoint) {
       const current = viewport.get();
@@ -41,7 +53,7 @@ export function useBoardInteraction({
         board.nodes.map((node) => node.rect),
         point,
       );
-      if (rect) return actions.openNode(findNode(rect.id));
+      if (rect) return tapNode(findNode(rect.id), screenPoint, point);
       const link = findLinkAt(board.links, point, {
         tolerance: LINK_TAP_TOLERANCE / current.scale,
         textScale,

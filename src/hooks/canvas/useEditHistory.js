@@ -23,6 +23,11 @@ export function useEditHistory(onReplay) {
     setRedoStack([]);
   }, []);
 
+  const discardUndo = useCallback(
+    (undo) => setUndoStack((stack) => stack.filter((entry) => entry !== undo)),
+    [],
+  );
+
   /** Runs `edit` and drops it from its stack. Resolves to the opposite edit, if there is one. */
   async function runStackedEdit(edit, setStack) {
     const { isSaved, result } = await runWrite((transaction) =>
@@ -63,8 +68,8 @@ export function useEditHistory(onReplay) {
 
   return {
     applyEdit,
-    revertEdit,
     recordUndo,
+    discardUndo,
     undoLastEdit,
     redoLastEdit,
     canUndo: undoStack.length > 0,

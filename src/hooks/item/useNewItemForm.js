@@ -1,18 +1,13 @@
 import { useState } from "react";
 import { countHiddenTasks } from "../../database/planner/plannerRepository";
 import { getBodyWrittenAt } from "../../domain/note/noteRules";
-import { hasReminder } from "../../domain/reminders/reminders";
-import { describeAddedItems } from "../../presentation/itemText";
-import { showToast } from "../../presentation/toast";
 import { useClockStore } from "../../stores/clockStore";
-import { queueReminderQuestion } from "../../stores/reminderQuestionStore";
 import { closeSheet } from "../../stores/sheetStore";
 import { useWrite } from "../data/useWrite";
 import { getExtractionContext } from "../reminders/getExtractionContext";
-import { useHaptics } from "../useHaptics";
 import { useRetainedForm } from "../useRetainedForm";
 import { useSingleFlight } from "../useSingleFlight";
-import { useNotificationPermission } from "./useNotificationPermission";
+import { useItemConfirmation } from "./useItemConfirmation";
 
 const SCHEDULE_FIELDS = [
   "dueDate",
@@ -31,8 +26,7 @@ const SCHEDULE_FIELDS = [
  */
 export function useNewItemForm(note, kind, getDefaults) {
   const runWrite = useWrite();
-  const playHaptic = useHaptics();
-  const { requestPermission } = useNotificationPermission();
+  const confirmItems = useItemConfirmation();
   const { today } = useClockStore();
   const writtenAt = getBodyWrittenAt(note);
   const [defaults] = useState(() =>
@@ -62,10 +56,7 @@ export function useNewItemForm(note, kind, getDefaults) {
     contentForm.clearEdits();
     scheduleForm.clearEdits();
     closeSheet();
-    playHaptic();
-    showToast(describeAddedItems(result.items, result.hiddenCount));
-    queueReminderQuestion(result.items);
-    if (result.items.some(hasReminder)) await requestPermission();
+    await confirmItems(result);
   });
 
   const edits = { ...contentForm.values, ...scheduleForm.values };

@@ -6,6 +6,7 @@ export const RECORD_SCHEMA = `
   ALTER TABLE items ADD COLUMN dueTime TEXT;
   ALTER TABLE canvases ADD COLUMN deletedAt INTEGER;
   ALTER TABLE canvases ADD COLUMN deletedNodeDigests TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE items ADD COLUMN canvasNodeId TEXT;
   ALTER TABLE notes ADD COLUMN pinnedAt INTEGER;
   ALTER TABLE notes ADD COLUMN taskSuggestionDismissedAt INTEGER;
   ALTER TABLE notes ADD COLUMN resolvedSuggestionIds TEXT NOT NULL DEFAULT '[]';
@@ -46,6 +47,7 @@ export const RECORD_SCHEMA = `
   SET manualOrder = 0, syncState = iif(syncState = 'synced', 'pending', syncState)
   WHERE abs(manualOrder) > 1e12;
 
+  CREATE INDEX itemsByNode ON items (canvasNodeId) WHERE canvasNodeId IS NOT NULL;
   CREATE INDEX pinnedNotes ON notes (pinnedAt) WHERE pinnedAt IS NOT NULL;
   CREATE INDEX conflictCopies ON notes (conflictOfId) WHERE conflictOfId IS NOT NULL;
 

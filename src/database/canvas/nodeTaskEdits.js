@@ -1,0 +1,93 @@
+import { describeStoredItem } from "../../domain/extraction/storedItem";
+import { isEqualData } from "../../utils/isEqualData";
+import { CANVAS_NODE, ITEM } from "../entities";
+import {
+  completeTask,
+  createItem,
+  deleteItem,
+  reopenTask,
+  restoreItem,
+  restoreTaskSchedule,
+} from "../item/itemRepository";
+import { applyLearnedCosts } from "../item/learnedCost";
+import { listRecords, requireRecord, updateRecord } from "../records";
+
+// The edits of a node's task. Their results are those of `canvasEdits.js`.
+
+const listOccurrences = (transaction, nodeId) =>
+  listRecords(transaction, ITEM, "WHERE canvasNodeId = ?", [nodeId]);
+
+const hasEqualFields = (left, right) =>
+  Object.keys(ITEM.fields).every((field) =>
+    isEqualData(left[field], right[field]),
+  );
+
+/** Sets `canvasNodeId` of `tasks` from `previousNodeId` to `nodeId`. Either can be null. */
+async function setTaskNode(transaction, tasks, previousNodeId, nodeId) {
+  for (const { id } of tasks)
+    await updateRecord(transaction, ITEM, id, { canvasNodeId: nodeId });
+  return {
+    record: tasks[0],
+    undo: (undoTransaction) =>
+      setTaskNode(undoTransaction, tasks, nodeId, previousNodeId),
+  };
+}
+
+/** Undo deletes `task` if it is unchanged. Otherwise it only detaches it from its node. */
+function createTaskResult(task) {
+  async function undo(transaction) {
+    const current = await requireRecord(transaction, ITEM, task.id);
+    if (!hasEqualFields(current, task)) {
+      const tasks = await listOccurrences(transaction, task.canvasNodeId);
+      return setTaskNode(transaction, tasks, task.canvasNodeId, null);
+    }
+    const record = await deleteItem(transaction, task.id);
+    return {
+      record,
+      undo: async (redoTransaction) =>
+        createTaskResult(await restoreItem(redoTransaction, record)),
+    };
+  }
+  return { record: task, undo };
+}
+
+/** Creates a task from a node's text. `context` is that of `describeStoredItem`, without `writtenAt`. */
+export async function createNodeTask(transaction, nodeId, context) {
+  const node = await requireRecord(transaction, CANVAS_NODE, nodeId);
+  const writtenAt = node.fieldVersions.text?.at(-1)[1] ?? node.createdAt;
+  const [
+    { kind, title, energyCost, dueDate, dueTime, recurrence, reminderTime },
+  ] = await applyLearnedCosts(transaction, [
+    describeStoredItem(node.text ?? "", "task", { ...context, writtenAt }),
+  ]);
+  const fields = {
+    kind,
+    title,
+    energyCost,
+    dueDate,
+    dueTime,
+    recurrence,
+    reminderTime,
+    canvasNodeId: nodeId,
+  };
+  return createTaskResult(await createItem(transaction, fields));
+}
+
+async function changeTaskStatus(transaction, taskId, applyChange) {
+  const previous = await requireRecord(transaction, ITEM, taskId);
+  return {
+    record: await applyChange(transaction, taskId),
+    undo: (undoTransaction) =>
+      changeTaskStatus(undoTransaction, taskId, () =>
+        restoreTaskSchedule(undoTransaction, previous),
+      ),
+  };
+}
+
+export function setNodeTaskDone(transaction, taskId, isDone) {
+  return changeTaskStatus(
+    transaction,
+    taskId,
+    isDone ? completeTask : reopenTask,
+  );
+}

@@ -1,14 +1,17 @@
+import { getCanvasName } from "./canvas/canvasName";
 import {
   purgeCanvases,
   restoreCanvas,
   softDeleteCanvas,
 } from "./canvas/deletedCanvasRepository";
+import { CANVAS } from "./entities";
 import {
   purgeNotes,
   restoreNote,
   softDeleteNote,
 } from "./notes/deletedNoteRepository";
 import { deleteExpiredRevisions } from "./notes/revisionRepository";
+import { getRecord } from "./records";
 import { listExpiredIds, updateRetentionCutoff } from "./retention";
 
 /** The operations of each entity that goes to Recently deleted, by `type`. */
@@ -18,8 +21,8 @@ export const SOFT_DELETIONS = {
 };
 
 /** `{ type, id, deletedAt, text, nodeCount }` for each soft-deleted record, latest first. */
-export function listSoftDeletedRecords(transaction) {
-  return transaction.getAll(
+export async function listSoftDeletedRecords(transaction) {
+  const rows = await transaction.getAll(
     `SELECT 'note' AS type, id, deletedAt, body AS text, NULL AS nodeCount
      FROM notes WHERE deletedAt IS NOT NULL
      UNION ALL
@@ -27,6 +30,12 @@ export function listSoftDeletedRecords(transaction) {
      FROM canvases WHERE deletedAt IS NOT NULL
      ORDER BY deletedAt DESC`,
   );
+  for (const row of rows.filter(({ type }) => type === CANVAS.type))
+    row.text = await getCanvasName(
+      transaction,
+      await getRecord(transaction, CANVAS, row.id),
+    );
+  return rows;
 }
 
 /** Permanently deletes the soft-deleted records among `ids`, and returns their count. */

@@ -48,8 +48,15 @@ function CanvasEditor({ content, requestedNodeId = null }) {
     nodeId: requestedNodeId,
     isEditing: false,
   });
-  const revealEdit = (edit) =>
-    (boardRef.current ?? outlineRef.current)?.revealEdit(edit);
+
+  function revealEdit(edit) {
+    // The edit of a task is shown on its node.
+    const record =
+      board.nodes.find((node) => node.id === edit.record?.canvasNodeId) ??
+      edit.record;
+    (boardRef.current ?? outlineRef.current)?.revealEdit({ ...edit, record });
+  }
+
   const history = useEditHistory(revealEdit);
   const actions = useCanvasActions({
     canvasId: canvas.id,
@@ -71,6 +78,12 @@ function CanvasEditor({ content, requestedNodeId = null }) {
     const edit = await actions.tidyUp();
     if (edit) revealEdit(edit);
   }
+
+  // A new idea stays selected, since its card can appear after the panel closes.
+  const closePanel = () =>
+    setSelection((current) =>
+      current?.draft ? { nodeId: current.nodeId, isEditing: false } : null,
+    );
 
   const selectDraftNode = useCallback(
     (draft, nodeId) =>
@@ -143,7 +156,7 @@ function CanvasEditor({ content, requestedNodeId = null }) {
             history={history}
             actions={actions}
             onDraftSaved={selectDraftNode}
-            onClose={clearSelection}
+            onClose={closePanel}
           />
         )}
       </KeyboardAvoidingView>

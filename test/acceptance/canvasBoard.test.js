@@ -130,7 +130,9 @@ test("a note node opens its note and follows edits", async () => {
   await typeText("Note text", "spare key, blue tin");
   await pressButton("Back");
 
-  expect(screen.getByText("spare key, blue tin")).toBeOnTheScreen();
+  expect(screen.getByTestId("board-node")).toHaveTextContent(
+    /spare key, blue tin/,
+  );
 });
 
 test("a deleted note shows as deleted until it is restored", async () => {
@@ -141,5 +143,5 @@ test("a deleted note shows as deleted until it is restored", async () => {
 
   await pressButton("Undo");
 
-  expect(screen.getByText("spare key")).toBeOnTheScreen();
+  expect(screen.getByTestId("board-node")).toHaveTextContent(/spare key/);
 });

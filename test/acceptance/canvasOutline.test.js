@@ -209,11 +209,11 @@ test("a canvas can be renamed", async () => {
 test("Undo brings a deleted canvas back", async () => {
   await renderOutline();
   await pressButtons(/, options$/, "Delete canvas");
-  expect(screen.queryByText("Compare two ideas")).not.toBeOnTheScreen();
+  expect(screen.queryByText("stay in the flat")).not.toBeOnTheScreen();
 
   await pressButtons("Undo");
 
-  expect(screen.getByText("Compare two ideas")).toBeOnTheScreen();
+  expect(screen.getByText("stay in the flat")).toBeOnTheScreen();
 });
 
 test("deleting a canvas for good removes its nodes and links", async () => {

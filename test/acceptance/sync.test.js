@@ -258,7 +258,7 @@ describe("a conflict copy", () => {
 
     await pressButton(chipLabel);
 
-    expect(screen.getByText("New canvas")).toBeOnTheScreen();
+    expect(screen.getByTestId("board")).toBeOnTheScreen();
   });
 
   test("says that its source is deleted", async () => {

@@ -29,7 +29,7 @@ async function seedRecords(transaction) {
 }
 
 const TASK_PATH = ["Planner", /^pack/];
-const CANVAS_PATH = ["Canvas", /^New canvas, 1/];
+const CANVAS_PATH = ["Canvas", /^by train, 1/];
 
 describe.each([
   {

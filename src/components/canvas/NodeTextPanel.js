@@ -8,6 +8,7 @@ import { useNodeEditor } from "../../hooks/canvas/useNodeEditor";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useStyles } from "../../theme/useStyles";
+import { useTheme } from "../../theme/useTheme";
 import AppTextInput from "../common/AppTextInput";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
@@ -27,6 +28,8 @@ export default function NodeTextPanel({
   onClose,
 }) {
   const styles = useStyles(createStyles);
+  // With large text, icons would wrap the chips onto a second row.
+  const { shouldStack: isCompact } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { editor, getNode } = useNodeEditor({
@@ -63,14 +66,14 @@ export default function NodeTextPanel({
             {hasText && !node?.task && (
               <Chip
                 label="Make task"
-                icon="check-circle"
+                icon={isCompact ? null : "check-circle"}
                 onPress={() => closeAndRun(actions.makeTask)}
               />
             )}
             <Chip
               label="Linked idea"
               aria-label="Add a linked idea"
-              icon="plus"
+              icon={isCompact ? null : "plus"}
               onPress={() => closeAndRun(actions.addLinkedNode)}
             />
           </ChipRow>

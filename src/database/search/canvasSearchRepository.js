@@ -46,12 +46,15 @@ async function searchSource(transaction, source, options) {
     condition: source.condition,
   });
   const namesById = await getCanvasNames(transaction, rows);
-  const results = rows.map(({ text, ...row }) => {
+  const results = rows.map(({ label, text, ...row }) => {
     const name = namesById.get(row.canvasId);
     return {
       ...row,
-      canvasTitle: name === text ? null : name,
-      snippet: createSnippet(text, request.query),
+      canvasTitle: row.nodeId === null && name === text ? null : name,
+      snippet: createSnippet(
+        source.getTexts({ label, text })[0],
+        request.query,
+      ),
     };
   });
   return { results, nextCursor };

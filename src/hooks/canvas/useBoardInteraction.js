@@ -23,7 +23,7 @@ export function useBoardInteraction({
   // until a newer version is read, so that it does not jump back on release.
   const [draggedNode, setDraggedNode] = useState(null);
   const lastEmptyTap = useRef(null);
-  const lastNodeTap = useRef(null);
+  const lastCheckboxTap = useRef(null);
   const findNode = (nodeId) => board.nodes.find((node) => node.id === nodeId);
   const toBoardUnits = ({ x, y }) => ({ x: x / textScale, y: y / textScale });
 
@@ -36,13 +36,13 @@ export function useBoardInteraction({
   }
 
   function tapNode(node, screenPoint, boardPoint) {
+    if (!isOnCheckbox(node, boardPoint, textScale))
+      return actions.openNode(node);
     const tap = { ...screenPoint, time: Date.now() };
     // The second tap would reopen the task, or complete its next occurrence.
-    if (isDoubleTap(lastNodeTap.current, tap) && node.task) return;
-    lastNodeTap.current = tap;
-    if (isOnCheckbox(node, boardPoint, textScale))
-      actions.toggleTask(node.task);
-    else actions.openNode(node);
+    if (isDoubleTap(lastCheckboxTap.current, tap)) return undefined;
+    lastCheckboxTap.current = tap;
+    return actions.toggleTask(node.task);
   }
 
   const handlers = {

@@ -35,7 +35,7 @@ async function setTaskNode(transaction, tasks, previousNodeId, nodeId) {
 
 /** Undo deletes `task` if it is unchanged. Otherwise it only detaches it from its node. */
 function createTaskResult(task) {
-  async function undo(transaction) {
+  async function removeTask(transaction) {
     const current = await requireRecord(transaction, ITEM, task.id);
     if (!hasEqualFields(current, task)) {
       const tasks = await listOccurrences(transaction, task.canvasNodeId);
@@ -48,7 +48,7 @@ function createTaskResult(task) {
         createTaskResult(await restoreItem(redoTransaction, record)),
     };
   }
-  return { record: task, undo };
+  return { record: task, undo: removeTask };
 }
 
 /** Creates a task from a node's text. `context` is that of `describeStoredItem`, without `writtenAt`. */

@@ -30,6 +30,19 @@ async function panIntoEmptySpace(page) {
   await page.getByRole("button", { name: "Back to my ideas" }).waitFor();
 }
 
+async function linkAroundIdeas(page) {
+  await startCanvas(page, /^Plan a project/);
+  await tapButtons(
+    page,
+    "Show as a list",
+    /^First step/,
+    "Link to…",
+    /^The goal/,
+  );
+  await page.getByText("pushes against", { exact: true }).click();
+  await tapButton(page, "Show as a board");
+}
+
 const OUTLINE_SCENES = prependStep(
   (page) => tapButton(page, "Show as a list"),
   [
@@ -123,6 +136,7 @@ export const CANVAS_SCENES = [
   { name: "canvas-blank", prepare: (page) => startCanvas(page, /^Blank/) },
   { name: "canvas-explore", prepare: (page) => startCanvas(page, /^Explore/) },
   { name: "canvas-compare", prepare: (page) => startCanvas(page, /^Compare/) },
+  { name: "canvas-routed", prepare: linkAroundIdeas },
   { name: "canvas-linking", prepare: startLink },
   {
     name: "canvas-plan",

@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { createLinkRouter } from "../../domain/canvas/routing/linkRouter";
 import { useBoardGestures } from "../../hooks/canvas/useBoardGestures";
 import { useBoardInteraction } from "../../hooks/canvas/useBoardInteraction";
 import { useBoardViewport } from "../../hooks/canvas/useBoardViewport";
@@ -30,15 +32,21 @@ export default function BoardSurface({
   onViewEmptyChange,
 }) {
   const styles = useStyles(createStyles);
+  const [routeLinks] = useState(createLinkRouter);
   const { viewport, openingViewport } = useBoardViewport(ref, {
     board,
+    routeLinks,
     size,
     selectedNode,
     isEditing,
     onViewEmptyChange,
   });
   const renderArea = useRenderArea(viewport, openingViewport, size);
-  const { nodes, links, isOverview } = useVisibleBoard(board, renderArea);
+  const { nodes, links, isOverview } = useVisibleBoard(
+    board,
+    routeLinks,
+    renderArea,
+  );
   const { draggedNodeId, handlers } = useBoardInteraction({
     board: { nodes: board.nodes, links },
     viewport,

@@ -53,7 +53,7 @@ function getFrame(size, coveredHeight) {
  */
 export function useBoardViewport(
   ref,
-  { board, size, selectedNode, isEditing, onViewEmptyChange },
+  { board, routeLinks, size, selectedNode, isEditing, onViewEmptyChange },
 ) {
   const { nodes } = board;
   const theme = useTheme();
@@ -64,11 +64,13 @@ export function useBoardViewport(
     isEditing ? 0 : getCanvasToolbarHeight(theme) + bottom,
   );
   const rects = useMemo(() => nodes.map((node) => node.rect), [nodes]);
-  const getNodeBounds = () =>
-    rects.length > 0 ? getBounds(rects) : EMPTY_BOUNDS;
+  const getContentBounds = () =>
+    rects.length > 0
+      ? getBoardBounds(board, routeLinks, textScale)
+      : EMPTY_BOUNDS;
   const [openingViewport] = useState(() =>
     getReadableViewport(
-      getNodeBounds(),
+      getContentBounds(),
       (selectedNode ?? nodes[0])?.rect ?? EMPTY_BOUNDS,
       frame,
     ),
@@ -137,14 +139,14 @@ export function useBoardViewport(
       animateViewport(
         getFittedViewport(
           viewport.get(),
-          rects.length > 0 ? getBoardBounds(board, textScale) : EMPTY_BOUNDS,
+          getContentBounds(),
           getNearestRect(),
           frame,
         ),
       ),
     showNearestNode: () =>
       animateViewport(
-        getReadableViewport(getNodeBounds(), getNearestRect(), frame),
+        getReadableViewport(getContentBounds(), getNearestRect(), frame),
       ),
     revealEdit,
   }));

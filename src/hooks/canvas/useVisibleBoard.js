@@ -1,6 +1,5 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { cullNodes } from "../../domain/canvas/boardLayout";
-import { createLinkRouter } from "../../domain/canvas/routing/linkRouter";
 import { useTheme } from "../../theme/useTheme";
 
 const MAX_ZOOMED_OUT_NODE_COUNT = 60;
@@ -9,9 +8,8 @@ const MAX_ZOOMED_OUT_NODE_COUNT = 60;
  * The `nodes` and routed `links` of `board` inside `area`. `isOverview` is true
  * for many nodes at a zoom too small to read, and no link is then routed.
  */
-export function useVisibleBoard(board, { area, isZoomedOut }) {
+export function useVisibleBoard(board, routeLinks, { area, isZoomedOut }) {
   const { textScale } = useTheme();
-  const [routeLinks] = useState(createLinkRouter);
   return useMemo(() => {
     const nodes = cullNodes(board.nodes, area);
     const isOverview = isZoomedOut && nodes.length > MAX_ZOOMED_OUT_NODE_COUNT;

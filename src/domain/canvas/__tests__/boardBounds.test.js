@@ -1,6 +1,7 @@
 import { getBoardBounds } from "../boardBounds";
 import { layOutBoard } from "../boardLayout";
 import { NODE_METRICS } from "../nodeLayout";
+import { createLinkRouter } from "../routing/linkRouter";
 
 test("the bounds include the label of a link that curves around a column", () => {
   const nodes = ["top", "middle", "bottom"].map((id, index) => ({
@@ -21,7 +22,11 @@ test("the bounds include the label of a link that curves around a column", () =>
     },
   ];
 
-  const bounds = getBoardBounds(layOutBoard({ nodes, links }, 1), 1);
+  const bounds = getBoardBounds(
+    layOutBoard({ nodes, links }, 1),
+    createLinkRouter(),
+    1,
+  );
 
   expect(bounds.width).toBeGreaterThan(NODE_METRICS.width);
 });

@@ -22,7 +22,7 @@ const CORNER_SEGMENT_COUNT = 8;
 // Costs, in grid steps.
 const COSTS = { turn: 3, markerZone: 2, labelOrMarker: 8, sharedLine: 60 };
 // Above 1, the search gives up the shortest path for far fewer expansions.
-const HEURISTIC_WEIGHT = 2;
+const HEURISTIC_WEIGHT = 3;
 const MAX_EXPANSION_COUNT = 30000;
 const KEY_STRIDE = 2 ** 22;
 
@@ -89,8 +89,13 @@ function searchGrid(startPorts, endPorts, obstacles, pitch) {
     queue.push({ point, direction, previous, cost, priority });
   }
 
-  for (const { point, normal, gridPoint } of startPorts)
-    addState(gridPoint, normal, { point, previous: null }, 0);
+  for (const port of startPorts)
+    addState(
+      port.gridPoint,
+      port.normal,
+      { point: port.point, port, previous: null },
+      0,
+    );
   const expandedKeys = new Set();
   while (expandedKeys.size < MAX_EXPANSION_COUNT) {
     const state = queue.pop();
@@ -101,7 +106,7 @@ function searchGrid(startPorts, endPorts, obstacles, pitch) {
     expandedKeys.add(key);
     const endPort = endPortsByKey.get(getPointKey(point));
     if (endPort && endPort.normal !== direction)
-      return { point: endPort.point, previous: state, endPort };
+      return { point: endPort.point, previous: state, port: endPort };
     for (const next of DIRECTIONS) {
       const isReversal = next.x === -direction.x && next.y === -direction.y;
       const turnCost = next === direction ? 0 : COSTS.turn;
@@ -117,12 +122,16 @@ function searchGrid(startPorts, endPorts, obstacles, pitch) {
   return null;
 }
 
-/** The ends and the corners of the path that leads to `lastState`. */
-function listVertices(lastState) {
-  const points = [];
-  for (let state = lastState; state; state = state.previous)
-    points.push(state.point);
-  return points.reverse().filter((_, index) => {
+function listStates(lastState) {
+  const states = [];
+  for (let state = lastState; state; state = state.previous) states.push(state);
+  return states.reverse();
+}
+
+/** The ends and the corners of the path through `states`. */
+function listVertices(states) {
+  const points = states.map(({ point }) => point);
+  return points.filter((_, index) => {
     const before = points[index - 1];
     const after = points[index + 1];
     return !before || !after || (before.x !== after.x && before.y !== after.y);
@@ -163,12 +172,17 @@ function roundCorners(vertices, obstacles) {
 /** A path `{ points, endPort }` around the nodes, on a grid of `pitch`, or null. */
 export function findGridPath(fromRect, toRect, obstacles, pitch) {
   const endPorts = listGridPorts(toRect, obstacles, pitch);
-  if (endPorts.length === 0) return null;
   const startPorts = listGridPorts(fromRect, obstacles, pitch);
-  const lastState = searchGrid(startPorts, endPorts, obstacles, pitch);
+  // A search into a congested end floods the grid, so it starts from that end.
+  const isReversed = endPorts.length < startPorts.length;
+  const lastState = isReversed
+    ? searchGrid(endPorts, startPorts, obstacles, pitch)
+    : searchGrid(startPorts, endPorts, obstacles, pitch);
   if (!lastState) return null;
+  const states = listStates(lastState);
+  if (isReversed) states.reverse();
   return {
-    points: roundCorners(listVertices(lastState), obstacles),
-    endPort: lastState.endPort,
+    points: roundCorners(listVertices(states), obstacles),
+    endPort: states.at(-1).port,
   };
 }

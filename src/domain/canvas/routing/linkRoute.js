@@ -10,7 +10,9 @@ import { STUB_LENGTH, translatePoint } from "./ports";
 
 const GRID_PITCH = 14;
 // For a node with more links than it has ports at GRID_PITCH.
-const FINE_GRID_PITCH = 7;
+const FINE_GRID_PITCH = 10;
+// Half the width of a marker or a zigzag.
+const BOUNDS_MARGIN = 8;
 
 /** For a node that others cover or enclose, so that no path leads to it. */
 function getStraightPath(fromRect, toRect) {
@@ -22,15 +24,27 @@ function getStraightPath(fromRect, toRect) {
   };
 }
 
+function findSpaciousPath(fromRect, toRect, labelSize, obstacles) {
+  return (
+    findCurvePath(fromRect, toRect, labelSize, obstacles) ??
+    findGridPath(fromRect, toRect, obstacles, GRID_PITCH)
+  );
+}
+
 /**
  * The route `{ samples, marker, labelRect, leader, bounds }` of a link, in board
- * units. `marker` is the `{ center, angle }` of its end marker.
+ * units. `marker` is the `{ center, angle }` of its end marker. `hasHub` is true
+ * if one of its nodes needs all of its ports.
  */
-export function computeRoute({ fromRect, toRect, relation }, obstacles) {
+export function computeRoute(
+  { fromRect, toRect, relation, hasHub },
+  obstacles,
+) {
   const labelSize = getLabelSize(relation, 1);
   const { points, endPort } =
-    findCurvePath(fromRect, toRect, labelSize, obstacles) ??
-    findGridPath(fromRect, toRect, obstacles, GRID_PITCH) ??
+    (hasHub
+      ? null
+      : findSpaciousPath(fromRect, toRect, labelSize, obstacles)) ??
     findGridPath(fromRect, toRect, obstacles, FINE_GRID_PITCH) ??
     getStraightPath(fromRect, toRect);
   const samples = samplePolyline(points, SAMPLE_SPACING);
@@ -45,6 +59,6 @@ export function computeRoute({ fromRect, toRect, relation }, obstacles) {
     },
     labelRect,
     leader,
-    bounds: expandRect(bounds, MARKER_ZONE, MARKER_ZONE),
+    bounds: expandRect(bounds, BOUNDS_MARGIN, BOUNDS_MARGIN),
   };
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from "../../../utils/groupByKey";
 import { isEqualData } from "../../../utils/isEqualData";
 import {
   containsPoint,
@@ -12,6 +13,7 @@ import { getDistance } from "./polyline";
 
 // A link is routed once its nodes' bounds come this near to the requested area.
 const ROUTING_MARGIN = 150;
+const MIN_HUB_DEGREE = 14;
 const INFLUENCE_MARGIN = 40;
 // Up to this many links are routed at once, so that panning never affects a route.
 const MAX_EAGER_LINK_COUNT = 60;
@@ -55,10 +57,20 @@ function createState(board, textScale, previous) {
     previous.entries.map((entry) => [entry.link.id, entry]),
   );
   const obstacles = createObstacles(rectsById.values());
+  const linkEnds = groupByKey(
+    board.links.flatMap((link) => [link.fromNodeId, link.toNodeId]),
+    (nodeId) => nodeId,
+  );
+  const isHub = (nodeId) => linkEnds.get(nodeId).length >= MIN_HUB_DEGREE;
   const entries = board.links.map((link) => {
     const fromRect = rectsById.get(link.fromNodeId);
     const toRect = rectsById.get(link.toNodeId);
-    const request = { fromRect, toRect, relation: link.relation };
+    const request = {
+      fromRect,
+      toRect,
+      relation: link.relation,
+      hasHub: isHub(link.fromNodeId) || isHub(link.toNodeId),
+    };
     const cached = previousEntries.get(link.id);
     const isReusable =
       cached?.route &&

@@ -202,6 +202,12 @@ test("a tap on a label finds its link", () => {
   expect(tappedLinks).toEqual(links);
 });
 
+test("29 links to one node each have their own marker", () => {
+  const positions = Array.from({ length: 30 }, (_, index) => [0, index * 140]);
+  const links = positions.slice(1).map((_, index) => [index + 1, 0]);
+  expect(listDefects(createBoard(positions, links))).toEqual([]);
+});
+
 test("a node that moves onto a link reroutes it", () => {
   const routeLinks = createLinkRouter();
   routeLinks(createBoard(COLUMN.with(1, [900, 0]), [[0, 2]]), WHOLE_AREA, 1);

@@ -1,5 +1,5 @@
 import { EVENT } from "./events";
-import { requestErasure } from "./search/searchIndex";
+import { requestErasure } from "./search/erasure";
 
 // Writes rows and tombstones as given, for local changes and for merged ones.
 

@@ -15,7 +15,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
-import { eraseDeletedText } from "../search/searchIndex";
+import { eraseDeletedText } from "../search/erasure";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { saveEditedText } from "../sync/saveEditedText";
 import { toSyncRecord } from "../sync/syncRecords";

@@ -7,7 +7,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
-import { eraseDeletedText } from "../search/searchIndex";
+import { eraseDeletedText } from "../search/erasure";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { toSyncRecord } from "../sync/syncRecords";
 import { listCanvasRecords } from "./canvasRepository";

@@ -20,7 +20,7 @@ import {
   requireRecord,
   updateRecord,
 } from "../records";
-import { eraseDeletedText } from "../search/searchIndex";
+import { eraseDeletedText } from "../search/erasure";
 import { saveEditedText } from "../sync/saveEditedText";
 import {
   addNextOccurrence,

@@ -1,7 +1,7 @@
 import { getSubtaskTitleGroup } from "../../domain/entities/subtask";
 import { ITEM } from "../entities";
 import { requireRecord } from "../records";
-import { eraseDeletedText, requestErasure } from "../search/searchIndex";
+import { eraseDeletedText, requestErasure } from "../search/erasure";
 import { saveEditedText } from "../sync/saveEditedText";
 import { updateItem } from "./itemRepository";
 

@@ -1,6 +1,6 @@
 import { ITEM, NOTE } from "../entities";
 import { deleteRecord, listRecords, updateRecord } from "../records";
-import { eraseDeletedText } from "../search/searchIndex";
+import { eraseDeletedText } from "../search/erasure";
 
 /** Moves a note to Recently deleted and unlinks its items. */
 export async function softDeleteNote(transaction, noteId) {

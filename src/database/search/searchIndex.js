@@ -1,6 +1,5 @@
 import { listItemTexts } from "../../domain/item/itemRules";
 import { createIndexText, createTagKey } from "../../domain/search/document";
-import { EVENT } from "../events";
 import { adjustTagCounts } from "../tags/tagRepository";
 
 export const SEARCH_TABLES = [
@@ -55,27 +54,6 @@ export function createTextIndexer(table, getText) {
     else
       await writeEntry(transaction, table, next, { texts: [text], tags: [] });
   };
-}
-
-/** Notes that the segments of the search `table` still hold the terms of deleted text. */
-export async function requestErasure(transaction, table) {
-  await transaction.run(
-    "INSERT OR IGNORE INTO pendingErasures (searchTable) VALUES (?)",
-    [table],
-  );
-}
-
-/** Merges each index that awaits erasure into one segment, which drops the deleted terms. */
-export async function eraseDeletedText(transaction) {
-  const erasures = await transaction.getAll(
-    "DELETE FROM pendingErasures RETURNING searchTable",
-  );
-  for (const { searchTable: table } of erasures) {
-    await transaction.run(
-      `INSERT INTO ${table} (${table}) VALUES ('optimize')`,
-    );
-    transaction.markChanged(EVENT.erasures);
-  }
 }
 
 /**

@@ -1,7 +1,5 @@
-import {
-  deferIndexWrites,
-  eraseDeletedText,
-} from "../../database/search/searchIndex";
+import { eraseDeletedText } from "../../database/search/erasure";
+import { deferIndexWrites } from "../../database/search/searchIndex";
 import {
   applyDownload,
   listUnreadFiles,

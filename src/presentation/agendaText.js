@@ -15,7 +15,7 @@ export function describeDayHeading(dateKey, today, dateFormat) {
   return `${dayName}, ${dateText}`;
 }
 
-/** "Now" during a timed occurrence, and "in 40 min" when `isNext` and it is near. */
+/** "Now" during a timed entry, and "in 40 min" when `isNext` and it is near. */
 export function describeCountdown({ start, end, isAllDay }, isNext, now) {
   if (isAllDay || end <= now) return null;
   if (start <= now) return "Now";
@@ -28,7 +28,7 @@ export function describeCountdown({ start, end, isAllDay }, isNext, now) {
     .join(" ");
 }
 
-export function describeOccurrenceTime(
+export function describeAgendaEntryTime(
   { start, end, isAllDay, isContinuation },
   dateFormat,
 ) {
@@ -39,7 +39,7 @@ export function describeOccurrenceTime(
 }
 
 /** A calendar's event can have an empty title. */
-export function getOccurrenceTitle({ item }) {
+export function getAgendaEntryTitle({ item }) {
   return item.title || "Untitled event";
 }
 

@@ -32,19 +32,19 @@ const createToggleRow = (section, title, isExpanded) => ({
   isExpanded,
 });
 
-function createOccurrenceRow(
-  occurrence,
-  { nextOccurrence, failedItemIds },
+function createAgendaEntryRow(
+  agendaEntry,
+  { nextAgendaEntry, failedItemIds },
   now,
 ) {
   return {
-    type: occurrence.item.kind === "task" ? "timedTask" : "event",
-    key: occurrence.key,
-    occurrence,
-    countdown: occurrence.isContinuation
+    type: agendaEntry.item.kind === "task" ? "timedTask" : "event",
+    key: agendaEntry.key,
+    agendaEntry,
+    countdown: agendaEntry.isContinuation
       ? null
-      : describeCountdown(occurrence, occurrence === nextOccurrence, now),
-    hasFailedWrite: failedItemIds.includes(occurrence.item.id),
+      : describeCountdown(agendaEntry, agendaEntry === nextAgendaEntry, now),
+    hasFailedWrite: failedItemIds.includes(agendaEntry.item.id),
   };
 }
 
@@ -70,8 +70,8 @@ function buildTimedRows(agenda, { expanded, now, dateFormat }) {
     createLabelRow("timed", `At a time · ${dateFormat.formatShortDate(now)}`),
     ...createGroupRows(
       expanded.timed ? timedItems : nextItems,
-      (occurrence) => ({
-        ...createOccurrenceRow(occurrence, agenda, now),
+      (agendaEntry) => ({
+        ...createAgendaEntryRow(agendaEntry, agenda, now),
         isToday: true,
       }),
     ),
@@ -190,7 +190,7 @@ function buildUpcomingRows(
   if (isCollapsible && !expanded.upcoming) return [headingRow];
   return [
     headingRow,
-    ...upcomingDays.flatMap(({ dateKey, occurrences, tasks }, index) => [
+    ...upcomingDays.flatMap(({ dateKey, agendaEntries, tasks }, index) => [
       {
         type: "day",
         key: dateKey,
@@ -198,8 +198,8 @@ function buildUpcomingRows(
         isFirst: index === 0,
       },
       ...createGroupRows([
-        ...occurrences.map((occurrence) =>
-          createOccurrenceRow(occurrence, agenda, now),
+        ...agendaEntries.map((agendaEntry) =>
+          createAgendaEntryRow(agendaEntry, agenda, now),
         ),
         ...tasks.map((task) => ({
           ...createItemRow(task),

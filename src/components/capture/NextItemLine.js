@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { useIsTyping } from "../../hooks/capture/useIsTyping";
-import { useImminentOccurrence } from "../../hooks/planner/useImminentOccurrence";
+import { useImminentAgendaEntry } from "../../hooks/planner/useImminentAgendaEntry";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import {
   describeCountdown,
-  getOccurrenceTitle,
+  getAgendaEntryTitle,
 } from "../../presentation/agendaText";
 import { useNow } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
@@ -21,19 +21,19 @@ export default function NextItemLine() {
   const navigation = useNavigation();
   const { openItem } = useRecordNavigation();
   const now = useNow();
-  const occurrence = useImminentOccurrence();
+  const agendaEntry = useImminentAgendaEntry();
   const isTyping = useIsTyping();
-  const hasOccurrence = occurrence !== null;
+  const hasAgendaEntry = agendaEntry !== null;
   const [hasHeight, setHasHeight] = useState(false);
-  if (!isTyping && hasHeight !== hasOccurrence) setHasHeight(hasOccurrence);
+  if (!isTyping && hasHeight !== hasAgendaEntry) setHasHeight(hasAgendaEntry);
 
   if (!hasHeight) return null;
-  if (!hasOccurrence)
+  if (!hasAgendaEntry)
     return <View testID="next-item-spacer" style={styles.line} />;
 
-  const { item } = occurrence;
-  const title = getOccurrenceTitle(occurrence);
-  const countdown = describeCountdown(occurrence, true, now);
+  const { item } = agendaEntry;
+  const title = getAgendaEntryTitle(agendaEntry);
+  const countdown = describeCountdown(agendaEntry, true, now);
   return (
     <Touchable
       aria-label={`Next: ${title}, ${countdown}`}

@@ -2,28 +2,28 @@ import { View } from "react-native";
 import { hasReminder } from "../../domain/reminders/reminders";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import {
-  describeOccurrenceTime,
-  getOccurrenceTitle,
+  describeAgendaEntryTime,
+  getAgendaEntryTitle,
 } from "../../presentation/agendaText";
 import { useDateFormat } from "../../stores/clockStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
-import OccurrenceContent from "./OccurrenceContent";
-import { createStyles } from "./OccurrenceRow.styles";
+import AgendaEntryContent from "./AgendaEntryContent";
+import { createStyles } from "./AgendaEntryRow.styles";
 
 const FAILED_WRITE_TEXT = "Not in your calendar yet";
 
 /** An event on one day. A calendar's event is grey and read-only. */
-export default function EventRow({ occurrence, countdown, hasFailedWrite }) {
+export default function EventRow({ agendaEntry, countdown, hasFailedWrite }) {
   const styles = useStyles(createStyles);
   const { openItem } = useRecordNavigation();
-  const event = occurrence.item;
+  const event = agendaEntry.item;
   const isReminderOn = !event.isFromCalendar && hasReminder(event);
-  const timeText = describeOccurrenceTime(occurrence, useDateFormat());
+  const timeText = describeAgendaEntryTime(agendaEntry, useDateFormat());
   const label = [
-    getOccurrenceTitle(occurrence),
+    getAgendaEntryTitle(agendaEntry),
     timeText,
     countdown,
     isReminderOn && "reminder on",
@@ -34,13 +34,13 @@ export default function EventRow({ occurrence, countdown, hasFailedWrite }) {
     .join(", ");
 
   const content = (
-    <OccurrenceContent occurrence={occurrence} countdown={countdown}>
+    <AgendaEntryContent agendaEntry={agendaEntry} countdown={countdown}>
       {hasFailedWrite && (
         <AppText variant="caption" color="warning">
           {FAILED_WRITE_TEXT}
         </AppText>
       )}
-    </OccurrenceContent>
+    </AgendaEntryContent>
   );
 
   if (event.isFromCalendar) {

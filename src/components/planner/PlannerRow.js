@@ -86,11 +86,14 @@ export default function PlannerRow({
         />,
       );
     case "timedTask": {
-      const rowProps = { occurrence: row.occurrence, countdown: row.countdown };
+      const rowProps = {
+        agendaEntry: row.agendaEntry,
+        countdown: row.countdown,
+      };
       return wrapInGroup(
         row.isToday ? (
           <SnoozeSwipeRow
-            task={row.occurrence.item}
+            task={row.agendaEntry.item}
             RowComponent={TimedTaskRow}
             {...rowProps}
           />
@@ -120,7 +123,7 @@ export default function PlannerRow({
     case "event":
       return wrapInGroup(
         <EventRow
-          occurrence={row.occurrence}
+          agendaEntry={row.agendaEntry}
           countdown={row.countdown}
           hasFailedWrite={row.hasFailedWrite}
         />,

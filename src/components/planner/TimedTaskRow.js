@@ -8,15 +8,15 @@ import Checkbox from "../common/Checkbox";
 import Touchable from "../common/Touchable";
 import { getSnoozeActionProps } from "../item/getSnoozeActionProps";
 import ItemDescription from "../item/ItemDescription";
-import OccurrenceContent from "./OccurrenceContent";
-import { createStyles } from "./OccurrenceRow.styles";
+import AgendaEntryContent from "./AgendaEntryContent";
+import { createStyles } from "./AgendaEntryRow.styles";
 
 /** An open task beside its time. `onSnooze` adds a screen-reader action. */
-export default function TimedTaskRow({ occurrence, countdown, onSnooze }) {
+export default function TimedTaskRow({ agendaEntry, countdown, onSnooze }) {
   const styles = useStyles(createStyles);
   const { openItem } = useRecordNavigation();
   const { setTaskDone } = useTaskActions();
-  const task = occurrence.item;
+  const task = agendaEntry.item;
   const today = useToday();
   const dateFormat = useDateFormat();
   const description = describeTask(task, today, dateFormat);
@@ -32,12 +32,12 @@ export default function TimedTaskRow({ occurrence, countdown, onSnooze }) {
         {...actionProps}
         style={[styles.row, styles.taskButton]}
       >
-        <OccurrenceContent occurrence={occurrence} countdown={countdown}>
+        <AgendaEntryContent agendaEntry={agendaEntry} countdown={countdown}>
           <ItemDescription
             item={task}
             description={summarizeTimedTask(task, today, dateFormat)}
           />
-        </OccurrenceContent>
+        </AgendaEntryContent>
       </Touchable>
       <Checkbox
         label={task.title}

@@ -42,8 +42,8 @@ export function getPlannedDate(task, today) {
   return isSnoozed(task, today) ? task.snoozedUntil : task.dueDate;
 }
 
-/** `event` as it appears on `day`. A multi-day event has one occurrence a day. */
-function createEventOccurrence(event, day) {
+/** `event` as it appears on `day`. A multi-day event has one entry a day. */
+function createEventAgendaEntry(event, day) {
   const isAllDay =
     event.isAllDay || (event.start <= day.start && event.end >= day.end);
   return {
@@ -56,7 +56,7 @@ function createEventOccurrence(event, day) {
   };
 }
 
-function createTaskOccurrence(task, day) {
+function createTaskAgendaEntry(task, day) {
   const start = toLocalInstant(day.dateKey, getTaskTime(task));
   return {
     key: task.id,
@@ -68,28 +68,28 @@ function createTaskOccurrence(task, day) {
   };
 }
 
-/** The occurrences of `events` and `timedTasks` on `day`: all-day ones, then by start. */
-function listOccurrences({ events, timedTasks }, day, today) {
-  const occurrences = [
+/** The entries of `events` and `timedTasks` on `day`: all-day ones, then by start. */
+function listAgendaEntries({ events, timedTasks }, day, today) {
+  const agendaEntries = [
     ...events
       .filter(
         ({ start, end }) =>
           start < day.end && (end > day.start || start === day.start),
       )
-      .map((event) => createEventOccurrence(event, day)),
+      .map((event) => createEventAgendaEntry(event, day)),
     ...timedTasks
       .filter((task) => getPlannedDate(task, today) === day.dateKey)
-      .map((task) => createTaskOccurrence(task, day)),
+      .map((task) => createTaskAgendaEntry(task, day)),
   ].sort((left, right) => left.start - right.start);
   return [
-    ...occurrences.filter((occurrence) => occurrence.isAllDay),
-    ...occurrences.filter((occurrence) => !occurrence.isAllDay),
+    ...agendaEntries.filter((agendaEntry) => agendaEntry.isAllDay),
+    ...agendaEntries.filter((agendaEntry) => !agendaEntry.isAllDay),
   ];
 }
 
-function findFirstAfter(occurrences, instant) {
+function findFirstAfter(agendaEntries, instant) {
   return (
-    occurrences.find(({ isAllDay, start }) => !isAllDay && start > instant) ??
+    agendaEntries.find(({ isAllDay, start }) => !isAllDay && start > instant) ??
     null
   );
 }
@@ -105,7 +105,7 @@ function mergeEvents(ownEvents, calendarEvents, now) {
 
 /**
  * Places each of `tasks` (not done) and `events` (not ended) in exactly one of:
- * `timedItems` (today's occurrences), visible today, hidden by the energy rule, `upcomingDays` and `laterItems`.
+ * `timedItems` (today's entries), visible today, hidden by the energy rule, `upcomingDays` and `laterItems`.
  */
 export function buildAgenda({
   tasks,
@@ -136,19 +136,19 @@ export function buildAgenda({
   const windowEvents = mergeEvents(events, calendarEvents, now).filter(
     (event) => event.start < windowEnd,
   );
-  const listDayOccurrences = (day) =>
-    listOccurrences({ events: windowEvents, timedTasks }, day, today);
-  const timedItems = listDayOccurrences(days[0]);
+  const listDayAgendaEntries = (day) =>
+    listAgendaEntries({ events: windowEvents, timedTasks }, day, today);
+  const timedItems = listDayAgendaEntries(days[0]);
   const upcomingDays = days
     .slice(1)
     .map((day) => ({
       dateKey: day.dateKey,
-      occurrences: listDayOccurrences(day),
+      agendaEntries: listDayAgendaEntries(day),
       tasks: tasksByDate
         .get(day.dateKey)
         .sort((left, right) => compareTasks(left, right, today)),
     }))
-    .filter((day) => day.occurrences.length + day.tasks.length > 0);
+    .filter((day) => day.agendaEntries.length + day.tasks.length > 0);
 
   return {
     ...getDayProgress(doneTasks, energyLevel, today),
@@ -160,8 +160,8 @@ export function buildAgenda({
       ...laterTasks,
       ...events.filter((event) => event.start >= windowEnd),
     ],
-    nextOccurrence: findFirstAfter(
-      [...timedItems, ...upcomingDays.flatMap((day) => day.occurrences)],
+    nextAgendaEntry: findFirstAfter(
+      [...timedItems, ...upcomingDays.flatMap((day) => day.agendaEntries)],
       now,
     ),
     hiddenDueCount: hiddenTasks.filter(
@@ -173,21 +173,26 @@ export function buildAgenda({
   };
 }
 
-/** The occurrence that has just started or starts first within `NEXT_ITEM_WINDOW_MS`, or null. */
-export function findImminentOccurrence({ tasks, events, calendarEvents, now }) {
+/** The entry that has just started or starts first within `NEXT_ITEM_WINDOW_MS`, or null. */
+export function findImminentAgendaEntry({
+  tasks,
+  events,
+  calendarEvents,
+  now,
+}) {
   const today = toDateKey(now);
   const items = {
     events: mergeEvents(events, calendarEvents, now),
     timedTasks: tasks.filter((task) => isTimedTask(task, today)),
   };
-  const occurrence = findFirstAfter(
+  const agendaEntry = findFirstAfter(
     listAgendaDays(today, 1).flatMap((day) =>
-      listOccurrences(items, day, today),
+      listAgendaEntries(items, day, today),
     ),
     now - JUST_STARTED_MS,
   );
-  return occurrence && occurrence.start <= now + NEXT_ITEM_WINDOW_MS
-    ? occurrence
+  return agendaEntry && agendaEntry.start <= now + NEXT_ITEM_WINDOW_MS
+    ? agendaEntry
     : null;
 }
 
@@ -198,7 +203,7 @@ export function findImminentOccurrence({ tasks, events, calendarEvents, now }) {
 export function selectNextTimedItems(timedItems, now) {
   const findIndexAfterNow = (field) => {
     const index = timedItems.findIndex(
-      (occurrence) => !occurrence.isAllDay && occurrence[field] > now,
+      (agendaEntry) => !agendaEntry.isAllDay && agendaEntry[field] > now,
     );
     return index === -1 ? timedItems.length : index;
   };

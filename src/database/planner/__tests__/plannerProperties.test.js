@@ -117,7 +117,7 @@ test("every item is in exactly one of At a time, Today, hidden, Upcoming, Later 
     const timedItems = new Set(
       [
         ...agenda.timedItems,
-        ...agenda.upcomingDays.flatMap((day) => day.occurrences),
+        ...agenda.upcomingDays.flatMap((day) => day.agendaEntries),
       ].map(({ item }) => item),
     );
     const shownItems = [

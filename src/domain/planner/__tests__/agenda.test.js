@@ -1,6 +1,6 @@
 import {
   buildAgenda,
-  findImminentOccurrence,
+  findImminentAgendaEntry,
   selectNextTimedItems,
 } from "../agenda";
 
@@ -23,8 +23,8 @@ function createEvent(start, end, fields) {
 }
 
 const listDateKeys = (agenda) => agenda.upcomingDays.map((day) => day.dateKey);
-const listOccurrences = (agenda) =>
-  agenda.upcomingDays.flatMap((day) => day.occurrences);
+const listAgendaEntries = (agenda) =>
+  agenda.upcomingDays.flatMap((day) => day.agendaEntries);
 
 test.each([
   [10, 1],
@@ -53,7 +53,7 @@ test("an all-day event appears on its own day only", () => {
 test("a multi-day event starts, fills the days between, and ends", () => {
   const events = [createEvent(getInstant(12, 18), getInstant(14, 9))];
 
-  expect(listOccurrences(createAgenda({ events }))).toMatchObject([
+  expect(listAgendaEntries(createAgenda({ events }))).toMatchObject([
     { isAllDay: false, isContinuation: false },
     { isAllDay: true },
     { isAllDay: false, isContinuation: true },
@@ -65,7 +65,7 @@ test("instances of a recurring event have distinct keys", () => {
     createEvent(getInstant(12, hour), getInstant(12, hour + 1)),
   );
 
-  const [first, second] = listOccurrences(createAgenda({ calendarEvents }));
+  const [first, second] = listAgendaEntries(createAgenda({ calendarEvents }));
 
   expect(first.key).not.toBe(second.key);
 });
@@ -74,11 +74,11 @@ test("an event that is also in the calendar appears once", () => {
   const event = createEvent(getInstant(12, 9), getInstant(12, 10));
   const calendarEvents = [{ ...event, id: "42", itemId: event.id }];
 
-  const occurrences = listOccurrences(
+  const agendaEntries = listAgendaEntries(
     createAgenda({ events: [event], calendarEvents }),
   );
 
-  expect(occurrences.map((occurrence) => occurrence.item)).toEqual([event]);
+  expect(agendaEntries.map((agendaEntry) => agendaEntry.item)).toEqual([event]);
 });
 
 test("day 14 is upcoming and day 15 is later", () => {
@@ -177,7 +177,7 @@ test("a task that was moved to the top precedes one whose snooze ended", () => {
   expect(createAgenda({ tasks }).visibleTasks[0].id).toBe("moved");
 });
 
-const listItemIds = (occurrences) => occurrences.map(({ item }) => item.id);
+const listItemIds = (agendaEntries) => agendaEntries.map(({ item }) => item.id);
 
 function createTimedTask(dueTime, fields) {
   return {
@@ -261,13 +261,13 @@ test.each([
 ])(
   "at %d:00, a task on %s at %s is imminent: %s",
   (hour, dueDate, dueTime, isExpected) => {
-    const occurrence = findImminentOccurrence({
+    const agendaEntry = findImminentAgendaEntry({
       tasks: [createTimedTask(dueTime, { dueDate })],
       events: [],
       calendarEvents: [],
       now: getInstant(11, hour),
     });
 
-    expect(occurrence !== null).toBe(isExpected);
+    expect(agendaEntry !== null).toBe(isExpected);
   },
 );

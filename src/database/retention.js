@@ -36,7 +36,15 @@ export async function startMissingRetentions(transaction) {
   );
 }
 
-/** Reads the phone's clock, and returns the latest start of a retention period that is over. */
+/** The latest start of a retention period that is over. */
+export async function getRetentionCutoff(transaction) {
+  const { confirmedAt } = await transaction.getFirst(
+    "SELECT confirmedAt FROM retentionClock",
+  );
+  return getPurgeCutoff(Math.min(confirmedAt, transaction.now));
+}
+
+/** Reads the phone's clock, and returns the new `getRetentionCutoff`. */
 export async function updateRetentionCutoff(transaction) {
   const { confirmedAt, jumpedAt, readAt } = advanceRetentionClock(
     await transaction.getFirst("SELECT * FROM retentionClock"),
@@ -46,7 +54,7 @@ export async function updateRetentionCutoff(transaction) {
     "UPDATE retentionClock SET confirmedAt = ?, jumpedAt = ?, readAt = ?",
     [confirmedAt, jumpedAt, readAt],
   );
-  return getPurgeCutoff(Math.min(confirmedAt, transaction.now));
+  return getRetentionCutoff(transaction);
 }
 
 export async function listExpiredIds(transaction, cutoff) {

@@ -1,6 +1,7 @@
 import { EVENT } from "../../database/events";
 import { initializeDatabase } from "../../database/initializeDatabase";
 import { getDraft } from "../../database/notes/draftRepository";
+import { getRetentionCutoff } from "../../database/retention";
 import { getSettings } from "../../database/settingsRepository";
 import { refreshClock } from "../../stores/clockStore";
 import { EMPTY_DRAFT, useDraftStore } from "../../stores/draftStore";
@@ -23,10 +24,10 @@ function loadSettingsIfReadable(connection) {
 /** A set-aside file holds plain text, so it must not outlive a permanent deletion. */
 function scheduleSetAsideDeletion(databaseFiles, database) {
   // A deletion that fails is tried again at the next launch or erasure.
-  const deleteFiles = (minAgeMs) =>
-    deleteSetAsideFiles(databaseFiles, minAgeMs).catch(() => {});
-  deleteFiles();
-  database.subscribe([EVENT.erasures], () => deleteFiles(0));
+  const deleteFiles = (cutoff) =>
+    deleteSetAsideFiles(databaseFiles, cutoff).catch(() => {});
+  database.read(getRetentionCutoff).then(deleteFiles, () => {});
+  database.subscribe([EVENT.erasures], () => deleteFiles(Infinity));
 }
 
 /**

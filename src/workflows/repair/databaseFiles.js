@@ -3,7 +3,6 @@ export const REBUILT_FILE = "lowtide-rebuilt.db";
 export const JOURNAL_FILE = "lowtide-repair.db";
 
 const SET_ASIDE_NAME = /^lowtide-damaged-(\d+)-/;
-const SET_ASIDE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export async function hasFile(databaseFiles, name) {
   return (await databaseFiles.listNames()).includes(name);
@@ -31,14 +30,11 @@ export async function installRebuiltFile(databaseFiles) {
   await databaseFiles.renameFile(REBUILT_FILE, MAIN_FILE);
 }
 
-/** Deletes the files that were set aside at least `minAgeMs` ago. */
-export async function deleteSetAsideFiles(
-  databaseFiles,
-  minAgeMs = SET_ASIDE_RETENTION_MS,
-) {
+/** Deletes the files that were set aside at or before the instant `cutoff`. */
+export async function deleteSetAsideFiles(databaseFiles, cutoff) {
   for (const name of await databaseFiles.listNames()) {
     const match = SET_ASIDE_NAME.exec(name);
-    if (match && Math.max(0, Date.now() - Number(match[1])) >= minAgeMs)
+    if (match && Number(match[1]) <= cutoff)
       await databaseFiles.deleteFile(name);
   }
 }

@@ -15,6 +15,7 @@ import { MIGRATIONS } from "../../../database/migrations";
 import { createNote } from "../../../database/notes/noteRepository";
 import { saveJournalNote } from "../../../database/repair/repairJournal";
 import { searchNotes } from "../../../database/search/searchRepository";
+import { getPurgeCutoff } from "../../../domain/note/noteRules";
 import { deleteSetAsideFiles, MAIN_FILE } from "../databaseFiles";
 import { openJournal, resumeRepair, transferJournal } from "../journalFile";
 import { repairDatabase } from "../repairDatabase";
@@ -296,12 +297,9 @@ test.each([
   "after %i days the set-aside file exists: %s",
   async (dayCount, expected) => {
     await runRepair();
-    const clock = jest
-      .spyOn(Date, "now")
-      .mockReturnValue(new Date().getTime() + dayCount * DAY_MS);
+    const cutoff = getPurgeCutoff(Date.now() + dayCount * DAY_MS);
 
-    await deleteSetAsideFiles(storage.databaseFiles);
-    clock.mockRestore();
+    await deleteSetAsideFiles(storage.databaseFiles, cutoff);
 
     const names = fs.readdirSync(directory);
     expect(names.some((name) => name.includes("damaged"))).toBe(expected);

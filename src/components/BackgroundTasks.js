@@ -2,6 +2,7 @@ import { useCalendarReconciliation } from "../hooks/background/useCalendarReconc
 import { useClockUpdates } from "../hooks/background/useClockUpdates";
 import { useCloudSync } from "../hooks/background/useCloudSync";
 import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
+import { useErasure } from "../hooks/background/useErasure";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
 import { useSearchReindex } from "../hooks/background/useSearchReindex";
 import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
@@ -19,6 +20,7 @@ export default function BackgroundTasks() {
   useReminderReconciliation();
   useCloudSync();
   useSearchReindex();
+  useErasure();
   useTemporaryFileCleanup();
   return <SyncWakeLock />;
 }

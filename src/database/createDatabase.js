@@ -56,7 +56,10 @@ export function createDatabase(
     );
     // The write-ahead log still holds erased text. If emptying it fails, the
     // commit stands, and later writes overwrite the log.
-    if (changedTables.has(EVENT.erasures))
+    if (
+      changedTables.has(EVENT.erasures) ||
+      changedTables.has(EVENT.indexErasures)
+    )
       await connection
         .execAsync("PRAGMA wal_checkpoint(TRUNCATE)")
         .catch(() => {});

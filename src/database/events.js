@@ -20,7 +20,10 @@ export const EVENT = {
   // A read or write found a damaged page.
   damage: "damage",
   uploads: "uploads",
+  // Text was deleted permanently.
   erasures: "erasures",
+  // A search table no longer holds the terms of deleted text.
+  indexErasures: "indexErasures",
   calendarRequests: "calendarRequests",
   reminderRequests: "reminderRequests",
 };

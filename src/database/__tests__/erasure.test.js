@@ -3,7 +3,7 @@ import os from "node:os";
 import path from "node:path";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
-import { createTask } from "../../../test/fixtures";
+import { createTask, listRows } from "../../../test/fixtures";
 import { deleteNode } from "../canvas/canvasEdits";
 import { createCanvas, createNode } from "../canvas/canvasRepository";
 import { deleteCanvas } from "../canvas/deletedCanvasRepository";
@@ -12,6 +12,11 @@ import { addSubtask, removeSubtask } from "../item/subtaskRepository";
 import { purgeNotes, softDeleteNote } from "../notes/deletedNoteRepository";
 import { saveDraft, saveDraftAsNote } from "../notes/draftRepository";
 import { addNoteTag, createNote } from "../notes/noteRepository";
+import {
+  finishErasure,
+  requestErasure,
+  runErasureBatch,
+} from "../search/erasure";
 
 const WORD = "quagmire";
 
@@ -94,3 +99,70 @@ test.each([
     expect(isWordInFiles()).toBe(false);
   },
 );
+
+describe("in an index that one batch cannot merge", () => {
+  const createBody = (noteIndex) =>
+    Array.from({ length: 200 }, (_, index) => `w${index}x${noteIndex}`).join(
+      " ",
+    );
+
+  beforeEach(async () => {
+    const purgeNote = await insertDeletedNote();
+    await database.write(async (transaction) => {
+      for (let index = 0; index < 150; index += 1)
+        await createNote(transaction, { body: createBody(index) });
+    });
+    await purgeNote();
+  });
+
+  test("the deletion leaves the merge pending", async () => {
+    expect(await listRows(database, "pendingErasures")).toEqual([
+      { searchTable: "noteSearch" },
+    ]);
+  });
+
+  test("the words leave the files after a restart", async () => {
+    await connection.closeAsync();
+    connection = await openNodeDatabase(path.join(directory, "lowtide.db"));
+
+    await finishErasure(await createTestDatabase({ connection }));
+
+    expect(isWordInFiles()).toBe(false);
+  });
+
+  test("the words leave the files when notes are saved between batches", async () => {
+    for (let index = 0; index < 5; index += 1) {
+      await write(createNote, { body: `saved ${index}` });
+      await write(runErasureBatch);
+    }
+
+    await finishErasure(database);
+
+    expect(isWordInFiles()).toBe(false);
+  });
+
+  test("words deleted during the merge leave the files", async () => {
+    await finishErasure(database);
+    const { id } = await write(createNote, { body: WORD });
+    await write(requestErasure, "noteSearch");
+    await write(runErasureBatch);
+    await write(softDeleteNote, id);
+    await write(purgeNotes, [id]);
+
+    await finishErasure(database);
+
+    expect(isWordInFiles()).toBe(false);
+  });
+
+  test("the other notes stay searchable during the merge", async () => {
+    await write(runErasureBatch);
+
+    const { matchCount } = await database.read((transaction) =>
+      transaction.getFirst(
+        "SELECT count(*) AS matchCount FROM noteSearch('w7x*')",
+      ),
+    );
+
+    expect(matchCount).toBe(150);
+  });
+});

@@ -4,6 +4,7 @@ import { ENTITIES, getEntity } from "../src/database/entities";
 import { listRecords } from "../src/database/records";
 import { updateSettings } from "../src/database/settingsRepository";
 import { toSyncRecord } from "../src/database/sync/syncRecords";
+import { replaceTag } from "../src/database/tags/tagReplacement";
 import { syncWithCloud } from "../src/workflows/cloud/syncWithCloud";
 import { createTestDatabase } from "./createTestDatabase";
 
@@ -46,6 +47,11 @@ export async function createTestDevice(
       return device.database.write((transaction) =>
         operation(transaction, ...parameters),
       );
+    },
+
+    replaceTag(tag, replacement) {
+      clock.now += 1000;
+      return replaceTag(device.database, tag, replacement);
     },
 
     sync: () => syncWithCloud(device.database, device.store),

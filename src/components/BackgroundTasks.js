@@ -5,6 +5,7 @@ import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
 import { useErasure } from "../hooks/background/useErasure";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
 import { useSearchReindex } from "../hooks/background/useSearchReindex";
+import { useTagEditResumption } from "../hooks/background/useTagEditResumption";
 import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
 import { useUncaughtErrorLog } from "../hooks/background/useUncaughtErrorLog";
 import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
@@ -21,6 +22,7 @@ export default function BackgroundTasks() {
   useCloudSync();
   useSearchReindex();
   useErasure();
+  useTagEditResumption();
   useTemporaryFileCleanup();
   return <SyncWakeLock />;
 }

@@ -4,6 +4,7 @@ import QueryErrorBanner from "../components/feedback/QueryErrorBanner";
 import LibraryList from "../components/library/LibraryList";
 import LibraryOptionsButton from "../components/library/LibraryOptionsButton";
 import SearchField from "../components/library/SearchField";
+import TagEditProgress from "../components/library/TagEditProgress";
 import TagFilter from "../components/library/TagFilter";
 import Screen from "../components/screen/Screen";
 import { useLibrarySearch } from "../hooks/library/useLibrarySearch";
@@ -45,6 +46,7 @@ function LibraryContent() {
         canOrganize={hasResults && search.page.filter.query === ""}
         onChangeFilter={changeFilter}
       />
+      <TagEditProgress />
       <QueryErrorBanner queries={[search]} />
       {search.page && (
         <LibraryList

@@ -17,7 +17,6 @@ import {
   setNotePinned,
 } from "../../src/database/notes/noteRepository";
 import { updateRecord } from "../../src/database/records";
-import { replaceTag } from "../../src/database/tags/tagEdits";
 import { createRecordAction, selectValue } from "./editActions";
 
 // Edits of the fields that hold no text. Each action is `[relative frequency, function]`.
@@ -90,7 +89,7 @@ export const NOTE_FIELD_ACTIONS = {
   renameTag: [
     1,
     ({ device, choice }) =>
-      device.write(replaceTag, `tag${choice % 3}`, `tag${choice % 4}`),
+      device.replaceTag(`tag${choice % 3}`, `tag${choice % 4}`),
   ],
   clearConflictMark: [
     1,

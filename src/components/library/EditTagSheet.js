@@ -1,22 +1,21 @@
-import { replaceTag } from "../../database/tags/tagEdits";
-import { useUndoableWrite } from "../../hooks/data/useUndoableWrite";
+import { useTagReplacement } from "../../hooks/library/useTagReplacement";
 import { withSheetClosed } from "../../stores/sheetStore";
 import Button from "../common/Button";
 import TagNameSheet from "../note/TagNameSheet";
 
 /** Renames `tag`, merges it into another, or deletes it. Its notes are kept. */
 export default function EditTagSheet({ tag, onReplaced }) {
-  const runUndoableWrite = useUndoableWrite();
+  const startReplacement = useTagReplacement();
 
   async function applyReplacement(replacement) {
     if (replacement === tag) return true;
-    const isSaved = await runUndoableWrite({
+    const isSaved = await startReplacement({
+      tag,
+      replacement,
       message:
         replacement === null
           ? `Deleted #${tag}. Its notes are kept.`
           : `#${tag} is now #${replacement}`,
-      write: (transaction) => replaceTag(transaction, tag, replacement),
-      undo: (transaction, undoReplacement) => undoReplacement(transaction),
     });
     if (isSaved) onReplaced(replacement);
     return isSaved;

@@ -8,6 +8,7 @@ import { REMINDER_SCHEMA } from "./schema2/reminders";
 import { REVISION_SCHEMA } from "./schema2/revisions";
 import { SEARCH_SCHEMA } from "./schema2/search";
 import { SUGGESTION_SCHEMA } from "./schema2/suggestions";
+import { TAG_SCHEMA } from "./schema2/tags";
 
 const SCHEMA_2 = [
   RECORD_SCHEMA,
@@ -19,6 +20,7 @@ const SCHEMA_2 = [
   FOCUS_TIMER_SCHEMA,
   REMINDER_SCHEMA,
   SEARCH_SCHEMA,
+  TAG_SCHEMA,
 ].join("\n");
 
 /** SQL scripts in order. Running index `n` sets `user_version` to `n + 1`. */

@@ -20,7 +20,6 @@ import {
   saveEditedBody,
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
-import { replaceTag } from "../../../database/tags/tagEdits";
 
 let first;
 let second;
@@ -100,7 +99,7 @@ test("tags merge one by one", async () => {
 
 test("a deleted note stays deleted after its tag is renamed", async () => {
   await first.write(softDeleteNote, "note");
-  await second.write(replaceTag, "trip", "travel");
+  await second.replaceTag("trip", "travel");
 
   await syncBoth();
 

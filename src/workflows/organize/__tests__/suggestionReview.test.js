@@ -5,7 +5,8 @@ import {
   listSuggestionGroups,
   reviewSuggestions,
 } from "../../../database/organize/tagReviewRepository";
-import { rejectNoteTag, replaceTag } from "../../../database/tags/tagEdits";
+import { rejectNoteTag } from "../../../database/tags/tagEdits";
+import { replaceTag } from "../../../database/tags/tagReplacement";
 import { storeSuggestions, suggestTags } from "../suggestTags";
 
 const SHOPPING_BODIES = ["buy oat milk", "out of toothpaste", "need shampoo"];
@@ -153,7 +154,7 @@ describe("a rejection holds", () => {
     await addNotes(["scales"], ["violin"]);
     await addNotes(["violin or fiddle strings"]);
     await rejectFirstGroup();
-    await write(replaceTag, "violin", "fiddle");
+    await replaceTag(database, "violin", "fiddle");
 
     expect(await countNotesByTag()).toEqual({});
   });
@@ -171,7 +172,7 @@ describe("a hashtag is not suggested again", () => {
     "after its tag is replaced with %j",
     async (replacement) => {
       await addNotes(["beans #garden"], ["garden"]);
-      await write(replaceTag, "garden", replacement);
+      await replaceTag(database, "garden", replacement);
 
       expect(await countNotesByTag()).toEqual({});
     },
@@ -194,7 +195,8 @@ describe("Undo restores the suggestions", () => {
     await acceptFirstGroupAs("shopping");
     const expectedRows = await listRows(database, "suggestions");
 
-    await write(await write(replaceTag, "shopping", "supplies"));
+    const undo = await replaceTag(database, "shopping", "supplies");
+    await undo();
 
     expect(await listRows(database, "suggestions")).toEqual(expectedRows);
   });

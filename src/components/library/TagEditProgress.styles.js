@@ -1,0 +1,5 @@
+export function createStyles({ space }) {
+  return {
+    container: { marginHorizontal: space.screen, marginVertical: space.sm },
+  };
+}

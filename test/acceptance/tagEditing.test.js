@@ -42,3 +42,21 @@ describe("editing a tag", () => {
     expect(await listNoteTags()).toEqual([["plants"], ["garden", "plants"]]);
   });
 });
+
+test("a rename that needs several batches offers Undo when it ends", async () => {
+  const notes = Array.from({ length: 3 }, () => ({
+    body: "beans ".repeat(3000),
+    tags: ["plants"],
+  }));
+  const { listNoteTags } = await renderNotes(notes);
+  await openTab("Library");
+  await pressOption("#plants");
+  await pressButton("Edit tag");
+  await typeText("Tag name", "veg");
+  await submitSheet("Rename");
+  expect(await listNoteTags()).toEqual([["veg"], ["veg"], ["veg"]]);
+
+  await pressButton("Undo");
+
+  expect(await listNoteTags()).toEqual([["plants"], ["plants"], ["plants"]]);
+});

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useMemo, useState } from "react";
-import ToastHost from "../components/feedback/ToastHost";
+import { useEffect, useMemo, useState } from "react";
 import SheetHost from "../components/sheet/SheetHost";
+import { hideToast } from "../presentation/toast";
 import AboutScreen from "../screens/AboutScreen";
 import AskScreen from "../screens/AskScreen";
 import BackupScreen from "../screens/BackupScreen";
@@ -39,6 +39,9 @@ export default function RootNavigator() {
     }),
     [colors, isDark],
   );
+
+  // A toast's action refers to screens that unmount with this component.
+  useEffect(() => hideToast, []);
 
   return (
     <NavigationContainer
@@ -81,7 +84,6 @@ export default function RootNavigator() {
           <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
         </Stack.Navigator>
       </SheetHost>
-      <ToastHost />
       {isReady && <ExternalRequestRouter />}
     </NavigationContainer>
   );

@@ -2,7 +2,7 @@ import { MINUTE_MS, parseDateKey } from "../domain/dates";
 
 import { toMidSentence } from "./dateFormat";
 
-const MAX_COUNTDOWN_MINUTES = 12 * 60;
+const MAX_COUNTDOWN_MINUTES = 3 * 60;
 
 /** "Tomorrow, 12 January". */
 export function describeDayHeading(dateKey, today, dateFormat) {

@@ -12,6 +12,7 @@ import { useCanvasActions } from "../components/canvas/useCanvasActions";
 import IconButton from "../components/common/IconButton";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
 import Screen from "../components/screen/Screen";
+import ScreenToast from "../components/screen/ScreenToast";
 import { getCanvasContent } from "../database/canvas/canvasRepository";
 import { TABLE } from "../database/events";
 import { layOutBoard } from "../domain/canvas/boardLayout";
@@ -139,13 +140,16 @@ function CanvasEditor({ content, requestedNodeId = null }) {
               }
             />
           )}
-          {!isEditing && (
-            <CanvasToolbar
-              actions={actions}
-              history={history}
-              boardRef={isOutline ? null : boardRef}
-            />
-          )}
+          <View style={!isOutline && styles.boardOverlay}>
+            {!isOutline && <ScreenToast isFloating />}
+            {!isEditing && (
+              <CanvasToolbar
+                actions={actions}
+                history={history}
+                boardRef={isOutline ? null : boardRef}
+              />
+            )}
+          </View>
         </View>
         {isEditing && (
           <NodeTextPanel

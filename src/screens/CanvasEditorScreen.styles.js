@@ -1,3 +1,12 @@
 export function createStyles() {
-  return { fill: { flex: 1 } };
+  return {
+    fill: { flex: 1 },
+    boardOverlay: {
+      position: "absolute",
+      left: 0,
+      right: 0,
+      bottom: 0,
+      pointerEvents: "box-none",
+    },
+  };
 }

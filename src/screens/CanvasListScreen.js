@@ -14,7 +14,7 @@ import { usePagedQuery } from "../hooks/data/usePagedQuery";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
 import { useTheme } from "../theme/useTheme";
-import { createStyles } from "./CanvasListScreen.styles";
+import { createStyles, NEW_BUTTON_CLEARANCE } from "./CanvasListScreen.styles";
 
 const TABLES = [
   TABLE.canvases,
@@ -57,11 +57,13 @@ export default function CanvasListScreen() {
             ))}
           </View>
         )}
+        floatingButtonClearance={NEW_BUTTON_CLEARANCE}
         onEndReached={query.loadMore}
         ListHeaderComponent={<QueryErrorBanner queries={[query]} />}
         ListEmptyComponent={
           query.page && (
             <EmptyState
+              drawing="canvas"
               title="Room to think."
               message="Lay out ideas and notes, and draw how they connect."
             />

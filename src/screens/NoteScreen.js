@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import CleanupChip from "../components/ai/CleanupChip";
 import { createNoteTarget } from "../components/ai/cleanupTargets";
 import Group from "../components/common/Group";
@@ -19,6 +19,7 @@ import RelatedNotes from "../components/note/RelatedNotes";
 import RevertEditsChip from "../components/note/RevertEditsChip";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
 import Screen from "../components/screen/Screen";
+import ScreenFooter from "../components/screen/ScreenFooter";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
 import UnsavedTextGuard from "../components/screen/UnsavedTextGuard";
 import { TABLE } from "../database/events";
@@ -29,9 +30,11 @@ import { useChecklistActions } from "../hooks/note/useChecklistActions";
 import { useNoteEditor } from "../hooks/note/useNoteEditor";
 import { openSheet } from "../stores/sheetStore";
 import { useStyles } from "../theme/useStyles";
+import { useTheme } from "../theme/useTheme";
 import { createStyles } from "./NoteScreen.styles";
 
 const TABLES = [TABLE.notes, TABLE.items];
+const MIN_WINDOW_HEIGHT_FOR_FOOTER = 640;
 const EMPTIED_MESSAGE =
   "A note can’t be empty, so its last text is kept. To remove the note, use Delete.";
 
@@ -50,6 +53,11 @@ function NoteDetail({ note, items }) {
   const { convertToChecklist, uncheckAll } = useChecklistActions(editor);
   const currentNote = editor.isEmptied ? note : { ...note, body: editor.text };
   const isDeleted = note.deletedAt !== null;
+  // Stacked tiles, or a short window, would leave the text too little room above a footer.
+  const { shouldStack } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const hasFooter =
+    !isDeleted && !shouldStack && windowHeight >= MIN_WINDOW_HEIGHT_FOR_FOOTER;
 
   // An effect, so that `UnsavedTextGuard` has seen the discarded text before the screen closes.
   const [isClosing, setIsClosing] = useState(false);
@@ -71,6 +79,14 @@ function NoteDetail({ note, items }) {
       onUncheckAll: uncheckAll,
     });
   }
+
+  const actions = !isDeleted && (
+    <NoteActions
+      note={currentNote}
+      editor={editor}
+      onDeleted={closeDeletedNote}
+    />
+  );
 
   return (
     <Screen
@@ -115,14 +131,9 @@ function NoteDetail({ note, items }) {
           </View>
         )}
         <RelatedNotes noteId={note.id} />
-        {!isDeleted && (
-          <NoteActions
-            note={currentNote}
-            editor={editor}
-            onDeleted={closeDeletedNote}
-          />
-        )}
+        {!hasFooter && actions}
       </ScreenScrollView>
+      {hasFooter && <ScreenFooter>{actions}</ScreenFooter>}
     </Screen>
   );
 }

@@ -90,3 +90,13 @@ test("About states that the app is not a medical tool", async () => {
     screen.getByText(/does not diagnose, treat or manage/),
   ).toBeOnTheScreen();
 });
+
+test("Low-stimulation promises no muted colours under High Contrast", async () => {
+  await renderApp();
+  await pressButton("Display settings");
+
+  await pressByRole("switch", /High Contrast/);
+
+  expect(screen.queryByText(/Muted colours/)).toBeNull();
+  expect(screen.getByText("No badges or motion")).toBeOnTheScreen();
+});

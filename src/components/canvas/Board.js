@@ -33,6 +33,7 @@ export default function Board({ ref, ...props }) {
       {!hasNodes && (
         <View style={styles.emptyState}>
           <EmptyState
+            drawing="canvas"
             title="An open space."
             message="Double-tap anywhere to add an idea, or use the buttons below."
           />

@@ -78,11 +78,11 @@ export default function CanvasOutline({ ref, board, actions, selectedNode }) {
         renderRow={renderRow}
         ListEmptyComponent={
           <EmptyState
+            drawing="canvas"
             title="An open space."
             message="Add an idea or a note below."
           />
         }
-        ListFooterComponent={<View style={styles.toolbarClearance} />}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { createStyles } from "./CanvasToolbar.styles";
 import ZoomButtons from "./ZoomButtons";
 
 /**
- * Floats over the board, or over the list view when `boardRef` is null. When
+ * Floats over the board, or is below the list view when `boardRef` is null. When
  * labels do not fit, it is one row of icons, which leaves the board more room.
  */
 export default function CanvasToolbar({ actions, history, boardRef }) {
@@ -19,7 +19,7 @@ export default function CanvasToolbar({ actions, history, boardRef }) {
   const zoomButtons = boardRef && <ZoomButtons boardRef={boardRef} />;
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { marginBottom: bottom }]}>
       <View style={styles.upperRow}>
         {!isCompact && zoomButtons && (
           <View style={styles.zoomControls}>{zoomButtons}</View>

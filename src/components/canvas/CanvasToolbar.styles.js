@@ -20,7 +20,6 @@ export function createStyles({
     container: {
       ...contentColumn,
       maxWidth: 440,
-      position: "absolute",
       gap: space.sm,
       paddingHorizontal: space.md,
       paddingBottom: space.md,

@@ -14,6 +14,7 @@ export default function RecentNotes() {
   if (notes?.length === 0) {
     return (
       <EmptyState
+        drawing="capture"
         title="Put it down here."
         message="No need to decide where it goes. You can find it again in Library."
       />

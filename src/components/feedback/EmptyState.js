@@ -4,12 +4,12 @@ import AppText from "../common/AppText";
 import { createStyles } from "./EmptyState.styles";
 import TideIllustration from "./TideIllustration";
 
-/** `children` are the state's actions. */
-export default function EmptyState({ title, message, children }) {
+/** `drawing` selects the `TideIllustration`, and `children` are the state's actions. */
+export default function EmptyState({ drawing, title, message, children }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.container}>
-      <TideIllustration />
+      <TideIllustration drawing={drawing} />
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>

@@ -1,40 +1,22 @@
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useFooterStore } from "../../stores/footerStore";
-import { useSheetStore } from "../../stores/sheetStore";
+import { hideToast } from "../../presentation/toast";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import InlineAction from "./InlineAction";
 import { createStyles } from "./ToastMessage.styles";
 
-const TAB_BAR_CLEARANCE = 68;
-
-export default function ToastMessage({ message, action, isError, onHide }) {
+export default function ToastMessage({ toast: { kind, message, action } }) {
   const styles = useStyles(createStyles);
-  const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) =>
-    state.isVisible ? state.height : 0,
-  );
-  const footerHeight = useFooterStore((state) => state.height);
-  const marginBottom = Math.max(
-    keyboardHeight,
-    footerHeight,
-    bottom + TAB_BAR_CLEARANCE,
-  );
-
-  const isSheetOpen = useSheetStore((state) => state.isOpen);
-  // A confirmation would overlap the sheet's buttons.
-  if (isSheetOpen && !isError) return null;
+  const isError = kind === "error";
 
   function runAction() {
-    onHide();
+    hideToast();
     action.onPress();
   }
 
   return (
-    <View style={[styles.container, { marginBottom }]}>
+    <View style={styles.container}>
       <View testID="toast" style={styles.toast}>
         <Icon
           name={isError ? "alert-circle" : "check"}
@@ -44,7 +26,7 @@ export default function ToastMessage({ message, action, isError, onHide }) {
         <AppText
           variant="button"
           color="onPrimary"
-          numberOfLines={isError ? undefined : 3}
+          numberOfLines={isError ? undefined : 2}
           style={styles.message}
         >
           {message}

@@ -9,7 +9,7 @@ export function createStyles({
     container: {
       ...contentColumn,
       paddingHorizontal: space.screen,
-      paddingBottom: space.sm,
+      paddingVertical: space.sm,
       pointerEvents: "box-none",
     },
     toast: {
@@ -19,11 +19,9 @@ export function createStyles({
       minHeight: 52,
       paddingHorizontal: space.lg,
       borderRadius: radius.card,
-      // Separates the toast from a button of the same colour behind it.
-      boxShadow: `0 0 0 3px ${colors.background}`,
       backgroundColor: colors.primary,
     },
     icon: { display: shouldStack ? "none" : "flex" },
-    message: { flex: 1, marginVertical: space.md },
+    message: { flex: 1, marginVertical: space.sm },
   };
 }

@@ -8,6 +8,7 @@ export default function LibraryEmptyState({ filter, onClearTag }) {
   if (filter.tag !== null) {
     return (
       <EmptyState
+        drawing="library"
         title="Nothing found."
         message={`Only #${filter.tag} was searched.`}
       >
@@ -22,6 +23,7 @@ export default function LibraryEmptyState({ filter, onClearTag }) {
   if (!isBlank(filter.query)) {
     return (
       <EmptyState
+        drawing="library"
         title="Nothing found."
         message="Try another word, or just its start."
       >
@@ -35,6 +37,7 @@ export default function LibraryEmptyState({ filter, onClearTag }) {
   }
   return (
     <EmptyState
+      drawing="library"
       title="No notes yet."
       message="Everything you capture will be here, ready to search."
     >

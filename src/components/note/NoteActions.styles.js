@@ -1,6 +1,6 @@
 export function createStyles({ space }) {
   return {
-    container: { gap: space.md, marginTop: "auto", paddingTop: space.xl },
+    container: { gap: space.md, paddingTop: space.md },
     deleteButton: { alignSelf: "center", paddingHorizontal: space.xl },
   };
 }

@@ -220,6 +220,7 @@ export default function PlannerRow({
     case "empty":
       return (
         <EmptyState
+          drawing="planner"
           title="Nothing planned."
           message="Turn a note into a task from its page."
         >

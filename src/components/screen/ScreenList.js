@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback } from "react";
 import { useContentPadding } from "../../hooks/useContentPadding";
 import { memoByData } from "../common/memoByData";
+import ScreenToast from "./ScreenToast";
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
@@ -18,27 +19,31 @@ const ListRowContent = memoByData(function ListRowContent({ row, renderRow }) {
 /**
  * A virtualized list of `rows`: plain data, each with a unique `key` and a `type`.
  * While `renderRow` keeps its identity, a row renders only when its data changes.
+ * The toast is below the list, and `floatingButtonClearance` points above its frame's bottom.
  */
-function ScreenList({ rows, renderRow, ...props }) {
+function ScreenList({ rows, renderRow, floatingButtonClearance, ...props }) {
   const padding = useContentPadding();
   const renderItem = useCallback(
     ({ item }) => <ListRowContent row={item} renderRow={renderRow} />,
     [renderRow],
   );
   return (
-    <FlashList
-      testID="screen-list"
-      data={rows}
-      renderItem={renderItem}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      drawDistance={DRAW_DISTANCE}
-      contentContainerStyle={padding}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      {...props}
-    />
+    <>
+      <FlashList
+        testID="screen-list"
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
+        contentContainerStyle={padding}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        {...props}
+      />
+      <ScreenToast minBottomPadding={floatingButtonClearance} />
+    </>
   );
 }
 

@@ -1,18 +1,37 @@
+import { useState } from "react";
+import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useContentPadding } from "../../hooks/useContentPadding";
+import { styles } from "./ScreenScrollView.styles";
+import ScreenToast from "./ScreenToast";
 
 // Keeps the control that follows a focused field above the keyboard as well.
 const FOCUSED_FIELD_CLEARANCE = 72;
 
+/** A screen's scrolling content, with the toast below it. */
 export default function ScreenScrollView({ contentContainerStyle, ...props }) {
   const padding = useContentPadding();
+  // The content keeps the frame's height, so that a toast moves nothing in it.
+  const [minHeight, setMinHeight] = useState(0);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[{ flexGrow: 1 }, padding, contentContainerStyle]}
-      {...props}
-    />
+    <View
+      testID="screen-scroll-frame"
+      onLayout={(event) => setMinHeight(event.nativeEvent.layout.height)}
+      style={styles.frame}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { minHeight },
+          padding,
+          contentContainerStyle,
+        ]}
+        {...props}
+      />
+      <ScreenToast />
+    </View>
   );
 }

@@ -26,6 +26,8 @@ const TOGGLES = [
     field: "lowStimulation",
     title: "Low-stimulation",
     subtitle: "Muted colours, no badges",
+    // The High Contrast palette takes precedence over the muted one.
+    highContrastSubtitle: "No badges or motion",
   },
 ];
 
@@ -47,15 +49,17 @@ export default function DisplaySheet() {
         onChange={(theme) => updateSettings({ theme })}
       />
       <Group>
-        {TOGGLES.map(({ field, title, subtitle }) => (
-          <ToggleRow
-            key={field}
-            title={title}
-            subtitle={subtitle}
-            isOn={settings[field]}
-            onChange={(isOn) => updateSettings({ [field]: isOn })}
-          />
-        ))}
+        {TOGGLES.map(
+          ({ field, title, subtitle, highContrastSubtitle = subtitle }) => (
+            <ToggleRow
+              key={field}
+              title={title}
+              subtitle={settings.highContrast ? highContrastSubtitle : subtitle}
+              isOn={settings[field]}
+              onChange={(isOn) => updateSettings({ [field]: isOn })}
+            />
+          ),
+        )}
       </Group>
     </SheetContent>
   );

@@ -12,7 +12,10 @@ import {
 import { MAX_CONTENT_WIDTH } from "../../theme/scales";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
+import ToastMessage from "../feedback/ToastMessage";
+import ToastSlot from "../feedback/ToastSlot";
 import { createStyles } from "./SheetFrame.styles";
+import { useSheetToast } from "./useSheetToast";
 
 const selectIsGuarded = (state) => state.onDismiss !== null;
 
@@ -61,6 +64,9 @@ export default function SheetFrame({ isOpen, children }) {
     (width - MAX_CONTENT_WIDTH) / 2,
   );
   const isGuarded = useSheetStore(selectIsGuarded);
+  const styles = useStyles(createStyles);
+  const { toast, hasRoomAbove, sheetTop } = useSheetToast();
+  const hasToast = isOpen && toast !== null;
   const sheetRef = useRef(null);
   const animationConfigs = useMemo(
     () => ({ duration: motionDurationMs, easing: Easing.out(Easing.cubic) }),
@@ -73,25 +79,34 @@ export default function SheetFrame({ isOpen, children }) {
   }, [isOpen]);
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={animationConfigs}
-      overrideReduceMotion={
-        isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never
-      }
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      enableOverDrag={false}
-      enablePanDownToClose={!isGuarded}
-      topInset={top + space.md}
-      style={{ marginHorizontal }}
-      onClose={isOpen ? closeSheet : undefined}
-    >
-      {children}
-    </BottomSheet>
+    <>
+      <BottomSheet
+        ref={sheetRef}
+        animatedPosition={sheetTop}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={animationConfigs}
+        overrideReduceMotion={
+          isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never
+        }
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enableOverDrag={false}
+        enablePanDownToClose={!isGuarded}
+        topInset={top + space.md}
+        style={{ marginHorizontal }}
+        onClose={isOpen ? closeSheet : undefined}
+      >
+        {children}
+        {hasToast && !hasRoomAbove && <ToastSlot toast={toast} />}
+      </BottomSheet>
+      {hasToast && hasRoomAbove && (
+        <View style={[styles.toastAbove, { top }]}>
+          <ToastMessage toast={toast} />
+        </View>
+      )}
+    </>
   );
 }

@@ -17,6 +17,7 @@ export function createStyles({
       backgroundColor: colors.background,
       pointerEvents: "none",
     },
+    toastAbove: { position: "absolute", left: 0, right: 0 },
     handle: { alignItems: "center", paddingTop: 10, paddingBottom: space.xs },
     handleBar: {
       width: 40,

@@ -1,0 +1,14 @@
+import { useScreenToast } from "../../hooks/useScreenToast";
+import ToastMessage from "../feedback/ToastMessage";
+import ToastSlot from "../feedback/ToastSlot";
+
+/**
+ * The focused screen's toast. `isFloating` is for a parent that floats over
+ * the canvas board, and is already clear of the keyboard and the home bar.
+ */
+export default function ScreenToast({ isFloating = false, minBottomPadding }) {
+  const toast = useScreenToast();
+  if (!toast) return null;
+  if (isFloating) return <ToastMessage toast={toast} />;
+  return <ToastSlot toast={toast} minBottomPadding={minBottomPadding} />;
+}

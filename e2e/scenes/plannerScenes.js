@@ -58,6 +58,20 @@ const skipTasks = (page, count) =>
   tapButtons(page, "Just one thing", ...Array(count).fill("Not this one"));
 
 export const PLANNER_SCENES = [
+  {
+    name: "planner-add-task-disk-full",
+    fakeStates: { database: "full" },
+    async prepare(page) {
+      await openTab(page, "Planner");
+      await typeNewTask(page, "call the vet");
+      await page
+        .getByRole("dialog")
+        .getByRole("button", { name: /^Add/ })
+        .last()
+        .click();
+      await page.getByTestId("toast").waitFor();
+    },
+  },
   ...prependStep(openPlanner, [
     { name: "planner" },
     { name: "planner-empty", fakeStates: { seed: "none" } },

@@ -26,7 +26,7 @@ export default function ToastMessage({ toast: { kind, message, action } }) {
         <AppText
           variant="button"
           color="onPrimary"
-          numberOfLines={isError ? undefined : 2}
+          numberOfLines={isError ? undefined : 3}
           style={styles.message}
         >
           {message}

@@ -34,6 +34,8 @@ import { getCanvasToolbarHeight } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
 
 const MARGIN = 16;
+// A toast of one or two lines with its padding, at a text scale of 1.
+const TOAST_HEIGHT = 72;
 const EMPTY_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
 
 /** The part of the board's area that no control covers. */
@@ -87,8 +89,16 @@ export function useBoardViewport(
   }
 
   const revealSelection = useEffectEvent(() => {
-    if (selectedNode)
-      animateViewport(revealRect(viewport.get(), selectedNode.rect, frame));
+    if (!selectedNode) return;
+    // The room is reserved in advance, so that a toast never pans the board.
+    const toastHeight = isEditing ? 0 : TOAST_HEIGHT * textScale;
+    const frameAboveToast = {
+      ...frame,
+      height: Math.max(1, frame.height - toastHeight),
+    };
+    animateViewport(
+      revealRect(viewport.get(), selectedNode.rect, frameAboveToast),
+    );
   });
   useEffect(
     () => revealSelection(),

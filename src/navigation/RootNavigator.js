@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo, useState } from "react";
+import { useLayoutEffect, useMemo, useState } from "react";
 import SheetHost from "../components/sheet/SheetHost";
 import { hideToast } from "../presentation/toast";
 import AboutScreen from "../screens/AboutScreen";
@@ -40,8 +40,8 @@ export default function RootNavigator() {
     [colors, isDark],
   );
 
-  // A toast's action refers to screens that unmount with this component.
-  useEffect(() => hideToast, []);
+  // The action of a toast from before this mount refers to unmounted screens.
+  useLayoutEffect(hideToast, []);
 
   return (
     <NavigationContainer

@@ -5,6 +5,11 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const GRAPHEME =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
 
+// Unicode's stream-safe format (UAX #15) allows 30 consecutive marks.
+// U+FF9E and U+FF9F are letters that decompose to marks.
+const MAX_MARK_COUNT = 30;
+const MARK_RUN = /[\p{M}\uFF9E\uFF9F]+/gu;
+
 /** Counts Unicode code points, the unit of every length limit. */
 export function countCharacters(text) {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
@@ -31,6 +36,17 @@ export function truncateText(text, maxLength) {
 export function abbreviateText(text, maxLength) {
   const start = truncateText(text, maxLength);
   return start === text ? text : `${start.trimEnd()}…`;
+}
+
+/**
+ * Cuts each run of combining marks to `MAX_MARK_COUNT`. `String.normalize` takes
+ * quadratic time in the length of a run.
+ */
+export function truncateMarkRuns(text) {
+  if (text.length <= MAX_MARK_COUNT) return text;
+  return text.replace(MARK_RUN, (run) =>
+    [...run].slice(0, MAX_MARK_COUNT).join(""),
+  );
 }
 
 export function toSingleLine(text) {

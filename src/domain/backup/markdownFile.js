@@ -11,6 +11,8 @@ const LIST_ITEM =
 const MAX_INDENT_STEP = 4;
 const LIST_NUMBER = /^(\d+)([.)])(?=\s|$)/;
 const LINE_BREAK = /\r\n|[\r\n]/;
+// The lookbehind allows one attempt for each run, which keeps the search linear.
+const TRAILING_SPACES = /(?<! ) +$/gm;
 const HARD_LINE_BREAK = "  \n";
 const NO_BREAK_SPACE = "\u00A0";
 
@@ -57,7 +59,7 @@ export function escapeMarkdown(text) {
 export function unescapeMarkdown(markdown) {
   return markdown
     .replace(/^( *[-*+] .*\S)\n\n/gm, "$1\n")
-    .replace(/ +$/gm, "")
+    .replace(TRAILING_SPACES, "")
     .replace(/^\u00A0+/gm, (indent) => " ".repeat(indent.length))
     .replace(/\\([!-/:-@[-`{-~])/g, "$1");
 }

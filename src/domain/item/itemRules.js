@@ -21,7 +21,10 @@ export function listLineTitles(noteBody) {
 
 /** Whether the first line of a note introduces the others: it ends in ":", or only it has no list marker. */
 export function hasHeadingLine(noteBody) {
-  const [firstLine, secondLine = ""] = noteBody.trim().split(/\s*[\r\n]\s*/);
+  const [firstLine = "", secondLine = ""] = noteBody
+    .split(/[\r\n]/)
+    .map((line) => line.trim())
+    .filter(Boolean);
   const isListEntry = (line) => LIST_MARKER.exec(line)[0] !== "";
   return (
     firstLine.endsWith(":") ||

@@ -2,8 +2,8 @@ import { find } from "linkifyjs";
 
 const WEB_SCHEME = /^https?:\/\//i;
 const MAILTO_SCHEME = /^mailto:/i;
-// Every web address has a dot inside its host, or a scheme.
-const POSSIBLE_WEB_ADDRESS = /\.[^\s.]|:\/\//;
+// Every address has a dot inside its host, a scheme or an "@".
+const POSSIBLE_ADDRESS = /[.:@][^\s.]/;
 // A scheme-less "notes.md" or "call mum.it can wait" is a file name or a missing space.
 const AMBIGUOUS_HOST =
   /^[^./]+\.(?:md|zip|mov|py|sh|rs|it|is|in|to|so|no|do|at|as|be|by|my|am|pm|call|buy|new|now|next|book|today)$/i;
@@ -44,9 +44,19 @@ function toAddressLink({ type, value, href, start, end }) {
   };
 }
 
+/** linkifyjs is slow, so it reads only the words that can hold an address. */
 function listAddressLinks(text) {
-  return find(text, { defaultProtocol: "https" })
-    .map(toAddressLink)
+  return [...text.matchAll(/\S+/g)]
+    .filter(([word]) => POSSIBLE_ADDRESS.test(word))
+    .flatMap(({ 0: word, index }) =>
+      find(word, { defaultProtocol: "https" }).map((link) =>
+        toAddressLink({
+          ...link,
+          start: index + link.start,
+          end: index + link.end,
+        }),
+      ),
+    )
     .filter(Boolean);
 }
 
@@ -100,12 +110,7 @@ export function listDistinctLinks(text) {
 
 /** The `label` of the first web address in `text`, or null. */
 export function findSiteName(text) {
-  if (!POSSIBLE_WEB_ADDRESS.test(text)) return null;
-  // linkifyjs is slow, and this runs for each card, so it reads only the candidate words.
-  const link = text
-    .split(/\s+/)
-    .filter((word) => POSSIBLE_WEB_ADDRESS.test(word))
-    .flatMap(listAddressLinks)
-    .find(({ href }) => WEB_SCHEME.test(href));
+  if (!POSSIBLE_ADDRESS.test(text)) return null;
+  const link = listAddressLinks(text).find(({ href }) => WEB_SCHEME.test(href));
   return link?.label ?? null;
 }

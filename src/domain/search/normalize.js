@@ -1,3 +1,5 @@
+import { truncateMarkRuns } from "../text";
+
 const NON_ASCII = /[\u0080-\uFFFF]/;
 const ASCII_SYMBOL = /[ -/:-@[-`{-~]/g;
 const FULLWIDTH_OFFSET = 0xfee0;
@@ -38,7 +40,7 @@ export function isAscii(text) {
 /** Removes differences of case, accent, character width and skin tone. */
 export function foldText(text) {
   if (isAscii(text)) return text.toLowerCase();
-  return text
+  return truncateMarkRuns(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(IGNORED_MARK, "$1")

@@ -11,12 +11,19 @@ const EMOJI = "\\p{So}\\u{1F000}-\\u{1FAFF}";
 // U+02BC is an apostrophe that Unicode classifies as a letter.
 const NOT_EXCLUDED = `(?![${UNSEGMENTED}\\u02BC])`;
 
-const WORD = `${NOT_EXCLUDED}[\\p{L}\\p{N}](?:[a-z]|${NOT_EXCLUDED}[\\p{L}\\p{N}\\p{M}\\u200D])*(?:\\+\\+|#)?`;
+// Hermes tests a Unicode property range by range, so ASCII is decided before one.
+const NOT_ASCII = "(?![\\0-\\x7F])";
+const POSSIBLE_TOKEN_START = `(?=[A-Za-z0-9$]|${NOT_ASCII})`;
+
+const WORD = `${NOT_EXCLUDED}[\\p{L}\\p{N}](?:[A-Za-z0-9]|${NOT_ASCII}${NOT_EXCLUDED}[\\p{L}\\p{N}\\p{M}\\u200D])*(?:\\+\\+|#)?`;
 const CHARACTER = `(?=[\\p{L}\\p{N}])[${UNSEGMENTED}][\\p{M}\\u1160-\\u11FF\\uFF9E\\uFF9F]*`;
 const FLAG = "[\\u{1F1E6}-\\u{1F1FF}]{2}";
 const SYMBOL = `(?:${FLAG}|[${EMOJI}\\p{Sc}])(?:[\\p{M}\\u{1F3FB}-\\u{1F3FF}\\u{E0020}-\\u{E007F}]|\\u200D[${EMOJI}\\p{Sm}]?)*`;
 
-const TOKEN = new RegExp(`(${WORD})|(${CHARACTER})|${SYMBOL}`, "gu");
+const TOKEN = new RegExp(
+  `${POSSIBLE_TOKEN_START}(?:(${WORD})|(${CHARACTER})|${SYMBOL})`,
+  "gu",
+);
 const ASCII_TOKEN = /([A-Za-z0-9]+(?:\+\+|#)?)|\$/g;
 const PUNCTUATION = /[\p{P}\p{Sm}^`]\p{M}*/gu;
 

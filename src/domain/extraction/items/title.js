@@ -14,6 +14,8 @@ const ASIDE =
   /^(?:(?:before|while|until|when|as|since|or|if) (?:i|we|it|they|he|she|you|somebody|someone|else)\b|even though|as well$|at some point|some ?time|for once|this time|like i|you know|before one|full stop|or whatever|or something)/;
 const TRAILING_WORD =
   /^(?:too|soon|later|is|are|due|yet|already|thanks|tho|though)$/;
+// The lookbehind allows one attempt for each run, which keeps the search linear.
+const TRAILING_PUNCTUATION = /(?<![.,;:!?…])[.,;:!?…]+$/;
 
 /** "before I forget", ", tooth hurts": a reason or a comment after the to-do. */
 function startsAside(tokens, index) {
@@ -69,7 +71,7 @@ export function buildTitle(tokens) {
     startsAside(words, index),
   );
   const text = joinText(dropTrailingWords(shortenTokens(mainPart))).replace(
-    /[.,;:!?…]+$/,
+    TRAILING_PUNCTUATION,
     "",
   );
   // "iPhone" and "eBay" keep their spelling.

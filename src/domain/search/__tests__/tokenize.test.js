@@ -13,6 +13,12 @@ test("reports each token's type and offsets in the original text", () => {
   ]);
 });
 
+test("keeps the first 30 combining marks of a longer run", () => {
+  expect(getTerms(`a${"\u20D0".repeat(20000)}b`)).toEqual([
+    `a${"\u20D0".repeat(30)}b`,
+  ]);
+});
+
 test("folds ligatures and fullwidth letters", () => {
   expect(getTerms("ﬁlm ＴＶ Œuvre")).toEqual(["film", "tv", "oeuvre"]);
 });

@@ -9,6 +9,7 @@ import { useAutosave } from "./useAutosave";
 
 const AUTOSAVE_DELAY_MS = 400;
 
+/** Handles a save that failed after the field unmounted. */
 function offerUnsavedText(error, text) {
   // The repair screen replaces the app, and shows the Capture field but no toast.
   if (isDamageError(error)) return appendDraftText(text);
@@ -18,10 +19,21 @@ function offerUnsavedText(error, text) {
   });
 }
 
+function describeSaveError(error) {
+  return `${describeWriteError(error)} Your changes are still here, but not saved yet.`;
+}
+
 /**
- * A field over `storedText` that saves while typing and on leaving, through
- * `saveText(transaction, text, baseText)`, which needs a stable identity.
- * Unless `canBeEmpty`, emptying the field keeps the last text in the database.
+ * The state of a field that edits `storedText`, and saves while the user types
+ * and when it unmounts.
+ *
+ * `saveText(transaction, text, baseText)` needs a stable identity. `baseText` is
+ * the text that this field last loaded or saved, so a stored text that differs
+ * from it was changed elsewhere.
+ *
+ * Unless `canBeEmpty`, a blank field is never saved: `isEmptied` is true, and the
+ * database keeps the text from before the user began deleting.
+ *
  * `originalText` is the stored text without the edits made in this field.
  */
 export function useTextEditor(
@@ -31,49 +43,55 @@ export function useTextEditor(
 ) {
   const [text, setText] = useState(storedText);
   const [originalText, setOriginalText] = useState(storedText);
-  // The stored text as this field last knew it.
-  const baseText = useRef(storedText);
-  // The text before the current run of backspaces. An emptied field reverts to
-  // it, and not to the fragment that was autosaved on the way.
-  const textBeforeDeletion = useRef(storedText);
+  const baseTextRef = useRef(storedText);
+  // Saved in place of a blank field. Backspacing through "milk" autosaves "mi"
+  // on the way, and this restores "milk".
+  const fallbackTextRef = useRef(storedText);
+
+  const saveWithBaseText = useCallback(
+    (transaction, nextText) =>
+      saveText(transaction, nextText, baseTextRef.current),
+    [saveText],
+  );
+  const setBaseText = useCallback((savedText) => {
+    baseTextRef.current = savedText;
+  }, []);
   const { scheduleSave, hasUnsavedValue, flush, discard, error } = useAutosave(
-    useCallback(
-      (transaction, nextText) =>
-        saveText(transaction, nextText, baseText.current),
-      [saveText],
-    ),
+    saveWithBaseText,
     {
-      onSaved: useCallback((savedText) => {
-        baseText.current = savedText;
-      }, []),
       delayMs: AUTOSAVE_DELAY_MS,
+      onSaved: setBaseText,
       onUnmountError: offerUnsavedText,
     },
   );
 
-  // Shows a change that was made elsewhere, unless it would discard typing.
+  // Loads a change that was made elsewhere, unless that would discard unsaved typing.
   useEffect(() => {
-    if (hasUnsavedValue() || storedText === baseText.current) return;
-    baseText.current = storedText;
-    textBeforeDeletion.current = storedText;
+    const isChangedElsewhere = storedText !== baseTextRef.current;
+    if (!isChangedElsewhere || hasUnsavedValue()) return;
+    baseTextRef.current = storedText;
+    fallbackTextRef.current = storedText;
     setText(storedText);
     setOriginalText(storedText);
   }, [storedText, hasUnsavedValue]);
 
-  const isRefusedAsEmpty = (candidate) => !canBeEmpty && isBlank(candidate);
+  const canSaveText = (candidate) => canBeEmpty || !isBlank(candidate);
 
+  /** Shows `nextText`, which the user typed, and schedules a save. */
   function changeText(nextText) {
-    const isRefused = isRefusedAsEmpty(nextText);
-    if (!isRefused && !text.startsWith(nextText))
-      textBeforeDeletion.current = nextText;
-
     setText(nextText);
-    scheduleSave(isRefused ? textBeforeDeletion.current : nextText);
+    if (!canSaveText(nextText)) {
+      scheduleSave(fallbackTextRef.current);
+      return;
+    }
+    const isDeletionAtEnd = text.startsWith(nextText);
+    if (!isDeletionAtEnd) fallbackTextRef.current = nextText;
+    scheduleSave(nextText);
   }
 
   /** Shows `nextText` and saves it at once. Resolves to whether it was saved. */
   function replaceText(nextText) {
-    textBeforeDeletion.current = nextText;
+    fallbackTextRef.current = nextText;
     setText(nextText);
     scheduleSave(nextText);
     return flush();
@@ -84,11 +102,9 @@ export function useTextEditor(
     originalText,
     changeText,
     replaceText,
-    getSavedText: () => baseText.current,
-    isEmptied: isRefusedAsEmpty(text),
-    errorMessage:
-      error &&
-      `${describeWriteError(error)} Your changes are still here, but not saved yet.`,
+    getSavedText: () => baseTextRef.current,
+    isEmptied: !canSaveText(text),
+    errorMessage: error && describeSaveError(error),
     flush,
     discard,
   };

@@ -9,12 +9,10 @@ import { useTagEditResumption } from "../hooks/background/useTagEditResumption";
 import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
 import { useUncaughtErrorLog } from "../hooks/background/useUncaughtErrorLog";
 import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
+import DeferredContent from "./common/DeferredContent";
 import SyncWakeLock from "./SyncWakeLock";
 
-/** Runs the work that belongs to no screen. It renders nothing. */
-export default function BackgroundTasks() {
-  useUncaughtErrorLog();
-  useClockUpdates();
+function DeferredTasks() {
   useTimeZoneReload();
   useDailyMaintenance();
   useCalendarReconciliation();
@@ -25,4 +23,15 @@ export default function BackgroundTasks() {
   useTagEditResumption();
   useTemporaryFileCleanup();
   return <SyncWakeLock />;
+}
+
+/** Runs the work that belongs to no screen. It renders nothing. */
+export default function BackgroundTasks() {
+  useUncaughtErrorLog();
+  useClockUpdates();
+  return (
+    <DeferredContent>
+      <DeferredTasks />
+    </DeferredContent>
+  );
 }

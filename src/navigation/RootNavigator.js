@@ -3,19 +3,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useLayoutEffect, useMemo, useState } from "react";
 import SheetHost from "../components/sheet/SheetHost";
 import { hideToast } from "../presentation/toast";
-import AboutScreen from "../screens/AboutScreen";
-import AskScreen from "../screens/AskScreen";
-import BackupScreen from "../screens/BackupScreen";
-import CanvasEditorScreen from "../screens/CanvasEditorScreen";
-import DeletedNotesScreen from "../screens/DeletedNotesScreen";
-import ErrorLogScreen from "../screens/ErrorLogScreen";
-import FocusScreen from "../screens/FocusScreen";
-import ImportScreen from "../screens/ImportScreen";
-import ItemScreen from "../screens/ItemScreen";
-import NoteScreen from "../screens/NoteScreen";
-import OrganizeScreen from "../screens/OrganizeScreen";
-import PrivacyScreen from "../screens/PrivacyScreen";
-import SettingsScreen from "../screens/SettingsScreen";
 import { useTheme } from "../theme/useTheme";
 import ExternalRequestRouter from "./ExternalRequestRouter";
 import TabNavigator from "./TabNavigator";
@@ -28,6 +15,7 @@ const BOARD_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 const getRouteId = (recordId, { sourceCanvasId = "" }) =>
   `${recordId}/${sourceCanvasId}`;
 
+// `getComponent` evaluates a screen's modules when it first opens, not at launch.
 export default function RootNavigator() {
   const { colors, isDark, isMotionReduced } = useTheme();
   const [isReady, setIsReady] = useState(false);
@@ -58,30 +46,64 @@ export default function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen
             name="Note"
-            component={NoteScreen}
+            getComponent={() => require("../screens/NoteScreen").default}
             getId={({ params }) => getRouteId(params.noteId, params)}
           />
           <Stack.Screen
             name="Item"
-            component={ItemScreen}
+            getComponent={() => require("../screens/ItemScreen").default}
             getId={({ params }) => getRouteId(params.itemId, params)}
           />
           <Stack.Screen
             name="CanvasEditor"
-            component={CanvasEditorScreen}
+            getComponent={() =>
+              require("../screens/CanvasEditorScreen").default
+            }
             getId={({ params }) => params.canvasId}
             options={BOARD_SCREEN_OPTIONS}
           />
-          <Stack.Screen name="Focus" component={FocusScreen} />
-          <Stack.Screen name="Ask" component={AskScreen} />
-          <Stack.Screen name="Organize" component={OrganizeScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="DeletedNotes" component={DeletedNotesScreen} />
-          <Stack.Screen name="Backup" component={BackupScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
+          <Stack.Screen
+            name="Focus"
+            getComponent={() => require("../screens/FocusScreen").default}
+          />
+          <Stack.Screen
+            name="Ask"
+            getComponent={() => require("../screens/AskScreen").default}
+          />
+          <Stack.Screen
+            name="Organize"
+            getComponent={() => require("../screens/OrganizeScreen").default}
+          />
+          <Stack.Screen
+            name="Settings"
+            getComponent={() => require("../screens/SettingsScreen").default}
+          />
+          <Stack.Screen
+            name="DeletedNotes"
+            getComponent={() =>
+              require("../screens/DeletedNotesScreen").default
+            }
+          />
+          <Stack.Screen
+            name="Backup"
+            getComponent={() => require("../screens/BackupScreen").default}
+          />
+          <Stack.Screen
+            name="Import"
+            getComponent={() => require("../screens/ImportScreen").default}
+          />
+          <Stack.Screen
+            name="About"
+            getComponent={() => require("../screens/AboutScreen").default}
+          />
+          <Stack.Screen
+            name="Privacy"
+            getComponent={() => require("../screens/PrivacyScreen").default}
+          />
+          <Stack.Screen
+            name="ErrorLog"
+            getComponent={() => require("../screens/ErrorLogScreen").default}
+          />
         </Stack.Navigator>
       </SheetHost>
       {isReady && <ExternalRequestRouter />}

@@ -1,9 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import CanvasListScreen from "../screens/CanvasListScreen";
 import CaptureScreen from "../screens/CaptureScreen";
-import LibraryScreen from "../screens/LibraryScreen";
-import PlannerScreen from "../screens/PlannerScreen";
 import { useReloadBlocker } from "../stores/reloadStore";
 import TabBar from "./TabBar";
 
@@ -23,17 +20,17 @@ export default function TabNavigator() {
       />
       <Tab.Screen
         name="Planner"
-        component={PlannerScreen}
+        getComponent={() => require("../screens/PlannerScreen").default}
         options={{ iconName: "sun" }}
       />
       <Tab.Screen
         name="Library"
-        component={LibraryScreen}
+        getComponent={() => require("../screens/LibraryScreen").default}
         options={{ iconName: "book-open" }}
       />
       <Tab.Screen
         name="Canvas"
-        component={CanvasListScreen}
+        getComponent={() => require("../screens/CanvasListScreen").default}
         options={{ iconName: "map" }}
       />
     </Tab.Navigator>

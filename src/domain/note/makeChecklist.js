@@ -13,7 +13,7 @@ const MAX_LINE_COUNT_AROUND_COMMA_LIST = 3;
 const ITEM_SEPARATOR = /,(?!\d)|, |[，、]/;
 const INLINE_HEADING = /^[^,:]+: /;
 const HEADING = /:$|^(?:shopping|groceries|packing|to[ -]?do)$|\blist$/i;
-const HASHTAG_LINE = /^(?:#\S+\s*)+$/;
+const HASHTAG_LINE = /^#\S+(?:\s+#\S+)*$/;
 const SENTENCE = /[.!?](?: |$)|\b(?:I|we|he|she|they|you|it|but|is|was)\b/i;
 
 const toChecklistLine = (text) =>

@@ -30,3 +30,8 @@ test.each([
 ])("isPlainList case %#", (body, expected) => {
   expect(isPlainList(body)).toBe(expected);
 });
+
+test("converts a line that starts with a long run of hash signs", () => {
+  const line = `${"#".repeat(80)} heading`;
+  expect(makeChecklist(line)).toBe(`- [ ] ${line}`);
+});

@@ -67,6 +67,8 @@ export function resetStores() {
 export async function mountApp(services) {
   render(<App services={services} />);
   await screen.findAllByRole("heading");
+  // The first call starts the background tasks, and the second lets them finish.
+  await advanceTime();
   await advanceTime();
 }
 

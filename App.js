@@ -12,6 +12,8 @@ import { ServicesContext } from "./src/hooks/useServices";
 import RootNavigator from "./src/navigation/RootNavigator";
 import DatabaseErrorScreen from "./src/screens/DatabaseErrorScreen";
 import RepairScreen from "./src/screens/RepairScreen";
+// Evaluated at launch, so that the stored flags have loaded before a screen reads one.
+import "./src/stores/flagStore";
 import { FONT_ASSETS } from "./src/theme/fonts";
 import ThemeProvider from "./src/theme/ThemeProvider";
 

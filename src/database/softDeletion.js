@@ -1,3 +1,4 @@
+import { createYielder } from "../utils/createYielder";
 import { getCanvasName } from "./canvas/canvasName";
 import {
   purgeCanvases,
@@ -38,16 +39,22 @@ export async function listSoftDeletedRecords(transaction) {
   return rows;
 }
 
-/** Permanently deletes the soft-deleted records among `ids`, and returns their count. */
+/** Permanently deletes one batch of the soft-deleted records among `ids`, and returns their count. */
 export async function purgeRecords(transaction, ids, options) {
   const canvasCount = await purgeCanvases(transaction, ids, options);
   return canvasCount + (await purgeNotes(transaction, ids, options));
 }
 
-/** Purges the records and the revisions past the retention period. Returns the record count. */
+/** Purges the revisions and one batch of the records past the retention period. Returns the record count. */
 export async function purgeExpiredRecords(transaction) {
   const cutoff = await updateRetentionCutoff(transaction);
   await deleteExpiredRevisions(transaction, cutoff);
   const ids = await listExpiredIds(transaction, cutoff);
   return purgeRecords(transaction, ids, { isAutomatic: true });
+}
+
+/** Runs `purgeBatch(transaction)`, which returns a record count, until that is 0. */
+export async function purgeInBatches(database, purgeBatch) {
+  const yieldIfDue = createYielder();
+  while ((await database.write(purgeBatch)) > 0) await yieldIfDue();
 }

@@ -8,6 +8,7 @@ import {
   updateRecord,
 } from "../records";
 import { eraseDeletedText } from "../search/erasure";
+import { deferIndexWrites } from "../search/searchIndex";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { toSyncRecord } from "../sync/syncRecords";
 import { listCanvasRecords } from "./canvasRepository";
@@ -52,8 +53,10 @@ export async function deleteCanvas(transaction, canvasId, options) {
     await copyUnseenNodes(transaction, canvas, nodes);
   for (const { id } of links)
     await deleteRecord(transaction, CANVAS_LINK, id, options);
-  for (const { id } of nodes)
-    await deleteRecord(transaction, CANVAS_NODE, id, options);
+  await deferIndexWrites(transaction, async (batchTransaction) => {
+    for (const { id } of nodes)
+      await deleteRecord(batchTransaction, CANVAS_NODE, id, options);
+  });
   await deleteRecord(transaction, CANVAS, canvasId, {
     ...options,
     extraData: { nodeDigests: listNodeDigests(nodes) },

@@ -2,6 +2,8 @@ import { ITEM, NOTE } from "../entities";
 import { deleteRecord, listRecords, updateRecord } from "../records";
 import { eraseDeletedText } from "../search/erasure";
 
+const PURGE_BATCH_SIZE = 50;
+
 /** Moves a note to Recently deleted and unlinks its items. */
 export async function softDeleteNote(transaction, noteId) {
   await updateRecord(transaction, NOTE, noteId, { deletedAt: transaction.now });
@@ -34,13 +36,14 @@ export async function restoreNote(transaction, noteId) {
 }
 
 /**
- * Permanently deletes those of `noteIds` that are still soft-deleted, and
- * removes their words from the search index's segments.
+ * Permanently deletes up to `PURGE_BATCH_SIZE` of those `noteIds` that are still
+ * soft-deleted, and starts the erasure of their words. Returns their count.
  */
 export async function purgeNotes(transaction, noteIds, options) {
   const notes = await transaction.getAll(
     `SELECT id FROM notes
-     WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL`,
+     WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL
+     LIMIT ${PURGE_BATCH_SIZE}`,
     [JSON.stringify(noteIds)],
   );
   for (const { id } of notes) {

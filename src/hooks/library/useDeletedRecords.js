@@ -1,12 +1,15 @@
 import { TABLE } from "../../database/events";
 import {
   listSoftDeletedRecords,
+  purgeInBatches,
   purgeRecords,
   SOFT_DELETIONS,
 } from "../../database/softDeletion";
-import { showToast } from "../../presentation/toast";
+import { describeWriteError } from "../../presentation/describeWriteError";
+import { showErrorToast, showToast } from "../../presentation/toast";
 import { useQuery } from "../data/useQuery";
 import { useWrite } from "../data/useWrite";
+import { useServices } from "../useServices";
 
 const TABLES = [TABLE.notes, TABLE.canvases];
 const RESTORED_MESSAGES = {
@@ -17,6 +20,7 @@ const RESTORED_MESSAGES = {
 /** The notes and canvases in Recently deleted. */
 export function useDeletedRecords() {
   const query = useQuery(listSoftDeletedRecords, TABLES);
+  const { database } = useServices();
   const runWrite = useWrite();
 
   async function restoreDeletedRecord({ type, id }) {
@@ -28,10 +32,14 @@ export function useDeletedRecords() {
 
   async function purgeDeletedRecords(records) {
     const ids = records.map((record) => record.id);
-    const { isSaved } = await runWrite((transaction) =>
-      purgeRecords(transaction, ids),
-    );
-    if (isSaved) showToast("Deleted for good");
+    try {
+      await purgeInBatches(database, (transaction) =>
+        purgeRecords(transaction, ids),
+      );
+      showToast("Deleted for good");
+    } catch (error) {
+      showErrorToast(describeWriteError(error));
+    }
   }
 
   return { query, restoreDeletedRecord, purgeDeletedRecords };

@@ -1,6 +1,6 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTask, DAY_MS, listRows } from "../../../../test/fixtures";
-import { purgeExpiredRecords } from "../../softDeletion";
+import { purgeExpiredRecords, purgeInBatches } from "../../softDeletion";
 import {
   purgeNotes,
   restoreNote,
@@ -55,4 +55,19 @@ test("a note that was restored meanwhile is not purged", async () => {
   await database.write((transaction) => purgeNotes(transaction, [note.id]));
 
   expect(await listRows(database, "notes")).toHaveLength(1);
+});
+
+test("purging in batches reaches every note", async () => {
+  const ids = [note.id];
+  await database.write(async (transaction) => {
+    for (let index = 0; index < 120; index += 1) {
+      const { id } = await createNote(transaction, { body: "old" });
+      await softDeleteNote(transaction, id);
+      ids.push(id);
+    }
+  });
+
+  await purgeInBatches(database, (transaction) => purgeNotes(transaction, ids));
+
+  expect(await listRows(database, "notes")).toEqual([]);
 });

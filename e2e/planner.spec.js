@@ -29,6 +29,7 @@ test("a short swipe changes nothing", async ({ page }) => {
 test("tapping the selected tab returns to the slider", async ({ page }) => {
   await openApp(page, { seed: "demo" });
   await openTab(page, "Planner");
+  await page.getByRole("button", { name: "Add a task" }).waitFor();
   await page.getByTestId("screen-list").evaluate((list) => list.scroll(0, 500));
   await expect(page.getByRole("slider")).not.toBeInViewport();
 

@@ -6,7 +6,10 @@ import Icon from "../common/Icon";
 import InlineAction from "./InlineAction";
 import { createStyles } from "./ToastMessage.styles";
 
-export default function ToastMessage({ toast: { kind, message, action } }) {
+export default function ToastMessage({
+  toast: { kind, message, action },
+  onLayout,
+}) {
   const styles = useStyles(createStyles);
   const isError = kind === "error";
 
@@ -16,7 +19,7 @@ export default function ToastMessage({ toast: { kind, message, action } }) {
   }
 
   return (
-    <View style={styles.container}>
+    <View onLayout={onLayout} style={styles.container}>
       <View testID="toast" style={styles.toast}>
         <Icon
           name={isError ? "alert-circle" : "check"}

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ToastMessage from "./ToastMessage";
+import ToastFrame from "./ToastFrame";
 
 /**
  * Shows `toast` below a scroll view, which it shortens instead of covering.
@@ -33,7 +33,7 @@ export default function ToastSlot({ toast, minBottomPadding = 0 }) {
       onLayout={measureBottomEdge}
       style={{ paddingBottom }}
     >
-      <ToastMessage toast={toast} />
+      <ToastFrame toast={toast} />
     </View>
   );
 }

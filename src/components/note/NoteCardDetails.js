@@ -14,7 +14,7 @@ const ITEM_BADGES = {
 const DONE_BADGE = { icon: "check", label: "Done" };
 const MAX_VISIBLE_TAGS = 4;
 
-/** Low stimulation omits the badge that only names the kind of the linked item. */
+/** Low stimulation omits the kind of the linked item, and shows the rest as plain text. */
 function listBadges(
   { checklist, siteName, isDone, itemKind },
   isLowStimulation,
@@ -42,8 +42,14 @@ function NoteCardDetails({ note, timeText, tags }) {
         {timeText}
       </AppText>
       {listBadges(note, isLowStimulation).map(({ icon, label }) => (
-        <View key={icon} testID="badge" style={styles.badge}>
-          <Icon name={icon} size={14} color="textSubtle" />
+        <View
+          key={icon}
+          testID={isLowStimulation ? undefined : "badge"}
+          style={styles.badge}
+        >
+          {!isLowStimulation && (
+            <Icon name={icon} size={14} color="textSubtle" />
+          )}
           <AppText
             variant="caption"
             color="textSubtle"

@@ -1,5 +1,5 @@
 import { useScreenToast } from "../../hooks/useScreenToast";
-import ToastMessage from "../feedback/ToastMessage";
+import ToastFrame from "../feedback/ToastFrame";
 import ToastSlot from "../feedback/ToastSlot";
 
 /**
@@ -9,6 +9,6 @@ import ToastSlot from "../feedback/ToastSlot";
 export default function ScreenToast({ isFloating = false, minBottomPadding }) {
   const toast = useScreenToast();
   if (!toast) return null;
-  if (isFloating) return <ToastMessage toast={toast} />;
+  if (isFloating) return <ToastFrame toast={toast} />;
   return <ToastSlot toast={toast} minBottomPadding={minBottomPadding} />;
 }

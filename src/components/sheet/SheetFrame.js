@@ -12,7 +12,7 @@ import {
 import { MAX_CONTENT_WIDTH } from "../../theme/scales";
 import { useStyles } from "../../theme/useStyles";
 import { useTheme } from "../../theme/useTheme";
-import ToastMessage from "../feedback/ToastMessage";
+import ToastFrame from "../feedback/ToastFrame";
 import ToastSlot from "../feedback/ToastSlot";
 import { createStyles } from "./SheetFrame.styles";
 import { useSheetToast } from "./useSheetToast";
@@ -104,7 +104,7 @@ export default function SheetFrame({ isOpen, children }) {
       </BottomSheet>
       {hasToast && hasRoomAbove && (
         <View style={[styles.toastAbove, { top }]}>
-          <ToastMessage toast={toast} />
+          <ToastFrame toast={toast} />
         </View>
       )}
     </>

@@ -1,0 +1,38 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import Toast from "react-native-toast-message";
+import { hideToast } from "../../presentation/toast";
+import { useTheme } from "../../theme/useTheme";
+import ToastMessage from "./ToastMessage";
+
+const TOAST_TYPES = {
+  message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
+};
+
+/**
+ * Slides `toast` in, and lets the user swipe it away. The library positions it
+ * absolutely, so this frame takes its height in the layout.
+ */
+export default function ToastFrame({ toast }) {
+  const { motionDurationMs } = useTheme();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    const onLayout = ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+    Toast.show({ type: "message", props: { toast, onLayout } });
+  }, [toast]);
+
+  return (
+    <View style={{ height, pointerEvents: "box-none" }}>
+      <Toast
+        config={TOAST_TYPES}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        autoHide={false}
+        onHide={hideToast}
+        animationConfig={{ type: "timing", duration: motionDurationMs }}
+      />
+    </View>
+  );
+}

@@ -13,8 +13,9 @@ import {
   updateNoteIndex,
 } from "./search/searchIndex";
 
-// Each synced entity's definition, with its storage. `updateIndex` and each of
-// `observers` take `(transaction, previous, next)` after a row is written or deleted.
+// Each synced entity's definition, with its storage. After rows are written or deleted,
+// `updateIndex` takes `(transaction, changes)`, where a change is `{ previous, next }`,
+// and each of `observers` takes `(transaction, previous, next)` for each change.
 
 export const NOTE = {
   ...NOTE_DEFINITION,

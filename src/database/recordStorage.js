@@ -1,5 +1,7 @@
 import { EVENT } from "./events";
+import { insertRows } from "./insertRows";
 import { requestErasure } from "./search/erasure";
+import { allocateSortKeys } from "./sortKeys";
 
 // Writes rows and tombstones as given, for local changes and for merged ones.
 
@@ -19,30 +21,60 @@ export async function requestUpload(transaction) {
   return syncEnabled ? "pending" : "local";
 }
 
-async function propagateChange(transaction, entity, previous, next) {
-  await entity.updateIndex?.(transaction, previous, next);
-  for (const observeChange of entity.observers ?? [])
-    await observeChange(transaction, previous, next);
+/** `changes` are `{ previous, next }`. */
+async function propagateChanges(transaction, entity, changes) {
+  await entity.updateIndex?.(transaction, changes);
+  for (const { previous, next } of changes) {
+    for (const observeChange of entity.observers ?? [])
+      await observeChange(transaction, previous, next);
+  }
   transaction.markChanged(entity.table);
 }
 
-/** Writes `record` as given, over `previous` (null for a new record). */
-export async function storeRecord(transaction, entity, previous, record) {
-  const sortKey =
-    previous?.sortKey ??
-    (await allocateSortKey(transaction, entity, record.createdAt));
-  const storedRecord = { ...record, sortKey };
+/** `verb` is "INSERT" or "REPLACE". */
+function writeRows(transaction, entity, verb, changes) {
   const columns = listColumns(entity);
-  await transaction.run(
-    `${previous ? "REPLACE" : "INSERT"} INTO ${entity.table}
-     ("${columns.join('", "')}") VALUES (${columns.map(() => "?").join(", ")})`,
-    columns.map((column) =>
-      entity.jsonFields.includes(column)
-        ? JSON.stringify(storedRecord[column])
-        : storedRecord[column],
+  return insertRows(
+    transaction,
+    `${verb} INTO ${entity.table} ("${columns.join('", "')}")`,
+    changes.map(({ next }) =>
+      columns.map((column) =>
+        entity.jsonFields.includes(column)
+          ? JSON.stringify(next[column])
+          : next[column],
+      ),
     ),
   );
-  await propagateChange(transaction, entity, previous, storedRecord);
+}
+
+/**
+ * `writes` are `{ previous, record }`, with distinct ids. Writes each `record` as
+ * given, over `previous` (null for a new record), and returns the stored records.
+ */
+export async function storeRecords(transaction, entity, writes) {
+  if (writes.length === 0) return [];
+  const newSortKeys = await allocateSortKeys(
+    transaction,
+    entity.table,
+    writes.filter(({ previous }) => !previous).map(({ record }) => record),
+  );
+  const changes = writes.map(({ previous, record }) => ({
+    previous,
+    next: { ...record, sortKey: previous?.sortKey ?? newSortKeys.shift() },
+  }));
+  const insertions = changes.filter(({ previous }) => !previous);
+  const updates = changes.filter(({ previous }) => previous);
+  await writeRows(transaction, entity, "INSERT", insertions);
+  await writeRows(transaction, entity, "REPLACE", updates);
+  await propagateChanges(transaction, entity, changes);
+  return changes.map(({ next }) => next);
+}
+
+/** `storeRecords` for one record. */
+export async function storeRecord(transaction, entity, previous, record) {
+  const [storedRecord] = await storeRecords(transaction, entity, [
+    { previous, record },
+  ]);
   return storedRecord;
 }
 
@@ -55,7 +87,7 @@ export async function storeTombstone(
 ) {
   if (previous) {
     await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
-    await propagateChange(transaction, entity, previous, null);
+    await propagateChanges(transaction, entity, [{ previous, next: null }]);
     if (entity.searchTable)
       await requestErasure(transaction, entity.searchTable);
   }
@@ -72,18 +104,4 @@ export async function removeTombstone(transaction, entity, id) {
     [entity.type, id],
   );
   return row && { updatedAt: row.updatedAt, data: JSON.parse(row.data) };
-}
-
-/** Returns the lowest unused `sortKey` that is at least `createdAt`. */
-async function allocateSortKey(transaction, { table }, createdAt) {
-  const { sortKey } = await transaction.getFirst(
-    `WITH RECURSIVE candidates (sortKey) AS (
-       SELECT CAST(? AS INTEGER)
-       UNION ALL
-       SELECT candidates.sortKey + 1 FROM candidates JOIN ${table} USING (sortKey)
-     )
-     SELECT max(sortKey) AS sortKey FROM candidates`,
-    [createdAt],
-  );
-  return sortKey;
 }

@@ -37,19 +37,29 @@ export function parseRow(entity, row) {
 }
 
 /**
- * `clauses` is the SQL that follows `FROM table`. The rows leave SQLite as one
- * JSON string, which is several times faster than one native object for each.
+ * An SQL expression for the rows of `entity`, which `parseRows` reads. `clauses` is
+ * the SQL that follows `FROM table`. The rows leave SQLite as one JSON string, which
+ * is several times faster than one native object for each.
  */
-export async function listRecords(transaction, entity, clauses, parameters) {
+export function buildRowsExpression(entity, clauses) {
   const properties = (entity.selectedColumns ?? listColumns(entity)).map(
     (column) => `'${column}', "${column}"`,
   );
+  return `(SELECT json_group_array(json_object(${properties.join(", ")}))
+     FROM (SELECT * FROM ${entity.table} ${clauses}))`;
+}
+
+export function parseRows(entity, rowsJson) {
+  return JSON.parse(rowsJson).map((row) => parseRow(entity, row));
+}
+
+/** `clauses` is the SQL that follows `FROM table`. */
+export async function listRecords(transaction, entity, clauses, parameters) {
   const { rows } = await transaction.getFirst(
-    `SELECT json_group_array(json_object(${properties.join(", ")})) AS rows
-     FROM (SELECT * FROM ${entity.table} ${clauses})`,
+    `SELECT ${buildRowsExpression(entity, clauses)} AS rows`,
     parameters,
   );
-  return JSON.parse(rows).map((row) => parseRow(entity, row));
+  return parseRows(entity, rows);
 }
 
 /** The number of rows in all of `tables` that satisfy the SQL `condition`. */

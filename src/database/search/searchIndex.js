@@ -1,5 +1,6 @@
 import { listItemTexts } from "../../domain/item/itemRules";
 import { createIndexText, createTagKey } from "../../domain/search/document";
+import { insertRows } from "../insertRows";
 import { adjustTagCounts } from "../tags/tagRepository";
 
 export const SEARCH_TABLES = [
@@ -9,51 +10,68 @@ export const SEARCH_TABLES = [
   "nodeSearch",
 ];
 
-/** `previous` is null for a new note, and `next` is null for a purged one. */
-export async function updateNoteIndex(transaction, previous, next) {
-  const indexedNote = isSearchable(previous) ? previous : null;
-  const note = isSearchable(next) ? next : null;
-  const indexedTags = indexedNote?.tags ?? [];
-  const tags = note?.tags ?? [];
-  const addedTags = tags.filter((tag) => !indexedTags.includes(tag));
-  const removedTags = indexedTags.filter((tag) => !tags.includes(tag));
-  const haveTagsChanged = addedTags.length + removedTags.length > 0;
-  if (!haveTagsChanged && indexedNote?.body === note?.body) return;
+// A change is `{ previous, next }`: `previous` is null for a new record, and `next`
+// for a deleted one. An entry is `{ table, sortKey, texts, tags }`, and one with
+// null `texts` deletes the stored entry.
 
-  if (note) {
-    await writeNoteEntry(transaction, note);
-  } else {
-    await deleteEntry(transaction, "noteSearch", indexedNote);
+export async function updateNoteIndex(transaction, changes) {
+  const entries = [];
+  const addedTags = [];
+  const removedTags = [];
+  const changedTagsByNoteId = new Map();
+  for (const { previous, next } of changes) {
+    const indexedNote = isSearchable(previous) ? previous : null;
+    const note = isSearchable(next) ? next : null;
+    const indexedTags = indexedNote?.tags ?? [];
+    const tags = note?.tags ?? [];
+    const addedNoteTags = subtractTags(tags, indexedTags);
+    const removedNoteTags = subtractTags(indexedTags, tags);
+    const haveTagsChanged = addedNoteTags.length + removedNoteTags.length > 0;
+    if (!haveTagsChanged && indexedNote?.body === note?.body) continue;
+
+    entries.push(
+      note ? createNoteEntry(note) : createDeletion("noteSearch", indexedNote),
+    );
+    addedTags.push(...addedNoteTags);
+    removedTags.push(...removedNoteTags);
+    if (haveTagsChanged)
+      changedTagsByNoteId.set((note ?? indexedNote).id, tags);
   }
-  if (haveTagsChanged) {
-    await adjustTagCounts(transaction, addedTags, 1);
-    await adjustTagCounts(transaction, removedTags, -1);
-    await reindexNoteItems(transaction, (note ?? indexedNote).id, tags);
-  }
+  await writeEntries(transaction, entries);
+  await adjustTagCounts(transaction, addedTags, removedTags);
+  await reindexNoteItems(transaction, changedTagsByNoteId);
 }
 
-/** `previous` is null for a new item, and `next` is null for a deleted one. */
-export async function updateItemIndex(transaction, previous, next) {
+export async function updateItemIndex(transaction, changes) {
   const getIndexedState = (item) =>
     item && JSON.stringify([item.noteId, listItemTexts(item)]);
-  if (getIndexedState(previous) === getIndexedState(next)) return;
-  if (!next) {
-    await deleteEntry(transaction, "itemSearch", previous);
-    return;
-  }
-  const tags = await getNoteTags(transaction, next.noteId);
-  await writeItemEntry(transaction, next, tags);
+  const indexChanges = changes.filter(
+    ({ previous, next }) => getIndexedState(previous) !== getIndexedState(next),
+  );
+  const tagsByNoteId = await getTagsByNoteId(
+    transaction,
+    indexChanges.map(({ next }) => next?.noteId).filter(Boolean),
+  );
+  await writeEntries(
+    transaction,
+    indexChanges.map(({ previous, next }) =>
+      next
+        ? createItemEntry(next, tagsByNoteId)
+        : createDeletion("itemSearch", previous),
+    ),
+  );
 }
 
 /** Returns the `updateIndex` of an entity whose searchable text, `getText(record)`, may be null. */
 export function createTextIndexer(table, getText) {
-  return async (transaction, previous, next) => {
+  function listEntries({ previous, next }) {
     const text = next && getText(next);
-    if ((previous && getText(previous)) === text) return;
-    if (text === null) await deleteEntry(transaction, table, previous);
-    else
-      await writeEntry(transaction, table, next, { texts: [text], tags: [] });
-  };
+    if ((previous && getText(previous)) === text) return [];
+    if (text === null) return [createDeletion(table, previous)];
+    return [{ table, sortKey: next.sortKey, texts: [text], tags: [] }];
+  }
+  return (transaction, changes) =>
+    writeEntries(transaction, changes.flatMap(listEntries));
 }
 
 /**
@@ -63,83 +81,113 @@ export function createTextIndexer(table, getText) {
  * `callback` must not read or optimize the index.
  */
 export async function deferIndexWrites(transaction, callback) {
-  const deferredStatements = [];
-  const result = await callback({ ...transaction, deferredStatements });
-  deferredStatements.sort((left, right) => left.sortKey - right.sortKey);
-  for (const { sql, parameters } of deferredStatements)
-    await transaction.run(sql, parameters);
+  const deferredRows = [];
+  const result = await callback({ ...transaction, deferredRows });
+  await writeIndexRows(transaction, deferredRows);
   return result;
 }
 
 /** Replaces the entry of a stored `record`, and leaves the tag counts as they are. */
 export async function rewriteEntry(transaction, entity, record) {
   if (entity.searchTable !== "noteSearch")
-    await entity.updateIndex(transaction, null, record);
-  else if (isSearchable(record)) await writeNoteEntry(transaction, record);
-}
-
-function writeNoteEntry(transaction, note) {
-  const { body, tags } = note;
-  return writeEntry(transaction, "noteSearch", note, {
-    texts: [body, ...tags],
-    tags,
-  });
+    await entity.updateIndex(transaction, [{ previous: null, next: record }]);
+  else if (isSearchable(record))
+    await writeEntries(transaction, [createNoteEntry(record)]);
 }
 
 function isSearchable(note) {
   return note !== null && note.deletedAt === null;
 }
 
-async function getNoteTags(transaction, noteId) {
-  if (noteId === null) return [];
-  const note = await transaction.getFirst(
-    "SELECT tags FROM notes WHERE id = ? AND deletedAt IS NULL",
-    [noteId],
-  );
-  return note ? JSON.parse(note.tags) : [];
+function subtractTags(tags, excludedTags) {
+  return [...new Set(tags)].filter((tag) => !excludedTags.includes(tag));
 }
 
-async function reindexNoteItems(transaction, noteId, tags) {
-  const items = await transaction.getAll(
-    "SELECT sortKey, title, subtasks FROM items WHERE noteId = ?",
-    [noteId],
+async function getTagsByNoteId(transaction, noteIds) {
+  if (noteIds.length === 0) return new Map();
+  const notes = await transaction.getAll(
+    "SELECT id, tags FROM notes WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL",
+    [JSON.stringify(noteIds)],
   );
-  for (const item of items) {
-    await writeItemEntry(
-      transaction,
-      { ...item, subtasks: JSON.parse(item.subtasks) },
-      tags,
-    );
-  }
+  return new Map(notes.map(({ id, tags }) => [id, JSON.parse(tags)]));
+}
+
+async function reindexNoteItems(transaction, tagsByNoteId) {
+  if (tagsByNoteId.size === 0) return;
+  const items = await transaction.getAll(
+    "SELECT sortKey, noteId, title, subtasks FROM items WHERE noteId IN (SELECT value FROM json_each(?))",
+    [JSON.stringify([...tagsByNoteId.keys()])],
+  );
+  await writeEntries(
+    transaction,
+    items.map((item) =>
+      createItemEntry(
+        { ...item, subtasks: JSON.parse(item.subtasks) },
+        tagsByNoteId,
+      ),
+    ),
+  );
+}
+
+function createNoteEntry({ sortKey, body, tags }) {
+  return { table: "noteSearch", sortKey, texts: [body, ...tags], tags };
 }
 
 // An item's entry carries its note's tag keys, so the tag filter needs no join.
-function writeItemEntry(transaction, item, tags) {
-  const texts = listItemTexts(item);
-  return writeEntry(transaction, "itemSearch", item, { texts, tags });
+function createItemEntry(item, tagsByNoteId) {
+  return {
+    table: "itemSearch",
+    sortKey: item.sortKey,
+    texts: listItemTexts(item),
+    tags: tagsByNoteId.get(item.noteId) ?? [],
+  };
 }
 
-function writeEntry(transaction, table, { sortKey }, { texts, tags }) {
-  return runEntryStatement(
+function createDeletion(table, { sortKey }) {
+  return { table, sortKey, texts: null, tags: [] };
+}
+
+function writeEntries(transaction, entries) {
+  return writeIndexRows(
     transaction,
-    sortKey,
-    `REPLACE INTO ${table} (rowid, terms, tagKeys)
-     VALUES (CAST(? AS INTEGER), ?, ?)`,
-    [sortKey, createIndexText(texts), tags.map(createTagKey).join(" ")],
+    entries.map(({ table, sortKey, texts, tags }) => ({
+      table,
+      sortKey,
+      terms: texts && createIndexText(texts),
+      tagKeys: tags.map(createTagKey).join(" "),
+    })),
   );
 }
 
-function deleteEntry(transaction, table, { sortKey }) {
-  return runEntryStatement(
-    transaction,
-    sortKey,
-    `DELETE FROM ${table} WHERE rowid = CAST(? AS INTEGER)`,
-    [sortKey],
-  );
-}
-
-async function runEntryStatement(transaction, sortKey, sql, parameters) {
-  if (transaction.deferredStatements)
-    transaction.deferredStatements.push({ sortKey, sql, parameters });
-  else await transaction.run(sql, parameters);
+/** Of several `rows` with one table and `sortKey`, the last one is written. */
+async function writeIndexRows(transaction, rows) {
+  if (transaction.deferredRows) {
+    for (const row of rows) transaction.deferredRows.push(row);
+    return;
+  }
+  for (const table of SEARCH_TABLES) {
+    const rowBySortKey = new Map(
+      rows
+        .filter((row) => row.table === table)
+        .map((row) => [row.sortKey, row]),
+    );
+    const sortedRows = [...rowBySortKey.values()].sort(
+      (left, right) => left.sortKey - right.sortKey,
+    );
+    const deletions = sortedRows.filter(({ terms }) => terms === null);
+    if (deletions.length > 0)
+      await transaction.run(
+        `DELETE FROM ${table} WHERE rowid IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(deletions.map(({ sortKey }) => sortKey))],
+      );
+    await insertRows(
+      transaction,
+      `REPLACE INTO ${table} (rowid, terms, tagKeys)`,
+      sortedRows
+        .filter(({ terms }) => terms !== null)
+        .map(({ sortKey, terms, tagKeys }) => [sortKey, terms, tagKeys]),
+      // A driver can bind a number as REAL, which FTS5 does not accept as a rowid to replace.
+      "(CAST(? AS INTEGER), ?, ?)",
+    );
+  }
 }

@@ -1,10 +1,13 @@
 import { RECORD_FORMAT } from "../../domain/sync/recordSchema";
 import { isEqualData } from "../../utils/isEqualData";
 import { TABLE } from "../events";
-import { mergeIncomingRecord } from "./mergeIncomingRecord";
+import { insertRows } from "../insertRows";
+import { splitByOccurrence } from "./mergeBatches";
+import { mergeIncomingRecords } from "./mergeIncomingRecord";
 import {
   countUnsyncedRecords,
-  getSyncRecord,
+  getLocalVersions,
+  getRecordKey,
   setSyncState,
 } from "./syncRecords";
 
@@ -114,53 +117,77 @@ async function markDuplicateFiles(transaction, type, id) {
   );
 }
 
-async function registerFile(
-  transaction,
-  { fileId, isUploaded },
-  { type, id },
-  { isCurrent, isDuplicate = false },
-) {
-  if (isCurrent && !isDuplicate) {
-    await transaction.run(
-      "UPDATE cloudFiles SET state = 'superseded' WHERE type = ? AND id = ?",
-      [type, id],
-    );
-  }
+/** `files` are `{ fileId, isUploaded, record, isCurrent, isDuplicate }`, of distinct records. */
+async function registerFiles(transaction, files) {
+  const currentFiles = files.filter(({ isCurrent }) => isCurrent);
+  const newVersions = currentFiles.filter(({ isDuplicate }) => !isDuplicate);
   await transaction.run(
-    "REPLACE INTO cloudFiles (fileId, type, id, state, isUploaded) VALUES (?, ?, ?, ?, ?)",
-    [
+    `UPDATE cloudFiles SET state = 'superseded' WHERE fileId IN (
+       SELECT fileId FROM json_each(?) CROSS JOIN cloudFiles INDEXED BY cloudFilesByRecord
+       ON cloudFiles.type = value ->> 0 AND cloudFiles.id = value ->> 1
+     )`,
+    [JSON.stringify(newVersions.map(({ record }) => [record.type, record.id]))],
+  );
+  await insertRows(
+    transaction,
+    "REPLACE INTO cloudFiles (fileId, type, id, state, isUploaded)",
+    files.map(({ fileId, isUploaded, record, isCurrent }) => [
       fileId,
-      type,
-      id,
+      record.type,
+      record.id,
       isCurrent ? "current" : "superseded",
       Number(isUploaded),
-    ],
+    ]),
   );
-  if (isCurrent && isDuplicate) await markDuplicateFiles(transaction, type, id);
+  for (const { record, isDuplicate } of currentFiles) {
+    if (isDuplicate)
+      await markDuplicateFiles(transaction, record.type, record.id);
+  }
   transaction.markChanged(TABLE.cloudFiles);
 }
 
-/** Merges the `record` that was read from `file`. */
-export async function applyDownload(transaction, file, record) {
-  const { isCurrent, wasSynced } = await mergeIncomingRecord(
-    transaction,
-    record,
-    { isFromCloud: true },
-  );
-  await registerFile(transaction, file, record, {
-    isCurrent,
-    isDuplicate: wasSynced,
-  });
+/** Merges `files`, which are `{ fileId, isUploaded, record }`. Several can hold one record. */
+export async function applyDownloads(transaction, files) {
+  for (const batch of splitByOccurrence(files, ({ record }) =>
+    getRecordKey(record),
+  )) {
+    const results = await mergeIncomingRecords(
+      transaction,
+      batch.map(({ record }) => record),
+      { isFromCloud: true },
+    );
+    await registerFiles(
+      transaction,
+      batch.map((file, index) => ({
+        ...file,
+        isCurrent: results[index].isCurrent,
+        isDuplicate: results[index].wasSynced,
+      })),
+    );
+  }
 }
 
-/** Records that `file` holds `record`, which stays pending if it was edited meanwhile. */
-export async function applyUpload(transaction, file, record) {
-  const isCurrent = isEqualData(
-    record,
-    await getSyncRecord(transaction, record.type, record.id),
+/**
+ * Registers `files`, which are `{ fileId, isUploaded, record }`, of distinct records.
+ * A record that was edited during its upload stays pending.
+ */
+export async function applyUploads(transaction, files) {
+  const localVersions = await getLocalVersions(
+    transaction,
+    files.map(({ record }) => record),
   );
-  if (isCurrent) await setSyncState(transaction, record, "synced");
-  await registerFile(transaction, file, record, { isCurrent });
+  const comparedFiles = files.map((file) => ({
+    ...file,
+    isCurrent: isEqualData(
+      file.record,
+      localVersions.get(getRecordKey(file.record)).record,
+    ),
+    isDuplicate: false,
+  }));
+  for (const { record, isCurrent } of comparedFiles) {
+    if (isCurrent) await setSyncState(transaction, record, "synced");
+  }
+  await registerFiles(transaction, comparedFiles);
 }
 
 export async function getSyncSummary(transaction) {

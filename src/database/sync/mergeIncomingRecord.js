@@ -1,71 +1,90 @@
 import { mergeRecords } from "../../domain/sync/mergeRecords";
 import { isEqualData } from "../../utils/isEqualData";
-import { getEntity } from "../entities";
+import { ENTITIES, getEntity } from "../entities";
 import {
   removeTombstone,
   requestUpload,
-  storeRecord,
+  storeRecords,
   storeTombstone,
 } from "../recordStorage";
 import { deleteRedundantCopies } from "./redundantCopies";
-import { getLocalVersion, setSyncState } from "./syncRecords";
+import { getLocalVersions, getRecordKey, setSyncState } from "./syncRecords";
 
-async function storeSyncRecord(
-  transaction,
-  local,
-  { type, id, updatedAt, deleted, data },
-  syncState,
-) {
-  const entity = getEntity(type);
-  if (deleted)
-    return storeTombstone(transaction, entity, local.row, {
-      id,
-      updatedAt,
-      syncState,
-      data,
+/** Writes the `record` of each of `merges` over its `local` version. */
+async function storeMerges(transaction, merges) {
+  const needsUpload = merges.some(({ isInCloud }) => !isInCloud);
+  const unsyncedState = needsUpload ? await requestUpload(transaction) : null;
+  const writesByEntity = new Map(ENTITIES.map((entity) => [entity, []]));
+  for (const { local, record, isInCloud } of merges) {
+    const { type, id, updatedAt, deleted, data } = record;
+    const entity = getEntity(type);
+    const syncState = isInCloud ? "synced" : unsyncedState;
+    if (deleted) {
+      const tombstone = { id, updatedAt, syncState, data };
+      await storeTombstone(transaction, entity, local.row, tombstone);
+      continue;
+    }
+    if (local.record?.deleted) await removeTombstone(transaction, entity, id);
+    writesByEntity.get(entity).push({
+      previous: local.row,
+      record: { ...data, id, updatedAt, syncState },
     });
-  if (local.record?.deleted) await removeTombstone(transaction, entity, id);
-  return storeRecord(transaction, entity, local.row, {
-    ...data,
-    id,
-    updatedAt,
-    syncState,
-  });
+  }
+  for (const [entity, writes] of writesByEntity)
+    await storeRecords(transaction, entity, writes);
 }
 
 /**
- * Merges a validated record from another device or a backup, keeping its
- * `updatedAt`. The result waits for upload, unless it is the version that came
- * `isFromCloud`. `isCurrent` says whether `incoming` is now the local version,
- * and `wasSynced` whether that version was already known to be in the cloud.
+ * Merges validated records from another device or a backup, keeping their
+ * `updatedAt`. No two of `incomingRecords` may have the same type and id. A result
+ * waits for upload, unless it is the version that came `isFromCloud`.
+ *
+ * Returns `{ isCurrent, wasSynced }` for each record: whether it is now the local
+ * version, and whether that version was already known to be in the cloud.
  */
-export async function mergeIncomingRecord(
+export async function mergeIncomingRecords(
   transaction,
-  incoming,
+  incomingRecords,
   { isFromCloud = false } = {},
 ) {
-  const local = await getLocalVersion(transaction, incoming.type, incoming.id);
-  const { record, conflictCopies } = mergeRecords(local.record, incoming);
-  const isCurrent = record === incoming || isEqualData(record, incoming);
-  const isInCloud = isFromCloud && isCurrent;
-
-  if (record !== local.record) {
-    await storeSyncRecord(
-      transaction,
+  const localVersions = await getLocalVersions(transaction, incomingRecords);
+  const merges = incomingRecords.map((incoming) => {
+    const local = localVersions.get(getRecordKey(incoming));
+    const { record, conflictCopies } = mergeRecords(local.record, incoming);
+    const isCurrent = record === incoming || isEqualData(record, incoming);
+    return {
       local,
       record,
-      isInCloud ? "synced" : await requestUpload(transaction),
-    );
-  } else if (isInCloud) {
-    await setSyncState(transaction, record, "synced");
-  }
-  for (const conflictCopy of conflictCopies)
-    await mergeIncomingRecord(transaction, conflictCopy);
-  if (record.data.conflictOfId)
-    await deleteRedundantCopies(transaction, record.data.conflictOfId);
+      conflictCopies,
+      isCurrent,
+      isChanged: record !== local.record,
+      isInCloud: isFromCloud && isCurrent,
+    };
+  });
 
-  return {
+  await storeMerges(
+    transaction,
+    merges.filter(({ isChanged }) => isChanged),
+  );
+  for (const { record, isChanged, isInCloud } of merges) {
+    if (isInCloud && !isChanged)
+      await setSyncState(transaction, record, "synced");
+  }
+  // These steps can change other records of the batch, so they follow its writes.
+  for (const { record, conflictCopies } of merges) {
+    for (const conflictCopy of conflictCopies)
+      await mergeIncomingRecord(transaction, conflictCopy);
+    if (record.data.conflictOfId)
+      await deleteRedundantCopies(transaction, record.data.conflictOfId);
+  }
+
+  return merges.map(({ local, isCurrent, isChanged }) => ({
     isCurrent,
-    wasSynced: record === local.record && local.syncState === "synced",
-  };
+    wasSynced: !isChanged && local.syncState === "synced",
+  }));
+}
+
+/** `mergeIncomingRecords` for one record that did not come from the cloud. */
+export async function mergeIncomingRecord(transaction, incoming) {
+  await mergeIncomingRecords(transaction, [incoming]);
 }

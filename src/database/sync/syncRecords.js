@@ -1,6 +1,11 @@
 import { RECORD_FORMAT } from "../../domain/sync/upgradeRecord";
 import { ENTITIES, getEntity } from "../entities";
-import { countRows, getRecord, listRecords } from "../records";
+import {
+  buildRowsExpression,
+  countRows,
+  listRecords,
+  parseRows,
+} from "../records";
 
 // A sync record is `{ format, type, id, updatedAt, deleted, data }`.
 
@@ -33,26 +38,60 @@ function toTombstoneRecord({ type, id, updatedAt, data }) {
   };
 }
 
-/** `{ row, record, syncState }` of the local version. `row` is null for a tombstone. */
-export async function getLocalVersion(transaction, type, id) {
-  const entity = getEntity(type);
-  const row = await getRecord(transaction, entity, id);
-  if (row)
-    return { row, record: toSyncRecord(entity, row), syncState: row.syncState };
-  const tombstone = await transaction.getFirst(
-    "SELECT * FROM tombstones WHERE type = ? AND id = ?",
-    [type, id],
+export const getRecordKey = ({ type, id }) => `${type}/${id}`;
+
+// Its parameter is a JSON array of `[type, id]`.
+const TOMBSTONES_EXPRESSION = `(
+  SELECT json_group_array(json_object(
+    'type', tombstones.type, 'id', tombstones.id,
+    'updatedAt', updatedAt, 'syncState', syncState, 'data', data
+  ))
+  FROM json_each(?) CROSS JOIN tombstones
+    ON tombstones.type = value ->> 0 AND tombstones.id = value ->> 1
+)`;
+
+/**
+ * Reads the local version of each `{ type, id }` of `references` in one statement.
+ * Maps its `getRecordKey` to `{ row, record, syncState }`. `row` is null for a
+ * tombstone, and `record` is null too for an unknown record.
+ */
+export async function getLocalVersions(transaction, references) {
+  const versions = new Map(
+    references.map((reference) => [
+      getRecordKey(reference),
+      { row: null, record: null },
+    ]),
   );
-  return {
-    row: null,
-    record: tombstone && toTombstoneRecord(tombstone),
-    syncState: tombstone?.syncState,
-  };
+  if (versions.size === 0) return versions;
+  const listIds = (entity) =>
+    references.filter(({ type }) => type === entity.type).map(({ id }) => id);
+  const entities = ENTITIES.filter((entity) => listIds(entity).length > 0);
+  const columns = entities.map(
+    (entity) =>
+      `${buildRowsExpression(entity, "WHERE id IN (SELECT value FROM json_each(?))")} AS ${entity.table}`,
+  );
+  const result = await transaction.getFirst(
+    `SELECT ${[`${TOMBSTONES_EXPRESSION} AS tombstones`, ...columns].join(", ")}`,
+    [
+      references.map(({ type, id }) => [type, id]),
+      ...entities.map(listIds),
+    ].map((values) => JSON.stringify(values)),
+  );
+  const addVersion = (row, record, { syncState }) =>
+    versions.set(getRecordKey(record), { row, record, syncState });
+  for (const tombstone of JSON.parse(result.tombstones))
+    addVersion(null, toTombstoneRecord(tombstone), tombstone);
+  for (const entity of entities) {
+    for (const row of parseRows(entity, result[entity.table]))
+      addVersion(row, toSyncRecord(entity, row), row);
+  }
+  return versions;
 }
 
 /** The local record or its tombstone, or null. */
 export async function getSyncRecord(transaction, type, id) {
-  return (await getLocalVersion(transaction, type, id)).record;
+  const versions = await getLocalVersions(transaction, [{ type, id }]);
+  return versions.get(getRecordKey({ type, id })).record;
 }
 
 /** Up to `limit` records that are waiting for upload. */

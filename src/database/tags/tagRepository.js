@@ -7,16 +7,19 @@ export function listTags(transaction) {
   );
 }
 
-/** Adds `delta` to the note count of each of `tags`. */
-export async function adjustTagCounts(transaction, tags, delta) {
-  if (tags.length === 0) return;
-  // "WHERE true" resolves SQLite's parsing ambiguity between SELECT and upsert.
+/** Adds 1 to a note count for each occurrence in `addedTags`, and subtracts 1 for each in `removedTags`. */
+export async function adjustTagCounts(transaction, addedTags, removedTags) {
+  if (addedTags.length + removedTags.length === 0) return;
   await transaction.run(
     `INSERT INTO tags (name, noteCount)
-     SELECT DISTINCT value, ? FROM json_each(?) WHERE true
+     SELECT value, sum(delta) FROM (
+       SELECT value, 1 AS delta FROM json_each(?)
+       UNION ALL SELECT value, -1 FROM json_each(?)
+     ) GROUP BY value
      ON CONFLICT DO UPDATE SET noteCount = noteCount + excluded.noteCount`,
-    [delta, JSON.stringify(tags)],
+    [JSON.stringify(addedTags), JSON.stringify(removedTags)],
   );
-  if (delta < 0) await transaction.run("DELETE FROM tags WHERE noteCount <= 0");
+  if (removedTags.length > 0)
+    await transaction.run("DELETE FROM tags WHERE noteCount <= 0");
   transaction.markChanged(TABLE.tags);
 }

@@ -5,22 +5,18 @@ export const BATCH_SIZE = 48;
 // Android's HTTP client, OkHttp, runs five requests per host and queues the rest.
 const WORKER_COUNT = 5;
 
-export function splitIntoChunks(values, size) {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  );
-}
-
 /**
  * Calls `request(input)` in a worker pool, then `storeResults(transaction, results)`
  * with the `{ input, output }` of those that succeeded, and only then rethrows a
- * failure, so that finished work is never repeated. Returns the results.
+ * failure, so that finished work is never repeated. Each array that
+ * `splitResults(results)` returns is one transaction. Returns the results.
  */
 export async function runBatch(
   { database, isCancelled },
   inputs,
   request,
   storeResults,
+  splitResults = (results) => [results],
 ) {
   const pendingInputs = [...inputs];
   const results = [];
@@ -38,8 +34,10 @@ export async function runBatch(
   }
 
   await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
-  if (results.length > 0)
-    await database.write((transaction) => storeResults(transaction, results));
+  if (results.length > 0) {
+    for (const chunk of splitResults(results))
+      await database.write((transaction) => storeResults(transaction, chunk));
+  }
   if (errors.length > 0) throw errors[0];
   return results;
 }

@@ -1,13 +1,17 @@
 import { eraseDeletedText } from "../../database/search/erasure";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import {
-  applyDownload,
+  applyDownloads,
   listUnreadFiles,
   skipFile,
 } from "../../database/sync/cloudFileRepository";
+import {
+  MERGE_BATCH_SIZE,
+  splitByJsonLength,
+} from "../../database/sync/mergeBatches";
 import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { MAX_RECORD_SIZE, parseRecord } from "../../domain/sync/recordSchema";
-import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
+import { forEachBatch, runBatch } from "./batches";
 
 /** `{ record, isUploaded }`, `{ problem }`, or null while the file is not available. */
 async function downloadFile(store, { fileId, size }) {
@@ -19,32 +23,33 @@ async function downloadFile(store, { fileId, size }) {
 }
 
 /** Merges the `downloadFile` results of one batch. */
-async function applyDownloads(transaction, results) {
+async function storeDownloads(transaction, results) {
+  const files = [];
   for (const { input, output } of results) {
-    if (output?.problem)
-      await skipFile(transaction, input.fileId, output.problem);
-    if (!output?.record) continue;
-    const file = { fileId: input.fileId, isUploaded: output.isUploaded };
-    await applyDownload(transaction, file, output.record);
+    const { fileId } = input;
+    if (output?.problem) await skipFile(transaction, fileId, output.problem);
+    if (output?.record) files.push({ fileId, ...output });
   }
+  await applyDownloads(transaction, files);
 }
 
 /** Merges each listed file. One that is not available yet stays listed for the next run. */
 function downloadFiles(context) {
   const storeResults = (transaction, results) =>
     deferIndexWrites(transaction, (batchTransaction) =>
-      applyDownloads(batchTransaction, results),
+      storeDownloads(batchTransaction, results),
     );
   return forEachBatch(
     context,
     (transaction, lastFile) =>
-      listUnreadFiles(transaction, lastFile?.fileId ?? "", BATCH_SIZE),
+      listUnreadFiles(transaction, lastFile?.fileId ?? "", MERGE_BATCH_SIZE),
     (files) =>
       runBatch(
         context,
         files,
         (file) => downloadFile(context.store, file),
         storeResults,
+        splitByJsonLength,
       ),
   );
 }

@@ -1,5 +1,5 @@
 import {
-  applyUpload,
+  applyUploads,
   confirmFiles,
   deleteFileRows,
   listRemovableFiles,
@@ -11,10 +11,11 @@ import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
 const getFileId = ({ input }) => input.fileId;
 
 function uploadRecords(context) {
-  async function applyUploads(transaction, results) {
-    for (const { input: record, output: file } of results)
-      await applyUpload(transaction, file, record);
-  }
+  const storeResults = (transaction, results) =>
+    applyUploads(
+      transaction,
+      results.map(({ input: record, output: file }) => ({ ...file, record })),
+    );
   return forEachBatch(
     context,
     (transaction) => listUnsyncedRecords(transaction, BATCH_SIZE),
@@ -23,7 +24,7 @@ function uploadRecords(context) {
         context,
         records,
         (record) => context.store.putRecord(record),
-        applyUploads,
+        storeResults,
       ),
   );
 }

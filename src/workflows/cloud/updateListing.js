@@ -7,7 +7,7 @@ import {
   getSyncProgress,
   saveCursor,
 } from "../../database/sync/syncProgressRepository";
-import { splitIntoChunks } from "./batches";
+import { splitIntoChunks } from "../../utils/splitIntoChunks";
 import { verifyAccount } from "./cloudAccount";
 
 const LISTING_CHUNK_SIZE = 200;

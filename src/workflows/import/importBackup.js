@@ -3,6 +3,10 @@ import { removeNextOccurrence } from "../../database/item/nextOccurrence";
 import { insertRecord, updateRecord } from "../../database/records";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import { SOFT_DELETIONS } from "../../database/softDeletion";
+import {
+  MERGE_BATCH_SIZE,
+  splitByJsonLength,
+} from "../../database/sync/mergeBatches";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
 import {
   isReopenedRepeat,
@@ -13,9 +17,7 @@ import { isLive, isSoftDeleted } from "../../domain/sync/mergeRecords";
 import { createYielder } from "../../utils/createYielder";
 import { planAddition } from "./planAddition";
 import { planImport } from "./planImport";
-
-// Each batch is one transaction, and a Save waits for at most one of them.
-const BATCH_SIZE = 50;
+import { createPlanningBatch } from "./planningBatch";
 
 const getPlanner = ({ isAddOnly }) => (isAddOnly ? planAddition : planImport);
 
@@ -57,26 +59,58 @@ async function applyPlan(
   }
 }
 
+/** Whether `plan` inserts its record and changes no other record. */
+const isIndependentInsertion = ({ action, record, local }) =>
+  action === "add" && local === null && !record.data.conflictOfId;
+
+async function importPlan(batch, plan) {
+  if (isIndependentInsertion(plan)) batch.queueInsertion(plan.record);
+  else if (WRITING_ACTIONS.includes(plan.action) || plan.removedParts)
+    await batch.write((transaction) => applyPlan(transaction, plan));
+}
+
+/**
+ * Plans each entry of `context`, a backup, and calls `processPlan(batch, plan)` with
+ * the result of `createPlanningBatch`. Resolves to the summary of the plans.
+ */
 async function summarizeInBatches(
-  backup,
+  context,
   runTransaction,
-  processRecord,
+  processPlan,
   { onProgress, signal },
 ) {
   const summary = {};
   const yieldIfDue = createYielder();
   let processedCount = 0;
-  for (const batch of backup.readBatches(BATCH_SIZE)) {
-    if (signal?.aborted)
-      throw new Error(`Aborted at record index ${processedCount}`);
-    await runTransaction(async (transaction) => {
-      for (const value of batch) {
-        countPlan(summary, await processRecord(transaction, value));
+
+  /** Removes the entries that it processes from `pendingValues`. */
+  async function processValues(transaction, pendingValues) {
+    const batch = await createPlanningBatch(transaction, pendingValues);
+    while (pendingValues.length > 0 && !batch.isFull()) {
+      const plan = await getPlanner(context)(
+        batch.transaction,
+        pendingValues.shift(),
+        context,
+      );
+      await processPlan(batch, plan);
+      countPlan(summary, plan);
+      processedCount += 1;
+    }
+    await batch.flushInsertions();
+  }
+
+  for (const values of context.readBatches(MERGE_BATCH_SIZE)) {
+    for (const pendingValues of splitByJsonLength(values)) {
+      while (pendingValues.length > 0) {
+        if (signal?.aborted)
+          throw new Error(`Aborted at record index ${processedCount}`);
+        await runTransaction((transaction) =>
+          processValues(transaction, pendingValues),
+        );
+        onProgress?.(processedCount / context.recordCount);
+        await yieldIfDue();
       }
-    });
-    processedCount += batch.length;
-    onProgress?.(processedCount / backup.recordCount);
-    await yieldIfDue();
+    }
   }
   return summary;
 }
@@ -91,9 +125,7 @@ export function previewImport(database, backup, options = {}) {
     plannedKeys: new Set(),
     plannedRecords: new Map(),
   };
-  const planRecord = (transaction, value) =>
-    getPlanner(backup)(transaction, value, context);
-  return summarizeInBatches(backup, database.read, planRecord, options);
+  return summarizeInBatches(context, database.read, () => {}, options);
 }
 
 /**
@@ -101,12 +133,7 @@ export function previewImport(database, backup, options = {}) {
  * committed batches stay, and a second call imports the remainder.
  */
 export function importBackup(database, backup, options = {}) {
-  async function importRecord(transaction, value) {
-    const plan = await getPlanner(backup)(transaction, value, backup);
-    await applyPlan(transaction, plan);
-    return plan;
-  }
   const writeBatch = (callback) =>
     database.write((transaction) => deferIndexWrites(transaction, callback));
-  return summarizeInBatches(backup, writeBatch, importRecord, options);
+  return summarizeInBatches(backup, writeBatch, importPlan, options);
 }

@@ -1,5 +1,4 @@
 import { listBodiesInPeriod } from "../../database/notes/noteBodyLookup";
-import { getSyncRecord } from "../../database/sync/syncRecords";
 import { escapeMarkdown } from "../../domain/backup/markdownFile";
 import { getImportWriterId } from "../../domain/import/noteRecords";
 import { MARKDOWN_EXPORT_SOURCE } from "../../domain/import/sources/markdownExportSource";
@@ -33,8 +32,7 @@ async function hasDeletedParent(transaction, { data }) {
     ["canvasNode", data.toNodeId],
   ];
   for (const [type, id] of parents) {
-    if (id && (await getSyncRecord(transaction, type, id))?.deleted)
-      return true;
+    if (id && (await transaction.getSyncRecord(type, id))?.deleted) return true;
   }
   return false;
 }
@@ -48,7 +46,7 @@ export async function planAddition(transaction, value, { plannedKeys }) {
   if (problem) return { action: problem };
   const isKnown =
     plannedKeys?.has(record.id) ||
-    (await getSyncRecord(transaction, record.type, record.id)) ||
+    (await transaction.getSyncRecord(record.type, record.id)) ||
     (await hasDeletedParent(transaction, record)) ||
     (await hasExportedOriginal(transaction, record));
   plannedKeys?.add(record.id);

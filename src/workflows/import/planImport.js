@@ -3,7 +3,7 @@ import {
   getDraft,
   listDraftSuccessors,
 } from "../../database/notes/draftRepository";
-import { getSyncRecord } from "../../database/sync/syncRecords";
+import { getRecordKey } from "../../database/sync/syncRecords";
 import {
   isDraftPresent,
   isExportedDraft,
@@ -14,12 +14,10 @@ import { findRemovedParts } from "../../domain/import/removedParts";
 import { isLive, mergeRecords } from "../../domain/sync/mergeRecords";
 import { validateRecord } from "../../domain/sync/recordSchema";
 
-export const getRecordKey = ({ type, id }) => `${type}/${id}`;
-
 async function getLocalRecord(transaction, record, { plannedRecords }) {
   return (
     plannedRecords?.get(getRecordKey(record)) ??
-    getSyncRecord(transaction, record.type, record.id)
+    transaction.getSyncRecord(record.type, record.id)
   );
 }
 
@@ -65,7 +63,8 @@ function rememberPlan(context, record, newCopies) {
 
 /**
  * Returns `{ action, record, local, merged, removedParts }` for one entry of a
- * backup, without writing. `context` is a result of `readBackup`. A preview adds
+ * backup, without writing. `transaction` is from `createPlanningBatch`, and
+ * `context` is a result of `readBackup`. A preview adds
  * `plannedKeys` and `plannedRecords`, which collect what an import would have
  * stored, because a backup can repeat an id or contain the same conflict copies.
  */

@@ -1,4 +1,5 @@
 import { getNextId } from "../../database/item/nextOccurrence";
+import { getRecordKey } from "../../database/sync/syncRecords";
 import {
   assertImportableSize,
   MAX_RANGE_BYTE_COUNT,
@@ -8,7 +9,6 @@ import {
 } from "../../domain/backup/backupFile";
 import { createJsonScanner } from "../../domain/backup/jsonOutline";
 import { createYielder } from "../../utils/createYielder";
-import { getRecordKey } from "./planImport";
 
 const CHUNK_BYTE_COUNT = 65536;
 

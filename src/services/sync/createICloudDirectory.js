@@ -10,6 +10,7 @@ const PLACEHOLDER_STATE = {
   isOverQuota: false,
 };
 
+const isHiddenName = (name) => name.startsWith(".");
 const normalizeName = (name) => name.replace(PLACEHOLDER_PATTERN, "$1");
 
 /** The JSON files at `directoryPath` in the app's private iCloud container. */
@@ -59,8 +60,12 @@ export function createICloudDirectory({
       const entries = await awaitNativeCall(
         cloudStorage.readdir(directoryPath, SCOPE),
       );
-      return [...new Set(entries.map(normalizeName))].filter(
-        (name) => name.endsWith(".json") && !name.startsWith("."),
+      // `entries` are unique, so only a placeholder can repeat a name.
+      const names = entries.some(isHiddenName)
+        ? [...new Set(entries.map(normalizeName))]
+        : entries;
+      return names.filter(
+        (name) => name.endsWith(".json") && !isHiddenName(name),
       );
     },
 

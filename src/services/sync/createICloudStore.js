@@ -11,18 +11,27 @@ const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
 function hashFileName(name) {
-  const suffix = name.slice(-DIGEST_SUFFIX_LENGTH);
+  const start = Math.max(0, name.length - DIGEST_SUFFIX_LENGTH);
   let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < suffix.length; index += 1) {
-    hash = Math.imul(hash ^ suffix.charCodeAt(index), FNV_PRIME);
+  for (let index = start; index < name.length; index += 1) {
+    hash = Math.imul(hash ^ name.charCodeAt(index), FNV_PRIME);
   }
   return hash >>> 0;
 }
 
+const sumHashes = (names) =>
+  names.reduce((sum, name) => sum + hashFileName(name), 0);
+
 /** The digest is a sum, so it does not depend on the order of `names`. */
-function getListingDigest(names) {
-  const hashSum = names.reduce((sum, name) => sum + hashFileName(name), 0);
-  return `${names.length}:${hashSum}`;
+const getListingDigest = (names) => `${names.length}:${sumHashes(names)}`;
+
+/** The digest that a listing had before `writtenNames` and `deletedNames` changed it to `digest`. */
+function getPreviousDigest(digest, writtenNames, deletedNames) {
+  const [nameCount, hashSum] = digest.split(":").map(Number);
+  const previousCount = nameCount - writtenNames.length + deletedNames.length;
+  const previousSum =
+    hashSum - sumHashes(writtenNames) + sumHashes(deletedNames);
+  return `${previousCount}:${previousSum}`;
 }
 
 /** The `SyncStore` for iCloud. `cloudStorage` is react-native-cloud-storage's `CloudStorage`. */
@@ -38,9 +47,12 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
     timeoutMs,
   });
   let wasUploadRefused = false;
-  // A file that is written and then removed between two listings leaves the
-  // digest unchanged, and so does a download that finishes.
+  // Set by a change that can leave the digest as it was, such as a finished download.
   let needsSnapshot = false;
+  // This device's changes since the last listing. If they explain the new digest,
+  // they are the whole difference, and no snapshot has to be compared.
+  const writtenNames = new Set();
+  const deletedNames = new Set();
 
   /**
    * iCloud gives an app no account id, so the id is the name of a marker file in
@@ -96,14 +108,20 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
     async listFiles(cursor) {
       const names = await directory.listNames();
       const digest = getListingDigest(names);
+      const [written, deleted] = [[...writtenNames], [...deletedNames]];
       const isSnapshot =
-        needsSnapshot || names.length === 0 || digest !== cursor;
+        needsSnapshot ||
+        names.length === 0 ||
+        getPreviousDigest(digest, written, deleted) !== cursor;
       needsSnapshot = false;
+      writtenNames.clear();
+      deletedNames.clear();
       return {
-        files: isSnapshot
-          ? names.map((fileId) => ({ fileId, size: null }))
-          : [],
-        removedFileIds: [],
+        files: (isSnapshot ? names : written).map((fileId) => ({
+          fileId,
+          size: null,
+        })),
+        removedFileIds: isSnapshot ? [] : deleted,
         isSnapshot,
         cursor: digest,
       };
@@ -124,7 +142,8 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
       // An existing file has the same content; rewriting it restarts its upload.
       const state = await directory.getFileState(fileId);
       if (!state) await directory.writeFile(fileId, serializeRecord(record));
-      needsSnapshot = true;
+      if (state || deletedNames.has(fileId)) needsSnapshot = true;
+      else writtenNames.add(fileId);
       return { fileId, isUploaded: state?.isUploaded ?? false };
     },
 
@@ -144,9 +163,11 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
 
     /** A file that is only in iCloud is listed again, and deleted once it is on disk. */
     async deleteFile(fileId) {
-      if (await directory.getFileState(fileId))
-        await directory.deleteFile(fileId);
-      else await requestMissingFile(fileId);
+      if (!(await directory.getFileState(fileId)))
+        return requestMissingFile(fileId);
+      await directory.deleteFile(fileId);
+      if (writtenNames.has(fileId)) needsSnapshot = true;
+      else deletedNames.add(fileId);
     },
   };
 }

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { simulateFullDisk } from "../../../dev/sqlite/simulateFullDisk";
+import { createStatementStub } from "./sqliteStatementStub";
 
 const QUERY_METHODS = ["execAsync", "runAsync", "getAllAsync", "getFirstAsync"];
 
@@ -29,6 +30,7 @@ export function createSqliteStub(directory) {
         throw new Error("java.lang.NullPointerException");
       return handle.connection[method](...parameters);
     }
+    const statements = [];
     handle.wrapperCount += 1;
     return {
       ...Object.fromEntries(
@@ -37,7 +39,15 @@ export function createSqliteStub(directory) {
           (...parameters) => callMethod(method, parameters),
         ]),
       ),
+      async prepareAsync(sql) {
+        const statement = createStatementStub(callMethod, sql);
+        statements.push(statement);
+        stub.statements.push(statement);
+        return statement;
+      },
       async closeAsync() {
+        if (statements.some(({ isFinalized }) => !isFinalized))
+          throw new Error("unable to close due to unfinalized statements");
         handle.wrapperCount -= 1;
         if (handle.wrapperCount > 0) return;
         await callMethod("closeAsync", []);
@@ -48,6 +58,8 @@ export function createSqliteStub(directory) {
 
   const stub = {
     isDiskFull: false,
+    /** Every statement that was prepared, in order. */
+    statements: [],
     defaultDatabaseDirectory: directory,
     openDatabaseAsync: jest.fn(async (name) => {
       if (!handleByName.has(name))

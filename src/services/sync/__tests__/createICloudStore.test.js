@@ -123,3 +123,43 @@ test("times out a native call that never settles", async () => {
     reason: "unreachable",
   });
 });
+
+describe("a listing after this device's upload", () => {
+  let cursor;
+  let fileId;
+
+  beforeEach(async () => {
+    cloudStorage.addFile("/records/a.json");
+    cloudStorage.addFile("/records/b.json");
+    ({ cursor } = await store.listFiles(null));
+    ({ fileId } = await store.putRecord(createStoreRecord()));
+  });
+
+  test("has only this device's changes", async () => {
+    await store.deleteFile("a.json");
+
+    expect(await store.listFiles(cursor)).toMatchObject({
+      files: [{ fileId }],
+      removedFileIds: ["a.json"],
+      isSnapshot: false,
+    });
+  });
+
+  test("is a snapshot if another device added a file", async () => {
+    cloudStorage.addFile("/records/c.json");
+
+    expect((await store.listFiles(cursor)).isSnapshot).toBe(true);
+  });
+
+  test("is a snapshot if the uploaded file was removed", async () => {
+    cloudStorage.fileByPath.delete(`/records/${fileId}`);
+
+    expect((await store.listFiles(cursor)).isSnapshot).toBe(true);
+  });
+
+  test("is a snapshot if the previous listing's cursor was not stored", async () => {
+    await store.listFiles(cursor);
+
+    expect((await store.listFiles(cursor)).isSnapshot).toBe(true);
+  });
+});

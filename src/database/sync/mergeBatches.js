@@ -1,6 +1,6 @@
 // A merge batch is one transaction, and a Save waits for at most one of them. Its
 // duration grows with the record count and with the length of the text to index.
-export const MERGE_BATCH_SIZE = 144;
+export const MERGE_BATCH_SIZE = 104;
 const MAX_BATCH_JSON_LENGTH = 100_000;
 
 /** Splits `values` into consecutive batches of at most MAX_BATCH_JSON_LENGTH characters, or of one value. */

@@ -19,6 +19,7 @@ import {
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
 import { listCandidateNotes } from "../../../database/planner/taskSuggestionRepository";
+import { MERGE_BATCH_SIZE } from "../../../database/sync/mergeBatches";
 import { ValidationError } from "../../../domain/ValidationError";
 import { exportMarkdown } from "../../backup/exportBackup";
 import { importBackup, previewImport } from "../importBackup";
@@ -210,9 +211,12 @@ describe("the Markdown export", () => {
 });
 
 test("a cancelled import keeps its batches, and the next one adds the rest", async () => {
-  const activeNotes = Array.from({ length: 60 }, (_, index) => ({
-    content: `note ${index}`,
-  }));
+  const activeNotes = Array.from(
+    { length: MERGE_BATCH_SIZE + 10 },
+    (_, index) => ({
+      content: `note ${index}`,
+    }),
+  );
   const source = await readFiles({
     name: "notes.json",
     text: JSON.stringify({ activeNotes }),
@@ -227,7 +231,7 @@ test("a cancelled import keeps its batches, and the next one adds the rest", asy
   );
 
   expect(await importBackup(database, source)).toEqual({
-    unchanged: { note: 50 },
+    unchanged: { note: MERGE_BATCH_SIZE },
     add: { note: 10 },
   });
 });

@@ -1,15 +1,24 @@
 // A merge batch is one transaction, and a Save waits for at most one of them. Its
 // duration grows with the record count and with the length of the text to index.
 export const MERGE_BATCH_SIZE = 104;
-const MAX_BATCH_JSON_LENGTH = 100_000;
+const MAX_BATCH_TEXT_LENGTH = 60_000;
 
-/** Splits `values` into consecutive batches of at most MAX_BATCH_JSON_LENGTH characters, or of one value. */
-export function splitByJsonLength(values) {
+/** `record` need not be valid. */
+function getTextLength(record) {
+  const text = record?.data?.body ?? record?.data?.text;
+  return typeof text === "string" ? text.length : 0;
+}
+
+/**
+ * Splits `values` into consecutive batches whose records, `getRecord(value)`, have at
+ * most MAX_BATCH_TEXT_LENGTH characters of text. A longer record is a batch by itself.
+ */
+export function splitByTextLength(values, getRecord = (value) => value) {
   const batches = [];
   let batchLength = Infinity;
   for (const value of values) {
-    const { length } = JSON.stringify(value);
-    if (batchLength + length > MAX_BATCH_JSON_LENGTH) {
+    const length = getTextLength(getRecord(value));
+    if (batchLength + length > MAX_BATCH_TEXT_LENGTH) {
       batches.push([]);
       batchLength = 0;
     }

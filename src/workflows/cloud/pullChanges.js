@@ -7,7 +7,7 @@ import {
 } from "../../database/sync/cloudFileRepository";
 import {
   MERGE_BATCH_SIZE,
-  splitByJsonLength,
+  splitByTextLength,
 } from "../../database/sync/mergeBatches";
 import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { MAX_RECORD_SIZE, parseRecord } from "../../domain/sync/recordSchema";
@@ -49,7 +49,7 @@ function downloadFiles(context) {
         files,
         (file) => downloadFile(context.store, file),
         storeResults,
-        splitByJsonLength,
+        (results) => splitByTextLength(results, ({ output }) => output?.record),
       ),
   );
 }

@@ -5,7 +5,7 @@ import { deferIndexWrites } from "../../database/search/searchIndex";
 import { SOFT_DELETIONS } from "../../database/softDeletion";
 import {
   MERGE_BATCH_SIZE,
-  splitByJsonLength,
+  splitByTextLength,
 } from "../../database/sync/mergeBatches";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
 import {
@@ -100,7 +100,7 @@ async function summarizeInBatches(
   }
 
   for (const values of context.readBatches(MERGE_BATCH_SIZE)) {
-    for (const pendingValues of splitByJsonLength(values)) {
+    for (const pendingValues of splitByTextLength(values)) {
       while (pendingValues.length > 0) {
         if (signal?.aborted)
           throw new Error(`Aborted at record index ${processedCount}`);

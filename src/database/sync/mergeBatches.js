@@ -1,7 +1,7 @@
 // A merge batch is one transaction, and a Save waits for at most one of them. Its
 // duration grows with the record count and with the length of the text to index.
-export const MERGE_BATCH_SIZE = 104;
-const MAX_BATCH_TEXT_LENGTH = 60_000;
+export const MERGE_BATCH_SIZE = 48;
+const MAX_BATCH_TEXT_LENGTH = 30_000;
 
 /** `record` need not be valid. */
 function getTextLength(record) {

@@ -10,6 +10,7 @@ import {
   removeTombstone,
   requestUpload,
   storeRecord,
+  storeRecords,
   storeTombstone,
 } from "./recordStorage";
 
@@ -117,23 +118,41 @@ export async function insertRecord(
 /** Applies `changes`. Writes nothing when they equal the stored values. */
 export async function updateRecord(transaction, entity, id, changes) {
   const previous = await requireRecord(transaction, entity, id);
-  const hasChanges = Object.entries(changes).some(
-    ([field, value]) => !isEqualData(value, previous[field]),
+  const [record] = await updateRecords(
+    transaction,
+    entity,
+    [previous],
+    () => changes,
   );
-  if (!hasChanges) return previous;
-  const record = {
-    ...previous,
-    ...changes,
-    ...(await getChangeFields(transaction, previous)),
-  };
-  const fieldVersions = getVersionsAfterUpdate(entity.type, previous, record, [
-    transaction.writerId,
-    record.updatedAt,
-  ]);
-  return storeRecord(transaction, entity, previous, {
-    ...record,
-    fieldVersions,
+  return record ?? previous;
+}
+
+/**
+ * Applies `getChanges(record)` to each of `records`, which are whole and current, in
+ * a few statements. Returns the records that changed.
+ */
+export async function updateRecords(transaction, entity, records, getChanges) {
+  const updates = records
+    .map((previous) => ({ previous, changes: getChanges(previous) }))
+    .filter(({ previous, changes }) =>
+      Object.entries(changes).some(
+        ([field, value]) => !isEqualData(value, previous[field]),
+      ),
+    );
+  if (updates.length === 0) return [];
+  const syncState = await requestUpload(transaction);
+  const writes = updates.map(({ previous, changes }) => {
+    const updatedAt = getNextUpdatedAt(transaction, previous);
+    const record = { ...previous, ...changes, updatedAt, syncState };
+    const fieldVersions = getVersionsAfterUpdate(
+      entity.type,
+      previous,
+      record,
+      [transaction.writerId, updatedAt],
+    );
+    return { previous, record: { ...record, fieldVersions } };
   });
+  return storeRecords(transaction, entity, writes);
 }
 
 /** Gives `previous` a new version and changes no field, so that it wins over an automatic deletion. */
@@ -175,10 +194,14 @@ export async function deleteRecord(
   return previous;
 }
 
+function getNextUpdatedAt(transaction, previous) {
+  return Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0);
+}
+
 /** `{ updatedAt, syncState }` of a local change to `previous`, which can be null. */
 async function getChangeFields(transaction, previous) {
   return {
-    updatedAt: Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0),
+    updatedAt: getNextUpdatedAt(transaction, previous),
     syncState: await requestUpload(transaction),
   };
 }

@@ -1,5 +1,10 @@
 import { ITEM, NOTE } from "../entities";
-import { deleteRecord, listRecords, updateRecord } from "../records";
+import {
+  deleteRecord,
+  listRecords,
+  updateRecord,
+  updateRecords,
+} from "../records";
 import { eraseDeletedText } from "../search/erasure";
 
 const PURGE_BATCH_SIZE = 50;
@@ -10,12 +15,10 @@ export async function softDeleteNote(transaction, noteId) {
   const items = await listRecords(transaction, ITEM, "WHERE noteId = ?", [
     noteId,
   ]);
-  for (const item of items) {
-    await updateRecord(transaction, ITEM, item.id, {
-      noteId: null,
-      deletedNoteId: noteId,
-    });
-  }
+  await updateRecords(transaction, ITEM, items, () => ({
+    noteId: null,
+    deletedNoteId: noteId,
+  }));
 }
 
 /** Reverses `softDeleteNote`. */
@@ -27,12 +30,10 @@ export async function restoreNote(transaction, noteId) {
     "WHERE deletedNoteId = ?",
     [noteId],
   );
-  for (const item of items) {
-    await updateRecord(transaction, ITEM, item.id, {
-      noteId,
-      deletedNoteId: null,
-    });
-  }
+  await updateRecords(transaction, ITEM, items, () => ({
+    noteId,
+    deletedNoteId: null,
+  }));
 }
 
 /**

@@ -17,18 +17,11 @@ import {
   listReviewedSuggestionIds,
   setSuggestionsTag,
 } from "../organize/suggestionRepository";
-import {
-  countRows,
-  listRecords,
-  selectColumns,
-  updateRecord,
-} from "../records";
-import { deferIndexWrites } from "../search/searchIndex";
+import { countRows, listRecords, updateRecords } from "../records";
 
 const BATCH_SIZE = 100;
 // Ends a batch of long notes early, because a Save waits for it.
 const MAX_BATCH_LENGTH = 40000;
-const NOTE_TAGS = selectColumns(NOTE, ["sortKey", "id", "tags", "body"]);
 // Deleted notes are not indexed, but must not bring an old tag back when restored.
 const DELETED_NOTES_WITH_TAG = `SELECT sortKey FROM notes
   WHERE deletedAt IS NOT NULL AND ? IN (SELECT value FROM json_each(notes.tags))`;
@@ -45,7 +38,7 @@ function limitBatchLength(notes) {
 function listTaggedNotes(transaction, { tag, lastSortKey }) {
   return listRecords(
     transaction,
-    NOTE_TAGS,
+    NOTE,
     `WHERE sortKey IN (
        SELECT * FROM (
          SELECT rowid FROM noteSearch
@@ -64,15 +57,6 @@ async function countTaggedNotes(transaction, tag) {
     [tag, tag],
   );
   return noteCount;
-}
-
-function updateNoteTags(transaction, notes, getTags) {
-  return deferIndexWrites(transaction, async (batchTransaction) => {
-    for (const note of notes)
-      await updateRecord(batchTransaction, NOTE, note.id, {
-        tags: getTags(note),
-      });
-  });
 }
 
 /** Stores the replacement, and renames the reviewed suggestions. Returns their ids. */
@@ -96,9 +80,9 @@ export async function runReplacementBatch(transaction) {
   );
   const { tag, replacement } = pending;
   const notes = limitBatchLength(await listTaggedNotes(transaction, pending));
-  await updateNoteTags(transaction, notes, ({ tags }) =>
-    getReplacedTags(tags, pending),
-  );
+  await updateRecords(transaction, NOTE, notes, ({ tags }) => ({
+    tags: getReplacedTags(tags, pending),
+  }));
   const noteIds = notes.map(({ id }) => id);
   const rejectionIds = await createRejections(transaction, noteIds, tag);
   const remainingCount = await countTaggedNotes(transaction, tag);
@@ -143,13 +127,13 @@ export async function runRestorationBatch(transaction) {
   );
   const notes = await listRecords(
     transaction,
-    NOTE_TAGS,
+    NOTE,
     "WHERE id IN (SELECT value FROM json_each(?))",
     [JSON.stringify([...changesByNoteId.keys()])],
   );
-  await updateNoteTags(transaction, notes, ({ id, tags }) =>
-    getRestoredTags(tags, changesByNoteId.get(id)),
-  );
+  await updateRecords(transaction, NOTE, notes, ({ id, tags }) => ({
+    tags: getRestoredTags(tags, changesByNoteId.get(id)),
+  }));
   await deleteRejections(
     transaction,
     changes.map(({ rejectionId }) => rejectionId),

@@ -71,3 +71,22 @@ test("purging in batches reaches every note", async () => {
 
   expect(await listRows(database, "notes")).toEqual([]);
 });
+
+test("restoring a note with 1,100 items relinks them in under 30 writes", async () => {
+  await database.write(async (transaction) => {
+    await restoreNote(transaction, note.id);
+    for (let index = 1; index < 1100; index += 1)
+      await createTask(transaction, "water plants", { noteId: note.id });
+    await softDeleteNote(transaction, note.id);
+  });
+
+  const run = await database.write(async (transaction) => {
+    const countedRun = jest.fn(transaction.run);
+    await restoreNote({ ...transaction, run: countedRun }, note.id);
+    return countedRun;
+  });
+
+  const items = await listRows(database, "items");
+  expect(items.filter(({ noteId }) => noteId === note.id)).toHaveLength(1100);
+  expect(run.mock.calls.length).toBeLessThan(30);
+});

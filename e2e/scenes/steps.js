@@ -1,5 +1,7 @@
 // Steps that the scenes and the specs share.
+import { expect } from "@playwright/test";
 
+const SCROLL_TIMEOUT_MS = 2000;
 const SHEET_POLL_INTERVAL_MS = 40;
 // The app ignores a second tap at the same position within this time.
 const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -95,14 +97,19 @@ export async function openItem(page, name) {
   await tapListButton(page, name);
 }
 
-/** Scrolls the current virtualized list until it has rendered `locator`. */
+/**
+ * Scrolls the current virtualized list until `locator` is in view. Rows that load
+ * later can unmount it on the way, so the whole step is polled.
+ */
 export async function scrollUntilVisible(page, locator) {
   const list = page.getByTestId("screen-list").last();
-  while ((await locator.count()) === 0) {
-    await list.evaluate((node) => (node.scrollTop += 200));
-    await page.waitForTimeout(50);
-  }
-  await locator.last().scrollIntoViewIfNeeded();
+  await expect(async () => {
+    if ((await locator.count()) === 0)
+      await list.evaluate((node) => (node.scrollTop += 200));
+    expect(await locator.count()).toBeGreaterThan(0);
+    await locator.last().scrollIntoViewIfNeeded({ timeout: SCROLL_TIMEOUT_MS });
+    await expect(locator.last()).toBeInViewport({ timeout: SCROLL_TIMEOUT_MS });
+  }).toPass({ intervals: [50] });
 }
 
 export async function setEnergyLevel(page, level) {

@@ -6,7 +6,12 @@ import {
 } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
-import { pressButton, pressMenuItem, typeText } from "../userActions";
+import {
+  pressButton,
+  pressByRole,
+  pressMenuItem,
+  typeText,
+} from "../userActions";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn() }));
 
@@ -179,4 +184,16 @@ test("Capture saves a list as a checklist in two taps", async () => {
   expect((await getSavedNote()).body).toBe(
     "- [ ] milk\n- [ ] eggs\n- [ ] bread",
   );
+});
+
+test("As a checklist stays accepted after a restart", async () => {
+  const app = await renderApp();
+  await typeText("New note", "milk, eggs, bread");
+  await pressByRole("checkbox", "As a checklist");
+
+  await app.restartApp();
+
+  expect(
+    screen.getByRole("checkbox", { name: "As a checklist" }),
+  ).toBeChecked();
 });

@@ -70,10 +70,7 @@ export default function Composer({ maxHeight }) {
   }
 
   const checklistOffer = useChecklistOffer();
-  const draft = useCaptureDraft({
-    isChecklist: checklistOffer.isAccepted,
-    onSaved: confirmSave,
-  });
+  const draft = useCaptureDraft({ onSaved: confirmSave });
   const itemOffer = useItemOffer();
   const { acceptedItems } = itemOffer;
 

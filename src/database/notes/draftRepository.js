@@ -3,28 +3,40 @@ import { createNote } from "./noteRepository";
 
 const MAX_SUCCESSOR_COUNT = 100;
 
-/** Returns `{ noteId, body, source, acceptedOffer }`, or null when the field is empty. */
+/** Returns `{ noteId, body, source, acceptedOffer, isChecklist }`, or null when the field is empty. */
 export async function getDraft(transaction) {
   const row = await transaction.getFirst(
-    "SELECT noteId, body, source, acceptedOffer FROM draft",
+    "SELECT noteId, body, source, acceptedOffer, isChecklist FROM draft",
   );
-  return row && { ...row, acceptedOffer: JSON.parse(row.acceptedOffer) };
+  return (
+    row && {
+      ...row,
+      acceptedOffer: JSON.parse(row.acceptedOffer),
+      isChecklist: Boolean(row.isChecklist),
+    }
+  );
 }
 
 /** Stores the Capture field at any length. The first call allocates `noteId`. */
 export async function saveDraft(
   transaction,
-  { body, source, acceptedOffer = null },
+  { body, source, acceptedOffer = null, isChecklist = false },
 ) {
   if (body === "") {
     await transaction.run("DELETE FROM draft");
     return;
   }
   await transaction.run(
-    `INSERT INTO draft (id, noteId, body, source, acceptedOffer) VALUES (1, ?, ?, ?, ?)
+    `INSERT INTO draft (id, noteId, body, source, acceptedOffer, isChecklist) VALUES (1, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET body = excluded.body, source = excluded.source,
-       acceptedOffer = excluded.acceptedOffer`,
-    [transaction.createId(), body, source, JSON.stringify(acceptedOffer)],
+       acceptedOffer = excluded.acceptedOffer, isChecklist = excluded.isChecklist`,
+    [
+      transaction.createId(),
+      body,
+      source,
+      JSON.stringify(acceptedOffer),
+      Number(isChecklist),
+    ],
   );
 }
 

@@ -39,8 +39,8 @@ async function saveCapture(transaction, draft, offer) {
   };
 }
 
-/** The Capture field: persists each change, and saves the draft as a note, converted if `isChecklist`. */
-export function useCaptureDraft({ isChecklist, onSaved }) {
+/** The Capture field: persists each change, and saves the draft as a note. */
+export function useCaptureDraft({ onSaved }) {
   const { database } = useServices();
   const { body, source } = useDraftStore();
   const [saveError, setSaveError] = useState(null);
@@ -60,7 +60,9 @@ export function useCaptureDraft({ isChecklist, onSaved }) {
       const offer =
         draft.acceptedOffer &&
         buildOffer(draft.body, draft.acceptedOffer, getExtractionContext());
-      const noteBody = isChecklist ? makeChecklist(draft.body) : draft.body;
+      const noteBody = draft.isChecklist
+        ? makeChecklist(draft.body)
+        : draft.body;
       const saved = await database.write((transaction) =>
         saveCapture(transaction, { ...draft, body: noteBody }, offer),
       );

@@ -47,9 +47,9 @@ export async function loadDatabase(storage, { isReportSeen }) {
     if (journalContent)
       await transferJournal(storage, database, journalContent);
     useSettingsStore.setState(await database.read(getSettings));
-    const { body, source, acceptedOffer } =
+    const { body, source, acceptedOffer, isChecklist } =
       (await database.read(getDraft)) ?? EMPTY_DRAFT;
-    useDraftStore.setState({ body, source, acceptedOffer });
+    useDraftStore.setState({ body, source, acceptedOffer, isChecklist });
     refreshClock();
     scheduleSetAsideDeletion(storage.databaseFiles, database);
     return { database };

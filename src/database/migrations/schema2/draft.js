@@ -1,3 +1,4 @@
 export const DRAFT_SCHEMA = `
   ALTER TABLE draft ADD COLUMN acceptedOffer TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE draft ADD COLUMN isChecklist INTEGER NOT NULL DEFAULT 0;
 `;

@@ -1,5 +1,4 @@
 import { useCallback } from "react";
-import { View } from "react-native";
 import IconButton from "../components/common/IconButton";
 import CalendarRemovalSheet from "../components/item/CalendarRemovalSheet";
 import CalendarWriteBanner from "../components/item/CalendarWriteBanner";
@@ -12,6 +11,7 @@ import TaskActionBar from "../components/item/TaskActionBar";
 import TaskDetails from "../components/item/TaskDetails";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
 import Screen from "../components/screen/Screen";
+import ScreenFooter from "../components/screen/ScreenFooter";
 import ScreenScrollView from "../components/screen/ScreenScrollView";
 import UnsavedTextGuard from "../components/screen/UnsavedTextGuard";
 import { getCalendarWrite } from "../database/calendar/calendarWriteRepository";
@@ -90,12 +90,12 @@ function ItemDetail({ item, note, canvasSource, calendarWrite }) {
         {canvasSource && (
           <SourceCanvas source={canvasSource} style={styles.note} />
         )}
-        {isTask && item.status !== "done" && (
-          <View style={styles.actions}>
-            <TaskActionBar task={item} />
-          </View>
-        )}
       </ScreenScrollView>
+      {isTask && item.status !== "done" && (
+        <ScreenFooter>
+          <TaskActionBar task={item} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

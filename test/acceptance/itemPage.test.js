@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { createItem } from "../../src/database/item/itemRepository";
 import { createTask } from "../fixtures";
 import { TODAY } from "../renderApp";
@@ -48,6 +48,20 @@ test("a snoozed task offers Back to today in place of Snooze", async () => {
   await pressButton("Snooze");
   expect(screen.getByLabelText("Back to today")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Snooze" })).toBeNull();
+});
+
+test("the actions are outside the area that a toast shortens", async () => {
+  await renderTask();
+  const frame = within(screen.getByTestId("screen-scroll-frame"));
+  expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
+  expect(frame.queryByRole("button", { name: "Start" })).toBeNull();
+});
+
+test("the date of a missed occurrence reads as a past day", async () => {
+  const dueDate = "2027-01-09";
+  const recurrence = { frequency: "weekly", anchorDate: dueDate };
+  await renderTask({ dueDate, recurrence });
+  expect(screen.getByLabelText("Date, From Saturday")).toBeOnTheScreen();
 });
 
 test("a reminder starts from the task's time", async () => {

@@ -1,6 +1,6 @@
 import { toLocalInstant } from "../../domain/dates";
 import { getTaskTime } from "../../domain/item/itemRules";
-import { isOverdue, isSnoozed } from "../../domain/planner/energyRule";
+import { isSnoozed } from "../../domain/planner/energyRule";
 import { hasReminder } from "../../domain/reminders/reminders";
 import { toMidSentence } from "../../presentation/dateFormat";
 import { ENERGY_COST_LABELS } from "../../presentation/itemText";
@@ -19,7 +19,8 @@ function describeDate(task, today, dateFormat) {
   if (isSnoozed(task, today)) return "Snoozed";
   if (task.dueDate === null) return null;
   const dayText = dateFormat.formatDay(task.dueDate, today);
-  return isOverdue(task, today) ? `From ${toMidSentence(dayText)}` : dayText;
+  const isMissed = task.status !== "done" && task.dueDate < today;
+  return isMissed ? `From ${toMidSentence(dayText)}` : dayText;
 }
 
 /** Shows `valueText`, or `fieldName` while `valueText` is null. */

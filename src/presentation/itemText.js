@@ -6,13 +6,13 @@ import {
   isOverdue,
   isSnoozed,
 } from "../domain/planner/energyRule";
+import {
+  getCompletedDay,
+  isBeforeDayStart,
+} from "../domain/planner/recurrence";
 import { toMidSentence } from "./dateFormat";
 import { formatCount } from "./formatCount";
-import {
-  describeLateCompletion,
-  describeOccurrence,
-  describeOccurrenceDay,
-} from "./recurrenceText";
+import { describeOccurrence, describeOccurrenceDay } from "./recurrenceText";
 
 export const ENERGY_COST_LABELS = {
   low: "Low",
@@ -20,12 +20,18 @@ export const ENERGY_COST_LABELS = {
   high: "High",
 };
 
+/** "Done yesterday". An occurrence completed shortly after midnight counts for the day before. */
+function describeCompletion(task, today, dateFormat) {
+  const dateKey =
+    task.recurrence && isBeforeDayStart(task.completedAt)
+      ? getCompletedDay(task, task.completedAt)
+      : toDateKey(task.completedAt);
+  return `Done ${toMidSentence(dateFormat.formatDay(dateKey, today))}`;
+}
+
 function describeDueDate(task, today, dateFormat) {
   if (task.status === "done")
-    return (
-      describeLateCompletion(task, task.completedAt, dateFormat) ??
-      `Done ${toMidSentence(dateFormat.formatDay(toDateKey(task.completedAt), today))}`
-    );
+    return describeCompletion(task, today, dateFormat);
   if (isSnoozed(task, today)) return "Snoozed";
 
   const isCurrent = task.dueDate === null || task.dueDate <= today;
@@ -37,8 +43,8 @@ function describeDueDate(task, today, dateFormat) {
   return isOverdue(task, today) ? `From ${toMidSentence(dayText)}` : dayText;
 }
 
-function describeProgress(subtasks) {
-  if (subtasks.length === 0) return null;
+function describeProgress({ status, subtasks }) {
+  if (status === "done" || subtasks.length === 0) return null;
   return `${subtasks.filter((subtask) => subtask.isDone).length} of ${formatCount(subtasks.length, "step")}`;
 }
 
@@ -56,7 +62,7 @@ export function describeTask(task, today, dateFormat) {
     ENERGY_COST_LABELS[task.energyCost],
     describeDueDate(task, today, dateFormat),
     describeTime(task, today, dateFormat),
-    describeProgress(task.subtasks),
+    describeProgress(task),
   ]);
 }
 
@@ -82,7 +88,7 @@ export function summarizeTask(task, today, dateFormat, hasDayHeading) {
     describeNotableCost(task),
     describeDay(task, today, dateFormat),
     describeTime(task, today, dateFormat),
-    describeProgress(task.subtasks),
+    describeProgress(task),
   ]);
 }
 
@@ -91,7 +97,7 @@ export function summarizeTimedTask(task, today, dateFormat) {
   return joinDetails([
     describeNotableCost(task),
     describeOccurrenceDay(task, today, dateFormat),
-    describeProgress(task.subtasks),
+    describeProgress(task),
   ]);
 }
 

@@ -71,6 +71,12 @@ describe("subtasks", () => {
     expect(screen.getByText("haircut · step 2 of 2")).toBeOnTheScreen();
   });
 
+  test("the confirmation names the completed one", async () => {
+    await pressButton("Step done");
+
+    expect(screen.getByText("Done: find number")).toBeOnTheScreen();
+  });
+
   test("Undo returns to the previous one", async () => {
     await pressButton("Step done");
 

@@ -312,6 +312,7 @@ describe("a running focus timer", () => {
       taskId: task.id,
       durationMs: 1500000,
       endsAt: getInstant(11, 10),
+      pausedAt: null,
       pausedRemainingMs: null,
     });
     return task;
@@ -336,6 +337,7 @@ describe("a running focus timer", () => {
         taskId,
         durationMs: 1500000,
         endsAt: null,
+        pausedAt: transaction.now,
         pausedRemainingMs: 60000,
       }),
     );

@@ -45,6 +45,16 @@ test("paused time is not counted", async () => {
   expect(screen.getByLabelText("10 min, left of 10")).toBeOnTheScreen();
 });
 
+test("a timer that was paused a day ago no longer selects its task", async () => {
+  await pressButton("Pause");
+  await advanceClock(24 * 60);
+
+  await restartApp();
+  await openFocus();
+
+  expect(screen.getByRole("heading", { name: "bins" })).toBeOnTheScreen();
+});
+
 test("five minutes can be added", async () => {
   await pressButton("Add 5 minutes");
 

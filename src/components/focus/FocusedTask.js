@@ -32,7 +32,7 @@ export default function FocusedTask({ task, timer, onSkip, onSnoozed }) {
   const caption = subtask ? describeStep(task, subtask) : taskDescription;
 
   function completeCurrent() {
-    if (subtask) completeSubtask(task.id, subtask.id);
+    if (subtask) completeSubtask(task.id, subtask);
     else setTaskDone(task, true);
   }
 

@@ -1,22 +1,28 @@
 import { TABLE } from "../events";
 
 /**
- * Returns `{ taskId, durationMs, endsAt, pausedRemainingMs }`, or null. `endsAt` is
- * null while paused, and in the past once the timer has ended. A commit to
- * `TABLE.items` can delete the timer, so a query follows that table too.
+ * Returns `{ taskId, durationMs, endsAt, pausedAt, pausedRemainingMs }`, or null.
+ * `endsAt` is null while paused, and in the past once the timer has ended.
+ * A commit to `TABLE.items` can delete the timer, so a query follows that table too.
  */
 export function getFocusTimer(transaction) {
   return transaction.getFirst(
-    "SELECT taskId, durationMs, endsAt, pausedRemainingMs FROM focusTimer",
+    "SELECT taskId, durationMs, endsAt, pausedAt, pausedRemainingMs FROM focusTimer",
   );
 }
 
 /** Stores `timer`, replacing any other. */
 export async function saveFocusTimer(transaction, timer) {
   await transaction.run(
-    `INSERT OR REPLACE INTO focusTimer (id, taskId, durationMs, endsAt, pausedRemainingMs)
-     VALUES (1, ?, ?, ?, ?)`,
-    [timer.taskId, timer.durationMs, timer.endsAt, timer.pausedRemainingMs],
+    `INSERT OR REPLACE INTO focusTimer (id, taskId, durationMs, endsAt, pausedAt, pausedRemainingMs)
+     VALUES (1, ?, ?, ?, ?, ?)`,
+    [
+      timer.taskId,
+      timer.durationMs,
+      timer.endsAt,
+      timer.pausedAt,
+      timer.pausedRemainingMs,
+    ],
   );
   transaction.markChanged(TABLE.focusTimer);
 }

@@ -4,7 +4,8 @@ export const TIMER_MINUTE_OPTIONS = [5, 10, 25];
 export const EXTENSION_MINUTES = 5;
 
 const EXTENSION_MS = EXTENSION_MINUTES * MINUTE_MS;
-const EXPIRY_MS = 60 * MINUTE_MS;
+const ENDED_EXPIRY_MS = 60 * MINUTE_MS;
+const PAUSED_EXPIRY_MS = 12 * 60 * MINUTE_MS;
 
 export function createTimer(taskId, minutes, now) {
   const durationMs = minutes * MINUTE_MS;
@@ -12,6 +13,7 @@ export function createTimer(taskId, minutes, now) {
     taskId,
     durationMs,
     endsAt: now + durationMs,
+    pausedAt: null,
     pausedRemainingMs: null,
   };
 }
@@ -30,9 +32,11 @@ export function getTimerStatus(timer, now) {
   return isPaused(timer) ? "paused" : "running";
 }
 
-/** An expired timer ended too long ago to be shown. */
+/** An expired timer ended, or was paused, too long ago to be shown. */
 export function isTimerExpired(timer, now) {
-  return !isPaused(timer) && now - timer.endsAt > EXPIRY_MS;
+  return isPaused(timer)
+    ? now - timer.pausedAt > PAUSED_EXPIRY_MS
+    : now - timer.endsAt > ENDED_EXPIRY_MS;
 }
 
 export function pauseTimer(timer, now) {
@@ -40,6 +44,7 @@ export function pauseTimer(timer, now) {
   return {
     ...timer,
     endsAt: null,
+    pausedAt: now,
     pausedRemainingMs: getRemainingMs(timer, now),
   };
 }
@@ -48,6 +53,7 @@ export function resumeTimer(timer, now) {
   return {
     ...timer,
     endsAt: now + getRemainingMs(timer, now),
+    pausedAt: null,
     pausedRemainingMs: null,
   };
 }
@@ -60,6 +66,7 @@ export function extendTimer(timer, now) {
     ...timer,
     durationMs: timer.durationMs + EXTENSION_MS,
     endsAt: now + getRemainingMs(timer, now) + EXTENSION_MS,
+    pausedAt: null,
     pausedRemainingMs: null,
   };
 }

@@ -2,18 +2,18 @@ import { updateSubtask } from "../../database/item/subtaskRepository";
 import { useUndoableWrite } from "../data/useUndoableWrite";
 import { useHaptics } from "../useHaptics";
 
-/** Returns `completeSubtask(taskId, subtaskId)`, which offers Undo. */
+/** Returns `completeSubtask(taskId, subtask)`, which offers Undo. */
 export function useSubtaskCompletion() {
   const runUndoableWrite = useUndoableWrite();
   const playHaptic = useHaptics();
-  return (taskId, subtaskId) => {
+  return (taskId, { id, title }) => {
     playHaptic();
     return runUndoableWrite({
-      message: "Step done",
+      message: `Done: ${title}`,
       write: (transaction) =>
-        updateSubtask(transaction, taskId, subtaskId, { isDone: true }),
+        updateSubtask(transaction, taskId, id, { isDone: true }),
       undo: (transaction) =>
-        updateSubtask(transaction, taskId, subtaskId, { isDone: false }),
+        updateSubtask(transaction, taskId, id, { isDone: false }),
     });
   };
 }

@@ -1,12 +1,13 @@
 // The one timer of this device. It is not synced. A running timer has `endsAt`,
-// and a paused one `pausedRemainingMs`. Triggers delete it when its task is
-// completed, snoozed or deleted, on any screen or by sync.
+// and a paused one `pausedAt` and `pausedRemainingMs`. Triggers delete it when its
+// task is completed, snoozed or deleted, on any screen or by sync.
 export const FOCUS_TIMER_SCHEMA = `
   CREATE TABLE focusTimer (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     taskId TEXT NOT NULL,
     durationMs INTEGER NOT NULL,
     endsAt INTEGER,
+    pausedAt INTEGER,
     pausedRemainingMs INTEGER
   );
 

@@ -55,3 +55,7 @@ export function setLineChecked(body, key, isChecked) {
 export function uncheckAllLines(body) {
   return replaceMarks(body, (line) => (line.isChecked ? " " : line.mark));
 }
+
+export function removeChecklistLines(body) {
+  return body.replace(CHECKLIST_LINE, "");
+}

@@ -1,6 +1,7 @@
 import { addDaysToKey, parseDateKey, toDateKey } from "../dates";
 import { deriveId } from "../deriveId";
 import { extractStoredItems } from "../extraction/itemExtraction";
+import { removeChecklistLines } from "../note/checklistLines";
 import { getBodyWrittenAt } from "../note/noteRules";
 import { hasReminder, getReminderInstant } from "../reminders/reminders";
 import { getTitleKey } from "./titleSimilarity";
@@ -15,10 +16,24 @@ export function getSuggestionId(noteId, title, repeatIndex = 0) {
   return deriveId(noteId, "suggestion", getTitleKey(title), repeatIndex);
 }
 
+/** The to-dos of `body`. A checklist line has its own checkbox, so it counts only if it has a date. */
+function extractTodos(body, context) {
+  const items = extractStoredItems(body, context);
+  const otherText = removeChecklistLines(body);
+  if (otherText === body) return items;
+  const otherTitles = extractStoredItems(otherText, context).map(
+    ({ title }) => title,
+  );
+  return items.filter(
+    ({ kind, dueDate, title }) =>
+      kind === "event" || dueDate !== null || otherTitles.includes(title),
+  );
+}
+
 /** The unresolved to-dos of `note`, as `{ id, noteId, notedAt, item }`. */
 export function extractSuggestions(note, now, locale) {
   const writtenAt = getBodyWrittenAt(note);
-  const items = extractStoredItems(note.body, { writtenAt, now, locale });
+  const items = extractTodos(note.body, { writtenAt, now, locale });
   const countsByTitleKey = new Map();
   // Repeats are counted from the end, because an earlier event drops out once it is past.
   return items

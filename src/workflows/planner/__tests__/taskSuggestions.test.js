@@ -287,3 +287,14 @@ describe("on two devices", () => {
     );
   });
 });
+
+test.each([
+  ["- [ ] milk\n- [ ] eggs\n- [ ] loo roll", []],
+  ["Shopping:\n- [ ] milk\n- [ ] eggs", []],
+  ["- [ ] milk\n- [ ] pay rent on Friday", ["Pay rent"]],
+  ["Call Mum\n\n- [ ] milk\n- [ ] eggs", ["Call Mum"]],
+])("a checklist line needs a date: %j suggests %j", async (body, expected) => {
+  await saveNote(body);
+
+  expect(await listTitles()).toEqual(expected);
+});

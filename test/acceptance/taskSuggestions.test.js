@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
+import { advanceTime, renderApp } from "../renderApp";
 import { renderPlanner } from "../renderItems";
 import {
   getCheckboxLabels,
+  openTab,
   pressButton,
   pressOption,
   setEnergyLevel,
@@ -134,5 +136,38 @@ describe("Add a task", () => {
     await pressButton("Add a task");
 
     expect(screen.getByLabelText("New task")).toHaveDisplayValue("buy stamps");
+  });
+
+  test("keeps its text after a restart", async () => {
+    const { restartApp } = await renderApp();
+    await openTab("Planner");
+    await typeNewTask("buy stamps");
+
+    await restartApp();
+    await openTab("Planner");
+    await pressButton("Add a task");
+
+    expect(screen.getByLabelText("New task")).toHaveDisplayValue("buy stamps");
+  });
+
+  test("is empty again after its task is added", async () => {
+    await renderPlanner();
+    await typeNewTask("buy stamps");
+    await submitSheet("Add task");
+
+    await pressButton("Add a task");
+
+    expect(screen.getByLabelText("New task")).toHaveDisplayValue("");
+  });
+
+  test("counts “tomorrow” from when it was typed, also after midnight", async () => {
+    jest.setSystemTime(new Date(2027, 0, 11, 23, 59));
+    const { listItems } = await renderPlanner();
+    await typeNewTask("ring the GP tomorrow at 8:30am");
+
+    await advanceTime(120000);
+    await submitSheet("Add task");
+
+    expect(await listItems()).toMatchObject([{ dueDate: "2027-01-12" }]);
   });
 });

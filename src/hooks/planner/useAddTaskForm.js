@@ -4,6 +4,7 @@ import { createItem, updateItem } from "../../database/item/itemRepository";
 import { applyLearnedCosts } from "../../database/item/learnedCost";
 import { listOpenTasksByTitle } from "../../database/item/openTaskSearch";
 import { countHiddenTasks } from "../../database/planner/plannerRepository";
+import { deleteTaskDraft } from "../../database/planner/taskDraftRepository";
 import { getTitleError } from "../../domain/item/itemRules";
 import { buildTaskDrafts } from "../../domain/planner/taskDraft";
 import { isBlank } from "../../domain/text";
@@ -15,8 +16,8 @@ import { closeSheet, useSheetStore } from "../../stores/sheetStore";
 import { useQuery } from "../data/useQuery";
 import { useWrite } from "../data/useWrite";
 import { useHaptics } from "../useHaptics";
-import { useRetainedForm } from "../useRetainedForm";
 import { useSingleFlight } from "../useSingleFlight";
+import { useTaskDraft } from "./useTaskDraft";
 
 const TABLES = [TABLE.items];
 
@@ -40,26 +41,27 @@ async function createTasks(transaction, drafts, chosenCost) {
   const tasks = [];
   for (const draft of drafts)
     tasks.push(await createTask(transaction, draft, chosenCost));
+  await deleteTaskDraft(transaction);
   return { tasks, hiddenCount: await countHiddenTasks(transaction, tasks) };
 }
 
-/** The form of Add a task, which keeps its text until saved. `onAdded` receives the created items. */
+/**
+ * The form of Add a task. A relative date counts from the last change of its text.
+ * `onAdded` receives the created items.
+ */
 export function useAddTaskForm(onAdded) {
   const runWrite = useWrite();
   const playHaptic = useHaptics();
   const { now, locale } = useClockStore();
-  const { values, updateValues, clearEdits } = useRetainedForm(
-    "addTask",
-    () => ({ text: "", overrides: {} }),
-  );
+  const { taskDraft, updateDraft, flush, clearEdits } = useTaskDraft();
   const timedReminders = useSettingsStore((state) => state.timedReminders);
-  const { text, overrides } = values;
+  const { text, writtenAt, overrides } = taskDraft;
   const { energyCost: chosenCost, ...scheduleOverrides } = overrides;
   // No note keeps this text, so one that exceeds a title's limit is refused, not shortened.
   const error = isBlank(text) ? null : getTitleError(text);
   const drafts = buildTaskDrafts(
     { text: error ? "" : text, overrides: scheduleOverrides, timedReminders },
-    now,
+    writtenAt ?? now,
     locale,
   );
   const [draft] = drafts;
@@ -73,6 +75,8 @@ export function useAddTaskForm(onAdded) {
 
   const saveTask = useSingleFlight(async () => {
     if (!canSave || !useSheetStore.getState().isOpen) return;
+    // Queued first, so that no earlier draft is written after the tasks.
+    flush();
     const { isSaved, result } = await runWrite((transaction) =>
       createTasks(transaction, drafts, chosenCost),
     );
@@ -95,9 +99,9 @@ export function useAddTaskForm(onAdded) {
     },
     // While the sheet closes, the match is the task that it has just saved.
     openTask: isOpen ? matches?.openTask : undefined,
-    changeText: (nextText) => updateValues({ text: nextText }),
+    changeText: (nextText) => updateDraft({ text: nextText, writtenAt: now }),
     overrideFields: (changes) =>
-      updateValues({ overrides: { ...overrides, ...changes } }),
+      updateDraft({ overrides: { ...overrides, ...changes } }),
     saveTask,
   };
 }

@@ -96,6 +96,16 @@ describe("sections", () => {
     expect(screen.getByLabelText("bins, Low · 10 March")).toBeOnTheScreen();
   });
 
+  test("an open section is collapsed on the next day", async () => {
+    await renderPlanner(seedTask({ dueDate: "2027-03-01" }));
+    await pressButton("Later (1)");
+
+    jest.setSystemTime(new Date(2027, 0, 12, 8));
+    await setAppState("active");
+
+    expect(screen.getByRole("button", { name: "Later (1)" })).toBeCollapsed();
+  });
+
   test("a task can be reopened from Done", async () => {
     await renderPlanner(seedTask({ status: "done", completedAt: 1 }));
     await pressButton("Done and past");

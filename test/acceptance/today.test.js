@@ -76,7 +76,7 @@ test("an empty planner says how to add a task", async () => {
 
   expect(screen.getByText("Nothing planned.")).toBeOnTheScreen();
   expect(
-    screen.getByText("Turn a note into a task from its page."),
+    screen.getByText("Add a task here, or just write it in Capture."),
   ).toBeOnTheScreen();
 });
 

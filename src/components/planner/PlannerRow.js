@@ -222,7 +222,7 @@ export default function PlannerRow({
         <EmptyState
           drawing="planner"
           title="Nothing planned."
-          message="Turn a note into a task from its page."
+          message="Add a task here, or just write it in Capture."
         >
           <Button label="Add a task" icon="plus" onPress={openAddTask} />
           <AppText variant="caption" color="textSubtle" style={styles.caption}>

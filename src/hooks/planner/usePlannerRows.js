@@ -6,23 +6,26 @@ import { useClockStore } from "../../stores/clockStore";
 import { usePagedQuery } from "../data/usePagedQuery";
 
 const TABLES = [TABLE.items];
+const ALL_COLLAPSED = {
+  timed: false,
+  hidden: false,
+  upcoming: false,
+  suggestions: false,
+  later: false,
+  done: false,
+};
 
 /** The Planner's rows for `agenda` and `taskSuggestions`, and the state of its collapsible sections. */
 export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
   const clock = useClockStore();
-  const [expanded, setExpanded] = useState({
-    timed: false,
-    hidden: false,
-    upcoming: false,
-    suggestions: false,
-    later: false,
-    done: false,
-  });
-  // These sections collapse when `today` or `energyLevel` changes.
-  const resetKey = `${clock.today}/${energyLevel}`;
-  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
-  if (resetKey !== previousResetKey) {
-    setPreviousResetKey(resetKey);
+  const [expanded, setExpanded] = useState(ALL_COLLAPSED);
+  const [previousToday, setPreviousToday] = useState(clock.today);
+  const [previousLevel, setPreviousLevel] = useState(energyLevel);
+  if (clock.today !== previousToday) {
+    setPreviousToday(clock.today);
+    setExpanded(ALL_COLLAPSED);
+  } else if (energyLevel !== previousLevel) {
+    setPreviousLevel(energyLevel);
     setExpanded({ ...expanded, timed: false, hidden: false, upcoming: false });
   }
   const finished = usePagedQuery(listFinishedItems, TABLES, clock.now);

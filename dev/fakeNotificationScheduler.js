@@ -5,7 +5,8 @@ export function createFakeNotificationScheduler() {
   const notificationsById = new Map();
   const queuedResponses = [];
   let responseListener = null;
-  let hasAnsweredPrompt = false;
+  // Sample data stands for a phone on which its reminders were set.
+  let hasAnsweredPrompt = getFakeState("seed") !== "none";
 
   /** Without a subscriber, this is the response that launches the app. */
   function emitResponse(actionId, notification) {

@@ -66,6 +66,7 @@ function PlannerList() {
       <ReminderPrompts
         question={reminderQuestion}
         hasAddedReminder={hasAddedReminder}
+        hasReminders={agenda?.hasReminders}
       />
       <ScreenList
         ref={listRef}

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeNotificationScheduler } from "../../dev/fakeNotificationScheduler";
 import { setFakeState } from "../../dev/fakeStates";
-import { advanceTime, renderApp } from "../renderApp";
-import { pressButton, pressByRole, typeText } from "../userActions";
+import { createTask } from "../fixtures";
+import { advanceTime, renderApp, TODAY } from "../renderApp";
+import { openTab, pressButton, pressByRole, typeText } from "../userActions";
 
 async function typeDraft(text) {
   const notificationScheduler = createFakeNotificationScheduler();
@@ -64,6 +65,19 @@ describe("the question after the first timed item", () => {
     expect(await listKinds()).toEqual(["event", "event"]);
   });
 
+  test("Yes also covers a timed item from before a restart", async () => {
+    const { restartApp, services } = await renderApp();
+    await saveDraft("Dentist appointment tomorrow at 3pm");
+    await restartApp();
+    await saveDraft("call the vet tomorrow at 4pm");
+
+    await pressButton("Yes, always");
+
+    expect(
+      await services.notificationScheduler.listNotifications(),
+    ).toMatchObject([{ kind: "event" }, { kind: "task" }]);
+  });
+
   test("is not asked again", async () => {
     await answerQuestion("Only when I ask");
 
@@ -80,4 +94,20 @@ describe("the question after the first timed item", () => {
 
     expect(await listKinds()).toEqual(["task"]);
   });
+});
+
+test("Planner asks for the permission that an imported reminder needs", async () => {
+  const { services } = await renderApp({
+    seed: (transaction) =>
+      createTask(transaction, "pills", {
+        dueDate: TODAY,
+        reminderTime: "20:00",
+      }),
+  });
+  await openTab("Planner");
+
+  await pressButton("Allow");
+
+  expect(await services.notificationScheduler.getPermission()).toBe("granted");
+  expect(screen.queryByRole("button", { name: "Allow" })).toBeNull();
 });

@@ -2,10 +2,18 @@ import { View } from "react-native";
 import { useStyles } from "../../theme/useStyles";
 import ReminderPermissionRequest from "../capture/ReminderPermissionRequest";
 import ReminderQuestion from "../capture/ReminderQuestion";
+import MissingPermissionBanner from "./MissingPermissionBanner";
 import { createStyles } from "./ReminderPrompts.styles";
 
-/** The reminder question, or else the permission request. `question` is the result of `useReminderQuestion`. */
-export default function ReminderPrompts({ question, hasAddedReminder }) {
+/**
+ * At most one prompt about reminders. `question` is the result of `useReminderQuestion`,
+ * and `hasReminders` is whether any unfinished item has a reminder.
+ */
+export default function ReminderPrompts({
+  question,
+  hasAddedReminder,
+  hasReminders,
+}) {
   const styles = useStyles(createStyles);
   if (question.isOpen)
     return (
@@ -16,9 +24,7 @@ export default function ReminderPrompts({ question, hasAddedReminder }) {
         />
       </View>
     );
-  return (
-    (hasAddedReminder || question.isAccepted) && (
-      <ReminderPermissionRequest style={styles.prompt} />
-    )
-  );
+  if (hasAddedReminder || question.isAccepted)
+    return <ReminderPermissionRequest style={styles.prompt} />;
+  return hasReminders && <MissingPermissionBanner style={styles.prompt} />;
 }

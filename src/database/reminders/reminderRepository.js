@@ -1,6 +1,7 @@
 import { toDateKey } from "../../domain/dates";
 import { getMissingReminder } from "../../domain/reminders/reminderDefault";
-import { getItem, updateItem } from "../item/itemRepository";
+import { updateItem } from "../item/itemRepository";
+import { getPlannerItems } from "../planner/plannerRepository";
 
 /** Returns the unfinished items whose reminder can be after `now`. */
 export async function listReminderItems(transaction, now) {
@@ -21,11 +22,11 @@ export async function listReminderItems(transaction, now) {
   }));
 }
 
-/** Gives each timed item of `itemIds` that has no reminder the default one. */
-export async function addMissingReminders(transaction, itemIds) {
-  for (const itemId of itemIds) {
-    const item = await getItem(transaction, itemId);
-    const changes = item && getMissingReminder(item, transaction.now);
-    if (changes) await updateItem(transaction, itemId, changes);
+/** Gives the default reminder to each upcoming timed item that has none. */
+export async function addMissingReminders(transaction) {
+  const { tasks, events } = await getPlannerItems(transaction);
+  for (const item of [...tasks, ...events]) {
+    const changes = getMissingReminder(item, transaction.now);
+    if (changes) await updateItem(transaction, item.id, changes);
   }
 }

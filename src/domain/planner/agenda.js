@@ -6,6 +6,7 @@ import {
   toLocalInstant,
 } from "../dates";
 import { getTaskTime } from "../item/itemRules";
+import { hasReminder } from "../reminders/reminders";
 import {
   applyEnergyRule,
   compareTasks,
@@ -164,6 +165,7 @@ export function buildAgenda({
       [...timedItems, ...upcomingDays.flatMap((day) => day.agendaEntries)],
       now,
     ),
+    hasReminders: tasks.some(hasReminder) || events.some(hasReminder),
     hiddenDueCount: hiddenTasks.filter(
       (task) => task.dueDate !== null && task.dueDate <= today,
     ).length,

@@ -10,13 +10,13 @@ import { useWrite } from "../data/useWrite";
 
 /**
  * The one-time question whether timed items remind. `askAbout(items)` follows
- * a save, and `acceptReminders` also gives those items their reminder.
+ * a save, and `acceptReminders` also gives the existing timed items their reminder.
  */
 export function useReminderQuestion() {
   const timedReminders = useSettingsStore((state) => state.timedReminders);
   const updateSettings = useUpdateSettings();
   const runWrite = useWrite();
-  const { itemIds } = useReminderQuestionStore();
+  const { hasSavedTimedItem } = useReminderQuestionStore();
   const [isAccepted, setIsAccepted] = useState(false);
 
   const askAbout = useCallback((items) => {
@@ -27,11 +27,11 @@ export function useReminderQuestion() {
   async function acceptReminders() {
     setIsAccepted(true);
     await updateSettings({ timedReminders: "on" });
-    await runWrite((transaction) => addMissingReminders(transaction, itemIds));
+    await runWrite(addMissingReminders);
   }
 
   return {
-    isOpen: timedReminders === "unasked" && itemIds.length > 0,
+    isOpen: timedReminders === "unasked" && hasSavedTimedItem,
     isAccepted,
     askAbout,
     acceptReminders,

@@ -24,7 +24,6 @@ async function startLink(page) {
 }
 
 async function panIntoEmptySpace(page) {
-  await tapButton(page, "Got it");
   for (let index = 0; index < 3; index += 1)
     await dragTouch(page, { x: 4, y: 300 }, { x: 300, y: 300 });
   await page.getByRole("button", { name: "Back to my ideas" }).waitFor();
@@ -68,7 +67,7 @@ const OUTLINE_SCENES = prependStep(
 const EDITOR_SCENES = prependStep(
   (page) => tapButton(page, /^Should I move\?, 5/),
   [
-    { name: "canvas-editor", prepare: (page) => tapButton(page, "Got it") },
+    { name: "canvas-editor" },
     {
       name: "canvas-edit-text",
       prepare: writeIdea,
@@ -111,7 +110,7 @@ const EDITOR_SCENES = prependStep(
     },
     {
       name: "canvas-tidied",
-      prepare: (page) => tapButtons(page, "Got it", /, options$/, /^Tidy up/),
+      prepare: (page) => tapButtons(page, /, options$/, /^Tidy up/),
     },
     { name: "canvas-empty-space", prepare: panIntoEmptySpace },
     ...OUTLINE_SCENES,

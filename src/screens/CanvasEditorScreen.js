@@ -119,7 +119,7 @@ function CanvasEditor({ content, requestedNodeId = null }) {
         automaticOffset
         style={styles.fill}
       >
-        {!isOutline && !isEditing && board.nodes.length > 1 && <LinkHint />}
+        {!isOutline && !isEditing && <LinkHint board={board} />}
         <View style={styles.fill}>
           {isOutline ? (
             <CanvasOutline

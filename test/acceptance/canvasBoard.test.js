@@ -3,9 +3,10 @@ import { insertGridCanvas } from "../../dev/sampleData/insertCanvases";
 import { createCanvas } from "../../src/database/canvas/canvasRepository";
 import { addNode } from "../../src/database/canvas/nodePlacement";
 import { createNote } from "../../src/database/notes/noteRepository";
+import { useFlagStore } from "../../src/stores/flagStore";
 import { getNodePoint, measureBoard, performGesture } from "../boardActions";
 import { listRows } from "../fixtures";
-import { renderApp } from "../renderApp";
+import { advanceTime, renderApp } from "../renderApp";
 import {
   openTab,
   pressButton,
@@ -59,6 +60,44 @@ test("acceptance 9: a Compare canvas has four nodes and takes a questions link",
   for (const text of ["Idea A", "Idea B", "Alike", "Different", "questions"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("Make task moves its node above the confirmation", async () => {
+  await renderBoard((transaction) => createCanvas(transaction, "plan"));
+  const previousPoint = getNodePoint("First step");
+  await performGesture("tap", [previousPoint]);
+  await typeText("Idea text", "ring the agent");
+
+  await pressButton("Make task");
+  await advanceTime(300);
+
+  expect(getNodePoint("First step").y).toBeLessThan(previousPoint.y - 50);
+});
+
+describe("the hint about linking", () => {
+  const queryHint = () => screen.queryByText(/^To link two ideas/);
+
+  beforeEach(() => useFlagStore.setState({ isLinkHintDismissed: false }));
+
+  test("waits until two nodes have text", async () => {
+    await renderBoard((transaction) => createCanvas(transaction, "compare"));
+    const hints = [];
+
+    for (const label of ["Idea A", "Idea B"]) {
+      await performGesture("tap", [getNodePoint(label)]);
+      await typeText("Idea text", "stay");
+      await submitSheet("Done");
+      hints.push(queryHint() !== null);
+    }
+
+    expect(hints).toEqual([false, true]);
+  });
+
+  test("is not shown on a canvas that has links", async () => {
+    await renderBoard((transaction) => insertGridCanvas(transaction, 4));
+
+    expect(queryHint()).toBeNull();
+  });
 });
 
 test("dropping a link on its own node changes nothing", async () => {

@@ -1,13 +1,17 @@
 import { View } from "react-native";
+import { getCardText } from "../../domain/canvas/canvasText";
 import { useFlagStore } from "../../stores/flagStore";
 import { useStyles } from "../../theme/useStyles";
 import Banner from "../feedback/Banner";
 import { createStyles } from "./LinkHint.styles";
 
-export default function LinkHint() {
+/** Shown once `board` has two nodes with text and no link, until it is dismissed. */
+export default function LinkHint({ board }) {
   const styles = useStyles(createStyles);
   const isDismissed = useFlagStore((flags) => flags.isLinkHintDismissed);
-  if (isDismissed) return null;
+  if (isDismissed || board.links.length > 0) return null;
+  if (board.nodes.filter((node) => getCardText(node) !== "").length < 2)
+    return null;
   return (
     <View style={styles.column}>
       <Banner

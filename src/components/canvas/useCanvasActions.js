@@ -26,13 +26,28 @@ export function useCanvasActions({
   onSelect,
 }) {
   const { openNote, openItem } = useRecordNavigation(canvasId);
-  const { makeTask, toggleTask } = useNodeTaskActions(applyEdit);
+  const taskActions = useNodeTaskActions(applyEdit);
   const draftCount = useRef(0);
 
   const findLink = (fromNode, toNode) =>
     board.links.find(
       (link) => link.fromNodeId === fromNode.id && link.toNodeId === toNode.id,
     );
+
+  /** On the board, selects the node, which pans it clear of the toast that follows its edit. */
+  function keepInView(nodeId) {
+    if (getView()) onSelect({ nodeId, isEditing: false });
+  }
+
+  function makeTask(node) {
+    keepInView(node.id);
+    return taskActions.makeTask(node);
+  }
+
+  function toggleTask(task) {
+    keepInView(task.canvasNodeId);
+    return taskActions.toggleTask(task);
+  }
 
   /** Opens the editor on a new idea. `options` are the `target` and `link` of `saveNodeDraft`. */
   function startDraft(options) {
@@ -58,7 +73,7 @@ export function useCanvasActions({
   }
 
   async function addNoteNode(noteId) {
-    let node = board.nodes.find((candidate) => candidate.noteId === noteId);
+    let node = board.nodes.find((other) => other.noteId === noteId);
     if (!node) {
       const edit = await applyEdit((transaction) =>
         placement.addNode(transaction, canvasId, { view: getView(), noteId }),
@@ -107,6 +122,7 @@ export function useCanvasActions({
   }
 
   async function convertToNote(node) {
+    keepInView(node.id);
     const edit = await applyEdit((transaction) =>
       edits.convertNodeToNote(transaction, node.id),
     );

@@ -65,6 +65,12 @@ export function useBoardViewport(
     size,
     isEditing ? 0 : getCanvasToolbarHeight(theme) + bottom,
   );
+  // The room is reserved in advance, so that a toast never pans the board.
+  const toastHeight = isEditing ? 0 : TOAST_HEIGHT * textScale;
+  const frameAboveToast = {
+    ...frame,
+    height: Math.max(1, frame.height - toastHeight),
+  };
   const rects = useMemo(() => nodes.map((node) => node.rect), [nodes]);
   const getContentBounds = () =>
     rects.length > 0
@@ -90,12 +96,6 @@ export function useBoardViewport(
 
   const revealSelection = useEffectEvent(() => {
     if (!selectedNode) return;
-    // The room is reserved in advance, so that a toast never pans the board.
-    const toastHeight = isEditing ? 0 : TOAST_HEIGHT * textScale;
-    const frameAboveToast = {
-      ...frame,
-      height: Math.max(1, frame.height - toastHeight),
-    };
     animateViewport(
       revealRect(viewport.get(), selectedNode.rect, frameAboveToast),
     );
@@ -127,7 +127,9 @@ export function useBoardViewport(
     const current = viewport.get();
     if (movedNodes?.length > 0) {
       const bounds = getBounds(movedNodes.map(getRect));
-      animateViewport(getReadableViewport(bounds, getRect(record), frame));
+      animateViewport(
+        getReadableViewport(bounds, getRect(record), frameAboveToast),
+      );
     } else if (record?.fromNodeId) {
       animateViewport(
         rects

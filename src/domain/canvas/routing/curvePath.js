@@ -64,7 +64,7 @@ export function findCurvePath(fromRect, toRect, labelSize, obstacles) {
   const toCenter = getCenter(toRect);
   if (getDistance(fromCenter, toCenter) > MAX_CURVE_SPAN) return null;
   const endPorts = listSidePorts(toRect, fromCenter, obstacles);
-  const candidates = listSidePorts(fromRect, toCenter, obstacles)
+  const curves = listSidePorts(fromRect, toCenter, obstacles)
     .flatMap((startPort) =>
       endPorts.flatMap((endPort) =>
         listControlPoints(startPort, endPort).map((controlPoints) => ({
@@ -81,7 +81,7 @@ export function findCurvePath(fromRect, toRect, labelSize, obstacles) {
     obstacles.isNearLabelOrMarker(sample) ||
     obstacles.isAlongLine(sample, sample.tangent);
 
-  for (const { startPort, endPort, controlPoints } of candidates) {
+  for (const { startPort, endPort, controlPoints } of curves) {
     const curve = flattenBezier(controlPoints, SEGMENT_COUNT);
     const samples = samplePolyline(curve, SAMPLE_SPACING);
     if (

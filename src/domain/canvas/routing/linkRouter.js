@@ -31,7 +31,7 @@ function toBoardUnits(rect, textScale) {
 
 const listChangedRects = (rectsById, otherRectsById) =>
   [...rectsById]
-    .filter(([id, rect]) => !isEqualData(rect, otherRectsById.get(id)))
+    .filter(([id, rect]) => rect !== otherRectsById.get(id))
     .map(([, rect]) => rect);
 
 /** Whether a node that came to or left `rect` is near enough to change `route`. */
@@ -44,19 +44,37 @@ function doesAffectRoute(rect, { bounds, labelRect, samples }) {
   );
 }
 
-/** One entry for each link, shortest first, with the routes of `previous` that still hold. */
-function createState(board, textScale, previous) {
-  const rectsById = new Map(
-    board.nodes.map(({ id, rect }) => [id, toBoardUnits(rect, textScale)]),
+/** The rectangle of each node. An unchanged one is the same object as in `previousRectsById`. */
+function getNodeRects(board, textScale, previousRectsById) {
+  return new Map(
+    board.nodes.map(({ id, rect }) => {
+      const nextRect = toBoardUnits(rect, textScale);
+      const previousRect = previousRectsById.get(id);
+      return [
+        id,
+        isEqualData(nextRect, previousRect) ? previousRect : nextRect,
+      ];
+    }),
   );
-  const changedRects = [
-    ...listChangedRects(rectsById, previous.rectsById),
-    ...listChangedRects(previous.rectsById, rectsById),
-  ];
-  const previousEntries = new Map(
-    previous.entries.map((entry) => [entry.link.id, entry]),
+}
+
+/**
+ * One entry for each link, shortest first, with the routes of `previous` that still
+ * hold. Applies the changed nodes and the dropped routes to `obstacles`.
+ */
+function createState(board, textScale, previous, obstacles) {
+  const rectsById = getNodeRects(board, textScale, previous.rectsById);
+  const addedRects = listChangedRects(rectsById, previous.rectsById);
+  const removedRects = listChangedRects(previous.rectsById, rectsById);
+  addedRects.forEach(obstacles.addNode);
+  removedRects.forEach(obstacles.removeNode);
+  const changedRects = [...addedRects, ...removedRects];
+  // After the loop below, this holds only the entries whose route is not reused.
+  const routedEntries = new Map(
+    previous.entries
+      .filter(({ route }) => route)
+      .map((entry) => [entry.link.id, entry]),
   );
-  const obstacles = createObstacles(rectsById.values());
   const linkEnds = groupByKey(
     board.links.flatMap((link) => [link.fromNodeId, link.toNodeId]),
     (nodeId) => nodeId,
@@ -71,12 +89,12 @@ function createState(board, textScale, previous) {
       relation: link.relation,
       hasHub: isHub(link.fromNodeId) || isHub(link.toNodeId),
     };
-    const cached = previousEntries.get(link.id);
+    const cached = routedEntries.get(link.id);
     const isReusable =
-      cached?.route &&
+      cached &&
       isEqualData(cached.request, request) &&
       !changedRects.some((rect) => doesAffectRoute(rect, cached.route));
-    if (isReusable) obstacles.addRoute(cached.route);
+    if (isReusable) routedEntries.delete(link.id);
     return {
       link,
       request,
@@ -85,8 +103,9 @@ function createState(board, textScale, previous) {
       route: isReusable ? cached.route : null,
     };
   });
+  for (const { route } of routedEntries.values()) obstacles.removeRoute(route);
   entries.sort((left, right) => left.span - right.span);
-  return { board, rectsById, obstacles, entries };
+  return { board, rectsById, entries };
 }
 
 /**
@@ -95,11 +114,13 @@ function createState(board, textScale, previous) {
  * is computed on first use, and kept until its link or a node near it changes.
  */
 export function createLinkRouter() {
+  const obstacles = createObstacles();
   let state = { board: null, rectsById: new Map(), entries: [] };
 
   return function routeLinks(board, area, textScale) {
-    if (board !== state.board) state = createState(board, textScale, state);
-    const { entries, obstacles } = state;
+    if (board !== state.board)
+      state = createState(board, textScale, state, obstacles);
+    const { entries } = state;
     const visibleArea = scaleRect(area, 1 / textScale);
     const routingArea = expandRect(visibleArea, ROUTING_MARGIN, ROUTING_MARGIN);
     const isEager = entries.length <= MAX_EAGER_LINK_COUNT;

@@ -7,26 +7,40 @@ export const SAMPLE_SPACING = 6;
 /** End markers lie within this distance of their node, and labels beyond it. */
 export const MARKER_ZONE = 14;
 
+const SAMPLE_CELL_SIZE = 48;
 const LABEL_GAP = 3;
 const MARKER_RADIUS = 7;
 const PARALLEL_DISTANCE = 8;
 const MAX_PARALLEL_SINE = 0.4;
 
-/** What a new route must avoid: `nodeRects`, and the routes added so far. */
-export function createObstacles(nodeRects) {
+/** What a new route must avoid: the nodes and the routes that were added and not removed. */
+export function createObstacles() {
   const nodes = createSpatialIndex();
-  const samples = createSpatialIndex();
+  const samples = createSpatialIndex(SAMPLE_CELL_SIZE);
   const labelsAndMarkers = createSpatialIndex();
-  for (const rect of nodeRects) nodes.insertRect(rect);
+  const rectsByRoute = new Map();
 
   return {
+    addNode: nodes.insertRect,
+    removeNode: nodes.removeRect,
     addRoute(route) {
-      for (const { x, y, tangent } of route.samples)
-        samples.insertRect({ x, y, width: 0, height: 0, tangent });
-      labelsAndMarkers.insertRect(route.labelRect);
-      labelsAndMarkers.insertRect(
-        getSquareAround(route.marker.center, MARKER_RADIUS),
-      );
+      const sampleRects = route.samples.map(({ x, y, tangent }) => ({
+        x,
+        y,
+        width: 0,
+        height: 0,
+        tangent,
+      }));
+      const markerRect = getSquareAround(route.marker.center, MARKER_RADIUS);
+      rectsByRoute.set(route, { sampleRects, markerRect });
+      sampleRects.forEach(samples.insertRect);
+      [route.labelRect, markerRect].forEach(labelsAndMarkers.insertRect);
+    },
+    removeRoute(route) {
+      const { sampleRects, markerRect } = rectsByRoute.get(route);
+      rectsByRoute.delete(route);
+      sampleRects.forEach(samples.removeRect);
+      [route.labelRect, markerRect].forEach(labelsAndMarkers.removeRect);
     },
     isNearNode: (point, clearance) =>
       nodes.hasOverlap(getSquareAround(point, clearance)),

@@ -1,29 +1,39 @@
 import { doRectsOverlap } from "../rects";
 
-const CELL_SIZE = 128;
 const KEY_STRIDE = 2 ** 15;
 
-/** Whether `predicate(key)` holds for a cell that `rect` touches. */
-function hasCell({ x, y, width, height }, predicate) {
-  const lastColumn = Math.floor((x + width) / CELL_SIZE);
-  const lastRow = Math.floor((y + height) / CELL_SIZE);
-  for (let row = Math.floor(y / CELL_SIZE); row <= lastRow; row += 1) {
-    const firstColumn = Math.floor(x / CELL_SIZE);
-    for (let column = firstColumn; column <= lastColumn; column += 1) {
-      if (predicate(row * KEY_STRIDE + column)) return true;
-    }
-  }
-  return false;
-}
-
-/** A uniform grid of rectangles, for overlap queries of about a node's size. */
-export function createSpatialIndex() {
+/** A uniform grid of rectangles, for overlap queries of about `cellSize`. */
+export function createSpatialIndex(cellSize = 128) {
   const cells = new Map();
+
+  /** Whether `predicate(key)` holds for a cell that the rectangle touches. */
+  function hasCell({ x, y, width, height }, predicate) {
+    const firstColumn = Math.floor(x / cellSize);
+    const lastColumn = Math.floor((x + width) / cellSize);
+    const lastRow = Math.floor((y + height) / cellSize);
+    for (let row = Math.floor(y / cellSize); row <= lastRow; row += 1) {
+      for (let column = firstColumn; column <= lastColumn; column += 1) {
+        if (predicate(row * KEY_STRIDE + column)) return true;
+      }
+    }
+    return false;
+  }
+
   return {
     insertRect(rect) {
       hasCell(rect, (key) => {
         if (!cells.has(key)) cells.set(key, []);
         cells.get(key).push(rect);
+        return false;
+      });
+    },
+    /** `rect` must be the object that was inserted. */
+    removeRect(rect) {
+      hasCell(rect, (key) => {
+        cells.set(
+          key,
+          cells.get(key).filter((other) => other !== rect),
+        );
         return false;
       });
     },

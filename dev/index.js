@@ -9,6 +9,7 @@ import { createDatabaseOpener } from "../src/services/createDatabaseOpener";
 import DateTimePicker from "../src/services/DateTimePicker";
 import { useRepairStore, useStartupStore } from "../src/stores/startupStore";
 import { useSyncStatusStore } from "../src/stores/syncStatusStore";
+import { useTagEditStore } from "../src/stores/tagEditStore";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { createBrowserFileTransfer } from "./browserFileTransfer";
 import { createDevStorage } from "./createDevStorage";
@@ -54,6 +55,9 @@ if (isAutomated)
   window.devControls = {
     setFakeState,
     editAsSecondDevice: () => editAsSecondDevice(cloud),
+    // A real edit ends before a screenshot is taken.
+    showTagEditProgress: (remainingCount) =>
+      useTagEditStore.setState({ remainingCount }),
   };
 
 const launchLink =

@@ -14,5 +14,5 @@ export async function renderNotes(entries) {
     (await listRows(app.database, "notes")).map((note) =>
       JSON.parse(note.tags),
     );
-  return { listNoteTags };
+  return { ...app, listNoteTags };
 }

@@ -76,6 +76,15 @@ export const LIBRARY_SCENES = prependStep(
         await waitForText(page, "Including matches for “Sofa”.");
       },
     },
+    {
+      name: "library-tag-progress",
+      async prepare(page) {
+        await page.evaluate(() =>
+          window.devControls.showTagEditProgress(12400),
+        );
+        await waitForText(page, "Updating your tags…");
+      },
+    },
     { name: "canvas-search", prepare: (page) => enterQuery(page, "move") },
     ...prependStep(
       (page) => tapOption(page, "#home"),

@@ -3,7 +3,7 @@ import { softDeleteNote } from "../../src/database/notes/deletedNoteRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { PALETTES } from "../../src/theme/palettes";
 import { DAY_MS, listRows, shiftClock } from "../fixtures";
-import { renderApp } from "../renderApp";
+import { advanceTime, renderApp } from "../renderApp";
 import {
   openTab,
   pressButton,
@@ -69,6 +69,28 @@ test("permanent deletion happens only after confirmation", async () => {
   await submitSheet("Delete for good");
 
   expect(await listRows(database, "notes")).toEqual([]);
+});
+
+test("an erasure that a kill interrupted is finished after the next launch", async () => {
+  const { database, restartApp } = await renderDeletedNote(2);
+  // The search index must be too large for the one batch that a deletion runs.
+  await database.write(async (transaction) => {
+    for (let noteIndex = 0; noteIndex < 150; noteIndex += 1) {
+      const words = Array.from(
+        { length: 200 },
+        (_, index) => `w${index}x${noteIndex}`,
+      );
+      await createNote(transaction, { body: words.join(" ") });
+    }
+  });
+  await pressButton("Delete now");
+  await submitSheet("Delete for good");
+  await restartApp();
+  expect(await listRows(database, "pendingErasures")).toHaveLength(1);
+
+  await advanceTime(2000);
+
+  expect(await listRows(database, "pendingErasures")).toEqual([]);
 });
 
 test("a note deleted 31 days ago is purged at a launch that confirms the date", async () => {

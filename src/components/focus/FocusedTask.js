@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { findNextSubtask } from "../../domain/focus/focusSelection";
+import { findNextSubtask } from "../../domain/focus/focusedTask";
 import { useSubtaskCompletion } from "../../hooks/focus/useSubtaskCompletion";
 import { useTimerActions } from "../../hooks/focus/useTimerActions";
 import { useTaskActions } from "../../hooks/planner/useTaskActions";

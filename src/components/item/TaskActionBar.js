@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isSnoozed, isTodayCandidate } from "../../domain/planner/energyRule";
+import { isSnoozed, isAvailableToday } from "../../domain/planner/energyRule";
 import { useTaskActions } from "../../hooks/planner/useTaskActions";
 import { useToday } from "../../stores/clockStore";
 import Button from "../common/Button";
@@ -21,7 +21,7 @@ export default function TaskActionBar({ task }) {
           onPress={() => endSnooze(task)}
         />
       )}
-      {isTodayCandidate(task, today) && (
+      {isAvailableToday(task, today) && (
         <Button
           label="Snooze"
           icon="moon"

@@ -4,7 +4,7 @@ import {
 } from "../../domain/planner/titleSimilarity";
 
 const MAX_STEM_COUNT = 4;
-const MAX_CANDIDATE_COUNT = 50;
+const MAX_MATCH_COUNT = 50;
 // The longest prefix that `itemSearch` indexes.
 const MAX_PREFIX_LENGTH = 6;
 
@@ -25,7 +25,7 @@ async function findLearnedCost(transaction, title) {
   const stems = listTitleStems(title);
   if (stems.length === 0) return null;
   // "low" is the default, so it counts as a choice only after an edit.
-  const candidates = await transaction.getAll(
+  const matchingTasks = await transaction.getAll(
     `SELECT title, energyCost FROM items
      WHERE sortKey IN (
        SELECT rowid FROM itemSearch WHERE itemSearch MATCH ? ORDER BY rowid DESC LIMIT ?
@@ -33,9 +33,9 @@ async function findLearnedCost(transaction, title) {
        AND kind = 'task'
        AND (energyCost != 'low' OR fieldVersions -> 'energyCost' IS NOT NULL)
      ORDER BY sortKey DESC`,
-    [createPairExpression(stems), MAX_CANDIDATE_COUNT],
+    [createPairExpression(stems), MAX_MATCH_COUNT],
   );
-  return findSimilarTask(title, candidates)?.energyCost ?? null;
+  return findSimilarTask(title, matchingTasks)?.energyCost ?? null;
 }
 
 /** Returns `items`, with each task at the `energyCost` that the user gave a similar task, if any. */

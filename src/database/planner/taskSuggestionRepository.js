@@ -16,7 +16,7 @@ export const MAX_NOTE_COUNT = 300;
  * `itemTitles` belong to the note's items that no suggestion created.
  * An item excludes its note, unless the note's to-dos are reviewed one by one.
  */
-export async function listCandidateNotes(transaction) {
+export async function listSuggestionSources(transaction) {
   const notes = await transaction.getAll(
     `SELECT id, updatedAt,
        (SELECT json_group_array(DISTINCT title) FROM items

@@ -14,7 +14,7 @@ import {
   isOverdue,
   isSnoozed,
   isTimedTask,
-  isTodayCandidate,
+  isAvailableToday,
 } from "./energyRule";
 
 export const UPCOMING_DAY_COUNT = 14;
@@ -39,7 +39,7 @@ export function listAgendaDays(today, upcomingDayCount = UPCOMING_DAY_COUNT) {
 
 /** The day under which the Planner lists `task`. */
 export function getPlannedDate(task, today) {
-  if (isTodayCandidate(task, today)) return today;
+  if (isAvailableToday(task, today)) return today;
   return isSnoozed(task, today) ? task.snoozedUntil : task.dueDate;
 }
 

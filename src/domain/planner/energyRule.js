@@ -47,7 +47,7 @@ export function isTimedTask(task, today) {
   );
 }
 
-export function isTodayCandidate(task, today) {
+export function isAvailableToday(task, today) {
   if (task.status === "done" || isSnoozed(task, today)) return false;
   const hasEndedSnooze = task.status === "snoozed";
   return hasEndedSnooze || task.dueDate === null || task.dueDate <= today;
@@ -69,17 +69,17 @@ export function compareTasks(left, right, today) {
   return leftDate < rightDate ? -1 : 1;
 }
 
-/** Splits today's untimed candidates among `tasks` into the visible and the hidden. */
+/** Splits the untimed tasks available today among `tasks` into the visible and the hidden. */
 export function applyEnergyRule(tasks, energyLevel, today) {
   const { maxTaskCount, allowedCosts } = RULE_BY_LEVEL[energyLevel];
-  const candidates = tasks
+  const availableTasks = tasks
     .filter(
-      (task) => isTodayCandidate(task, today) && !isTimedTask(task, today),
+      (task) => isAvailableToday(task, today) && !isTimedTask(task, today),
     )
     .sort((left, right) => compareTasks(left, right, today));
   const visibleTasks = [];
   const hiddenTasks = [];
-  for (const task of candidates) {
+  for (const task of availableTasks) {
     const isVisible =
       visibleTasks.length < maxTaskCount &&
       allowedCosts.includes(task.energyCost);

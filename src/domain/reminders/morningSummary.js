@@ -3,7 +3,7 @@ import { getTaskTime } from "../item/itemRules";
 import {
   applyEnergyRule,
   isTimedTask,
-  isTodayCandidate,
+  isAvailableToday,
 } from "../planner/energyRule";
 
 export const SUMMARY_TIME = "08:00";
@@ -15,7 +15,7 @@ function findFirstTask(tasks, energyLevel, day) {
   return (
     visibleTask ??
     tasks
-      .filter((task) => isTodayCandidate(task, day) && isTimedTask(task, day))
+      .filter((task) => isAvailableToday(task, day) && isTimedTask(task, day))
       .sort((left, right) =>
         getTaskTime(left).localeCompare(getTaskTime(right)),
       )[0]

@@ -4,7 +4,7 @@ import {
   deleteFocusTimer,
   getFocusTimer,
 } from "../../database/focus/focusTimerRepository";
-import { selectFocusTask } from "../../domain/focus/focusSelection";
+import { selectFocusTask } from "../../domain/focus/focusedTask";
 import { isTimerExpired } from "../../domain/focus/focusTimer";
 import { useNow, useToday } from "../../stores/clockStore";
 import { useSettingsStore } from "../../stores/settingsStore";

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { TABLE } from "../../database/events";
-import { listCandidateNotes } from "../../database/planner/taskSuggestionRepository";
+import { listSuggestionSources } from "../../database/planner/taskSuggestionRepository";
 import { useClockStore, useNow } from "../../stores/clockStore";
 import { logError } from "../../stores/errorLogStore";
 import { useSettingsStore } from "../../stores/settingsStore";
@@ -13,7 +13,7 @@ const TABLES = [TABLE.notes, TABLE.items];
 /** A `useQuery` result whose `data` is that of `loadTaskSuggestions`. */
 export function useTaskSuggestions() {
   const { database } = useServices();
-  const query = useQuery(listCandidateNotes, TABLES, useNow());
+  const query = useQuery(listSuggestionSources, TABLES, useNow());
   const timedReminders = useSettingsStore((state) => state.timedReminders);
   const [cache] = useState(() => new Map());
   const [result, setResult] = useState({ data: undefined, error: null });

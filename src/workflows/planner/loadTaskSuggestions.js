@@ -33,7 +33,7 @@ function omitExistingItems(suggestions, { itemTitles }) {
 
 /**
  * Resolves to `{ suggestions, noteCount, remainingCount }` for `notes`, the result of
- * `listCandidateNotes`: one batch, the number of notes with a to-do, and the number of
+ * `listSuggestionSources`: one batch, the number of notes with a to-do, and the number of
  * to-dos after the batch. `context` is `{ cache, now, locale, timedReminders }`, where `cache` is a Map
  * that the caller keeps between calls. Extraction runs outside transactions, in time slices.
  */

@@ -132,7 +132,7 @@ test("every item is in exactly one of At a time, Today, hidden, Upcoming, Later 
     expect(listIds(shownItems).sort()).toEqual(listIds(items).sort());
   }));
 
-test("Today follows the specified candidates, cost filter, order and limit", () =>
+test("Today follows the specified eligibility, cost filter, order and limit", () =>
   assertPlannerProperty(({ items, agenda, rule, today }) => {
     const getPlannedDate = ({ dueDate, snoozedUntil }) =>
       dueDate === null ? "9999" : [dueDate, snoozedUntil ?? ""].sort().at(-1);

@@ -18,7 +18,7 @@ import {
   createNote,
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
-import { listCandidateNotes } from "../../../database/planner/taskSuggestionRepository";
+import { listSuggestionSources } from "../../../database/planner/taskSuggestionRepository";
 import { MERGE_BATCH_SIZE } from "../../../database/sync/mergeBatches";
 import { ValidationError } from "../../../domain/ValidationError";
 import { exportMarkdown } from "../../backup/exportBackup";
@@ -160,7 +160,7 @@ describe("text files", () => {
   test("an undated note makes no suggestion", async () => {
     await importFiles({ name: "a.txt", text: "Call the vet tomorrow" });
 
-    expect(await database.read(listCandidateNotes)).toEqual([]);
+    expect(await database.read(listSuggestionSources)).toEqual([]);
   });
 });
 

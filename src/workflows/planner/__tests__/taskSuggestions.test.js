@@ -15,7 +15,7 @@ import {
 import { setSuggestionsResolved } from "../../../database/planner/suggestionResolution";
 import {
   addSuggestions,
-  listCandidateNotes,
+  listSuggestionSources,
   MAX_NOTE_COUNT,
   undoAddedSuggestions,
 } from "../../../database/planner/taskSuggestionRepository";
@@ -31,7 +31,7 @@ let phone;
 const saveNote = (body, fields) => phone.write(createNote, { body, ...fields });
 
 async function loadBatch({ database }, cache = new Map()) {
-  const notes = await database.read(listCandidateNotes);
+  const notes = await database.read(listSuggestionSources);
   return loadTaskSuggestions(database, notes, {
     cache,
     now: clock.now,
@@ -186,7 +186,7 @@ test("the number of notes read is bounded", async () => {
       await createNote(transaction, { body: "Sunny" });
   });
 
-  expect(await phone.database.read(listCandidateNotes)).toHaveLength(
+  expect(await phone.database.read(listSuggestionSources)).toHaveLength(
     MAX_NOTE_COUNT,
   );
 });

@@ -12,12 +12,12 @@ export function selectFocusTask({
   energyLevel,
   today,
 }) {
-  const candidates = tasks.filter((task) => !skippedIds.includes(task.id));
+  const remainingTasks = tasks.filter((task) => !skippedIds.includes(task.id));
   const requestedTask = requestedIds
-    .map((taskId) => candidates.find((task) => task.id === taskId))
+    .map((taskId) => remainingTasks.find((task) => task.id === taskId))
     .find(Boolean);
   if (requestedTask) return { task: requestedTask, isRequested: true };
-  const { visibleTasks } = applyEnergyRule(candidates, energyLevel, today);
+  const { visibleTasks } = applyEnergyRule(remainingTasks, energyLevel, today);
   return { task: visibleTasks[0] ?? null, isRequested: false };
 }
 

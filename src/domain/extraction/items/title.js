@@ -14,6 +14,8 @@ const ASIDE =
   /^(?:(?:before|while|until|when|as|since|or|if) (?:i|we|it|they|he|she|you|somebody|someone|else)\b|even though|as well$|at some point|some ?time|for once|this time|like i|you know|before one|full stop|or whatever|or something)/;
 const TRAILING_WORD =
   /^(?:too|soon|later|is|are|due|yet|already|thanks|tho|though)$/;
+// "iPhone", "eBay", and a web or email address.
+const FIXED_CASE_START = /^(?:.[A-Z]|https?:|www\.|\S+@)/;
 // The lookbehind allows one attempt for each run, which keeps the search linear.
 const TRAILING_PUNCTUATION = /(?<![.,;:!?…])[.,;:!?…]+$/;
 
@@ -74,8 +76,9 @@ export function buildTitle(tokens) {
     TRAILING_PUNCTUATION,
     "",
   );
-  // "iPhone" and "eBay" keep their spelling.
   return deriveTitle(
-    /^.[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1),
+    FIXED_CASE_START.test(text)
+      ? text
+      : text.charAt(0).toUpperCase() + text.slice(1),
   );
 }

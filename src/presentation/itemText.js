@@ -118,5 +118,5 @@ export function describeAddedItems(items, hiddenCount) {
     : `Added ${items.length} to your planner`;
   if (hiddenCount === 0) return confirmation;
   const subject = isSingle ? "It’s" : formatCount(hiddenCount, "is", "are");
-  return `${confirmation}. ${subject} hidden until you have more energy.`;
+  return `${confirmation}. ${subject} under Show hidden for now.`;
 }

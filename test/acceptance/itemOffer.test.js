@@ -104,9 +104,7 @@ describe("an accepted offer", () => {
     await pressByRole("checkbox", "Also a task");
     await pressButton("Save");
 
-    expect(
-      screen.getByText(/hidden until you have more energy/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/under Show hidden/)).toBeOnTheScreen();
   });
 });
 

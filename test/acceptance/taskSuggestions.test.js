@@ -71,9 +71,7 @@ describe("suggestions", () => {
 
     await pressButton("Add: Call Mum");
 
-    expect(
-      screen.getByText(/It’s hidden until you have more energy/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/It’s under Show hidden/)).toBeOnTheScreen();
   });
 });
 

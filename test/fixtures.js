@@ -1,4 +1,8 @@
+import { softDeleteCanvas } from "../src/database/canvas/deletedCanvasRepository";
+import { CANVAS } from "../src/database/entities";
 import { createItem } from "../src/database/item/itemRepository";
+import { requireRecord } from "../src/database/records";
+import { purgeRecords } from "../src/database/softDeletion";
 
 export const DAY_MS = 86400000;
 
@@ -15,4 +19,11 @@ export function listRows(database, table) {
   return database.read((transaction) =>
     transaction.getAll(`SELECT * FROM ${table}`),
   );
+}
+
+/** Deletes a canvas and purges it from Recently deleted, in one transaction. */
+export async function deleteCanvas(transaction, canvasId) {
+  const { deletedAt } = await requireRecord(transaction, CANVAS, canvasId);
+  if (deletedAt === null) await softDeleteCanvas(transaction, canvasId);
+  while (await purgeRecords(transaction, [canvasId]));
 }

@@ -3,7 +3,7 @@ import { useCalendarReconciliation } from "../hooks/background/useCalendarReconc
 import { useClockUpdates } from "../hooks/background/useClockUpdates";
 import { useCloudSync } from "../hooks/background/useCloudSync";
 import { useDailyMaintenance } from "../hooks/background/useDailyMaintenance";
-import { useErasure } from "../hooks/background/useErasure";
+import { useIndexMaintenance } from "../hooks/background/useIndexMaintenance";
 import { useReminderReconciliation } from "../hooks/background/useReminderReconciliation";
 import { useSearchReindex } from "../hooks/background/useSearchReindex";
 import { useTagEditResumption } from "../hooks/background/useTagEditResumption";
@@ -19,7 +19,7 @@ function DeferredTasks() {
   useReminderReconciliation();
   useCloudSync();
   useSearchReindex();
-  useErasure();
+  useIndexMaintenance();
   useTagEditResumption();
   useTemporaryFileCleanup();
   return <SyncWakeLock />;

@@ -6,7 +6,7 @@ import { ITEM_DEFINITION } from "../domain/entities/item";
 import { NOTE_DEFINITION } from "../domain/entities/note";
 import { TABLE } from "./events";
 import { updateRevisions } from "./notes/revisionRepository";
-import { trackDeletion } from "./retention";
+import { trackDeletions } from "./retention";
 import {
   createTextIndexer,
   updateItemIndex,
@@ -14,15 +14,15 @@ import {
 } from "./search/searchIndex";
 
 // Each synced entity's definition, with its storage. After rows are written or deleted,
-// `updateIndex` takes `(transaction, changes)`, where a change is `{ previous, next }`,
-// and each of `observers` takes `(transaction, previous, next)` for each change.
+// `updateIndex` and each of `observers` take `(transaction, changes)`. A change is
+// `{ previous, next }`: `previous` is null for a new record, and `next` for a deleted one.
 
 export const NOTE = {
   ...NOTE_DEFINITION,
   table: TABLE.notes,
   searchTable: "noteSearch",
   updateIndex: updateNoteIndex,
-  observers: [trackDeletion, updateRevisions],
+  observers: [trackDeletions, updateRevisions],
 };
 
 export const ITEM = {
@@ -37,7 +37,7 @@ export const CANVAS = {
   table: TABLE.canvases,
   searchTable: "canvasSearch",
   updateIndex: createTextIndexer("canvasSearch", ({ title }) => title),
-  observers: [trackDeletion],
+  observers: [trackDeletions],
 };
 
 export const CANVAS_NODE = {

@@ -24,6 +24,7 @@ export const EVENT = {
   erasures: "erasures",
   // A search table no longer holds the terms of deleted text.
   indexErasures: "indexErasures",
+  reindexRequests: "reindexRequests",
   calendarRequests: "calendarRequests",
   reminderRequests: "reminderRequests",
 };

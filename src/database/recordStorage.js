@@ -24,10 +24,8 @@ export async function requestUpload(transaction) {
 /** `changes` are `{ previous, next }`. */
 async function propagateChanges(transaction, entity, changes) {
   await entity.updateIndex?.(transaction, changes);
-  for (const { previous, next } of changes) {
-    for (const observeChange of entity.observers ?? [])
-      await observeChange(transaction, previous, next);
-  }
+  for (const observeChanges of entity.observers ?? [])
+    await observeChanges(transaction, changes);
   transaction.markChanged(entity.table);
 }
 
@@ -78,22 +76,33 @@ export async function storeRecord(transaction, entity, previous, record) {
   return storedRecord;
 }
 
-/** Writes `tombstone` as given, and deletes the row `previous` unless that is null. */
-export async function storeTombstone(
-  transaction,
-  entity,
-  previous,
-  { id, updatedAt, syncState, data },
-) {
-  if (previous) {
-    await transaction.run(`DELETE FROM ${entity.table} WHERE id = ?`, [id]);
-    await propagateChanges(transaction, entity, [{ previous, next: null }]);
+/**
+ * `writes` are `{ previous, tombstone }`, with distinct ids. Writes each `tombstone` as
+ * given, and deletes the row `previous` unless that is null.
+ */
+export async function storeTombstones(transaction, entity, writes) {
+  const changes = writes
+    .filter(({ previous }) => previous)
+    .map(({ previous }) => ({ previous, next: null }));
+  if (changes.length > 0) {
+    await transaction.run(
+      `DELETE FROM ${entity.table} WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(changes.map(({ previous }) => previous.id))],
+    );
+    await propagateChanges(transaction, entity, changes);
     if (entity.searchTable)
       await requestErasure(transaction, entity.searchTable);
   }
-  await transaction.run(
-    "REPLACE INTO tombstones (type, id, updatedAt, syncState, data) VALUES (?, ?, ?, ?, ?)",
-    [entity.type, id, updatedAt, syncState, JSON.stringify(data)],
+  await insertRows(
+    transaction,
+    "REPLACE INTO tombstones (type, id, updatedAt, syncState, data)",
+    writes.map(({ tombstone: { id, updatedAt, syncState, data } }) => [
+      entity.type,
+      id,
+      updatedAt,
+      syncState,
+      JSON.stringify(data),
+    ]),
   );
 }
 

@@ -11,7 +11,7 @@ import {
   requestUpload,
   storeRecord,
   storeRecords,
-  storeTombstone,
+  storeTombstones,
 } from "./recordStorage";
 
 // The write path of every synced entity: the row, its search index entry, its
@@ -79,6 +79,16 @@ export async function getRecord(transaction, entity, id) {
   return record ?? null;
 }
 
+/** The records that exist among `ids`, in no given order. */
+export function listRecordsById(transaction, entity, ids) {
+  return listRecords(
+    transaction,
+    entity,
+    "WHERE id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(ids)],
+  );
+}
+
 export async function requireRecord(transaction, entity, id) {
   const record = await getRecord(transaction, entity, id);
   if (!record) throw new RecordNotFoundError(entity, id);
@@ -88,12 +98,13 @@ export async function requireRecord(transaction, entity, id) {
 /**
  * Creates a record, with the defaults of its entity. Passing a deleted record as
  * `fields` restores it. An automatic insertion has no versions, so it loses to any edit.
+ * `version` replaces this write's own, for a record that other devices can create too.
  */
 export async function insertRecord(
   transaction,
   entity,
   fields,
-  { isAutomatic = false } = {},
+  { isAutomatic = false, version } = {},
 ) {
   const id = fields.id ?? transaction.createId();
   const tombstone = await removeTombstone(transaction, entity, id);
@@ -102,7 +113,12 @@ export async function insertRecord(
     createdAt: transaction.now,
     ...fields,
     id,
-    ...(await getChangeFields(transaction, tombstone)),
+    // The next edit must be later than `version`, even on a clock that is behind.
+    updatedAt: Math.max(
+      getNextUpdatedAt(transaction, tombstone),
+      version?.[1] ?? 0,
+    ),
+    syncState: await requestUpload(transaction),
   };
   const fieldVersions = isAutomatic
     ? {}
@@ -110,7 +126,7 @@ export async function insertRecord(
         entity.type,
         tombstone?.data.fieldVersions ?? {},
         record,
-        [transaction.writerId, record.updatedAt],
+        version ?? [transaction.writerId, record.updatedAt],
       );
   return storeRecord(transaction, entity, null, { ...record, fieldVersions });
 }
@@ -155,53 +171,60 @@ export async function updateRecords(transaction, entity, records, getChanges) {
   return storeRecords(transaction, entity, writes);
 }
 
-/** Gives `previous` a new version and changes no field, so that it wins over an automatic deletion. */
-export async function renewRecord(transaction, entity, previous) {
-  const changeFields = await getChangeFields(transaction, previous);
-  const renewal = [[transaction.writerId, changeFields.updatedAt]];
-  return storeRecord(transaction, entity, previous, {
-    ...previous,
-    ...changeFields,
-    fieldVersions: { ...previous.fieldVersions, renewal },
+/** Gives each of `records` a new version and changes no field, so that it wins over an automatic deletion. */
+export async function renewRecords(transaction, entity, records) {
+  const syncState = await requestUpload(transaction);
+  const writes = records.map((previous) => {
+    const updatedAt = getNextUpdatedAt(transaction, previous);
+    const fieldVersions = {
+      ...previous.fieldVersions,
+      renewal: [[transaction.writerId, updatedAt]],
+    };
+    return {
+      previous,
+      record: { ...previous, updatedAt, syncState, fieldVersions },
+    };
   });
+  await storeRecords(transaction, entity, writes);
+}
+
+/** `deleteRecords` for one record, which it returns. */
+export async function deleteRecord(transaction, entity, id, options) {
+  const previous = await requireRecord(transaction, entity, id);
+  await deleteRecords(transaction, entity, [previous], options);
+  return previous;
 }
 
 /**
- * Replaces a record with a tombstone, which also stores `extraData`, and returns the
- * record. An automatic deletion adds no version, so it loses to any later edit.
+ * Replaces each of `records`, which are current, with a tombstone that also stores
+ * `extraData`. An automatic deletion adds no version, so it loses to any later edit.
  */
-export async function deleteRecord(
+export async function deleteRecords(
   transaction,
   entity,
-  id,
+  records,
   { isAutomatic = false, extraData } = {},
 ) {
-  const previous = await requireRecord(transaction, entity, id);
-  const { updatedAt, syncState } = await getChangeFields(transaction, previous);
-  const keptVersions = selectTombstoneVersions(previous.fieldVersions);
-  const fieldVersions = isAutomatic
-    ? keptVersions
-    : getVersionsAfterDeletion(entity.type, keptVersions, [
-        transaction.writerId,
-        updatedAt,
-      ]);
-  await storeTombstone(transaction, entity, previous, {
-    id,
-    updatedAt,
-    syncState,
-    data: { fieldVersions, isAutomatic, ...extraData },
+  if (records.length === 0) return;
+  const syncState = await requestUpload(transaction);
+  const writes = records.map((previous) => {
+    const updatedAt = getNextUpdatedAt(transaction, previous);
+    const keptVersions = selectTombstoneVersions(previous.fieldVersions);
+    const fieldVersions = isAutomatic
+      ? keptVersions
+      : getVersionsAfterDeletion(entity.type, keptVersions, [
+          transaction.writerId,
+          updatedAt,
+        ]);
+    const data = { fieldVersions, isAutomatic, ...extraData };
+    return {
+      previous,
+      tombstone: { id: previous.id, updatedAt, syncState, data },
+    };
   });
-  return previous;
+  await storeTombstones(transaction, entity, writes);
 }
 
 function getNextUpdatedAt(transaction, previous) {
   return Math.max(transaction.now, previous ? previous.updatedAt + 1 : 0);
-}
-
-/** `{ updatedAt, syncState }` of a local change to `previous`, which can be null. */
-async function getChangeFields(transaction, previous) {
-  return {
-    updatedAt: getNextUpdatedAt(transaction, previous),
-    syncState: await requestUpload(transaction),
-  };
 }

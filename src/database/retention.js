@@ -12,16 +12,25 @@ export async function getRetentionStart(transaction) {
   return Math.max(transaction.now, confirmedAt);
 }
 
-/** Starts or ends the retention period of a record whose `deletedAt` has changed. */
-export async function trackDeletion(transaction, previous, next) {
-  const deletedAt = next?.deletedAt ?? null;
-  if (deletedAt === (previous?.deletedAt ?? null)) return;
-  if (deletedAt === null)
-    await transaction.run("DELETE FROM retentions WHERE id = ?", [previous.id]);
-  else
+/** Starts or ends the retention period of each record whose `deletedAt` has changed. */
+export async function trackDeletions(transaction, changes) {
+  const startedIds = [];
+  const endedIds = [];
+  for (const { previous, next } of changes) {
+    const deletedAt = next?.deletedAt ?? null;
+    if (deletedAt === (previous?.deletedAt ?? null)) continue;
+    if (deletedAt === null) endedIds.push(previous.id);
+    else startedIds.push(next.id);
+  }
+  if (endedIds.length > 0)
     await transaction.run(
-      "REPLACE INTO retentions (id, startedAt) VALUES (?, ?)",
-      [next.id, await getRetentionStart(transaction)],
+      "DELETE FROM retentions WHERE id IN (SELECT value FROM json_each(?))",
+      [JSON.stringify(endedIds)],
+    );
+  if (startedIds.length > 0)
+    await transaction.run(
+      "REPLACE INTO retentions (id, startedAt) SELECT value, ? FROM json_each(?)",
+      [await getRetentionStart(transaction), JSON.stringify(startedIds)],
     );
 }
 

@@ -1,4 +1,3 @@
-import { createYielder } from "../utils/createYielder";
 import { getCanvasName } from "./canvas/canvasName";
 import {
   purgeCanvases,
@@ -39,22 +38,21 @@ export async function listSoftDeletedRecords(transaction) {
   return rows;
 }
 
-/** Permanently deletes one batch of the soft-deleted records among `ids`, and returns their count. */
+/**
+ * A batch for `writeInBatches`, which permanently deletes the soft-deleted records among
+ * `ids`. The notes come last, because their last batch starts the erasure of all words.
+ */
 export async function purgeRecords(transaction, ids, options) {
-  const canvasCount = await purgeCanvases(transaction, ids, options);
-  return canvasCount + (await purgeNotes(transaction, ids, options));
+  return (
+    (await purgeCanvases(transaction, ids, options)) ||
+    purgeNotes(transaction, ids, options)
+  );
 }
 
-/** Purges the revisions and one batch of the records past the retention period. Returns the record count. */
+/** `purgeRecords` for the revisions and records past the retention period. */
 export async function purgeExpiredRecords(transaction) {
   const cutoff = await updateRetentionCutoff(transaction);
   await deleteExpiredRevisions(transaction, cutoff);
   const ids = await listExpiredIds(transaction, cutoff);
   return purgeRecords(transaction, ids, { isAutomatic: true });
-}
-
-/** Runs `purgeBatch(transaction)`, which returns a record count, until that is 0. */
-export async function purgeInBatches(database, purgeBatch) {
-  const yieldIfDue = createYielder();
-  while ((await database.write(purgeBatch)) > 0) await yieldIfDue();
 }

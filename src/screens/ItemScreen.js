@@ -36,9 +36,10 @@ const TABLES = [
 
 async function getItemDetail(transaction, itemId) {
   const item = await getItem(transaction, itemId);
+  const note = item?.noteId ? await getNote(transaction, item.noteId) : null;
   return {
     item,
-    note: item?.noteId ? await getNote(transaction, item.noteId) : null,
+    note: note?.deletedAt === null ? note : null,
     canvasSource: item && (await getTaskSource(transaction, item)),
     calendarWrite: await getCalendarWrite(transaction, itemId),
   };

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { createItem } from "../../src/database/item/itemRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
 import { TODAY } from "../renderApp";
 import { renderPlanner } from "../renderItems";
@@ -103,4 +104,16 @@ describe("an event with an invalid time range", () => {
     expect(screen.queryByText(LEAVE_QUESTION)).toBeNull();
     expect(screen.getByText("Nothing planned.")).toBeOnTheScreen();
   });
+});
+
+test("a task does not show a note that is in Recently deleted", async () => {
+  await renderPlanner(async (transaction) => {
+    const note = await createNote(transaction, {
+      body: "collection days",
+      deletedAt: transaction.now,
+    });
+    await createTask(transaction, "bins", { dueDate: TODAY, noteId: note.id });
+  });
+  await pressButton(/bins/);
+  expect(screen.queryByText("collection days")).toBeNull();
 });

@@ -5,13 +5,12 @@ import {
   createNode,
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
-import { deleteCanvas } from "../../src/database/canvas/deletedCanvasRepository";
 import { deleteItem, updateItem } from "../../src/database/item/itemRepository";
 import {
   removeSubtask,
   updateSubtask,
 } from "../../src/database/item/subtaskRepository";
-import { createTask, listRows } from "../fixtures";
+import { createTask, deleteCanvas, listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import { openTab, pressButton, typeText } from "../userActions";
 

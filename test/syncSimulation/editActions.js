@@ -9,7 +9,6 @@ import {
   renameCanvas,
 } from "../../src/database/canvas/canvasRepository";
 import {
-  deleteCanvas,
   restoreCanvas,
   softDeleteCanvas,
 } from "../../src/database/canvas/deletedCanvasRepository";
@@ -37,7 +36,7 @@ import {
   createNote,
   updateNoteBody,
 } from "../../src/database/notes/noteRepository";
-import { createTask } from "../fixtures";
+import { createTask, deleteCanvas } from "../fixtures";
 
 // What a user can do on one device. `createText` returns a unique text that must
 // survive, until `dropTexts` says that a user saw it and replaced or deleted it.

@@ -3,17 +3,16 @@ import os from "node:os";
 import path from "node:path";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
-import { createTask, listRows } from "../../../test/fixtures";
+import { createTask, deleteCanvas, listRows } from "../../../test/fixtures";
 import { deleteNode } from "../canvas/canvasEdits";
 import { createCanvas, createNode } from "../canvas/canvasRepository";
-import { deleteCanvas } from "../canvas/deletedCanvasRepository";
 import { deleteItem } from "../item/itemRepository";
 import { addSubtask, removeSubtask } from "../item/subtaskRepository";
 import { purgeNotes, softDeleteNote } from "../notes/deletedNoteRepository";
 import { saveDraft, saveDraftAsNote } from "../notes/draftRepository";
 import { addNoteTag, createNote } from "../notes/noteRepository";
 import {
-  finishErasure,
+  finishIndexMaintenance,
   requestErasure,
   runErasureBatch,
 } from "../search/erasure";
@@ -125,7 +124,7 @@ describe("in an index that one batch cannot merge", () => {
     await connection.closeAsync();
     connection = await openNodeDatabase(path.join(directory, "lowtide.db"));
 
-    await finishErasure(await createTestDatabase({ connection }));
+    await finishIndexMaintenance(await createTestDatabase({ connection }));
 
     expect(isWordInFiles()).toBe(false);
   });
@@ -136,20 +135,20 @@ describe("in an index that one batch cannot merge", () => {
       await write(runErasureBatch);
     }
 
-    await finishErasure(database);
+    await finishIndexMaintenance(database);
 
     expect(isWordInFiles()).toBe(false);
   });
 
   test("words deleted during the merge leave the files", async () => {
-    await finishErasure(database);
+    await finishIndexMaintenance(database);
     const { id } = await write(createNote, { body: WORD });
     await write(requestErasure, "noteSearch");
     await write(runErasureBatch);
     await write(softDeleteNote, id);
     await write(purgeNotes, [id]);
 
-    await finishErasure(database);
+    await finishIndexMaintenance(database);
 
     expect(isWordInFiles()).toBe(false);
   });

@@ -1,7 +1,9 @@
 import { hasDefaultTitle } from "../../domain/canvas/canvasText";
 import { deriveId } from "../../domain/deriveId";
+import { getTextWrittenAt } from "../../domain/entities/canvasNode";
 import { MAX_BODY_LENGTH } from "../../domain/note/noteRules";
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
+import { isLive } from "../../domain/sync/mergeRecords";
 import { getLengthError } from "../../domain/text";
 import { assertValid, ValidationError } from "../../domain/ValidationError";
 import { isEqualData } from "../../utils/isEqualData";
@@ -9,6 +11,7 @@ import { CANVAS, CANVAS_LINK, CANVAS_NODE, NOTE } from "../entities";
 import { createNote } from "../notes/noteRepository";
 import {
   deleteRecord,
+  deleteRecords,
   getRecord,
   insertRecord,
   listRecords,
@@ -18,8 +21,10 @@ import {
 import { eraseDeletedText } from "../search/erasure";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { saveEditedText } from "../sync/saveEditedText";
-import { toSyncRecord } from "../sync/syncRecords";
+import { getSyncRecord, toSyncRecord } from "../sync/syncRecords";
 import { saveEditedCanvasTitle } from "./canvasRepository";
+
+const CONVERSION_WRITER_ID = "conversion";
 
 // Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
 
@@ -122,14 +127,21 @@ export async function saveEditedCanvasName(
   };
 }
 
-/** The note with `node`'s text. The derived id finds the note of an undone conversion. */
+/**
+ * The note with `node`'s text. The derived id finds the note of an undone conversion.
+ * Every device also derives the same version, so a second conversion loses to any edit.
+ */
 async function ensureConvertedNote(transaction, node) {
   const body = (node.text ?? "").trim();
   const id = deriveId(node.id, "note", body);
-  const note = await getRecord(transaction, NOTE, id);
-  if (!note) return createNote(transaction, { id, body });
-  const isReusable = note.body === body && note.deletedAt === null;
-  return isReusable ? note : createNote(transaction, { body });
+  const existing = await getSyncRecord(transaction, NOTE.type, id);
+  if (!existing) {
+    const version = [CONVERSION_WRITER_ID, getTextWrittenAt(node)];
+    return createNote(transaction, { id, body }, { version });
+  }
+  return isLive(existing) && existing.data.body === body
+    ? getRecord(transaction, NOTE, id)
+    : createNote(transaction, { body });
 }
 
 /** Moves a node's text into a note. Undo restores the text and keeps the note, which a repeat reuses. */
@@ -151,8 +163,7 @@ export async function deleteNode(transaction, nodeId) {
     "WHERE canvasId = ? AND ? IN (fromNodeId, toNodeId)",
     [record.canvasId, nodeId],
   );
-  for (const link of links)
-    await deleteRecord(transaction, CANVAS_LINK, link.id);
+  await deleteRecords(transaction, CANVAS_LINK, links);
   await eraseDeletedText(transaction);
 
   async function restoreNode(undoTransaction) {

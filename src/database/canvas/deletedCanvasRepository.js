@@ -1,16 +1,15 @@
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
 import { getNodeDigest, listNodeDigests } from "../../domain/sync/nodeDigests";
+import { BATCH_SIZE } from "../batches";
 import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
 import {
-  deleteRecord,
-  renewRecord,
-  requireRecord,
+  deleteRecords,
+  listRecords,
+  renewRecords,
   updateRecord,
 } from "../records";
-import { eraseDeletedText } from "../search/erasure";
-import { deferIndexWrites } from "../search/searchIndex";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
-import { toSyncRecord } from "../sync/syncRecords";
+import { getSyncRecord, toSyncRecord } from "../sync/syncRecords";
 import { listCanvasRecords } from "./canvasRepository";
 
 /** Moves a canvas to Recently deleted. Its nodes and links stay as they are. */
@@ -29,14 +28,14 @@ export async function restoreCanvas(transaction, canvasId) {
     deletedNodeDigests: [],
   });
   for (const entity of [CANVAS_NODE, CANVAS_LINK]) {
-    for (const record of await listCanvasRecords(transaction, entity, canvasId))
-      await renewRecord(transaction, entity, record);
+    const records = await listCanvasRecords(transaction, entity, canvasId);
+    await renewRecords(transaction, entity, records);
   }
 }
 
-/** Keeps the text that reached a soft-deleted `canvas` from another device as conflict copies. */
-async function copyUnseenNodes(transaction, canvas, nodes) {
-  const seenDigests = new Set(canvas.deletedNodeDigests);
+/** Keeps the text that reached a soft-deleted canvas from another device as conflict copies. */
+async function copyUnseenNodes(transaction, nodes, nodeDigests) {
+  const seenDigests = new Set(nodeDigests);
   for (const node of nodes) {
     if (seenDigests.has(getNodeDigest(node))) continue;
     const copy = createConflictCopy(toSyncRecord(CANVAS_NODE, node), ["text"]);
@@ -44,32 +43,58 @@ async function copyUnseenNodes(transaction, canvas, nodes) {
   }
 }
 
-/** Permanently deletes a canvas with its nodes and links. Its notes remain. `options` are those of `deleteRecord`. */
-export async function deleteCanvas(transaction, canvasId, options) {
-  const canvas = await requireRecord(transaction, CANVAS, canvasId);
-  const nodes = await listCanvasRecords(transaction, CANVAS_NODE, canvasId);
-  const links = await listCanvasRecords(transaction, CANVAS_LINK, canvasId);
-  if (canvas.deletedAt !== null)
-    await copyUnseenNodes(transaction, canvas, nodes);
-  for (const { id } of links)
-    await deleteRecord(transaction, CANVAS_LINK, id, options);
-  await deferIndexWrites(transaction, async (batchTransaction) => {
-    for (const { id } of nodes)
-      await deleteRecord(batchTransaction, CANVAS_NODE, id, options);
-  });
-  await deleteRecord(transaction, CANVAS, canvasId, {
-    ...options,
-    extraData: { nodeDigests: listNodeDigests(nodes) },
-  });
-  await eraseDeletedText(transaction);
+/** Deletes one batch of the nodes and links of a purged canvas. Returns whether more can remain. */
+async function purgeContent(transaction, canvasId) {
+  const { deleted, data } = await getSyncRecord(
+    transaction,
+    CANVAS.type,
+    canvasId,
+  );
+  // Between two batches, another device or a backup can restore the canvas.
+  if (!deleted) return false;
+  const options = { isAutomatic: data.isAutomatic };
+  const listBatch = (entity) =>
+    listCanvasRecords(transaction, entity, canvasId, BATCH_SIZE);
+  const nodes = await listBatch(CANVAS_NODE);
+  const links = await listBatch(CANVAS_LINK);
+  await copyUnseenNodes(transaction, nodes, data.nodeDigests);
+  await deleteRecords(transaction, CANVAS_NODE, nodes, options);
+  await deleteRecords(transaction, CANVAS_LINK, links, options);
+  return Math.max(nodes.length, links.length) === BATCH_SIZE;
 }
 
-/** Permanently deletes those of `canvasIds` that are still soft-deleted. Returns their count. */
-export async function purgeCanvases(transaction, canvasIds, options) {
-  const canvases = await transaction.getAll(
-    "SELECT id FROM canvases WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL",
+/** Deletes the first soft-deleted canvas of `canvasIds`, but not yet its content. Returns its id, or null. */
+async function startPurge(transaction, canvasIds, options) {
+  const [canvas] = await listRecords(
+    transaction,
+    CANVAS,
+    "WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL LIMIT 1",
     [JSON.stringify(canvasIds)],
   );
-  for (const { id } of canvases) await deleteCanvas(transaction, id, options);
-  return canvases.length;
+  if (!canvas) return null;
+  await deleteRecords(transaction, CANVAS, [canvas], {
+    ...options,
+    extraData: { nodeDigests: canvas.deletedNodeDigests },
+  });
+  await transaction.run("INSERT INTO pendingCanvasPurges VALUES (?)", [
+    canvas.id,
+  ]);
+  return canvas.id;
+}
+
+/**
+ * Runs one batch of the permanent deletion of those `canvasIds` that are still
+ * soft-deleted, after any that was interrupted. The notes on a canvas remain.
+ * `options` are those of `deleteRecords`. Returns false if there was no work.
+ */
+export async function purgeCanvases(transaction, canvasIds, options) {
+  const pending = await transaction.getFirst(
+    "SELECT canvasId FROM pendingCanvasPurges",
+  );
+  const canvasId =
+    pending?.canvasId ?? (await startPurge(transaction, canvasIds, options));
+  if (canvasId === null) return false;
+  if (!(await purgeContent(transaction, canvasId)))
+    await transaction.run("DELETE FROM pendingCanvasPurges");
+  return true;
 }

@@ -10,10 +10,10 @@ import { toCoordinate } from "../../domain/entities/canvasNode";
 import { CANVAS_NODE } from "../entities";
 import { retainReferencedNote } from "../notes/noteRepository";
 import {
-  getRecord,
   listRecords,
+  listRecordsById,
   requireRecord,
-  updateRecord,
+  updateRecords,
 } from "../records";
 import { createInsertionResult, updateWithUndo } from "./canvasEdits";
 import { createNode, getCanvasContent } from "./canvasRepository";
@@ -83,14 +83,18 @@ export async function dropNode(transaction, nodeId, { x, y }) {
 
 /** Applies each `{ id, x, y }` of `positions`, skipping nodes that were deleted. */
 async function moveNodes(transaction, positions) {
-  const movedNodes = [];
-  const previousPositions = [];
-  for (const { id, x, y } of positions) {
-    const node = await getRecord(transaction, CANVAS_NODE, id);
-    if (!node) continue;
-    previousPositions.push({ id, x: node.x, y: node.y });
-    movedNodes.push(await updateRecord(transaction, CANVAS_NODE, id, { x, y }));
-  }
+  const positionById = new Map(positions.map(({ id, x, y }) => [id, { x, y }]));
+  const nodes = await listRecordsById(transaction, CANVAS_NODE, [
+    ...positionById.keys(),
+  ]);
+  const previousPositions = nodes.map(({ id, x, y }) => ({ id, x, y }));
+  await updateRecords(transaction, CANVAS_NODE, nodes, ({ id }) =>
+    positionById.get(id),
+  );
+  const movedNodes = nodes.map((node) => ({
+    ...node,
+    ...positionById.get(node.id),
+  }));
   return {
     record: movedNodes[0],
     movedNodes,

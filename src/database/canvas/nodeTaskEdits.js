@@ -1,3 +1,4 @@
+import { getTextWrittenAt } from "../../domain/entities/canvasNode";
 import { describeStoredItem } from "../../domain/extraction/storedItem";
 import { isEqualData } from "../../utils/isEqualData";
 import { CANVAS_NODE, ITEM } from "../entities";
@@ -54,7 +55,7 @@ function createTaskResult(task) {
 /** Creates a task from a node's text. `context` is that of `describeStoredItem`, without `writtenAt`. */
 export async function createNodeTask(transaction, nodeId, context) {
   const node = await requireRecord(transaction, CANVAS_NODE, nodeId);
-  const writtenAt = node.fieldVersions.text?.at(-1)[1] ?? node.createdAt;
+  const writtenAt = getTextWrittenAt(node);
   const [
     { kind, title, energyCost, dueDate, dueTime, recurrence, reminderTime },
   ] = await applyLearnedCosts(transaction, [

@@ -1,20 +1,22 @@
+import { BATCH_SIZE } from "../batches";
 import { ITEM, NOTE } from "../entities";
+import { listNoteItems } from "../item/itemRepository";
 import {
-  deleteRecord,
+  deleteRecords,
   listRecords,
+  selectColumns,
   updateRecord,
   updateRecords,
 } from "../records";
 import { eraseDeletedText } from "../search/erasure";
 
-const PURGE_BATCH_SIZE = 50;
-
-/** Moves a note to Recently deleted and unlinks its items. */
+/**
+ * Moves a note to Recently deleted and unlinks its items. The finished occurrences of
+ * a repeat keep their `noteId`, because changing them would upload years of records.
+ */
 export async function softDeleteNote(transaction, noteId) {
   await updateRecord(transaction, NOTE, noteId, { deletedAt: transaction.now });
-  const items = await listRecords(transaction, ITEM, "WHERE noteId = ?", [
-    noteId,
-  ]);
+  const items = await listNoteItems(transaction, noteId);
   await updateRecords(transaction, ITEM, items, () => ({
     noteId: null,
     deletedNoteId: noteId,
@@ -37,19 +39,18 @@ export async function restoreNote(transaction, noteId) {
 }
 
 /**
- * Permanently deletes up to `PURGE_BATCH_SIZE` of those `noteIds` that are still
- * soft-deleted, and starts the erasure of their words. Returns their count.
+ * Permanently deletes one batch of those `noteIds` that are still soft-deleted. Returns
+ * whether more can remain. The last batch starts the erasure of their words.
  */
 export async function purgeNotes(transaction, noteIds, options) {
-  const notes = await transaction.getAll(
-    `SELECT id FROM notes
-     WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL
-     LIMIT ${PURGE_BATCH_SIZE}`,
-    [JSON.stringify(noteIds)],
+  const notes = await listRecords(
+    transaction,
+    selectColumns(NOTE, ["id", "updatedAt", "deletedAt", "fieldVersions"]),
+    "WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL LIMIT ?",
+    [JSON.stringify(noteIds), BATCH_SIZE],
   );
-  for (const { id } of notes) {
-    await deleteRecord(transaction, NOTE, id, options);
-  }
+  await deleteRecords(transaction, NOTE, notes, options);
+  if (notes.length === BATCH_SIZE) return true;
   await eraseDeletedText(transaction);
-  return notes.length;
+  return false;
 }

@@ -20,9 +20,10 @@ export function getNote(transaction, noteId) {
   return getRecord(transaction, NOTE, noteId);
 }
 
-export function createNote(transaction, fields) {
+/** `options` are those of `insertRecord`. */
+export function createNote(transaction, fields, options) {
   assertValid(getBodyError(fields.body));
-  return insertRecord(transaction, NOTE, fields);
+  return insertRecord(transaction, NOTE, fields, options);
 }
 
 export function updateNoteBody(transaction, noteId, body) {

@@ -25,12 +25,15 @@ export function keepRevision(transaction, noteId, body) {
   return storeRevision(transaction, noteId, { body, isListed: true });
 }
 
-/**
- * Keeps the text that a stored change of a note removes. `previous` is null for a
- * new note, and `next` is null for a purged one. An insertion or a tick runs no statement.
- */
-export async function updateRevisions(transaction, previous, next) {
-  if (!previous || !next) return;
+/** Keeps the text that stored `changes` of notes remove. An insertion or a tick runs no statement. */
+export async function updateRevisions(transaction, changes) {
+  for (const { previous, next } of changes) {
+    if (previous && next && previous.body !== next.body)
+      await keepRemovedText(transaction, previous, next);
+  }
+}
+
+async function keepRemovedText(transaction, previous, next) {
   if (isInsertion(clearMarks(previous.body), clearMarks(next.body))) return;
   const latest = await transaction.getFirst(
     "SELECT body, isListed FROM revisions WHERE noteId = ? ORDER BY id DESC LIMIT 1",

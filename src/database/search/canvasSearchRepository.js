@@ -19,8 +19,8 @@ const NODE_SOURCE = {
   searchTable: "nodeSearch",
   columns: `canvasNodes.sortKey, canvasNodes.id, canvasId, canvasNodes.id AS nodeId, label, text`,
   getTexts: (row) => [getSearchableNodeText(row)],
-  condition:
-    "NOT EXISTS (SELECT 1 FROM canvases WHERE canvases.id = canvasId AND deletedAt IS NOT NULL)",
+  condition: `NOT EXISTS (SELECT 1 FROM canvases WHERE canvases.id = canvasId AND deletedAt IS NOT NULL)
+    AND canvasId NOT IN pendingCanvasPurges`,
 };
 
 /** The name of the canvas of each of `rows`, by id. It is null until sync delivers the canvas. */

@@ -1,19 +1,26 @@
-// `pendingReindexes` holds, for each search table, the `sortKey` below which entries
-// are outdated. A batch reads its records and replaces their entries in one
-// transaction, so other writes and searches can run between batches.
-import { createYielder } from "../../utils/createYielder";
-import { ENTITIES } from "../entities";
-import { listRecords } from "../records";
-import { deferIndexWrites, rewriteEntry, SEARCH_TABLES } from "./searchIndex";
+// A row of `pendingReindexes` says that the entries of a search table below
+// `sortKeyBound` are outdated: all of them, or those of the items of `noteId`. A batch
+// reads its records and replaces their entries in one transaction, so other writes and
+// searches can run between batches.
+import { BATCH_SIZE, limitByTextLength, writeInBatches } from "../batches";
+import { ENTITIES, ITEM } from "../entities";
+import { listRecords, selectColumns } from "../records";
+import { rewriteEntries } from "./searchIndex";
+import { SEARCH_TABLES } from "./searchTables";
 
-const BATCH_SIZE = 50;
-// Ends a batch of long notes early, because a Save waits for it.
-const MAX_BATCH_DURATION_MS = 10;
+// A note's items are short, and share their tags.
+const NOTE_ITEM_BATCH_SIZE = 1000;
+const INDEXED_ITEM = selectColumns(ITEM, [
+  "sortKey",
+  "noteId",
+  "title",
+  "subtasks",
+]);
 
 /** Marks every entry as outdated, and recounts the tags. */
 export async function requestReindex(transaction) {
   await transaction.run(
-    "REPLACE INTO pendingReindexes SELECT value, ? FROM json_each(?)",
+    "REPLACE INTO pendingReindexes (searchTable, sortKeyBound) SELECT value, ? FROM json_each(?)",
     [Number.MAX_SAFE_INTEGER, JSON.stringify(SEARCH_TABLES)],
   );
   await transaction.run("DELETE FROM tags");
@@ -24,48 +31,44 @@ export async function requestReindex(transaction) {
   );
 }
 
-/** Rewrites entries until the time is up. Returns the `sortKey` of the last one. */
-async function rewriteEntries(transaction, entity, records) {
-  const deadline = Date.now() + MAX_BATCH_DURATION_MS;
-  for (const record of records) {
-    await rewriteEntry(transaction, entity, record);
-    if (Date.now() > deadline) return record.sortKey;
-  }
-  return records.at(-1).sortKey;
+function listOutdatedRecords(transaction, entity, { noteId, sortKeyBound }) {
+  const range = "sortKey < ? ORDER BY sortKey DESC LIMIT ?";
+  return noteId === ""
+    ? listRecords(transaction, entity, `WHERE ${range}`, [
+        sortKeyBound,
+        BATCH_SIZE,
+      ])
+    : listRecords(transaction, INDEXED_ITEM, `WHERE noteId = ? AND ${range}`, [
+        noteId,
+        sortKeyBound,
+        NOTE_ITEM_BATCH_SIZE,
+      ]);
 }
 
 /** Reindexes one batch, newest first. Returns false if nothing was pending. */
 export async function reindexBatch(transaction) {
   const pending = await transaction.getFirst("SELECT * FROM pendingReindexes");
   if (!pending) return false;
-  const { searchTable, sortKeyBound } = pending;
+  const { searchTable, noteId } = pending;
   const entity = ENTITIES.find((other) => other.searchTable === searchTable);
-  const records = await listRecords(
-    transaction,
-    entity,
-    "WHERE sortKey < ? ORDER BY sortKey DESC LIMIT ?",
-    [sortKeyBound, BATCH_SIZE],
+  const records = limitByTextLength(
+    await listOutdatedRecords(transaction, entity, pending),
   );
-  if (records.length === 0) {
+  await rewriteEntries(transaction, entity, records);
+  if (records.length === 0)
     await transaction.run(
-      "DELETE FROM pendingReindexes WHERE searchTable = ?",
-      [searchTable],
+      "DELETE FROM pendingReindexes WHERE searchTable = ? AND noteId = ?",
+      [searchTable, noteId],
     );
-    return true;
-  }
-  const nextBound = await deferIndexWrites(transaction, (batchTransaction) =>
-    rewriteEntries(batchTransaction, entity, records),
-  );
-  await transaction.run(
-    "UPDATE pendingReindexes SET sortKeyBound = ? WHERE searchTable = ?",
-    [nextBound, searchTable],
-  );
+  else
+    await transaction.run(
+      "UPDATE pendingReindexes SET sortKeyBound = ? WHERE searchTable = ? AND noteId = ?",
+      [records.at(-1).sortKey, searchTable, noteId],
+    );
   return true;
 }
 
 /** Runs batches until none is pending or `signal` aborts. A later call resumes. */
-export async function finishReindex(database, signal) {
-  const yieldIfDue = createYielder();
-  while (!signal?.aborted && (await database.write(reindexBatch)))
-    await yieldIfDue();
+export function finishReindex(database, signal) {
+  return writeInBatches(database, reindexBatch, signal);
 }

@@ -1,14 +1,13 @@
 import { listItemTexts } from "../../domain/item/itemRules";
 import { createIndexText, createTagKey } from "../../domain/search/document";
+import { EVENT } from "../events";
 import { insertRows } from "../insertRows";
 import { adjustTagCounts } from "../tags/tagRepository";
+import { compactAfterWrite } from "./compaction";
+import { SEARCH_TABLES } from "./searchTables";
 
-export const SEARCH_TABLES = [
-  "noteSearch",
-  "itemSearch",
-  "canvasSearch",
-  "nodeSearch",
-];
+// A note can have years of a repeat's occurrences. `reindexing.js` handles the older ones.
+const MAX_INLINE_ITEM_COUNT = 200;
 
 // A change is `{ previous, next }`: `previous` is null for a new record, and `next`
 // for a deleted one. An entry is `{ table, sortKey, texts, tags }`, and one with
@@ -77,8 +76,8 @@ export function createTextIndexer(table, getText) {
 /**
  * Runs `callback(transaction)` and then writes its index entries together, in
  * `sortKey` order. FTS5 starts a segment at each lower rowid and at each multi-row
- * statement, so writing them in turn would make and merge a segment for each record.
- * `callback` must not read or optimize the index.
+ * statement, so writing them in turn would make a segment for each record.
+ * `callback` must not read or compact the index.
  */
 export async function deferIndexWrites(transaction, callback) {
   const deferredRows = [];
@@ -87,12 +86,17 @@ export async function deferIndexWrites(transaction, callback) {
   return result;
 }
 
-/** Replaces the entry of a stored `record`, and leaves the tag counts as they are. */
-export async function rewriteEntry(transaction, entity, record) {
-  if (entity.searchTable !== "noteSearch")
-    await entity.updateIndex(transaction, [{ previous: null, next: record }]);
-  else if (isSearchable(record))
-    await writeEntries(transaction, [createNoteEntry(record)]);
+/** Replaces the entries of stored `records`, and leaves the tag counts as they are. */
+export function rewriteEntries(transaction, entity, records) {
+  if (entity.searchTable === "noteSearch")
+    return writeEntries(
+      transaction,
+      records.filter(isSearchable).map(createNoteEntry),
+    );
+  return entity.updateIndex(
+    transaction,
+    records.map((next) => ({ previous: null, next })),
+  );
 }
 
 function isSearchable(note) {
@@ -114,10 +118,23 @@ async function getTagsByNoteId(transaction, noteIds) {
 
 async function reindexNoteItems(transaction, tagsByNoteId) {
   if (tagsByNoteId.size === 0) return;
+  const noteIds = JSON.stringify([...tagsByNoteId.keys()]);
   const items = await transaction.getAll(
-    "SELECT sortKey, noteId, title, subtasks FROM items WHERE noteId IN (SELECT value FROM json_each(?))",
-    [JSON.stringify([...tagsByNoteId.keys()])],
+    `SELECT sortKey, noteId, title, subtasks FROM items WHERE sortKey IN (
+       SELECT sortKey FROM items WHERE noteId IN (SELECT value FROM json_each(?))
+       ORDER BY +sortKey DESC LIMIT ${MAX_INLINE_ITEM_COUNT}
+     ) ORDER BY sortKey`,
+    [noteIds],
   );
+  if (items.length === MAX_INLINE_ITEM_COUNT) {
+    await transaction.run(
+      `INSERT INTO pendingReindexes (searchTable, noteId, sortKeyBound)
+       SELECT 'itemSearch', value, ? FROM json_each(?) WHERE TRUE
+       ON CONFLICT DO UPDATE SET sortKeyBound = max(sortKeyBound, excluded.sortKeyBound)`,
+      [items[0].sortKey, noteIds],
+    );
+    transaction.markChanged(EVENT.reindexRequests);
+  }
   await writeEntries(
     transaction,
     items.map((item) =>
@@ -180,14 +197,22 @@ async function writeIndexRows(transaction, rows) {
         `DELETE FROM ${table} WHERE rowid IN (SELECT value FROM json_each(?))`,
         [JSON.stringify(deletions.map(({ sortKey }) => sortKey))],
       );
+    const insertions = sortedRows.filter(({ terms }) => terms !== null);
     await insertRows(
       transaction,
       `REPLACE INTO ${table} (rowid, terms, tagKeys)`,
-      sortedRows
-        .filter(({ terms }) => terms !== null)
-        .map(({ sortKey, terms, tagKeys }) => [sortKey, terms, tagKeys]),
+      insertions.map(({ sortKey, terms, tagKeys }) => [
+        sortKey,
+        terms,
+        tagKeys,
+      ]),
       // A driver can bind a number as REAL, which FTS5 does not accept as a rowid to replace.
       "(CAST(? AS INTEGER), ?, ?)",
+    );
+    await compactAfterWrite(
+      transaction,
+      table,
+      insertions.reduce((length, { terms }) => length + terms.length, 0),
     );
   }
 }

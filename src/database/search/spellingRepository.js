@@ -7,7 +7,7 @@ import {
 } from "../../domain/search/spelling";
 import { listSynonyms, listTopicEntries } from "../../domain/search/synonyms";
 import { tokenizeText } from "../../domain/search/tokenize";
-import { SEARCH_TABLES } from "./searchIndex";
+import { SEARCH_TABLES } from "./searchTables";
 
 const MAX_QUERY_WORD_COUNT = 6;
 

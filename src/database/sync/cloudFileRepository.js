@@ -1,8 +1,9 @@
 import { RECORD_FORMAT } from "../../domain/sync/recordSchema";
+import { createYielder } from "../../utils/createYielder";
 import { isEqualData } from "../../utils/isEqualData";
+import { splitByUniqueKey } from "../../utils/splitByUniqueKey";
 import { TABLE } from "../events";
 import { insertRows } from "../insertRows";
-import { splitByOccurrence } from "./mergeBatches";
 import { mergeIncomingRecords } from "./mergeIncomingRecord";
 import {
   countUnsyncedRecords,
@@ -19,11 +20,32 @@ import {
 // so on, up to about a day.
 const RETRY_DELAY_MS = "5000 * ((1 << min(failureCount - 1, 14)) - 1)";
 
-export async function listKnownFileIds(transaction) {
+const FILE_ID_PAGE_SIZE = 5000;
+
+async function listFileIds(transaction, afterFileId) {
   const { fileIds } = await transaction.getFirst(
-    "SELECT json_group_array(fileId) AS fileIds FROM cloudFiles",
+    `SELECT json_group_array(fileId) AS fileIds FROM (
+       SELECT fileId FROM cloudFiles WHERE fileId > ? ORDER BY fileId LIMIT ${FILE_ID_PAGE_SIZE}
+     )`,
+    [afterFileId],
   );
   return JSON.parse(fileIds);
+}
+
+/** The Set of all known file ids. It reads them in pages, so that a Save does not wait. */
+export async function readKnownFileIds(database) {
+  const yieldIfDue = createYielder();
+  const knownIds = new Set();
+  let fileIds = [""];
+  while (fileIds.length > 0) {
+    const afterFileId = fileIds.at(-1);
+    fileIds = await database.read((transaction) =>
+      listFileIds(transaction, afterFileId),
+    );
+    for (const fileId of fileIds) knownIds.add(fileId);
+    await yieldIfDue();
+  }
+  return knownIds;
 }
 
 /** `files` are `{ fileId, size }`. A known file is left as it is. */
@@ -148,7 +170,7 @@ async function registerFiles(transaction, files) {
 
 /** Merges `files`, which are `{ fileId, isUploaded, record }`. Several can hold one record. */
 export async function applyDownloads(transaction, files) {
-  for (const batch of splitByOccurrence(files, ({ record }) =>
+  for (const batch of splitByUniqueKey(files, ({ record }) =>
     getRecordKey(record),
   )) {
     const results = await mergeIncomingRecords(

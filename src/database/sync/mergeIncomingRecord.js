@@ -1,11 +1,11 @@
 import { mergeRecords } from "../../domain/sync/mergeRecords";
 import { isEqualData } from "../../utils/isEqualData";
-import { ENTITIES, getEntity } from "../entities";
+import { ENTITIES } from "../entities";
 import {
   removeTombstone,
   requestUpload,
   storeRecords,
-  storeTombstone,
+  storeTombstones,
 } from "../recordStorage";
 import { deleteRedundantCopies } from "./redundantCopies";
 import { getLocalVersions, getRecordKey, setSyncState } from "./syncRecords";
@@ -14,24 +14,28 @@ import { getLocalVersions, getRecordKey, setSyncState } from "./syncRecords";
 async function storeMerges(transaction, merges) {
   const needsUpload = merges.some(({ isInCloud }) => !isInCloud);
   const unsyncedState = needsUpload ? await requestUpload(transaction) : null;
-  const writesByEntity = new Map(ENTITIES.map((entity) => [entity, []]));
-  for (const { local, record, isInCloud } of merges) {
-    const { type, id, updatedAt, deleted, data } = record;
-    const entity = getEntity(type);
-    const syncState = isInCloud ? "synced" : unsyncedState;
-    if (deleted) {
-      const tombstone = { id, updatedAt, syncState, data };
-      await storeTombstone(transaction, entity, local.row, tombstone);
-      continue;
+  for (const entity of ENTITIES) {
+    const tombstoneWrites = [];
+    const recordWrites = [];
+    for (const { local, record, isInCloud } of merges) {
+      const { type, id, updatedAt, deleted, data } = record;
+      if (type !== entity.type) continue;
+      const syncState = isInCloud ? "synced" : unsyncedState;
+      const previous = local.row;
+      if (deleted) {
+        const tombstone = { id, updatedAt, syncState, data };
+        tombstoneWrites.push({ previous, tombstone });
+        continue;
+      }
+      if (local.record?.deleted) await removeTombstone(transaction, entity, id);
+      recordWrites.push({
+        previous,
+        record: { ...data, id, updatedAt, syncState },
+      });
     }
-    if (local.record?.deleted) await removeTombstone(transaction, entity, id);
-    writesByEntity.get(entity).push({
-      previous: local.row,
-      record: { ...data, id, updatedAt, syncState },
-    });
+    await storeTombstones(transaction, entity, tombstoneWrites);
+    await storeRecords(transaction, entity, recordWrites);
   }
-  for (const [entity, writes] of writesByEntity)
-    await storeRecords(transaction, entity, writes);
 }
 
 /**

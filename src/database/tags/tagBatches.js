@@ -1,3 +1,5 @@
+import { BATCH_SIZE, limitByTextLength } from "../batches";
+
 // The transactions of a tag replacement and of its Undo. A batch returns
 // `{ remainingCount, isComplete }`, and stores its progress with its changes.
 import {
@@ -17,23 +19,16 @@ import {
   listReviewedSuggestionIds,
   setSuggestionsTag,
 } from "../organize/suggestionRepository";
-import { countRows, listRecords, updateRecords } from "../records";
+import {
+  countRows,
+  listRecords,
+  listRecordsById,
+  updateRecords,
+} from "../records";
 
-const BATCH_SIZE = 100;
-// Ends a batch of long notes early, because a Save waits for it.
-const MAX_BATCH_LENGTH = 40000;
 // Deleted notes are not indexed, but must not bring an old tag back when restored.
 const DELETED_NOTES_WITH_TAG = `SELECT sortKey FROM notes
   WHERE deletedAt IS NOT NULL AND ? IN (SELECT value FROM json_each(notes.tags))`;
-
-/** The first of `notes` whose bodies fit in `MAX_BATCH_LENGTH`, and at least one. */
-function limitBatchLength(notes) {
-  let totalLength = 0;
-  return notes.filter((note, index) => {
-    totalLength += note.body.length;
-    return index === 0 || totalLength <= MAX_BATCH_LENGTH;
-  });
-}
 
 function listTaggedNotes(transaction, { tag, lastSortKey }) {
   return listRecords(
@@ -79,7 +74,7 @@ export async function runReplacementBatch(transaction) {
     "SELECT * FROM pendingTagReplacement",
   );
   const { tag, replacement } = pending;
-  const notes = limitBatchLength(await listTaggedNotes(transaction, pending));
+  const notes = limitByTextLength(await listTaggedNotes(transaction, pending));
   await updateRecords(transaction, NOTE, notes, ({ tags }) => ({
     tags: getReplacedTags(tags, pending),
   }));
@@ -120,17 +115,14 @@ export async function runRestorationBatch(transaction) {
      FROM pendingTagRestorations LEFT JOIN notes ON notes.id = change ->> 'noteId'
      ORDER BY restorationId LIMIT ${BATCH_SIZE}`,
   );
-  const batch = limitBatchLength(rows);
+  const batch = limitByTextLength(rows);
   const changes = batch.map(({ change }) => JSON.parse(change));
   const changesByNoteId = new Map(
     changes.map((change) => [change.noteId, change]),
   );
-  const notes = await listRecords(
-    transaction,
-    NOTE,
-    "WHERE id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify([...changesByNoteId.keys()])],
-  );
+  const notes = await listRecordsById(transaction, NOTE, [
+    ...changesByNoteId.keys(),
+  ]);
   await updateRecords(transaction, NOTE, notes, ({ id, tags }) => ({
     tags: getRestoredTags(tags, changesByNoteId.get(id)),
   }));

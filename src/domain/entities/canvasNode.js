@@ -41,3 +41,8 @@ export const CANVAS_NODE_DEFINITION = defineEntity({
     y: { schema: coordinateSchema, group: "position" },
   },
 });
+
+/** When the text of the stored `node` was last written. */
+export function getTextWrittenAt(node) {
+  return node.fieldVersions.text?.at(-1)[1] ?? node.createdAt;
+}

@@ -1,6 +1,8 @@
 import { truncateMarkRuns } from "../text";
 
 const NON_ASCII = /[\u0080-\uFFFF]/;
+// Most tokens need no change, and one test is cheaper than the steps that find none.
+const NORMALIZED_WORD = /^[a-z0-9]+$/;
 const ASCII_SYMBOL = /[ -/:-@[-`{-~]/g;
 const FULLWIDTH_OFFSET = 0xfee0;
 
@@ -53,6 +55,7 @@ export function foldText(text) {
  * forms, which FTS5 treats as neither separators nor query syntax.
  */
 export function normalizeTerm(text) {
+  if (NORMALIZED_WORD.test(text)) return text;
   return foldText(text).replace(ASCII_SYMBOL, toFullwidth);
 }
 

@@ -25,7 +25,7 @@ const TOKEN = new RegExp(
   "gu",
 );
 const ASCII_TOKEN = /([A-Za-z0-9]+(?:\+\+|#)?)|\$/g;
-const PUNCTUATION = /[\p{P}\p{Sm}^`]\p{M}*/gu;
+const PUNCTUATION = /(?![A-Za-z0-9 ])[\p{P}\p{Sm}^`]\p{M}*/gu;
 
 export const APOSTROPHES = "'‘’\u02BC";
 /** Apostrophes, hyphens and the zero-width non-joiner. */

@@ -1,15 +1,13 @@
 import { useEffect } from "react";
+import { writeInBatches } from "../../database/batches";
 import { correctFutureSchedules } from "../../database/item/futureSchedules";
-import {
-  purgeExpiredRecords,
-  purgeInBatches,
-} from "../../database/softDeletion";
+import { purgeExpiredRecords } from "../../database/softDeletion";
 import { useToday } from "../../stores/clockStore";
 import { useServices } from "../useServices";
 
 const JOBS = [
   (database) => database.write(correctFutureSchedules),
-  (database) => purgeInBatches(database, purgeExpiredRecords),
+  (database) => writeInBatches(database, purgeExpiredRecords),
 ];
 
 /** Runs each job at launch and whenever the day changes. */

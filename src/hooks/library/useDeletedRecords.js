@@ -1,7 +1,7 @@
+import { writeInBatches } from "../../database/batches";
 import { TABLE } from "../../database/events";
 import {
   listSoftDeletedRecords,
-  purgeInBatches,
   purgeRecords,
   SOFT_DELETIONS,
 } from "../../database/softDeletion";
@@ -33,7 +33,7 @@ export function useDeletedRecords() {
   async function purgeDeletedRecords(records) {
     const ids = records.map((record) => record.id);
     try {
-      await purgeInBatches(database, (transaction) =>
+      await writeInBatches(database, (transaction) =>
         purgeRecords(transaction, ids),
       );
       showToast("Deleted for good");

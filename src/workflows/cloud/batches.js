@@ -1,7 +1,6 @@
+import { createYielder } from "../../utils/createYielder";
 import { verifyAccount } from "./cloudAccount";
 
-// A batch is one transaction, so it is small enough not to delay a save.
-export const BATCH_SIZE = 48;
 // Android's HTTP client, OkHttp, runs five requests per host and queues the rest.
 const WORKER_COUNT = 5;
 
@@ -21,6 +20,7 @@ export async function runBatch(
   const pendingInputs = [...inputs];
   const results = [];
   const errors = [];
+  const yieldIfDue = createYielder();
 
   async function runWorker() {
     while (pendingInputs.length > 0 && errors.length === 0 && !isCancelled()) {
@@ -35,8 +35,10 @@ export async function runBatch(
 
   await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   if (results.length > 0) {
-    for (const chunk of splitResults(results))
+    for (const chunk of splitResults(results)) {
       await database.write((transaction) => storeResults(transaction, chunk));
+      await yieldIfDue();
+    }
   }
   if (errors.length > 0) throw errors[0];
   return results;

@@ -1,4 +1,4 @@
-import { listKnownFileIds } from "../../database/sync/cloudFileRepository";
+import { readKnownFileIds } from "../../database/sync/cloudFileRepository";
 import {
   getSyncProgress,
   saveAccount,
@@ -23,12 +23,13 @@ async function registerAccount({ database, store }) {
  * is no evidence, because an imported backup yields the same iCloud file names.
  */
 async function hasMostKnownFiles({ database, store }) {
-  const knownIds = await database.read(listKnownFileIds);
-  if (knownIds.length === 0) return true;
+  const knownIds = await readKnownFileIds(database);
+  if (knownIds.size === 0) return true;
   const { files } = await store.listFiles(null);
-  const listedIds = new Set(files.map((file) => file.fileId));
-  const sharedIds = knownIds.filter((fileId) => listedIds.has(fileId));
-  return sharedIds.length > knownIds.length / 2;
+  const sharedIds = new Set(
+    files.map((file) => file.fileId).filter((fileId) => knownIds.has(fileId)),
+  );
+  return sharedIds.size > knownIds.size / 2;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { BATCH_SIZE, splitByTextLength } from "../../database/batches";
 import { eraseDeletedText } from "../../database/search/erasure";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import {
@@ -5,10 +6,6 @@ import {
   listUnreadFiles,
   skipFile,
 } from "../../database/sync/cloudFileRepository";
-import {
-  MERGE_BATCH_SIZE,
-  splitByTextLength,
-} from "../../database/sync/mergeBatches";
 import { replaceOrphanedNodes } from "../../database/sync/orphanedNodes";
 import { MAX_RECORD_SIZE, parseRecord } from "../../domain/sync/recordSchema";
 import { forEachBatch, runBatch } from "./batches";
@@ -42,14 +39,15 @@ function downloadFiles(context) {
   return forEachBatch(
     context,
     (transaction, lastFile) =>
-      listUnreadFiles(transaction, lastFile?.fileId ?? "", MERGE_BATCH_SIZE),
+      listUnreadFiles(transaction, lastFile?.fileId ?? "", BATCH_SIZE),
     (files) =>
       runBatch(
         context,
         files,
         (file) => downloadFile(context.store, file),
         storeResults,
-        (results) => splitByTextLength(results, ({ output }) => output?.record),
+        (results) =>
+          splitByTextLength(results, ({ output }) => output?.record?.data),
       ),
   );
 }

@@ -1,3 +1,4 @@
+import { BATCH_SIZE } from "../../database/batches";
 import {
   applyUploads,
   confirmFiles,
@@ -6,7 +7,7 @@ import {
   listUnconfirmedFiles,
 } from "../../database/sync/cloudFileRepository";
 import { listUnsyncedRecords } from "../../database/sync/syncRecords";
-import { BATCH_SIZE, forEachBatch, runBatch } from "./batches";
+import { forEachBatch, runBatch } from "./batches";
 
 const getFileId = ({ input }) => input.fileId;
 

@@ -1,12 +1,13 @@
 import {
   addListedFiles,
   deleteFileRows,
-  listKnownFileIds,
+  readKnownFileIds,
 } from "../../database/sync/cloudFileRepository";
 import {
   getSyncProgress,
   saveCursor,
 } from "../../database/sync/syncProgressRepository";
+import { createYielder } from "../../utils/createYielder";
 import { splitIntoChunks } from "../../utils/splitIntoChunks";
 import { verifyAccount } from "./cloudAccount";
 
@@ -23,25 +24,37 @@ async function getValidCursor(transaction) {
   return isRecent ? cursor : null;
 }
 
-function compareSnapshot(knownIds, files) {
-  const listedIds = new Set(files.map((file) => file.fileId));
-  return {
-    files: files.filter((file) => !knownIds.has(file.fileId)),
-    removedFileIds: [...knownIds].filter((fileId) => !listedIds.has(fileId)),
-  };
+/** Calls `processChunk` with each chunk of `values`, and yields to the event loop between two. */
+async function forEachChunk(values, processChunk) {
+  const yieldIfDue = createYielder();
+  for (const chunk of splitIntoChunks(values, LISTING_CHUNK_SIZE)) {
+    await processChunk(chunk);
+    await yieldIfDue();
+  }
 }
 
 /** A full listing that differs from the known files may be partial, so a second one is added to it. */
 async function getSnapshotChanges({ database, store }, files, isFullListing) {
-  const knownIds = new Set(await database.read(listKnownFileIds));
-  const changes = compareSnapshot(knownIds, files);
-  const changeCount = changes.files.length + changes.removedFileIds.length;
-  if (!isFullListing || changeCount === 0) return changes;
-  const secondListing = await store.listFiles(null);
-  const fileById = new Map(
-    [...files, ...secondListing.files].map((file) => [file.fileId, file]),
-  );
-  return compareSnapshot(knownIds, [...fileById.values()]);
+  const knownIds = await readKnownFileIds(database);
+  const listedKnownIds = new Set();
+  const newFileById = new Map();
+  function addFiles(chunk) {
+    for (const file of chunk) {
+      if (knownIds.has(file.fileId)) listedKnownIds.add(file.fileId);
+      else newFileById.set(file.fileId, file);
+    }
+  }
+  await forEachChunk(files, addFiles);
+  const hasChanges =
+    newFileById.size > 0 || listedKnownIds.size < knownIds.size;
+  if (isFullListing && hasChanges)
+    await forEachChunk((await store.listFiles(null)).files, addFiles);
+  return {
+    files: [...newFileById.values()],
+    removedFileIds: [...knownIds].filter(
+      (fileId) => !listedKnownIds.has(fileId),
+    ),
+  };
 }
 
 /** Stores the listing before its cursor, so that an interrupted run misses no file. */
@@ -54,12 +67,12 @@ export async function updateListing(context) {
     ? await getSnapshotChanges(context, listing.files, isFullListing)
     : listing;
   await verifyAccount(context);
-  for (const chunk of splitIntoChunks(files, LISTING_CHUNK_SIZE)) {
-    await database.write((transaction) => addListedFiles(transaction, chunk));
-  }
-  for (const chunk of splitIntoChunks(removedFileIds, LISTING_CHUNK_SIZE)) {
-    await database.write((transaction) => deleteFileRows(transaction, chunk));
-  }
+  await forEachChunk(files, (chunk) =>
+    database.write((transaction) => addListedFiles(transaction, chunk)),
+  );
+  await forEachChunk(removedFileIds, (chunk) =>
+    database.write((transaction) => deleteFileRows(transaction, chunk)),
+  );
   if (listing.cursor !== cursor)
     await database.write((transaction) =>
       saveCursor(transaction, listing.cursor, { isFullListing }),

@@ -1,12 +1,9 @@
+import { BATCH_SIZE, splitByTextLength } from "../../database/batches";
 import { getEntity } from "../../database/entities";
 import { removeNextOccurrence } from "../../database/item/nextOccurrence";
 import { insertRecord, updateRecord } from "../../database/records";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import { SOFT_DELETIONS } from "../../database/softDeletion";
-import {
-  MERGE_BATCH_SIZE,
-  splitByTextLength,
-} from "../../database/sync/mergeBatches";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
 import {
   isReopenedRepeat,
@@ -99,8 +96,11 @@ async function summarizeInBatches(
     await batch.flushInsertions();
   }
 
-  for (const values of context.readBatches(MERGE_BATCH_SIZE)) {
-    for (const pendingValues of splitByTextLength(values)) {
+  for (const values of context.readBatches(BATCH_SIZE)) {
+    for (const pendingValues of splitByTextLength(
+      values,
+      (value) => value?.data,
+    )) {
       while (pendingValues.length > 0) {
         if (signal?.aborted)
           throw new Error(`Aborted at record index ${processedCount}`);

@@ -65,6 +65,8 @@ export const RECORD_SCHEMA = `
   );
   INSERT INTO retentionClock (id) VALUES (1);
 
+  CREATE TABLE pendingCanvasPurges (canvasId TEXT PRIMARY KEY) WITHOUT ROWID;
+
   CREATE TABLE pendingErasures (searchTable TEXT PRIMARY KEY) WITHOUT ROWID;
   INSERT INTO pendingErasures
   SELECT DISTINCT iif(type = 'item', 'itemSearch', 'nodeSearch') FROM tombstones

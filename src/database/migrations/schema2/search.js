@@ -1,16 +1,28 @@
 // Entries below `sortKeyBound` await reindexing. Those of schema 1 lack the number
 // terms, and stay searchable by their other terms meanwhile.
+// `search/compaction.js` replaces `automerge`, and acts on any two segments of one size.
 export const SEARCH_SCHEMA = `
   CREATE TABLE pendingReindexes (
-    searchTable TEXT PRIMARY KEY,
-    sortKeyBound INTEGER NOT NULL
+    searchTable TEXT NOT NULL,
+    noteId TEXT NOT NULL DEFAULT '',
+    sortKeyBound INTEGER NOT NULL,
+    PRIMARY KEY (searchTable, noteId)
   ) WITHOUT ROWID;
 
-  INSERT INTO pendingReindexes
+  INSERT INTO pendingReindexes (searchTable, sortKeyBound)
   SELECT * FROM (
     SELECT 'noteSearch', max(sortKey) + 1 AS sortKeyBound FROM notes
     UNION ALL SELECT 'itemSearch', max(sortKey) + 1 FROM items
     UNION ALL SELECT 'canvasSearch', max(sortKey) + 1 FROM canvases
     UNION ALL SELECT 'nodeSearch', max(sortKey) + 1 FROM canvasNodes
   ) WHERE sortKeyBound IS NOT NULL;
+
+  INSERT INTO noteSearch (noteSearch, rank)
+  VALUES ('automerge', 0), ('usermerge', 2), ('crisismerge', 64);
+  INSERT INTO itemSearch (itemSearch, rank)
+  VALUES ('automerge', 0), ('usermerge', 2), ('crisismerge', 64);
+  INSERT INTO canvasSearch (canvasSearch, rank)
+  VALUES ('automerge', 0), ('usermerge', 2), ('crisismerge', 64);
+  INSERT INTO nodeSearch (nodeSearch, rank)
+  VALUES ('automerge', 0), ('usermerge', 2), ('crisismerge', 64);
 `;

@@ -77,11 +77,9 @@ test("words typed after a minor removal are in the next revision", async () => {
 test("typing runs no statement", async () => {
   const transaction = { getFirst: jest.fn(), run: jest.fn() };
 
-  await updateRevisions(
-    transaction,
-    { body: BODY },
-    { body: `${BODY} please` },
-  );
+  await updateRevisions(transaction, [
+    { previous: { body: BODY }, next: { body: `${BODY} please` } },
+  ]);
 
   expect(transaction.getFirst).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
-import { createTask, listRows } from "../../../../test/fixtures";
+import { createTask, deleteCanvas, listRows } from "../../../../test/fixtures";
 import {
   convertNodeToNote,
   deleteNode,
@@ -11,7 +11,6 @@ import {
   renameCanvas,
   saveEditedCanvasTitle,
 } from "../../canvas/canvasRepository";
-import { deleteCanvas } from "../../canvas/deletedCanvasRepository";
 import { deleteItem, saveEditedTitle } from "../../item/itemRepository";
 import {
   removeSubtask,

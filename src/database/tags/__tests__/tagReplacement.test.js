@@ -1,5 +1,6 @@
 import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { listRows } from "../../../../test/fixtures";
+import { BATCH_SIZE } from "../../batches";
 import {
   purgeNotes,
   restoreNote,
@@ -9,7 +10,7 @@ import { addNoteTag, createNote } from "../../notes/noteRepository";
 import { resumeTagEdit, replaceTag } from "../tagReplacement";
 import { listTags } from "../tagRepository";
 
-const NOTE_COUNT = 250;
+const NOTE_COUNT = 2 * BATCH_SIZE + 50;
 
 let database;
 let noteIds;
@@ -51,7 +52,7 @@ test("progress reports the notes that remain after each batch", async () => {
 
   await replaceTag(database, "plants", "veg", onProgress);
 
-  expect(onProgress.mock.calls).toEqual([[150], [50]]);
+  expect(onProgress.mock.calls).toEqual([[BATCH_SIZE + 50], [50]]);
 });
 
 test("a rename reaches the notes in Recently deleted", async () => {

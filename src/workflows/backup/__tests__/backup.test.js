@@ -7,9 +7,9 @@ import {
   previewJson,
 } from "../../../../test/backupFiles";
 import { createTestDatabase } from "../../../../test/createTestDatabase";
-import { createTask, listRows } from "../../../../test/fixtures";
+import { createTask, deleteCanvas, listRows } from "../../../../test/fixtures";
+import { BATCH_SIZE } from "../../../database/batches";
 import { createCanvas } from "../../../database/canvas/canvasRepository";
-import { deleteCanvas } from "../../../database/canvas/deletedCanvasRepository";
 import { updateItem } from "../../../database/item/itemRepository";
 import {
   purgeNotes,
@@ -247,13 +247,17 @@ describe("import", () => {
   });
 
   test("a save commits between batches", async () => {
-    const backup = await exportJson(await createDevice(seedNotes(120)));
+    const backup = await exportJson(
+      await createDevice(seedNotes(2 * BATCH_SIZE)),
+    );
     const target = await createDevice();
 
     const importPromise = importJson(target, backup);
     await target.write(seedNote);
 
-    expect((await listRows(target, "notes")).length).toBeLessThan(120);
+    expect((await listRows(target, "notes")).length).toBeLessThan(
+      2 * BATCH_SIZE,
+    );
     await importPromise;
   });
 

@@ -3,7 +3,7 @@ import {
   createTestDevice,
   syncInOrder,
 } from "../../../../test/createTestDevice";
-import { createTask } from "../../../../test/fixtures";
+import { createTask, deleteCanvas } from "../../../../test/fixtures";
 import {
   convertNodeToNote,
   deleteNode,
@@ -14,7 +14,6 @@ import {
   createNode,
   renameCanvas,
 } from "../../../database/canvas/canvasRepository";
-import { deleteCanvas } from "../../../database/canvas/deletedCanvasRepository";
 import { moveNode } from "../../../database/canvas/nodePlacement";
 import {
   deleteItem,

@@ -9,6 +9,7 @@ import {
   createZip,
   KEEP_CREATED_AT,
 } from "../../../../test/importFiles";
+import { BATCH_SIZE } from "../../../database/batches";
 import {
   purgeNotes,
   softDeleteNote,
@@ -19,7 +20,6 @@ import {
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
 import { listSuggestionSources } from "../../../database/planner/taskSuggestionRepository";
-import { MERGE_BATCH_SIZE } from "../../../database/sync/mergeBatches";
 import { ValidationError } from "../../../domain/ValidationError";
 import { exportMarkdown } from "../../backup/exportBackup";
 import { importBackup, previewImport } from "../importBackup";
@@ -211,12 +211,9 @@ describe("the Markdown export", () => {
 });
 
 test("a cancelled import keeps its batches, and the next one adds the rest", async () => {
-  const activeNotes = Array.from(
-    { length: MERGE_BATCH_SIZE + 10 },
-    (_, index) => ({
-      content: `note ${index}`,
-    }),
-  );
+  const activeNotes = Array.from({ length: BATCH_SIZE + 10 }, (_, index) => ({
+    content: `note ${index}`,
+  }));
   const source = await readFiles({
     name: "notes.json",
     text: JSON.stringify({ activeNotes }),
@@ -231,7 +228,7 @@ test("a cancelled import keeps its batches, and the next one adds the rest", asy
   );
 
   expect(await importBackup(database, source)).toEqual({
-    unchanged: { note: MERGE_BATCH_SIZE },
+    unchanged: { note: BATCH_SIZE },
     add: { note: 10 },
   });
 });

@@ -1,11 +1,11 @@
 import { useEffect } from "react";
 import { EVENT, TABLE } from "../../database/events";
-import { finishErasure } from "../../database/search/erasure";
+import { finishIndexMaintenance } from "../../database/search/erasure";
 import { logError } from "../../stores/errorLogStore";
 import { useServices } from "../useServices";
 
 const IDLE_DELAY_MS = 2000;
-// An index write during a merge causes one more merge, so erasure pauses for edits.
+// An index write during an erasure causes one more pass, so maintenance pauses for edits.
 const TABLES = [
   EVENT.erasures,
   TABLE.notes,
@@ -14,8 +14,8 @@ const TABLES = [
   TABLE.canvasNodes,
 ];
 
-/** Finishes pending erasures after launch, and whenever edits stop for `IDLE_DELAY_MS`. */
-export function useErasure() {
+/** Erases and compacts the search index after launch, and whenever edits stop for `IDLE_DELAY_MS`. */
+export function useIndexMaintenance() {
   const { database } = useServices();
   useEffect(() => {
     let controller;
@@ -26,7 +26,7 @@ export function useErasure() {
     }
     function startRun() {
       controller = new AbortController();
-      finishErasure(database, controller.signal).catch((error) =>
+      finishIndexMaintenance(database, controller.signal).catch((error) =>
         logError("search", error),
       );
     }

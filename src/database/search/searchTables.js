@@ -1,0 +1,6 @@
+export const SEARCH_TABLES = [
+  "noteSearch",
+  "itemSearch",
+  "canvasSearch",
+  "nodeSearch",
+];

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 import { applyMarks, clearMarks, listMarks } from "../note/checklistMarks";
 import { getBodyError } from "../note/noteRules";
-import { getTagCountError, getTagError, MAX_TAGS_PER_NOTE } from "../note/tags";
+import { getTagError, MAX_STORED_TAG_COUNT } from "../note/tags";
 import { defineEntity } from "./defineEntity";
 import {
   applyValidator,
@@ -22,13 +22,13 @@ export const NOTE_DEFINITION = defineEntity({
     },
     source: { schema: z.enum(["typed", "dictated"]), defaultValue: "typed" },
     tags: {
-      schema: applyValidator(z.array(tagSchema), getTagCountError),
+      schema: z.array(tagSchema).max(MAX_STORED_TAG_COUNT),
       defaultValue: [],
       isJson: true,
       collection: {
         split: (tags) => tags.map((tag) => [tag, true]),
         join: (entries) =>
-          entries.map(([tag]) => tag).slice(0, MAX_TAGS_PER_NOTE),
+          entries.map(([tag]) => tag).slice(0, MAX_STORED_TAG_COUNT),
       },
     },
     deletedAt: defineNullableField(instantSchema),

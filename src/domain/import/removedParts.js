@@ -1,12 +1,12 @@
 import { MAX_SUBTASK_COUNT } from "../item/itemRules";
-import { MAX_TAGS_PER_NOTE } from "../note/tags";
+import { MAX_STORED_TAG_COUNT } from "../note/tags";
 
 // The list in each record type whose elements a user can delete one by one.
 const PART_LISTS = {
   note: {
     category: "tag",
     field: "tags",
-    maxCount: MAX_TAGS_PER_NOTE,
+    maxCount: MAX_STORED_TAG_COUNT,
     getKey: (tag) => tag,
   },
   item: {

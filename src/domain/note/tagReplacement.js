@@ -1,4 +1,4 @@
-import { MAX_TAGS_PER_NOTE } from "./tags";
+import { MAX_STORED_TAG_COUNT } from "./tags";
 
 /** `tags` with `replacement` in place of `tag`, or without `tag` if `replacement` is null. */
 export function getReplacedTags(tags, { tag, replacement }) {
@@ -14,5 +14,5 @@ export function getRestoredTags(tags, { previousTags, tag, replacement }) {
   const addedTags = tags.filter(
     (name) => name !== replacement && !previousTags.includes(name),
   );
-  return [...keptTags, ...addedTags].slice(0, MAX_TAGS_PER_NOTE);
+  return [...keptTags, ...addedTags].slice(0, MAX_STORED_TAG_COUNT);
 }

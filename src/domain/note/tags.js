@@ -2,6 +2,8 @@ import { getLengthError } from "../text";
 
 const MAX_TAG_LENGTH = 40;
 export const MAX_TAGS_PER_NOTE = 50;
+// A merge can hold more than a user can add: the tags of four devices at that limit.
+export const MAX_STORED_TAG_COUNT = 4 * MAX_TAGS_PER_NOTE;
 
 /** Returns the stored form of a typed tag: lower case, no "#", no spaces, no commas. */
 export function normalizeTag(input) {

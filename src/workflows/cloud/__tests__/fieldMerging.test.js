@@ -20,6 +20,7 @@ import {
   saveEditedBody,
   updateNoteBody,
 } from "../../../database/notes/noteRepository";
+import { MAX_TAGS_PER_NOTE } from "../../../domain/note/tags";
 
 let first;
 let second;
@@ -95,6 +96,16 @@ test("tags merge one by one", async () => {
   await syncBoth();
 
   expect((await getData("note")).tags).toEqual(["rome"]);
+});
+
+test("tags from two devices all stay when together they pass the limit", async () => {
+  for (let index = 1; index < MAX_TAGS_PER_NOTE; index += 1)
+    await first.write(addNoteTag, "note", `tag${index}`);
+  await second.write(addNoteTag, "note", "rome");
+
+  await syncBoth();
+
+  expect((await getData("note")).tags).toHaveLength(MAX_TAGS_PER_NOTE + 1);
 });
 
 test("a deleted note stays deleted after its tag is renamed", async () => {

@@ -16,7 +16,6 @@ export default function TaskActionBar({ task }) {
       {isSnoozed(task, today) && (
         <Button
           label="Back to today"
-          icon="sun"
           variant="secondary"
           onPress={() => endSnooze(task)}
         />

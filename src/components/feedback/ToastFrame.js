@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useLayoutEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import Toast from "react-native-toast-message";
 import { hideToast } from "../../presentation/toast";
@@ -17,7 +17,14 @@ export default function ToastFrame({ toast }) {
   const { motionDurationMs } = useTheme();
   const [height, setHeight] = useState(0);
 
-  useEffect(() => {
+  // The library restarts its animation when this object changes.
+  const animationConfig = useMemo(
+    () => ({ type: "timing", duration: motionDurationMs }),
+    [motionDurationMs],
+  );
+
+  // After a passive effect, the message would miss the first frame.
+  useLayoutEffect(() => {
     const onLayout = ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
     Toast.show({ type: "message", props: { toast, onLayout } });
   }, [toast]);
@@ -26,12 +33,13 @@ export default function ToastFrame({ toast }) {
     <View style={{ height, pointerEvents: "box-none" }}>
       <Toast
         config={TOAST_TYPES}
+        type="message"
         position="bottom"
         bottomOffset={0}
         avoidKeyboard={false}
         autoHide={false}
         onHide={hideToast}
-        animationConfig={{ type: "timing", duration: motionDurationMs }}
+        animationConfig={animationConfig}
       />
     </View>
   );

@@ -17,6 +17,7 @@ import NoteTags from "../components/note/NoteTags";
 import NoteTimes from "../components/note/NoteTimes";
 import RelatedNotes from "../components/note/RelatedNotes";
 import RevertEditsChip from "../components/note/RevertEditsChip";
+import AfterFirstFrame from "../components/screen/AfterFirstFrame";
 import MissingRecordScreen from "../components/screen/MissingRecordScreen";
 import Screen from "../components/screen/Screen";
 import ScreenFooter from "../components/screen/ScreenFooter";
@@ -24,6 +25,7 @@ import ScreenScrollView from "../components/screen/ScreenScrollView";
 import UnsavedTextGuard from "../components/screen/UnsavedTextGuard";
 import { TABLE } from "../database/events";
 import { listNoteItems } from "../database/item/itemRepository";
+import { findConflictCopyId } from "../database/notes/conflictCopyRepository";
 import { getNote } from "../database/notes/noteRepository";
 import { useQuery } from "../hooks/data/useQuery";
 import { useChecklistActions } from "../hooks/note/useChecklistActions";
@@ -39,13 +41,15 @@ const EMPTIED_MESSAGE =
   "A note can’t be empty, so its last text is kept. To remove the note, use Delete.";
 
 async function getNoteDetail(transaction, noteId) {
-  return {
-    note: await getNote(transaction, noteId),
-    items: await listNoteItems(transaction, noteId),
-  };
+  const [note, items, conflictCopyId] = await Promise.all([
+    getNote(transaction, noteId),
+    listNoteItems(transaction, noteId),
+    findConflictCopyId(transaction, noteId),
+  ]);
+  return { note, items, conflictCopyId };
 }
 
-function NoteDetail({ note, items }) {
+function NoteDetail({ note, items, conflictCopyId }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
 
@@ -107,33 +111,37 @@ function NoteDetail({ note, items }) {
         )}
       </View>
       <ScreenScrollView>
-        <NoteNotices note={note} />
+        <NoteNotices note={note} conflictCopyId={conflictCopyId} />
         <NoteBody editor={editor} isReadOnly={isDeleted} />
-        <NoteLinks body={note.body} />
-        <NoteTags note={note}>
-          {!isDeleted && note.source === "dictated" && (
-            <CleanupChip
-              text={currentNote.body}
-              target={createNoteTarget(note.id)}
-            />
+        <AfterFirstFrame>
+          <NoteLinks body={note.body} />
+          <NoteTags note={note}>
+            {!isDeleted && note.source === "dictated" && (
+              <CleanupChip
+                text={currentNote.body}
+                target={createNoteTarget(note.id)}
+              />
+            )}
+            {!isDeleted && <RevertEditsChip editor={editor} />}
+          </NoteTags>
+          <NoteTimes note={note} />
+          {items.length > 0 && (
+            <View>
+              <SectionLabel title="In your planner" />
+              <Group>
+                {items.map((item) => (
+                  <ItemRow key={item.id} item={item} />
+                ))}
+              </Group>
+            </View>
           )}
-          {!isDeleted && <RevertEditsChip editor={editor} />}
-        </NoteTags>
-        <NoteTimes note={note} />
-        {items.length > 0 && (
-          <View>
-            <SectionLabel title="In your planner" />
-            <Group>
-              {items.map((item) => (
-                <ItemRow key={item.id} item={item} />
-              ))}
-            </Group>
-          </View>
-        )}
-        <RelatedNotes noteId={note.id} />
-        {!hasFooter && actions}
+          <RelatedNotes noteId={note.id} />
+          {!hasFooter && actions}
+        </AfterFirstFrame>
       </ScreenScrollView>
-      {hasFooter && <ScreenFooter>{actions}</ScreenFooter>}
+      <AfterFirstFrame>
+        {hasFooter && <ScreenFooter>{actions}</ScreenFooter>}
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useCallback } from "react";
 import { View } from "react-native";
 import { TABLE } from "../../database/events";
-import { findConflictCopyId } from "../../database/notes/conflictCopyRepository";
 import { restoreNote } from "../../database/notes/deletedNoteRepository";
 import { clearConflictMark } from "../../database/notes/noteRepository";
 import { getConflictSource } from "../../database/sync/conflictSource";
@@ -21,7 +20,6 @@ const SOURCE_TABLES = [
   TABLE.canvases,
   TABLE.canvasNodes,
 ];
-const COPY_TABLES = [TABLE.notes];
 const MAX_TITLE_LENGTH = 40;
 
 /** The notice's `message`, and the `label` and `onPress` of a chip that opens `source`. */
@@ -85,17 +83,9 @@ function ConflictNotice({ note }) {
   );
 }
 
-function ConflictSourceNotice({ note }) {
+function ConflictSourceNotice({ copyId }) {
   const { openNote } = useRecordNavigation();
   const styles = useStyles(createStyles);
-  const { data: copyId } = useQuery(
-    useCallback(
-      (transaction) => findConflictCopyId(transaction, note.id),
-      [note.id],
-    ),
-    COPY_TABLES,
-  );
-  if (!copyId) return null;
   return (
     <Banner
       icon="copy"
@@ -108,7 +98,7 @@ function ConflictSourceNotice({ note }) {
 }
 
 /** Says that a note is deleted, that it is a conflict copy, or that it has one. */
-export default function NoteNotices({ note }) {
+export default function NoteNotices({ note, conflictCopyId }) {
   const runWrite = useWrite();
   const styles = useStyles(createStyles);
 
@@ -124,9 +114,8 @@ export default function NoteNotices({ note }) {
       />
     );
   }
-  return note.conflictOfId === null ? (
-    <ConflictSourceNotice note={note} />
-  ) : (
-    <ConflictNotice note={note} />
-  );
+  if (note.conflictOfId !== null) return <ConflictNotice note={note} />;
+  return conflictCopyId ? (
+    <ConflictSourceNotice copyId={conflictCopyId} />
+  ) : null;
 }

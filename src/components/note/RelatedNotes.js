@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import { TABLE } from "../../database/events";
 import { listRelatedNotes } from "../../database/search/relatedNotes";
 import { useQuery } from "../../hooks/data/useQuery";
@@ -9,13 +9,14 @@ import NoteSection from "./NoteSection";
 const TABLES = [TABLE.tags];
 
 export default function RelatedNotes({ noteId }) {
-  const { data: notes } = useQuery(
+  const navigation = useNavigation();
+  const { data: notes, retry } = useQuery(
     useCallback(
       (transaction) => listRelatedNotes(transaction, noteId),
       [noteId],
     ),
     TABLES,
-    useIsFocused(),
   );
+  useEffect(() => navigation.addListener("focus", retry), [navigation, retry]);
   return <NoteSection title="Related" notes={notes} />;
 }

@@ -1,9 +1,13 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useSuggestionReview } from "../../hooks/organize/useSuggestionReview";
+import { useIsAfterFirstFrame } from "../../hooks/useIsAfterFirstFrame";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import SuggestionCard from "./SuggestionCard";
+
+// About one screen of cards. The others mount in the next frame.
+const INITIAL_CARD_COUNT = 2;
 
 function listDecisions({ suggestions, name, excludedIds }) {
   return suggestions.map((suggestion) => ({
@@ -33,6 +37,11 @@ export default function SuggestionList({ groups, onAcceptAll }) {
     ...editsByTag.get(group.tag),
   }));
 
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  const mountedGroups = isAfterFirstFrame
+    ? editedGroups
+    : editedGroups.slice(0, INITIAL_CARD_COUNT);
+
   function editGroup({ tag }, changes) {
     setEditsByTag((edits) =>
       new Map(edits).set(tag, { ...edits.get(tag), ...changes }),
@@ -54,7 +63,7 @@ export default function SuggestionList({ groups, onAcceptAll }) {
           Nothing changes unless you accept.
         </AppText>
       </View>
-      {editedGroups.map((group) => (
+      {mountedGroups.map((group) => (
         <SuggestionCard
           key={group.tag}
           group={group}
@@ -63,7 +72,7 @@ export default function SuggestionList({ groups, onAcceptAll }) {
           onReject={() => reviewSuggestions(listRejections(group))}
         />
       ))}
-      {groups.length > 1 && (
+      {isAfterFirstFrame && groups.length > 1 && (
         <Button
           label="Accept all shown"
           icon="check"

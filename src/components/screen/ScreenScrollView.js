@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useContentPadding } from "../../hooks/useContentPadding";
 import { styles } from "./ScreenScrollView.styles";
@@ -8,8 +8,25 @@ import ScreenToast from "./ScreenToast";
 // Keeps the control that follows a focused field above the keyboard as well.
 const FOCUSED_FIELD_CLEARANCE = 72;
 
-/** A screen's scrolling content, with the toast below it. */
-export default function ScreenScrollView({ contentContainerStyle, ...props }) {
+function FieldScrollView(props) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      {...props}
+    />
+  );
+}
+
+/**
+ * A screen's scrolling content, with the toast below it. Without `hasTextFields`
+ * it ignores the keyboard, and mounts faster.
+ */
+export default function ScreenScrollView({
+  hasTextFields = true,
+  contentContainerStyle,
+  ...props
+}) {
+  const ScrollComponent = hasTextFields ? FieldScrollView : ScrollView;
   const padding = useContentPadding();
   // The content keeps the frame's height, so that a toast moves nothing in it.
   const [minHeight, setMinHeight] = useState(0);
@@ -19,8 +36,7 @@ export default function ScreenScrollView({ contentContainerStyle, ...props }) {
       onLayout={(event) => setMinHeight(event.nativeEvent.layout.height)}
       style={styles.frame}
     >
-      <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      <ScrollComponent
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

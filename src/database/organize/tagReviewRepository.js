@@ -45,14 +45,16 @@ export async function listSuggestionGroups(transaction, limit) {
      ORDER BY max(score) DESC, count(*) DESC, proposed LIMIT ?`,
     [SOURCE.hashtag, SOURCE.ai, limit],
   );
-  const groups = [];
-  for (const { tag } of rows) {
-    const suggestions = await listOpenSuggestions(transaction, "proposed = ?", [
-      tag,
-    ]);
-    groups.push({ tag, suggestions });
-  }
-  return groups;
+  const tags = rows.map(({ tag }) => tag);
+  const suggestions = await listOpenSuggestions(
+    transaction,
+    "proposed IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(tags)],
+  );
+  return tags.map((tag) => ({
+    tag,
+    suggestions: suggestions.filter(({ proposed }) => proposed === tag),
+  }));
 }
 
 /** Applies one decision of `reviewSuggestions`, and returns `undo(transaction)`. */

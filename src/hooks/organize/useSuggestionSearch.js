@@ -2,6 +2,13 @@ import { useEffect, useState } from "react";
 import { suggestTags } from "../../workflows/organize/suggestTags";
 import { useServices } from "../useServices";
 
+async function searchSuggestions(database, request) {
+  const result = await suggestTags(database, request);
+  // The queue is FIFO, so this follows the reloads that the search's commit started.
+  await database.read(() => {});
+  return result;
+}
+
 /**
  * Suggests tags for the newest batch of notes, and for the next older batch on
  * each `searchOlderNotes`. `status` is "searching", "failed" or "done".
@@ -12,7 +19,7 @@ export function useSuggestionSearch() {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    suggestTags(database, request).then(
+    searchSuggestions(database, request).then(
       ({ nextSortKey }) => setResult({ request, status: "done", nextSortKey }),
       (error) => setResult({ request, status: "failed", error }),
     );

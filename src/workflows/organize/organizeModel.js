@@ -17,12 +17,21 @@ const TOPIC_IDS = TOPICS.map(({ id }) => id);
 
 const cachesByDatabase = new WeakMap();
 
-function getCache(database) {
+/** `cursorsByBatch` maps the cursor of each batch that was reviewed since the last change to the next cursor. */
+export function getOrganizeCache(database) {
   if (!cachesByDatabase.has(database)) {
-    const cache = { tagModel: null, tagVersion: 0, analyses: new Map() };
+    const cache = {
+      tagModel: null,
+      tagVersion: 0,
+      analyses: new Map(),
+      cursorsByBatch: new Map(),
+    };
     database.subscribe([TABLE.tags], () => {
       cache.tagModel = null;
       cache.tagVersion += 1;
+    });
+    database.subscribe([TABLE.notes, TABLE.tags, TABLE.suggestions], () => {
+      cache.cursorsByBatch = new Map();
     });
     cachesByDatabase.set(database, cache);
   }
@@ -30,13 +39,13 @@ function getCache(database) {
 }
 
 async function loadTagModel(database, untaggedNotes, yieldIfDue) {
-  const cache = getCache(database);
+  const cache = getOrganizeCache(database);
   if (cache.tagModel) return cache.tagModel;
   const { tagVersion } = cache;
   const { tags, notes } = await database.read(readTaggedSample);
   await yieldIfDue();
   const tagModel = {
-    taggedNotes: notes,
+    taggedNotes: notes.map(({ tags, createdAt }) => ({ tags, createdAt })),
     userTags: indexUserTags(tags),
     classifier: await createTagClassifier(
       [...notes, ...untaggedNotes],
@@ -52,11 +61,13 @@ function analyzeBody(body) {
   return { ...analysis, topic: detectTopic(analysis.keys) };
 }
 
-async function readPastDecisions(transaction) {
-  return {
-    isRejected: await readRejectionCheck(transaction),
-    tagsByTopicId: await readTagsByTopicId(transaction, TOPIC_IDS),
-  };
+async function readModelData(transaction) {
+  const [untaggedNotes, isRejected, tagsByTopicId] = await Promise.all([
+    readUntaggedSample(transaction),
+    readRejectionCheck(transaction),
+    readTagsByTopicId(transaction, TOPIC_IDS),
+  ]);
+  return { untaggedNotes, isRejected, tagsByTopicId };
 }
 
 /**
@@ -65,8 +76,9 @@ async function readPastDecisions(transaction) {
  * change, and an analysis for as long as its body stays in the sample.
  */
 export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
-  const cache = getCache(database);
-  const untaggedNotes = await database.read(readUntaggedSample);
+  const cache = getOrganizeCache(database);
+  const { untaggedNotes, ...pastDecisions } =
+    await database.read(readModelData);
   await yieldIfDue();
   const tagModel = await loadTagModel(database, untaggedNotes, yieldIfDue);
 
@@ -88,7 +100,7 @@ export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
   cache.analyses = analyses;
   const model = {
     ...tagModel,
-    ...(await database.read(readPastDecisions)),
+    ...pastDecisions,
     wordCounts,
     analyses,
   };

@@ -17,13 +17,18 @@ import { assignKinds } from "../../domain/organize/groups";
 import { reviewNote } from "../../domain/organize/reviewNote";
 import { createYielder } from "../../utils/createYielder";
 import { isEqualData } from "../../utils/isEqualData";
-import { loadOrganizeModel } from "./organizeModel";
+import { getOrganizeCache, loadOrganizeModel } from "./organizeModel";
 
 /**
  * Stores pending suggestions for the batch of notes before `beforeSortKey`.
  * Returns `{ createdCount, nextSortKey }`; `nextSortKey` is null after the last batch.
  */
 export async function suggestTags(database, { beforeSortKey = null } = {}) {
+  // A change replaces this map, which also discards a review that overlapped it.
+  const { cursorsByBatch } = getOrganizeCache(database);
+  if (cursorsByBatch.has(beforeSortKey))
+    return { createdCount: 0, nextSortKey: cursorsByBatch.get(beforeSortKey) };
+
   const { notes, nextSortKey } = await database.read((transaction) =>
     readNoteBatch(transaction, beforeSortKey),
   );
@@ -34,6 +39,7 @@ export async function suggestTags(database, { beforeSortKey = null } = {}) {
     newSuggestions,
     staleIds,
   );
+  cursorsByBatch.set(beforeSortKey, nextSortKey);
   return { createdCount, nextSortKey };
 }
 

@@ -42,7 +42,6 @@ function buildNoteRows(notes, context) {
     ),
     ...notes.map((note) =>
       createNoteRow(note, {
-        query: context.highlightedQuery,
         timeText: dateFormat.formatDay(toDateKey(note.createdAt), today),
       }),
     ),

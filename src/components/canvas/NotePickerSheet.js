@@ -47,7 +47,6 @@ export default function NotePickerSheet({ nodes, onSelect }) {
     <NoteCard
       key={note.id}
       note={note}
-      query={query}
       timeText={
         addedNoteIds.has(note.id)
           ? "On this canvas"

@@ -12,7 +12,7 @@ export default function SourceNote({ note, style }) {
     <View style={style}>
       <SectionLabel title="From your note" isCompact />
       <NoteCard
-        note={{ id: note.id, tags: [], ...createNotePreview(note.body) }}
+        note={{ id: note.id, tagSegments: [], ...createNotePreview(note.body) }}
         timeText={formatAge(note.createdAt, now)}
       />
     </View>

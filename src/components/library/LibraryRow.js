@@ -23,7 +23,6 @@ export default function LibraryRow({ row, onExpandSection }) {
         <NoteCard
           note={row.note}
           timeText={row.timeText}
-          query={row.query}
           isCheckable
           onOpenMenu={openNoteMenu}
         />

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { highlightText } from "../../domain/search/highlight";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
 import { useStyles } from "../../theme/useStyles";
 import { memoByData } from "../common/memoByData";
@@ -11,14 +10,6 @@ import NoteCardText from "./NoteCardText";
 
 const MENU_ACTIONS = [{ name: "longpress", label: "Pin, make task or delete" }];
 
-/** Returns the segments of each tag, those that match `query` first. */
-function highlightTags(tags, query) {
-  const hasMatch = (segments) => segments.some((segment) => segment.isMatch);
-  return tags
-    .map((tag) => highlightText(`#${tag}`, query))
-    .sort((left, right) => hasMatch(right) - hasMatch(left));
-}
-
 /**
  * `note` is a result of `toNoteCard`. By default, pressing it opens the note. A long press
  * calls `onOpenMenu(note)`. With `isCheckable`, matching checklist lines are checkboxes.
@@ -26,7 +17,6 @@ function highlightTags(tags, query) {
 function NoteCard({
   note,
   timeText,
-  query = "",
   isCheckable = false,
   onPress,
   onOpenMenu,
@@ -53,11 +43,7 @@ function NoteCard({
           snippet={hasCheckboxes && note.title ? [] : note.snippet}
           isSubdued={note.isDone}
         />
-        <NoteCardDetails
-          note={note}
-          timeText={timeText}
-          tags={highlightTags(note.tags, query)}
-        />
+        <NoteCardDetails note={note} timeText={timeText} />
       </Touchable>
       {hasCheckboxes && (
         <MatchingChecklistLines noteId={note.id} lines={matchingLines} />

@@ -4,7 +4,6 @@ import { useTheme } from "../../theme/useTheme";
 import AppText from "../common/AppText";
 import HighlightedText from "../common/HighlightedText";
 import Icon from "../common/Icon";
-import { memoByData } from "../common/memoByData";
 import { createStyles } from "./NoteCard.styles";
 
 const ITEM_BADGES = {
@@ -30,11 +29,11 @@ function listBadges(
   ].filter(Boolean);
 }
 
-/** The line below a note card's text. `tags` holds the segments of each tag. */
-function NoteCardDetails({ note, timeText, tags }) {
+/** The line below a note card's text. */
+export default function NoteCardDetails({ note, timeText }) {
   const styles = useStyles(createStyles);
   const { isLowStimulation } = useTheme();
-  const overflowTagCount = tags.length - MAX_VISIBLE_TAGS;
+  const overflowTagCount = note.tagSegments.length - MAX_VISIBLE_TAGS;
 
   return (
     <View style={styles.details}>
@@ -67,7 +66,7 @@ function NoteCardDetails({ note, timeText, tags }) {
           Second version
         </AppText>
       )}
-      {tags.slice(0, MAX_VISIBLE_TAGS).map((segments, index) => (
+      {note.tagSegments.slice(0, MAX_VISIBLE_TAGS).map((segments, index) => (
         <HighlightedText
           key={index}
           segments={segments}
@@ -84,5 +83,3 @@ function NoteCardDetails({ note, timeText, tags }) {
     </View>
   );
 }
-
-export default memoByData(NoteCardDetails);

@@ -1,7 +1,10 @@
 import { findSiteName } from "../../domain/note/links";
 import { createNotePreview } from "../../domain/note/notePreview";
+import { highlightText } from "../../domain/search/highlight";
 
 const PREVIEW_LENGTH = 600;
+// The lookbehind stops the search from starting again inside each word.
+const CUT_HOST = /(?<![\w.-])[\w.-]+$/;
 
 const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags,
   notes.conflictOfId, notes.pinnedAt,
@@ -25,7 +28,15 @@ export const NOTE_PREVIEW_COLUMNS = `${CARD_COLUMNS},
 function getPreviewText(body) {
   return body.length < PREVIEW_LENGTH
     ? body
-    : body.slice(0, PREVIEW_LENGTH).replace(/[\w.-]+$/, "");
+    : body.slice(0, PREVIEW_LENGTH).replace(CUT_HOST, "");
+}
+
+/** Returns the segments of each tag, those that match `query` first. */
+function highlightTags(tags, query) {
+  const hasMatch = (segments) => segments.some((segment) => segment.isMatch);
+  return tags
+    .map((tag) => highlightText(`#${tag}`, query))
+    .sort((left, right) => hasMatch(right) - hasMatch(left));
 }
 
 /**
@@ -33,10 +44,12 @@ function getPreviewText(body) {
  * means that it has linked items and all of them are done.
  */
 export function toNoteCard(row, query = "") {
+  const tags = JSON.parse(row.tags);
   return {
     id: row.id,
     createdAt: row.createdAt,
-    tags: JSON.parse(row.tags),
+    tags,
+    tagSegments: highlightTags(tags, query),
     ...createNotePreview(row.body, query),
     siteName: findSiteName(getPreviewText(row.body)),
     itemKind: row.itemKind,

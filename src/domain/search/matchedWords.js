@@ -5,18 +5,17 @@ import { highlightText } from "./highlight";
 import { matchesClauses } from "./match";
 import { parseQuery } from "./parseQuery";
 
-/** Cards of notes and canvases come highlighted, apart from tags. Items do not. */
+/** Cards of notes and canvases come highlighted. Items do not. */
 function listSegments({ section, match, query }) {
-  const highlightAll = (texts) =>
-    texts.flatMap((text) => highlightText(text, query));
-  if (section === "items") return highlightAll(listItemTexts(match));
+  if (section === "items")
+    return listItemTexts(match).flatMap((text) => highlightText(text, query));
   if (section !== "notes") return match.snippet;
   const checklistLines = match.checklist?.matchingLines ?? [];
   return [
     ...(match.title ?? []),
     ...match.snippet,
     ...checklistLines.flatMap((line) => line.snippet),
-    ...highlightAll(match.tags),
+    ...match.tagSegments.flat(),
   ];
 }
 

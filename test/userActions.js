@@ -2,7 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform, StyleSheet } from "react-native";
 import { advanceTime } from "./renderApp";
 
+const FRAME_DURATION_MS = 17;
 const SHEET_TRANSITION_MS = 300;
+
+/** Lets the content of an `AfterFirstFrame` mount. */
+export const waitForFrame = () => advanceTime(FRAME_DURATION_MS);
 
 /** Presses the last match, which is the topmost when a screen has several. */
 export async function pressByRole(role, name) {
@@ -68,6 +72,7 @@ export async function searchLibrary(query) {
 export async function openNote(text) {
   await pressButton(new RegExp(text));
   await screen.findByLabelText("Note text");
+  await waitForFrame();
 }
 
 function getRowOffset(element) {

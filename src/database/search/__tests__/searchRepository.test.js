@@ -53,6 +53,7 @@ describe("searchNotes", () => {
         id: note.id,
         createdAt: 5,
         tags: ["home"],
+        tagSegments: [[{ text: "#home", isMatch: false }]],
         snippet: [{ text: "Water ferns", isMatch: false }],
         title: null,
         checklist: null,

@@ -65,6 +65,31 @@ const storeAiTags = (targetNoteId, tags) =>
     ),
   );
 
+describe("a batch that was reviewed", () => {
+  beforeEach(async () => {
+    await createNotes(["beans #allotment"]);
+    // The first review stores a suggestion, which is itself a change.
+    await suggestTags(database);
+    await suggestTags(database);
+  });
+
+  test("is not read again while nothing has changed", async () => {
+    const read = jest.spyOn(database, "read");
+
+    await suggestTags(database);
+
+    expect(read).not.toHaveBeenCalled();
+  });
+
+  test("is reviewed again after a note is added", async () => {
+    await createNotes(["scales #violin"]);
+
+    await suggestTags(database);
+
+    expect(await listPendingTags()).toEqual(["allotment", "violin"]);
+  });
+});
+
 describe("sources", () => {
   test("scores follow the order of confidence", async () => {
     await createNotes(["scales"], ["violin"]);

@@ -24,6 +24,19 @@ export const NOTE_PREVIEW_COLUMNS = `${CARD_COLUMNS},
   CASE WHEN instr(notes.body, ']') THEN notes.body
   ELSE substr(ltrim(notes.body, char(9, 10, 13, 32)), 1, ${PREVIEW_LENGTH}) END AS body`;
 
+/** Adds to each of `matches` the `row` of its `sortKey`: `NOTE_PREVIEW_COLUMNS` and `fullBody`. */
+export async function addNoteRows(transaction, matches) {
+  const rows = await transaction.getAll(
+    `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes
+     WHERE sortKey IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(matches.map(({ sortKey }) => sortKey))],
+  );
+  return matches.map((match) => ({
+    ...match,
+    row: rows.find(({ sortKey }) => sortKey === match.sortKey),
+  }));
+}
+
 /** The first `PREVIEW_LENGTH` characters of `body`, without a cut host, which would name another site. */
 function getPreviewText(body) {
   return body.length < PREVIEW_LENGTH

@@ -9,6 +9,7 @@ import { rankByKeywords } from "./keywordRanking";
 import { listQueryKeywords } from "./queryKeywords";
 import {
   createSectionCursor,
+  omitEmptyTiers,
   readSectionPage,
   SECTIONS,
 } from "./searchSections";
@@ -48,6 +49,12 @@ async function searchAllSections(transaction, request, listTiers) {
   };
 }
 
+function searchEachTier(transaction, request, tiers) {
+  return searchAllSections(transaction, request, (section) =>
+    omitEmptyTiers(transaction, section, tiers, request.filter.tag),
+  );
+}
+
 /** `page` labelled with how it differs from what was typed, or null if it is empty. */
 function labelPage(page, { query, highlightedQuery, isPartial }) {
   if (page.results.length === 0) return null;
@@ -61,7 +68,7 @@ function labelPage(page, { query, highlightedQuery, isPartial }) {
 
 async function searchTiers(transaction, request, query, tiers) {
   if (tiers.length === 0) return null;
-  const page = await searchAllSections(transaction, request, () => tiers);
+  const page = await searchEachTier(transaction, request, tiers);
   return labelPage(page, {
     query,
     highlightedQuery: tiers.at(-1).query,
@@ -130,7 +137,7 @@ export async function searchLibrary(
   const { query = "" } = filter;
   const request = { filter, previewLimits, limit };
   const tiers = listSearchTiers(query);
-  const page = await searchAllSections(transaction, request, () => tiers);
+  const page = await searchEachTier(transaction, request, tiers);
   const approximatePage =
     page.results.length === 0 && tiers[0].query.clauses.length > 0
       ? await searchApproximately(transaction, request)

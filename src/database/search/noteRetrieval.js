@@ -3,7 +3,7 @@ import { createExcerpt } from "../../domain/ai/aiText";
 import { toDateKey } from "../../domain/dates";
 import { findFirstMatchRanges } from "../../domain/search/firstMatches";
 import { createParsedQuery } from "../../domain/search/parseQuery";
-import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "../notes/noteCards";
+import { addNoteRows, toNoteCard } from "../notes/noteCards";
 import { rankByKeywords } from "./keywordRanking";
 import { listQueryKeywords } from "./queryKeywords";
 
@@ -22,11 +22,7 @@ async function readPlannedTime(transaction, noteId) {
     : (item?.dueDate ?? null);
 }
 
-async function readSource(transaction, { sortKey, keywords }) {
-  const row = await transaction.getFirst(
-    `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
-    [sortKey],
-  );
+async function readSource(transaction, { row, keywords }) {
   const [rarestKeyword] = keywords;
   const [range] = findFirstMatchRanges(
     row.fullBody,
@@ -47,10 +43,11 @@ export async function findAnswerSources(transaction, question) {
     "noteSearch",
     await listQueryKeywords(transaction, question),
   );
+  const bestMatches = matches
+    .slice(0, SOURCE_COUNT)
+    .filter(({ score }) => score >= matches[0].score * MIN_RELATIVE_SCORE);
   const sources = [];
-  for (const match of matches.slice(0, SOURCE_COUNT)) {
-    if (match.score >= matches[0].score * MIN_RELATIVE_SCORE)
-      sources.push(await readSource(transaction, match));
-  }
+  for (const match of await addNoteRows(transaction, bestMatches))
+    sources.push(await readSource(transaction, match));
   return sources;
 }

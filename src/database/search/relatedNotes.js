@@ -1,12 +1,12 @@
 import { removeAddresses } from "../../domain/search/addresses";
 import { extractKeywords, stemWord } from "../../domain/search/keywords";
 import { matchesClauses } from "../../domain/search/match";
-import { NOTE_PREVIEW_COLUMNS, toNoteCard } from "../notes/noteCards";
+import { addNoteRows, toNoteCard } from "../notes/noteCards";
 import { getNote } from "../notes/noteRepository";
 import { rankByKeywords } from "./keywordRanking";
 
 const RELATED_NOTE_COUNT = 3;
-const CANDIDATE_COUNT = 12;
+const ANALYZED_NOTE_COUNT = 12;
 const ANALYZED_TEXT_LENGTH = 1000;
 
 // Two rare words are enough, as is one rare word with a shared tag.
@@ -56,24 +56,24 @@ async function findRelatedNotes(transaction, note, excludedSortKeys) {
     "noteSearch",
     listKeywords(note.body),
   );
-  const candidates = [];
-  for (const match of matches
+  const bestMatches = matches
     .filter(({ sortKey }) => !excludedSortKeys.includes(sortKey))
-    .slice(0, CANDIDATE_COUNT)) {
-    const row = await transaction.getFirst(
-      `SELECT ${NOTE_PREVIEW_COLUMNS}, notes.body AS fullBody FROM notes WHERE sortKey = ?`,
-      [match.sortKey],
-    );
+    .slice(0, ANALYZED_NOTE_COUNT);
+  const scoredNotes = [];
+  for (const { row, rareKeywords } of await addNoteRows(
+    transaction,
+    bestMatches,
+  )) {
     // Finding addresses is slow, so it is skipped for a note that cannot qualify.
-    if (measureEvidence(note, row, match.rareKeywords.length) < MIN_EVIDENCE)
+    if (measureEvidence(note, row, rareKeywords.length) < MIN_EVIDENCE)
       continue;
-    const keywordCount = countKeywordsInProse(row, match.rareKeywords);
-    candidates.push({
+    const keywordCount = countKeywordsInProse(row, rareKeywords);
+    scoredNotes.push({
       row,
       evidence: measureEvidence(note, row, keywordCount),
     });
   }
-  return candidates
+  return scoredNotes
     .filter(({ evidence }) => evidence >= MIN_EVIDENCE)
     .sort((left, right) => right.evidence - left.evidence)
     .slice(0, RELATED_NOTE_COUNT)

@@ -25,26 +25,27 @@ export async function readMatchPage(transaction, source, options) {
   const { table, searchTable, columns, getTexts } = source;
   const { clauses, tag, sortOrder, limit } = options;
   const { excludedQuery, condition = "TRUE" } = options;
-  const { expression, isExact } = createMatchExpression(clauses, tag);
-  const exclusion = excludedQuery
-    ? ` NOT (${createMatchExpression(excludedQuery.clauses).expression})`
-    : "";
+  const { expression, isExact } = createMatchExpression(
+    clauses,
+    tag,
+    excludedQuery?.clauses,
+  );
   const rows = [];
   let { cursor } = options;
   do {
     const keyset = createKeyset(`${searchTable}.rowid`, sortOrder, cursor);
-    const candidates = await transaction.getAll(
+    const matchedRows = await transaction.getAll(
       `SELECT ${columns} FROM ${searchTable}
        CROSS JOIN ${table} ON ${table}.sortKey = ${searchTable}.rowid
        WHERE ${searchTable} MATCH ? AND ${condition} AND ${keyset.sql}`,
-      [`(${expression})${exclusion}`, keyset.cursor, limit + 1],
+      [expression, keyset.cursor, limit + 1],
     );
     rows.push(
-      ...candidates.filter(
+      ...matchedRows.filter(
         (row) => isExact || matchesClauses(getTexts(row), clauses),
       ),
     );
-    cursor = candidates[limit]?.sortKey ?? null;
+    cursor = matchedRows[limit]?.sortKey ?? null;
   } while (cursor !== null && rows.length <= limit);
   return createPage(rows, limit);
 }

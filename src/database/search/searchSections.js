@@ -1,3 +1,4 @@
+import { createMatchExpression } from "../../domain/search/matchExpression";
 import {
   searchCanvasNodes,
   searchCanvasTitles,
@@ -23,6 +24,31 @@ export const SECTIONS = {
   canvases: { search: searchCanvasTitles, searchTable: "canvasSearch" },
   nodes: { search: searchCanvasNodes, searchTable: "nodeSearch" },
 };
+
+/**
+ * Returns `tiers` without those that cannot match in `section`. One statement tests
+ * the first tier, and the others together. Notes are not tested, because their
+ * first tier usually fills the page.
+ */
+export async function omitEmptyTiers(transaction, section, tiers, tag) {
+  const [firstTier, ...widerTiers] = tiers;
+  if (section === "notes" || widerTiers.length === 0) return tiers;
+  const { searchTable } = SECTIONS[section];
+  const matchExists = `EXISTS (SELECT 1 FROM ${searchTable} WHERE ${searchTable} MATCH ?)`;
+  const firstClauses = firstTier.query.clauses;
+  const widestClauses = tiers.at(-1).query.clauses;
+  const { hasFirstMatch, hasWiderMatch } = await transaction.getFirst(
+    `SELECT ${matchExists} AS hasFirstMatch, ${matchExists} AS hasWiderMatch`,
+    [
+      createMatchExpression(firstClauses, tag).expression,
+      createMatchExpression(widestClauses, tag, firstClauses).expression,
+    ],
+  );
+  return [
+    ...(hasFirstMatch ? [firstTier] : []),
+    ...(hasWiderMatch ? widerTiers : []),
+  ];
+}
 
 /** Returns the cursor of the first page of `section`. `passes` are the searches still to run. */
 export function createSectionCursor(section, tiers) {

@@ -1,4 +1,5 @@
 import { createMatchExpression } from "../../domain/search/matchExpression";
+import { parseQuery } from "../../domain/search/parseQuery";
 import { listSearchTiers } from "../../domain/search/searchTiers";
 import {
   findClosestWord,
@@ -15,14 +16,7 @@ function selectFromEachTable(createSelect) {
   return SEARCH_TABLES.map(createSelect).join(" UNION ALL ");
 }
 
-/** Whether `term` is in the synonym or topic tables, or some variant of it is indexed. */
-async function isKnownWord(transaction, term) {
-  if (
-    listSynonyms([term]).length > 0 ||
-    listTopicEntries(term, "strong").length > 0
-  )
-    return true;
-  const { clauses } = listSearchTiers(term).at(-1).query;
+async function hasMatch(transaction, { clauses }) {
   const { expression } = createMatchExpression(clauses);
   const sql = selectFromEachTable(
     (table) => `SELECT 1 FROM ${table} WHERE ${table} MATCH ?`,
@@ -35,8 +29,19 @@ async function isKnownWord(transaction, term) {
   );
 }
 
+/** Whether `term` or a variant of it is indexed, or is in the synonym or topic tables. */
+async function isKnownWord(transaction, term) {
+  return (
+    // Most words are indexed as typed, which needs no word forms.
+    (await hasMatch(transaction, parseQuery(term))) ||
+    listSynonyms([term]).length > 0 ||
+    listTopicEntries(term, "strong").length > 0 ||
+    hasMatch(transaction, listSearchTiers(term).at(-1).query)
+  );
+}
+
 /** Indexed words that can be within reach of `term`, which consists of letters only. */
-function listCandidates(transaction, term) {
+function listSimilarWords(transaction, term) {
   const maxEditCount = getMaxEditCount(term);
   const [firstLetter] = term;
   const nextLetter = String.fromCodePoint(firstLetter.codePointAt(0) + 1);
@@ -67,7 +72,7 @@ function listCandidates(transaction, term) {
 export async function findWordCorrection(transaction, term) {
   if (getMaxEditCount(term) === 0 || (await isKnownWord(transaction, term)))
     return null;
-  return findClosestWord(term, await listCandidates(transaction, term));
+  return findClosestWord(term, await listSimilarWords(transaction, term));
 }
 
 /** `query` with its unknown words replaced by indexed ones, or null if none changes. */

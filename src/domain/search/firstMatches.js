@@ -1,6 +1,6 @@
-import { findCandidateStart } from "./candidates";
 import { findMatchRanges } from "./match";
 import { foldText } from "./normalize";
+import { findSelectedWordStart } from "./prefilter";
 import { JOINERS } from "./tokenize";
 
 const CHUNK_LENGTH = 160;
@@ -13,24 +13,24 @@ const LEADING_LETTERS = /^[\p{L}\p{N}]*/u;
  * `CHUNK_LENGTH` characters, without tokenizing the rest.
  */
 export function findFirstMatchRanges(text, parsedQuery) {
-  const { phrases, candidatePattern } = parsedQuery;
+  const { phrases, prefilterPattern } = parsedQuery;
   if (phrases.length === 0) return [];
   if (text.length <= 2 * CHUNK_LENGTH)
     return findMatchRanges(text, parsedQuery);
 
-  let start = findCandidateStart(text, candidatePattern, 0);
+  let start = findSelectedWordStart(text, prefilterPattern, 0);
   while (start !== -1) {
     const end = findChunkEnd(text, start);
     const ranges = canContainMatch(text.slice(start, end), phrases)
       ? matchChunkPair(text, start, end, parsedQuery)
       : [];
     if (ranges.length > 0 && ranges[0].start < end) return ranges;
-    start = findCandidateStart(text, candidatePattern, end);
+    start = findSelectedWordStart(text, prefilterPattern, end);
   }
   return [];
 }
 
-// Every non-ASCII word is a candidate, so such text needs this second filter.
+// The prefilter selects every non-ASCII word, so such text needs this second filter.
 function canContainMatch(chunk, phrases) {
   const foldedChunk = foldText(chunk.replace(JOINER, ""));
   return phrases.some(({ terms }) =>

@@ -1,6 +1,6 @@
-import { findCandidateStart } from "./candidates";
 import { createIndexText, createTokenSequence, joinTerms } from "./document";
 import { isNumberPhrase } from "./numbers";
+import { findSelectedWordStart } from "./prefilter";
 
 // With a space around every term, a phrase match is a substring match.
 function toSubstring({ terms, isPrefix }) {
@@ -17,21 +17,21 @@ export function matchesClauses(texts, clauses) {
 
 /** Returns the sorted, disjoint `{ start, end }` that match any one phrase. */
 export function findMatchRanges(text, parsedQuery) {
-  const { phrases, candidatePattern } = parsedQuery;
+  const { phrases, prefilterPattern } = parsedQuery;
   if (phrases.length === 0) return [];
   // A phrase of several terms, or a number, can continue beyond its first word.
   const isWordwise = phrases.every(
     (phrase) => phrase.terms.length === 1 && !isNumberPhrase(phrase),
   );
   const ranges = [];
-  let start = findCandidateStart(text, candidatePattern, 0);
+  let start = findSelectedWordStart(text, prefilterPattern, 0);
   while (start !== -1) {
     const spaceIndex = isWordwise ? text.indexOf(" ", start) : -1;
     const end = spaceIndex === -1 ? text.length : spaceIndex + 1;
     for (const range of matchTokens(text.slice(start, end), parsedQuery)) {
       ranges.push({ start: start + range.start, end: start + range.end });
     }
-    start = findCandidateStart(text, candidatePattern, end);
+    start = findSelectedWordStart(text, prefilterPattern, end);
   }
   return mergeRanges(ranges);
 }

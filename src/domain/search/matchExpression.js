@@ -5,11 +5,16 @@ const MAX_CLAUSE_COUNT = 12;
 const MAX_PHRASE_LENGTH = 12;
 
 /**
- * Returns the FTS5 `expression` for `clauses` and an optional exact `tag`.
+ * Returns the FTS5 `expression` for `clauses` and an optional exact `tag`,
+ * without the records that match the optional `excludedClauses`.
  * When `isExact` is false the expression covers only the longest clauses and
  * selects a superset, which the caller filters with `matchesClauses`.
  */
-export function createMatchExpression(clauses, tag = null) {
+export function createMatchExpression(
+  clauses,
+  tag = null,
+  excludedClauses = null,
+) {
   const selectedClauses = [...clauses]
     .sort((left, right) => getClauseLength(right) - getClauseLength(left))
     .slice(0, MAX_CLAUSE_COUNT);
@@ -20,7 +25,10 @@ export function createMatchExpression(clauses, tag = null) {
   const isExact =
     clauses.length <= MAX_CLAUSE_COUNT &&
     clauses.flat().every(({ terms }) => terms.length <= MAX_PHRASE_LENGTH);
-  return { expression: operands.join(" AND "), isExact };
+  const exclusion = excludedClauses
+    ? ` NOT (${createMatchExpression(excludedClauses).expression})`
+    : "";
+  return { expression: `(${operands.join(" AND ")})${exclusion}`, isExact };
 }
 
 function getClauseLength([phrase]) {

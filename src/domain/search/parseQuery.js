@@ -1,4 +1,4 @@
-import { createCandidatePattern } from "./candidates";
+import { createPrefilterPattern } from "./prefilter";
 import {
   APOSTROPHES,
   areAdjacent,
@@ -51,8 +51,8 @@ function parseUncached(query) {
 /** Returns `clauses` with the values that highlighting derives from them. */
 export function createParsedQuery(clauses, isPunctuation = false) {
   const phrases = clauses.flat();
-  const candidatePattern = createCandidatePattern(phrases);
-  return { clauses, phrases, candidatePattern, isPunctuation };
+  const prefilterPattern = createPrefilterPattern(phrases);
+  return { clauses, phrases, prefilterPattern, isPunctuation };
 }
 
 function continuesPhrase(query, previous, next) {

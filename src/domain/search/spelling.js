@@ -25,15 +25,15 @@ export function listFirstLetterVariants(term) {
 }
 
 /**
- * The nearest of `candidates`, each `{ term, useCount }`, or null. A
+ * The nearest of `words`, each `{ term, useCount }`, or null. A
  * transposition is one edit, and the more used word wins a tie.
  */
-export function findClosestWord(term, candidates) {
+export function findClosestWord(term, words) {
   const maxEditCount = getMaxEditCount(term);
-  const [closest] = candidates
-    .map((candidate) => ({
-      ...candidate,
-      editCount: measureEditDistance(term, candidate.term).steps,
+  const [closest] = words
+    .map((word) => ({
+      ...word,
+      editCount: measureEditDistance(term, word.term).steps,
     }))
     .filter(({ editCount }) => editCount <= maxEditCount)
     .sort(

@@ -36,10 +36,21 @@ export function listSynonyms(terms) {
     : listWordForms(terms.at(-1)).flatMap(lookUpEntries);
 }
 
+let topicsByStem = null;
+
+function getTopicsByStem() {
+  if (topicsByStem) return topicsByStem;
+  topicsByStem = new Map();
+  for (const topic of TOPICS) {
+    for (const tagStem of new Set(topic.tags.map((tag) => stem(tag))))
+      topicsByStem.set(tagStem, [...(topicsByStem.get(tagStem) ?? []), topic]);
+  }
+  return topicsByStem;
+}
+
 /** Returns the entries of the topics that `term` names. `strength` is "strong" or "weak". */
 export function listTopicEntries(term, strength) {
-  const termStem = stem(term);
-  return TOPICS.filter(({ tags }) => tags.some((tag) => stem(tag) === termStem))
+  return (getTopicsByStem().get(stem(term)) ?? [])
     .flatMap((topic) => parseEntries(topic[strength] ?? ""))
     .filter(([first]) => /^[a-z]+$/.test(first) && !STOP_WORDS.has(first));
 }

@@ -21,18 +21,31 @@ const IRREGULAR_GROUPS =
     .split(/[;\n]/)
     .map((group) => group.trim().split(" "));
 
+// A query needs each word's forms several times, and stemming them is slow.
+const formsByTerm = new Map();
+const MAX_CACHED_TERM_COUNT = 32;
+
 /** Generates spellings from the stem of `term`, and keeps those with the same stem. */
 function listRegularForms(term) {
   const termStem = stem(term);
   // "batteries" has the stem "batteri", and "hoping" has "hope".
   const root = termStem.replace(/[ei]$/, "");
-  const candidates = [
+  const spellings = [
     term,
     termStem,
     ...SUFFIXES.map((suffix) => root + suffix),
     ...DOUBLING_SUFFIXES.map((suffix) => root + root.at(-1) + suffix),
   ];
-  return candidates.filter((candidate) => stem(candidate) === termStem);
+  return spellings.filter((spelling) => stem(spelling) === termStem);
+}
+
+function generateWordForms(term) {
+  if (!ENGLISH_WORD.test(term)) return [term];
+  const forms = listRegularForms(term);
+  const irregularForms = IRREGULAR_GROUPS.filter((group) =>
+    group.some((word) => forms.includes(word)),
+  ).flatMap((group) => [...group, ...listRegularForms(group[0])]);
+  return [...new Set([...forms, ...irregularForms])];
 }
 
 /**
@@ -40,12 +53,9 @@ function listRegularForms(term) {
  * Some are not real words, which is harmless because they match nothing.
  */
 export function listWordForms(term) {
-  if (!ENGLISH_WORD.test(term)) return [term];
-  const forms = listRegularForms(term);
-  const irregularForms = IRREGULAR_GROUPS.filter((group) =>
-    group.some((word) => forms.includes(word)),
-  ).flatMap((group) => [...group, ...listRegularForms(group[0])]);
-  return [...new Set([...forms, ...irregularForms])];
+  if (formsByTerm.size > MAX_CACHED_TERM_COUNT) formsByTerm.clear();
+  if (!formsByTerm.has(term)) formsByTerm.set(term, generateWordForms(term));
+  return formsByTerm.get(term);
 }
 
 /** Returns "plumber" for "plumbing", and the reverse. Other words have none. */

@@ -34,7 +34,7 @@ function formatPhraseStart(phrase) {
 }
 
 /** Returns a global pattern that matches in every word where one of `phrases` can start. */
-export function createCandidatePattern(phrases) {
+export function createPrefilterPattern(phrases) {
   const alternatives = new Set();
   for (const phrase of phrases) {
     alternatives.add(formatPhraseStart(phrase));
@@ -48,7 +48,7 @@ export function createCandidatePattern(phrases) {
  * Returns the start of the first space-delimited word that `pattern` selects, or
  * -1. `offset` is the start of a word, and the result is never below it.
  */
-export function findCandidateStart(text, pattern, offset) {
+export function findSelectedWordStart(text, pattern, offset) {
   pattern.lastIndex = offset;
   if (!pattern.test(text)) return -1;
   return Math.max(offset, text.lastIndexOf(" ", pattern.lastIndex - 1) + 1);

@@ -23,7 +23,7 @@ async function renderNote(body) {
     seed: (transaction) => createNote(transaction, { body }),
   }));
   await pressButton(/Move/);
-  await screen.findByRole("button", { name: "More options" });
+  await screen.findByRole("button", { name: "Add a tag" });
 }
 
 async function getSavedNote() {

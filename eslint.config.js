@@ -139,6 +139,18 @@ module.exports = defineConfig([
     rules: { "import/no-unresolved": ["error", { ignore: ["^\\./sqlite/"] }] },
   },
   {
+    files: ["e2e/**/*.js"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          property: "waitForTimeout",
+          message: "Wait for a condition, or advance page.clock.",
+        },
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

@@ -1,14 +1,25 @@
 import AxeBuilder from "@axe-core/playwright";
 import { SCENES } from "./scenes";
 import { showScene, VARIANTS } from "./scenes/variants";
-import { expect, test } from "./support";
+import {
+  expect,
+  runWithPausedClock,
+  skipShortDelays,
+  test,
+  waitForIdle,
+} from "./support";
 import { findClippedText, findSmallTargets } from "./support/layoutAudit";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-const TRANSITION_MS = 400;
+
+function createAxeBuilder(page) {
+  return new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode();
+}
 
 async function listViolations(axeBuilder) {
-  const { violations } = await axeBuilder.setLegacyMode().analyze();
+  const { violations } = await axeBuilder.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`),
   );
@@ -16,7 +27,7 @@ async function listViolations(axeBuilder) {
 
 function findAccessibilityViolations(page) {
   return listViolations(
-    new AxeBuilder({ page })
+    createAxeBuilder(page)
       .withTags(WCAG_TAGS)
       // This rule is about a browser's keyboard focus; a phone scrolls any region.
       .disableRules("scrollable-region-focusable"),
@@ -31,7 +42,20 @@ async function findDarkContrastViolations(page) {
   );
   await page.emulateMedia({ colorScheme: "dark" });
   await expect(heading).not.toHaveCSS("color", lightColor);
-  return listViolations(new AxeBuilder({ page }).withRules("color-contrast"));
+  await waitForIdle(page);
+  return listViolations(createAxeBuilder(page).withRules("color-contrast"));
+}
+
+/** Runs `audit` while the app's pending timers are paused, so that a toast cannot expire. */
+function runOnFrozenScene(page, audit) {
+  return runWithPausedClock(page, async () => {
+    await waitForIdle(page);
+    // axe yields through setTimeout.
+    await page.evaluate(() => {
+      window.setTimeout = window.nativeTimers.setTimeout;
+    });
+    await audit();
+  });
 }
 
 // The `test` fixture also fails on a console error or a network request.
@@ -41,15 +65,17 @@ for (const variantName of ["light", "small-contrast"]) {
       page,
     }) => {
       await showScene(page, scene, VARIANTS[variantName]);
-      await page.waitForTimeout(TRANSITION_MS);
+      await skipShortDelays(page);
 
-      expect([
-        ...(await findAccessibilityViolations(page)),
-        ...(await page.evaluate(findSmallTargets)),
-        ...(await page.evaluate(findClippedText)),
-      ]).toEqual([]);
-      if (variantName === "light")
-        expect(await findDarkContrastViolations(page), "in dark").toEqual([]);
+      await runOnFrozenScene(page, async () => {
+        expect([
+          ...(await findAccessibilityViolations(page)),
+          ...(await page.evaluate(findSmallTargets)),
+          ...(await page.evaluate(findClippedText)),
+        ]).toEqual([]);
+        if (variantName === "light")
+          expect(await findDarkContrastViolations(page), "in dark").toEqual([]);
+      });
     });
   }
 }

@@ -12,6 +12,8 @@ import {
   getCenter,
   openApp,
   pinchTouch,
+  runWithPausedClock,
+  waitForIdle,
   test,
 } from "./support";
 
@@ -54,6 +56,7 @@ async function dragNode(page, text, offset) {
 }
 
 async function tapAt(page, { x, y }) {
+  await waitForIdle(page);
   await page.touchscreen.tap(x, y);
 }
 
@@ -168,8 +171,10 @@ test("tapping a link offers to delete it", async ({ page }) => {
 });
 
 test("a double tap adds a node that shows what is typed", async ({ page }) => {
-  await tapAt(page, EMPTY_POINT);
-  await tapAt(page, EMPTY_POINT);
+  await runWithPausedClock(page, async () => {
+    await tapAt(page, EMPTY_POINT);
+    await tapAt(page, EMPTY_POINT);
+  });
 
   await fillField(page, "Idea text", "Ask about parking");
 

@@ -1,5 +1,5 @@
 import { openTab, tapButton } from "./scenes/steps";
-import { expect, openApp, test } from "./support";
+import { expect, openApp, skipShortDelays, test, waitForIdle } from "./support";
 
 test("Back from a note keeps the Library's scroll offset and loaded pages", async ({
   page,
@@ -13,14 +13,16 @@ test("Back from a note keeps the Library's scroll offset and loaded pages", asyn
       scrollHeight,
     }));
   await page.getByTestId("results-for-").waitFor({ state: "attached" });
+  await waitForIdle(page);
   await list.evaluate((node) => (node.scrollTop = 300));
-  await page.waitForTimeout(500);
+  await skipShortDelays(page);
   const expected = await getMetrics();
 
   await list.tap();
   await page.getByLabel("Note text").waitFor();
-  await page.waitForTimeout(500);
+  await skipShortDelays(page);
   await tapButton(page, "Back");
+  await waitForIdle(page);
 
   expect(await getMetrics()).toEqual({ ...expected, scrollTop: 300 });
 });

@@ -1,24 +1,41 @@
 import { closeSheet, openTab, tapButton, tapControl } from "./scenes/steps";
-import { expect, openApp, test } from "./support";
+import {
+  expect,
+  openApp,
+  runWithPausedClock,
+  test,
+  waitForIdle,
+} from "./support";
 
-const ANIMATION_WAIT_MS = 600;
+const RECORDING_MS = 600;
+const CLOCK_STEP_MS = 100;
 // An element that does not animate is seen at most before and after its change.
 const MAX_STILL_POSITION_COUNT = 2;
 
 /** The number of distinct positions at which `selector` is drawn during `action`. */
 async function countPositions(page, selector, action) {
+  await waitForIdle(page);
   const positions = await page.evaluateHandle((target) => {
     const seenPositions = new Set();
-    requestAnimationFrame(function recordPosition() {
+    function recordPosition(requestFrame) {
       const box = document.querySelector(target)?.getBoundingClientRect();
       if (box && box.top < innerHeight)
         seenPositions.add(`${Math.round(box.top)} ${Math.round(box.left)}`);
-      requestAnimationFrame(recordPosition);
-    });
+      requestFrame(() => recordPosition(requestFrame));
+    }
+    // JavaScript animations follow the fake clock's frames, and CSS the browser's.
+    recordPosition(requestAnimationFrame);
+    recordPosition(window.nativeTimers.requestAnimationFrame);
     return seenPositions;
   }, selector);
-  await action();
-  await page.waitForTimeout(ANIMATION_WAIT_MS);
+  // A driven clock drops no frame, however slow the machine is.
+  await runWithPausedClock(page, async () => {
+    await action();
+    for (let time = 0; time < RECORDING_MS; time += CLOCK_STEP_MS) {
+      await waitForIdle(page);
+      await page.clock.runFor(CLOCK_STEP_MS);
+    }
+  });
   return positions.evaluate((seenPositions) => seenPositions.size);
 }
 

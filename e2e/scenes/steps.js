@@ -1,42 +1,17 @@
 // Steps that the scenes and the specs share.
 import { expect } from "@playwright/test";
+import { skipShortDelays, waitForIdle } from "../support";
 
 const SCROLL_TIMEOUT_MS = 2000;
-const SHEET_POLL_INTERVAL_MS = 40;
-// The app ignores a second tap at the same position within this time.
-const DOUBLE_TAP_INTERVAL_MS = 300;
-
-let lastTapTime = 0;
-
-/** Waits until an opening sheet has stopped sliding, so that a tap cannot miss. */
-async function waitForSheetPosition(page) {
-  const getSheetTop = () =>
-    page.evaluate(
-      () =>
-        document.querySelector("[role=dialog]")?.getBoundingClientRect().top,
-    );
-  let previousTop;
-  let top = await getSheetTop();
-  while (
-    top !== undefined &&
-    (top !== previousTop || top >= page.viewportSize().height)
-  ) {
-    await page.waitForTimeout(SHEET_POLL_INTERVAL_MS);
-    [previousTop, top] = [top, await getSheetTop()];
-  }
-}
 
 export async function tapControl(page, role, name) {
   const control = page
     .getByRole(role, { name, exact: typeof name === "string" })
     .last();
   await control.waitFor();
-  await waitForSheetPosition(page);
-  await page.waitForTimeout(
-    Math.max(0, lastTapTime + DOUBLE_TAP_INTERVAL_MS - Date.now()),
-  );
+  // A tap would miss a sliding sheet, and the app ignores the second tap of a double tap.
+  await skipShortDelays(page);
   await control.tap();
-  lastTapTime = Date.now();
 }
 
 export const tapButton = (page, name) => tapControl(page, "button", name);
@@ -87,8 +62,8 @@ export async function searchLibrary(page, query) {
 export async function openNote(page, text) {
   await searchLibrary(page, text);
   await page.getByTestId(`results-for-${text}`).waitFor({ state: "attached" });
+  await skipShortDelays(page);
   await page.getByRole("button", { name: text }).first().tap();
-  lastTapTime = Date.now();
   await page.getByLabel("Note text").first().waitFor();
 }
 
@@ -104,16 +79,19 @@ export async function openItem(page, name) {
 export async function scrollUntilVisible(page, locator) {
   const list = page.getByTestId("screen-list").last();
   await expect(async () => {
+    await waitForIdle(page);
     if ((await locator.count()) === 0)
       await list.evaluate((node) => (node.scrollTop += 200));
     expect(await locator.count()).toBeGreaterThan(0);
     await locator.last().scrollIntoViewIfNeeded({ timeout: SCROLL_TIMEOUT_MS });
     await expect(locator.last()).toBeInViewport({ timeout: SCROLL_TIMEOUT_MS });
-  }).toPass({ intervals: [50] });
+  }).toPass({ intervals: [0] });
 }
 
 export async function setEnergyLevel(page, level) {
   const slider = page.getByRole("slider");
+  await slider.waitFor();
+  await waitForIdle(page);
   const { width, height } = await slider.boundingBox();
   await slider.tap({
     position: { x: 20 + ((width - 40) * (level - 1)) / 4, y: height / 2 },

@@ -1,4 +1,5 @@
 export { openApp } from "./openApp";
 export { saveScreenshot } from "./saveScreenshot";
 export { expect, test } from "./test";
+export { runWithPausedClock, skipShortDelays, waitForIdle } from "./timing";
 export { dragTouch, getCenter, pinchTouch } from "./touch";

@@ -1,3 +1,5 @@
+import { runWithPausedClock, waitForIdle } from "./timing";
+
 const MOVE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
 
@@ -26,18 +28,24 @@ async function dispatchTouchPaths(
     });
   }
 
-  await dispatchTouch("touchStart", 0);
-  await page.waitForTimeout(holdMs);
-  for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-    await dispatchTouch("touchMove", step / MOVE_STEP_COUNT);
-    await page.waitForTimeout(FRAME_DURATION_MS);
-  }
-  if (!shouldRelease) return;
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchEnd",
-    touchPoints: [],
+  await waitForIdle(page);
+  // With a running clock, a slow machine would turn a drag into a long press.
+  await runWithPausedClock(page, async () => {
+    await dispatchTouch("touchStart", 0);
+    await waitForIdle(page);
+    await page.clock.runFor(holdMs);
+    for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+      await dispatchTouch("touchMove", step / MOVE_STEP_COUNT);
+      await page.clock.runFor(FRAME_DURATION_MS);
+    }
+    if (!shouldRelease) return;
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+    });
+    await session.detach();
   });
-  await session.detach();
+  await waitForIdle(page);
 }
 
 /** Drags one finger between two `{ x, y }` points. `options` is `{ holdMs, shouldRelease }`. */
@@ -55,9 +63,8 @@ export function pinchTouch(page, center, { fromDistance, toDistance }) {
 }
 
 export async function getCenter(locator) {
-  // A canvas node is remounted when its drag ends. boundingBox() returns null
-  // if that happens during the call; the second call finds the new element.
-  const { x, y, width, height } =
-    (await locator.boundingBox()) ?? (await locator.boundingBox());
+  await locator.waitFor();
+  await waitForIdle(locator.page());
+  const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

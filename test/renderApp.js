@@ -12,9 +12,8 @@ import { useReminderQuestionStore } from "../src/stores/reminderQuestionStore";
 import { useSheetStore } from "../src/stores/sheetStore";
 import { useRepairStore, useStartupStore } from "../src/stores/startupStore";
 import { createTestDatabase } from "./createTestDatabase";
+import { START_TIME } from "./startTime";
 
-/** Monday 11 January 2027, 09:41 local time. */
-export const START_TIME = new Date(2027, 0, 11, 9, 41);
 export const TODAY = "2027-01-11";
 
 const RUNTIME_STORES = [

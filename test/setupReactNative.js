@@ -77,7 +77,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 
 jest.mock("expo-crypto", () => ({
-  randomUUID: () => require("node:crypto").randomUUID(),
+  randomUUID: require("./seededIds").createSeededId,
 }));
 
 jest.mock("expo-font", () => ({

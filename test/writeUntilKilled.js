@@ -1,6 +1,6 @@
 // The child process of the crash test. It writes to the database at argv[2] until
 // it is killed, and prints each note's id and body once its save is confirmed.
-import { randomUUID } from "node:crypto";
+// argv[3] seeds its ids.
 import { writeSync } from "node:fs";
 import { openNodeDatabase } from "../dev/sqlite/openNodeDatabase";
 import {
@@ -14,6 +14,7 @@ import {
 import { addNoteTag } from "../src/database/notes/noteRepository";
 import { createTestDatabase } from "./createTestDatabase";
 import { createTask } from "./fixtures";
+import { createSeededId, setIdSeed } from "./seededIds";
 
 async function writeUntilKilled(filePath) {
   const database = await createTestDatabase({
@@ -21,7 +22,7 @@ async function writeUntilKilled(filePath) {
   });
   for (let count = 0; ; count += 1) {
     const draft = {
-      body: `word${randomUUID().replaceAll("-", "")}`,
+      body: `word${createSeededId().replaceAll("-", "")}`,
       source: "typed",
     };
     await database.write((transaction) => saveDraft(transaction, draft));
@@ -40,4 +41,5 @@ async function writeUntilKilled(filePath) {
   }
 }
 
+setIdSeed(process.argv[3]);
 writeUntilKilled(process.argv[2]);

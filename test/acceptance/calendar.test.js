@@ -6,7 +6,8 @@ import {
 } from "../../dev/fakeCalendar";
 import { setFakeState } from "../../dev/fakeStates";
 import { createNote } from "../../src/database/notes/noteRepository";
-import { advanceTime, renderApp, setAppState, START_TIME } from "../renderApp";
+import { advanceTime, renderApp, setAppState } from "../renderApp";
+import { START_TIME } from "../startTime";
 import {
   openNote,
   openTab,

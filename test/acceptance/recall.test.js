@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { START_TIME } from "../renderApp";
 import { renderNotes } from "../renderNotes";
+import { START_TIME } from "../startTime";
 import { openNote, pressButton, searchLibrary } from "../userActions";
 
 test("a question typed into search finds its note", async () => {

@@ -4,8 +4,9 @@ import { countHiddenTasks } from "../../src/database/planner/plannerRepository";
 import { updateSettings } from "../../src/database/settingsRepository";
 import { addDaysToKey, MINUTE_MS } from "../../src/domain/dates";
 import { createTask } from "../fixtures";
-import { advanceTime, START_TIME, TODAY } from "../renderApp";
+import { advanceTime, TODAY } from "../renderApp";
 import { renderItems, renderPlanner } from "../renderItems";
+import { START_TIME } from "../startTime";
 import {
   getCheckboxLabels,
   pressButton,

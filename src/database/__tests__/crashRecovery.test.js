@@ -18,8 +18,8 @@ let database;
 let confirmedSaves;
 
 /** Kills the writer `delayMs` after its first save, and returns the saves that it confirmed. */
-async function killWriter(writerPath, filePath, delayMs) {
-  const writer = spawn(process.execPath, [writerPath, filePath], {
+async function killWriter(writerPath, filePath, { seed, delayMs }) {
+  const writer = spawn(process.execPath, [writerPath, filePath, seed], {
     env: {
       ...process.env,
       NODE_PATH: path.join(ROOT_DIRECTORY, "node_modules"),
@@ -52,7 +52,10 @@ beforeAll(async () => {
   confirmedSaves = [];
   for (let count = 0; count < KILL_COUNT; count += 1)
     confirmedSaves.push(
-      ...(await killWriter(writerPath, filePath, count % 23)),
+      ...(await killWriter(writerPath, filePath, {
+        seed: String(count),
+        delayMs: count % 23,
+      })),
     );
   connection = await openNodeDatabase(filePath);
   database = await createTestDatabase({ connection });

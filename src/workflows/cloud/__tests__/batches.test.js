@@ -6,7 +6,7 @@ const context = {
   isCancelled: () => false,
 };
 
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
+const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 const createPendingPromise = () => new Promise(() => {});
 
 test("runs five requests at a time", async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { createFakeCloud } from "../../../../dev/fakeSyncStore";
@@ -10,6 +9,7 @@ import {
   listPages,
   overwritePage,
 } from "../../../../test/damagedFiles";
+import { createSeededId } from "../../../../test/seededIds";
 import { initializeDatabase } from "../../../database/initializeDatabase";
 import { MIGRATIONS } from "../../../database/migrations";
 import { createNote } from "../../../database/notes/noteRepository";
@@ -40,7 +40,7 @@ async function insertNotes(transaction) {
 
 function selectDirectory(nextDirectory) {
   directory = nextDirectory;
-  storage = { ...createNodeStorage(directory), createId: randomUUID };
+  storage = { ...createNodeStorage(directory), createId: createSeededId };
 }
 
 function copyTemplate() {
@@ -186,7 +186,7 @@ test("a schema 1 file without a header is repaired and migrated", async () => {
   selectDirectory(createTemporaryDirectory());
   await executeScript(`${MIGRATIONS[0]}; PRAGMA user_version = 1;
     INSERT INTO notes VALUES
-      (5, '${randomUUID()}', 5, 5, 'local', 'typed', '[]', NULL, NULL, '{}', 'Old note')`);
+      (5, '${createSeededId()}', 5, 5, 'local', 'typed', '[]', NULL, NULL, '{}', 'Old note')`);
   overwritePage(directory, 1);
 
   await runRepair();

@@ -45,6 +45,10 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a file includes transforming React Native's modules.
   testTimeout: 60_000,
+  maxWorkers: "100%",
+  // Node keeps about 20 MB of compiled scripts for each whole-app test file. A worker
+  // of several GB takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       displayName: "node",

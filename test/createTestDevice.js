@@ -28,6 +28,7 @@ export async function createTestDevice(
 ) {
   const device = {
     connection: await openNodeDatabase(filePath),
+    clock,
     clockOffsetMs: 0,
     storeState: "ok",
     store: createFakeSyncStore({ cloud, getState: () => device.storeState }),

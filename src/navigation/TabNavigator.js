@@ -6,33 +6,41 @@ import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
-export default function TabNavigator() {
+// A component of its own, so that opening a screen does not render the tabs again.
+function CoveredTabsReloadBlocker() {
   useReloadBlocker(!useIsFocused());
+  return null;
+}
+
+export default function TabNavigator() {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tab.Screen
-        name="Capture"
-        component={CaptureScreen}
-        options={{ iconName: "edit-3" }}
-      />
-      <Tab.Screen
-        name="Planner"
-        getComponent={() => require("../screens/PlannerScreen").default}
-        options={{ iconName: "sun" }}
-      />
-      <Tab.Screen
-        name="Library"
-        getComponent={() => require("../screens/LibraryScreen").default}
-        options={{ iconName: "book-open" }}
-      />
-      <Tab.Screen
-        name="Canvas"
-        getComponent={() => require("../screens/CanvasListScreen").default}
-        options={{ iconName: "map" }}
-      />
-    </Tab.Navigator>
+    <>
+      <CoveredTabsReloadBlocker />
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen
+          name="Capture"
+          component={CaptureScreen}
+          options={{ iconName: "edit-3" }}
+        />
+        <Tab.Screen
+          name="Planner"
+          getComponent={() => require("../screens/PlannerScreen").default}
+          options={{ iconName: "sun" }}
+        />
+        <Tab.Screen
+          name="Library"
+          getComponent={() => require("../screens/LibraryScreen").default}
+          options={{ iconName: "book-open" }}
+        />
+        <Tab.Screen
+          name="Canvas"
+          getComponent={() => require("../screens/CanvasListScreen").default}
+          options={{ iconName: "map" }}
+        />
+      </Tab.Navigator>
+    </>
   );
 }

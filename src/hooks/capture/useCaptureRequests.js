@@ -1,8 +1,4 @@
-import {
-  useIsFocused,
-  useNavigation,
-  useRoute,
-} from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../useServices";
 
@@ -13,12 +9,11 @@ const TRANSITION_DELAY_MS = 300;
 export function useCaptureRequests({ inputRef, startRecording }) {
   const { speechRecognizer } = useServices();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const inputMode = useRoute().params?.inputMode;
 
   const consumeRequest = useEffectEvent(async () => {
     navigation.setParams({ inputMode: undefined });
-    if (!isFocused) return;
+    if (!navigation.isFocused()) return;
     const shouldDictate =
       inputMode === "dictation" &&
       (await speechRecognizer.getAvailability()) === "available";

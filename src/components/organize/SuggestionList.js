@@ -6,9 +6,6 @@ import AppText from "../common/AppText";
 import Button from "../common/Button";
 import SuggestionCard from "./SuggestionCard";
 
-// About one screen of cards. The others mount in the next frame.
-const INITIAL_CARD_COUNT = 2;
-
 function listDecisions({ suggestions, name, excludedIds }) {
   return suggestions.map((suggestion) => ({
     suggestion,
@@ -38,9 +35,10 @@ export default function SuggestionList({ groups, onAcceptAll }) {
   }));
 
   const isAfterFirstFrame = useIsAfterFirstFrame();
+  // One card can fill the screen, so the others mount in the next frame.
   const mountedGroups = isAfterFirstFrame
     ? editedGroups
-    : editedGroups.slice(0, INITIAL_CARD_COUNT);
+    : editedGroups.slice(0, 1);
 
   function editGroup({ tag }, changes) {
     setEditsByTag((edits) =>

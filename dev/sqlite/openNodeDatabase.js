@@ -5,6 +5,8 @@ export async function openNodeDatabase(filePath = ":memory:") {
   const database = new Database(filePath);
   // better-sqlite3 enables foreign keys by default and expo-sqlite does not.
   database.pragma("foreign_keys = OFF");
+  // expo-sqlite is compiled with this default.
+  database.pragma("temp_store = MEMORY");
   const statementsBySql = new Map();
 
   function getStatement(sql) {

@@ -12,12 +12,14 @@ export class NewerSchemaError extends Error {
 
 // synchronous = FULL makes a confirmed save survive power loss.
 // secure_delete overwrites deleted text in the file.
+// cache_size, in KiB, holds the pages that one batch of long work changes.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -16000;
 `;
 
 /**

@@ -1,8 +1,8 @@
-import { screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createItem } from "../../src/database/item/itemRepository";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { createTask } from "../fixtures";
-import { TODAY } from "../renderApp";
+import { advanceTime, TODAY } from "../renderApp";
 import { renderPlanner } from "../renderItems";
 import {
   pickDateTime,
@@ -71,6 +71,19 @@ test("a reminder starts from the task's time", async () => {
   await pressOption("19:00");
 
   await pressByRole("switch", "Remind me");
+
+  expect(await listItems()).toMatchObject([
+    { dueTime: "19:00", reminderTime: "19:00" },
+  ]);
+});
+
+test("a time chosen before the reminder is stored also applies to the reminder", async () => {
+  const { listItems } = await renderTask();
+  await pressButton("Time");
+
+  fireEvent.press(screen.getByRole("switch", { name: "Remind me" }));
+  fireEvent.press(screen.getByRole("radio", { name: "19:00" }));
+  await advanceTime();
 
   expect(await listItems()).toMatchObject([
     { dueTime: "19:00", reminderTime: "19:00" },

@@ -28,8 +28,8 @@ export default function ReminderField({ item, onChange }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
 
-  const addReminder = useDefaultReminder(item, (changes) => {
-    onChange(changes);
+  const addReminder = useDefaultReminder((getChanges) => {
+    onChange(getChanges(item));
     setIsExpanded(true);
   });
 

@@ -1,3 +1,4 @@
+import { updateItemWith } from "../../database/item/itemRepository";
 import { getTaskTime } from "../../domain/item/itemRules";
 import {
   applyReminderRemoval,
@@ -7,8 +8,8 @@ import {
   getReminderInstant,
   hasReminder,
 } from "../../domain/reminders/reminders";
+import { useWrite } from "../../hooks/data/useWrite";
 import { useDefaultReminder } from "../../hooks/item/useDefaultReminder";
-import { useItemUpdate } from "../../hooks/item/useItemUpdate";
 import { useLiveItem } from "../../hooks/item/useLiveItem";
 import { useDateFormat, useNow, useToday } from "../../stores/clockStore";
 import { closeSheet } from "../../stores/sheetStore";
@@ -24,15 +25,20 @@ export default function TaskTimeSheet({ initialTask }) {
   const today = useToday();
   const { formatDayAndTime } = useDateFormat();
   const task = useLiveItem(initialTask);
-  const updateTask = useItemUpdate(task);
-  const addReminder = useDefaultReminder(task, updateTask);
+  const runWrite = useWrite();
+  // The time and the reminder depend on each other, and `task` can be one write behind.
+  const updateTask = (getChanges) =>
+    runWrite((transaction) => updateItemWith(transaction, task.id, getChanges));
+  const addReminder = useDefaultReminder(updateTask);
   const fireAt = getReminderInstant(task, now);
 
   return (
     <SheetContent title="Time">
       <TaskTimeOptions
         time={getTaskTime(task)}
-        onChange={(time) => updateTask(applyTaskTime(task, time, today))}
+        onChange={(time) =>
+          updateTask((storedTask) => applyTaskTime(storedTask, time, today))
+        }
       />
       {task.status !== "done" && (
         <Group>
@@ -42,7 +48,7 @@ export default function TaskTimeSheet({ initialTask }) {
             subtitle={fireAt && formatDayAndTime(fireAt, today)}
             isOn={hasReminder(task)}
             onChange={(isOn) =>
-              isOn ? addReminder() : updateTask(applyReminderRemoval(task))
+              isOn ? addReminder() : updateTask(applyReminderRemoval)
             }
           />
         </Group>

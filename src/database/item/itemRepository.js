@@ -89,6 +89,12 @@ export async function updateItem(transaction, itemId, changes) {
   return updatedItem;
 }
 
+/** `updateItem` with the changes that `getChanges(item)` derives from the stored item. */
+export async function updateItemWith(transaction, itemId, getChanges) {
+  const item = await requireRecord(transaction, ITEM, itemId);
+  return updateItem(transaction, itemId, getChanges(item));
+}
+
 export function saveEditedTitle(transaction, itemId, title, baseTitle) {
   return saveEditedText(
     transaction,

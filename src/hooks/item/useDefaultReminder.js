@@ -4,16 +4,23 @@ import { useClockStore } from "../../stores/clockStore";
 import { useSingleFlight } from "../useSingleFlight";
 import { useNotificationPermission } from "./useNotificationPermission";
 
-/** Returns `addReminder()`, which requests permission and passes the default reminder of `item` to `onChange`. */
-export function useDefaultReminder(item, onChange) {
+function getReminderDefaults(item) {
+  const { now, locale } = useClockStore.getState();
+  const statedTime =
+    item.dueTime ??
+    detectDate(item.title, item.createdAt, locale)?.time ??
+    null;
+  return getDefaultReminder(item, now, statedTime);
+}
+
+/**
+ * Returns `addReminder()`, which requests permission and then calls `applyChanges` with
+ * a function from an item to the changes that add its default reminder.
+ */
+export function useDefaultReminder(applyChanges) {
   const { requestPermission } = useNotificationPermission();
   return useSingleFlight(async () => {
     await requestPermission();
-    const { now, locale } = useClockStore.getState();
-    const statedTime =
-      item.dueTime ??
-      detectDate(item.title, item.createdAt, locale)?.time ??
-      null;
-    onChange(getDefaultReminder(item, now, statedTime));
+    applyChanges(getReminderDefaults);
   });
 }

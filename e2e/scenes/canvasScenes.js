@@ -24,6 +24,7 @@ async function startLink(page) {
 }
 
 async function panIntoEmptySpace(page) {
+  await page.getByTestId("board-node").first().waitFor();
   for (let index = 0; index < 3; index += 1)
     await dragTouch(page, { x: 4, y: 300 }, { x: 300, y: 300 });
   await page.getByRole("button", { name: "Back to my ideas" }).waitFor();

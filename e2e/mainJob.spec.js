@@ -9,7 +9,14 @@ import {
   tapOption,
   waitForSheetRemoval,
 } from "./scenes/steps";
-import { dragTouch, expect, getCenter, openApp, test } from "./support";
+import {
+  dragTouch,
+  expect,
+  getCenter,
+  openApp,
+  test,
+  waitForIdle,
+} from "./support";
 
 test("a captured note becomes a task in Today and survives a reload", async ({
   page,
@@ -78,6 +85,7 @@ test("scrolling the Library loads further pages", async ({ page }) => {
   const list = page.getByTestId("screen-list");
   const getScrollHeight = () => list.evaluate((node) => node.scrollHeight);
   await expect.poll(getScrollHeight).toBeGreaterThan(1500);
+  await waitForIdle(page);
   const firstPageHeight = await getScrollHeight();
 
   await list.evaluate((node) => (node.scrollTop = node.scrollHeight));

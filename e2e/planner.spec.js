@@ -1,5 +1,12 @@
 import { openTab, scrollUntilVisible } from "./scenes/steps";
-import { dragTouch, expect, getCenter, openApp, test } from "./support";
+import {
+  dragTouch,
+  expect,
+  getCenter,
+  openApp,
+  test,
+  waitForIdle,
+} from "./support";
 
 async function swipeTask(page, distance) {
   await openApp(page, { seed: "demo" });
@@ -30,6 +37,7 @@ test("tapping the selected tab returns to the slider", async ({ page }) => {
   await openApp(page, { seed: "demo" });
   await openTab(page, "Planner");
   await page.getByRole("button", { name: "Add a task" }).waitFor();
+  await waitForIdle(page);
   await page.getByTestId("screen-list").evaluate((list) => list.scroll(0, 500));
   await expect(page.getByRole("slider")).not.toBeInViewport();
 

@@ -27,6 +27,15 @@ export async function tapListButton(page, name) {
   await tapButton(page, name);
 }
 
+/** Holds a button until `expectedText`, the effect of its long press, appears. */
+export async function holdButton(page, name, expectedText) {
+  await skipShortDelays(page);
+  await page.getByRole("button", { name }).hover();
+  await page.mouse.down();
+  await waitForText(page, expectedText);
+  await page.mouse.up();
+}
+
 export function waitForText(page, text) {
   return page.getByText(text).first().waitFor();
 }

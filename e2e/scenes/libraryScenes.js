@@ -2,6 +2,7 @@ import { prependStep } from "./prependStep";
 import {
   captureNote,
   fillField,
+  holdButton,
   openTab,
   searchLibrary,
   tapButton,
@@ -38,12 +39,7 @@ export const LIBRARY_SCENES = prependStep(
     },
     {
       name: "library-card-menu",
-      async prepare(page) {
-        await page
-          .getByRole("button", { name: "Passport" })
-          .click({ delay: 700 });
-        await waitForText(page, "Unpin");
-      },
+      prepare: (page) => holdButton(page, "Passport", "Unpin"),
     },
     {
       name: "library-checklist-match",

@@ -74,6 +74,7 @@ export const LIBRARY_SCENES = prependStep(
     },
     {
       name: "library-tag-progress",
+      isAnimated: true,
       async prepare(page) {
         await page.evaluate(() =>
           window.devControls.showTagEditProgress(12400),

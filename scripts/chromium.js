@@ -15,7 +15,7 @@ function findChromium() {
       .flatMap((directory) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
       )
-      .find((candidatePath) => fs.existsSync(candidatePath));
+      .find((filePath) => fs.existsSync(filePath));
 
   if (!executablePath) {
     throw new Error(

@@ -17,12 +17,12 @@ export function selectSpeechLocale(phoneTag, installedTags) {
   if (installedTags.includes(phoneTag)) return phoneTag;
   const { language, region } = parseLocale(phoneTag);
   const defaultRegion = DEFAULT_REGIONS[language] ?? language.toUpperCase();
-  const candidates = installedTags
+  const languageLocales = installedTags
     .map(parseLocale)
     .filter((locale) => locale.language === language);
   const closest =
-    candidates.find((locale) => locale.region === region) ??
-    candidates.find((locale) => locale.region === defaultRegion) ??
-    candidates[0];
+    languageLocales.find((locale) => locale.region === region) ??
+    languageLocales.find((locale) => locale.region === defaultRegion) ??
+    languageLocales[0];
   return closest?.tag ?? null;
 }

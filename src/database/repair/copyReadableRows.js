@@ -8,7 +8,10 @@ import { listTableLayouts, matchesLayout, toRow } from "./tableLayouts";
 
 const REJECTED_ROW_MESSAGE = /constraint failed|datatype mismatch/;
 
-/** Without a header, a file has the last version whose new tables or indexes it names. */
+/**
+ * The schema version of a file whose header is damaged: the latest version that
+ * introduced one of the tables or indexes in `treesByName`.
+ */
 function inferSchemaVersion(treesByName) {
   const getFirstVersion = (name) =>
     MIGRATIONS.findIndex((sql) =>
@@ -43,7 +46,10 @@ async function insertRow(connection, table, row) {
   }
 }
 
-/** Each page with the layouts that its rows can have. */
+/**
+ * Returns `{ pageNumber, possibleLayouts }` for each page, with the layouts that its
+ * rows can have.
+ */
 function listPageSources(reader, treesByName, layouts) {
   const reachablePages = new Set(
     [...treesByName.values()].flatMap((tree) => tree.pageNumbers),
@@ -54,11 +60,11 @@ function listPageSources(reader, treesByName, layouts) {
   // secure_delete zeroes free pages, so an unreachable b-tree page holds live rows.
   const unreachableSources = reader.allPageNumbers
     .filter((pageNumber) => !reachablePages.has(pageNumber))
-    .map((pageNumber) => ({ pageNumber, candidates: damagedLayouts }));
+    .map((pageNumber) => ({ pageNumber, possibleLayouts: damagedLayouts }));
   const reachableSources = layouts.flatMap((layout) =>
     (treesByName.get(layout.name)?.pageNumbers ?? []).map((pageNumber) => ({
       pageNumber,
-      candidates: [layout],
+      possibleLayouts: [layout],
     })),
   );
   return [...unreachableSources, ...reachableSources];
@@ -86,18 +92,18 @@ export async function copyReadableRows(file, connection) {
   const copiedTables = new Set();
   const fragments = [];
 
-  async function copyPage({ pageNumber, candidates }) {
+  async function copyPage({ pageNumber, possibleLayouts }) {
     const page = await reader.readPage(pageNumber);
     if (!page) return;
-    for (const record of reader.readRecords(page)) {
-      const layout = candidates.find(
-        (candidate) =>
-          candidate.isIndex === page.isIndex &&
-          matchesLayout(candidate, record),
+    for (const tuple of reader.readTuples(page)) {
+      const layout = possibleLayouts.find(
+        (possibleLayout) =>
+          possibleLayout.isIndex === page.isIndex &&
+          matchesLayout(possibleLayout, tuple),
       );
       if (!layout) continue;
-      const row = toRow(layout, record);
-      if (record.isComplete && (await insertRow(connection, layout.name, row)))
+      const row = toRow(layout, tuple);
+      if (tuple.isComplete && (await insertRow(connection, layout.name, row)))
         copiedTables.add(layout.name);
       else if (layout.name === TABLE.notes && row.body && !row.deletedAt)
         fragments.push({ body: row.body, createdAt: row.createdAt });

@@ -4,7 +4,7 @@ import {
   FILE_HEADER_SIZE,
   parseFileHeader,
   parsePage,
-  parseRecord,
+  parseTuple,
 } from "./pageFormat";
 
 function concatenateChunks(chunks) {
@@ -62,11 +62,14 @@ export function createPageReader(file) {
     return concatenateChunks(chunks);
   }
 
-  /** `{ rowid, values, isComplete }` for each cell of `page` that can be decoded. */
-  function readRecords(page) {
+  /**
+   * The tuple `{ rowid, values, isComplete }` of each cell of `page` that can be
+   * decoded.
+   */
+  function readTuples(page) {
     return page.cells.flatMap((cell) => {
-      const record = parseRecord(readPayload(cell), cell.payloadSize);
-      return record ? [{ ...record, rowid: cell.rowid }] : [];
+      const tuple = parseTuple(readPayload(cell), cell.payloadSize);
+      return tuple ? [{ ...tuple, rowid: cell.rowid }] : [];
     });
   }
 
@@ -89,7 +92,7 @@ export function createPageReader(file) {
     schemaVersion,
     allPageNumbers: Array.from({ length: pageCount }, (_, index) => index + 1),
     readPage,
-    readRecords,
+    readTuples,
     walkTree,
   };
 }

@@ -115,10 +115,11 @@ function decodeValue(serialType, bytes) {
 }
 
 /**
- * Returns `{ values, isComplete }`, or null if `payload` is not a record. When it is
- * shorter than `payloadSize`, text at the cut keeps its start and later values are undefined.
+ * Decodes a row's values from SQLite's "record format" into `{ values, isComplete }`,
+ * or returns null if `payload` is not in that format. If `payload` is shorter than
+ * `payloadSize`, the text that it ends in is truncated, and later values are undefined.
  */
-export function parseRecord(payload, payloadSize) {
+export function parseTuple(payload, payloadSize) {
   const view = createView(payload);
   const values = [];
   try {

@@ -1,6 +1,6 @@
 const SCHEMA_PAGE = 1;
 
-function isSchemaRecord({ values }) {
+function isSchemaTuple({ values }) {
   return (
     values.length === 5 &&
     ["table", "index"].includes(values[0]) &&
@@ -18,7 +18,7 @@ export async function readSourceSchema(reader) {
   for (const pageNumber of pageNumbers) {
     const page = await reader.readPage(pageNumber);
     if (!page || page.isIndex) continue;
-    for (const { values } of reader.readRecords(page).filter(isSchemaRecord)) {
+    for (const { values } of reader.readTuples(page).filter(isSchemaTuple)) {
       const [, name, , rootPage] = values;
       // A virtual table has no b-tree.
       if (rootPage > 0) treesByName.set(name, await reader.walkTree(rootPage));

@@ -18,7 +18,7 @@ export async function requestFullListing(transaction) {
   await transaction.run("UPDATE syncProgress SET fullyListedAt = NULL");
 }
 
-export async function recordCompletedSync(transaction) {
+export async function saveSyncCompletion(transaction) {
   await transaction.run("UPDATE syncProgress SET lastSyncedAt = ?", [
     transaction.now,
   ]);

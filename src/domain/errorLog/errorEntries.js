@@ -16,8 +16,8 @@ const SQLITE_CODES_BY_PHRASE = {
 };
 
 function getSqliteCode(message) {
-  const phrase = Object.keys(SQLITE_CODES_BY_PHRASE).find((candidate) =>
-    message.includes(candidate),
+  const phrase = Object.keys(SQLITE_CODES_BY_PHRASE).find((knownPhrase) =>
+    message.includes(knownPhrase),
   );
   return SQLITE_CODES_BY_PHRASE[phrase];
 }

@@ -12,7 +12,10 @@ export function normalizeText(text) {
   return text.replace(/\r\n?/g, "\n").replaceAll("\0", "");
 }
 
-/** The start of `text` that fits in a note. It ends at a line or a word, if its second half has one. */
+/**
+ * The start of `text` that fits in a note. It ends at the last line break, or else the
+ * last space, if that is in its second half.
+ */
 function takeFirstPart(text) {
   // The slice bounds the work: a character is at most two code units.
   const start = text.slice(0, 2 * MAX_BODY_LENGTH + 2);
@@ -22,7 +25,7 @@ function takeFirstPart(text) {
     truncateText(start, MAX_BODY_LENGTH) ||
     [...start].slice(0, MAX_BODY_LENGTH).join("");
   const index = [part.lastIndexOf("\n"), part.lastIndexOf(" ")].find(
-    (candidate) => candidate > part.length / 2,
+    (separatorIndex) => separatorIndex > part.length / 2,
   );
   return index === undefined ? part : part.slice(0, index + 1);
 }
@@ -35,7 +38,10 @@ export function splitBody(body) {
   return parts.filter((part) => !isBlank(part)).map((part) => part.trimEnd());
 }
 
-/** A label that is too long for a tag, or one too many, is in `overflow`. */
+/**
+ * Returns `{ tags, overflow }`. `overflow` has the labels that are too long for a tag,
+ * or past a note's limit.
+ */
 function convertLabels(labels) {
   const names = [...new Set(labels.map(normalizeTag))].filter(
     (name) => name !== "",
@@ -71,12 +77,14 @@ export function createNoteRecords(note, now) {
     updatedAt,
     deleted: false,
     data: {
-      // Library lists the newest first, so the parts read in order.
+      // Library lists the newest first, so each part is 1 ms older than the one before
+      // it.
       createdAt: createdAt - index,
       body: part,
       tags,
       pinnedAt: note.isPinned ? updatedAt : null,
-      // A file without dates would otherwise fill Planner's suggestions.
+      // Imported notes make no task suggestions. Undated ones count as recent, and
+      // would fill Planner.
       taskSuggestionDismissedAt: updatedAt,
       fieldVersions: { body: [[getImportWriterId(note.source), updatedAt]] },
     },

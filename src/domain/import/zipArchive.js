@@ -7,8 +7,8 @@ import { ImportError } from "./importErrors";
 
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
-const END_RECORD = { signature: 0x06054b50, size: 22 };
-const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 };
+const DIRECTORY_END = { signature: 0x06054b50, size: 22 };
+const ZIP64_DIRECTORY_END = { signature: 0x06064b50, size: 56 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
 const MAX_COMMENT_SIZE = 0xffff;
 const ZIP64_EXTRA_ID = 1;
@@ -42,17 +42,17 @@ function readStructure(reader, offset, { signature, size }) {
 export function isZipArchive(reader) {
   if (reader.size < 4) return false;
   const signature = createView(reader.readBytes(0, 4)).getUint32(0);
-  return [LOCAL_HEADER.signature, END_RECORD.signature].includes(signature);
+  return [LOCAL_HEADER.signature, DIRECTORY_END.signature].includes(signature);
 }
 
 function findDirectory(reader) {
   const tailSize = Math.min(
     reader.size,
-    ZIP64_LOCATOR.size + END_RECORD.size + MAX_COMMENT_SIZE,
+    ZIP64_LOCATOR.size + DIRECTORY_END.size + MAX_COMMENT_SIZE,
   );
   const tail = createView(readBytes(reader, reader.size - tailSize, tailSize));
-  let index = tailSize - END_RECORD.size;
-  while (index >= 0 && tail.getUint32(index) !== END_RECORD.signature)
+  let index = tailSize - DIRECTORY_END.size;
+  while (index >= 0 && tail.getUint32(index) !== DIRECTORY_END.signature)
     index -= 1;
   if (index < 0) throw new ImportError("damagedZip");
 
@@ -65,12 +65,15 @@ function findDirectory(reader) {
       entryCount: tail.getUint16(index + 10),
       offset: tail.getUint32(index + 16),
     };
-  const record = readStructure(
+  const directoryEnd = readStructure(
     reader,
     tail.getUint64(locatorIndex + 8),
-    ZIP64_END_RECORD,
+    ZIP64_DIRECTORY_END,
   );
-  return { entryCount: record.getUint64(32), offset: record.getUint64(48) };
+  return {
+    entryCount: directoryEnd.getUint64(32),
+    offset: directoryEnd.getUint64(48),
+  };
 }
 
 /** Replaces each placeholder in `values` with the next number of the zip64 field in `extraBytes`. */
@@ -120,7 +123,8 @@ function readEntryBytes(
   if (flags & ENCRYPTED_FLAG) throw new ImportError("encrypted");
   if (!Object.values(METHOD).includes(method))
     throw new ImportError("compression");
-  // Deflate never doubles its input, so this bounds the read by `size`.
+  // Deflate never doubles its input, so a larger `compressedSize` is damage. Refusing
+  // it keeps a small `size` from causing a huge read.
   if (compressedSize > 2 * size + 1024) throw new ImportError("damagedZip");
   const header = readStructure(reader, headerOffset, LOCAL_HEADER);
   const dataOffset =
@@ -136,7 +140,8 @@ function readEntryBytes(
 
 /**
  * Returns `{ entryCount, readEntries }`. `readEntries()` yields each entry as
- * `{ path, size, modifiedAt, readBytes() }`. All of them throw an ImportError.
+ * `{ path, size, modifiedAt, readBytes() }`. This function, `readEntries` and
+ * `readBytes` throw an ImportError for an archive or entry that cannot be read.
  */
 export function openZipArchive(reader) {
   const directory = findDirectory(reader);

@@ -60,15 +60,15 @@ function listAddressLinks(text) {
     .filter(Boolean);
 }
 
-function isPhoneNumber(candidate, textBefore, textAfter) {
-  const digitCount = candidate.replace(/\D/g, "").length;
+function isPhoneNumber(digitGroups, textBefore, textAfter) {
+  const digitCount = digitGroups.replace(/\D/g, "").length;
   if (digitCount < MIN_PHONE_DIGITS || digitCount > MAX_PHONE_DIGITS)
     return false;
-  if (DATE.test(candidate)) return false;
+  if (DATE.test(digitGroups)) return false;
   if (CODE_PREFIX.test(textBefore) || CODE_SUFFIX.test(textAfter)) return false;
   return (
     PHONE_PREFIX.test(textBefore) ||
-    PHONE_FORMATS.some((format) => format.test(candidate))
+    PHONE_FORMATS.some((format) => format.test(digitGroups))
   );
 }
 

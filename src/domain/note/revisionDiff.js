@@ -1,7 +1,8 @@
 import { tokenizeText } from "../search/tokenize";
 
 const MAX_MINOR_WORD_COUNT = 2;
-// Comparing sentences in pairs is quadratic, so more added sentences count as one.
+// Comparing sentences in pairs is quadratic. Above this count, the added sentences are
+// compared as one.
 const MAX_COMPARED_SENTENCE_COUNT = 30;
 // A line, or the part of one up to a sentence terminator.
 const SENTENCE = /\S.*?(?:[.!?](?=\s)|[。！？]|$)/gm;
@@ -76,11 +77,14 @@ function diffSentences(before, after) {
   };
 }
 
-/** The `removed` sentences of which no `added` sentence has most of the words. */
+/**
+ * The `removed` sentences that were not merely reworded: no `added` sentence has more
+ * than half of their words.
+ */
 function listLostSentences({ removed, added }) {
-  const candidates =
+  const comparedSentences =
     added.length > MAX_COMPARED_SENTENCE_COUNT ? [added.flat()] : added;
-  const termSets = candidates.map(
+  const termSets = comparedSentences.map(
     (tokens) => new Set(tokens.map(({ term }) => term)),
   );
   const isRetainedIn = (tokens, terms) =>

@@ -6,7 +6,7 @@ test.each([
   [181, null],
 ])("the countdown %i minutes before the start is %s", (minutes, expected) => {
   const start = minutes * MINUTE_MS;
-  const occurrence = { start, end: start + MINUTE_MS, isAllDay: false };
+  const agendaEntry = { start, end: start + MINUTE_MS, isAllDay: false };
 
-  expect(describeCountdown(occurrence, true, 0)).toBe(expected);
+  expect(describeCountdown(agendaEntry, true, 0)).toBe(expected);
 });

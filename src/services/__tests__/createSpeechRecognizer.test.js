@@ -20,13 +20,13 @@ function createRecognizer(platform, overrides) {
 
 async function startSession(platform) {
   const { speechModule, recognizer } = createRecognizer(platform);
-  const recorded = { text: "", endReasons: [] };
+  const received = { text: "", endReasons: [] };
   const session = await recognizer.startSession({
     onTranscript: ({ finalText, interimText }) =>
-      (recorded.text = `${finalText} ${interimText}`.trim()),
-    onEnd: (reason) => recorded.endReasons.push(reason),
+      (received.text = `${finalText} ${interimText}`.trim()),
+    onEnd: (reason) => received.endReasons.push(reason),
   });
-  return { speechModule, session, recorded };
+  return { speechModule, session, received };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -125,24 +125,24 @@ test.each([
     ],
   ],
 ])("%s yields every word once", async (_name, platform, results) => {
-  const { speechModule, recorded } = await startSession(platform);
+  const { speechModule, received } = await startSession(platform);
 
   for (const [transcript, isFinal] of results)
     speechModule.emitResult(transcript, isFinal);
   speechModule.emitEvent("end");
 
-  expect(recorded.text).toBe("buy stamps and tape");
+  expect(received.text).toBe("buy stamps and tape");
 });
 
 test("Android's client error after a stop is a normal stop that keeps the interim text", async () => {
-  const { speechModule, session, recorded } = await startSession(ANDROID);
+  const { speechModule, session, received } = await startSession(ANDROID);
   speechModule.emitResult("buy stamps", INTERIM);
 
   session.stop();
   speechModule.emitEvent("error", { error: "client" });
   speechModule.emitEvent("end");
 
-  expect(recorded).toEqual({ text: "buy stamps", endReasons: ["stopped"] });
+  expect(received).toEqual({ text: "buy stamps", endReasons: ["stopped"] });
 });
 
 test.each([
@@ -159,22 +159,22 @@ test.each([
   ["network", "failed"],
   ["unknown", "failed"],
 ])("the error %s ends the session once, as %s", async (error, expected) => {
-  const { speechModule, recorded } = await startSession(IOS);
+  const { speechModule, received } = await startSession(IOS);
 
   speechModule.emitEvent("error", { error });
   speechModule.emitEvent("end");
   jest.runAllTimers();
 
-  expect(recorded.endReasons).toEqual([expected]);
+  expect(received.endReasons).toEqual([expected]);
 });
 
 test("an error without an end event still ends the session", async () => {
-  const { speechModule, recorded } = await startSession(IOS);
+  const { speechModule, received } = await startSession(IOS);
 
   speechModule.emitEvent("error", { error: "audio-capture" });
   jest.runAllTimers();
 
-  expect(recorded.endReasons).toEqual(["failed"]);
+  expect(received.endReasons).toEqual(["failed"]);
 });
 
 test("iOS gives the audio session back at the end", async () => {

@@ -15,9 +15,9 @@ export async function checkCalendarAccess(
   if (!(await calendarService.hasPermission())) return { status: "revoked" };
   const calendars = await calendarService.listCalendars();
   const calendar = calendars.find(
-    (candidate) =>
-      candidate.id === calendarId &&
-      getCalendarFingerprint(candidate) === calendarFingerprint,
+    (deviceCalendar) =>
+      deviceCalendar.id === calendarId &&
+      getCalendarFingerprint(deviceCalendar) === calendarFingerprint,
   );
   return calendar ? { status: "ready", calendar } : { status: "missing" };
 }

@@ -11,7 +11,8 @@ import { getOutsideChanges } from "../../domain/calendar/outsideChanges";
 import { isEqualData } from "../../utils/isEqualData";
 import { checkCalendarAccess } from "./calendarAccess";
 
-// A missed appointment is often moved to a later day.
+// Past events are followed too, because a missed appointment is often moved to a later
+// day.
 const FOLLOWED_PAST_DAY_COUNT = 30;
 
 /**
@@ -52,7 +53,7 @@ async function applyOutsideChanges(transaction, write, event) {
 async function reconcileEvent(context, write, event) {
   const { database, calendarService, calendarId } = context;
   const { itemId } = write;
-  const recordChanges = (changes) =>
+  const saveWriteChanges = (changes) =>
     database.write((transaction) =>
       updateCalendarWrite(transaction, itemId, changes),
     );
@@ -70,21 +71,21 @@ async function reconcileEvent(context, write, event) {
     const { title, start, end } = item;
     if (!isEqualData(getWrittenFields(item), getWrittenFields(event)))
       await calendarService.updateEvent(event.id, { title, start, end });
-    await recordChanges({
+    await saveWriteChanges({
       ...getWrittenFields(item),
       calendarEventId: event.id,
       hasFailed: 0,
     });
   } else if (write.calendarEventId !== null) {
     // The user removed the event in their calendar.
-    await recordChanges({
+    await saveWriteChanges({
       intent: "none",
       calendarEventId: null,
       hasFailed: 0,
     });
   } else {
-    // Recorded first, so that a retry knows where to look for this event.
-    await recordChanges({ ...getWrittenFields(write), calendarId });
+    // Stored before the event is created, so that a retry knows where to look for it.
+    await saveWriteChanges({ ...getWrittenFields(write), calendarId });
     const { title, start, end } = write;
     const calendarEventId = await calendarService.createEvent(calendarId, {
       itemId,
@@ -92,7 +93,7 @@ async function reconcileEvent(context, write, event) {
       start,
       end,
     });
-    await recordChanges({ calendarEventId, hasFailed: 0 });
+    await saveWriteChanges({ calendarEventId, hasFailed: 0 });
   }
 }
 

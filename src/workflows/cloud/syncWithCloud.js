@@ -1,7 +1,7 @@
 import { getSyncSummary } from "../../database/sync/cloudFileRepository";
 import {
   getSyncProgress,
-  recordCompletedSync,
+  saveSyncCompletion,
 } from "../../database/sync/syncProgressRepository";
 import { PULL_STEPS } from "./pullChanges";
 import { PUSH_STEPS } from "./pushChanges";
@@ -37,6 +37,6 @@ export async function syncWithCloud(
   if (isCancelled() || !isListingReliable) return false;
   const { remainingCount, skippedCount } = await database.read(getSyncSummary);
   const isComplete = remainingCount + skippedCount === 0;
-  if (isComplete) await database.write(recordCompletedSync);
+  if (isComplete) await database.write(saveSyncCompletion);
   return isComplete;
 }

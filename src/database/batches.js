@@ -5,7 +5,7 @@ import { createYielder } from "../utils/createYielder";
 export const BATCH_SIZE = 128;
 const MAX_BATCH_TEXT_LENGTH = 48_000;
 
-/** `data`, the fields of a record, need not be valid. */
+/** The length of the main text in a record's `data`, which can be an unvalidated value. */
 function getTextLength(data) {
   const text = data?.body ?? data?.text ?? data?.title;
   return typeof text === "string" ? text.length : 0;

@@ -54,8 +54,9 @@ export function createDatabase(
         markChanged: (table) => changedTables.add(table),
       }),
     );
-    // The write-ahead log still holds erased text. If emptying it fails, the
-    // commit stands, and later writes overwrite the log.
+    // Erased text is still in the write-ahead log, so a checkpoint empties the log. A
+    // failed checkpoint is ignored: the commit has succeeded, and later writes
+    // overwrite the log.
     if (
       changedTables.has(EVENT.erasures) ||
       changedTables.has(EVENT.indexErasures)

@@ -14,8 +14,9 @@ import {
 } from "./search/searchIndex";
 
 // Each synced entity's definition, with its storage. After rows are written or deleted,
-// `updateIndex` and each of `observers` take `(transaction, changes)`. A change is
-// `{ previous, next }`: `previous` is null for a new record, and `next` for a deleted one.
+// `updateIndex` and each of `observers` are called with `(transaction, changes)`. A
+// change is `{ previous, next }`: `previous` is null for a new record, and `next` is
+// null for a deleted one.
 
 export const NOTE = {
   ...NOTE_DEFINITION,

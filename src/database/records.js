@@ -97,8 +97,11 @@ export async function requireRecord(transaction, entity, id) {
 
 /**
  * Creates a record, with the defaults of its entity. Passing a deleted record as
- * `fields` restores it. An automatic insertion has no versions, so it loses to any edit.
- * `version` replaces this write's own, for a record that other devices can create too.
+ * `fields` restores it.
+ * - `isAutomatic`: the app, not the user, creates the record. It gets no versions, so
+ *   it loses to any edit in a merge.
+ * - `version`: the `[writerId, writtenAt]` to store instead of this write's own, for a
+ *   record that other devices can derive too.
  */
 export async function insertRecord(
   transaction,
@@ -144,8 +147,8 @@ export async function updateRecord(transaction, entity, id, changes) {
 }
 
 /**
- * Applies `getChanges(record)` to each of `records`, which are whole and current, in
- * a few statements. Returns the records that changed.
+ * Applies `getChanges(record)` to each of `records`, in a few statements. `records`
+ * must have every column and equal the stored rows. Returns the records that changed.
  */
 export async function updateRecords(transaction, entity, records, getChanges) {
   const updates = records
@@ -196,8 +199,9 @@ export async function deleteRecord(transaction, entity, id, options) {
 }
 
 /**
- * Replaces each of `records`, which are current, with a tombstone that also stores
- * `extraData`. An automatic deletion adds no version, so it loses to any later edit.
+ * Replaces each of `records`, which must equal the stored rows, with a tombstone that
+ * also stores `extraData`. With `isAutomatic` the tombstone gets no new version, so it
+ * loses to any later edit in a merge.
  */
 export async function deleteRecords(
   transaction,

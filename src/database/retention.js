@@ -45,7 +45,7 @@ export async function startMissingRetentions(transaction) {
   );
 }
 
-/** The latest start of a retention period that is over. */
+/** A retention period that started at or before the returned instant is over. */
 export async function getRetentionCutoff(transaction) {
   const { confirmedAt } = await transaction.getFirst(
     "SELECT confirmedAt FROM retentionClock",
@@ -53,7 +53,10 @@ export async function getRetentionCutoff(transaction) {
   return getPurgeCutoff(Math.min(confirmedAt, transaction.now));
 }
 
-/** Reads the phone's clock, and returns the new `getRetentionCutoff`. */
+/**
+ * Advances the retention clock to `transaction.now`, and returns the new
+ * `getRetentionCutoff`.
+ */
 export async function updateRetentionCutoff(transaction) {
   const { confirmedAt, jumpedAt, readAt } = advanceRetentionClock(
     await transaction.getFirst("SELECT * FROM retentionClock"),

@@ -39,8 +39,9 @@ export async function listSoftDeletedRecords(transaction) {
 }
 
 /**
- * A batch for `writeInBatches`, which permanently deletes the soft-deleted records among
- * `ids`. The notes come last, because their last batch starts the erasure of all words.
+ * A batch for `writeInBatches`, which permanently deletes the soft-deleted records
+ * among `ids`. Notes are purged after canvases, because the last batch of `purgeNotes`
+ * starts the erasure of every search table.
  */
 export async function purgeRecords(transaction, ids, options) {
   return (

@@ -1,4 +1,5 @@
-// Up to this distance from `minimum`, the search skips no unused key.
+// The search tests every key up to this distance from `minimum`, and then doubles its
+// step.
 const LINEAR_SEARCH_LENGTH = 32;
 
 /**

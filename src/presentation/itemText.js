@@ -70,7 +70,10 @@ function describeNotableCost({ energyCost }) {
   return energyCost === "low" ? null : ENERGY_COST_LABELS[energyCost];
 }
 
-/** `describeDueDate` for a task under the heading of its planned day, which it does not repeat. */
+/**
+ * `describeDueDate` for a task that is listed under a day's heading, which omits that
+ * day.
+ */
 function describeDueDateUnderHeading(task, today, dateFormat) {
   const isOnPlannedDay =
     !isSnoozed(task, today) &&

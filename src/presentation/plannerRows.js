@@ -147,7 +147,8 @@ function buildTodayRows(agenda, { expanded, taskSuggestions }) {
     upcomingDays,
     laterItems,
   } = agenda;
-  // They precede an empty state, whose illustration would push them off a small screen.
+  // The suggestions come before an empty state, whose illustration would push them off
+  // a small screen.
   const suggestionRows = buildSuggestionRows(
     taskSuggestions,
     expanded.suggestions,

@@ -29,7 +29,7 @@ const ORDINAL_SUFFIXES = {
   23: "rd",
   31: "st",
 };
-// It starts on a Sunday and has a 29 February.
+// A year that starts on a Sunday and has a 29 February, for naming weekdays and dates.
 const REFERENCE_YEAR = 2012;
 
 /** `weekday` is a `Date#getDay` index. */
@@ -92,8 +92,9 @@ export function describeLateCompletion(task, completedAt, dateFormat) {
 }
 
 /**
- * "For Tuesday" if a recurring `task` that is due was created shortly after midnight,
- * when its row replaces that of the previous day. Otherwise null.
+ * "For Tuesday" if `task` is a due occurrence that was created today before the day's
+ * start hour, and otherwise null. The user has just completed the previous day's
+ * occurrence, and the new row would look like the same one.
  */
 export function describeOccurrenceDay(task, today, dateFormat) {
   const isReplacement =

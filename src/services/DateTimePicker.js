@@ -22,8 +22,8 @@ function InlinePicker({ mode, value, label, isDark, accentColor, onChange }) {
   );
 }
 
-// The library's Android component reopens its dialog whenever a callback prop
-// changes, which discards the user's selection. This one opens it once.
+// The library's Android component reopens its dialog whenever a callback prop changes,
+// which discards the value that the user has picked. This one opens it once.
 function DialogPicker({ mode, value, is24Hour, onChange, onClose }) {
   const closePicker = useEffectEvent(() => onClose());
 

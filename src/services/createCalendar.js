@@ -94,8 +94,9 @@ export function createCalendar({ api, legacyApi, platform }) {
     },
 
     async updateEvent(eventId, fields) {
-      // An update erases what it omits. `timeZone` is left out, because iOS
-      // reports an abbreviation that it does not accept back.
+      // An update clears each field that it omits, so the event's other fields are
+      // passed back. `timeZone` is left out, because iOS reports an abbreviation that
+      // it does not accept back.
       const nativeEvent = await legacyApi.getEventAsync(eventId);
       const { notes, location, alarms, availability, startDate, endDate } =
         nativeEvent;

@@ -2,7 +2,7 @@ import { openFileReader } from "./openFileReader";
 
 // Holds one directory for each transfer, named `<creation time>-<sequence number>`.
 const ROOT_DIRECTORY_NAME = "transfers";
-// Where version 1.0 of the app left its picked and shared files.
+// Version 1.0 left its picked and shared files in these cache directories.
 const LEGACY_DIRECTORY_NAMES = ["DocumentPicker", "Download"];
 
 /**

@@ -33,7 +33,8 @@ export function createIncomingShares({
   }
 
   function acknowledgeShare(text) {
-    // A later share replaces the payloads, and has its own acknowledgement.
+    // If a later share has replaced the payloads, they stay until that one is
+    // acknowledged.
     if (readSharedText() === text) sharing.clearSharedPayloads();
     if (unacknowledgedText === text) unacknowledgedText = null;
   }

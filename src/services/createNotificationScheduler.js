@@ -73,7 +73,8 @@ export function createNotificationScheduler({
 
   function acknowledgeResponse(notificationId) {
     api.clearLastNotificationResponse();
-    // Android leaves a notification displayed after a button press. A failure only leaves it there.
+    // Android leaves a notification displayed after a button press. A failed dismissal
+    // is ignored, because the press has been applied.
     api.dismissNotificationAsync(notificationId).catch(() => {});
   }
 
@@ -82,7 +83,8 @@ export function createNotificationScheduler({
     notification: { request, date },
   }) {
     const isTap = actionIdentifier === api.DEFAULT_ACTION_IDENTIFIER;
-    // A button press is deduplicated in the database, so that a failed one can be repeated.
+    // Only taps are deduplicated here. The database deduplicates button presses, so
+    // that the user can repeat one that failed.
     if (isTap) {
       const tapKey = `${request.identifier} ${date}`;
       if (tapKey === lastTapKey) return;
@@ -110,8 +112,9 @@ export function createNotificationScheduler({
 
   return {
     /**
-     * Whether a system setting decides if a notification can be an hour late.
-     * No module exposes its value, and it applies at the time of scheduling.
+     * Whether the phone has the Alarms & reminders setting, without which a
+     * notification can be an hour late. No module exposes its value, and a change
+     * affects only the notifications that are scheduled afterwards.
      */
     hasExactAlarmSetting:
       isAndroid && platform.Version >= MIN_EXACT_ALARM_SETTING_API_LEVEL,

@@ -5,8 +5,9 @@ import { selectSpeechLocale } from "./selectSpeechLocale";
 const MIN_ANDROID_API_LEVEL = 33;
 
 /**
- * On-device dictation over `ExpoSpeechRecognitionModule`. On iOS the guarantee
- * for the chosen locale comes from patches/expo-speech-recognition.
+ * On-device dictation over `ExpoSpeechRecognitionModule`. On iOS,
+ * patches/expo-speech-recognition stops a locale without an on-device model from using
+ * a server.
  */
 export function createSpeechRecognizer({ speechModule, platform, getLocale }) {
   const isAndroid = platform.OS === "android";

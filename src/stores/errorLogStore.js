@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { addErrorEntry } from "../domain/errorLog/errorEntries";
 import { ValidationError } from "../domain/ValidationError";
 
-/** Kept outside the database, so that it can record the database's failures. */
+/** Kept outside the database, so that it can log the database's failures. */
 export const useErrorLogStore = create(
   persist(() => ({ entries: [] }), {
     name: "errorLog",
@@ -24,7 +24,7 @@ async function updateEntries(getNextEntries) {
   }
 }
 
-/** Records an unexpected `error`. `step` is a constant that names what was running. */
+/** Logs an unexpected `error`. `step` is a constant that names what was running. */
 export function logError(step, error) {
   if (error instanceof ValidationError) return;
   updateEntries((entries) =>

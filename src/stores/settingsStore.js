@@ -1,8 +1,8 @@
 import { create } from "zustand";
 
 /**
- * Mirrors the settings row, which replaces these values at startup. They style
- * the error screen of a database that does not open.
+ * Mirrors the settings row, which is loaded at startup. These initial values style the
+ * error screen if that row cannot be read.
  */
 export const useSettingsStore = create(() => ({
   textSize: "standard",

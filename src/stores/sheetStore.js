@@ -2,8 +2,9 @@ import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 /**
- * The one bottom sheet. `sheet` outlives `isOpen` by the closing animation.
- * `onDismiss`, unless null, runs instead of closing when the user dismisses it.
+ * The one bottom sheet. `sheet` stays set after `isOpen` turns false, until the closing
+ * animation ends. `onDismiss`, unless null, runs instead of closing when the user
+ * dismisses the sheet.
  */
 export const useSheetStore = create(() => ({
   sheet: null,

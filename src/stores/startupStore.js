@@ -1,8 +1,9 @@
 import { create } from "zustand";
 
-// Android unmounts the root when it recreates the activity, and keeps the JS
-// runtime. expo-sqlite destroys a handle that is opened twice as soon as either
-// wrapper is collected, so open connections are kept here and not in React state.
+// Android unmounts the root when it recreates the activity, but keeps the JS runtime.
+// If a database is opened twice, expo-sqlite destroys the shared handle as soon as
+// either wrapper is garbage-collected. So open connections are kept here, not in React
+// state.
 
 /**
  * `status` is "loading", "ready", "failed" or "repair". In "repair", `database` is

@@ -1,4 +1,7 @@
-/** Splits `values` into arrays without a repeated key. Array `n` has value `n` of each key. */
+/**
+ * Splits `values` into arrays in which no key repeats. The first value of each key goes
+ * to the first array, its second value to the second array, and so on.
+ */
 export function splitByUniqueKey(values, getKey) {
   const arrays = [];
   const countByKey = new Map();

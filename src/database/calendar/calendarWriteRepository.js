@@ -56,7 +56,10 @@ export function updateCalendarWrite(transaction, itemId, changes) {
   );
 }
 
-/** Records a removal. The row stays if Undo has requested a new write meanwhile. */
+/**
+ * Stores that the calendar event was removed. Deletes the row, unless Undo has
+ * requested a new write meanwhile.
+ */
 export async function completeCalendarRemoval(transaction, itemId) {
   await updateCalendarWrite(transaction, itemId, {
     calendarEventId: null,

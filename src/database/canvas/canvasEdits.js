@@ -26,11 +26,12 @@ import { saveEditedCanvasTitle } from "./canvasRepository";
 
 const CONVERSION_WRITER_ID = "conversion";
 
-// Each edit resolves to `{ record, undo }`, where `undo` is the opposite edit.
+// Each edit resolves to `{ record, undo }`. `undo(transaction)` is itself an edit, so
+// the `undo` of its result is Redo.
 
 /**
- * Precedes an undo that removes a record's text. If another writer has changed that
- * text since the record was `editedRecord`, keeps it as a conflict copy.
+ * Call it before an undo that removes a record's text. `editedRecord` is the record as
+ * the edit left it. Text that another writer has stored since becomes a conflict copy.
  */
 async function keepIncomingText(transaction, entity, editedRecord) {
   const { textField } = entity;
@@ -82,7 +83,8 @@ export async function updateWithUndo(transaction, entity, id, changes) {
 
 export function setNodeText(transaction, nodeId, text) {
   assertValid(getLengthError(text, MAX_BODY_LENGTH));
-  // If another device has made the node a note, that note would hide `text`.
+  // `noteId` is cleared because another device may have converted the node to a note,
+  // and the node would then show that note instead of `text`.
   return updateWithUndo(transaction, CANVAS_NODE, nodeId, {
     text,
     noteId: null,
@@ -106,7 +108,8 @@ export async function saveEditedCanvasName(
   baseName,
 ) {
   const previous = await getRecord(transaction, CANVAS, canvasId);
-  // A derived name is not stored, so it cannot be the base of the stored title.
+  // While the title is the default, the editor shows a name derived from a node. That
+  // name is never stored, so comparing it with the title would report a false conflict.
   const baseTitle =
     previous && hasDefaultTitle(previous) ? previous.title : baseName;
   const record = await saveEditedCanvasTitle(
@@ -128,8 +131,9 @@ export async function saveEditedCanvasName(
 }
 
 /**
- * The note with `node`'s text. The derived id finds the note of an undone conversion.
- * Every device also derives the same version, so a second conversion loses to any edit.
+ * Returns a note with `node`'s text. Its id derives from the node and the text, so
+ * converting again after Undo reuses the note. Its version derives from the node too,
+ * so the same conversion on a second device cannot overwrite an edit of the note.
  */
 async function ensureConvertedNote(transaction, node) {
   const body = (node.text ?? "").trim();
@@ -144,7 +148,7 @@ async function ensureConvertedNote(transaction, node) {
     : createNote(transaction, { body });
 }
 
-/** Moves a node's text into a note. Undo restores the text and keeps the note, which a repeat reuses. */
+/** Moves a node's text into a note. Undo restores the text and keeps the note. */
 export async function convertNodeToNote(transaction, nodeId) {
   const node = await requireRecord(transaction, CANVAS_NODE, nodeId);
   const note = await ensureConvertedNote(transaction, node);

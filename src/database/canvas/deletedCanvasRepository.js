@@ -21,7 +21,10 @@ export async function softDeleteCanvas(transaction, canvasId) {
   });
 }
 
-/** Reverses `softDeleteCanvas`. Its content then also wins over another device's automatic purge. */
+/**
+ * Reverses `softDeleteCanvas`. The nodes and links get a new version, so that they
+ * survive if another device has purged them automatically meanwhile.
+ */
 export async function restoreCanvas(transaction, canvasId) {
   await updateRecord(transaction, CANVAS, canvasId, {
     deletedAt: null,
@@ -33,7 +36,10 @@ export async function restoreCanvas(transaction, canvasId) {
   }
 }
 
-/** Keeps the text that reached a soft-deleted canvas from another device as conflict copies. */
+/**
+ * Makes a conflict copy of each of `nodes` that is not in `nodeDigests`: another device
+ * added or edited it, and the user who deleted the canvas never saw that text.
+ */
 async function copyUnseenNodes(transaction, nodes, nodeDigests) {
   const seenDigests = new Set(nodeDigests);
   for (const node of nodes) {
@@ -84,8 +90,9 @@ async function startPurge(transaction, canvasIds, options) {
 
 /**
  * Runs one batch of the permanent deletion of those `canvasIds` that are still
- * soft-deleted, after any that was interrupted. The notes on a canvas remain.
- * `options` are those of `deleteRecords`. Returns false if there was no work.
+ * soft-deleted. An interrupted purge of any canvas is finished first. The notes on a
+ * canvas remain. `options` are those of `deleteRecords`. Returns false if there was no
+ * work.
  */
 export async function purgeCanvases(transaction, canvasIds, options) {
   const pending = await transaction.getFirst(

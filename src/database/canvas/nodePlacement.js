@@ -18,7 +18,8 @@ import {
 import { createInsertionResult, updateWithUndo } from "./canvasEdits";
 import { createNode, getCanvasContent } from "./canvasRepository";
 
-// The edits that position nodes. Their results are those of `canvasEdits.js`.
+// The edits that position nodes. Each resolves to `{ record, undo }`, as in
+// `canvasEdits.js`.
 
 const DEFAULT_VIEW = { x: 0, y: 0, width: 350, height: 500 };
 

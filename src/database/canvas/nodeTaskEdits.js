@@ -13,7 +13,8 @@ import {
 import { applyLearnedCosts } from "../item/learnedCost";
 import { listRecords, requireRecord, updateRecord } from "../records";
 
-// The edits of a node's task. Their results are those of `canvasEdits.js`.
+// The edits of a node's task. Each resolves to `{ record, undo }`, as in
+// `canvasEdits.js`.
 
 const listOccurrences = (transaction, nodeId) =>
   listRecords(transaction, ITEM, "WHERE canvasNodeId = ?", [nodeId]);
@@ -34,7 +35,10 @@ async function setTaskNode(transaction, tasks, previousNodeId, nodeId) {
   };
 }
 
-/** Undo deletes `task` if it is unchanged. Otherwise it only detaches it from its node. */
+/**
+ * The result of an edit that created `task`. Its `undo` deletes the task if it is
+ * unchanged, and otherwise keeps the task and detaches it from its node.
+ */
 function createTaskResult(task) {
   async function removeTask(transaction) {
     const current = await requireRecord(transaction, ITEM, task.id);

@@ -9,8 +9,9 @@ const TOLERANCE_DAYS = 2;
 const TOLERANCE_MS = TOLERANCE_DAYS * 86400000;
 
 /**
- * Brings back the tasks that a clock running ahead sent into the future: the next
- * occurrence of a repeat, unless the user has chosen its date, and a snoozed task.
+ * Corrects the dates that were computed while a clock ran ahead: the due date of a
+ * recurring task's next occurrence, unless the user has chosen it, and the end of a
+ * snooze.
  */
 export async function correctFutureSchedules(transaction) {
   const today = toDateKey(transaction.now);

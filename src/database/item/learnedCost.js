@@ -24,7 +24,8 @@ function createPairExpression(stems) {
 async function findLearnedCost(transaction, title) {
   const stems = listTitleStems(title);
   if (stems.length === 0) return null;
-  // "low" is the default, so it counts as a choice only after an edit.
+  // "low" is the default cost, so it counts as the user's choice only if `energyCost`
+  // has a version, which means that it was edited.
   const matchingTasks = await transaction.getAll(
     `SELECT title, energyCost FROM items
      WHERE sortKey IN (

@@ -39,8 +39,8 @@ async function hasNextRecord(transaction, task) {
 
 /**
  * Creates the occurrence that follows the completed `task`, unless it exists or the
- * user deleted it. It loses to any edit, so a device that completes a stale task
- * cannot reset an occurrence that is already in use.
+ * user deleted it. The insertion is automatic, so it loses to any edit in a merge. A
+ * second device that completes `task` later therefore cannot reset the occurrence.
  */
 export async function addNextOccurrence(transaction, task) {
   if (task.recurrence === null || (await hasNextRecord(transaction, task)))
@@ -50,8 +50,8 @@ export async function addNextOccurrence(transaction, task) {
 }
 
 /**
- * Removes the occurrence that follows the reopened `task`. If the user has changed
- * or deleted that one, that decision stands, and `task` stops repeating instead.
+ * Removes the occurrence that follows the reopened `task`. If the user has changed or
+ * deleted that occurrence, it is left as it is, and `task` stops repeating instead.
  */
 export async function removeNextOccurrence(transaction, task) {
   const occurrence = await getRecord(transaction, ITEM, getNextId(task));

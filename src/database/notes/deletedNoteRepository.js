@@ -11,8 +11,9 @@ import {
 import { eraseDeletedText } from "../search/erasure";
 
 /**
- * Moves a note to Recently deleted and unlinks its items. The finished occurrences of
- * a repeat keep their `noteId`, because changing them would upload years of records.
+ * Moves a note to Recently deleted and unlinks its items. The finished occurrences of a
+ * recurring task keep their `noteId`, because changing them would upload years of
+ * records.
  */
 export async function softDeleteNote(transaction, noteId) {
   await updateRecord(transaction, NOTE, noteId, { deletedAt: transaction.now });

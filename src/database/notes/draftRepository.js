@@ -64,14 +64,16 @@ export async function saveDraftAsNote(
     tags: extractHashtags(body),
     taskSuggestionDismissedAt,
   });
-  // After the insertion, because deleting a draft without a note deletes its revisions.
+  // The note is inserted first, because a trigger deletes the revisions of a draft that
+  // is deleted without a note.
   await transaction.run("DELETE FROM draft");
   return note;
 }
 
 /**
- * The first live notes created from the instant `since`, one of which a draft may
- * have become. Only other devices and imports can add notes before the next Save.
+ * The first MAX_SUCCESSOR_COUNT live notes that were created at or after `since`. If
+ * the draft of that instant was saved, its note is expected among them, because only
+ * sync and import can add notes before the next Save.
  */
 export function listDraftSuccessors(transaction, since) {
   return transaction.getAll(

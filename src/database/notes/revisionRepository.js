@@ -4,8 +4,10 @@ import { coversRemoval } from "../../domain/note/revisionRules";
 import { TABLE } from "../events";
 import { getRetentionStart } from "../retention";
 
-// Autosave splits slow backspacing into minor removals. So a note has at most one
-// unlisted revision, the text from before them, which is listed once they add up.
+// Earlier versions shows only the revisions with `isListed`. Autosave splits slow
+// backspacing into removals that are each too small to list. So a note has at most one
+// unlisted revision, the text from before those removals, which is listed once they add
+// up to a major removal.
 
 /** Makes `body` the note's latest revision, replacing an unlisted or equal one. */
 async function storeRevision(transaction, noteId, { body, isListed }) {
@@ -25,7 +27,10 @@ export function keepRevision(transaction, noteId, body) {
   return storeRevision(transaction, noteId, { body, isListed: true });
 }
 
-/** Keeps the text that stored `changes` of notes remove. An insertion or a tick runs no statement. */
+/**
+ * Stores a revision for each of `changes` that removes text from a note. Adding text or
+ * ticking a checklist line runs no statement.
+ */
 export async function updateRevisions(transaction, changes) {
   for (const { previous, next } of changes) {
     if (previous && next && previous.body !== next.body)

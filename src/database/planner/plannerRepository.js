@@ -7,7 +7,7 @@ import { ITEM } from "../entities";
 import { listRecords, selectColumns } from "../records";
 import { getSettings } from "../settingsRepository";
 
-// Each condition matches a partial index, so the Planner reads no done item.
+// Each condition matches a partial index, so a query does not scan the other items.
 export const IS_UNFINISHED_TASK = "kind = 'task' AND status != 'done'";
 const IS_DONE_TASK = "kind = 'task' AND status = 'done'";
 const IS_EVENT = "kind = 'event'";
@@ -79,7 +79,10 @@ export async function getPlannerItems(transaction) {
   };
 }
 
-/** Reads what `findImminentOccurrence` needs today: the items up to the end of tomorrow. */
+/**
+ * Reads what `findImminentAgendaEntry` needs: the timed items up to the end of
+ * tomorrow.
+ */
 export async function getImminentItems(transaction) {
   const windowEnd = endOfDay(addDays(transaction.now, 1)).getTime();
   return {

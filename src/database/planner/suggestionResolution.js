@@ -23,8 +23,9 @@ export async function setSuggestionsResolved(
 }
 
 /**
- * Keeps the deleted `item` from being suggested again. A note whose to-dos are
- * reviewed one by one keeps its other suggestions.
+ * Keeps the deleted `item` from being suggested again. If its note has
+ * `resolvedSuggestionIds`, the user reviews its suggestions one by one, so only this
+ * one is dismissed. Otherwise the whole note is.
  */
 export async function dismissDeletedItem(transaction, { noteId, title, id }) {
   const note = noteId && (await getRecord(transaction, NOTE, noteId));

@@ -12,9 +12,11 @@ const RECENT_DAY_COUNT = 30;
 export const MAX_NOTE_COUNT = 300;
 
 /**
- * The recent notes that can hold a suggestion, latest first, as `{ id, updatedAt, itemTitles }`.
- * `itemTitles` belong to the note's items that no suggestion created.
- * An item excludes its note, unless the note's to-dos are reviewed one by one.
+ * The recent notes that can yield a suggestion, latest first, as
+ * `{ id, updatedAt, itemTitles }`. `itemTitles` are the titles of the note's items that
+ * no suggestion created. A note with an item is omitted, unless it has
+ * `resolvedSuggestionIds`, which means that the user reviews its suggestions one by
+ * one.
  */
 export async function listSuggestionSources(transaction) {
   const notes = await transaction.getAll(
@@ -47,8 +49,9 @@ async function isAlreadyAdded(transaction, { id, item }) {
 }
 
 /**
- * Resolves `suggestions` and returns the items that it created. They lose to any
- * edit, so a second device's Add cannot reopen or restore a task.
+ * Creates the items of `suggestions`, marks the suggestions as resolved, and returns
+ * the new items. The insertions are automatic, so they lose to any edit in a merge:
+ * adding the same suggestion on a second device cannot reopen or restore its task.
  */
 export async function addSuggestions(transaction, suggestions) {
   const items = [];

@@ -44,7 +44,10 @@ export async function readJournal(transaction) {
   };
 }
 
-/** The first call decides `replacesMainDraft`: whether the field began as the main draft. */
+/**
+ * `replacesMainDraft` is true if the field began with the main database's draft, and so
+ * replaces it instead of being appended to it. Only the first call stores that flag.
+ */
 export async function saveJournalDraft(
   transaction,
   { body, source, replacesMainDraft = false },

@@ -56,8 +56,9 @@ export async function countRecoveredRows(transaction, expectedCounts) {
 }
 
 /**
- * Makes the next sync read every cloud file again, which returns lost records.
- * A download marks its record as synced, so only what the cloud lacks is uploaded.
+ * Makes the next sync download every cloud file again, which restores lost records.
+ * Every synced record becomes pending. Its download marks it as synced again, so only
+ * what the cloud lacks is uploaded.
  */
 export async function resetSyncProgress(transaction) {
   await transaction.run(

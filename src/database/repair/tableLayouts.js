@@ -1,6 +1,8 @@
-// A layout says how a table's rows are stored: `{ name, isIndex, columns, columnCounts }`.
-// `columns` is in storage order. `columnCounts` has the table's width in each schema
-// version, because ADD COLUMN leaves existing rows as they are.
+// A layout says how a table's rows are stored:
+// `{ name, isIndex, columns, columnCounts }`. `isIndex` is true for a WITHOUT ROWID
+// table, which SQLite stores as an index b-tree. `columns` is in storage order.
+// `columnCounts` has the table's column count in each schema version, because ADD
+// COLUMN leaves existing rows as they are.
 
 const VIRTUAL_COLUMN = 2;
 
@@ -28,7 +30,10 @@ async function listStoredColumns(connection, { name, isIndex }) {
   }));
 }
 
-/** The layouts of the ordinary tables in `connection`, after the version that had `previousLayouts`. */
+/**
+ * The layouts of the ordinary tables in `connection`. `previousLayouts` is the result
+ * for the previous schema version.
+ */
 export async function listTableLayouts(connection, previousLayouts) {
   const tables = await connection.getAllAsync(
     `SELECT name, wr AS isIndex FROM pragma_table_list
@@ -45,7 +50,7 @@ export async function listTableLayouts(connection, previousLayouts) {
   return layouts;
 }
 
-/** Whether `record` has the width and the value types of a row of `layout`. */
+/** Whether `tuple` has the width and the value types of a row of `layout`. */
 export function matchesLayout({ columns, columnCounts }, { values }) {
   return (
     columnCounts.includes(values.length) &&
@@ -59,7 +64,7 @@ export function matchesLayout({ columns, columnCounts }, { values }) {
   );
 }
 
-/** The values of `record` by column name. */
+/** The values of `tuple` by column name. */
 export function toRow({ columns }, { rowid, values }) {
   return Object.fromEntries(
     columns

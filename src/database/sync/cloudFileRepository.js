@@ -12,9 +12,12 @@ import {
   setSyncState,
 } from "./syncRecords";
 
-// `cloudFiles` is this device's knowledge of the store. A file is "listed" until
-// it is read, and then "current" (it holds the version last synced), "superseded"
-// or "skipped".
+// `cloudFiles` has a row for each file that this device knows in the store. Its `state`
+// is:
+// - "listed": not read yet.
+// - "current": it holds the version of its record that was last synced.
+// - "superseded": it holds an earlier version.
+// - "skipped": it is corrupt, or in a later format.
 
 // A corrupt file is read again by the next run, then after 5 s, 15 s, 35 s and
 // so on, up to about a day.
@@ -128,7 +131,10 @@ export async function clearRetryDelays(transaction) {
   );
 }
 
-/** Marks each current file of a record, except the one with the lowest `fileId`. */
+/**
+ * Sets `isDuplicate` on each current file of a record, except the one with the lowest
+ * `fileId`.
+ */
 async function markDuplicateFiles(transaction, type, id) {
   await transaction.run(
     `UPDATE cloudFiles SET isDuplicate = 1 WHERE fileId IN (
@@ -235,10 +241,10 @@ export async function getSyncSummary(transaction) {
 }
 
 /**
- * Superseded and duplicate files, but none until every local change is confirmed
- * in the store: only then are their successors and conflict copies certain to be
- * there. A duplicate needs an equal file with a lower `fileId`, so no device
- * deletes the lowest.
+ * Lists the superseded and duplicate files, which can be deleted. The list is empty
+ * until every local change is confirmed, because only then is the store certain to have
+ * the files and conflict copies that replace them. A duplicate is listed only if an
+ * equal file has a lower `fileId`, so every device keeps the same one.
  */
 export async function listRemovableFiles(transaction, limit) {
   const { outgoingCount } = await getSyncSummary(transaction);

@@ -39,12 +39,12 @@ async function storeMerges(transaction, merges) {
 }
 
 /**
- * Merges validated records from another device or a backup, keeping their
- * `updatedAt`. No two of `incomingRecords` may have the same type and id. A result
- * waits for upload, unless it is the version that came `isFromCloud`.
+ * Merges validated records from another device or a backup, keeping their `updatedAt`.
+ * No two of `incomingRecords` may have the same type and id. A changed record is queued
+ * for upload, unless `isFromCloud` is set and it equals the incoming one.
  *
- * Returns `{ isCurrent, wasSynced }` for each record: whether it is now the local
- * version, and whether that version was already known to be in the cloud.
+ * Returns `{ isCurrent, wasSynced }` for each incoming record: whether it is now the
+ * local version, and whether that version was already known to be in the cloud.
  */
 export async function mergeIncomingRecords(
   transaction,

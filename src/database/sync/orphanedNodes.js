@@ -6,9 +6,10 @@ import { mergeIncomingRecord } from "./mergeIncomingRecord";
 import { toSyncRecord } from "./syncRecords";
 
 /**
- * The nodes whose canvas was deleted without knowledge of their text. A node that
- * the canvas's tombstone lists waits for its own tombstone instead, unless it has
- * changed since, because it can then have won over that tombstone.
+ * The nodes of deleted canvases whose text the deleting user never saw. A node in the
+ * tombstone's `nodeDigests` is omitted, because its own tombstone will delete it. If it
+ * has changed since the deletion, it is listed after all, because it may have won the
+ * merge against its own tombstone.
  */
 async function listOrphanedNodes(transaction) {
   const tombstones = await transaction.getAll(

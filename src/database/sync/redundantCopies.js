@@ -4,7 +4,8 @@ import { deleteRecord, listRecords } from "../records";
 
 /**
  * Deletes each conflict copy of `sourceId` whose words are all in a later copy, or in
- * the source note. Typing on two devices makes such a copy at every sync.
+ * the source note. Without this, typing on two devices would leave a copy at every
+ * sync.
  */
 export async function deleteRedundantCopies(transaction, sourceId) {
   const notes = await listRecords(

@@ -8,7 +8,10 @@ import { getRecord, insertRecord, listRecords, updateRecord } from "../records";
 import { mergeIncomingRecord } from "./mergeIncomingRecord";
 import { toSyncRecord } from "./syncRecords";
 
-/** Continues the copy that holds `baseText`, so that repeated saves make one note. */
+/**
+ * Saves `text` as a conflict copy. Updates the copy that holds `baseText`, if there is
+ * one, so that repeated saves make one note.
+ */
 async function saveAsCopy(transaction, conflictOfId, text, baseText) {
   assertValid(getBodyError(text));
   const [copy] = await listRecords(
@@ -22,9 +25,10 @@ async function saveAsCopy(transaction, conflictOfId, text, baseText) {
 }
 
 /**
- * Saves `text` from an editor that last saw `baseText` in `group`, and resolves to
- * the result of `writeText(row)`. Text that arrived through sync since then becomes a
- * conflict copy. If its record or step was deleted, `text` does, and the result is null.
+ * Saves `text` from an editor that last saw `baseText` in the merge group `group`, and
+ * resolves to the result of `writeText(row)`. Text that has arrived through sync since
+ * then becomes a conflict copy. If the record or subtask was deleted, `text` itself
+ * becomes a conflict copy, and the result is null.
  */
 export async function saveEditedText(
   transaction,

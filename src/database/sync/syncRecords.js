@@ -52,8 +52,8 @@ const TOMBSTONES_EXPRESSION = `(
 
 /**
  * Reads the local version of each `{ type, id }` of `references` in one statement.
- * Maps its `getRecordKey` to `{ row, record, syncState }`. `row` is null for a
- * tombstone, and `record` is null too for an unknown record.
+ * Returns a Map from its `getRecordKey` to `{ row, record, syncState }`. `row` is null
+ * for a tombstone. Both `row` and `record` are null for an unknown record.
  */
 export async function getLocalVersions(transaction, references) {
   const versions = new Map(

@@ -54,7 +54,10 @@ async function countTaggedNotes(transaction, tag) {
   return noteCount;
 }
 
-/** Stores the replacement, and renames the reviewed suggestions. Returns their ids. */
+/**
+ * Stores a pending replacement of `tag`, and gives the accepted and rejected
+ * suggestions of `tag` the new name. Returns the ids of those suggestions.
+ */
 export async function startReplacement(transaction, tag, replacement) {
   if (replacement !== null) assertValid(getTagError(replacement));
   await transaction.run(
@@ -68,7 +71,10 @@ export async function startReplacement(transaction, tag, replacement) {
   return suggestionIds;
 }
 
-/** Also returns `changes`, one for each note, which `startRestoration` reverses. */
+/**
+ * Replaces the tag on one batch of notes. The result also has `changes`, one for each
+ * note, for `startRestoration`.
+ */
 export async function runReplacementBatch(transaction) {
   const pending = await transaction.getFirst(
     "SELECT * FROM pendingTagReplacement",
@@ -97,7 +103,10 @@ export async function runReplacementBatch(transaction) {
   return { remainingCount, isComplete, changes };
 }
 
-/** Stores `changes` to be reversed, and gives `suggestionIds` their `tag` again. */
+/**
+ * Starts an Undo: queues `changes` for `runRestorationBatch`, and renames the
+ * suggestions with `suggestionIds` back to `tag`.
+ */
 export async function startRestoration(
   transaction,
   { tag, suggestionIds, changes },

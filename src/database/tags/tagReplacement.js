@@ -1,5 +1,6 @@
-// Each function runs in batches, and calls `onProgress(remainingCount)` between two.
-// The first batch commits with the start of its edit, so a small edit is atomic.
+// Each function runs in batches, and calls `onProgress(remainingCount)` between
+// batches. The start of an edit and its first batch share a transaction, so a small
+// edit is atomic.
 import { createYielder } from "../../utils/createYielder";
 import {
   getPendingBatchFunction,

@@ -7,7 +7,10 @@ export function listTags(transaction) {
   );
 }
 
-/** Adds 1 to a note count for each occurrence in `addedTags`, and subtracts 1 for each in `removedTags`. */
+/**
+ * Adds 1 to a tag's note count for each element of `addedTags`, and subtracts 1 for
+ * each of `removedTags`.
+ */
 export async function adjustTagCounts(transaction, addedTags, removedTags) {
   if (addedTags.length + removedTags.length === 0) return;
   await transaction.run(

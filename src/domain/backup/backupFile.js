@@ -98,7 +98,10 @@ function parseJson(reader, text) {
 const isInstant = (value) =>
   Number.isInteger(value) && !Number.isNaN(new Date(value).getTime());
 
-/** Parses the root object, with the contents of each array replaced by its index in the outline. */
+/**
+ * Parses the root object without the contents of its arrays. Each array becomes
+ * `[index]`, where `index` locates its ranges in the outline's `arrays`.
+ */
 function parseEnvelope(reader, ranges) {
   const byteCount = ranges.reduce(
     (sum, { start, end }) => sum + end - start,

@@ -8,9 +8,10 @@ export const DRAFT_WRITER_ID = "draft";
 const BODY_PART = new RegExp(`[^]{1,${MAX_BODY_LENGTH}}`, "gu");
 
 /**
- * The note rows that hold `draft`, which can be null or longer than one note.
- * One that fits takes `noteId`, so that it merges with the note that Save makes.
- * Any other id depends on the text, so importing the same draft twice adds it once.
+ * The note rows that hold `draft`, which can be null or longer than one note. A draft
+ * that fits in one note takes `noteId`, so that it merges with the note that Save
+ * makes. Otherwise, or if `noteId` is null, each id derives from the text, so that
+ * importing the same draft twice adds it once.
  */
 export function convertDraftToNotes(draft, noteId, now) {
   const parts = draft?.body.match(BODY_PART) ?? [];

@@ -11,7 +11,7 @@ const LIST_ITEM =
 const MAX_INDENT_STEP = 4;
 const LIST_NUMBER = /^(\d+)([.)])(?=\s|$)/;
 const LINE_BREAK = /\r\n|[\r\n]/;
-// The lookbehind allows one attempt for each run, which keeps the search linear.
+// The lookbehind tries each run of spaces once, which keeps the search linear.
 const TRAILING_SPACES = /(?<! ) +$/gm;
 const HARD_LINE_BREAK = "  \n";
 const NO_BREAK_SPACE = "\u00A0";

@@ -36,7 +36,7 @@ export const NOTE_DEFINITION = defineEntity({
     conflictOfId: defineNullableField(idSchema),
     // Set when no to-do of the note is to be suggested again.
     taskSuggestionDismissedAt: defineNullableField(instantSchema),
-    // The single suggestions that were added or dismissed.
+    // The ids of the task suggestions that the user added or dismissed one by one.
     resolvedSuggestionIds: {
       schema: z.array(idSchema),
       defaultValue: [],

@@ -26,7 +26,8 @@ export function createCanvasRecords({ source, key, title, ideas, links }, now) {
   const nodeRecords = ideas.map((idea, index) => {
     const { x, y, width } = positions.get(idea);
     return createRecord("canvasNode", nodeIds.get(idea), {
-      // A canvas lists the oldest first, so the ideas keep the file's order.
+      // A canvas lists its nodes oldest first, so ascending times keep the file's
+      // order.
       createdAt: now - ideas.length + index,
       canvasId,
       label: idea.label,

@@ -1,7 +1,10 @@
-// An entry is a picked file or a file in a zip: `{ path, size, modifiedAt, readBytes() }`.
-// A source note is `{ source, key, body, createdAt?, editedAt?, labels?, isPinned?,
-// attachmentCount? }`, or `{ skipCode }` for something that is not imported. A canvas
-// takes the same route, in the shape that `parseJsonCanvas` returns.
+// An entry is a picked file or a file in a zip:
+// `{ path, size, modifiedAt, readBytes() }`. Reading one gives source notes, each of
+// which is one of:
+// - `{ source, key, body }`, with optional `createdAt`, `editedAt`, `labels`,
+//   `isPinned` and `attachmentCount`.
+// - A canvas, as `parseJsonCanvas` returns it.
+// - `{ skipCode }`, for something that is not imported.
 
 import { BACKUP_FORMAT } from "../backup/backupFile";
 import { isBlank } from "../text";
@@ -84,9 +87,10 @@ function readEntryNotes(entry) {
 }
 
 /**
- * Yields the source notes of `readEntries()`, and null after each entry of each of
- * its two passes. Keep and Simplenote put .txt copies and a list of labels beside
- * their JSON, so .txt files are read last, and only if neither source was found.
+ * Yields the source notes of `readEntries()`, in two passes. Keep and Simplenote put
+ * .txt copies and a list of labels beside their JSON, so the second pass reads the .txt
+ * files, and only if the first found neither source. Each pass also yields null after
+ * each entry, so that the caller can report progress.
  */
 export function* readSourceNotes(readEntries) {
   const isPlainText = (entry) => getExtension(entry.path) === "txt";

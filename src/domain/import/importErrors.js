@@ -37,7 +37,7 @@ export class ImportError extends ValidationError {
   }
 }
 
-/** The error for a selection without notes. `skippedCounts` maps codes to counts. */
+/** The error for picked files that hold no notes. `skippedCounts` maps codes to counts. */
 export function createNoNotesError(skippedCounts) {
   const code = Object.keys(MESSAGES).find((key) => key in skippedCounts);
   return new ImportError(code ?? "noNotes");

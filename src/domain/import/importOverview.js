@@ -1,6 +1,9 @@
 import { listChecklistLines } from "../note/checklistLines";
 
-/** What a selection of notes and canvases holds, whether or not the phone already has it. */
+/**
+ * Returns empty counts of what the picked files hold, whether or not the phone already
+ * has it.
+ */
 export function createOverview() {
   return {
     sources: new Set(),

@@ -1,9 +1,10 @@
 import { isLive, isSoftDeleted } from "../sync/mergeRecords";
 
 /**
- * Dates the deletion in `record` at `now`, or as in `local` if that has one. The
- * versions stay, so a later restore on another device still wins. Deleting a live
- * `local` is a local write instead, which has its own date and version.
+ * Returns a soft-deleted `record` with the `deletedAt` of `local`, or else `now`. Its
+ * versions are unchanged, so a later restore on another device still wins. If `local`
+ * is live, `record` is returned as it is, because the import then deletes `local` in a
+ * local write with its own date and version.
  */
 export function redateDeletion(record, local, now) {
   if (!isSoftDeleted(record) || (local && isLive(local))) return record;

@@ -84,8 +84,9 @@ function getPointBelow(rects) {
 const isOnBoard = ({ x, y }) => toCoordinate(x) === x && toCoordinate(y) === y;
 
 /**
- * Maps each of `ideas` to an `{ x, y, width }` at which it overlaps no other. Those
- * with `canKeepPosition` stay where they are clear, and the others go below them.
+ * Maps each of `ideas` to an `{ x, y, width }` at which it overlaps no other. An idea
+ * with `canKeepPosition` keeps it unless it overlaps a higher idea. The others go on a
+ * grid below those.
  */
 export function computePositions(ideas) {
   const keptRects = findClearRects(

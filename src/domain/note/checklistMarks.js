@@ -1,11 +1,15 @@
 import { listChecklistLines, replaceMarks } from "./checklistLines";
 import { getBodyError } from "./noteRules";
 
-// A mark is what stands between a checklist line's brackets. It merges apart from the text.
+// A mark is the character between a checklist line's brackets. Marks merge separately
+// from the text, so a tick on one device does not conflict with an edit on another.
 
 const NO_MARK = " ";
 
-/** `body` as it is compared with another: equal for two bodies that differ only in ticks. */
+/**
+ * `body` with every line unticked, so that bodies that differ only in ticks compare as
+ * equal.
+ */
 export function clearMarks(body) {
   return replaceMarks(body, () => NO_MARK);
 }
@@ -24,7 +28,8 @@ export function applyMarks(body, marks) {
     body,
     ({ key }) => marksByKey.get(key) ?? NO_MARK,
   );
-  // A mark in "[]" adds a character, for which a note at its limit has no room.
+  // Writing a mark into "[]" adds a character. If the body would then exceed its limit,
+  // every line gets "[]" instead.
   return getBodyError(markedBody) ? replaceMarks(body, () => "") : markedBody;
 }
 

@@ -4,7 +4,8 @@ import { listChecklistLines } from "./checklistLines";
 export const UNCHECKED_PREFIX = "- [ ] ";
 export const BULLET = /^\s*(?:[-*+•]|\d{1,3}[.)]) +/;
 
-// `isPlainList` runs on each keystroke. A list of this length also fits a note once converted.
+// Bounds the work of `isPlainList`, which runs on each keystroke. A list of this length
+// also stays within a note's limit once its prefixes are added.
 const MAX_PLAIN_LIST_LENGTH = 3000;
 const MIN_LIST_LENGTH = 3;
 const MAX_MEAN_WORD_COUNT = 3;
@@ -59,7 +60,11 @@ function convertLines(lines) {
   });
 }
 
-/** `body` with its bullets, else its comma list, else its lines as checklist lines. Headings, and a checklist, are unchanged. */
+/**
+ * Converts `body` to a checklist: its bulleted lines if it has any, else its
+ * comma-separated list, else every line. Headings stay as they are, as does a `body`
+ * that already has a checklist line.
+ */
 export function makeChecklist(body) {
   if (listChecklistLines(body).length > 0) return body;
   return convertLines(body.trim().split(/\r?\n/)).join("\n");

@@ -61,14 +61,20 @@ function createChecklistSnippet(text, query) {
   return createSnippet(splitLines(plainText).join(" · "), query);
 }
 
-/** The first of `lines`, starting at the one where `query` first matches. */
+/**
+ * A snippet of up to MAX_LINE_COUNT of `lines`, from the one where `query` first
+ * matches.
+ */
 function createTextSnippet(lines, query) {
   const start = lines.length > 1 ? Math.max(0, findLineIndex(lines, query)) : 0;
   const text = lines.slice(start, start + MAX_LINE_COUNT).join("\n");
   return createSnippet(text, query, { keepsLineBreaks: true });
 }
 
-/** The segments of the first of `lines`, or null if it is no title or a match continues past it. */
+/**
+ * The highlighted segments of the first of `lines`. Returns null if that line is not a
+ * title, or if a match of `query` continues into the next line.
+ */
 function createTitle(lines, query) {
   if (lines.length < 2 || lines[0].length > MAX_TITLE_LENGTH) return null;
   if (listChecklistLines(lines[0]).length > 0) return null;

@@ -5,9 +5,12 @@ const CONFIRMATION_DELAY_MS = 3 * DAY_MS;
 const isNear = (instant, other) => Math.abs(instant - other) <= MAX_STEP_MS;
 
 /**
- * Returns `clock` after it has read `now` from the phone. Retention counts up to
- * `confirmedAt`, which follows small steps at once. A jump is either an absence or a
- * wrong clock, so it counts only once the phone's clock has run on from `jumpedAt`.
+ * Returns the next state of `clock`, given the phone's time `now`.
+ * - `confirmedAt`: the time up to which retention periods count. It follows a step of
+ *   up to MAX_STEP_MS at once.
+ * - `jumpedAt`: the phone's time after a longer step, or null. Such a jump is either an
+ *   absence or a wrong clock, so it counts only CONFIRMATION_DELAY_MS later.
+ * - `readAt`: the latest `now`, which becomes `confirmedAt` when a jump is confirmed.
  */
 export function advanceRetentionClock(clock, now) {
   const isJumpConfirmed =

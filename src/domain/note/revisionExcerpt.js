@@ -7,8 +7,9 @@ const MAX_UNCUT_LENGTH = 130;
 const ELLIPSIS = { text: "…", isMatch: false };
 
 /**
- * Segments of `body` in which the words that `currentBody` lacks are matches: `whole`,
- * and a one-paragraph `excerpt` around the first of them, or null if `body` is short.
+ * Returns `{ whole, excerpt }`, both segments of `body` with `isMatch` on the words
+ * that `currentBody` lacks. `excerpt` is one paragraph around the first such word, or
+ * null if `body` is short.
  */
 export function highlightRevision(body, currentBody) {
   const ranges = findRemovedRanges(body, currentBody);

@@ -1,9 +1,10 @@
 import { getReplacedText, isInsertion, isMajorRemoval } from "./revisionDiff";
 
 /**
- * Whether `revision` already holds what the change from `before` to `after` removes.
- * A run of backspaces continues any revision. An unlisted one also spans minor
- * replacements, so that rewriting a sentence word by word adds up.
+ * Whether `revision` already holds the text that the change from `before` to `after`
+ * removes. That is so if `before` is `revision.body` with one run of characters
+ * deleted, as during backspacing. An unlisted revision also covers minor replacements,
+ * so that rewriting a sentence word by word adds up to a major removal.
  */
 export function coversRemoval(revision, before, after) {
   if (isInsertion(before, revision.body)) return true;

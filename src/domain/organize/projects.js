@@ -51,7 +51,10 @@ function isProjectNote(project, note) {
   );
 }
 
-/** Whether `tag` names a project that the note's topic excludes, as "move" for "therapy moved". */
+/**
+ * Whether `tag` is a project's tag although `note` is about another topic, such as the
+ * tag "move" for the note "therapy moved".
+ */
 export function isUnrelatedProjectTag(tag, note, { projects }) {
   return projects.some(
     (project) =>

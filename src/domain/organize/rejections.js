@@ -13,9 +13,10 @@ function getSynonymKey(tag) {
 }
 
 /**
- * Returns `isRejected(suggestion, noteSuggestions)`. A rejection holds for its
- * note and, while `userTagNames` lacks the tag, for every note. It extends to
- * synonyms. A hashtag is explicit, so only its exact rejection on its note holds.
+ * Returns `isRejected(suggestion, noteSuggestions)`. A rejection applies to its own
+ * note, and to every note if the user does not have that tag. It also applies to the
+ * tag's plural and synonyms. A hashtag is explicit, so only a rejection of that exact
+ * tag on that note stops it.
  */
 export function createRejectionCheck({ rejectedTags, userTagNames }) {
   const userTags = new Set(userTagNames);
@@ -28,7 +29,8 @@ export function createRejectionCheck({ rejectedTags, userTagNames }) {
     if (source === SOURCE.hashtag) return noteRejections.includes(proposed);
     const key = getSynonymKey(proposed);
     if (noteRejections.some((tag) => getSynonymKey(tag) === key)) return true;
-    // A note with a rejection must not bring its group back under a new name.
+    // A note with any rejection gets no new tag, so that a rejected group does not
+    // return under another name.
     const isNewTag = !userTags.has(proposed);
     return isNewTag && (noteRejections.length > 0 || rejectedKeys.has(key));
   };

@@ -64,7 +64,8 @@ function isSupported({ proposed, source }, note, currentSuggestions) {
   if (source === SOURCE.ai) return true;
   if (currentSuggestions.some((current) => current.proposed === proposed))
     return true;
-  // A shared word remains supported when the other notes with it leave the sample.
+  // A repeated word stays supported while the note has it, even if the other notes with
+  // that word are no longer in the sample.
   return (
     note.tags.length === 0 &&
     currentSuggestions.every((current) => current.source !== SOURCE.project) &&

@@ -7,9 +7,10 @@ import { getTexts } from "./mergeGroups";
 import { RECORD_FORMAT } from "./upgradeRecord";
 
 /**
- * A marked note with the texts of those `groups` of `record`, one to a line, or null
- * if they are blank. Every device makes the same note. `isVariant` says that another
- * text has the same version, so the version alone cannot identify this one.
+ * The conflict copy of `record`: a note with the texts of its merge groups `groups`,
+ * one to a line, or null if they are blank. Its id derives from their latest version,
+ * so every device makes the same note. Pass `isVariant` if another text has that same
+ * version; the id then derives from the text too.
  */
 export function createConflictCopy(record, groups, { isVariant = false } = {}) {
   const texts = getTexts(record.type, record.data);
@@ -54,8 +55,9 @@ function isContinuedBy(text, laterText) {
 }
 
 /**
- * Whether the note `copy` is untouched, and its writer went on to type the note
- * `other` from it. An exported draft can be continued by any writer.
+ * Whether the conflict copy `copy` is unedited, and the note `other` is a later text
+ * that the same writer made by typing on in it. If `copy` is an exported draft, the
+ * writer of `other` does not matter.
  */
 export function isRedundantCopy(copy, other) {
   const [writerId, writtenAt] = copy.fieldVersions.body?.at(-1) ?? [];

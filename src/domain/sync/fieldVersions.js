@@ -2,10 +2,13 @@ import { isEqualData } from "../../utils/isEqualData";
 import { DEFINITIONS } from "../entities";
 import { getTexts, splitIntoGroups } from "./mergeGroups";
 
-// A record's `fieldVersions` maps each merge group that was edited to a list of
-// `[writerId, writtenAt]` that ends with its current version. A writer is one launch
-// of the app. Its versions follow one another, so its latest stands for all of them.
-// Only a text keeps earlier versions, which show whether another record has seen it.
+// A version is `[writerId, writtenAt]`, where a writer is one launch of the app. A
+// record's `fieldVersions` maps each merge group that was edited to a list of versions,
+// which ends with the current one.
+//
+// Only a text keeps earlier versions, which show whether a record has seen another
+// record's text. Each edit by a writer builds on its previous one, so the list needs
+// only the latest version of each writer.
 
 export const MAX_VERSION_COUNT = 32;
 const MAX_REMOVED_GROUP_COUNT = 200;
@@ -40,8 +43,9 @@ export function compareVersions(left, right) {
 }
 
 /**
- * Of the groups that are not in the Map `values`, such as removed tags and subtasks,
- * keeps only the latest, which bounds the size of a record.
+ * Bounds the size of a record. A group that is not in the Map `values` was removed,
+ * such as a tag or a subtask. Only the latest MAX_REMOVED_GROUP_COUNT of those keep
+ * their versions.
  */
 export function pruneFieldVersions(fieldVersions, values) {
   const expiredGroups = Object.keys(fieldVersions)
@@ -68,7 +72,10 @@ function addVersions(fieldVersions, groups, textGroups, [writerId, writtenAt]) {
   return { ...fieldVersions, ...Object.fromEntries(entries) };
 }
 
-/** `fieldVersions` after `version` created or restored `data`: only its texts change. */
+/**
+ * `fieldVersions` after `version` created or restored `data`. Only its texts get that
+ * version.
+ */
 export function getVersionsAfterInsertion(type, fieldVersions, data, version) {
   const textGroups = [...getTexts(type, data).keys()];
   return addVersions(fieldVersions, textGroups, textGroups, version);
@@ -92,7 +99,10 @@ export function getVersionsAfterUpdate(type, previous, next, version) {
   );
 }
 
-/** A tombstone holds none of the user's words, and the group of a tag or a tick is named after them. */
+/**
+ * `fieldVersions` without the groups of tags and ticks. Their names derive from the
+ * user's words, which a tombstone must not hold.
+ */
 export function selectTombstoneVersions(fieldVersions) {
   return Object.fromEntries(
     Object.entries(fieldVersions).filter(

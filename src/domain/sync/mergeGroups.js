@@ -1,14 +1,19 @@
 import { DEFINITIONS } from "../entities";
 
-// A merge group is the unit that has a version: a field, the fields that share a
-// `group`, or one entry of a collection or mark of a text, which is named "<field>/<key>".
+// A merge group is the unit that has a version and merges as a whole. It is one of:
+// - A field.
+// - The fields that share a `group`.
+// - One entry of a `collection`, or one of a text's `marks`, named "<field>/<key>".
 
 const listFields = (type) => Object.entries(DEFINITIONS[type].fields);
 
 const nameEntries = (name, entries) =>
   entries.map(([key, value]) => [`${name}/${key}`, value]);
 
-/** `value` as the group of `field` holds it. */
+/**
+ * `value` without its marks, if `field` has any, because each mark is a group of its
+ * own.
+ */
 export const getGroupValue = (field, value) =>
   field?.marks ? field.marks.clear(value) : value;
 

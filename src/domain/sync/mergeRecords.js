@@ -83,7 +83,8 @@ function isDeletionFinal(tombstone, record) {
     (side) => getLastEditTime(side) === -Infinity,
   );
   if (isUnedited) return isNewer(tombstone, record);
-  // An automatic deletion yields to a later edit, and a user's only to a restore.
+  // An automatic deletion loses to any later edit. A user's deletion loses only to a
+  // restore, which is a record that has seen the deletion's version.
   if (tombstone.data.isAutomatic)
     return getLastEditTime(record) <= getLastEditTime(tombstone);
   return textField === null
@@ -114,7 +115,10 @@ function hasSameVersion(record, other, group) {
   );
 }
 
-/** Copies of the text in `record` that `merged` does not show, and that nobody chose to remove. */
+/**
+ * Conflict copies of the texts in `record` that `merged` does not show, and that the
+ * user of `other` did not knowingly replace or delete.
+ */
 function copyDroppedText(record, other, merged) {
   if (!isLive(record)) return [];
   const mergedTexts = getTexts(

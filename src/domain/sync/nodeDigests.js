@@ -1,8 +1,9 @@
 import { deriveId } from "../deriveId";
 
 const DIGEST_LENGTH = 8;
-// Keeps a canvas's tombstone under `MAX_RECORD_SIZE`. A node beyond it can become
-// a needless conflict copy, but only if its own tombstone arrives late.
+// Keeps a canvas's tombstone under `MAX_RECORD_SIZE`. A node past this count has no
+// digest, so it becomes a needless conflict copy if its own tombstone arrives in a
+// later sync than the canvas's.
 const MAX_DIGEST_COUNT = 20000;
 
 /** Identifies the current version of a node's text, without revealing the text. */

@@ -25,7 +25,8 @@ function upgradeFormat1Data({ updatedAt, data }) {
 
 function upgradeFormat1Tombstone({ type, updatedAt, data }) {
   const { fieldVersions, isAutomatic } = data ?? {};
-  // A link, or an unedited occurrence that was removed when its predecessor was reopened.
+  // A format 1 tombstone without versions is a link that the user deleted, or an
+  // unedited occurrence that the app removed when the task before it was reopened.
   if (Object.keys(fieldVersions ?? {}).length === 0)
     return { fieldVersions: {}, isAutomatic: type === "item" };
   return {

@@ -5,7 +5,8 @@ import {
 import { createDriveClient } from "./createDriveClient";
 import { listAllFiles, listChangedFiles } from "./listDriveFiles";
 
-// A delimiter starts with a line break, which serialized JSON never contains.
+// A multipart delimiter starts with a line break, which serialized JSON never contains,
+// so a fixed boundary cannot collide with a record's text.
 const BOUNDARY = "lowtide-record-boundary";
 
 const getFilePath = (fileId) => `/drive/v3/files/${encodeURIComponent(fileId)}`;

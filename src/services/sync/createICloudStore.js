@@ -47,10 +47,11 @@ export function createICloudStore({ cloudStorage, timeoutMs = 30_000 }) {
     timeoutMs,
   });
   let wasUploadRefused = false;
-  // Set by a change that can leave the digest as it was, such as a finished download.
+  // Makes the next listing a snapshot of every file. It is set by a change that can
+  // leave the digest as it was, such as a finished download.
   let needsSnapshot = false;
-  // This device's changes since the last listing. If they explain the new digest,
-  // they are the whole difference, and no snapshot has to be compared.
+  // The files that this device has written and deleted since the last listing. If they
+  // account for the new digest, `listFiles` returns only them instead of a snapshot.
   const writtenNames = new Set();
   const deletedNames = new Set();
 

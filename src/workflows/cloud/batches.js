@@ -5,10 +5,11 @@ import { verifyAccount } from "./cloudAccount";
 const WORKER_COUNT = 5;
 
 /**
- * Calls `request(input)` in a worker pool, then `storeResults(transaction, results)`
- * with the `{ input, output }` of those that succeeded, and only then rethrows a
- * failure, so that finished work is never repeated. Each array that
- * `splitResults(results)` returns is one transaction. Returns the results.
+ * Calls `request(input)` for each of `inputs` in a worker pool. Then stores the
+ * `{ input, output }` of those that succeeded, with one call of
+ * `storeResults(transaction, results)` for each array that `splitResults(results)`
+ * returns. A failure is rethrown only after that, so that finished requests are not
+ * repeated. Returns the results.
  */
 export async function runBatch(
   { database, isCancelled },

@@ -19,8 +19,9 @@ async function registerAccount({ database, store }) {
 }
 
 /**
- * Identifies the account of a database that has no `accountId`. One shared file
- * is no evidence, because an imported backup yields the same iCloud file names.
+ * Whether the store has more than half of the known files, which identifies the account
+ * of a database without an `accountId`. One shared file would not, because importing a
+ * backup gives another iCloud account the same file names.
  */
 async function hasMostKnownFiles({ database, store }) {
   const knownIds = await readKnownFileIds(database);

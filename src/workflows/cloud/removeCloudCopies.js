@@ -14,7 +14,8 @@ const STEPS = [
   updateListing,
   ...PULL_STEPS,
   (context) => deleteFiles(context, listMergedFiles),
-  // The result is what the store lists, not what it acknowledged.
+  // The store is listed again, because an acknowledged deletion does not prove that the
+  // file is gone.
   ({ database }) => database.write(requestFullCheck),
   updateListing,
 ];

@@ -12,7 +12,8 @@ import { splitIntoChunks } from "../../utils/splitIntoChunks";
 import { verifyAccount } from "./cloudAccount";
 
 const LISTING_CHUNK_SIZE = 200;
-// A change feed never repeats a file that a listing omitted.
+// A change feed never reports a file that an earlier listing omitted, so every file is
+// listed again at this interval.
 const FULL_LISTING_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** The stored cursor, or null when a full listing is due. */
@@ -33,7 +34,11 @@ async function forEachChunk(values, processChunk) {
   }
 }
 
-/** A full listing that differs from the known files may be partial, so a second one is added to it. */
+/**
+ * Compares the snapshot `files` with the known files, and returns the new `files` and
+ * the `removedFileIds`. A full listing that differs from the known files may be
+ * partial, so the store is listed again and the two listings are combined.
+ */
 async function getSnapshotChanges({ database, store }, files, isFullListing) {
   const knownIds = await readKnownFileIds(database);
   const listedKnownIds = new Set();

@@ -7,7 +7,10 @@ import { validateRecord } from "../../domain/sync/recordSchema";
 
 const MINUTE_MS = 60000;
 
-/** A Markdown export has no ids, so its original is the note with the same minute and text. */
+/**
+ * Whether the phone has the note that `record` was exported from. A Markdown export has
+ * no ids, so that is a note with the same text, created in the same minute.
+ */
 async function hasExportedOriginal(transaction, record) {
   if (record.type !== "note") return false;
   const [[writerId]] = getVersions(record, "body");

@@ -52,7 +52,10 @@ async function listNewCopies(transaction, conflictCopies, context) {
   return newCopies;
 }
 
-/** Keeps a whole record only if a later entry can read it, so that memory stays small. */
+/**
+ * Adds a plan's result to a preview's `context`. `record` itself is kept only if a
+ * later entry can read it, so that memory stays small.
+ */
 function rememberPlan(context, record, newCopies) {
   const key = getRecordKey(record);
   context.plannedKeys.add(key);
@@ -62,11 +65,13 @@ function rememberPlan(context, record, newCopies) {
 }
 
 /**
- * Returns `{ action, record, local, merged, removedParts }` for one entry of a
- * backup, without writing. `transaction` is from `createPlanningBatch`, and
- * `context` is a result of `readBackup`. A preview adds
- * `plannedKeys` and `plannedRecords`, which collect what an import would have
- * stored, because a backup can repeat an id or contain the same conflict copies.
+ * Returns `{ action, record, local, merged, removedParts }` for one entry of a backup,
+ * without writing. `transaction` is from `createPlanningBatch`, and `context` is a
+ * result of `readBackup`.
+ *
+ * A preview adds `plannedKeys` and `plannedRecords` to `context`, which stand for what
+ * an import would have stored so far. A later entry can depend on that: it can repeat
+ * an id, or be a conflict copy that an earlier entry made.
  */
 export async function planImport(transaction, value, context) {
   const { record: validRecord, problem } = validateRecord(value);

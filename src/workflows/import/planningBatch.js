@@ -6,7 +6,8 @@ import {
   getSyncRecord,
 } from "../../database/sync/syncRecords";
 
-// An entry that needs its own statements is several times slower than a queued one.
+// Ends a batch early after this many reads that were not prefetched, because an entry
+// with its own statements is several times slower than a queued one.
 const MAX_READ_COUNT = 50;
 
 const hasRecordKey = (value) =>
@@ -14,8 +15,9 @@ const hasRecordKey = (value) =>
 
 /**
  * Prefetches the local versions of `values`, which are unvalidated entries, and queues
- * insertions to merge them together. A plan still observes every earlier entry: the
- * queue is flushed before any other statement, and a write invalidates what it can change.
+ * insertions to merge them together. Each plan still sees the effect of every earlier
+ * entry: the queue is flushed before any other statement, and a write drops the
+ * prefetched versions that it can change.
  */
 export async function createPlanningBatch(transaction, values) {
   const prefetchedVersions = await getLocalVersions(

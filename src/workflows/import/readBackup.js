@@ -25,8 +25,9 @@ async function scanFile(reader, reportProgress) {
 
 /**
  * Parses every range, so that a damaged file is refused before any write.
- * `previousOccurrences` maps the id of each recurring task's next occurrence to
- * that task's entry. `rereadKeys` has the records that another entry's plan reads.
+ * `previousOccurrences` maps the id of each recurring task's next occurrence to that
+ * task's entry. `rereadKeys` has the keys of the records that planning another entry
+ * can read: recurring tasks and repeated ids.
  */
 async function indexRecords(reader, ranges, reportProgress) {
   const previousOccurrences = new Map();

@@ -17,7 +17,11 @@ const TOPIC_IDS = TOPICS.map(({ id }) => id);
 
 const cachesByDatabase = new WeakMap();
 
-/** `cursorsByBatch` maps the cursor of each batch that was reviewed since the last change to the next cursor. */
+/**
+ * What Organize keeps between calls for `database`. `cursorsByBatch` has the batches
+ * that were reviewed since the last change to notes, tags or suggestions, and maps the
+ * cursor of each to the cursor of the next.
+ */
 export function getOrganizeCache(database) {
   if (!cachesByDatabase.has(database)) {
     const cache = {

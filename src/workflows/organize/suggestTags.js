@@ -24,7 +24,8 @@ import { getOrganizeCache, loadOrganizeModel } from "./organizeModel";
  * Returns `{ createdCount, nextSortKey }`; `nextSortKey` is null after the last batch.
  */
 export async function suggestTags(database, { beforeSortKey = null } = {}) {
-  // A change replaces this map, which also discards a review that overlapped it.
+  // A change to the notes replaces the cache's map. If that happens during this review,
+  // the entry below goes into the discarded map, and the batch is reviewed again.
   const { cursorsByBatch } = getOrganizeCache(database);
   if (cursorsByBatch.has(beforeSortKey))
     return { createdCount: 0, nextSortKey: cursorsByBatch.get(beforeSortKey) };

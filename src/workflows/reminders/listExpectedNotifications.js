@@ -45,7 +45,7 @@ export async function listExpectedNotifications(database, now, dateFormat) {
   const { items, snoozes, focusTimer, plannerItems } = await database.read(
     (transaction) => readSources(transaction, now),
   );
-  // One more than fits shows whether the renewal notice is needed.
+  // Listing one reminder more than fits shows whether the renewal notice is needed.
   const reminders = listUpcomingReminders(items, now, SLOT_COUNT + 1);
   const summaries = plannerItems ? listMorningSummaries(plannerItems, now) : [];
   const notifications = [

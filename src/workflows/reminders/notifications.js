@@ -1,7 +1,8 @@
 import { toDateKey } from "../../domain/dates";
 
-// A notification is `{ id, kind, itemId, reminderAt, fireAt, title, body }`. `reminderAt`
-// identifies the occurrence of an item, and differs from `fireAt` only after a snooze.
+// A notification is `{ id, kind, itemId, reminderAt, fireAt, title, body }`.
+// `reminderAt` is the instant for which the item's reminder was set, and differs from
+// `fireAt` only after a snooze.
 
 export function createItemNotification(
   { item, fireAt, reminderAt = fireAt },

@@ -22,7 +22,10 @@ import {
   REBUILT_FILE,
 } from "./databaseFiles";
 
-/** Closing checkpoints the write-ahead log, which stays only if that failed. */
+/**
+ * Closing a database checkpoints and deletes its write-ahead log, so a remaining log
+ * means that the checkpoint failed.
+ */
 async function assertCheckpointed(databaseFiles, name) {
   if (await hasFile(databaseFiles, `${name}-wal`))
     throw new Error(`${name}-wal was not checkpointed: disk is full`);

@@ -1,6 +1,7 @@
-// The updates give each row the values that `upgradeRecord` gives its file in the
-// cloud, so an upgrade uploads nothing. The exception is a row with a value that format 2
-// refuses: its file is now unreadable, so the corrected row is uploaded to replace it.
+// The UPDATE statements give each row the values that `upgradeRecord` gives its file in
+// the cloud, so an upgrade uploads nothing. The exception is a row with a value outside
+// the limits of format 2. Its file no longer passes validation, so the row is corrected
+// and uploaded to replace that file.
 export const RECORD_SCHEMA = `
   ALTER TABLE canvasLinks ADD COLUMN fieldVersions TEXT NOT NULL DEFAULT '{}';
   ALTER TABLE items ADD COLUMN dueTime TEXT;

@@ -1,6 +1,8 @@
-// Entries below `sortKeyBound` await reindexing. Those of schema 1 lack the number
-// terms, and stay searchable by their other terms meanwhile.
-// `search/compaction.js` replaces `automerge`, and acts on any two segments of one size.
+// A row of `pendingReindexes` marks the entries below its `sortKeyBound` as outdated.
+// Every entry of schema 1 is marked, because it lacks the terms for numbers. Until it
+// is reindexed, it is found by its other terms.
+// FTS5's `automerge` is turned off in favour of `search/compaction.js`. With
+// `usermerge` at 2, a merge command combines any two segments of one size.
 export const SEARCH_SCHEMA = `
   CREATE TABLE pendingReindexes (
     searchTable TEXT NOT NULL,

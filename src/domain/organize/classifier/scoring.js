@@ -14,9 +14,15 @@ const POSITION_DECAY = 0.05;
 const UNTAGGED_WEIGHT = 1;
 /** The vote against every tag of a term that no tagged note contains. */
 const UNKNOWN_TERM_VOTE = 0.02;
-/** Times the tag's share of the notes: a large tag matches terms by chance. */
+/**
+ * Multiplied by the tag's share of the notes, because a large tag matches terms by
+ * chance.
+ */
 const TAG_SIZE_PENALTY = 0.2;
-/** With fewer notes that lack a tag, only the tag's name is evidence for it. */
+/**
+ * While fewer notes than this lack a tag, it is predicted only for a text that has its
+ * name.
+ */
 const MIN_NEGATIVE_EXAMPLES = 10;
 
 /** Sums each term's smoothed P(tag | term), for each tag and for "no tag". */

@@ -7,7 +7,8 @@ const MAX_TAGS_PER_EXAMPLE = 5;
 /** A word of a tag's name counts as this many notes with the word and the tag. */
 const TAG_NAME_WEIGHT = 10;
 
-// stemWord reduces "cakes" to "cak" and "parties" to "part".
+// `stemWord` reduces "cakes" to "cak" and "parties" to "part", so a singular must lose
+// its final vowel to match.
 const FINAL_VOWEL = /(?<=[a-z]{3})[ey]$/;
 
 /** The distinct stemmed keywords at the start of `text`, in order. */

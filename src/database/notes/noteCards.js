@@ -3,8 +3,6 @@ import { createNotePreview } from "../../domain/note/notePreview";
 import { highlightText } from "../../domain/search/highlight";
 
 const PREVIEW_LENGTH = 600;
-// The lookbehind stops the search from starting again inside each word.
-const CUT_HOST = /(?<![\w.-])[\w.-]+$/;
 
 const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags,
   notes.conflictOfId, notes.pinnedAt,
@@ -39,9 +37,10 @@ export async function addNoteRows(transaction, matches) {
 
 /** The first `PREVIEW_LENGTH` characters of `body`, without a cut host, which would name another site. */
 function getPreviewText(body) {
-  return body.length < PREVIEW_LENGTH
-    ? body
-    : body.slice(0, PREVIEW_LENGTH).replace(CUT_HOST, "");
+  if (body.length < PREVIEW_LENGTH) return body;
+  const lastWordStart = body.lastIndexOf(" ", PREVIEW_LENGTH - 1) + 1;
+  const lastWord = body.slice(lastWordStart, PREVIEW_LENGTH);
+  return body.slice(0, lastWordStart + lastWord.search(/[\w.-]*$/));
 }
 
 /** Returns the segments of each tag, those that match `query` first. */

@@ -44,7 +44,7 @@ export function createFieldModel() {
   const latestChanges = new Map();
 
   return {
-    recordChanges(previousRecords, records) {
+    trackChanges(previousRecords, records) {
       for (const record of records) {
         const previous = previousRecords.find(({ id }) => id === record.id);
         if (!previous) continue;

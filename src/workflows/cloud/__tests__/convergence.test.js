@@ -155,7 +155,7 @@ async function checkFieldScenario(steps) {
     const previousRecords = await device.listRecords();
     await runStep(simulation, step);
     if (step.action in EDIT_ACTIONS)
-      model.recordChanges(previousRecords, await device.listRecords());
+      model.trackChanges(previousRecords, await device.listRecords());
   }
 
   const [records] = await finishSimulation(simulation);

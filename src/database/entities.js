@@ -22,6 +22,8 @@ export const NOTE = {
   ...NOTE_DEFINITION,
   table: TABLE.notes,
   searchTable: "noteSearch",
+  // Its items were indexed with its tags, and its text can come from a node.
+  relatedSearchTables: ["itemSearch", "nodeSearch"],
   updateIndex: updateNoteIndex,
   observers: [trackDeletions, updateRevisions],
 };

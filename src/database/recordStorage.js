@@ -91,7 +91,11 @@ export async function storeTombstones(transaction, entity, writes) {
     );
     await propagateChanges(transaction, entity, changes);
     if (entity.searchTable)
-      await requestErasure(transaction, entity.searchTable);
+      await requestErasure(
+        transaction,
+        entity.searchTable,
+        ...(entity.relatedSearchTables ?? []),
+      );
   }
   await insertRows(
     transaction,

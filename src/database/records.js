@@ -1,4 +1,5 @@
 import {
+  appendVersion,
   getVersionsAfterDeletion,
   getVersionsAfterInsertion,
   getVersionsAfterUpdate,
@@ -174,14 +175,18 @@ export async function updateRecords(transaction, entity, records, getChanges) {
   return storeRecords(transaction, entity, writes);
 }
 
-/** Gives each of `records` a new version and changes no field, so that it wins over an automatic deletion. */
-export async function renewRecords(transaction, entity, records) {
+/** Gives the merge `group` of each of `records` a new version, and changes no field. */
+export async function renewRecords(transaction, entity, records, group) {
   const syncState = await requestUpload(transaction);
   const writes = records.map((previous) => {
     const updatedAt = getNextUpdatedAt(transaction, previous);
     const fieldVersions = {
       ...previous.fieldVersions,
-      renewal: [[transaction.writerId, updatedAt]],
+      [group]: appendVersion(
+        previous.fieldVersions[group] ?? [],
+        transaction.writerId,
+        updatedAt,
+      ),
     };
     return {
       previous,
@@ -189,6 +194,11 @@ export async function renewRecords(transaction, entity, records) {
     };
   });
   await storeRecords(transaction, entity, writes);
+}
+
+/** `transaction`, with a clock that makes its writes later than `instant`. */
+export function advancePast(transaction, instant) {
+  return { ...transaction, now: Math.max(transaction.now, instant + 1) };
 }
 
 /** `deleteRecords` for one record, which it returns. */

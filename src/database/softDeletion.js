@@ -20,14 +20,16 @@ export const SOFT_DELETIONS = {
   canvas: { softDelete: softDeleteCanvas, restore: restoreCanvas },
 };
 
-/** `{ type, id, deletedAt, text, nodeCount }` for each soft-deleted record, latest first. */
+const RETAINED_SINCE = "ifnull(retentions.startedAt, deletedAt)";
+
+/** `{ type, id, deletedAt, retainedSince, text, nodeCount }` for each soft-deleted record, latest first. */
 export async function listSoftDeletedRecords(transaction) {
   const rows = await transaction.getAll(
-    `SELECT 'note' AS type, id, deletedAt, body AS text, NULL AS nodeCount
-     FROM notes WHERE deletedAt IS NOT NULL
+    `SELECT 'note' AS type, id, deletedAt, ${RETAINED_SINCE} AS retainedSince, body AS text, NULL AS nodeCount
+     FROM notes LEFT JOIN retentions USING (id) WHERE deletedAt IS NOT NULL
      UNION ALL
-     SELECT 'canvas', id, deletedAt, title, (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id)
-     FROM canvases WHERE deletedAt IS NOT NULL
+     SELECT 'canvas', id, deletedAt, ${RETAINED_SINCE}, title, (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id)
+     FROM canvases LEFT JOIN retentions USING (id) WHERE deletedAt IS NOT NULL
      ORDER BY deletedAt DESC`,
   );
   for (const row of rows.filter(({ type }) => type === CANVAS.type))

@@ -67,7 +67,7 @@ export const PRIVACY_SECTIONS = [
         icon: "trash-2",
         title: `Deleted words wait ${RETENTION_DAYS} days`,
         detail:
-          "Recently deleted and a note’s earlier versions keep them, and then they are erased. So does the file that a repair sets aside. Delete now skips the wait. Its words then leave the search index in the background, which carries on next time if you close Lowtide first.",
+          "Recently deleted and a note’s earlier versions keep them, and then they are erased. So does the file that a repair sets aside. A note remembers the names of tags you removed from it until it is erased. Delete now skips the wait. Its words then leave the search index in the background, which carries on next time if you close Lowtide first.",
       },
       {
         icon: "x-circle",

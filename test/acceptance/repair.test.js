@@ -11,6 +11,7 @@ import { advanceTime, renderApp } from "../renderApp";
 import {
   captureNote,
   openNote,
+  openTab,
   pressButton,
   submitSheet,
   typeText,
@@ -60,6 +61,16 @@ test("a note saved meanwhile survives a kill and the repair", async () => {
 
   expect(screen.getByText("ring the vet")).toBeOnTheScreen();
   expect(screen.getByText("buy stamps")).toBeOnTheScreen();
+});
+
+test("a note saved meanwhile is tagged with its hashtags", async () => {
+  await renderDamagedApp(HEADER);
+  await captureNote("ring the vet #pets");
+  await repairAndContinue();
+
+  await openTab("Library");
+
+  expect(screen.getByRole("button", { name: "#pets" })).toBeOnTheScreen();
 });
 
 test("a draft typed meanwhile joins the recovered draft", async () => {

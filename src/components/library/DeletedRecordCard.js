@@ -16,7 +16,7 @@ import { createStyles } from "./DeletedRecordCard.styles";
 export default function DeletedRecordCard({ record, onRestore, onPurge }) {
   const styles = useStyles(createStyles);
   const { openNote } = useRecordNavigation();
-  const remainingDays = getRemainingDays(record.deletedAt, useNow());
+  const remainingDays = getRemainingDays(record.retainedSince, useNow());
   const remainingText =
     remainingDays === 0
       ? "Last day"

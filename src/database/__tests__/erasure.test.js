@@ -4,7 +4,8 @@ import path from "node:path";
 import { openNodeDatabase } from "../../../dev/sqlite/openNodeDatabase";
 import { createTestDatabase } from "../../../test/createTestDatabase";
 import { createTask, deleteCanvas, listRows } from "../../../test/fixtures";
-import { deleteNode } from "../canvas/canvasEdits";
+import { createTagKey } from "../../domain/search/document";
+import { convertNodeToNote, deleteNode } from "../canvas/canvasEdits";
 import { createCanvas, createNode } from "../canvas/canvasRepository";
 import { deleteItem } from "../item/itemRepository";
 import { addSubtask, removeSubtask } from "../item/subtaskRepository";
@@ -16,6 +17,7 @@ import {
   requestErasure,
   runErasureBatch,
 } from "../search/erasure";
+import { finishReindex } from "../search/reindexing";
 
 const WORD = "quagmire";
 
@@ -27,13 +29,13 @@ const write = (operation, ...parameters) =>
   database.write((transaction) => operation(transaction, ...parameters));
 
 // The index stores a term without the prefix that it shares with its neighbour.
-const isWordInFiles = () =>
+const isWordInFiles = (word = WORD) =>
   fs
     .readdirSync(directory)
     .some((name) =>
       fs
         .readFileSync(path.join(directory, name), "latin1")
-        .includes(WORD.slice(1, -2)),
+        .includes(word.slice(1, -2)),
     );
 
 async function insertDeletedNote() {
@@ -99,6 +101,41 @@ test.each([
   },
 );
 
+test("a purged note's words leave the index of the node that it came from", async () => {
+  const node = await write(createNode, "canvas", { text: WORD, x: 0, y: 0 });
+  const { record } = await write(convertNodeToNote, node.id);
+  await write(softDeleteNote, record.id);
+
+  await write(purgeNotes, [record.id]);
+
+  expect(isWordInFiles()).toBe(false);
+});
+
+test.each([1, 250])(
+  "a purged note's tag leaves the index of its %d finished occurrences",
+  async (taskCount) => {
+    const { id } = await write(createNote, { body: "list", tags: [WORD] });
+    await database.write(async (transaction) => {
+      for (let index = 0; index < taskCount; index += 1)
+        await createTask(transaction, "call", {
+          noteId: id,
+          status: "done",
+          completedAt: transaction.now,
+          dueDate: "2027-01-11",
+          recurrence: { frequency: "daily", anchorDate: "2027-01-11" },
+        });
+    });
+    await write(softDeleteNote, id);
+
+    await write(purgeNotes, [id]);
+    await finishReindex(database);
+    await finishIndexMaintenance(database);
+
+    expect(await listRows(database, "pendingErasures")).toEqual([]);
+    expect(isWordInFiles(createTagKey(WORD).slice(4))).toBe(false);
+  },
+);
+
 describe("in an index that one batch cannot merge", () => {
   const createBody = (noteIndex) =>
     Array.from({ length: 200 }, (_, index) => `w${index}x${noteIndex}`).join(
@@ -115,9 +152,9 @@ describe("in an index that one batch cannot merge", () => {
   });
 
   test("the deletion leaves the merge pending", async () => {
-    expect(await listRows(database, "pendingErasures")).toEqual([
-      { searchTable: "noteSearch" },
-    ]);
+    expect(await listRows(database, "pendingErasures")).toContainEqual({
+      searchTable: "noteSearch",
+    });
   });
 
   test("the words leave the files after a restart", async () => {

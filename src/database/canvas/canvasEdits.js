@@ -15,6 +15,7 @@ import {
   getRecord,
   insertRecord,
   listRecords,
+  renewRecords,
   requireRecord,
   updateRecord,
 } from "../records";
@@ -143,9 +144,12 @@ async function ensureConvertedNote(transaction, node) {
     const version = [CONVERSION_WRITER_ID, getTextWrittenAt(node)];
     return createNote(transaction, { id, body }, { version });
   }
-  return isLive(existing) && existing.data.body === body
-    ? getRecord(transaction, NOTE, id)
-    : createNote(transaction, { body });
+  if (!isLive(existing) || existing.data.body !== body)
+    return createNote(transaction, { body });
+  // Another device that has deleted this note as a duplicate must not take the node's text with it.
+  const note = await getRecord(transaction, NOTE, id);
+  await renewRecords(transaction, NOTE, [note], NOTE.textField);
+  return note;
 }
 
 /** Moves a node's text into a note. Undo restores the text and keeps the note. */

@@ -8,6 +8,10 @@ import { saveEditedText } from "../sync/saveEditedText";
 import { getCanvasName } from "./canvasName";
 import { attachTasks } from "./nodeTasks";
 
+/** An SQL condition on a node or a link. One that fails it awaits its own deletion. */
+export const IS_CANVAS_NOT_PURGED =
+  "NOT EXISTS (SELECT 1 FROM tombstones WHERE type = 'canvas' AND tombstones.id = canvasId)";
+
 const THUMBNAIL_NODE_COUNT = 24;
 const NO_LIMIT = -1;
 
@@ -103,16 +107,27 @@ export async function getCanvasContent(
   };
 }
 
+const EDITED_AT = `max(
+  updatedAt,
+  coalesce((SELECT max(updatedAt) FROM canvasNodes WHERE canvasId = canvases.id), 0),
+  coalesce((SELECT max(updatedAt) FROM canvasLinks WHERE canvasId = canvases.id), 0)
+)`;
+
+/** The latest `updatedAt` of a canvas, its nodes and its links, or 0 if it does not exist. */
+export async function getCanvasEditTime(transaction, canvasId) {
+  const canvas = await transaction.getFirst(
+    `SELECT ${EDITED_AT} AS editedAt FROM canvases WHERE id = ?`,
+    [canvasId],
+  );
+  return canvas?.editedAt ?? 0;
+}
+
 const SUMMARY_SOURCE = {
   table: "canvases",
   condition: "deletedAt IS NULL",
   columns: `sortKey, id,
     (SELECT count(*) FROM canvasNodes WHERE canvasId = canvases.id) AS nodeCount,
-    max(
-      updatedAt,
-      coalesce((SELECT max(updatedAt) FROM canvasNodes WHERE canvasId = canvases.id), 0),
-      coalesce((SELECT max(updatedAt) FROM canvasLinks WHERE canvasId = canvases.id), 0)
-    ) AS editedAt`,
+    ${EDITED_AT} AS editedAt`,
 };
 
 /** A page of canvases, newest first, each with the content of its thumbnail. */

@@ -3,6 +3,7 @@ import { getNodeDigest, listNodeDigests } from "../../domain/sync/nodeDigests";
 import { BATCH_SIZE } from "../batches";
 import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
 import {
+  advancePast,
   deleteRecords,
   listRecords,
   renewRecords,
@@ -10,12 +11,19 @@ import {
 } from "../records";
 import { mergeIncomingRecord } from "../sync/mergeIncomingRecord";
 import { getSyncRecord, toSyncRecord } from "../sync/syncRecords";
-import { listCanvasRecords } from "./canvasRepository";
+import { getCanvasEditTime, listCanvasRecords } from "./canvasRepository";
+
+// A deletion is later than the content that it saw, and the renewal of a restore is
+// later than the deletion, whatever the clocks say. A purge relies on that order.
+
+const getLastVersionTime = (fieldVersions, group) =>
+  fieldVersions[group]?.at(-1)[1] ?? -Infinity;
 
 /** Moves a canvas to Recently deleted. Its nodes and links stay as they are. */
 export async function softDeleteCanvas(transaction, canvasId) {
   const nodes = await listCanvasRecords(transaction, CANVAS_NODE, canvasId);
-  await updateRecord(transaction, CANVAS, canvasId, {
+  const editedAt = await getCanvasEditTime(transaction, canvasId);
+  await updateRecord(advancePast(transaction, editedAt), CANVAS, canvasId, {
     deletedAt: transaction.now,
     deletedNodeDigests: listNodeDigests(nodes),
   });
@@ -26,14 +34,30 @@ export async function softDeleteCanvas(transaction, canvasId) {
  * survive if another device has purged them automatically meanwhile.
  */
 export async function restoreCanvas(transaction, canvasId) {
-  await updateRecord(transaction, CANVAS, canvasId, {
+  const { updatedAt } = await updateRecord(transaction, CANVAS, canvasId, {
     deletedAt: null,
     deletedNodeDigests: [],
   });
   for (const entity of [CANVAS_NODE, CANVAS_LINK]) {
-    const records = await listCanvasRecords(transaction, entity, canvasId);
-    await renewRecords(transaction, entity, records);
+    await renewRecords(
+      advancePast(transaction, updatedAt),
+      entity,
+      await listCanvasRecords(transaction, entity, canvasId),
+      "renewal",
+    );
   }
+}
+
+/** Whether another device restored the canvas of `tombstone`, judging by its `content`. */
+function hasLaterRenewal(tombstone, content) {
+  const deletedAt = getLastVersionTime(
+    tombstone.data.fieldVersions,
+    "deletedAt",
+  );
+  return content.some(
+    ({ fieldVersions }) =>
+      getLastVersionTime(fieldVersions, "renewal") > deletedAt,
+  );
 }
 
 /**
@@ -51,21 +75,20 @@ async function copyUnseenNodes(transaction, nodes, nodeDigests) {
 
 /** Deletes one batch of the nodes and links of a purged canvas. Returns whether more can remain. */
 async function purgeContent(transaction, canvasId) {
-  const { deleted, data } = await getSyncRecord(
-    transaction,
-    CANVAS.type,
-    canvasId,
-  );
-  // Between two batches, another device or a backup can restore the canvas.
-  if (!deleted) return false;
-  const options = { isAutomatic: data.isAutomatic };
+  const tombstone = await getSyncRecord(transaction, CANVAS.type, canvasId);
+  // Between two batches, the canvas can be restored, or a repair can lose its tombstone.
+  if (!tombstone?.deleted) return false;
+  const { isAutomatic, nodeDigests } = tombstone.data;
   const listBatch = (entity) =>
     listCanvasRecords(transaction, entity, canvasId, BATCH_SIZE);
   const nodes = await listBatch(CANVAS_NODE);
   const links = await listBatch(CANVAS_LINK);
-  await copyUnseenNodes(transaction, nodes, data.nodeDigests);
-  await deleteRecords(transaction, CANVAS_NODE, nodes, options);
-  await deleteRecords(transaction, CANVAS_LINK, links, options);
+  // The restored canvas has yet to arrive, and will win over an automatic purge.
+  if (isAutomatic && hasLaterRenewal(tombstone, [...nodes, ...links]))
+    return false;
+  await copyUnseenNodes(transaction, nodes, nodeDigests);
+  await deleteRecords(transaction, CANVAS_NODE, nodes, { isAutomatic });
+  await deleteRecords(transaction, CANVAS_LINK, links, { isAutomatic });
   return Math.max(nodes.length, links.length) === BATCH_SIZE;
 }
 

@@ -4,6 +4,7 @@ import { getBodyError } from "../../domain/note/noteRules";
 import {
   getTagCountError,
   getTagError,
+  MAX_STORED_TAG_COUNT,
   normalizeTag,
 } from "../../domain/note/tags";
 import { assertValid } from "../../domain/ValidationError";
@@ -84,5 +85,12 @@ export async function addNoteTag(transaction, noteId, input) {
 export async function removeNoteTag(transaction, noteId, tag) {
   const note = await requireRecord(transaction, NOTE, noteId);
   const tags = note.tags.filter((noteTag) => noteTag !== tag);
+  return updateRecord(transaction, NOTE, noteId, { tags });
+}
+
+/** Reverses `removeNoteTag`, also on a note that a merge took past `MAX_TAGS_PER_NOTE`. */
+export async function restoreNoteTag(transaction, noteId, tag) {
+  const note = await requireRecord(transaction, NOTE, noteId);
+  const tags = [...new Set([...note.tags, tag])].slice(0, MAX_STORED_TAG_COUNT);
   return updateRecord(transaction, NOTE, noteId, { tags });
 }

@@ -1,3 +1,4 @@
+import { extractHashtags } from "../../domain/organize/hashtags";
 import { createDatabase } from "../createDatabase";
 import { NOTE } from "../entities";
 import { getDraft, saveDraft } from "../notes/draftRepository";
@@ -80,7 +81,10 @@ export async function saveReport(transaction, report) {
 export async function applyJournal(transaction, { notes, draft }) {
   for (const note of notes) {
     if (!(await getRecord(transaction, NOTE, note.id)))
-      await createNote(transaction, note);
+      await createNote(transaction, {
+        ...note,
+        tags: extractHashtags(note.body),
+      });
   }
   if (!draft) return;
   const mainDraft = !draft.replacesMainDraft && (await getDraft(transaction));

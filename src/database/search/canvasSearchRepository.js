@@ -1,6 +1,7 @@
 import { getSearchableNodeText } from "../../domain/canvas/searchableText";
 import { createSnippet } from "../../domain/search/highlight";
 import { getCanvasName } from "../canvas/canvasName";
+import { IS_CANVAS_NOT_PURGED } from "../canvas/canvasRepository";
 import { CANVAS } from "../entities";
 import { getRecord } from "../records";
 import { readMatchPage } from "./searchPage";
@@ -20,7 +21,7 @@ const NODE_SOURCE = {
   columns: `canvasNodes.sortKey, canvasNodes.id, canvasId, canvasNodes.id AS nodeId, label, text`,
   getTexts: (row) => [getSearchableNodeText(row)],
   condition: `NOT EXISTS (SELECT 1 FROM canvases WHERE canvases.id = canvasId AND deletedAt IS NOT NULL)
-    AND canvasId NOT IN pendingCanvasPurges`,
+    AND ${IS_CANVAS_NOT_PURGED}`,
 };
 
 /** The name of the canvas of each of `rows`, by id. It is null until sync delivers the canvas. */

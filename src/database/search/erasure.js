@@ -12,11 +12,11 @@ import {
 // Completes a small table: finish a partial compaction, combine all segments, find no work.
 const STEPS_PER_BATCH = 3;
 
-/** Notes that the segments of the search `table` still hold the terms of deleted text. */
-export async function requestErasure(transaction, table) {
+/** Notes that the segments of the search `tables` can still hold the terms of deleted text. */
+export async function requestErasure(transaction, ...tables) {
   await transaction.run(
-    "INSERT OR IGNORE INTO pendingErasures (searchTable) VALUES (?)",
-    [table],
+    "INSERT OR IGNORE INTO pendingErasures (searchTable) SELECT value FROM json_each(?)",
+    [JSON.stringify(tables)],
   );
 }
 
@@ -31,13 +31,17 @@ async function combineAllSegments(transaction, table) {
   return false;
 }
 
-/** Runs one batch for each table that awaits erasure. Returns false if none does. */
+/**
+ * Erases tables until one needs a further batch. Returns false if none awaits erasure.
+ * A table waits while a note's old items await reindexing, because they hold its tags.
+ */
 export async function runErasureBatch(transaction) {
   const erasures = await transaction.getAll(
-    "SELECT searchTable FROM pendingErasures",
+    `SELECT searchTable FROM pendingErasures
+     EXCEPT SELECT searchTable FROM pendingReindexes WHERE noteId != ''`,
   );
   for (const { searchTable } of erasures) {
-    if (!(await combineAllSegments(transaction, searchTable))) continue;
+    if (!(await combineAllSegments(transaction, searchTable))) break;
     await transaction.run("DELETE FROM pendingErasures WHERE searchTable = ?", [
       searchTable,
     ]);

@@ -35,8 +35,15 @@ async function listOrphanedNodes(transaction) {
   return orphanedNodes;
 }
 
-/** Deletes each orphaned node, and keeps its text as a conflict copy. */
+/**
+ * Deletes each orphaned node, and keeps its text as a conflict copy. Does nothing while
+ * a listed file is unread, because that file can restore the canvas.
+ */
 export async function replaceOrphanedNodes(transaction) {
+  const unreadFile = await transaction.getFirst(
+    "SELECT 1 FROM cloudFiles WHERE state = 'listed' LIMIT 1",
+  );
+  if (unreadFile) return;
   for (const node of await listOrphanedNodes(transaction)) {
     await deleteRecord(transaction, CANVAS_NODE, node.id);
     const copy = createConflictCopy(toSyncRecord(CANVAS_NODE, node), ["text"]);

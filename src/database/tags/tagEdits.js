@@ -1,4 +1,4 @@
-import { addNoteTag, removeNoteTag } from "../notes/noteRepository";
+import { removeNoteTag, restoreNoteTag } from "../notes/noteRepository";
 import {
   createRejections,
   deleteRejections,
@@ -9,7 +9,7 @@ export async function rejectNoteTag(transaction, noteId, tag) {
   await removeNoteTag(transaction, noteId, tag);
   const rejectionIds = await createRejections(transaction, [noteId], tag);
   return async function undoRejection(undoTransaction) {
-    await addNoteTag(undoTransaction, noteId, tag);
+    await restoreNoteTag(undoTransaction, noteId, tag);
     await deleteRejections(undoTransaction, rejectionIds);
   };
 }

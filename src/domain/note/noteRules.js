@@ -20,7 +20,7 @@ export function getPurgeCutoff(now) {
   return addDays(now, -RETENTION_DAYS).getTime();
 }
 
-export function getRemainingDays(deletedAt, now) {
-  const purgeTime = addDays(Math.min(deletedAt, now), RETENTION_DAYS);
+export function getRemainingDays(retainedSince, now) {
+  const purgeTime = addDays(Math.min(retainedSince, now), RETENTION_DAYS);
   return Math.max(0, differenceInCalendarDays(purgeTime, now));
 }

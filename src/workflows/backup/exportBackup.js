@@ -1,9 +1,10 @@
 import { ENTITIES, NOTE } from "../../database/entities";
+import { listExportPage } from "../../database/exportPage";
 import {
   getDraft,
   getUnusedDraftId,
 } from "../../database/notes/draftRepository";
-import { countRows, listRecords } from "../../database/records";
+import { countRows } from "../../database/records";
 import { toSyncRecord } from "../../database/sync/syncRecords";
 import { createBackupFormat } from "../../domain/backup/backupFile";
 import { convertDraftToNotes } from "../../domain/backup/draftNotes";
@@ -17,16 +18,9 @@ import { writeExportFile } from "./writeExportFile";
 // reject once `signal` is aborted. `draft` is the content of the Capture field,
 // which on a full disk is newer than the stored draft.
 
-const PAGE_SIZE = 200;
-
 function readPage(database, entity, afterSortKey) {
   return database.read((transaction) =>
-    listRecords(
-      transaction,
-      entity,
-      "WHERE sortKey > ? ORDER BY sortKey LIMIT ?",
-      [afterSortKey, PAGE_SIZE],
-    ),
+    listExportPage(transaction, entity, afterSortKey),
   );
 }
 

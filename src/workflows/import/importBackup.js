@@ -1,7 +1,11 @@
 import { BATCH_SIZE, splitByTextLength } from "../../database/batches";
 import { getEntity } from "../../database/entities";
 import { removeNextOccurrence } from "../../database/item/nextOccurrence";
-import { insertRecord, updateRecord } from "../../database/records";
+import {
+  advancePast,
+  insertRecord,
+  updateRecord,
+} from "../../database/records";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import { SOFT_DELETIONS } from "../../database/softDeletion";
 import { mergeIncomingRecord } from "../../database/sync/mergeIncomingRecord";
@@ -23,8 +27,7 @@ async function restoreRecord(transaction, local, record) {
   const { type, id, updatedAt, data } = record;
   if (local.deleted) {
     // The write must also be newer than a backup from a clock that runs ahead.
-    const now = Math.max(transaction.now, updatedAt + 1);
-    await insertRecord({ ...transaction, now }, getEntity(type), {
+    await insertRecord(advancePast(transaction, updatedAt), getEntity(type), {
       ...data,
       id,
     });

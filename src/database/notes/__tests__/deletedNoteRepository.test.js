@@ -2,7 +2,10 @@ import { createTestDatabase } from "../../../../test/createTestDatabase";
 import { createTask, DAY_MS, listRows } from "../../../../test/fixtures";
 import { BATCH_SIZE, writeInBatches } from "../../batches";
 import { completeTask } from "../../item/itemRepository";
-import { purgeExpiredRecords } from "../../softDeletion";
+import {
+  listSoftDeletedRecords,
+  purgeExpiredRecords,
+} from "../../softDeletion";
 import {
   purgeNotes,
   restoreNote,
@@ -112,4 +115,14 @@ test("deleting a note does not change the finished occurrences of its repeat", a
   await database.write((transaction) => softDeleteNote(transaction, note.id));
 
   expect(await findDoneItem()).toEqual(doneItem);
+});
+
+test("the days left of a note that was deleted elsewhere count from its arrival", async () => {
+  const { id } = await database.write((transaction) =>
+    createNote(transaction, { body: "rice", deletedAt: now - 40 * DAY_MS }),
+  );
+
+  const records = await database.read(listSoftDeletedRecords);
+
+  expect(records.find((record) => record.id === id).retainedSince).toBe(now);
 });

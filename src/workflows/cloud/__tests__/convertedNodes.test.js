@@ -68,3 +68,16 @@ test("a conversion keeps its text when the note of an undone one was purged else
 
   expect(await listBodies(second)).toEqual(["kiln"]);
 });
+
+test("a conversion that reuses a note keeps its text when that note was purged elsewhere", async () => {
+  const { record, undo } = await first.write(convertNodeToNote, node.id);
+  await first.write(undo);
+  await syncBoth();
+  await first.write(softDeleteNote, record.id);
+  await first.write(purgeNotes, [record.id]);
+  await second.write(convertNodeToNote, node.id);
+
+  await syncBoth();
+
+  expect(await listBodies(second)).toEqual(["kiln"]);
+});

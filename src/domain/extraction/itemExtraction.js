@@ -3,23 +3,23 @@ import { deriveTitle, listLineTitles } from "../item/itemRules";
 import { getReminderInstant } from "../reminders/reminders";
 import { getFirstLine } from "../text";
 import { findSchedule } from "./dateDetection";
-import { listCandidates } from "./items/candidates";
 import { splitClauses } from "./items/clauses";
 import { buildEvent, buildTask } from "./items/itemFields";
 import { parseLeadIns } from "./items/leadIns";
 import { applyAnniversary, splitTimeList } from "./items/repeatedItems";
 import { readSchedule } from "./items/schedule";
+import { listSuggestions } from "./items/suggestions";
 import { buildTitle } from "./items/title";
 import { tokenizeText } from "./items/tokens";
 import { MEETING_VERBS } from "./items/wordLists/verbs";
 
 const BUILDER_BY_KIND = { task: buildTask, event: buildEvent };
 
-/** Adds the `schedule` and the `title` to a `listCandidates` result. */
-function completeCandidate(candidate, now, locale) {
-  const { schedule, titleTokens } = readSchedule(candidate, now, locale);
+/** Adds the `schedule` and the `title` to a `listSuggestions` result. */
+function completeSuggestion(suggestion, now, locale) {
+  const { schedule, titleTokens } = readSchedule(suggestion, now, locale);
   return applyAnniversary({
-    ...candidate,
+    ...suggestion,
     schedule,
     title: buildTitle(titleTokens),
   });
@@ -27,10 +27,12 @@ function completeCandidate(candidate, now, locale) {
 
 /** Returns one to-do for each time of a repeat such as "8am and 8pm every day". */
 function splitByTime(todo, now, locale) {
-  const candidates = todo.schedule?.recurrence ? splitTimeList(todo) : [];
-  return candidates.length === 0
+  const suggestions = todo.schedule?.recurrence ? splitTimeList(todo) : [];
+  return suggestions.length === 0
     ? [todo]
-    : candidates.map((candidate) => completeCandidate(candidate, now, locale));
+    : suggestions.map((suggestion) =>
+        completeSuggestion(suggestion, now, locale),
+      );
 }
 
 function isConfirmed({ requirement, schedule, title }, now) {
@@ -45,8 +47,8 @@ function isConfirmed({ requirement, schedule, title }, now) {
 }
 
 function listTodos(text, now, locale) {
-  return listCandidates(splitClauses(text))
-    .map((candidate) => completeCandidate(candidate, now, locale))
+  return listSuggestions(splitClauses(text))
+    .map((suggestion) => completeSuggestion(suggestion, now, locale))
     .filter((todo) => isConfirmed(todo, now));
 }
 
@@ -85,14 +87,14 @@ function readFirstLine(text, now, locale) {
     tokenizeText(lines[index] ?? ""),
   );
   const dateSources = splitClauses(text).map(({ tokens }) => tokens);
-  const candidate = {
+  const suggestion = {
     datePhrase,
     body,
     dateSources,
     isReminderRequested: types.has("reminder"),
     reminderPhrase: [],
   };
-  const todo = completeCandidate(candidate, now, locale);
+  const todo = completeSuggestion(suggestion, now, locale);
   return { ...todo, title: todo.title || deriveTitle(text) };
 }
 

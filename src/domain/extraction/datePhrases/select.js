@@ -22,9 +22,9 @@ function listAttachedDayParts(phrase, phrases) {
  * holds the phrases that state it, the day first.
  */
 export function selectDate(phrases, reference, minDate = "") {
-  const candidates = phrases.filter(isScheduledPhrase);
-  const dayPhrases = candidates.filter(({ hasDay }) => hasDay);
-  const timePhrases = candidates.filter(({ hasTime }) => hasTime);
+  const scheduledPhrases = phrases.filter(isScheduledPhrase);
+  const dayPhrases = scheduledPhrases.filter(({ hasDay }) => hasDay);
+  const timePhrases = scheduledPhrases.filter(({ hasTime }) => hasTime);
   const mainTimePhrase =
     timePhrases.find((phrase) => !isTimeModifier(phrase)) ?? timePhrases[0];
   const startPhrases =

@@ -10,14 +10,14 @@ const ANNIVERSARY = /\b(?:birthday|bday|anniversary)(?: is)?$/i;
 // "card for Mum's birthday" and "Sam's 40th birthday" happen once.
 const SINGLE_OCCASION = /\b(?:for|\d+(?:st|nd|rd|th))\b/i;
 
-/** Returns a copy of a `listCandidates` result for each time in "8am and 8pm", or none without such a list. */
-export function splitTimeList(candidate) {
+/** Returns a copy of a `listSuggestions` result for each time in "8am and 8pm", or none without such a list. */
+export function splitTimeList(suggestion) {
   for (const field of ["body", "datePhrase"]) {
-    const text = joinText(candidate[field]);
+    const text = joinText(suggestion[field]);
     const [timeList] = TIME_LIST.exec(text) ?? [];
     if (timeList)
       return timeList.match(TIMES).map((time) => ({
-        ...candidate,
+        ...suggestion,
         [field]: tokenizeText(text.replace(timeList, time)),
       }));
   }

@@ -21,17 +21,17 @@ function mergeSchedules(own, inherited) {
 }
 
 /**
- * Returns `{ schedule, titleTokens }` for a `listCandidates` result: its `findSchedule`
+ * Returns `{ schedule, titleTokens }` for a `listSuggestions` result: its `findSchedule`
  * result or null, and its words without the date.
  */
-export function readSchedule(candidate, now, locale) {
-  const { type, datePhrase, dateSources, isReminderRequested } = candidate;
+export function readSchedule(suggestion, now, locale) {
+  const { type, datePhrase, dateSources, isReminderRequested } = suggestion;
   const findIn = (tokens) =>
     tokens.length > 0 ? findSchedule(joinText(tokens), now, locale) : null;
 
   const [body, reminderTime] = isReminderRequested
-    ? splitReminderTime(candidate.body)
-    : [candidate.body, []];
+    ? splitReminderTime(suggestion.body)
+    : [suggestion.body, []];
   const reminder = isReminderRequested
     ? findIn([...datePhrase, ...reminderTime])
     : null;

@@ -131,13 +131,13 @@ export function isStatementWord(word) {
 export function findBaseForm(word) {
   const stem = word.replace(/(?:ed|ing)$/, "");
   if (stem === word) return BASE_FORM_BY_PAST.get(word) ?? null;
-  const candidates = [
+  const baseForms = [
     stem,
     `${stem}e`,
     stem.slice(0, -1),
     stem.replace(/i$/, "y"),
   ];
-  return candidates.find((candidate) => ACTION_VERBS.has(candidate)) ?? null;
+  return baseForms.find((form) => ACTION_VERBS.has(form)) ?? null;
 }
 
 /** Returns whether `word` is `verb` with two letters swapped, one doubled or one left out. */

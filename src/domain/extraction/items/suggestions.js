@@ -150,15 +150,15 @@ function findFollowUpDate({ body, datePhrase }) {
   return index === -1 ? datePhrase : body.slice(index);
 }
 
-/** Adds `intent` to `state.candidates`, with its pronoun resolved and the date that it inherits. */
-function addCandidate(state, intent, clause, previousClause) {
-  const { previous, heading, candidates } = state;
+/** Adds `intent` to `state.suggestions`, with its pronoun resolved and the date that it inherits. */
+function addSuggestion(state, intent, clause, previousClause) {
+  const { previous, heading, suggestions } = state;
   const canResolve =
     previousClause?.line === clause.line && previous?.type !== "action";
   const resolved = canResolve ? resolvePronoun(intent, previousClause) : null;
   // "The form is due Friday, so send it" is one to-do.
   const isRestatement = resolved !== null && previous !== null;
-  if (isRestatement) candidates.pop();
+  if (isRestatement) suggestions.pop();
   // "Tomorrow I must post the form and ring Sam" dates both.
   const sharedDay =
     previous && !clause.isSentenceStart ? previous.leadingDay : [];
@@ -177,7 +177,7 @@ function addCandidate(state, intent, clause, previousClause) {
     ],
     reminderPhrase: [],
   };
-  candidates.push(state.previous);
+  suggestions.push(state.previous);
 }
 
 /**
@@ -185,9 +185,9 @@ function addCandidate(state, intent, clause, previousClause) {
  * token lists of other clauses that can date it (a deadline, a heading), and
  * `reminderPhrase`, the date words of a separate "remind me".
  */
-export function listCandidates(clauses) {
+export function listSuggestions(clauses) {
   const intents = listIntents(clauses);
-  const state = { candidates: [], previous: null, heading: null };
+  const state = { suggestions: [], previous: null, heading: null };
   for (const [index, clause] of clauses.entries()) {
     const { previous } = state;
     const { parts } = clause;
@@ -212,7 +212,7 @@ export function listCandidates(clauses) {
     ) {
       previous.dateSources.push(datePhrase);
     } else if (isScheduleOnly && isReminderRequested && clauses.length === 1) {
-      addCandidate(
+      addSuggestion(
         state,
         {
           type: "phrase",
@@ -230,11 +230,11 @@ export function listCandidates(clauses) {
       previous.dateSources.push(followUpDate);
     } else {
       if (intents[index])
-        addCandidate(state, intents[index], clause, clauses[index - 1]);
+        addSuggestion(state, intents[index], clause, clauses[index - 1]);
       else state.previous = null;
       // Only a date on a line of its own applies to more than the next clause.
       if (state.heading?.line === clause.line) state.heading = null;
     }
   }
-  return state.candidates;
+  return state.suggestions;
 }

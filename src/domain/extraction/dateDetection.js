@@ -61,9 +61,16 @@ function resolveRepeatingClause(repeat, clause, reference, locale) {
     : match;
 }
 
+/** Returns the first upcoming date in `phrases`, or else a time that they state for earlier today. */
+function selectSingleDate(phrases, reference) {
+  return (
+    selectDate(phrases, reference) ?? selectDate(phrases, startOfDay(reference))
+  );
+}
+
 /**
  * Returns `{ date, time, end, recurrence, dayPart, isDeadline, remainder }` for
- * one `clause`, or null if it has no upcoming date or has a repeat that no
+ * one `clause`, or null if it has no date from today on or has a repeat that no
  * recurrence can represent. For a repeat, `date` is the first occurrence.
  * `dayPart` is "morning", "afternoon", "evening" or null. `remainder` is `clause`
  * without the date, time and repeat words and their prepositions.
@@ -73,7 +80,7 @@ export function findSchedule(clause, now, locale = "en-US") {
   const repeat = findRepeat(clause);
   const schedule = repeat
     ? resolveRepeatingClause(repeat, clause, reference, locale)
-    : selectDate(parsePhrases(clause, reference, locale), reference);
+    : selectSingleDate(parsePhrases(clause, reference, locale), reference);
   if (!schedule) return null;
   const { date, time, end, recurrence = null, spans } = schedule;
   return {

@@ -166,6 +166,46 @@ describe("describeAsItem", () => {
   });
 });
 
+describe("a time that has passed today", () => {
+  test.each([
+    ["take the pills today at 8am", "Take the pills"],
+    ["this morning at 8 call the bank", "Call the bank"],
+    ["need to meet Sam today at 8am", "Meet Sam"],
+  ])("%j is a task due today without a reminder", (text, title) => {
+    expect(extractFrom(text)).toMatchObject([
+      {
+        kind: "task",
+        title,
+        dueDate: "2027-01-11",
+        dueTime: "08:00",
+        reminderTime: null,
+      },
+    ]);
+  });
+
+  test("a requested reminder moves to the next full hour", () => {
+    expect(extractFrom("remind me to call Sam today at 8am")).toMatchObject([
+      { dueDate: "2027-01-11", reminderTime: "11:00" },
+    ]);
+  });
+
+  test("an upcoming date in the same clause takes precedence", () => {
+    expect(
+      extractFrom("call Sam today at 8am or tomorrow at 9am"),
+    ).toMatchObject([{ dueDate: "2027-01-12", dueTime: "09:00" }]);
+  });
+
+  test("an appointment is not offered", () => {
+    expect(extractFrom("dentist today at 8am")).toEqual([]);
+  });
+
+  test("a heading's day keeps a line's time on that day", () => {
+    expect(extractFrom("Today:\n- call Sam at 8am")).toMatchObject([
+      { dueDate: "2027-01-11", dueTime: "08:00", reminderTime: null },
+    ]);
+  });
+});
+
 describe("extractStoredItems", () => {
   const options = { writtenAt: NOW, now: getInstant(14, 9), locale: "en-US" };
 

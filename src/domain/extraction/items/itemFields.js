@@ -5,6 +5,7 @@ import {
   getReminderChanges,
 } from "../../reminders/reminders";
 import { findSchedule } from "../dateDetection";
+import { hasElapsed } from "./schedule";
 import { hasNoun, joinText, joinWords, tokenizeText } from "./tokens";
 import { MEDIUM_COST_VERBS, MEDIUM_COST_WORDS } from "./wordLists/nouns";
 
@@ -78,7 +79,10 @@ export function buildTask(
     energyCost: getEnergyCost(title),
   };
   // A reminder without a day would put the task on today, which the text did not say.
-  if (date === null || (time === null && !isReminderRequested)) return task;
+  if (date === null) return task;
+  const hasUpcomingTime =
+    time !== null && !hasElapsed({ date, time, recurrence }, now);
+  if (!hasUpcomingTime && !isReminderRequested) return task;
   const statedTime =
     request?.time ??
     time ??

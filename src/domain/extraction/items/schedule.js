@@ -1,3 +1,4 @@
+import { toDateKey, toTimeKey } from "../../dates";
 import { findSchedule } from "../dateDetection";
 import { isDateWord, joinText, takeDatePhrase, tokenizeText } from "./tokens";
 
@@ -18,6 +19,16 @@ function splitReminderTime(body) {
 function mergeSchedules(own, inherited) {
   if (!own || !inherited) return own ?? inherited;
   return { ...own, date: inherited.date };
+}
+
+/** Whether `schedule` is a single time that is earlier on the day of `now`. */
+export function hasElapsed({ date, time, recurrence }, now) {
+  if (time === null || recurrence !== null) return false;
+  const clock = new Date(now);
+  return (
+    time < toTimeKey(clock.getHours(), clock.getMinutes()) &&
+    date === toDateKey(now)
+  );
 }
 
 /**

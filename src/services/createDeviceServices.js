@@ -55,7 +55,8 @@ export function createDeviceServices() {
     }),
     notificationScheduler: createNotificationScheduler({
       api: Notifications,
-      intentLauncher: IntentLauncher,
+      // The condition keeps the module out of the iOS bundle.
+      intentLauncher: Platform.OS === "android" ? IntentLauncher : null,
       packageName: appConfig.expo.android.package,
       platform: Platform,
     }),

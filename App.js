@@ -1,14 +1,12 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 import BackgroundTasks from "./src/components/BackgroundTasks";
 import ErrorBoundary from "./src/components/feedback/ErrorBoundary";
 import SystemBars from "./src/components/screen/SystemBars";
 import { useStartup } from "./src/hooks/startup/useStartup";
 import { ServicesContext } from "./src/hooks/useServices";
+import AppShell from "./src/navigation/AppShell";
 import RootNavigator from "./src/navigation/RootNavigator";
 import DatabaseErrorScreen from "./src/screens/DatabaseErrorScreen";
 import RepairScreen from "./src/screens/RepairScreen";
@@ -35,36 +33,32 @@ export default function App({ services }) {
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
-  if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        {/* Preloading focuses a hidden field, which competes with Capture's autoFocus. */}
-        <KeyboardProvider preload={false}>
-          <ThemeProvider>
-            <SystemBars />
-            {status === "ready" && (
-              <ServicesContext value={contextValue}>
-                <ErrorBoundary>
-                  <RootNavigator />
-                  <BackgroundTasks />
-                </ErrorBoundary>
-              </ServicesContext>
-            )}
-            {status === "repair" && (
-              <RepairScreen key={startup.retryCount} startup={startup} />
-            )}
-            {status === "failed" && (
-              <DatabaseErrorScreen
-                error={startup.error}
-                hasRetryFailed={startup.retryCount > 0}
-                onRetry={() => startup.reload()}
-              />
-            )}
-          </ThemeProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppShell>
+      {isReady && (
+        <ThemeProvider>
+          <SystemBars />
+          {status === "ready" && (
+            <ServicesContext value={contextValue}>
+              <ErrorBoundary>
+                <RootNavigator />
+                <BackgroundTasks />
+              </ErrorBoundary>
+            </ServicesContext>
+          )}
+          {status === "repair" && (
+            <RepairScreen key={startup.retryCount} startup={startup} />
+          )}
+          {status === "failed" && (
+            <DatabaseErrorScreen
+              error={startup.error}
+              hasRetryFailed={startup.retryCount > 0}
+              onRetry={() => startup.reload()}
+            />
+          )}
+        </ThemeProvider>
+      )}
+    </AppShell>
   );
 }

@@ -4,6 +4,7 @@ import * as SQLite from "expo-sqlite";
 import { useState } from "react";
 import { Platform } from "react-native";
 import App from "../App";
+import { startDatabase } from "../src/hooks/startup/useStartup";
 import { createDatabaseFiles } from "../src/services/createDatabaseFiles";
 import { createDatabaseOpener } from "../src/services/createDatabaseOpener";
 import DateTimePicker from "../src/services/DateTimePicker";
@@ -90,4 +91,5 @@ function DevRoot() {
   );
 }
 
+startDatabase(services);
 registerRootComponent(DevRoot);

@@ -1,4 +1,3 @@
-import { useEffect, useState } from "react";
 import { useCalendarReconciliation } from "../hooks/background/useCalendarReconciliation";
 import { useClockUpdates } from "../hooks/background/useClockUpdates";
 import { useCloudSync } from "../hooks/background/useCloudSync";
@@ -10,6 +9,7 @@ import { useTagEditResumption } from "../hooks/background/useTagEditResumption";
 import { useTimeZoneReload } from "../hooks/background/useTimeZoneReload";
 import { useUncaughtErrorLog } from "../hooks/background/useUncaughtErrorLog";
 import { useTemporaryFileCleanup } from "../hooks/backup/useTemporaryFileCleanup";
+import { useIsLaunchComplete } from "../hooks/startup/useIsLaunchComplete";
 import SyncWakeLock from "./SyncWakeLock";
 
 function DeferredTasks() {
@@ -29,12 +29,5 @@ function DeferredTasks() {
 export default function BackgroundTasks() {
   useUncaughtErrorLog();
   useClockUpdates();
-
-  // An effect can run in the same task as the first render. The timer yields to the frame.
-  const [hasStarted, setHasStarted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasStarted(true), 0);
-    return () => clearTimeout(timer);
-  }, []);
-  return hasStarted ? <DeferredTasks /> : null;
+  return useIsLaunchComplete() ? <DeferredTasks /> : null;
 }

@@ -6,6 +6,15 @@ import { logError } from "../../stores/errorLogStore";
 import { useStartupStore } from "../../stores/startupStore";
 import { loadDatabase } from "./loadDatabase";
 
+function createStorage({ openDatabase, databaseFiles }) {
+  return {
+    openDatabase,
+    databaseFiles,
+    createId: randomUUID,
+    onError: logError,
+  };
+}
+
 async function loadState(storage, options) {
   try {
     const { database, report } = await loadDatabase(storage, options);
@@ -21,9 +30,14 @@ async function loadState(storage, options) {
   }
 }
 
-async function startOnce(storage) {
+/**
+ * Opens the database, once per JS runtime. An entry point calls it before it
+ * registers `App`, so that the file opens while the UI libraries are evaluated.
+ */
+export async function startDatabase(services) {
   if (useStartupStore.getState().hasStarted) return;
   useStartupStore.setState({ hasStarted: true });
+  const storage = createStorage(services);
   useStartupStore.setState(await loadState(storage, { isReportSeen: false }));
 }
 
@@ -38,21 +52,13 @@ async function reloadState(storage, { isReportSeen = false } = {}) {
   });
 }
 
-/** Opens the database once per JS runtime, and returns the state of `useStartupStore`. */
-export function useStartup({ openDatabase, databaseFiles }) {
-  const storage = useMemo(
-    () => ({
-      openDatabase,
-      databaseFiles,
-      createId: randomUUID,
-      onError: logError,
-    }),
-    [openDatabase, databaseFiles],
-  );
+/** Returns the state of `useStartupStore`, and opens the database if no entry point has. */
+export function useStartup(services) {
+  const storage = useMemo(() => createStorage(services), [services]);
   const state = useStartupStore();
 
   useEffect(() => {
-    startOnce(storage);
+    startDatabase(storage);
   }, [storage]);
 
   return {

@@ -41,6 +41,9 @@ async function readJournalFile(storage) {
  */
 export async function resumeRepair(storage) {
   const { databaseFiles } = storage;
+  const fileNames = await databaseFiles.listNames();
+  if (!fileNames.includes(JOURNAL_FILE) && !fileNames.includes(REBUILT_FILE))
+    return null;
   const content = await readJournalFile(storage);
   if (content?.report || !(await hasFile(databaseFiles, MAIN_FILE)))
     await installRebuiltFile(databaseFiles);

@@ -4,6 +4,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { toDateKey } from "../../domain/dates";
 import { applyEnergyRule } from "../../domain/planner/energyRule";
 import { ITEM } from "../entities";
+import { SELECT_LATER_OCCURRENCES } from "../item/laterOccurrences";
 import { listRecords, selectColumns } from "../records";
 import { getSettings } from "../settingsRepository";
 
@@ -104,7 +105,10 @@ export async function getImminentItems(transaction) {
 
 const FIRST_PAGE_CURSOR = [Number.MAX_SAFE_INTEGER, 0];
 
-/** A page of the done tasks and the ended events, latest first. */
+/**
+ * A page of the done tasks and the ended events, latest first. A series is listed once,
+ * as its latest done occurrence.
+ */
 export async function listFinishedItems(transaction, { cursor, limit }) {
   const position = cursor ?? FIRST_PAGE_CURSOR;
   const items = await listRecords(
@@ -113,6 +117,7 @@ export async function listFinishedItems(transaction, { cursor, limit }) {
     `JOIN (
        SELECT completedAt AS finishedAt, sortKey FROM items
        WHERE ${IS_DONE_TASK} AND (completedAt, sortKey) < (?, ?)
+         AND NOT EXISTS (${SELECT_LATER_OCCURRENCES})
        UNION ALL
        SELECT "end", sortKey FROM items
        WHERE ${IS_EVENT} AND "end" <= ? AND ("end", sortKey) < (?, ?)

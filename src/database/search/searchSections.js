@@ -1,4 +1,5 @@
 import { createMatchExpression } from "../../domain/search/matchExpression";
+import { SELECT_LATER_OCCURRENCES } from "../item/laterOccurrences";
 import {
   searchCanvasNodes,
   searchCanvasTitles,
@@ -10,6 +11,10 @@ const REPEATS_ITS_NOTE = `items.subtasks = '[]' AND EXISTS (
   SELECT 1 FROM notes WHERE notes.id = items.noteId AND notes.deletedAt IS NULL
   AND trim(notes.body, ' .' || char(10)) = trim(items.title, ' .') COLLATE NOCASE)`;
 
+// The later occurrence has the same text, so it matches the same queries.
+const HAS_EQUAL_LATER_OCCURRENCE = `EXISTS (${SELECT_LATER_OCCURRENCES}
+  AND later.subtasks = items.subtasks AND later.noteId IS items.noteId)`;
+
 /** Library's sections in display order. Each SQL condition's rows precede the next one's. */
 export const SECTIONS = {
   notes: { search: searchNotes, searchTable: "noteSearch" },
@@ -18,7 +23,7 @@ export const SECTIONS = {
     searchTable: "itemSearch",
     conditions: [
       `items.status IS NOT 'done' AND NOT (${REPEATS_ITS_NOTE})`,
-      `items.status = 'done' AND NOT (${REPEATS_ITS_NOTE})`,
+      `items.status = 'done' AND NOT (${REPEATS_ITS_NOTE}) AND NOT ${HAS_EQUAL_LATER_OCCURRENCE}`,
     ],
   },
   canvases: { search: searchCanvasTitles, searchTable: "canvasSearch" },

@@ -12,4 +12,7 @@ export const PLANNER_SCHEMA = `
   CREATE INDEX timedTasks ON items (dueDate)
     WHERE kind = 'task' AND status != 'done'
       AND coalesce(dueTime, reminderTime) IS NOT NULL;
+
+  CREATE INDEX doneOccurrences ON items (title, dueTime, reminderTime, completedAt)
+    WHERE kind = 'task' AND status = 'done' AND recurrence != 'null';
 `;

@@ -103,6 +103,30 @@ test("an open task precedes newer finished ones", async () => {
   expect(listTexts(page)[0]).toBe("bins out");
 });
 
+describe("the done occurrences of a series", () => {
+  const searchOccurrences = (query, subtaskTitles) =>
+    withNotes([], async (transaction) => {
+      for (const [index, title] of subtaskTitles.entries())
+        await createTask(transaction, "bins", {
+          status: "done",
+          completedAt: index,
+          dueDate: "2027-01-01",
+          recurrence: { frequency: "daily", anchorDate: "2027-01-01" },
+          subtasks: [{ id: "subtask-1", title, isDone: false }],
+        });
+      const { results } = await readPage(transaction, query);
+      return results.map(({ match }) => match.completedAt);
+    });
+
+  test("match once, as the latest", async () => {
+    expect(await searchOccurrences("bins", ["glass", "glass"])).toEqual([1]);
+  });
+
+  test("match by a subtask that later ones lack", async () => {
+    expect(await searchOccurrences("glass", ["glass", "paper"])).toEqual([0]);
+  });
+});
+
 test.each([
   ["https://www.example.com/soup", "https://www.example.com/tyres"],
   ["garden centre", "see https://garden.example/centre or https://garden.com"],

@@ -25,6 +25,14 @@ export function describeTimer(timer, now) {
   };
 }
 
+/** "6 min left", "Timer paused" or "Time’s up". */
+export function summarizeTimer(timer, now) {
+  const status = getTimerStatus(timer, now);
+  if (status === "paused") return "Timer paused";
+  const { title } = describeTimer(timer, now);
+  return status === "running" ? `${title} left` : title;
+}
+
 /** The `{ title, message }` that Just one thing shows in place of a task. */
 export function describeFocusEnd({
   isEnoughForToday,

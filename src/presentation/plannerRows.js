@@ -138,7 +138,7 @@ function buildTodayMessageRows(agenda) {
   return [createRow("noTasks", { hasCompletedToday })];
 }
 
-function buildTodayRows(agenda, { expanded, taskSuggestions }) {
+function buildTodayRows(agenda, { expanded, taskSuggestions, timer }) {
   const {
     timedItems,
     visibleTasks,
@@ -153,7 +153,9 @@ function buildTodayRows(agenda, { expanded, taskSuggestions }) {
     taskSuggestions,
     expanded.suggestions,
   );
-  if (timedItems.length + visibleTasks.length + hiddenTasks.length === 0) {
+  const todayItemCount =
+    timedItems.length + visibleTasks.length + hiddenTasks.length;
+  if (todayItemCount === 0 && !timer) {
     if (agenda.hasCompletedToday)
       return [...suggestionRows, createRow("allDone")];
     if (upcomingDays.length + laterItems.length === 0)
@@ -165,8 +167,8 @@ function buildTodayRows(agenda, { expanded, taskSuggestions }) {
     ...(canReschedule
       ? [createRow("overdueOffer", { tasks: overdueTasks })]
       : []),
-    visibleTasks.length > 0
-      ? createRow("todayLabel")
+    visibleTasks.length > 0 || timer
+      ? createRow("todayLabel", { timer })
       : createLabelRow("today", "Today"),
     ...buildTodayMessageRows(agenda),
     ...createGroupRows([

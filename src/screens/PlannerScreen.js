@@ -6,6 +6,7 @@ import ReminderPrompts from "../components/planner/ReminderPrompts";
 import Screen from "../components/screen/Screen";
 import ScreenList from "../components/screen/ScreenList";
 import { hasReminder } from "../domain/reminders/reminders";
+import { useFocusTimer } from "../hooks/focus/useFocusTimer";
 import { useAgenda } from "../hooks/planner/useAgenda";
 import { useCalendarEvents } from "../hooks/planner/useCalendarEvents";
 import { usePlannerRows } from "../hooks/planner/usePlannerRows";
@@ -18,12 +19,18 @@ function PlannerList() {
   const { events, status, retry } = useCalendarEvents();
   const { agenda, query } = useAgenda(events, energyLevel);
   const suggestionQuery = useTaskSuggestions();
+  const { timer, query: timerQuery } = useFocusTimer();
   const {
     rows: agendaRows,
     toggleSection,
     loadMore,
     query: finishedQuery,
-  } = usePlannerRows(agenda, suggestionQuery.data, energyLevel);
+  } = usePlannerRows({
+    agenda,
+    taskSuggestions: suggestionQuery.data,
+    timer,
+    energyLevel,
+  });
   const [hasAddedReminder, setHasAddedReminder] = useState(false);
   const reminderQuestion = useReminderQuestion();
   const { askAbout } = reminderQuestion;
@@ -62,7 +69,9 @@ function PlannerList() {
 
   return (
     <>
-      <QueryErrorBanner queries={[query, finishedQuery, suggestionQuery]} />
+      <QueryErrorBanner
+        queries={[query, finishedQuery, suggestionQuery, timerQuery]}
+      />
       <ReminderPrompts
         question={reminderQuestion}
         hasAddedReminder={hasAddedReminder}

@@ -1,14 +1,16 @@
 import { screen } from "@testing-library/react-native";
+import { updateItem } from "../../src/database/item/itemRepository";
+import { listUnfinishedTasks } from "../../src/database/planner/plannerRepository";
 import { MINUTE_MS } from "../../src/domain/dates";
 import { createTask } from "../fixtures";
 import { advanceTime } from "../renderApp";
 import { openTab, pressButton } from "../userActions";
-import { launchApp, restartApp, seedDatabase } from "./appProcess";
+import { killApp, launchApp, restartApp, seedDatabase } from "./appProcess";
 import { device } from "./device";
 
 async function openFocus() {
   await openTab("Planner");
-  await pressButton("Just one thing");
+  await pressButton(/^Just one thing/);
 }
 
 async function advanceClock(minutes) {
@@ -90,4 +92,54 @@ test("no notification is delivered while paused", async () => {
   jest.setSystemTime(Date.now() + 75 * MINUTE_MS);
 
   expect(device.notifications.deliverDueNotifications()).toEqual([]);
+});
+
+describe("in Planner", () => {
+  const getButton = (name) => screen.getByRole("button", { name });
+
+  test("Just one thing shows the remaining time", async () => {
+    await pressButton("Back");
+
+    await advanceClock(4);
+
+    expect(getButton("Just one thing, 6 min left")).toBeOnTheScreen();
+  });
+
+  test("Just one thing shows that the timer is paused", async () => {
+    await pressButton("Pause");
+
+    await pressButton("Back");
+
+    expect(getButton("Just one thing, Timer paused")).toBeOnTheScreen();
+  });
+
+  test("Just one thing shows that the timer has ended", async () => {
+    await pressButton("Back");
+
+    await advanceClock(10);
+
+    expect(getButton("Just one thing, Time’s up")).toBeOnTheScreen();
+  });
+
+  test("an expired timer is not shown", async () => {
+    await advanceClock(2 * 60);
+
+    await restartApp();
+    await openTab("Planner");
+
+    expect(getButton("Just one thing")).toBeOnTheScreen();
+  });
+
+  test("the timer is shown when Today lists no task", async () => {
+    await killApp();
+    await seedDatabase(async (transaction) => {
+      for (const { id } of await listUnfinishedTasks(transaction))
+        await updateItem(transaction, id, { energyCost: "high" });
+    });
+
+    await launchApp();
+    await openTab("Planner");
+
+    expect(getButton("Just one thing, 10 min left")).toBeOnTheScreen();
+  });
 });

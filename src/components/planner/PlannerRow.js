@@ -1,11 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { describeDoneCount } from "../../presentation/agendaText";
 import { openSheet } from "../../stores/sheetStore";
 import { useStyles } from "../../theme/useStyles";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import Chip from "../common/Chip";
 import GroupRow from "../common/GroupRow";
 import SectionLabel from "../common/SectionLabel";
 import Banner from "../feedback/Banner";
@@ -16,6 +14,7 @@ import AddTaskSheet from "./AddTaskSheet";
 import CalendarBanner from "./CalendarBanner";
 import EnergySlider from "./EnergySlider";
 import EventRow from "./EventRow";
+import FocusChip from "./FocusChip";
 import { createStyles } from "./PlannerRow.styles";
 import RescheduleSheet from "./RescheduleSheet";
 import SectionToggle from "./SectionToggle";
@@ -32,7 +31,6 @@ export default function PlannerRow({
   onAdded,
 }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
   const wrapInGroup = (content) => (
     <View style={row.isFirst && styles.firstGroupRow}>
       <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
@@ -59,11 +57,7 @@ export default function PlannerRow({
     case "todayLabel":
       return (
         <SectionLabel title="Today">
-          <Chip
-            label="Just one thing"
-            icon="target"
-            onPress={() => navigation.navigate("Focus")}
-          />
+          <FocusChip timer={row.timer} />
         </SectionLabel>
       );
     case "day":

@@ -1,18 +1,12 @@
 import { useState } from "react";
-import { TABLE } from "../../database/events";
-import {
-  deleteFocusTimer,
-  getFocusTimer,
-} from "../../database/focus/focusTimerRepository";
+import { deleteFocusTimer } from "../../database/focus/focusTimerRepository";
 import { selectFocusTask } from "../../domain/focus/focusedTask";
-import { isTimerExpired } from "../../domain/focus/focusTimer";
-import { useNow, useToday } from "../../stores/clockStore";
+import { useToday } from "../../stores/clockStore";
 import { useSettingsStore } from "../../stores/settingsStore";
-import { useQuery } from "../data/useQuery";
 import { useWrite } from "../data/useWrite";
 import { useAgenda } from "../planner/useAgenda";
+import { useFocusTimer } from "./useFocusTimer";
 
-const TIMER_TABLES = [TABLE.focusTimer, TABLE.items];
 const NO_CALENDAR_EVENTS = [];
 
 /**
@@ -20,7 +14,6 @@ const NO_CALENDAR_EVENTS = [];
  * is null when no task is shown. `requestedTaskId` is optional.
  */
 export function useFocusSession(requestedTaskId) {
-  const now = useNow();
   const today = useToday();
   const runWrite = useWrite();
   const energyLevel = useSettingsStore((settings) => settings.energyLevel);
@@ -28,21 +21,16 @@ export function useFocusSession(requestedTaskId) {
     NO_CALENDAR_EVENTS,
     energyLevel,
   );
-  const timerQuery = useQuery(getFocusTimer, TIMER_TABLES);
+  const { timer, query: timerQuery } = useFocusTimer();
   const [skippedIds, setSkippedIds] = useState([]);
   // The value of `doneTodayCount` when "One more" was last pressed.
   const [continuedAtCount, setContinuedAtCount] = useState(null);
 
   const queries = [agendaQuery, timerQuery];
-  if (!agenda || timerQuery.data === undefined)
-    return { queries, session: null };
+  if (!agenda || timer === undefined) return { queries, session: null };
 
   const { tasks } = agendaQuery.data;
   const { isEnoughForToday, doneTodayCount } = agenda;
-  const timer =
-    timerQuery.data && !isTimerExpired(timerQuery.data, now)
-      ? timerQuery.data
-      : null;
   const { task, isRequested } = selectFocusTask({
     tasks,
     requestedIds: [requestedTaskId, timer?.taskId],

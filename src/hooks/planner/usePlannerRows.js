@@ -15,8 +15,13 @@ const ALL_COLLAPSED = {
   done: false,
 };
 
-/** The Planner's rows for `agenda` and `taskSuggestions`, and the state of its collapsible sections. */
-export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
+/** The Planner's rows, and the state of its collapsible sections. `timer` is the focus timer. */
+export function usePlannerRows({
+  agenda,
+  taskSuggestions,
+  timer,
+  energyLevel,
+}) {
   const clock = useClockStore();
   const [expanded, setExpanded] = useState(ALL_COLLAPSED);
   const [previousToday, setPreviousToday] = useState(clock.today);
@@ -45,12 +50,21 @@ export function usePlannerRows(agenda, taskSuggestions, energyLevel) {
         ? buildPlannerRows(agenda, {
             finishedItems,
             taskSuggestions,
+            timer,
             expanded,
             energyLevel,
             ...clock,
           })
         : [],
-    [agenda, finishedItems, taskSuggestions, expanded, energyLevel, clock],
+    [
+      agenda,
+      finishedItems,
+      taskSuggestions,
+      timer,
+      expanded,
+      energyLevel,
+      clock,
+    ],
   );
 
   return {

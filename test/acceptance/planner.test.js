@@ -106,6 +106,17 @@ describe("sections", () => {
     expect(screen.getByRole("button", { name: "Later (1)" })).toBeCollapsed();
   });
 
+  test("Done and past lists the finished tasks, latest first", async () => {
+    await renderPlanner(async (transaction) => {
+      for (const [completedAt, title] of ["bins", "post"].entries())
+        await createTask(transaction, title, { status: "done", completedAt });
+    });
+
+    await pressButton("Done and past");
+
+    expect(getCheckboxLabels()).toEqual(["post", "bins"]);
+  });
+
   test("a task can be reopened from Done", async () => {
     await renderPlanner(seedTask({ status: "done", completedAt: 1 }));
     await pressButton("Done and past");

@@ -105,13 +105,9 @@ export async function getImminentItems(transaction) {
 
 const FIRST_PAGE_CURSOR = [Number.MAX_SAFE_INTEGER, 0];
 
-/**
- * A page of the done tasks and the ended events, latest first. A series is listed once,
- * as its latest done occurrence.
- */
-export async function listFinishedItems(transaction, { cursor, limit }) {
+function readFinishedItems(transaction, cursor, limit) {
   const position = cursor ?? FIRST_PAGE_CURSOR;
-  const items = await listRecords(
+  return listRecords(
     transaction,
     ITEM,
     `JOIN (
@@ -124,8 +120,27 @@ export async function listFinishedItems(transaction, { cursor, limit }) {
        ORDER BY 1 DESC, 2 DESC LIMIT ?
      ) USING (sortKey)
      ORDER BY finishedAt DESC, sortKey DESC`,
-    [...position, transaction.now, ...position, limit + 1],
+    [...position, transaction.now, ...position, limit],
   );
+}
+
+/**
+ * A page that holds only the first item of `listFinishedItems`. It skips no earlier
+ * occurrences, so its cost does not depend on the length of a series.
+ */
+export async function listLatestFinishedItem(transaction) {
+  return {
+    results: await readFinishedItems(transaction, null, 1),
+    nextCursor: null,
+  };
+}
+
+/**
+ * A page of the done tasks and the ended events, latest first. A series is listed once,
+ * as its latest done occurrence.
+ */
+export async function listFinishedItems(transaction, { cursor, limit }) {
+  const items = await readFinishedItems(transaction, cursor, limit + 1);
   const results = items.slice(0, limit);
   if (items.length <= limit) return { results, nextCursor: null };
   const { completedAt, end, sortKey } = results.at(-1);

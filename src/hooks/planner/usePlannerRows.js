@@ -1,6 +1,9 @@
 import { useCallback, useMemo, useState } from "react";
 import { TABLE } from "../../database/events";
-import { listFinishedItems } from "../../database/planner/plannerRepository";
+import {
+  listFinishedItems,
+  listLatestFinishedItem,
+} from "../../database/planner/plannerRepository";
 import { buildPlannerRows } from "../../presentation/plannerRows";
 import { useClockStore } from "../../stores/clockStore";
 import { usePagedQuery } from "../data/usePagedQuery";
@@ -33,7 +36,12 @@ export function usePlannerRows({
     setPreviousLevel(energyLevel);
     setExpanded({ ...expanded, timed: false, hidden: false, upcoming: false });
   }
-  const finished = usePagedQuery(listFinishedItems, TABLES, clock.now);
+  // While the section is collapsed, it only matters whether an item exists.
+  const finished = usePagedQuery(
+    expanded.done ? listFinishedItems : listLatestFinishedItem,
+    TABLES,
+    clock.now,
+  );
 
   const toggleSection = useCallback(
     (section) =>
@@ -70,7 +78,7 @@ export function usePlannerRows({
   return {
     rows,
     toggleSection,
-    loadMore: expanded.done ? finished.loadMore : undefined,
+    loadMore: finished.loadMore,
     query: finished,
   };
 }

@@ -19,8 +19,8 @@ import { createStyles } from "./ReminderField.styles";
 import ReminderLeadOptions from "./ReminderLeadOptions";
 import ReminderNotice from "./ReminderNotice";
 
-/** A row of a `Group` that expands into the reminder's options. */
-export default function ReminderField({ item, onChange }) {
+/** A row of a `Group` that expands into the reminder's options. `isElapsed` omits its notice. */
+export default function ReminderField({ item, isElapsed = false, onChange }) {
   const styles = useStyles(createStyles);
   const now = useNow();
   const today = useToday();
@@ -103,7 +103,7 @@ export default function ReminderField({ item, onChange }) {
           )}
         </View>
       )}
-      <ReminderNotice item={item} style={styles.banner} />
+      {!isElapsed && <ReminderNotice item={item} style={styles.banner} />}
     </>
   );
 }

@@ -75,7 +75,7 @@ function PlannerList() {
       <ReminderPrompts
         question={reminderQuestion}
         hasAddedReminder={hasAddedReminder}
-        hasReminders={agenda?.hasReminders}
+        hasUpcomingReminder={agenda?.hasUpcomingReminder}
       />
       <ScreenList
         ref={listRef}

@@ -1,14 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeNotificationScheduler } from "../../dev/fakeNotificationScheduler";
 import { setFakeState } from "../../dev/fakeStates";
+import { createItem } from "../../src/database/item/itemRepository";
 import { addDaysToKey } from "../../src/domain/dates";
 import { createTask, listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState, TODAY } from "../renderApp";
-import { pressButton, pressByRole, pressOption } from "../userActions";
+import { openTab, pressButton, pressByRole, pressOption } from "../userActions";
 
 import {
   getInstant,
   renderItem,
+  renderReminders,
   seedEvent,
   seedRemindedTask,
   seedTask,
@@ -81,12 +83,47 @@ test("a reminder starts from the time in the task's title", async () => {
 });
 
 test("a time that has passed is explained and not scheduled", async () => {
-  const { listFireTimes } = await renderItem(
-    seedTask({ dueDate: TODAY, reminderTime: "09:00" }),
-    { isPermitted: true },
-  );
+  const { listFireTimes } = await renderItem(seedRemindedTask, {
+    isPermitted: true,
+  });
+
+  await pressButton(/^Time/);
+  await pressOption(/^0?9:00/);
+  await pressButton("Done");
+
   expect(screen.getByText(/already passed/)).toBeOnTheScreen();
   expect(await listFireTimes()).toEqual([]);
+});
+
+describe("after a reminder has fired", () => {
+  const seedElapsedTask = seedTask({ dueDate: TODAY, reminderTime: "09:00" });
+  const seedImminentEvent = (transaction) =>
+    createItem(transaction, {
+      kind: "event",
+      title: "Dentist",
+      start: getInstant(11, 9, 45),
+      end: getInstant(11, 11),
+      reminderLeadMinutes: 30,
+    });
+
+  test.each([
+    ["task", seedElapsedTask],
+    ["event", seedImminentEvent],
+  ])("the %s's page does not ask for a later time", async (_kind, seed) => {
+    await renderItem(seed, { isPermitted: true });
+
+    expect(screen.getByLabelText("Title")).toBeOnTheScreen();
+    expect(screen.queryByText(/already passed/)).toBeNull();
+  });
+
+  test("Planner does not ask for the notification permission", async () => {
+    await renderReminders(seedElapsedTask);
+
+    await openTab("Planner");
+
+    expect(screen.getByText("Call the dentist")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Allow notifications/)).toBeNull();
+  });
 });
 
 test("removing a reminder cancels it", async () => {

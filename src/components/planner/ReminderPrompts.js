@@ -6,13 +6,12 @@ import MissingPermissionBanner from "./MissingPermissionBanner";
 import { createStyles } from "./ReminderPrompts.styles";
 
 /**
- * At most one prompt about reminders. `question` is the result of `useReminderQuestion`,
- * and `hasReminders` is whether any unfinished item has a reminder.
+ * At most one prompt about reminders. `question` is the result of `useReminderQuestion`.
  */
 export default function ReminderPrompts({
   question,
   hasAddedReminder,
-  hasReminders,
+  hasUpcomingReminder,
 }) {
   const styles = useStyles(createStyles);
   if (question.isOpen)
@@ -26,5 +25,7 @@ export default function ReminderPrompts({
     );
   if (hasAddedReminder || question.isAccepted)
     return <ReminderPermissionRequest style={styles.prompt} />;
-  return hasReminders && <MissingPermissionBanner style={styles.prompt} />;
+  return (
+    hasUpcomingReminder && <MissingPermissionBanner style={styles.prompt} />
+  );
 }

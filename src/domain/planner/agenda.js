@@ -6,7 +6,7 @@ import {
   toLocalInstant,
 } from "../dates";
 import { getTaskTime } from "../item/itemRules";
-import { hasReminder } from "../reminders/reminders";
+import { getReminderInstant } from "../reminders/reminders";
 import {
   applyEnergyRule,
   compareTasks,
@@ -165,7 +165,9 @@ export function buildAgenda({
       [...timedItems, ...upcomingDays.flatMap((day) => day.agendaEntries)],
       now,
     ),
-    hasReminders: tasks.some(hasReminder) || events.some(hasReminder),
+    hasUpcomingReminder: [...tasks, ...events].some(
+      (item) => getReminderInstant(item, now, today) > now,
+    ),
     hiddenDueCount: hiddenTasks.filter(
       (task) => task.dueDate !== null && task.dueDate <= today,
     ).length,

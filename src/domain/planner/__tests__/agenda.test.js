@@ -102,8 +102,11 @@ test.each([
   ],
 ])("%s from an earlier day is not overdue", (_name, fields) => {
   expect(
-    createAgenda({ tasks: [{ dueDate: "2027-01-09", ...fields }] })
-      .overdueTasks,
+    createAgenda({
+      tasks: [
+        { kind: "task", dueDate: "2027-01-09", reminderTime: null, ...fields },
+      ],
+    }).overdueTasks,
   ).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { formatChecklistMarks } from "../../domain/note/checklistLines";
 import { abbreviateText } from "../../domain/text";
 import { describeSuggestions } from "../../presentation/suggestionText";
 import { openSheet } from "../../stores/sheetStore";
@@ -16,7 +17,10 @@ import { createStyles } from "./SuggestionCard.styles";
 const NOTE_TEXT_LENGTH = 90;
 const COLLAPSED_NOTE_COUNT = 6;
 const formatNoteText = ({ noteText }) =>
-  abbreviateText(noteText.trim().replace(/\s+/g, " "), NOTE_TEXT_LENGTH);
+  abbreviateText(
+    formatChecklistMarks(noteText).trim().replace(/\s+/g, " "),
+    NOTE_TEXT_LENGTH,
+  );
 
 /** One tag for one note, or for a group whose notes can be unticked. */
 export default function SuggestionCard({ group, onEdit, onAccept, onReject }) {

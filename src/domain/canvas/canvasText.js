@@ -1,3 +1,4 @@
+import { formatChecklistMarks } from "../note/checklistLines";
 import { abbreviateText, getFirstLine } from "../text";
 import { CANVAS_TEMPLATES } from "./templates";
 
@@ -18,7 +19,7 @@ export function getNodeText(node) {
 
 /** The text that a node's card shows, which follows the title of its task. */
 export function getCardText(node) {
-  return node.task?.title ?? getNodeText(node);
+  return node.task?.title ?? formatChecklistMarks(getNodeText(node));
 }
 
 export function hasDefaultTitle({ title, template }) {

@@ -1,3 +1,4 @@
+import { formatChecklistMarks } from "../note/checklistLines";
 import { scaleRect } from "./rects";
 
 // Sizes in board units, which are points at a text scale of 1. The whole board
@@ -97,7 +98,8 @@ export function layOutNode(node, textScale) {
   const lineCount = Math.min(
     maxLineCount - dateLineCount,
     estimateLineCount(
-      node.task?.title ?? node.noteText ?? node.text ?? "",
+      node.task?.title ??
+        formatChecklistMarks(node.noteText ?? node.text ?? ""),
       node.width - (node.task ? CHECKBOX_COLUMN_WIDTH : 0),
     ),
   );

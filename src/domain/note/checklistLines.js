@@ -56,6 +56,14 @@ export function uncheckAllLines(body) {
   return replaceMarks(body, (line) => (line.isChecked ? " " : line.mark));
 }
 
+/** `body` for display as plain text, with "•" or "✓" in place of each checklist line's prefix. */
+export function formatChecklistMarks(body) {
+  return body.replace(
+    CHECKLIST_LINE,
+    (_line, _opening, mark, text) => `${mark.trim() ? "✓" : "•"} ${text}`,
+  );
+}
+
 export function removeChecklistLines(body) {
   return body.replace(CHECKLIST_LINE, "");
 }

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import * as progressCardModule from "../../src/components/feedback/ProgressCard";
 import { advanceTime } from "../renderApp";
 import { renderNotes } from "../renderNotes";
 import {
@@ -107,6 +108,24 @@ describe("Organize", () => {
     await advanceTime(1000);
 
     expect(screen.getByText("Suggested by on-device AI")).toBeOnTheScreen();
+  });
+
+  test("no progress is shown when the model has no note to tag", async () => {
+    // A query after the fact would miss a card that is shown for one frame.
+    const renderProgress = jest.spyOn(progressCardModule, "default");
+    await renderNotes(["plant beans #garden"]);
+
+    await openOrganize();
+
+    expect(renderProgress).not.toHaveBeenCalled();
+  });
+
+  test("a checklist is shown without its brackets", async () => {
+    await renderNotes(["#garden\n- [ ] beans\n- [x] peas"]);
+
+    await openOrganize();
+
+    expect(screen.getByText("#garden • beans ✓ peas")).toBeOnTheScreen();
   });
 });
 

@@ -3,29 +3,31 @@ import { listUnsuggestedNotes } from "../../database/organize/tagReviewRepositor
 import { createExcerpt } from "../../domain/ai/aiText";
 import { createTagSuggestion, SOURCE } from "../../domain/organize/sources";
 import { useAiRequest } from "../../hooks/ai/useAiRequest";
+import { useQuery } from "../../hooks/data/useQuery";
 import { useServices } from "../../hooks/useServices";
 import { storeSuggestions } from "../../workflows/organize/suggestTags";
 import AiRequestStatus from "../ai/AiRequestStatus";
+import QueryErrorBanner from "../feedback/QueryErrorBanner";
 
 const NOTE_COUNT = 15;
 const NOTE_TOKEN_COUNT = 150;
+const NO_TABLES = [];
+const listNotes = (transaction) =>
+  listUnsuggestedNotes(transaction, NOTE_COUNT);
 
-/** Asks the model to tag the notes for which the other sources had nothing. */
-export default function AiTagRequest({ onCancel }) {
+function ModelRequest({ notes, onCancel }) {
   const { aiEngine, database } = useServices();
   const request = useAiRequest(
-    useCallback(async () => {
-      const notes = await database.read((transaction) =>
-        listUnsuggestedNotes(transaction, NOTE_COUNT),
-      );
-      if (notes.length === 0) return [];
-      return aiEngine.suggestTags(
-        notes.map(({ id, body }) => ({
-          id,
-          body: createExcerpt(body, NOTE_TOKEN_COUNT),
-        })),
-      );
-    }, [aiEngine, database]),
+    useCallback(
+      () =>
+        aiEngine.suggestTags(
+          notes.map(({ id, body }) => ({
+            id,
+            body: createExcerpt(body, NOTE_TOKEN_COUNT),
+          })),
+        ),
+      [aiEngine, notes],
+    ),
     useCallback(
       (labels) => {
         const suggestions = labels.map(({ noteId, tag }) => ({
@@ -47,4 +49,11 @@ export default function AiTagRequest({ onCancel }) {
       onCancel={onCancel}
     />
   );
+}
+
+/** Asks the model to tag the notes for which the other sources had nothing, if any exist. */
+export default function AiTagRequest({ onCancel }) {
+  const query = useQuery(listNotes, NO_TABLES);
+  if (!query.data?.length) return <QueryErrorBanner queries={[query]} />;
+  return <ModelRequest notes={query.data} onCancel={onCancel} />;
 }

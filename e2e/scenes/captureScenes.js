@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import {
   captureNote,
   fillField,
@@ -23,8 +24,10 @@ export const CAPTURE_SCENES = [
   },
   {
     name: "capture-too-long",
-    prepare: (page) =>
-      fillField(page, "New note", "So many words. ".repeat(1400)),
+    async prepare(page) {
+      await fillField(page, "New note", "So many words. ".repeat(1400));
+      await expect(page.getByText(/the limit is/)).toBeInViewport({ ratio: 1 });
+    },
   },
   {
     name: "capture-disk-full",

@@ -162,9 +162,9 @@ export default function Composer({ maxHeight }) {
               />
             )}
           </View>
+          <FieldMessage message={draft.errorMessage} style={styles.error} />
         </View>
       </View>
-      <FieldMessage message={draft.errorMessage} />
       {!hasInnerChips && (offerChip || cleanupChip || checklistChip) && (
         <ChipRow>
           {offerChip}

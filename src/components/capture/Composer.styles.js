@@ -18,7 +18,11 @@ export function createStyles({
       paddingVertical: 0,
     },
     hidden: { display: "none" },
-    offerSlot: { minHeight: targetSize, paddingHorizontal: space.lg },
+    offerSlot: {
+      minHeight: targetSize,
+      marginTop: space.sm,
+      paddingHorizontal: space.lg,
+    },
     controls: {
       flexDirection: "row",
       alignItems: "center",
@@ -26,6 +30,7 @@ export function createStyles({
       padding: space.lg,
       paddingTop: shouldStack ? space.md : space.xs,
     },
+    error: { paddingHorizontal: space.lg, paddingBottom: space.lg },
     saveButton: { marginLeft: "auto" },
   };
 }

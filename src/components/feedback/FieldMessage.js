@@ -6,7 +6,7 @@ import Icon from "../common/Icon";
 import { createStyles } from "./FieldMessage.styles";
 
 /** An error, or a notice, beside its field. Renders nothing without `message`. */
-export default function FieldMessage({ message, isError = true }) {
+export default function FieldMessage({ message, isError = true, style }) {
   const styles = useStyles(createStyles);
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
@@ -15,7 +15,7 @@ export default function FieldMessage({ message, isError = true }) {
 
   const color = isError ? "danger" : "textSubtle";
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Icon
         name={isError ? "alert-circle" : "info"}
         size={16}

@@ -11,7 +11,8 @@ const TOAST_TYPES = {
 
 /**
  * Slides `toast` in, and lets the user swipe it away. The library positions it
- * absolutely, so this frame takes its height in the layout.
+ * absolutely, so this frame takes its height in the layout, and clips the slide
+ * so that it crosses no control below.
  */
 export default function ToastFrame({ toast }) {
   const { motionDurationMs } = useTheme();
@@ -30,7 +31,7 @@ export default function ToastFrame({ toast }) {
   }, [toast]);
 
   return (
-    <View style={{ height, pointerEvents: "box-none" }}>
+    <View style={{ height, overflow: "hidden", pointerEvents: "box-none" }}>
       <Toast
         config={TOAST_TYPES}
         type="message"

@@ -22,6 +22,6 @@ export function createStyles({
       backgroundColor: colors.primary,
     },
     icon: { display: shouldStack ? "none" : "flex" },
-    message: { flex: 1, marginVertical: space.sm },
+    message: { flex: 1, marginVertical: shouldStack ? space.sm : space.md },
   };
 }

@@ -1,7 +1,11 @@
 import BottomSheet, { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
 import { useEffect, useMemo, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Easing, ReduceMotion } from "react-native-reanimated";
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import {
@@ -66,6 +70,7 @@ export default function SheetFrame({ isOpen, children }) {
   const isGuarded = useSheetStore(selectIsGuarded);
   const styles = useStyles(createStyles);
   const { toast, hasRoomAbove, sheetTop } = useSheetToast();
+  const areaAboveStyle = useAnimatedStyle(() => ({ height: sheetTop.get() }));
   const hasToast = isOpen && toast !== null;
   const sheetRef = useRef(null);
   const animationConfigs = useMemo(
@@ -103,9 +108,9 @@ export default function SheetFrame({ isOpen, children }) {
         {hasToast && !hasRoomAbove && <ToastSlot toast={toast} />}
       </BottomSheet>
       {hasToast && hasRoomAbove && (
-        <View style={[styles.toastAbove, { top }]}>
+        <Animated.View style={[styles.areaAbove, areaAboveStyle]}>
           <ToastFrame toast={toast} />
-        </View>
+        </Animated.View>
       )}
     </>
   );

@@ -17,7 +17,14 @@ export function createStyles({
       backgroundColor: colors.background,
       pointerEvents: "none",
     },
-    toastAbove: { position: "absolute", left: 0, right: 0 },
+    areaAbove: {
+      position: "absolute",
+      top: 0,
+      left: 0,
+      right: 0,
+      justifyContent: "flex-end",
+      pointerEvents: "box-none",
+    },
     handle: { alignItems: "center", paddingTop: 10, paddingBottom: space.xs },
     handleBar: {
       width: 40,

@@ -1,7 +1,8 @@
 export function createInputStyle({ isDark, accentColor }) {
   return {
     boxSizing: "border-box",
-    width: "100%",
+    width: "calc(100% - 32px)",
+    margin: "4px 16px",
     minHeight: 52,
     padding: "0 16px",
     border: `1.5px solid ${accentColor}`,

@@ -62,7 +62,7 @@ export default function DeletedNotesScreen() {
                   <Button
                     label="Delete all for good"
                     icon="trash-2"
-                    variant="dangerLink"
+                    variant="subtleLink"
                     onPress={() => confirmPurge(records)}
                     style={styles.purgeButton}
                   />

@@ -1,6 +1,6 @@
 export function createStyles({ space }) {
   return {
-    introduction: { marginBottom: space.md },
+    introduction: { marginBottom: space.sm },
     purgeButton: { alignSelf: "flex-start" },
   };
 }

@@ -3,7 +3,7 @@ export function createStyles({ space }) {
     notices: {
       gap: space.sm,
       paddingHorizontal: space.screen,
-      paddingBottom: space.xs,
+      paddingBottom: space.sm,
     },
   };
 }

@@ -1,6 +1,6 @@
 export function createStyles({ colors, space, radius, controlOutline }) {
   return {
-    stack: { gap: space.lg, paddingTop: space.sm },
+    stack: { gap: space.screen, paddingTop: space.sm },
     textBlock: { gap: space.xs },
     notice: { marginTop: space.sm },
     hint: { marginTop: space.sm },

@@ -20,7 +20,7 @@ export function createStyles({
       borderRadius: radius.field,
     },
     labelled: { backgroundColor: colors.accentContainer },
-    placeholder: { borderStyle: "dashed", backgroundColor: colors.background },
+    placeholder: { borderStyle: "dashed", backgroundColor: colors.surface },
     selected: {
       padding: getSize("padding") - 2.5,
       borderWidth: 2.5,

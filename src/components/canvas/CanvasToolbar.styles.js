@@ -21,7 +21,7 @@ export function createStyles({
       ...contentColumn,
       maxWidth: 440,
       gap: space.sm,
-      paddingHorizontal: space.md,
+      paddingHorizontal: shouldStack ? space.md : space.screen,
       paddingBottom: space.md,
       pointerEvents: "box-none",
     },

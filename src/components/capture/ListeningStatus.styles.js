@@ -2,8 +2,8 @@ export function createStyles({ space, shouldStack }) {
   return {
     status: {
       flex: 1,
-      marginLeft: space.md,
-      marginRight: shouldStack ? -space.md : 0,
+      marginLeft: shouldStack ? space.sm : space.md,
+      marginRight: shouldStack ? -space.sm : 0,
     },
   };
 }

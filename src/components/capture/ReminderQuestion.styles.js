@@ -1,3 +1,10 @@
-export function createStyles({ space }) {
-  return { question: { gap: space.sm } };
+export function createStyles({ space, surface }) {
+  return {
+    question: {
+      ...surface,
+      gap: space.xs,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.md,
+    },
+  };
 }

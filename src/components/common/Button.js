@@ -43,7 +43,7 @@ export default function Button({
       <AppText
         variant={variant === "subtleLink" ? "captionStrong" : "button"}
         color={color}
-        style={styles.label}
+        style={[styles.label, icon && styles.labelAfterIcon]}
       >
         {label}
       </AppText>

@@ -26,5 +26,6 @@ export function createStyles({
     danger: { ...filled, backgroundColor: colors.dangerContainer },
     disabled: { ...filled, backgroundColor: colors.surfaceMuted, opacity: 0.6 },
     label: { flexShrink: 1, textAlign: "center" },
+    labelAfterIcon: { textAlign: "auto" },
   };
 }

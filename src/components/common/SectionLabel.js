@@ -4,7 +4,12 @@ import AppText from "./AppText";
 import { createStyles } from "./SectionLabel.styles";
 
 /** A section's heading, with an optional control as `children`. */
-export default function SectionLabel({ title, isCompact = false, children }) {
+export default function SectionLabel({
+  title,
+  isCompact = false,
+  style,
+  children,
+}) {
   const styles = useStyles(createStyles);
   return (
     <View
@@ -12,6 +17,7 @@ export default function SectionLabel({ title, isCompact = false, children }) {
         styles.row,
         isCompact && styles.compact,
         children && styles.withControl,
+        style,
       ]}
     >
       <AppText

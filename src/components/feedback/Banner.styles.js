@@ -7,6 +7,9 @@ export function createStyles({
   radius,
   controlOutline,
   textScale,
+  targetSize,
+  typography,
+  shouldStack,
 }) {
   return {
     banner: {
@@ -17,7 +20,8 @@ export function createStyles({
       justifyContent: "flex-end",
       columnGap: space.md,
       paddingHorizontal: space.lg,
-      paddingVertical: space.xs,
+      rowGap: space.sm,
+      paddingVertical: space.md,
       borderRadius: radius.card,
     },
     warning: { backgroundColor: colors.warningContainer },
@@ -31,7 +35,13 @@ export function createStyles({
       flexDirection: "row",
       alignItems: "center",
       gap: space.md,
-      paddingVertical: space.sm,
+    },
+    longContent: { flexBasis: "100%" },
+    icon: { display: shouldStack ? "none" : "flex" },
+    // The tap target extends into the padding, so that only the label takes height.
+    action: {
+      marginVertical:
+        Math.min(0, typography.button.lineHeight - targetSize) / 2,
     },
     message: { flex: 1 },
   };

@@ -6,8 +6,17 @@ export function createStyles({ space, textScale, shouldStack }) {
       paddingTop: shouldStack ? space.lg : 44,
       paddingBottom: space.lg,
     },
-    title: { marginTop: space.sm, textAlign: "center" },
+    title: {
+      marginTop: space.sm,
+      marginBottom: shouldStack ? 0 : space.xs,
+      textAlign: "center",
+    },
     message: { maxWidth: 316 * textScale, textAlign: "center" },
-    actions: { maxWidth: "100%", gap: space.sm, marginTop: space.lg },
+    actions: {
+      maxWidth: "100%",
+      alignItems: "center",
+      gap: space.sm,
+      marginTop: space.lg,
+    },
   };
 }

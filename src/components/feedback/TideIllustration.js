@@ -38,14 +38,16 @@ const DRAWINGS = {
 
 /** One shape over the tide. `drawing` is "mark" or the name of a tab in lower case. */
 export default function TideIllustration({ drawing = "mark" }) {
-  const { colors } = useTheme();
+  const { colors, shouldStack } = useTheme();
+  // Large text needs the height.
+  const scale = shouldStack ? 0.75 : 1.25;
   const { shapes, details, waves } = DRAWINGS[drawing];
   return (
     <Svg
       aria-hidden
       testID={`illustration-${drawing}`}
-      width={104}
-      height={76}
+      width={104 * scale}
+      height={76 * scale}
       viewBox="0 0 104 76"
     >
       <G fill="none" stroke={colors.primary} strokeLinecap="round">

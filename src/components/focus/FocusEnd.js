@@ -1,14 +1,17 @@
 import { describeFocusEnd } from "../../presentation/focusText";
+import { useStyles } from "../../theme/useStyles";
 import Button from "../common/Button";
 import EmptyState from "../feedback/EmptyState";
 import ScreenFooter from "../screen/ScreenFooter";
 import ScreenScrollView from "../screen/ScreenScrollView";
+import { createStyles } from "./focusStyles";
 
 /** Shown when `session`, from `useFocusSession`, has no task. */
 export default function FocusEnd({ session, onExit }) {
+  const styles = useStyles(createStyles);
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <EmptyState {...describeFocusEnd(session)} />
       </ScreenScrollView>
       <ScreenFooter>

@@ -32,7 +32,7 @@ export default function ImportPreview({
           label={errorMessage ? "Try again" : importLabel}
           onPress={onConfirm}
         />
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        <Button label="Cancel" variant="subtleLink" onPress={onCancel} />
       </>
     ),
   };

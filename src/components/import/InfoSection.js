@@ -8,7 +8,7 @@ export default function InfoSection({ title, rows }) {
   if (rows.length === 0) return null;
   return (
     <View>
-      {title && <SectionLabel title={title} />}
+      {title && <SectionLabel title={title} isCompact />}
       <Group>
         {rows.map((row) => (
           <InfoRow key={row.title} {...row} />

@@ -57,7 +57,7 @@ export default function NewSubtaskRow({ taskId }) {
           onChangeText={(title) => updateValues({ title })}
           onSubmitEditing={submitSubtask}
           onBlur={submitSubtask}
-          style={styles.input}
+          style={[styles.input, values.title === "" && styles.placeholder]}
         />
       </View>
     </View>

@@ -43,8 +43,13 @@ export default function DeletedRecordCard({ record, onRestore, onPurge }) {
         <View style={styles.text}>{content}</View>
       )}
       <ChipRow>
-        <Chip label="Restore" icon="rotate-ccw" onPress={onRestore} />
-        <Chip label="Delete now" tone="danger" onPress={onPurge} />
+        <Chip
+          label="Restore"
+          icon="rotate-ccw"
+          tone="accent"
+          onPress={onRestore}
+        />
+        <Chip label="Delete now" onPress={onPurge} />
       </ChipRow>
     </View>
   );

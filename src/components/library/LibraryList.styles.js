@@ -1,7 +1,6 @@
 export function createStyles({ space }) {
   return {
-    header: { marginBottom: -space.sm },
     footer: { marginTop: space.md },
-    askField: { marginTop: space.xs },
+    askField: { marginTop: space.xs, marginBottom: space.sm },
   };
 }

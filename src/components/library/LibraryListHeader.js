@@ -12,7 +12,7 @@ function LibraryListHeader({ canAsk }) {
   const navigation = useNavigation();
   const { isEnabled: isAiEnabled } = useAi();
   return (
-    <View style={styles.header}>
+    <>
       <SyncPausedLine />
       {canAsk && isAiEnabled && (
         <View style={styles.askField}>
@@ -22,7 +22,7 @@ function LibraryListHeader({ canAsk }) {
           />
         </View>
       )}
-    </View>
+    </>
   );
 }
 

@@ -17,7 +17,7 @@ export default function LibraryRow({ row, onExpandSection }) {
   const styles = useStyles(createStyles);
   switch (row.type) {
     case "label":
-      return <SectionLabel title={row.title} />;
+      return <SectionLabel title={row.title} style={styles.label} />;
     case "note":
       return (
         <NoteCard
@@ -29,7 +29,11 @@ export default function LibraryRow({ row, onExpandSection }) {
       );
     case "item":
       return (
-        <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
+        <GroupRow
+          isFirst={row.isFirst}
+          isLast={row.isLast}
+          style={row.isLast && styles.lastItem}
+        >
           <ItemRow item={row.item} query={row.query} />
         </GroupRow>
       );

@@ -1,5 +1,8 @@
 export function createStyles({ space }) {
   return {
-    notice: { marginTop: space.md },
+    // Each card's bottom margin is the other half of the gap above a label.
+    label: { marginTop: space.md },
+    lastItem: { marginBottom: space.md },
+    notice: { marginVertical: space.sm },
   };
 }

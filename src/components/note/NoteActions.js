@@ -42,7 +42,7 @@ export default function NoteActions({ note, editor, onDeleted }) {
       <Button
         label="Delete"
         icon="trash-2"
-        variant="dangerLink"
+        variant="subtleLink"
         onPress={flushAndDelete}
         style={styles.deleteButton}
       />

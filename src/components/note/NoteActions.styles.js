@@ -1,6 +1,6 @@
-export function createStyles({ space }) {
+export function createStyles({ space, shouldStack }) {
   return {
-    container: { gap: space.md, paddingTop: space.md },
+    container: { gap: space.sm, paddingTop: shouldStack ? space.lg : space.xs },
     deleteButton: { alignSelf: "center", paddingHorizontal: space.xl },
   };
 }

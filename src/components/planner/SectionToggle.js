@@ -13,7 +13,7 @@ export default function SectionToggle({ title, icon, isExpanded, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={icon} size={18} color="textSubtle" />
+      <Icon name={icon} size={18} color="textSubtle" style={styles.icon} />
       <AppText variant="captionStrong" color="textSubtle" style={styles.title}>
         {title}
       </AppText>

@@ -1,4 +1,4 @@
-export function createStyles({ space, targetSize }) {
+export function createStyles({ space, targetSize, shouldStack }) {
   return {
     row: {
       flexDirection: "row",
@@ -7,6 +7,7 @@ export function createStyles({ space, targetSize }) {
       minHeight: targetSize,
       marginTop: space.xs,
     },
+    icon: { display: shouldStack ? "none" : "flex" },
     title: { flex: 1 },
   };
 }

@@ -17,7 +17,7 @@ export default function RepairCapture({ repair }) {
     repair.isNoteSaved && "Saved. It will be in your Library with the rest.";
   return (
     <View style={styles.container}>
-      <SectionLabel title="You can still write things down" />
+      <SectionLabel title="You can still write things down" isCompact />
       <View style={styles.card}>
         <AppTextInput
           label="New note"
@@ -38,6 +38,7 @@ export default function RepairCapture({ repair }) {
         />
       </View>
       <FieldMessage
+        style={styles.message}
         message={errorMessage ?? savedMessage}
         isError={Boolean(errorMessage)}
       />

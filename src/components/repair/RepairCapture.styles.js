@@ -1,6 +1,7 @@
 export function createStyles({ space, radius, surface, typography }) {
   return {
-    container: { gap: space.sm },
+    container: { marginTop: space.lg },
+    message: { marginTop: space.md },
     card: {
       ...surface,
       gap: space.sm,

@@ -10,6 +10,6 @@ export function createStyles({ space, typography, shouldStack }) {
       display: shouldStack ? "none" : "flex",
       lineHeight: typography.body.lineHeight,
     },
-    text: { flex: 1 },
+    text: { flex: 1, gap: 2 },
   };
 }

@@ -128,6 +128,10 @@ export const BACKUP_SCENES = prependStep(openBackup, [
     },
   },
   { name: "backup-shared", prepare: downloadBackup },
+  {
+    name: "import-start",
+    prepare: (page) => tapButton(page, /^Import notes or a backup/),
+  },
   { name: "import-keep-preview", prepare: previewKeepArchive },
   { name: "import-canvas-preview", prepare: previewJsonCanvas },
   { name: "backup-preview", prepare: previewMixedBackup },

@@ -2,11 +2,13 @@ import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
   fillField,
+  openItem,
   openTab,
   startCanvas,
   tapButton,
   tapButtons,
   tapListButton,
+  waitForText,
 } from "./steps";
 
 const openNodeMenu = (page) => tapButton(page, /^Idea A, Stay/);
@@ -14,6 +16,12 @@ const openNodeMenu = (page) => tapButton(page, /^Idea A, Stay/);
 async function writeIdea(page) {
   await tapButton(page, "Add an idea");
   await fillField(page, "Idea text", "Book the van on Friday");
+}
+
+async function makeIdeaTask(page) {
+  await writeIdea(page);
+  await tapButton(page, "Make task");
+  await page.getByText("Friday", { exact: true }).waitFor();
 }
 
 async function startLink(page) {
@@ -59,7 +67,7 @@ const OUTLINE_SCENES = prependStep(
       },
       {
         name: "canvas-relation",
-        prepare: (page) => tapButtons(page, "Link to…", /^Idea B, Move/),
+        prepare: (page) => tapButtons(page, "Link to…", /^Different, Rent/),
       },
     ]),
   ],
@@ -73,12 +81,14 @@ const EDITOR_SCENES = prependStep(
       name: "canvas-edit-text",
       prepare: writeIdea,
     },
+    { name: "canvas-task", prepare: makeIdeaTask },
     {
-      name: "canvas-task",
+      name: "task-from-canvas",
       async prepare(page) {
-        await writeIdea(page);
-        await tapButton(page, "Make task");
-        await page.getByText("Friday", { exact: true }).waitFor();
+        await makeIdeaTask(page);
+        await tapButton(page, "Back");
+        await openItem(page, /^Book the van/);
+        await waitForText(page, "From your canvas");
       },
     },
     {

@@ -47,6 +47,21 @@ export const ITEM_SCENES = [
         name: "task-done",
         prepare: (page) => tapControl(page, "checkbox", "Task done"),
       },
+      { name: "task-date", prepare: (page) => tapButton(page, /^Date/) },
+      {
+        name: "task-steps",
+        async prepare(page) {
+          for (const title of [
+            "Fill the can",
+            "Do the pots by the back step first",
+          ]) {
+            await fillField(page, "Add a small step", title);
+            await page.keyboard.press("Enter");
+            await page.getByRole("checkbox", { name: title }).waitFor();
+          }
+          await tapControl(page, "checkbox", /Fill the can/);
+        },
+      },
       { name: "task-emptied", prepare: (page) => fillField(page, "Title", "") },
       {
         name: "task-cost",
@@ -79,6 +94,15 @@ export const ITEM_SCENES = [
       {
         name: "event-delete",
         prepare: (page) => tapButtons(page, "More options", "Delete"),
+      },
+      {
+        name: "event-unsaved-time",
+        async prepare(page) {
+          await tapButton(page, /^Ends time/);
+          await fillField(page, "Ends time", "08:00");
+          await tapButton(page, "Back");
+          await waitForText(page, "Leave without the new time?");
+        },
       },
       { name: "reminder-event", prepare: showReminder },
       {

@@ -57,7 +57,7 @@ export const LIBRARY_SCENES = prependStep(
     },
     {
       name: "library-partial-match",
-      prepare: (page) => enterQuery(page, "spare house key"),
+      prepare: (page) => enterQuery(page, "spare tractor key"),
     },
     {
       name: "library-synonym",

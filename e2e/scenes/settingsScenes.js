@@ -3,6 +3,14 @@ import { tapButton } from "./steps";
 
 export const SETTINGS_SCENES = [
   { name: "display", prepare: (page) => tapButton(page, "Display settings") },
+  {
+    name: "display-high-contrast",
+    fakeStates: { display: "largeContrast" },
+    async prepare(page) {
+      await tapButton(page, "Display settings");
+      await page.getByText("No badges or motion").scrollIntoViewIfNeeded();
+    },
+  },
   ...prependStep(
     (page) => tapButton(page, "Settings"),
     [

@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { insertGridCanvas } from "../../dev/sampleData/insertCanvases";
-import { createCanvas } from "../../src/database/canvas/canvasRepository";
+import {
+  createCanvas,
+  createNode,
+} from "../../src/database/canvas/canvasRepository";
 import { addNode } from "../../src/database/canvas/nodePlacement";
 import { createNote } from "../../src/database/notes/noteRepository";
 import { useFlagStore } from "../../src/stores/flagStore";
@@ -63,15 +66,19 @@ test("acceptance 9: a Compare canvas has four nodes and takes a questions link",
 });
 
 test("Make task moves its node above the confirmation", async () => {
-  await renderBoard((transaction) => createCanvas(transaction, "plan"));
-  const previousPoint = getNodePoint("First step");
+  await renderBoard(async (transaction) => {
+    const canvas = await createCanvas(transaction, "blank");
+    await createNode(transaction, canvas.id, { label: "Top", x: 0, y: 0 });
+    await createNode(transaction, canvas.id, { label: "Bottom", x: 0, y: 660 });
+  });
+  const previousPoint = getNodePoint("Bottom");
   await performGesture("tap", [previousPoint]);
   await typeText("Idea text", "ring the agent");
 
   await pressButton("Make task");
   await advanceTime(300);
 
-  expect(getNodePoint("First step").y).toBeLessThan(previousPoint.y - 50);
+  expect(getNodePoint("Bottom").y).toBeLessThan(previousPoint.y - 50);
 });
 
 describe("the hint about linking", () => {

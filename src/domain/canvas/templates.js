@@ -1,17 +1,10 @@
-import { MAX_NODE_SIZE } from "./nodeLayout";
-import { LINK_GAP } from "./placement";
+// Two columns fit the width of a phone, and three rows its height. The gap between
+// rows holds a label, also that of a link which curves between two adjacent nodes.
+const COLUMN_X = { left: 0, center: 101, right: 202 };
+const ROW_PITCH = 208;
 
-// Two columns fit the width of a phone.
-const COLUMN_PITCH = 202;
-const ROW_PITCH = MAX_NODE_SIZE.height + LINK_GAP.y;
-
-/** One node a row, in alternating columns, so that a link's label fits between any two. */
-function createNodes(labels) {
-  return labels.map((label, index) => ({
-    label,
-    x: (index % 2) * COLUMN_PITCH,
-    y: index * ROW_PITCH,
-  }));
+function createNode(label, column, rowIndex) {
+  return { label, x: COLUMN_X[column], y: rowIndex * ROW_PITCH };
 }
 
 /** Each template's default title, and its labelled nodes in board units. */
@@ -19,20 +12,30 @@ export const CANVAS_TEMPLATES = {
   blank: { title: "New canvas", nodes: [] },
   explore: {
     title: "Explore an idea",
-    nodes: createNodes([
-      "The idea",
-      "Why it matters",
-      "What I know",
-      "What I wonder",
-      "Where it leads",
-    ]),
+    nodes: [
+      createNode("The idea", "center", 1),
+      createNode("Why it matters", "left", 0),
+      createNode("What I know", "right", 0),
+      createNode("What I wonder", "left", 2),
+      createNode("Where it leads", "right", 2),
+    ],
   },
   compare: {
     title: "Compare two ideas",
-    nodes: createNodes(["Idea A", "Idea B", "Alike", "Different"]),
+    nodes: [
+      createNode("Idea A", "left", 0),
+      createNode("Idea B", "right", 0),
+      createNode("Alike", "center", 1),
+      createNode("Different", "center", 2),
+    ],
   },
   plan: {
     title: "Plan a project",
-    nodes: createNodes(["The goal", "What I need", "In the way", "First step"]),
+    nodes: [
+      createNode("The goal", "center", 0),
+      createNode("What I need", "left", 1),
+      createNode("In the way", "right", 1),
+      createNode("First step", "center", 2),
+    ],
   },
 };

@@ -4,6 +4,7 @@ import { RELATION_LABELS } from "../../canvasText";
 import { MAX_NODE_SIZE } from "../../nodeLayout";
 import { findFreePosition } from "../../placement";
 import { containsPoint, doRectsOverlap, scaleRect } from "../../rects";
+import { CANVAS_TEMPLATES } from "../../templates";
 import { getCenter } from "../../viewport";
 import { createLinkRouter } from "../linkRouter";
 import { getDistance, getSquareAround } from "../polyline";
@@ -185,6 +186,31 @@ describe.each(Object.entries(RELEASED_TEMPLATES))(
     );
   },
 );
+
+describe.each(["explore", "compare", "plan"])("the %s template", (template) => {
+  const positions = CANVAS_TEMPLATES[template].nodes.map(({ x, y }) => [x, y]);
+  const pairs = listPairs([...positions.keys()]);
+
+  describe.each([
+    ["empty", ""],
+    ["filled", LONG_TEXT],
+  ])("when %s", (_name, text) => {
+    test("has room for the longest label on a link between any two nodes", () => {
+      const pairsWithLeader = pairs.filter((pair) => {
+        const [{ route }] = routeBoard(
+          createBoard(positions, [pair], { text }),
+        );
+        return route.leader !== null;
+      });
+
+      expect(pairsWithLeader).toEqual([]);
+    });
+
+    test("is readable when fully linked", () => {
+      expect(listDefects(createBoard(positions, pairs, { text }))).toEqual([]);
+    });
+  });
+});
 
 test("a tap on a label finds its link", () => {
   const textScale = 1.4;

@@ -11,7 +11,7 @@ export function createStyles({ space, textScale, shouldStack }) {
       marginBottom: shouldStack ? 0 : space.xs,
       textAlign: "center",
     },
-    message: { maxWidth: 316 * textScale, textAlign: "center" },
+    message: { maxWidth: 332 * textScale, textAlign: "center" },
     actions: {
       maxWidth: "100%",
       alignItems: "center",

@@ -18,7 +18,7 @@ import {
 } from "./support";
 
 const LONG_PRESS = { holdMs: 600 };
-const EMPTY_POINT = { x: 300, y: 190 };
+const EMPTY_POINT = { x: 330, y: 400 };
 
 const getNode = (page, text) =>
   page.getByTestId("board-node").filter({ hasText: text });
@@ -133,10 +133,10 @@ test("nodes can be linked while zoomed and panned", async ({ page }) => {
 });
 
 test("a link follows its dragged node", async ({ page }) => {
-  await linkNodes(page, "Idea A", "Idea B", "supports");
+  await linkNodes(page, "Alike", "Different", "supports");
   const before = await getCenter(getBoardText(page, "supports"));
 
-  await dragNode(page, "Idea B", { x: 0, y: 100 });
+  await dragNode(page, "Different", { x: 0, y: 100 });
 
   // The link is routed again once the move is saved.
   await expect

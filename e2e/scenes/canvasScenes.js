@@ -2,8 +2,8 @@ import { dragTouch, getCenter } from "../support";
 import { prependStep } from "./prependStep";
 import {
   fillField,
-  openItem,
   openTab,
+  searchLibrary,
   startCanvas,
   tapButton,
   tapButtons,
@@ -87,7 +87,11 @@ const EDITOR_SCENES = prependStep(
       async prepare(page) {
         await makeIdeaTask(page);
         await tapButton(page, "Back");
-        await openItem(page, /^Book the van/);
+        await searchLibrary(page, "Book the van");
+        await page
+          .getByRole("button", { name: /^Book the van/ })
+          .first()
+          .tap();
         await waitForText(page, "From your canvas");
       },
     },

@@ -20,6 +20,10 @@ const SENTENCE = /[.!?](?: |$)|\b(?:I|we|he|she|they|you|it|but|is|was)\b/i;
 const toChecklistLine = (text) =>
   UNCHECKED_PREFIX + text.replace(BULLET, "").trim();
 
+// A single bullet among plain lines is a slip, and does not mark the only item.
+const hasBulletedList = (lines) =>
+  lines.filter((line) => BULLET.test(line)).length > 1;
+
 /** The lines that replace `line`, or null if it has fewer than `minItemCount` items. */
 function expandCommaList(line, minItemCount) {
   const heading = line.match(INLINE_HEADING)?.[0] ?? "";
@@ -37,7 +41,7 @@ function expandCommaList(line, minItemCount) {
 }
 
 function convertLines(lines) {
-  if (lines.some((line) => BULLET.test(line)))
+  if (hasBulletedList(lines))
     return lines.map((line) =>
       BULLET.test(line) ? toChecklistLine(line) : line,
     );
@@ -61,7 +65,7 @@ function convertLines(lines) {
 }
 
 /**
- * Converts `body` to a checklist: its bulleted lines if it has any, else its
+ * Converts `body` to a checklist: its bulleted lines if it has several, else its
  * comma-separated list, else every line. Headings stay as they are, as does a `body`
  * that already has a checklist line.
  */
@@ -80,7 +84,7 @@ export function isPlainList(body) {
   const checklist = makeChecklist(body);
   const titles = listChecklistLines(checklist).map(({ title }) => title);
   if (titles.length < MIN_LIST_LENGTH) return false;
-  if (body.split("\n").some((line) => BULLET.test(line))) return true;
+  if (hasBulletedList(body.split("\n"))) return true;
   const wordCount = titles.join(" ").split(/\s+/).length;
   return (
     wordCount / titles.length <= MAX_MEAN_WORD_COUNT &&

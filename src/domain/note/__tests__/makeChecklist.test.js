@@ -15,6 +15,7 @@ test.each([
     "Move\n- [ ] boxes\n- [ ] books\n- [ ] coats\nMovers: 555-0142, mornings.",
   ],
   ["- milk\n2. eggs\nThen go home", "- [ ] milk\n- [ ] eggs\nThen go home"],
+  ["milk\n- eggs\nrice", "- [ ] milk\n- [ ] eggs\n- [ ] rice"],
   ["- [x] milk\neggs", "- [x] milk\neggs"],
 ])("makeChecklist converts %j", (body, expected) => {
   expect(makeChecklist(body)).toBe(expected);

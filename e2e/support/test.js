@@ -19,7 +19,7 @@ async function clearStorage(page, origin) {
 /** Playwright's `test`, failing on any console error, uncaught exception or outside request. */
 export const test = baseTest.extend({
   // A worker's tests share one browser profile, which caches the compiled bundle.
-  // A new context for each test would double the CPU time of the suite.
+  // Each test gets a new page and empty storage.
   workerContext: [
     async ({ playwright, launchOptions, headless }, runTests, { project }) => {
       const context = await playwright.chromium.launchPersistentContext("", {

@@ -16,7 +16,9 @@ export function formatSearchNotice({ approximation, substituteWords = [] }) {
   }
   const words = formatWords(approximation.substituteWords);
   if (!approximation.isPartial)
-    return `No exact match. Showing ${words || `“${approximation.query}”`}.`;
+    return words
+      ? `No exact match. Including matches for ${words}.`
+      : `No exact match. Showing “${approximation.query}”.`;
   return words
     ? `No exact match. These have some of your words, or similar ones: ${words}.`
     : "No exact match. These have some of your words.";

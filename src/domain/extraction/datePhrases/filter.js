@@ -4,6 +4,8 @@ const DATE_PREPOSITION = /\b(?:on|by|due|until|till|before|for|from|every)$/i;
 const LEADING_PREPOSITION = /^(?:on|at|this|next)\b/i;
 const DETERMINER_OR_SUBJECT =
   /(?:\b(?:the|an?|my|our|your|his|their|some|no|of|in|i|we|you|he|she|they|it|just|and|got)|')$/i;
+const SUNLIGHT_MODIFIER =
+  /\b(?:more|less|much|enough|any|full|direct|partial)$/i;
 // Matches text that does not continue a noun phrase.
 const PHRASE_BOUNDARY =
   /^(?:$|[^\w%'"/-]|- |(?:at|with|to|for|and|or|in|on|about|re|if|so|but|then|please|before|after|from|because|is|i|we|sharp)\b)/i;
@@ -56,20 +58,21 @@ export function isPast({ text, before, after }) {
   );
 }
 
-/** "The Day After Tomorrow", "Wednesday Addams", "a Sunday roast", "today's paper" */
+/** "The Day After Tomorrow", "Wednesday Addams", "a Sunday roast", "today's paper", "weekend jobs" */
 function isNameOrModifier(phrase) {
   const { text, before, after, hasTime } = phrase;
   if (hasTime || hasPreposition(phrase) || /\d/.test(text)) return false;
   return (
     /^(?:[A-Z][a-z]+ ){2,}[A-Z][a-z]+$/.test(text) ||
     after.startsWith("'s") ||
+    (/^weekend$/i.test(text) && before === "" && /^[a-z]+$/i.test(after)) ||
     (/^[A-Z]\w+day\b/.test(text) && /^[A-Z][a-z]/.test(after)) ||
     (/\b(?:the|an?|my|our)$/i.test(before) &&
       !/^(?:day|end|weekend)\b/i.test(text))
   );
 }
 
-/** "sun cream", "we sat", "these 2 may break" */
+/** "sun cream", "more sun", "we sat", "these 2 may break" */
 function isHomonym(phrase) {
   const { text, before } = phrase;
   if (/^(?:\d+(?:th)? (?:may|march)|(?:may|march) \d+)$/i.test(text))
@@ -77,7 +80,11 @@ function isHomonym(phrase) {
   if (!/^(?:(?:on|this|next) )?(?:sat|sun|wed|mon)\W*$/i.test(text))
     return false;
   if (hasPreposition(phrase)) return !endsAtBoundary(phrase);
-  return /^\w/.test(phrase.after) || DETERMINER_OR_SUBJECT.test(before);
+  return (
+    /^\w/.test(phrase.after) ||
+    DETERMINER_OR_SUBJECT.test(before) ||
+    (/^sun/i.test(text) && SUNLIGHT_MODIFIER.test(before))
+  );
 }
 
 /** "the 2nd coat", "chapter 3/4", "version 1.10.30" */

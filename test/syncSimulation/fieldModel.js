@@ -64,7 +64,7 @@ export function createFieldModel() {
     /** The latest changes that `records` lack, apart from those to deleted records. */
     listLostChanges(records) {
       return [...latestChanges.values()].filter(({ id, name, value }) => {
-        const record = records.find((candidate) => candidate.id === id);
+        const record = records.find((other) => other.id === id);
         return record && getValues(record).get(name) !== value;
       });
     },

@@ -75,7 +75,7 @@ export function useTextEditor(
     setOriginalText(storedText);
   }, [storedText, hasUnsavedValue]);
 
-  const canSaveText = (candidate) => canBeEmpty || !isBlank(candidate);
+  const canSaveText = (editedText) => canBeEmpty || !isBlank(editedText);
 
   /** Shows `nextText`, which the user typed, and schedules a save. */
   function changeText(nextText) {

@@ -5,10 +5,12 @@ import { listTags } from "../tags/tagRepository";
 
 /** Returns the `isRejected` function of `createRejectionCheck` for the stored rejections. */
 export async function readRejectionCheck(transaction) {
-  const rejections = await transaction.getAll(
-    "SELECT DISTINCT proposed FROM suggestions WHERE status = 'rejected' AND kind != 'cleanup'",
-  );
-  const tags = await listTags(transaction);
+  const [rejections, tags] = await Promise.all([
+    transaction.getAll(
+      "SELECT DISTINCT proposed FROM suggestions WHERE status = 'rejected' AND kind != 'cleanup'",
+    ),
+    listTags(transaction),
+  ]);
   return createRejectionCheck({
     rejectedTags: rejections.map(({ proposed }) => proposed),
     userTagNames: tags.map(({ name }) => name),

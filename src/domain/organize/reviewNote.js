@@ -4,7 +4,6 @@ import { findProjectSuggestions, isUnrelatedProjectTag } from "./projects";
 import { findRepeatedWordSuggestions } from "./repeatedWords";
 import { SOURCE } from "./sources";
 import { findTopicSuggestions } from "./topics";
-import { findUserTagSuggestions } from "./userTags";
 
 /**
  * Combines the sources for one analyzed note with its stored `suggestions`.
@@ -52,9 +51,9 @@ function inferSuggestions(note, model, isAllowed) {
   const projects = findProjectSuggestions(note, model).filter(isAllowed);
   if (projects.length > 0) return projects;
   return [
-    ...findUserTagSuggestions(note, model).filter(
-      ({ proposed }) => !isUnrelatedProjectTag(proposed, note, model),
-    ),
+    ...model
+      .getUserTagSuggestions(note)
+      .filter(({ proposed }) => !isUnrelatedProjectTag(proposed, note, model)),
     ...findRepeatedWordSuggestions(note, model),
     ...findTopicSuggestions(note.topic, model),
   ].filter(isAllowed);

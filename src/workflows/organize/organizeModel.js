@@ -11,7 +11,10 @@ import { countSubjects } from "../../domain/organize/repeatedWords";
 import { createTagClassifier } from "../../domain/organize/tagClassifier";
 import { detectTopic } from "../../domain/organize/topics";
 import { TOPICS } from "../../domain/organize/topicVocabulary";
-import { indexUserTags } from "../../domain/organize/userTags";
+import {
+  findUserTagSuggestions,
+  indexUserTags,
+} from "../../domain/organize/userTags";
 
 const TOPIC_IDS = TOPICS.map(({ id }) => id);
 
@@ -51,6 +54,7 @@ async function loadTagModel(database, untaggedNotes, yieldIfDue) {
   const tagModel = {
     taggedNotes: notes.map(({ tags, createdAt }) => ({ tags, createdAt })),
     userTags: indexUserTags(tags),
+    userTagSuggestionsByAnalysis: new WeakMap(),
     classifier: await createTagClassifier(
       [...notes, ...untaggedNotes],
       yieldIfDue,
@@ -65,7 +69,20 @@ function analyzeBody(body) {
   return { ...analysis, topic: detectTopic(analysis.keys) };
 }
 
-async function readModelData(transaction) {
+/** `findUserTagSuggestions`, computed once for each pair of `tagModel` and `analysis`. */
+function getUserTagSuggestions(tagModel, body, analysis) {
+  const { userTagSuggestionsByAnalysis } = tagModel;
+  if (!userTagSuggestionsByAnalysis.has(analysis)) {
+    userTagSuggestionsByAnalysis.set(
+      analysis,
+      findUserTagSuggestions({ body, ...analysis }, tagModel),
+    );
+  }
+  return userTagSuggestionsByAnalysis.get(analysis);
+}
+
+/** Reads the `modelData` of `loadOrganizeModel`. */
+export async function readModelData(transaction) {
   const [untaggedNotes, isRejected, tagsByTopicId] = await Promise.all([
     readUntaggedSample(transaction),
     readRejectionCheck(transaction),
@@ -79,11 +96,14 @@ async function readModelData(transaction) {
  * a map from body to its analysis. The classifier is reused until the tags
  * change, and an analysis for as long as its body stays in the sample.
  */
-export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
+export async function loadOrganizeModel(
+  database,
+  targetNotes,
+  modelData,
+  yieldIfDue,
+) {
   const cache = getOrganizeCache(database);
-  const { untaggedNotes, ...pastDecisions } =
-    await database.read(readModelData);
-  await yieldIfDue();
+  const { untaggedNotes, ...pastDecisions } = modelData;
   const tagModel = await loadTagModel(database, untaggedNotes, yieldIfDue);
 
   const notesById = new Map(
@@ -93,12 +113,15 @@ export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
   const wordCounts = new Map();
   const analyzedNotes = [];
   for (const note of notesById.values()) {
-    const { body, tags } = note;
+    const { body, tags, createdAt } = note;
     if (tags.length > 0) continue;
-    await yieldIfDue();
-    const analysis = cache.analyses.get(body) ?? analyzeBody(body);
+    let analysis = cache.analyses.get(body);
+    if (!analysis) {
+      await yieldIfDue();
+      analysis = analyzeBody(body);
+    }
     analyses.set(body, analysis);
-    analyzedNotes.push({ ...note, ...analysis });
+    analyzedNotes.push({ tags, createdAt, topic: analysis.topic });
     countSubjects(wordCounts, analysis.subjects);
   }
   cache.analyses = analyses;
@@ -107,6 +130,8 @@ export async function loadOrganizeModel(database, targetNotes, yieldIfDue) {
     ...pastDecisions,
     wordCounts,
     analyses,
+    getUserTagSuggestions: ({ body }) =>
+      getUserTagSuggestions(tagModel, body, analyses.get(body)),
   };
   const sampleNotes = [...tagModel.taggedNotes, ...analyzedNotes];
   return { ...model, projects: indexProjects(sampleNotes, model) };

@@ -17,7 +17,11 @@ import { assignKinds } from "../../domain/organize/groups";
 import { reviewNote } from "../../domain/organize/reviewNote";
 import { createYielder } from "../../utils/createYielder";
 import { isEqualData } from "../../utils/isEqualData";
-import { getOrganizeCache, loadOrganizeModel } from "./organizeModel";
+import {
+  getOrganizeCache,
+  loadOrganizeModel,
+  readModelData,
+} from "./organizeModel";
 
 /**
  * Stores pending suggestions for the batch of notes before `beforeSortKey`.
@@ -30,10 +34,18 @@ export async function suggestTags(database, { beforeSortKey = null } = {}) {
   if (cursorsByBatch.has(beforeSortKey))
     return { createdCount: 0, nextSortKey: cursorsByBatch.get(beforeSortKey) };
 
-  const { notes, nextSortKey } = await database.read((transaction) =>
-    readNoteBatch(transaction, beforeSortKey),
+  const [{ notes, nextSortKey }, modelData] = await database.read(
+    (transaction) =>
+      Promise.all([
+        readNoteBatch(transaction, beforeSortKey),
+        readModelData(transaction),
+      ]),
   );
-  const { newSuggestions, staleIds } = await reviewNotes(database, notes);
+  const { newSuggestions, staleIds } = await reviewNotes(
+    database,
+    notes,
+    modelData,
+  );
   const createdCount = await commitReview(
     database,
     notes,
@@ -49,10 +61,17 @@ export async function suggestTags(database, { beforeSortKey = null } = {}) {
  * of either kind gains only a hashtag. Returns `{ createdCount }`.
  */
 export async function suggestNoteTag(database, noteId) {
-  const notes = await database.read((transaction) =>
-    readSingleNoteBatch(transaction, noteId),
+  const [notes, modelData] = await database.read((transaction) =>
+    Promise.all([
+      readSingleNoteBatch(transaction, noteId),
+      readModelData(transaction),
+    ]),
   );
-  const { newSuggestions, staleIds } = await reviewNotes(database, notes);
+  const { newSuggestions, staleIds } = await reviewNotes(
+    database,
+    notes,
+    modelData,
+  );
   const best = newSuggestions.slice(0, 1);
   return { createdCount: await commitReview(database, notes, best, staleIds) };
 }
@@ -63,8 +82,10 @@ export async function suggestNoteTag(database, noteId) {
  */
 export async function storeSuggestions(transaction, newSuggestions) {
   const noteIds = newSuggestions.map(({ targetNoteId }) => targetNoteId);
-  const states = await readNoteStates(transaction, noteIds);
-  const isRejected = await readRejectionCheck(transaction);
+  const [states, isRejected] = await Promise.all([
+    readNoteStates(transaction, noteIds),
+    readRejectionCheck(transaction),
+  ]);
   let createdCount = 0;
   for (const fields of assignKinds(newSuggestions)) {
     const suggestion = { ...fields, proposed: normalizeTag(fields.proposed) };
@@ -86,10 +107,10 @@ function canSuggestTag({ tags, suggestions }, tag) {
   );
 }
 
-async function reviewNotes(database, notes) {
+async function reviewNotes(database, notes, modelData) {
   if (notes.length === 0) return { newSuggestions: [], staleIds: [] };
   const yieldIfDue = createYielder();
-  const model = await loadOrganizeModel(database, notes, yieldIfDue);
+  const model = await loadOrganizeModel(database, notes, modelData, yieldIfDue);
   const reviews = [];
   for (const note of notes) {
     const analysis = model.analyses.get(note.body);
@@ -105,7 +126,13 @@ async function reviewNotes(database, notes) {
 async function commitReview(database, notes, newSuggestions, staleIds) {
   if (newSuggestions.length + staleIds.length === 0) return 0;
   return database.write(async (transaction) => {
-    const unchangedIds = await findUnchangedNoteIds(transaction, notes);
+    const targetIds = new Set(
+      newSuggestions.map(({ targetNoteId }) => targetNoteId),
+    );
+    const unchangedIds = await findUnchangedNoteIds(
+      transaction,
+      notes.filter(({ id }) => targetIds.has(id)),
+    );
     await deletePendingSuggestions(transaction, staleIds);
     return storeSuggestions(
       transaction,

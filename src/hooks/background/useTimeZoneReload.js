@@ -39,13 +39,16 @@ async function saveAndReload(database) {
  */
 export function useTimeZoneReload() {
   const { database } = useServices();
-  const isBlocked = useReloadStore(({ blockerCount }) => blockerCount > 0);
   const isZoneStale = useClockStore(
     (clock) => clock.timeZone !== clock.launchTimeZone,
   );
+  // One selector, so that a blocker renders nothing while the zone is current.
+  const canReload = useReloadStore(
+    ({ blockerCount }) => isZoneStale && blockerCount === 0,
+  );
 
   useEffect(() => {
-    if (!isZoneStale || isBlocked) return undefined;
+    if (!canReload) return undefined;
     let timer;
     function restartTimer() {
       clearTimeout(timer);
@@ -66,5 +69,5 @@ export function useTimeZoneReload() {
       unsubscribeFromDraft();
       unsubscribeFromClock();
     };
-  }, [database, isZoneStale, isBlocked]);
+  }, [database, canReload]);
 }

@@ -14,6 +14,10 @@ import { useTaskSuggestions } from "../hooks/planner/useTaskSuggestions";
 import { useReminderQuestion } from "../hooks/reminders/useReminderQuestion";
 import { useSettingsStore } from "../stores/settingsStore";
 
+// FlashList renders every pooled row again when the data changes, and scrolling
+// reuses about one at a time.
+const MAX_POOLED_ROW_COUNT = 1;
+
 function PlannerList() {
   const energyLevel = useSettingsStore((settings) => settings.energyLevel);
   const { events, status, retry } = useCalendarEvents();
@@ -81,6 +85,8 @@ function PlannerList() {
         ref={listRef}
         rows={rows}
         renderRow={renderRow}
+        contentKey={energyLevel}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         onEndReached={loadMore}
       />
     </>

@@ -32,11 +32,13 @@ export default function PlannerRow({
 }) {
   const styles = useStyles(createStyles);
   const wrapInGroup = (content) => (
-    <View style={row.isFirst && styles.firstGroupRow}>
-      <GroupRow isFirst={row.isFirst} isLast={row.isLast}>
-        {content}
-      </GroupRow>
-    </View>
+    <GroupRow
+      isFirst={row.isFirst}
+      isLast={row.isLast}
+      style={row.isFirst && styles.firstGroupRow}
+    >
+      {content}
+    </GroupRow>
   );
   const openAddTask = () => openSheet(AddTaskSheet, { onAdded });
 

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback } from "react";
 import { useContentPadding } from "../../hooks/useContentPadding";
+import { useIsAfterFirstFrame } from "../../hooks/useIsAfterFirstFrame";
 import { memoByData } from "../common/memoByData";
 import ScreenToast from "./ScreenToast";
 
@@ -19,9 +20,17 @@ const ListRowContent = memoByData(function ListRowContent({ row, renderRow }) {
 /**
  * A virtualized list of `rows`: plain data, each with a unique `key` and a `type`.
  * While `renderRow` keeps its identity, a row renders only when its data changes.
+ * After a change of `contentKey`, the rows beyond the edges wait for the next frame.
  * The toast is below the list, and `floatingButtonClearance` points above its frame's bottom.
  */
-function ScreenList({ rows, renderRow, floatingButtonClearance, ...props }) {
+function ScreenList({
+  rows,
+  renderRow,
+  contentKey,
+  floatingButtonClearance,
+  ...props
+}) {
+  const isContentDrawn = useIsAfterFirstFrame(contentKey);
   const padding = useContentPadding();
   const renderItem = useCallback(
     ({ item }) => <ListRowContent row={item} renderRow={renderRow} />,
@@ -35,7 +44,7 @@ function ScreenList({ rows, renderRow, floatingButtonClearance, ...props }) {
         renderItem={renderItem}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isContentDrawn ? DRAW_DISTANCE : 0}
         contentContainerStyle={padding}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -16,10 +16,14 @@ export function createDatabase(
   // Identifies this launch in the `fieldVersions` of the records that it writes.
   const writerId = createId().slice(-12);
   let queueTail = Promise.resolve();
+  let pendingTaskCount = 0;
   let closeResult = null;
 
   function enqueueTask(step, task) {
-    const result = queueTail.then(task);
+    pendingTaskCount += 1;
+    const result = queueTail.then(task).finally(() => {
+      pendingTaskCount -= 1;
+    });
     // The caller receives the rejection through `result`; the queue continues.
     queueTail = result.catch((error) => {
       onError?.(`database.${step}`, error);
@@ -73,6 +77,9 @@ export function createDatabase(
       enqueueTask("read", () => callback(createReadTransaction())),
     write: (callback) =>
       enqueueTask("write", () => runWriteTransaction(callback)),
+
+    /** Whether no read or write is running or queued. */
+    isIdle: () => pendingTaskCount === 0,
 
     /** Closes the connection after the queued tasks. Later calls do nothing. */
     close: () =>

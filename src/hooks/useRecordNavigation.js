@@ -16,7 +16,8 @@ export function useRecordNavigation(sourceCanvasId) {
   }
 
   return {
-    openNote: (noteId) => openRecord("Note", { noteId, sourceCanvasId }),
+    openNote: (noteId, initialBody) =>
+      openRecord("Note", { noteId, sourceCanvasId, initialBody }),
     openItem: (itemId) => openRecord("Item", { itemId, sourceCanvasId }),
     openCanvas: (canvasId, nodeId) =>
       openRecord("CanvasEditor", { canvasId, nodeId }),

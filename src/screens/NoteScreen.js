@@ -49,7 +49,8 @@ async function getNoteDetail(transaction, noteId) {
   return { note, items, conflictCopyId };
 }
 
-function NoteDetail({ note, items, conflictCopyId }) {
+/** Until `isLoaded`, `note` has only the fields that its text needs. */
+function NoteDetail({ note, items = [], conflictCopyId, isLoaded }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
 
@@ -75,6 +76,7 @@ function NoteDetail({ note, items, conflictCopyId }) {
   }
 
   function openOptions() {
+    if (!isLoaded) return;
     editor.flush();
     openSheet(NoteOptionsSheet, {
       note: currentNote,
@@ -113,7 +115,7 @@ function NoteDetail({ note, items, conflictCopyId }) {
       <ScreenScrollView>
         <NoteNotices note={note} conflictCopyId={conflictCopyId} />
         <NoteBody editor={editor} isReadOnly={isDeleted} />
-        <AfterFirstFrame>
+        <AfterFirstFrame isReady={isLoaded}>
           <NoteLinks body={note.body} />
           <NoteTags note={note}>
             {!isDeleted && note.source === "dictated" && (
@@ -139,7 +141,7 @@ function NoteDetail({ note, items, conflictCopyId }) {
           {!hasFooter && actions}
         </AfterFirstFrame>
       </ScreenScrollView>
-      <AfterFirstFrame>
+      <AfterFirstFrame isReady={isLoaded}>
         {hasFooter && <ScreenFooter>{actions}</ScreenFooter>}
       </AfterFirstFrame>
     </Screen>
@@ -147,12 +149,21 @@ function NoteDetail({ note, items, conflictCopyId }) {
 }
 
 export default function NoteScreen({ route }) {
-  const { noteId } = route.params;
+  const { noteId, initialBody } = route.params;
   const query = useQuery(
     useCallback((transaction) => getNoteDetail(transaction, noteId), [noteId]),
     TABLES,
   );
-  if (query.data?.note) return <NoteDetail {...query.data} />;
+  if (query.data?.note) return <NoteDetail {...query.data} isLoaded />;
+  if (initialBody && !query.data && !query.error) {
+    const note = {
+      id: noteId,
+      body: initialBody,
+      deletedAt: null,
+      conflictOfId: null,
+    };
+    return <NoteDetail note={note} isLoaded={false} />;
+  }
   return (
     <MissingRecordScreen
       title="Note"

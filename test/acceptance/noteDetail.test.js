@@ -1,7 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { setFakeState } from "../../dev/fakeStates";
-import { createNote } from "../../src/database/notes/noteRepository";
+import {
+  createNote,
+  updateNoteBody,
+} from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";
 import {
@@ -26,6 +29,32 @@ async function renderNote() {
   const getStoredNote = async () => (await listRows(app.database, "notes"))[1];
   return { ...app, getStoredNote };
 }
+
+const getCard = () => screen.getByRole("button", { name: /buy stamps/ });
+
+test("a note opened from its card shows its text before any read", async () => {
+  await renderNote();
+  await pressButton("Back");
+
+  fireEvent.press(getCard());
+
+  expect(screen.getByLabelText("Note text")).toHaveDisplayValue(
+    "buy stamps\nsecond class",
+  );
+  await advanceTime();
+});
+
+test("a note opened during a write to it never shows its previous text", async () => {
+  await renderNote();
+  fireEvent.changeText(screen.getByLabelText("Note text"), "buy tape");
+  fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+  fireEvent.press(getCard());
+
+  expect(screen.queryByLabelText("Note text")).toBeNull();
+  await advanceTime();
+  expect(screen.getByLabelText("Note text")).toHaveDisplayValue("buy tape");
+});
 
 test("acceptance 4: a task made from a note appears in Today, linked to it", async () => {
   const { database, getStoredNote } = await renderNote();

@@ -23,7 +23,7 @@ export default function RecentNotes() {
   return (
     <>
       <QueryErrorBanner queries={[query]} />
-      <NoteSection title="Recent" notes={notes} />
+      <NoteSection title="Recent" notes={notes} isLive />
     </>
   );
 }

@@ -24,6 +24,7 @@ export default function LibraryRow({ row, onExpandSection }) {
           note={row.note}
           timeText={row.timeText}
           isCheckable
+          isLive
           onOpenMenu={openNoteMenu}
         />
       );

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useRecordNavigation } from "../../hooks/useRecordNavigation";
+import { useServices } from "../../hooks/useServices";
 import { useStyles } from "../../theme/useStyles";
 import { memoByData } from "../common/memoByData";
 import Touchable from "../common/Touchable";
@@ -13,15 +14,18 @@ const MENU_ACTIONS = [{ name: "longpress", label: "Pin, make task or delete" }];
 /**
  * `note` is a result of `toNoteCard`. By default, pressing it opens the note. A long press
  * calls `onOpenMenu(note)`. With `isCheckable`, matching checklist lines are checkboxes.
+ * `isLive` means that its list reads `note` again after each commit.
  */
 function NoteCard({
   note,
   timeText,
   isCheckable = false,
+  isLive = false,
   onPress,
   onOpenMenu,
 }) {
   const styles = useStyles(createStyles);
+  const { database } = useServices();
   const { openNote } = useRecordNavigation();
   const matchingLines = (isCheckable && note.checklist?.matchingLines) || [];
   const hasCheckboxes = matchingLines.length > 0;
@@ -31,10 +35,16 @@ function NoteCard({
     onAccessibilityAction: () => onOpenMenu(note),
   };
 
+  function openCard() {
+    // A pending task can be a write to this note, or the reload that follows one.
+    const isCurrent = isLive && database.isIdle();
+    openNote(note.id, isCurrent ? note.initialBody : null);
+  }
+
   return (
     <View style={styles.frame}>
       <Touchable
-        onPress={onPress ?? (() => openNote(note.id))}
+        onPress={onPress ?? openCard}
         style={styles.content}
         {...menuProps}
       >

@@ -3,8 +3,8 @@ import { useDateFormat, useNow } from "../../stores/clockStore";
 import SectionLabel from "../common/SectionLabel";
 import NoteCard from "./NoteCard";
 
-/** A few note cards under a heading. Renders nothing without notes. */
-export default function NoteSection({ title, notes = [] }) {
+/** A few note cards under a heading. Renders nothing without notes. `isLive` is that of `NoteCard`. */
+export default function NoteSection({ title, notes = [], isLive }) {
   const now = useNow();
   const { formatAge } = useDateFormat();
   if (notes.length === 0) return null;
@@ -15,6 +15,7 @@ export default function NoteSection({ title, notes = [] }) {
         <NoteCard
           key={note.id}
           note={note}
+          isLive={isLive}
           timeText={formatAge(note.createdAt, now)}
         />
       ))}

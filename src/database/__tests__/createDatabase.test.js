@@ -32,6 +32,16 @@ test("a write that overlaps a failing one is committed", async () => {
   expect(await listRows(database, "notes")).toHaveLength(1);
 });
 
+test("the database is idle only once its last task has settled", async () => {
+  const database = await createTestDatabase();
+
+  const write = database.write(writeNoteAndFail);
+  expect(database.isIdle()).toBe(false);
+  await expect(write).rejects.toThrow("interrupted");
+
+  expect(database.isIdle()).toBe(true);
+});
+
 test("a commit notifies only the subscribers of the changed tables", async () => {
   const database = await createTestDatabase();
   const notifiedTables = [];

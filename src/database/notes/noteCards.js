@@ -9,7 +9,10 @@ const CARD_COLUMNS = `notes.sortKey, notes.id, notes.createdAt, notes.tags,
   (SELECT kind FROM items WHERE items.noteId = notes.id
    ORDER BY items.sortKey DESC LIMIT 1) AS itemKind,
   EXISTS (SELECT 1 FROM items
-          WHERE items.noteId = notes.id AND items.status != 'done') AS hasOpenItem`;
+          WHERE items.noteId = notes.id AND items.status != 'done') AS hasOpenItem,
+  iif(length(notes.body) <= ${PREVIEW_LENGTH} AND notes.conflictOfId IS NULL
+      AND NOT EXISTS (SELECT 1 FROM notes AS copies WHERE copies.conflictOfId = notes.id),
+      notes.body, NULL) AS initialBody`;
 
 /** The columns of `notes` that `toNoteCard` needs to highlight a query. */
 export const NOTE_COLUMNS = `${CARD_COLUMNS}, notes.body`;
@@ -53,7 +56,8 @@ function highlightTags(tags, query) {
 
 /**
  * `itemKind` is the kind of the note's newest linked item, or null. `isDone`
- * means that it has linked items and all of them are done.
+ * means that it has linked items and all of them are done. `initialBody` is the
+ * whole body of a short note without a conflict notice, or else null.
  */
 export function toNoteCard(row, query = "") {
   const tags = JSON.parse(row.tags);
@@ -67,6 +71,7 @@ export function toNoteCard(row, query = "") {
     itemKind: row.itemKind,
     isDone: row.itemKind !== null && !row.hasOpenItem,
     isPinned: row.pinnedAt !== null,
+    initialBody: row.initialBody,
     isConflictCopy: row.conflictOfId !== null,
   };
 }

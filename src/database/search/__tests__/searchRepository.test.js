@@ -61,9 +61,27 @@ describe("searchNotes", () => {
         itemKind: "task",
         isDone: false,
         isPinned: false,
+        initialBody: "Water ferns",
         isConflictCopy: false,
       },
     ]);
+  });
+
+  test("a long note's card has no initialBody", async () => {
+    await addNote("fern ".repeat(200));
+
+    const [card] = await getResults(searchNotes, {});
+
+    expect(card.initialBody).toBeNull();
+  });
+
+  test("neither card of a conflict has an initialBody", async () => {
+    const note = await addNote("Water ferns");
+    await addNote("Water roses", { conflictOfId: note.id });
+
+    const cards = await getResults(searchNotes, {});
+
+    expect(cards.map((card) => card.initialBody)).toEqual([null, null]);
   });
 
   test.each(["", "fern"])("orders by createdAt for query %p", async (query) => {

@@ -14,9 +14,9 @@ import { useTaskSuggestions } from "../hooks/planner/useTaskSuggestions";
 import { useReminderQuestion } from "../hooks/reminders/useReminderQuestion";
 import { useSettingsStore } from "../stores/settingsStore";
 
-// FlashList renders every pooled row again when the data changes, and scrolling
-// reuses about one at a time.
-const MAX_POOLED_ROW_COUNT = 1;
+// FlashList renders every pooled row again when the data changes. With fewer than
+// three, scrolling mounts rows instead of reusing them.
+const MAX_POOLED_ROW_COUNT = 3;
 
 function PlannerList() {
   const energyLevel = useSettingsStore((settings) => settings.energyLevel);

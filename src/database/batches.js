@@ -3,7 +3,15 @@
 import { createYielder } from "../utils/createYielder";
 
 export const BATCH_SIZE = 128;
-const MAX_BATCH_TEXT_LENGTH = 48_000;
+// Small batches take longer in total, so they apply only while a Save is likely.
+export const TYPING_BATCH_SIZE = 16;
+// A batch's text is limited to this many characters for each record of its size.
+const TEXT_LENGTH_PER_RECORD = 375;
+
+/** The most records that a batch in `transaction` may change. */
+export function getBatchSize(transaction) {
+  return transaction.isUserTyping ? TYPING_BATCH_SIZE : BATCH_SIZE;
+}
 
 /** The length of the main text in a record's `data`, which can be an unvalidated value. */
 function getTextLength(data) {
@@ -12,27 +20,20 @@ function getTextLength(data) {
 }
 
 /**
- * Splits `values` into consecutive batches whose fields, `getData(value)`, have at most
- * MAX_BATCH_TEXT_LENGTH characters of text. A longer value is a batch by itself.
+ * The leading `values` that fit in one batch, by count and by the text in their fields,
+ * `getData(value)`. A value with more text than a batch allows is a batch by itself.
  */
-export function splitByTextLength(values, getData = (value) => value) {
-  const batches = [];
-  let batchLength = Infinity;
-  for (const value of values) {
-    const length = getTextLength(getData(value));
-    if (batchLength + length > MAX_BATCH_TEXT_LENGTH) {
-      batches.push([]);
-      batchLength = 0;
-    }
-    batches.at(-1).push(value);
-    batchLength += length;
-  }
-  return batches;
-}
-
-/** The first batch of `splitByTextLength`, which is empty if `values` is. */
-export function limitByTextLength(values) {
-  return splitByTextLength(values)[0] ?? [];
+export function limitBatch(
+  transaction,
+  values,
+  { getData = (value) => value, maxCount = getBatchSize(transaction) } = {},
+) {
+  const maxLength = getBatchSize(transaction) * TEXT_LENGTH_PER_RECORD;
+  let totalLength = 0;
+  return values.slice(0, maxCount).filter((value, index) => {
+    totalLength += getTextLength(getData(value));
+    return index === 0 || totalLength <= maxLength;
+  });
 }
 
 /**

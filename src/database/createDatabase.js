@@ -1,6 +1,8 @@
 import { EVENT } from "./events";
 import { isDamageError } from "./repair/isDamageError";
 
+const TYPING_TIMEOUT_MS = 60_000;
+
 /**
  * Wraps one SQLite connection. Reads and writes share a FIFO queue, so a read
  * never observes an uncommitted write.
@@ -18,6 +20,7 @@ export function createDatabase(
   let queueTail = Promise.resolve();
   let pendingTaskCount = 0;
   let closeResult = null;
+  let lastTypedAt = -Infinity;
 
   function enqueueTask(step, task) {
     pendingTaskCount += 1;
@@ -33,8 +36,10 @@ export function createDatabase(
   }
 
   function createReadTransaction() {
+    const now = getNow();
     return {
-      now: getNow(),
+      now,
+      isUserTyping: Math.abs(now - lastTypedAt) < TYPING_TIMEOUT_MS,
       getAll: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
       getFirst: (sql, parameters = []) =>
         connection.getFirstAsync(sql, parameters),
@@ -84,6 +89,11 @@ export function createDatabase(
     /** Closes the connection after the queued tasks. Later calls do nothing. */
     close: () =>
       (closeResult ??= enqueueTask("close", () => connection.closeAsync())),
+
+    /** Makes long work use small batches for TYPING_TIMEOUT_MS, because a Save will follow. */
+    reportTyping() {
+      lastTypedAt = getNow();
+    },
 
     emit: (event) => notifySubscribers(new Set([event])),
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setFakeState } from "../../dev/fakeStates";
+import { getBatchSize, TYPING_BATCH_SIZE } from "../../src/database/batches";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import {
@@ -132,4 +133,12 @@ test("the confirmation's Make task links a task to the saved note", async () => 
   expect(await listRows(database, "items")).toMatchObject([
     { title: "Buy stamps", noteId: note.id },
   ]);
+});
+
+test("typing a note makes long work use small batches", async () => {
+  const { database } = await renderApp();
+
+  await typeText("New note", "b");
+
+  expect(await database.read(getBatchSize)).toBe(TYPING_BATCH_SIZE);
 });

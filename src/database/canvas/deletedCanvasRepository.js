@@ -1,6 +1,6 @@
 import { createConflictCopy } from "../../domain/sync/conflictCopy";
 import { getNodeDigest, listNodeDigests } from "../../domain/sync/nodeDigests";
-import { BATCH_SIZE } from "../batches";
+import { getBatchSize } from "../batches";
 import { CANVAS, CANVAS_LINK, CANVAS_NODE } from "../entities";
 import {
   advancePast,
@@ -79,8 +79,9 @@ async function purgeContent(transaction, canvasId) {
   // Between two batches, the canvas can be restored, or a repair can lose its tombstone.
   if (!tombstone?.deleted) return false;
   const { isAutomatic, nodeDigests } = tombstone.data;
+  const batchSize = getBatchSize(transaction);
   const listBatch = (entity) =>
-    listCanvasRecords(transaction, entity, canvasId, BATCH_SIZE);
+    listCanvasRecords(transaction, entity, canvasId, batchSize);
   const nodes = await listBatch(CANVAS_NODE);
   const links = await listBatch(CANVAS_LINK);
   // The restored canvas has yet to arrive, and will win over an automatic purge.
@@ -89,7 +90,7 @@ async function purgeContent(transaction, canvasId) {
   await copyUnseenNodes(transaction, nodes, nodeDigests);
   await deleteRecords(transaction, CANVAS_NODE, nodes, { isAutomatic });
   await deleteRecords(transaction, CANVAS_LINK, links, { isAutomatic });
-  return Math.max(nodes.length, links.length) === BATCH_SIZE;
+  return Math.max(nodes.length, links.length) === batchSize;
 }
 
 /** Deletes the first soft-deleted canvas of `canvasIds`, but not yet its content. Returns its id, or null. */

@@ -1,4 +1,4 @@
-import { BATCH_SIZE } from "../batches";
+import { getBatchSize } from "../batches";
 import { ITEM, NOTE } from "../entities";
 import { listNoteItems } from "../item/itemRepository";
 import {
@@ -44,14 +44,15 @@ export async function restoreNote(transaction, noteId) {
  * whether more can remain. The last batch starts the erasure of their words.
  */
 export async function purgeNotes(transaction, noteIds, options) {
+  const batchSize = getBatchSize(transaction);
   const notes = await listRecords(
     transaction,
     selectColumns(NOTE, ["id", "updatedAt", "deletedAt", "fieldVersions"]),
     "WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NOT NULL LIMIT ?",
-    [JSON.stringify(noteIds), BATCH_SIZE],
+    [JSON.stringify(noteIds), batchSize],
   );
   await deleteRecords(transaction, NOTE, notes, options);
-  if (notes.length === BATCH_SIZE) return true;
+  if (notes.length === batchSize) return true;
   await eraseDeletedText(transaction);
   return false;
 }

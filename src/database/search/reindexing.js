@@ -2,14 +2,14 @@
 // `sortKeyBound` are outdated: all of them, or those of the items of `noteId`. A batch
 // reads its records and replaces their entries in one transaction, so other writes and
 // searches can run between batches.
-import { BATCH_SIZE, limitByTextLength, writeInBatches } from "../batches";
+import { getBatchSize, limitBatch, writeInBatches } from "../batches";
 import { ENTITIES, ITEM } from "../entities";
 import { listRecords, selectColumns } from "../records";
 import { rewriteEntries } from "./searchIndex";
 import { SEARCH_TABLES } from "./searchTables";
 
-// A note's items are short, and share their tags.
-const NOTE_ITEM_BATCH_SIZE = 1000;
+// A note's items are short and share their tags, so a batch holds more of them.
+const NOTE_ITEM_BATCH_FACTOR = 8;
 const INDEXED_ITEM = selectColumns(ITEM, [
   "sortKey",
   "noteId",
@@ -31,18 +31,27 @@ export async function requestReindex(transaction) {
   );
 }
 
-function listOutdatedRecords(transaction, entity, { noteId, sortKeyBound }) {
+async function listOutdatedRecords(
+  transaction,
+  entity,
+  { noteId, sortKeyBound },
+) {
   const range = "sortKey < ? ORDER BY sortKey DESC LIMIT ?";
-  return noteId === ""
-    ? listRecords(transaction, entity, `WHERE ${range}`, [
+  const isWholeTable = noteId === "";
+  const maxCount =
+    getBatchSize(transaction) * (isWholeTable ? 1 : NOTE_ITEM_BATCH_FACTOR);
+  const records = isWholeTable
+    ? await listRecords(transaction, entity, `WHERE ${range}`, [
         sortKeyBound,
-        BATCH_SIZE,
+        maxCount,
       ])
-    : listRecords(transaction, INDEXED_ITEM, `WHERE noteId = ? AND ${range}`, [
-        noteId,
-        sortKeyBound,
-        NOTE_ITEM_BATCH_SIZE,
-      ]);
+    : await listRecords(
+        transaction,
+        INDEXED_ITEM,
+        `WHERE noteId = ? AND ${range}`,
+        [noteId, sortKeyBound, maxCount],
+      );
+  return limitBatch(transaction, records, { maxCount });
 }
 
 /** Reindexes one batch, newest first. Returns false if nothing was pending. */
@@ -51,9 +60,7 @@ export async function reindexBatch(transaction) {
   if (!pending) return false;
   const { searchTable, noteId } = pending;
   const entity = ENTITIES.find((other) => other.searchTable === searchTable);
-  const records = limitByTextLength(
-    await listOutdatedRecords(transaction, entity, pending),
-  );
+  const records = await listOutdatedRecords(transaction, entity, pending);
   await rewriteEntries(transaction, entity, records);
   if (records.length === 0)
     await transaction.run(

@@ -1,4 +1,4 @@
-import { BATCH_SIZE, limitByTextLength } from "../batches";
+import { getBatchSize, limitBatch } from "../batches";
 
 // The transactions of a tag replacement and of its Undo. A batch returns
 // `{ remainingCount, isComplete }`, and stores its progress with its changes.
@@ -37,10 +37,10 @@ function listTaggedNotes(transaction, { tag, lastSortKey }) {
     `WHERE sortKey IN (
        SELECT * FROM (
          SELECT rowid FROM noteSearch
-         WHERE noteSearch MATCH ? AND rowid > CAST(? AS INTEGER) ORDER BY rowid LIMIT ${BATCH_SIZE}
+         WHERE noteSearch MATCH ? AND rowid > CAST(? AS INTEGER) ORDER BY rowid LIMIT ${getBatchSize(transaction)}
        )
        UNION ALL ${DELETED_NOTES_WITH_TAG} AND +sortKey > ?
-     ) ORDER BY sortKey LIMIT ${BATCH_SIZE}`,
+     ) ORDER BY sortKey LIMIT ${getBatchSize(transaction)}`,
     [`"${createTagKey(tag)}"`, lastSortKey, tag, lastSortKey],
   );
 }
@@ -80,7 +80,10 @@ export async function runReplacementBatch(transaction) {
     "SELECT * FROM pendingTagReplacement",
   );
   const { tag, replacement } = pending;
-  const notes = limitByTextLength(await listTaggedNotes(transaction, pending));
+  const notes = limitBatch(
+    transaction,
+    await listTaggedNotes(transaction, pending),
+  );
   await updateRecords(transaction, NOTE, notes, ({ tags }) => ({
     tags: getReplacedTags(tags, pending),
   }));
@@ -122,9 +125,9 @@ export async function runRestorationBatch(transaction) {
   const rows = await transaction.getAll(
     `SELECT pendingTagRestorations.id AS restorationId, change, ifnull(body, '') AS body
      FROM pendingTagRestorations LEFT JOIN notes ON notes.id = change ->> 'noteId'
-     ORDER BY restorationId LIMIT ${BATCH_SIZE}`,
+     ORDER BY restorationId LIMIT ${getBatchSize(transaction)}`,
   );
-  const batch = limitByTextLength(rows);
+  const batch = limitBatch(transaction, rows);
   const changes = batch.map(({ change }) => JSON.parse(change));
   const changesByNoteId = new Map(
     changes.map((change) => [change.noteId, change]),

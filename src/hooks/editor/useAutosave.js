@@ -41,10 +41,11 @@ export function useAutosave(saveValue, { delayMs, onSaved, onUnmountError }) {
 
   const scheduleSave = useCallback(
     (value) => {
+      database.reportTyping();
       unsaved.current = { value };
       timer.current ??= setTimeout(() => flush(), delayMs);
     },
-    [flush, delayMs],
+    [database, flush, delayMs],
   );
 
   const discard = useCallback(() => {

@@ -1,3 +1,4 @@
+import { limitBatch } from "../../database/batches";
 import { createYielder } from "../../utils/createYielder";
 import { verifyAccount } from "./cloudAccount";
 
@@ -6,9 +7,9 @@ const WORKER_COUNT = 5;
 
 /**
  * Calls `request(input)` for each of `inputs` in a worker pool. Then stores the
- * `{ input, output }` of those that succeeded, with one call of
- * `storeResults(transaction, results)` for each array that `splitResults(results)`
- * returns. A failure is rethrown only after that, so that finished requests are not
+ * `{ input, output }` of those that succeeded, by calling
+ * `storeResults(transaction, results)` for each database batch of them.
+ * A failure is rethrown only after that, so that finished requests are not
  * repeated. Returns the results.
  */
 export async function runBatch(
@@ -16,7 +17,6 @@ export async function runBatch(
   inputs,
   request,
   storeResults,
-  splitResults = (results) => [results],
 ) {
   const pendingInputs = [...inputs];
   const results = [];
@@ -35,11 +35,15 @@ export async function runBatch(
   }
 
   await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
-  if (results.length > 0) {
-    for (const chunk of splitResults(results)) {
-      await database.write((transaction) => storeResults(transaction, chunk));
-      await yieldIfDue();
-    }
+  for (let storedCount = 0; storedCount < results.length;) {
+    storedCount += await database.write(async (transaction) => {
+      const batch = limitBatch(transaction, results.slice(storedCount), {
+        getData: ({ output }) => output?.record?.data,
+      });
+      await storeResults(transaction, batch);
+      return batch.length;
+    });
+    await yieldIfDue();
   }
   if (errors.length > 0) throw errors[0];
   return results;

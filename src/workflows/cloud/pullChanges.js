@@ -1,4 +1,4 @@
-import { BATCH_SIZE, splitByTextLength } from "../../database/batches";
+import { BATCH_SIZE } from "../../database/batches";
 import { eraseDeletedText } from "../../database/search/erasure";
 import { deferIndexWrites } from "../../database/search/searchIndex";
 import {
@@ -46,8 +46,6 @@ function downloadFiles(context) {
         files,
         (file) => downloadFile(context.store, file),
         storeResults,
-        (results) =>
-          splitByTextLength(results, ({ output }) => output?.record?.data),
       ),
   );
 }

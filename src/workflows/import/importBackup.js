@@ -1,4 +1,4 @@
-import { BATCH_SIZE, splitByTextLength } from "../../database/batches";
+import { BATCH_SIZE, limitBatch } from "../../database/batches";
 import { getEntity } from "../../database/entities";
 import { removeNextOccurrence } from "../../database/item/nextOccurrence";
 import {
@@ -85,13 +85,14 @@ async function summarizeInBatches(
 
   /** Removes the entries that it processes from `pendingValues`. */
   async function processValues(transaction, pendingValues) {
-    const batch = await createPlanningBatch(transaction, pendingValues);
-    while (pendingValues.length > 0 && !batch.isFull()) {
-      const plan = await getPlanner(context)(
-        batch.transaction,
-        pendingValues.shift(),
-        context,
-      );
+    const values = limitBatch(transaction, pendingValues, {
+      getData: (value) => value?.data,
+    });
+    const batch = await createPlanningBatch(transaction, values);
+    for (const value of values) {
+      if (batch.isFull()) break;
+      pendingValues.shift();
+      const plan = await getPlanner(context)(batch.transaction, value, context);
       await processPlan(batch, plan);
       countPlan(summary, plan);
       processedCount += 1;
@@ -99,20 +100,15 @@ async function summarizeInBatches(
     await batch.flushInsertions();
   }
 
-  for (const values of context.readBatches(BATCH_SIZE)) {
-    for (const pendingValues of splitByTextLength(
-      values,
-      (value) => value?.data,
-    )) {
-      while (pendingValues.length > 0) {
-        if (signal?.aborted)
-          throw new Error(`Aborted at record index ${processedCount}`);
-        await runTransaction((transaction) =>
-          processValues(transaction, pendingValues),
-        );
-        onProgress?.(processedCount / context.recordCount);
-        await yieldIfDue();
-      }
+  for (const pendingValues of context.readBatches(BATCH_SIZE)) {
+    while (pendingValues.length > 0) {
+      if (signal?.aborted)
+        throw new Error(`Aborted at record index ${processedCount}`);
+      await runTransaction((transaction) =>
+        processValues(transaction, pendingValues),
+      );
+      onProgress?.(processedCount / context.recordCount);
+      await yieldIfDue();
     }
   }
   return summary;

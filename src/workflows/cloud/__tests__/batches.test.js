@@ -2,7 +2,7 @@ import { runBatch } from "../batches";
 
 const INPUTS = Array.from({ length: 20 }, (_, index) => index);
 const context = {
-  database: { write: (operation) => operation() },
+  database: { write: (operation) => operation({}) },
   isCancelled: () => false,
 };
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setFakeState } from "../../dev/fakeStates";
 import { getBatchSize, TYPING_BATCH_SIZE } from "../../src/database/batches";
+import { useStartupStore } from "../../src/stores/startupStore";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp } from "../renderApp";
 import {
@@ -136,7 +137,8 @@ test("the confirmation's Make task links a task to the saved note", async () => 
 });
 
 test("typing a note makes long work use small batches", async () => {
-  const { database } = await renderApp();
+  await renderApp();
+  const { database } = useStartupStore.getState();
 
   await typeText("New note", "b");
 

@@ -100,7 +100,8 @@ async function summarizeInBatches(
     await batch.flushInsertions();
   }
 
-  for (const pendingValues of context.readBatches(BATCH_SIZE)) {
+  for (const values of context.readBatches(BATCH_SIZE)) {
+    const pendingValues = [...values];
     while (pendingValues.length > 0) {
       if (signal?.aborted)
         throw new Error(`Aborted at record index ${processedCount}`);

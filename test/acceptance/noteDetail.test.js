@@ -1,10 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { setFakeState } from "../../dev/fakeStates";
-import {
-  createNote,
-  updateNoteBody,
-} from "../../src/database/notes/noteRepository";
+import { createNote } from "../../src/database/notes/noteRepository";
 import { listRows } from "../fixtures";
 import { advanceTime, renderApp, setAppState } from "../renderApp";
 import {
